@@ -1,0 +1,56 @@
+import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+import { Linking } from 'react-native';
+import { fixInTime, FRESH_FIX_MS, toFix } from './fix';
+import type { LocationAccess, Locator } from './types';
+
+const TASK = 'driver-position';
+const DENSE_INTERVAL_MS = 2_000;
+const SPARSE_INTERVAL_MS = 10_000;
+
+async function accessFrom(permission: Location.LocationPermissionResponse): Promise<LocationAccess> {
+  if (permission.status === Location.PermissionStatus.UNDETERMINED) return 'undecided';
+  if (!permission.granted || !(await Location.hasServicesEnabledAsync())) return 'denied';
+  const isApproximate = permission.android?.accuracy === 'coarse' || permission.ios?.accuracy === 'reduced';
+  return isApproximate ? 'approximate' : 'granted';
+}
+
+export const locator: Locator = {
+  access: () => Location.getForegroundPermissionsAsync().then(accessFrom),
+
+  // Updates that start in the foreground go on behind other apps, so "while using" is all we ask for.
+  requestAccess: () => Location.requestForegroundPermissionsAsync().then(accessFrom),
+
+  currentFix: async () =>
+    (await fixInTime(Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }))) ??
+    fixInTime(Location.getLastKnownPositionAsync({ maxAge: FRESH_FIX_MS })),
+
+  deliverFixesTo(receiver) {
+    TaskManager.defineTask<{ locations: Location.LocationObject[] }>(TASK, async ({ data, error }) => {
+      if (!error) await receiver(data.locations.map(toFix));
+    });
+  },
+
+  startTracking: ({ dense, notice }) =>
+    Location.startLocationUpdatesAsync(TASK, {
+      accuracy: dense ? Location.Accuracy.BestForNavigation : Location.Accuracy.High,
+      timeInterval: dense ? DENSE_INTERVAL_MS : SPARSE_INTERVAL_MS,
+      // Either default would silence a taxi that is standing still.
+      distanceInterval: 0,
+      pausesUpdatesAutomatically: false,
+      activityType: Location.ActivityType.AutomotiveNavigation,
+      showsBackgroundLocationIndicator: true,
+      foregroundService: { notificationTitle: notice.title, notificationBody: notice.body },
+    }).then(
+      () => true,
+      // Android refuses while the app is not on screen.
+      () => false,
+    ),
+
+  async stopTracking() {
+    // Unlike `hasStartedLocationUpdatesAsync`, this needs no location permission.
+    if (await TaskManager.isTaskRegisteredAsync(TASK)) await Location.stopLocationUpdatesAsync(TASK);
+  },
+
+  openSettings: () => Linking.openSettings(),
+};

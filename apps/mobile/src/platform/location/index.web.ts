@@ -1,0 +1,73 @@
+import { fixInTime, FRESH_FIX_MS, toFix } from './fix';
+import type { Fix, LocationAccess, Locator } from './types';
+
+const SILENCE_LIMIT_MS = 10_000;
+const ACCESS: Record<PermissionState, LocationAccess> = {
+  granted: 'granted',
+  denied: 'denied',
+  prompt: 'undecided',
+};
+
+let receive: ((fixes: Fix[]) => unknown) | undefined;
+let endWatch: (() => void) | undefined;
+// Safari and Firefox go on answering "prompt" after a choice that holds for this visit only.
+let answerThisVisit: LocationAccess = 'undecided';
+
+const askPosition = () =>
+  new Promise<GeolocationPosition>((resolve, reject) =>
+    navigator.geolocation.getCurrentPosition(resolve, reject, {
+      enableHighAccuracy: true,
+      maximumAge: FRESH_FIX_MS,
+      timeout: SILENCE_LIMIT_MS,
+    }),
+  );
+
+/** A browser reports movement only, but a new watch always begins with a fix: renew a silent one. */
+function watch() {
+  endWatch?.();
+  let renewal = setTimeout(watch, SILENCE_LIMIT_MS);
+  const id = navigator.geolocation.watchPosition(
+    (position) => {
+      clearTimeout(renewal);
+      renewal = setTimeout(watch, SILENCE_LIMIT_MS);
+      receive?.([toFix(position)]);
+    },
+    null,
+    { enableHighAccuracy: true },
+  );
+  endWatch = () => {
+    clearTimeout(renewal);
+    navigator.geolocation.clearWatch(id);
+  };
+}
+
+export const locator: Locator = {
+  async access() {
+    const { state } = await navigator.permissions.query({ name: 'geolocation' });
+    return state === 'prompt' ? answerThisVisit : ACCESS[state];
+  },
+
+  async requestAccess() {
+    answerThisVisit = await askPosition().then(
+      () => 'granted',
+      (error: GeolocationPositionError) => (error.code === error.PERMISSION_DENIED ? 'denied' : 'granted'),
+    );
+    return answerThisVisit;
+  },
+
+  currentFix: () => fixInTime(askPosition()),
+
+  deliverFixesTo(receiver) {
+    receive = receiver;
+  },
+
+  async startTracking() {
+    watch();
+    return true;
+  },
+
+  async stopTracking() {
+    endWatch?.();
+    endWatch = undefined;
+  },
+};
