@@ -1,0 +1,71 @@
+import type { LookupAddress } from 'node:dns';
+import { lookup } from 'node:dns/promises';
+import { isIP } from 'node:net';
+import { z } from 'zod';
+import { isPublicAddress } from './public-address';
+
+export type Resolver = (hostname: string) => Promise<LookupAddress[]>;
+
+export type DestinationRefusal = 'private_host' | 'https_required' | 'credentials_in_url';
+
+export class RefusedDestination extends Error {
+  constructor(readonly refusal: DestinationRefusal) {
+    super(refusal);
+  }
+}
+
+/** One spelling per host. The URL parser has already turned `0x7f.1` and the like into dotted form. */
+const hostOf = (url: URL) => url.hostname.replace(/^\[|\]$|\.$/g, '');
+
+const allowedHost = z.string().transform((entry, context) => {
+  const url = URL.parse(`http://${isIP(entry) === 6 ? `[${entry}]` : entry}`);
+  if (url && url.href === `http://${url.hostname}/`) return hostOf(url);
+  context.addIssue(`"${entry}" is not a host: give a name or an IP address, with no scheme, port or path`);
+  return z.NEVER;
+});
+
+/** The setting that names private hosts which may be called all the same, separated by commas. */
+export const allowedHostsSetting = z
+  .string()
+  .default('')
+  .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+  .pipe(z.array(allowedHost));
+
+/** Decides where the server may send a request whose address a user chose. */
+export class DestinationGuard {
+  constructor(
+    private readonly allowedHosts: readonly string[],
+    private readonly resolve: Resolver = (hostname) => lookup(hostname, { all: true }),
+  ) {}
+
+  /** Refuses what can be told from the URL alone. An IP address is never resolved, so it is judged here. */
+  checkUrl(url: URL): void {
+    const host = hostOf(url);
+    const allowed = this.allowedHosts.includes(host);
+    const isPrivate = isIP(host) ? !isPublicAddress(host) : /(^|\.)localhost$/.test(host);
+    if (isPrivate && !allowed) throw new RefusedDestination('private_host');
+    if (url.protocol !== 'https:' && !(allowed && url.protocol === 'http:')) {
+      throw new RefusedDestination('https_required');
+    }
+    if (url.username || url.password) throw new RefusedDestination('credentials_in_url');
+  }
+
+  /** The addresses to connect to. One private address among them refuses the whole name. */
+  async addressesOf(hostname: string): Promise<LookupAddress[]> {
+    const addresses = await this.resolve(hostname);
+    const allowed = this.allowedHosts.includes(hostname.replace(/\.$/, ''));
+    if (allowed || addresses.every(({ address }) => isPublicAddress(address))) return addresses;
+    throw new RefusedDestination('private_host');
+  }
+
+  /** Why a URL cannot be saved. A name that does not resolve yet passes: each delivery checks again. */
+  async refusalOf(url: URL): Promise<DestinationRefusal | null> {
+    try {
+      this.checkUrl(url);
+      if (!isIP(hostOf(url))) await this.addressesOf(url.hostname);
+      return null;
+    } catch (error) {
+      return error instanceof RefusedDestination ? error.refusal : null;
+    }
+  }
+}
