@@ -1,0 +1,72 @@
+import type pg from 'pg';
+
+/** A session with the database, held by one caller at a time. */
+export interface Connection {
+  query: pg.ClientBase['query'];
+  /** Pass `true` when the session's state is unknown, such as after a failed rollback. */
+  release(broken?: boolean): void;
+}
+
+/** What the embedded database and PostgreSQL have in common. Both speak through `pg`. */
+export interface Driver {
+  kind: 'embedded' | 'postgres';
+  connect(): Promise<Connection>;
+  /** An unconnected client outside the pool, for LISTEN. Only PostgreSQL has other instances to hear. */
+  openListener?(): pg.Client;
+  close(): Promise<void>;
+}
+
+/** The database cannot work right now, and the same request may succeed later. */
+export class DatabaseUnavailable extends Error {
+  override name = 'DatabaseUnavailable';
+}
+
+// SQLSTATE: connection exception, insufficient resources, operator intervention, system error,
+// a read-only standby after a failover, and a transaction ended for idling.
+const UNAVAILABLE_SQL_STATE = /^(08(?!P01)|53|57|58)[0-9A-Z]{3}$|^(25006|25P03)$/;
+const NETWORK_ERROR_CODE =
+  /^E(CONN(REFUSED|RESET|ABORTED)|PIPE|TIMEDOUT|(HOST|NET)UNREACH|NOTFOUND|AI_AGAIN)$/;
+// `pg` gives these no code.
+const LOST_CONNECTION_MESSAGE = /^Connection terminated|is not queryable$/;
+
+export function isUnavailable(error: unknown): boolean {
+  if (error instanceof DatabaseUnavailable) return true;
+  if (!(error instanceof Error)) return false;
+  const code = 'code' in error ? String(error.code) : '';
+  return (
+    UNAVAILABLE_SQL_STATE.test(code) ||
+    NETWORK_ERROR_CODE.test(code) ||
+    LOST_CONNECTION_MESSAGE.test(error.message)
+  );
+}
+
+export async function withConnection<T>(driver: Driver, work: (connection: Connection) => Promise<T>) {
+  const connection = await driver.connect();
+  try {
+    const result = await work(connection);
+    connection.release();
+    return result;
+  } catch (error) {
+    connection.release(isUnavailable(error));
+    throw error;
+  }
+}
+
+/** A transaction in plain SQL, for work that does not depend on the schema: migrations and backups. */
+export async function withTransaction<T>(
+  driver: Driver,
+  work: (connection: Connection) => Promise<T>,
+  mode = '',
+): Promise<T> {
+  const connection = await driver.connect();
+  try {
+    await connection.query(`begin ${mode}`);
+    const result = await work(connection);
+    await connection.query('commit');
+    connection.release();
+    return result;
+  } catch (error) {
+    connection.release(true);
+    throw error;
+  }
+}

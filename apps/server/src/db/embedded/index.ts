@@ -1,0 +1,31 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import type { Driver } from '../driver';
+import { driverFor } from './connection';
+import { startEngineInFolder } from './engine';
+import { lockFolder } from './folder-lock';
+import { runUpkeep, UPKEEP_INTERVAL_MS } from './upkeep';
+
+/** PostgreSQL inside this process, stored under `dataDir`. */
+export async function openEmbedded(
+  dataDir: string,
+  onUpkeepError: (error: unknown) => void = console.error,
+): Promise<Driver> {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const unlock = lockFolder(dataDir);
+  try {
+    const driver = await driverFor(await startEngineInFolder(join(dataDir, 'database')));
+    const timer = setInterval(() => void runUpkeep(driver).catch(onUpkeepError), UPKEEP_INTERVAL_MS).unref();
+    return {
+      ...driver,
+      async close() {
+        clearInterval(timer);
+        await driver.close();
+        unlock();
+      },
+    };
+  } catch (error) {
+    unlock();
+    throw error;
+  }
+}

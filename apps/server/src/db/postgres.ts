@@ -1,0 +1,112 @@
+import pg from 'pg';
+import { messageOf } from '../operator-error';
+import { DatabaseUnavailable, type Driver } from './driver';
+import { typeParsers } from './type-parsers';
+
+export const DEFAULT_POOL_SIZE = 10;
+const CONNECT_TIMEOUT_MS = 2_000;
+const POOL_WAIT_MS = 10_000;
+const WATCH_INTERVAL_MS = 500;
+
+/**
+ * A frozen or unreachable server never answers, and a time limit on statements would also end honest long ones.
+ * So whenever work stalls, a separate connection asks whether the server is there. If not, the stalled work
+ * fails, and so does new work, at once, until the server answers again.
+ */
+export function openPostgres(url: string, poolSize = DEFAULT_POOL_SIZE): Driver {
+  const settings: pg.ClientConfig = {
+    connectionString: url,
+    application_name: 'taxi-dispatch',
+    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+    // An instance that freezes must not keep its locks.
+    idle_in_transaction_session_timeout: 60_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    types: typeParsers,
+  };
+  const pool = new pg.Pool({
+    ...settings,
+    max: poolSize,
+    connectionTimeoutMillis: POOL_WAIT_MS,
+    idleTimeoutMillis: 300_000,
+  });
+  const clients = new Set<pg.PoolClient>();
+  // The failed query reports these errors; without listeners they would end the process.
+  pool.on('error', ignore);
+  pool.on('connect', (client) => clients.add(client.on('error', ignore)));
+  pool.on('remove', (client) => clients.delete(client));
+
+  /** Callers that wait for a connection or hold one, with the round of the watch in which they began. */
+  const users = new Set<{ since: number; fail: (error: Error) => void }>();
+  let round = 0;
+  let outage: DatabaseUnavailable | undefined;
+  let probing = false;
+
+  async function watch() {
+    round += 1;
+    const [oldest] = users;
+    const stalled = oldest !== undefined && round - oldest.since >= 2;
+    if (probing || !(stalled || outage)) return;
+    probing = true;
+    outage = await probe(settings);
+    probing = false;
+    if (!outage) return;
+    for (const user of users) user.fail(outage);
+    for (const client of clients) client.connection.stream.destroy();
+  }
+  const timer = setInterval(() => void watch(), WATCH_INTERVAL_MS).unref();
+
+  return {
+    kind: 'postgres',
+    connect: () =>
+      new Promise((resolve, reject) => {
+        if (outage) throw outage;
+        let abandoned = false;
+        const fail = (error: Error) => {
+          abandoned = true;
+          users.delete(user);
+          reject(error);
+        };
+        const user = { since: round, fail };
+        users.add(user);
+        pool.connect((error, client, giveBack) => {
+          if (!client) return fail(unavailable(error));
+          if (abandoned) return giveBack();
+          resolve({
+            query: client.query.bind(client),
+            release(broken) {
+              users.delete(user);
+              giveBack(broken);
+            },
+          });
+        });
+      }),
+    openListener: () => new pg.Client({ ...settings, application_name: 'taxi-dispatch listener' }),
+    async close() {
+      await pool.end();
+      clearInterval(timer);
+    },
+  };
+}
+
+async function probe(settings: pg.ClientConfig): Promise<DatabaseUnavailable | undefined> {
+  const client = new pg.Client(settings).on('error', ignore);
+  try {
+    await client.connect();
+    return undefined;
+  } catch (error) {
+    // Even a refusal, such as "too many connections", shows that the server is running.
+    return error instanceof pg.DatabaseError ? undefined : unavailable(error);
+  } finally {
+    void client.end();
+  }
+}
+
+function unavailable(cause: unknown) {
+  return new DatabaseUnavailable(`PostgreSQL cannot be used: ${messageOf(cause)}.`, { cause });
+}
+
+function ignore() {
+  return undefined;
+}

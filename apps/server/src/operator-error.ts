@@ -1,0 +1,13 @@
+/** A problem that whoever runs the command can fix. It is shown as one sentence, without a stack trace. */
+export class OperatorError extends Error {
+  override name = 'OperatorError';
+}
+
+export function messageOf(error: unknown): string {
+  if (error instanceof AggregateError) return messageOf(error.errors[0]);
+  return error instanceof Error ? error.message : String(error);
+}
+
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof Error && 'code' in error && error.code === code;
+}

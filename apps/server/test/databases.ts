@@ -1,0 +1,61 @@
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, openAsBlob, renameSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { withConnection, type Driver } from '../src/db/driver';
+import { driverFor } from '../src/db/embedded/connection';
+import { startEngine } from '../src/db/embedded/engine';
+import { migrate } from '../src/db/migrate';
+import { migrations } from '../src/db/migrations';
+import { openPostgres } from '../src/db/postgres';
+import { createDatabase, runSql } from './postgres-cluster';
+
+/** Set for the `postgres` test project. */
+const clusterUrl = process.env.TEST_POSTGRES_URL;
+export const testDatabaseKind: Driver['kind'] = clusterUrl ? 'postgres' : 'embedded';
+
+const templateName = `template_${createHash('sha256').update(JSON.stringify(migrations)).digest('hex').slice(0, 16)}`;
+
+/** A fresh, migrated database of the kind that this test project runs on. Close it when done. */
+export async function createTestDriver(): Promise<Driver> {
+  return clusterUrl ? openPostgres(await createTestDatabaseUrl()) : createEmbeddedTestDriver();
+}
+
+/** In memory, from a template that is kept until the migrations change. */
+export async function createEmbeddedTestDriver(): Promise<Driver> {
+  const template = fileURLToPath(new URL(`../../../.cache/${templateName}.tar`, import.meta.url));
+  if (existsSync(template)) return driverFor(await startEngine({ loadDataDir: await openAsBlob(template) }));
+
+  const engine = await startEngine({});
+  const driver = await driverFor(engine);
+  await migrate(driver, migrations);
+  await engine.exec('checkpoint');
+  const draft = `${template}.${process.pid}`;
+  mkdirSync(dirname(template), { recursive: true });
+  writeFileSync(draft, Buffer.from(await (await engine.dumpDataDir('none')).arrayBuffer()));
+  renameSync(draft, template);
+  return driver;
+}
+
+/** A fresh, migrated PostgreSQL database, for tests that put several instances on one. */
+export async function createTestDatabaseUrl(url = clusterUrl): Promise<string> {
+  if (!url) throw new Error('This test needs the "postgres" project.');
+  const cluster = openPostgres(url);
+  try {
+    return await withConnection(cluster, async (connection) => {
+      await connection.query('select pg_advisory_lock(1)');
+      const existing = await connection.query('select from pg_database where datname = $1', [templateName]);
+      if (!existing.rowCount) await createPostgresTemplate(url);
+      return createDatabase(url, templateName);
+    });
+  } finally {
+    await cluster.close();
+  }
+}
+
+async function createPostgresTemplate(url: string) {
+  const draftUrl = await createDatabase(url);
+  const driver = openPostgres(draftUrl);
+  await migrate(driver, migrations).finally(() => driver.close());
+  await runSql(url, `alter database ${new URL(draftUrl).pathname.slice(1)} rename to ${templateName}`);
+}
