@@ -1,0 +1,17 @@
+import { errors } from './en/errors';
+import { i18n } from './index';
+
+const isKeyOf = <Catalogue extends object>(catalogue: Catalogue, key: unknown): key is keyof Catalogue =>
+  typeof key === 'string' && Object.hasOwn(catalogue, key);
+
+/** Words for a refusal's code, or for anything thrown that carries one. */
+export function errorText(error: unknown) {
+  const code = error instanceof Object && 'code' in error ? error.code : error;
+  return i18n.t(isKeyOf(errors.refusal, code) ? `errors:refusal.${code}` : 'errors:unexpected');
+}
+
+/** Words for a field's error code. A message that is not a code has been translated already. */
+export function fieldErrorText(code = '') {
+  if (isKeyOf(errors.field, code)) return i18n.t(`errors:field.${code}`);
+  return code.includes(' ') ? code : i18n.t('errors:field.invalid');
+}

@@ -1,0 +1,4 @@
+import type { billing as english } from '../en/billing';
+import type { Translation } from '../translation';
+
+export const billing: Translation<typeof english> = {};

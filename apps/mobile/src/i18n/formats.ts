@@ -1,0 +1,89 @@
+import type { TFunction } from 'i18next';
+
+/** An ISO string, epoch milliseconds or a Date. */
+type Moment = string | number | Date;
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 86_400_000;
+const NEARBY_DAYS = new Map<number, 'yesterday' | 'today' | 'tomorrow'>([
+  [-1, 'yesterday'],
+  [0, 'today'],
+  [1, 'tomorrow'],
+]);
+
+export function createFormats(locale: string, timeZone: string, t: TFunction) {
+  function dates(options: Intl.DateTimeFormatOptions, inLocale = locale) {
+    const formatter = new Intl.DateTimeFormat(inLocale, { timeZone, ...options });
+    return (moment: Moment) => formatter.format(new Date(moment));
+  }
+  function numbers(options: Intl.NumberFormatOptions) {
+    const formatter = new Intl.NumberFormat(locale, options);
+    return (value: number) => formatter.format(value);
+  }
+
+  // Dispatch runs on the 24-hour clock, whatever the region.
+  const time = dates({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
+  const date = dates({ day: 'numeric', month: 'short', year: 'numeric' });
+  const weekday = dates({ weekday: 'short', day: 'numeric', month: 'short' });
+  const year = dates({ year: 'numeric' });
+  const month = dates({ month: 'long', year: 'numeric', timeZone: 'UTC' });
+  const number = numbers({ maximumFractionDigits: 2 });
+  const tenths = numbers({ maximumFractionDigits: 1 });
+
+  const calendar = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+  });
+  /** Counts calendar days rather than 24-hour spans, which the clock change would upset. */
+  function dayNumber(moment: Moment) {
+    const parts = calendar.formatToParts(new Date(moment));
+    const part = (type: string) => Number(parts.find((candidate) => candidate.type === type)?.value);
+    return Date.UTC(part('year'), part('month') - 1, part('day')) / DAY_MS;
+  }
+
+  /** "Today", "Tomorrow", "Yesterday", "Mon 4 Jan", or with the year when it is another one. */
+  function day(moment: Moment, now: Moment) {
+    const nearby = NEARBY_DAYS.get(dayNumber(moment) - dayNumber(now));
+    if (nearby) return t(`time.${nearby}`);
+    return year(moment) === year(now) ? weekday(moment) : date(moment);
+  }
+
+  /** "45 min", "2 h 5 min", "3 d". */
+  function duration(minutes: number) {
+    const whole = Math.max(0, Math.round(minutes));
+    const hours = Math.floor(whole / 60);
+    if (hours >= 48) return `${Math.floor(hours / 24)} d`;
+    if (hours === 0) return `${whole} min`;
+    return whole % 60 === 0 ? `${hours} h` : `${hours} h ${whole % 60} min`;
+  }
+
+  const isToday = (moment: Moment, now: Moment) => dayNumber(moment) === dayNumber(now);
+
+  return {
+    locale,
+    time,
+    date,
+    day,
+    duration,
+    isToday,
+    number,
+    dateTime: (moment: Moment) => `${date(moment)}, ${time(moment)}`,
+    /** The time alone for today, otherwise with its day. */
+    when: (moment: Moment, now: Moment) =>
+      isToday(moment, now) ? time(moment) : `${day(moment, now)} ${time(moment)}`,
+    ago(moment: Moment, now: Moment) {
+      const minutes = Math.floor((new Date(now).getTime() - new Date(moment).getTime()) / MINUTE_MS);
+      return minutes < 1 ? t('time.justNow') : t('time.ago', { duration: duration(minutes) });
+    },
+    /** Takes YYYY-MM. */
+    month: (yearAndMonth: string) => month(`${yearAndMonth}-01T00:00:00Z`),
+    euros: numbers({ style: 'currency', currency: 'EUR' }),
+    /** Takes a share between 0 and 1. */
+    percent: numbers({ style: 'percent' }),
+    km: (kilometres: number) => `${tenths(kilometres)} km`,
+  };
+}
+
+export type Formats = ReturnType<typeof createFormats>;

@@ -1,0 +1,97 @@
+import { router, type Href } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { IconButton } from './Button';
+import { useDocumentTitle } from './document-title';
+import { Column, Row } from './stacks';
+import { Text } from './Text';
+import { makeStyles } from './theme';
+
+interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** Shows a back button, which leads here when the screen was opened from a link. */
+  back?: Href;
+  /** Buttons at the end of the title's line. */
+  actions?: ReactNode;
+  /** Stays between the title and the content: tabs, filters or a banner, from edge to edge. */
+  toolbar?: ReactNode;
+  /** Stays at the bottom, within the thumb's reach and above the keyboard. */
+  footer?: ReactNode;
+  /** `form` and `page` scroll, with margins and a greatest width. `fill` leaves all that to a list or a map. */
+  layout?: 'form' | 'page' | 'fill';
+  children: ReactNode;
+}
+
+const CONTENT_WIDTHS = { form: 720, page: 1160, fill: undefined };
+
+/** The frame of every signed-in screen. The shell around it looks after safe areas and the keyboard. */
+export function Screen({
+  title,
+  subtitle,
+  back,
+  actions,
+  toolbar,
+  footer,
+  layout = 'form',
+  children,
+}: ScreenProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const width = { maxWidth: CONTENT_WIDTHS[layout] };
+  useDocumentTitle(title);
+  return (
+    <View style={styles.screen}>
+      <Row style={[styles.header, !toolbar && styles.ruled]}>
+        {back && (
+          <IconButton
+            icon={ArrowLeft}
+            label={t('back')}
+            style={styles.back}
+            onPress={() => (router.canGoBack() ? router.back() : router.replace(back))}
+          />
+        )}
+        <Column grow>
+          <Text variant="title" level={1} numberOfLines={2}>
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="small" color="textMuted" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </Column>
+        {actions}
+      </Row>
+      {toolbar}
+      {layout === 'fill' ? (
+        <Column grow>{children}</Column>
+      ) : (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, width]}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer && (
+        <View style={styles.footer}>
+          <View style={[styles.footerContent, width]}>{footer}</View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, gutter, space }) => ({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  header: { minHeight: 60, paddingHorizontal: gutter, paddingVertical: space.sm },
+  ruled: { borderBottomWidth: 1, borderColor: colors.rule },
+  back: { marginLeft: -space.md },
+  content: { flexGrow: 1, gap: space.xl, padding: gutter, paddingBottom: space.xxl },
+  footer: { borderTopWidth: 1, borderColor: colors.rule },
+  footerContent: { gap: space.sm, paddingHorizontal: gutter, paddingVertical: space.md },
+}));

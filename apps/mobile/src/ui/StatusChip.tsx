@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { Badge } from './Badge';
+import type { Tone } from './tokens';
+
+export const STATUS_TONES = {
+  received: 'accent',
+  accepted: 'warning',
+  assigned: 'info',
+  en_route: 'info',
+  on_site: 'info',
+  passenger_on_board: 'info',
+  completed: 'success',
+  rejected: 'danger',
+  cancelled: 'neutral',
+} satisfies Record<string, Tone>;
+
+export function StatusChip({ status }: { status: keyof typeof STATUS_TONES }) {
+  const { t } = useTranslation();
+  return <Badge label={t(`status.${status}`)} tone={STATUS_TONES[status]} />;
+}

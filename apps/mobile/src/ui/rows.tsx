@@ -1,0 +1,125 @@
+import type { Href } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { Column } from './stacks';
+import { Text } from './Text';
+import { makeStyles } from './theme';
+import { Touchable } from './Touchable';
+
+interface RowContent {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+function Content({ title, subtitle, leading, trailing, muted }: RowContent & { muted?: boolean }) {
+  return (
+    <>
+      {leading}
+      <Column grow>
+        <Text variant="bodyStrong" color={muted ? 'textMuted' : 'text'}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="small" color="textMuted">
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {trailing}
+    </>
+  );
+}
+
+/** A ruled line of a list. One that can be pressed must not hold a button of its own. */
+export function ListRow({ onPress, href, ...content }: RowContent & { onPress?: () => void; href?: Href }) {
+  const styles = useStyles();
+  if (!onPress && !href) {
+    return (
+      <View style={styles.row}>
+        <Content {...content} />
+      </View>
+    );
+  }
+  return (
+    <Touchable onPress={onPress} href={href} style={styles.row}>
+      <Content {...content} />
+      <Icon as={ChevronRight} color="textMuted" />
+    </Touchable>
+  );
+}
+
+interface OptionRowProps extends RowContent {
+  selected: boolean;
+  onPress: () => void;
+  /** Say why in `subtitle` or `trailing`. */
+  disabled?: boolean;
+}
+
+/** One of several choices; put them in a view with `role="radiogroup"`. */
+export function OptionRow({ selected, onPress, disabled, ...content }: OptionRowProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.row, styles.option, selected && styles.selected]}
+      activeStyle={selected ? styles.selected : undefined}
+    >
+      <View style={[styles.radio, selected && styles.radioOn, disabled && styles.radioDisabled]} />
+      <Content {...content} muted={disabled} />
+    </Touchable>
+  );
+}
+
+interface SwitchRowProps extends Omit<RowContent, 'trailing'> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+/** The whole row is the switch, which makes it easy to hit from a cradle. */
+export function SwitchRow({ value, onChange, disabled, ...content }: SwitchRowProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="switch"
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <Content {...content} muted={disabled} />
+      <View style={[styles.track, value && styles.trackOn, disabled && styles.trackDisabled]}>
+        <View style={[styles.thumb, value && styles.thumbOn]} />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, controlHeight, space, radius }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: controlHeight + space.md,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
+  option: { paddingHorizontal: space.md },
+  selected: { backgroundColor: colors.selected },
+  radio: { width: 18, height: 18, borderRadius: 9, borderWidth: 2, borderColor: colors.border },
+  radioOn: { borderWidth: 6, borderColor: colors.text },
+  radioDisabled: { borderColor: colors.rule, backgroundColor: colors.sunken },
+  track: { width: 46, padding: 3, borderWidth: 1, borderColor: colors.border, borderRadius: radius },
+  trackOn: { backgroundColor: colors.accent, borderColor: colors.onAccent, alignItems: 'flex-end' },
+  trackDisabled: { opacity: 0.5 },
+  thumb: { width: 18, height: 18, backgroundColor: colors.border },
+  thumbOn: { backgroundColor: colors.onAccent },
+}));

@@ -1,0 +1,73 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetFooter,
+  BottomSheetScrollView,
+  BottomSheetTextInput,
+  type BottomSheetBackdropProps,
+  type BottomSheetFooterProps,
+} from '@gorhom/bottom-sheet';
+import { createContext, use, type ComponentProps, type ReactNode } from 'react';
+import { TextInput, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../theme';
+import type { PanelProps } from './types';
+
+// The library remounts a footer whose component changes, so its content travels by context instead.
+const PanelContext = createContext<{ footer: ReactNode } | null>(null);
+
+export function BottomPanel({ header, footer, onClose, children }: PanelProps) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <PanelContext value={{ footer }}>
+      <BottomSheet
+        // Otherwise a screen reader takes the whole sheet for one control.
+        accessible={false}
+        enablePanDownToClose
+        keyboardBlurBehavior="restore"
+        topInset={top}
+        onClose={onClose}
+        backdropComponent={Backdrop}
+        footerComponent={Footer}
+        backgroundStyle={styles.background}
+        handleIndicatorStyle={styles.handle}
+      >
+        <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
+          {header}
+          {children}
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </PanelContext>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+function Footer(props: BottomSheetFooterProps) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <BottomSheetFooter {...props}>
+      <View style={[styles.footer, { paddingBottom: bottom }]}>{use(PanelContext)?.footer}</View>
+    </BottomSheetFooter>
+  );
+}
+
+/** A text input that lifts the bottom sheet around it, if there is one, above the keyboard. */
+export function PanelAwareInput(props: ComponentProps<typeof TextInput>) {
+  const Input = use(PanelContext) ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
+  return <Input {...props} />;
+}
+
+const useStyles = makeStyles(({ colors, radius }) => ({
+  background: {
+    backgroundColor: colors.surface,
+    borderRadius: radius,
+    borderTopWidth: 4,
+    borderColor: colors.accent,
+  },
+  handle: { backgroundColor: colors.border, borderRadius: 0 },
+  footer: { backgroundColor: colors.surface },
+}));

@@ -1,0 +1,44 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../theme';
+import type { PanelProps } from './types';
+
+/** A panel in the middle of the window or, when `docked`, along its bottom edge. */
+export function DialogPanel({
+  header,
+  footer,
+  onClose,
+  docked,
+  children,
+}: PanelProps & { docked?: boolean }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.window, docked && styles.dockedWindow]}>
+      {/* Not a Pressable, which would take the keyboard's focus: the close button serves those users. */}
+      <View
+        style={StyleSheet.absoluteFill}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+      />
+      <View style={[styles.panel, docked ? { paddingBottom: bottom } : styles.floating]}>
+        {header}
+        <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+        {footer}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius }) => ({
+  window: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
+  dockedWindow: { justifyContent: 'flex-end' },
+  panel: {
+    width: '100%',
+    maxHeight: '92%',
+    backgroundColor: colors.surface,
+    borderTopWidth: 4,
+    borderTopColor: colors.accent,
+  },
+  floating: { maxWidth: 560, borderRadius: radius, borderWidth: 1, borderColor: colors.rule },
+}));

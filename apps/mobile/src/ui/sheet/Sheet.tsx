@@ -1,0 +1,89 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { IconButton } from '../Button';
+import { Layer } from '../layers';
+import { Column, Row } from '../stacks';
+import { Text } from '../Text';
+import { makeStyles, useLayout } from '../theme';
+import { ToastOutlet } from '../toast';
+import { BottomPanel } from './BottomPanel';
+import { DialogPanel } from './DialogPanel';
+
+interface SheetProps {
+  /** Children are mounted only while it is open, so a form inside starts afresh. */
+  open?: boolean;
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** The buttons, main one last. They stay in view while the content scrolls. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A bottom sheet on a phone, a dialog in a wide window. Escape and Android's back button close it. */
+export function Sheet({ open = true, onClose, title, subtitle, footer, children }: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isWide } = useLayout();
+  if (!open) return null;
+
+  const Panel = isWide ? DialogPanel : BottomPanel;
+  const header = (
+    <Row align="flex-start" style={styles.header}>
+      <Column grow style={styles.titles}>
+        <Text variant="title" level={2}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="small" color="textMuted">
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      <IconButton icon={X} label={t('close')} onPress={onClose} />
+    </Row>
+  );
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.window}>
+        <Layer>
+          <Panel
+            onClose={onClose}
+            header={header}
+            footer={footer && <Column style={[styles.footer, isWide && styles.wideFooter]}>{footer}</Column>}
+          >
+            <Column gap="lg" style={styles.content}>
+              {children}
+            </Column>
+          </Panel>
+          <ToastOutlet />
+        </Layer>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(({ colors, gutter, space }) => ({
+  window: { flex: 1 },
+  header: { paddingLeft: gutter, paddingRight: space.sm, paddingTop: space.md, paddingBottom: space.xs },
+  titles: { paddingTop: 6 },
+  content: { paddingHorizontal: gutter, paddingTop: space.sm, paddingBottom: gutter },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: gutter,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.surface,
+  },
+  wideFooter: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+}));
