@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { because, text } from '../common/fields';
+import { MAX_SEATS, plateKey, Vehicle } from '../orgs/model';
+import { ById, endpoint, pageOf, PageQuery } from './endpoint';
+
+const VehicleDetails = z.object({
+  plate: text(20).refine((plate) => plateKey(plate) !== '', because('required')),
+  model: text(120),
+  seats: z.int().min(1).max(MAX_SEATS),
+  active: z.boolean().optional(),
+});
+
+export const vehiclesApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/vehicles',
+    summary: "List your provider's vehicles",
+    permission: 'providerMember',
+    query: PageQuery,
+    response: pageOf(Vehicle),
+  }),
+  create: endpoint({
+    method: 'POST',
+    path: '/vehicles',
+    summary: 'Add a vehicle',
+    permission: 'providerAdmin',
+    body: VehicleDetails,
+    status: 201,
+    response: Vehicle,
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/vehicles/:id',
+    summary: 'Edit or deactivate a vehicle',
+    permission: 'providerAdmin',
+    params: ById,
+    body: VehicleDetails.partial(),
+    response: Vehicle,
+  }),
+};

@@ -1,0 +1,73 @@
+import type { z } from 'zod';
+
+const MESSAGES = {
+  required: 'is required',
+  invalid: 'is not valid',
+  too_small: 'must be at least {limit}',
+  too_big: 'must be at most {limit}',
+  too_long: 'must have at most {limit} characters',
+  too_many: 'must have at most {limit} items',
+  too_many_decimals: 'must have at most {limit} decimals',
+  not_a_number: 'must be a number',
+  not_whole: 'must be a whole number',
+  bad_characters: 'has characters that cannot be stored',
+  bad_email: 'must be an e-mail address',
+  bad_phone: 'must be a phone number',
+  bad_time_zone: 'must be a time zone such as Europe/Madrid',
+  private_host: 'must be a public https address',
+  before_boarding: 'must not be before the passenger boarded',
+  in_future: 'must not be more than {limit} minutes ahead',
+} as const;
+
+export type FieldErrorCode = keyof typeof MESSAGES;
+
+export interface FieldError {
+  field: string;
+  /** Stable, for translation; `limit` is the number that the message mentions. */
+  code: FieldErrorCode;
+  limit?: number;
+  message: string;
+}
+
+export function fieldError(field: string, code: FieldErrorCode, limit?: number): FieldError {
+  return { field, code, limit, message: `${field} ${MESSAGES[code].replace('{limit}', String(limit))}` };
+}
+
+function classify(issue: z.core.$ZodIssue): [FieldErrorCode, number?] {
+  switch (issue.code) {
+    case 'custom': {
+      const { code = 'invalid', limit } = (issue.params ?? {}) as Partial<FieldError>;
+      return [code, limit];
+    }
+    case 'invalid_type':
+      if (issue.input === undefined || issue.input === null) return ['required'];
+      if (issue.expected === 'int') return ['not_whole'];
+      return [issue.expected === 'number' ? 'not_a_number' : 'invalid'];
+    case 'too_small':
+      return issue.origin === 'string' || issue.origin === 'array'
+        ? ['required']
+        : ['too_small', Number(issue.minimum)];
+    case 'too_big':
+      if (issue.origin === 'string') return ['too_long', Number(issue.maximum)];
+      return [issue.origin === 'array' ? 'too_many' : 'too_big', Number(issue.maximum)];
+    default:
+      return ['invalid'];
+  }
+}
+
+export type Checked<T> = { value: T; errors?: undefined } | { value?: undefined; errors: FieldError[] };
+
+/** Parses input for forms and routes alike, giving the first error of each bad field. */
+export function checkFields<S extends z.ZodType>(schema: S, input: unknown): Checked<z.output<S>> {
+  const parsed = schema.safeParse(input);
+  if (parsed.success) return { value: parsed.data };
+
+  // Only refused input pays for the report that tells a missing field from a wrong one.
+  const issues = schema.safeParse(input, { reportInput: true }).error?.issues ?? [];
+  const errors = new Map<string, FieldError>();
+  for (const issue of issues) {
+    const field = issue.path.map(String).join('.') || 'body';
+    if (!errors.has(field)) errors.set(field, fieldError(field, ...classify(issue)));
+  }
+  return { errors: [...errors.values()] };
+}

@@ -1,0 +1,69 @@
+import type { FieldError } from './field-errors';
+
+/** Every reason for which a request is refused: its HTTP status and what it means. */
+export const REFUSALS = {
+  invalid_request: [400, 'The request is malformed or has a bad field.'],
+  unauthenticated: [401, 'Sign in first.'],
+  wrong_code: [401, 'That code is wrong, used or expired.'],
+  forbidden: [403, 'Your role may not do this.'],
+  not_found: [404, 'There is no such thing.'],
+  version_conflict: [409, 'This job was updated by someone else.'],
+  too_large: [413, 'The request is too large.'],
+  rate_limited: [429, 'Too many requests. Try again shortly.'],
+  internal_error: [500, 'Something went wrong on the server.'],
+  unavailable: [503, 'The service is unavailable. Try again shortly.'],
+
+  idempotency_key_reused: [422, 'This Idempotency-Key was used for a different request.'],
+  limit_reached: [422, 'No more of these can be added.'],
+
+  already_member: [422, 'This person already belongs to an organisation.'],
+  invalid_invite: [422, 'That invite is wrong, used, expired or for another address.'],
+  invalid_link_code: [422, 'No provider has that link code.'],
+  role_mismatch: [422, 'That role does not fit the organisation or the member.'],
+  last_admin: [422, 'An organisation needs at least one admin.'],
+  plate_taken: [422, 'A vehicle with that plate already exists.'],
+  not_linked: [422, 'That provider is not linked to your company.'],
+  on_a_ride: [422, 'A driver cannot go off duty during a ride.'],
+
+  illegal_transition: [422, "The job's status does not allow this."],
+  driver_unavailable: [422, 'That person is not an active driver of this provider.'],
+  driver_off_duty: [422, 'That driver is off duty.'],
+  driver_at_limit: [422, 'That driver already holds the most jobs allowed.'],
+  vehicle_unavailable: [422, 'That is not an active vehicle of this provider.'],
+  not_enough_seats: [422, 'Not enough seats.'],
+  same_vehicle: [422, 'The job already has that vehicle.'],
+  pickup_locked: [422, 'The pickup cannot change once the driver is there.'],
+  edit_window_closed: [422, 'Completion data can be edited for 72 hours only.'],
+  already_forwarded: [422, 'This request has already gone to another provider.'],
+
+  month_closed: [422, 'That month is closed.'],
+  month_not_over: [422, 'That month has not ended yet.'],
+  earlier_month_open: [422, 'An earlier month must be closed first.'],
+} as const satisfies Record<string, readonly [number, string]>;
+
+export type RefusalCode = keyof typeof REFUSALS;
+
+export class Refusal extends Error {
+  readonly status: number;
+
+  constructor(
+    readonly code: RefusalCode,
+    readonly extra: { errors?: FieldError[]; retryAfterSeconds?: number; detail?: string } = {},
+  ) {
+    super(REFUSALS[code][1]);
+    this.status = REFUSALS[code][0];
+  }
+}
+
+export const badFields = (...errors: FieldError[]) => new Refusal('invalid_request', { errors });
+
+/** Enforces a rule that answers with its reason for refusing, or null. */
+export function enforce(reason: RefusalCode | null): void {
+  if (reason) throw new Refusal(reason);
+}
+
+/** A thing that is missing and one that the caller may not see get the same answer. */
+export function found<T>(thing: T | null | undefined): T {
+  if (thing === null || thing === undefined) throw new Refusal('not_found');
+  return thing;
+}

@@ -1,0 +1,82 @@
+import type { RefusalCode } from '../common/refusals';
+import { HOUR, type Instant, msBetween } from '../common/time';
+import type { Actor } from '../orgs/access';
+import type { Job } from './model';
+import { isFinal, isHeld, isRide, type JobStatus } from './status';
+import { canSeeJob } from './visibility';
+
+export const COMPLETION_EDIT_WINDOW_MS = 72 * HOUR;
+
+/** The parts that one actor can play in one job. An owner-driver plays two. */
+type Part = 'operator' | 'dispatcher' | 'driver';
+type Condition = (job: Job) => boolean;
+
+const whenIn =
+  (...statuses: JobStatus[]): Condition =>
+  (job) =>
+    statuses.includes(job.status);
+const whileOpen: Condition = (job) => !isFinal(job.status);
+const whileHeld: Condition = (job) => isHeld(job.status);
+const untilArrival = whenIn('accepted', 'assigned', 'en_route');
+const driverOrOnBehalf = (when: Condition) => ({ driver: when, dispatcher: when });
+
+/** Who may do what to a job, and when. Whatever is not listed is forbidden. */
+const RULES = {
+  accept: { dispatcher: whenIn('received') },
+  reject: { dispatcher: whenIn('received') },
+  assign: { dispatcher: whenIn('accepted', 'assigned', 'en_route', 'on_site') },
+  take: { dispatcher: whenIn('received', 'accepted') },
+  pencil: { dispatcher: whenIn('accepted') },
+  promise: { dispatcher: untilArrival },
+  en_route: driverOrOnBehalf(whenIn('assigned')),
+  on_site: driverOrOnBehalf(whenIn('en_route')),
+  passenger_on_board: driverOrOnBehalf(whenIn('on_site')),
+  complete: driverOrOnBehalf(whenIn('passenger_on_board')),
+  changeVehicle: driverOrOnBehalf(whileHeld),
+  reportNoShow: driverOrOnBehalf(whenIn('on_site')),
+  correctStepTime: { driver: () => true },
+  markSeen: { driver: () => true },
+  editCompletion: { dispatcher: whenIn('completed') },
+  cancel: { operator: whenIn('received', 'accepted', 'assigned'), dispatcher: whileOpen },
+  requestCancel: { operator: (job) => isRide(job.status) },
+  declineCancel: { dispatcher: (job) => whileOpen(job) && job.cancelRequestReason !== null },
+  edit: { operator: whileOpen, dispatcher: whileOpen },
+  movePickup: { operator: (job) => job.status === 'received' || untilArrival(job), dispatcher: untilArrival },
+  forward: { operator: whenIn('received', 'rejected') },
+  shareTracking: { operator: whileOpen, dispatcher: whileOpen },
+} as const satisfies Record<string, Partial<Record<Part, Condition>>>;
+
+export type JobAction = keyof typeof RULES;
+
+function playsPart(actor: Actor, job: Job, part: Part, action: JobAction): boolean {
+  if (part === 'driver') return actor.id !== null && actor.id === job.driverId;
+  // A company's request is the company's to edit.
+  if (action === 'edit' && part === 'dispatcher' && job.assistanceOrgId !== null) return false;
+  if (action === 'take' && !actor.drives) return false;
+  return actor.role === part;
+}
+
+/** Why this actor may not do this to this job now, or null when they may. */
+export function actionRefusal(actor: Actor, job: Job, action: JobAction, now: Instant): RefusalCode | null {
+  if (!canSeeJob(actor, job)) return 'not_found';
+
+  const conditions = (Object.entries(RULES[action]) as [Part, Condition][]).filter(([part]) =>
+    playsPart(actor, job, part, action),
+  );
+  if (conditions.length === 0) return 'forbidden';
+  if (!conditions.some(([, holds]) => holds(job))) {
+    return action === 'movePickup' && !isFinal(job.status) ? 'pickup_locked' : 'illegal_transition';
+  }
+
+  if (action === 'forward' && job.nextJobId !== null) return 'already_forwarded';
+  if (
+    action === 'editCompletion' &&
+    msBetween(job.completion?.enteredAt ?? now, now) > COMPLETION_EDIT_WINDOW_MS
+  ) {
+    return 'edit_window_closed';
+  }
+  return null;
+}
+
+export const mayDo = (actor: Actor, job: Job, action: JobAction, now: Instant): boolean =>
+  actionRefusal(actor, job, action, now) === null;

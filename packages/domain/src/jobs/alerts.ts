@@ -1,0 +1,141 @@
+import { z } from 'zod';
+import { Id, type Language, Timestamp } from '../common/fields';
+import { wallClock } from '../common/time';
+import type { Actor } from '../orgs/access';
+import type { Job, JobEvent } from './model';
+
+type Party = 'dispatchers' | 'operators' | 'driver' | 'formerDriver';
+
+/** Each kind of alert: who gets it, and its title. */
+const KINDS = {
+  new_job: { to: ['dispatchers'], en: 'New job', es: 'Nuevo servicio' },
+  assigned: { to: ['driver'], en: 'Job assigned to you', es: 'Tienes un servicio' },
+  unassigned: { to: ['formerDriver'], en: 'Job reassigned', es: 'Servicio reasignado' },
+  rejected: { to: ['operators'], en: 'Request rejected', es: 'Solicitud rechazada' },
+  cancelled: { to: ['driver', 'dispatchers'], en: 'Job cancelled', es: 'Servicio cancelado' },
+  cancelled_by_provider: {
+    to: ['operators'],
+    en: 'Cancelled by the provider',
+    es: 'Cancelado por el proveedor',
+  },
+  edited: { to: ['driver', 'dispatchers'], en: 'Job changed', es: 'Servicio modificado' },
+  vehicle_changed: { to: ['driver'], en: 'Vehicle changed', es: 'Cambio de vehículo' },
+  cancel_requested: { to: ['dispatchers'], en: 'Cancellation requested', es: 'Piden cancelar un servicio' },
+  cancel_declined: { to: ['operators'], en: 'Cancellation declined', es: 'Cancelación denegada' },
+  no_show: { to: ['dispatchers'], en: 'Passenger not there', es: 'El pasajero no aparece' },
+  late_report: { to: ['dispatchers'], en: 'Late report from a driver', es: 'Parte tardío de un conductor' },
+  pickup_suggested: {
+    to: ['dispatchers', 'operators'],
+    en: 'The passenger sent their position',
+    es: 'El pasajero ha enviado su ubicación',
+  },
+  still_waiting: { to: ['dispatchers'], en: 'A job is still waiting', es: 'Un servicio sigue esperando' },
+  unanswered: { to: ['operators'], en: 'No answer from the provider', es: 'El proveedor no responde' },
+  due_without_driver: {
+    to: ['dispatchers'],
+    en: 'Due soon with no driver',
+    es: 'Servicio próximo sin conductor',
+  },
+  unseen: {
+    to: ['dispatchers'],
+    en: 'The driver has not seen the job',
+    es: 'El conductor no ha visto el servicio',
+  },
+  promise_passed: {
+    to: ['dispatchers', 'operators'],
+    en: 'Arrival time has passed',
+    es: 'Ha pasado la hora de llegada',
+  },
+} as const satisfies Record<string, { to: Party[] } & Record<Language, string>>;
+
+export type AlertKind = keyof typeof KINDS;
+
+/** The same id arrives by socket, by polling and by push, so a device shows it once. */
+export const Alert = z.object({
+  id: Id,
+  kind: z.enum(Object.keys(KINDS) as AlertKind[]),
+  jobId: Id,
+  scheduledAt: Timestamp,
+  pickupAddress: z.string(),
+  createdAt: Timestamp,
+});
+export type Alert = z.infer<typeof Alert>;
+
+/** In one organisation: everyone with `role`, and `memberId`, but never the one who caused it. */
+export interface Audience {
+  orgId: string;
+  role: 'dispatcher' | 'operator' | null;
+  memberId: string | null;
+  exceptMemberId: string | null;
+}
+
+export const isInAudience = (member: Pick<Actor, 'id' | 'orgId' | 'role'>, audience: Audience): boolean =>
+  member.orgId === audience.orgId &&
+  member.id !== audience.exceptMemberId &&
+  (member.role === audience.role || member.id === audience.memberId);
+
+export function audiencesOf(
+  kind: AlertKind,
+  job: Job,
+  {
+    causedBy = null,
+    formerDriverId = null,
+  }: { causedBy?: string | null; formerDriverId?: string | null } = {},
+): Audience[] {
+  const to: readonly Party[] = KINDS[kind].to;
+  const driverId = to.includes('formerDriver') ? formerDriverId : to.includes('driver') ? job.driverId : null;
+  const memberId = driverId === causedBy ? null : driverId;
+  const role = to.includes('dispatchers') ? 'dispatcher' : null;
+
+  const audiences: Audience[] = [];
+  if (role || memberId)
+    audiences.push({ orgId: job.providerOrgId, role, memberId, exceptMemberId: causedBy });
+  if (to.includes('operators') && job.assistanceOrgId) {
+    audiences.push({
+      orgId: job.assistanceOrgId,
+      role: 'operator',
+      memberId: null,
+      exceptMemberId: causedBy,
+    });
+  }
+  return audiences;
+}
+
+const KINDS_BY_EVENT: Partial<Record<JobEvent['type'], AlertKind[]>> = {
+  edit: ['edited'],
+  vehicle_change: ['vehicle_changed'],
+  cancel_request: ['cancel_requested'],
+  cancel_request_declined: ['cancel_declined'],
+  no_show: ['no_show'],
+  late_report: ['late_report'],
+  pickup_suggestion: ['pickup_suggested'],
+};
+
+export function alertKindsOf(
+  event: Pick<JobEvent, 'type' | 'toValue'>,
+  before: Job | null,
+  after: Job,
+): AlertKind[] {
+  if (event.type === 'assignment') {
+    return before?.driverId && before.driverId !== after.driverId ? ['assigned', 'unassigned'] : ['assigned'];
+  }
+  if (event.type !== 'status') return KINDS_BY_EVENT[event.type] ?? [];
+  if (event.toValue === 'received') return ['new_job'];
+  if (event.toValue === 'rejected') return ['rejected'];
+  if (event.toValue !== 'cancelled') return [];
+  return after.cancelledBy === 'dispatcher' ? ['cancelled', 'cancelled_by_provider'] : ['cancelled'];
+}
+
+const PICKUP: Record<Language, string> = { en: 'Pickup', es: 'Recogida' };
+
+/** Alerts show on locked screens, so they never carry the passenger's name or phone. */
+export function alertText(
+  alert: Alert,
+  language: Language,
+  timeZone: string,
+): { title: string; body: string } {
+  const { date, time } = wallClock(alert.scheduledAt, timeZone);
+  const isToday = date === wallClock(alert.createdAt, timeZone).date;
+  const when = isToday ? time : `${date.slice(8)}/${date.slice(5, 7)} ${time}`;
+  return { title: KINDS[alert.kind][language], body: `${PICKUP[language]} ${when} – ${alert.pickupAddress}` };
+}

@@ -1,0 +1,122 @@
+import type { TariffTerms } from '../../billing/tariff';
+import { badFields } from '../../common/refusals';
+import { fieldError } from '../../common/field-errors';
+import { later } from '../../common/time';
+import type { Organisation } from '../../orgs/model';
+import type { RequestDetails } from '../inputs';
+import type { JobRecord } from '../model';
+import { type Act, changed, eventOf, type JobChange, moveTo, permit } from './change';
+
+export interface Order {
+  id: string;
+  provider: Organisation;
+  /** An assistance company, or the name of whoever phoned the provider. */
+  customer: Organisation | string;
+  tariff: TariffTerms | null;
+}
+
+export function createJob(
+  act: Act,
+  { id, provider, customer, tariff }: Order,
+  details: RequestDetails,
+): JobChange {
+  const { now } = act;
+  const phonedIn = typeof customer === 'string';
+  const job: JobRecord = {
+    id,
+    assistanceOrgId: phonedIn ? null : customer.id,
+    customerName: phonedIn ? customer : customer.name,
+    customerTaxId: phonedIn ? '' : customer.taxId,
+    providerOrgId: provider.id,
+    providerName: provider.name,
+    providerTaxId: provider.taxId,
+    timeZone: provider.timeZone,
+
+    caseRef: details.caseRef,
+    clientName: details.clientName,
+    clientPhone: details.clientPhone,
+    pickupAddress: details.pickupAddress,
+    pickupLat: details.pickupLat,
+    pickupLng: details.pickupLng,
+    destAddress: details.destAddress,
+    destLat: details.destLat,
+    destLng: details.destLng,
+    scheduledAt: details.scheduledAt ?? now,
+    passengers: details.passengers,
+    notes: details.notes ?? '',
+    needs: [...new Set(details.needs)],
+    capEur: details.capEur ?? null,
+    capKm: details.capKm ?? null,
+    tariff,
+
+    status: phonedIn ? 'accepted' : 'received',
+    statusAt: now,
+    driverId: null,
+    driverName: null,
+    vehicleId: null,
+    vehiclePlate: null,
+    vehicleModel: null,
+    pencilledDriverId: null,
+    formerDriverIds: [],
+    promisedAt: null,
+    acceptedAt: phonedIn ? now : null,
+    assignedAt: null,
+    enRouteAt: null,
+    onSiteAt: null,
+    boardedAt: null,
+    closedAt: null,
+
+    rejectReason: null,
+    cancelReason: null,
+    cancelledBy: null,
+    cancelOutcome: null,
+    cancelChargeEur: null,
+    cancelRequestReason: null,
+    noShowAt: null,
+
+    previousJobId: null,
+    nextJobId: null,
+    triedProviderIds: [],
+
+    completion: null,
+    createdAt: now,
+    updatedAt: now,
+    version: 1,
+  };
+  return { before: null, after: job, patch: null, events: [eventOf(act, 'status', { toValue: job.status })] };
+}
+
+/** All that the first provider is told, since providers never learn of each other. */
+export const WITHDRAWN = 'withdrawn';
+
+/**
+ * Ends a request at one provider and opens it at another. Stored together, so a provider that accepts
+ * at the same instant either wins, and nothing is forwarded, or gets a version conflict.
+ */
+export function forwardJob(
+  act: Act,
+  job: JobRecord,
+  order: Order,
+  version: number,
+): [ended: JobChange, opened: JobChange] {
+  permit(act, job, 'forward', version);
+  if (order.provider.id === job.providerOrgId) throw badFields(fieldError('providerOrgId', 'invalid'));
+
+  const forwarded = eventOf(act, 'forward', { fromValue: job.providerName, toValue: order.provider.name });
+  const link = { nextJobId: order.id };
+  const withdrawal = moveTo(act, job, 'cancelled', { reason: WITHDRAWN, at: later(act.now, job.statusAt) });
+  const ended =
+    job.status === 'rejected'
+      ? changed(act, job, link, forwarded)
+      : changed(
+          act,
+          job,
+          { ...link, ...withdrawal.patch, cancelReason: WITHDRAWN, cancelledBy: 'operator' },
+          withdrawal.event,
+          forwarded,
+        );
+
+  const opened = createJob(act, order, { ...job, scheduledAt: later(job.scheduledAt, act.now) });
+  const chain = { previousJobId: job.id, triedProviderIds: [...job.triedProviderIds, job.providerOrgId] };
+  return [ended, { ...opened, after: { ...opened.after, ...chain }, events: [...opened.events, forwarded] }];
+}

@@ -1,0 +1,126 @@
+import { z } from 'zod';
+import { Euros, Id, Latitude, Longitude, optionalText, Phone, text, Timestamp } from '../common/fields';
+import { MAX_SEATS } from '../orgs/model';
+import { DriverStep, JobStatus } from './status';
+
+export const Need = z.enum(['child_seat', 'wheelchair', 'pet', 'luggage']);
+export type Need = z.infer<typeof Need>;
+
+export const CancelOutcome = z.enum(['no_show', 'late_cancellation']);
+export type CancelOutcome = z.infer<typeof CancelOutcome>;
+
+export const MAX_DISTANCE_KM = 2000;
+export const SIGNATURE_BOX = { width: 600, height: 200, maxLength: 20_000 } as const;
+
+const Kilometres = z
+  .number()
+  .min(0)
+  .max(MAX_DISTANCE_KM)
+  .overwrite((km) => Math.round(km * 1000) / 1000);
+const Notes = optionalText(4000);
+const Reason = text(500);
+const version = z.int32().min(0).describe("The job's version when the caller last saw it.");
+
+/** When and where a button was tapped. */
+const tap = { at: Timestamp.nullish(), lat: Latitude.nullish(), lng: Longitude.nullish() };
+export type Tap = z.infer<z.ZodObject<typeof tap>>;
+
+export const RequestDetails = z.object({
+  caseRef: text(80),
+  clientName: text(200),
+  clientPhone: Phone,
+  pickupAddress: text(500),
+  pickupLat: Latitude,
+  pickupLng: Longitude,
+  destAddress: text(500),
+  destLat: Latitude,
+  destLng: Longitude,
+  passengers: z.int().min(1).max(MAX_SEATS),
+  scheduledAt: Timestamp.nullish().describe('Left out means now.'),
+  notes: Notes.optional(),
+  needs: z.array(Need).max(Need.options.length).optional(),
+  capEur: Euros.nullish().describe("The policy's cap on the fare."),
+  capKm: Kilometres.nullish().describe("The policy's cap on the distance."),
+});
+export type RequestDetails = z.infer<typeof RequestDetails>;
+
+export const NewRequest = RequestDetails.extend({ providerOrgId: Id });
+export type NewRequest = z.infer<typeof NewRequest>;
+
+export const PhoneInJob = RequestDetails.extend({
+  customerName: text(200),
+  caseRef: optionalText(80).default(''),
+});
+export type PhoneInJob = z.infer<typeof PhoneInJob>;
+
+export const RequestEdit = RequestDetails.partial().extend({ version });
+export type RequestEdit = z.infer<typeof RequestEdit>;
+
+export const Advance = z.object({
+  toStatus: JobStatus,
+  version,
+  ...tap,
+  reason: optionalText(500).nullish().describe('Required to reject or cancel.'),
+  promisedAt: Timestamp.nullish().describe('When accepting: the promised arrival time.'),
+  outcome: CancelOutcome.nullish().describe('When a dispatcher cancels.'),
+  chargeEur: Euros.nullish().describe('When a dispatcher cancels with an outcome.'),
+});
+export type Advance = z.infer<typeof Advance>;
+
+export const Assignment = z.object({ driverId: Id, vehicleId: Id, version, promisedAt: Timestamp.nullish() });
+export type Assignment = z.infer<typeof Assignment>;
+
+export const Take = Assignment.omit({ driverId: true }).partial({ vehicleId: true });
+export type Take = z.infer<typeof Take>;
+
+export const VehicleChange = z.object({ vehicleId: Id, reason: Reason, version });
+export const Pencilling = z.object({ driverId: Id.nullable(), version });
+export const ArrivalPromise = z.object({ promisedAt: Timestamp.nullable(), version });
+export const Forwarding = z.object({ providerOrgId: Id, version });
+export const CancelRequest = z.object({ reason: Reason, version });
+export const Versioned = z.object({ version });
+
+export const NoShowReport = z.object({ version, ...tap, reason: optionalText(500).nullish() });
+export type NoShowReport = z.infer<typeof NoShowReport>;
+
+export const StepTime = z.object({ toStatus: DriverStep, at: Timestamp });
+export type StepTime = z.infer<typeof StepTime>;
+
+export const CompletionData = z.object({
+  dropoffAt: Timestamp,
+  distanceKm: Kilometres,
+  waitingMin: z.int().min(0).max(1440),
+  tollsEur: Euros,
+  fareEur: Euros.describe('Includes waiting and VAT, not tolls.'),
+  signedBy: text(200),
+  notes: Notes.optional(),
+});
+export type CompletionData = z.infer<typeof CompletionData>;
+
+export const NewCompletion = CompletionData.extend({
+  version,
+  ...tap,
+  gpsKm: Kilometres.nullish().describe('As measured by the phone.'),
+  signature: z
+    .string()
+    .max(SIGNATURE_BOX.maxLength)
+    .regex(/^[MLQ\d .,-]*$/)
+    .nullish()
+    .describe('SVG path data (M, L and Q) in a 600 × 200 box.'),
+});
+export type NewCompletion = z.infer<typeof NewCompletion>;
+
+export const CompletionEdit = CompletionData.partial().extend({
+  version,
+  reason: optionalText(500).nullish(),
+});
+export type CompletionEdit = z.infer<typeof CompletionEdit>;
+
+export const LateReport = z.object({
+  toStatus: JobStatus.optional().describe('The step that was tapped.'),
+  noShow: z.boolean().optional(),
+  ...tap,
+  reason: optionalText(500).nullish(),
+  completion: CompletionData.partial().optional().describe('What was typed into the completion form.'),
+});
+export type LateReport = z.infer<typeof LateReport>;

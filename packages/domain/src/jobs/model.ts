@@ -1,0 +1,157 @@
+import { z } from 'zod';
+import { TariffTerms } from '../billing/tariff';
+import { Id, Timestamp } from '../common/fields';
+import { Role } from '../orgs/model';
+import { CancelOutcome, LateReport, Need } from './inputs';
+import { JobStatus } from './status';
+
+export const Completion = z.object({
+  jobId: Id,
+  dropoffAt: Timestamp,
+  distanceKm: z.number(),
+  gpsKm: z.number().nullable(),
+  waitingMin: z.int(),
+  tollsEur: z.number(),
+  fareEur: z.number(),
+  signedBy: z.string(),
+  notes: z.string(),
+  enteredBy: Id,
+  enteredAt: Timestamp.describe('When the server received it; the 72 hours for edits count from here.'),
+});
+export type Completion = z.infer<typeof Completion>;
+
+const maybeText = z.string().nullable();
+const maybeTime = Timestamp.nullable();
+
+/** Names, tax IDs, the plate and the tariff are copies: later edits elsewhere rewrite no job. */
+export const Job = z.object({
+  id: Id,
+  assistanceOrgId: Id.nullable().describe('Null when the provider typed the job in from a phone call.'),
+  customerName: z.string().describe('The assistance company, or the customer who phoned.'),
+  customerTaxId: z.string(),
+  providerOrgId: Id,
+  providerName: z.string(),
+  providerTaxId: z.string(),
+  timeZone: z.string().describe("The provider's."),
+
+  caseRef: z.string(),
+  clientName: z.string(),
+  clientPhone: z.string(),
+  pickupAddress: z.string(),
+  pickupLat: z.number(),
+  pickupLng: z.number(),
+  destAddress: z.string(),
+  destLat: z.number(),
+  destLng: z.number(),
+  scheduledAt: Timestamp,
+  passengers: z.int(),
+  notes: z.string(),
+  needs: z.array(Need),
+  capEur: z.number().nullable(),
+  capKm: z.number().nullable(),
+  tariff: TariffTerms.nullable(),
+
+  status: JobStatus,
+  statusAt: Timestamp.describe('When the job took this status.'),
+  driverId: Id.nullable(),
+  driverName: maybeText,
+  vehicleId: Id.nullable(),
+  vehiclePlate: maybeText,
+  vehicleModel: maybeText,
+  pencilledDriverId: Id.nullable().describe('Shown to the provider only.'),
+  promisedAt: maybeTime,
+  acceptedAt: maybeTime,
+  assignedAt: maybeTime,
+  enRouteAt: maybeTime,
+  onSiteAt: maybeTime,
+  boardedAt: maybeTime,
+  closedAt: maybeTime.describe('When the server learnt that the job had ended.'),
+
+  rejectReason: maybeText,
+  cancelReason: maybeText,
+  cancelledBy: Role.nullable().describe('The last status event names the person.'),
+  cancelOutcome: CancelOutcome.nullable(),
+  cancelChargeEur: z.number().nullable(),
+  cancelRequestReason: maybeText.describe("Set while the operator's request to cancel awaits an answer."),
+  noShowAt: maybeTime.describe('When the driver reported that nobody came.'),
+
+  previousJobId: Id.nullable().describe(
+    'The same request at an earlier provider. Shown to the company only.',
+  ),
+  nextJobId: Id.nullable().describe('The same request at the next provider. Shown to the company only.'),
+  triedProviderIds: z.array(Id).describe('Earlier providers of this request. Shown to the company only.'),
+
+  completion: Completion.nullable(),
+  createdAt: Timestamp,
+  updatedAt: Timestamp,
+  version: z.int(),
+});
+export type Job = z.infer<typeof Job>;
+
+/** A job as stored, before `jobAsSeenBy` takes out what one side may not see. */
+export interface JobRecord extends Job {
+  formerDriverIds: string[];
+}
+
+const FieldValue = z.union([z.string(), z.number(), z.array(z.string()), z.null()]);
+
+export const FieldChange = z.object({ field: z.string(), from: FieldValue, to: FieldValue });
+export type FieldChange = z.infer<typeof FieldChange>;
+
+export const JobEvent = z.object({
+  id: Id,
+  jobId: Id,
+  type: z.enum([
+    'status',
+    'assignment',
+    'vehicle_change',
+    'completion_edit',
+    'edit',
+    'promise',
+    'pencil',
+    'cancel_request',
+    'cancel_request_declined',
+    'no_show',
+    'step_time',
+    'forward',
+    'erasure',
+    'seen',
+    'late_report',
+    'pickup_suggestion',
+  ]),
+  fromValue: maybeText.describe("A status, a driver's name, a plate or a time, by type."),
+  toValue: maybeText,
+  reason: maybeText,
+  actorId: Id.nullable().describe('Null for the server and the passenger.'),
+  actorName: z.string(),
+  actorRole: Role.nullable(),
+  onBehalf: z.boolean().describe('A dispatcher took this step for the driver.'),
+  at: Timestamp,
+  claimedAt: maybeTime.describe("The device's own time for it."),
+  receivedAt: Timestamp,
+  timeFlag: z.enum(['before_previous', 'in_future']).nullable().describe('Why `at` is not the time claimed.'),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  details: z
+    .object({
+      changes: z.array(FieldChange).optional(),
+      report: LateReport.pick({ noShow: true, completion: true }).optional(),
+    })
+    .nullable(),
+});
+export type JobEvent = z.infer<typeof JobEvent>;
+
+export const JobDetail = Job.extend({
+  events: z.array(JobEvent).describe('Oldest first.'),
+  signature: maybeText,
+});
+export type JobDetail = z.infer<typeof JobDetail>;
+
+export const pickupOf = (job: Pick<Job, 'pickupLat' | 'pickupLng'>) => ({
+  lat: job.pickupLat,
+  lng: job.pickupLng,
+});
+export const destinationOf = (job: Pick<Job, 'destLat' | 'destLng'>) => ({
+  lat: job.destLat,
+  lng: job.destLng,
+});

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+export const JobStatus = z.enum([
+  'received',
+  'accepted',
+  'rejected',
+  'assigned',
+  'en_route',
+  'on_site',
+  'passenger_on_board',
+  'completed',
+  'cancelled',
+]);
+export type JobStatus = z.infer<typeof JobStatus>;
+
+/** The steps that a driver takes with one tap. */
+export const DriverStep = z.enum(['en_route', 'on_site', 'passenger_on_board']);
+export type DriverStep = z.infer<typeof DriverStep>;
+
+/** The Inbox's tabs. */
+export type Stage = 'incoming' | 'active' | 'done';
+
+/** From setting off until the job ends: the only time when a driver is tracked by default. */
+export const isRide = (status: JobStatus): status is DriverStep =>
+  status === 'en_route' || status === 'on_site' || status === 'passenger_on_board';
+
+/** The statuses that count towards a driver's limit. */
+export const isHeld = (status: JobStatus): boolean => status === 'assigned' || isRide(status);
+
+export const isFinal = (status: JobStatus): boolean =>
+  status === 'completed' || status === 'rejected' || status === 'cancelled';
+
+export function stageOf(status: JobStatus): Stage {
+  if (status === 'received') return 'incoming';
+  return isFinal(status) ? 'done' : 'active';
+}
+
+const NEXT_STEP: Partial<Record<JobStatus, DriverStep | 'completed'>> = {
+  assigned: 'en_route',
+  en_route: 'on_site',
+  on_site: 'passenger_on_board',
+  passenger_on_board: 'completed',
+};
+
+export const nextStep = (status: JobStatus): DriverStep | 'completed' | null => NEXT_STEP[status] ?? null;
+
+/** The job's field that holds the time of each step. */
+export const STEP_TIME = {
+  en_route: 'enRouteAt',
+  on_site: 'onSiteAt',
+  passenger_on_board: 'boardedAt',
+} as const satisfies Record<DriverStep, string>;

@@ -1,0 +1,66 @@
+import type { Actor } from '../orgs/access';
+import type { Job, JobEvent, JobRecord } from './model';
+import { isRide } from './status';
+
+type Viewer = Pick<Actor, 'id' | 'orgId' | 'role'>;
+type Parties = Pick<Job, 'assistanceOrgId' | 'providerOrgId' | 'driverId'>;
+
+export type Side = 'assistance' | 'provider';
+
+export const sideOf = ({ role }: Pick<Actor, 'role'>): Side =>
+  role === 'operator' ? 'assistance' : 'provider';
+
+export function canSeeJob(viewer: Viewer, job: Parties): boolean {
+  switch (viewer.role) {
+    case 'operator':
+      return job.assistanceOrgId === viewer.orgId;
+    case 'dispatcher':
+      return job.providerOrgId === viewer.orgId;
+    case 'driver':
+      return job.providerOrgId === viewer.orgId && job.driverId === viewer.id;
+  }
+}
+
+export const onceHeld = (memberId: string, job: JobRecord): boolean =>
+  job.driverId === memberId || job.formerDriverIds.includes(memberId);
+
+/** Providers never learn of each other, and a provider's planning is its own. */
+export function jobAsSeenBy(side: Side, { formerDriverIds: _private, ...job }: JobRecord): Job {
+  return side === 'provider'
+    ? { ...job, previousJobId: null, nextJobId: null, triedProviderIds: [] }
+    : { ...job, pencilledDriverId: null };
+}
+
+/** A ride often starts at the driver's home, so the company sees where the driver is only while it lasts. */
+export const canSeeDriverPosition = (viewer: Viewer, job: Parties & Pick<Job, 'status'>): boolean =>
+  canSeeJob(viewer, job) && (sideOf(viewer) === 'provider' || isRide(job.status));
+
+const PRIVATE_EVENTS: Record<Side, readonly JobEvent['type'][]> = {
+  assistance: ['forward'],
+  provider: ['pencil', 'seen', 'late_report'],
+};
+
+function canSeePlaceOf(viewer: Viewer, job: Job, event: JobEvent): boolean {
+  if (event.type === 'pickup_suggestion' || event.actorId === viewer.id) return true;
+  switch (viewer.role) {
+    case 'dispatcher':
+      return event.actorRole !== 'operator';
+    case 'operator':
+      return (
+        canSeeDriverPosition(viewer, job) &&
+        event.actorId === job.driverId &&
+        job.enRouteAt !== null &&
+        event.at >= job.enRouteAt &&
+        event.toValue !== 'accepted'
+      );
+    case 'driver':
+      return false;
+  }
+}
+
+export function timelineAsSeenBy(viewer: Viewer, job: Job, events: JobEvent[]): JobEvent[] {
+  const hidden = PRIVATE_EVENTS[sideOf(viewer) === 'provider' ? 'assistance' : 'provider'];
+  return events
+    .filter((event) => !hidden.includes(event.type))
+    .map((event) => (canSeePlaceOf(viewer, job, event) ? event : { ...event, lat: null, lng: null }));
+}

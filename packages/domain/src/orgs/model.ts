@@ -1,0 +1,75 @@
+import { z } from 'zod';
+import { Id, Timestamp } from '../common/fields';
+
+export const DEFAULT_TIME_ZONE = 'Europe/Madrid';
+export const MAX_SEATS = 8;
+
+export const OrganisationType = z.enum(['assistance', 'provider']);
+export type OrganisationType = z.infer<typeof OrganisationType>;
+
+export const Role = z.enum(['operator', 'dispatcher', 'driver']);
+export type Role = z.infer<typeof Role>;
+
+export const Organisation = z.object({
+  id: Id,
+  type: OrganisationType,
+  name: z.string(),
+  taxId: z.string(),
+  phone: z.string(),
+  timeZone: z.string(),
+  areaLat: z.number().nullable().describe('The middle of its recent pickups; address search prefers it.'),
+  areaLng: z.number().nullable(),
+  createdAt: Timestamp,
+});
+export type Organisation = z.infer<typeof Organisation>;
+
+export const Member = z.object({
+  id: Id,
+  userId: Id,
+  orgId: Id,
+  email: z.string(),
+  role: Role,
+  isAdmin: z.boolean(),
+  drives: z.boolean().describe('True for every driver, and for a dispatcher who also drives.'),
+  displayName: z.string(),
+  phone: z.string(),
+  onDuty: z.boolean(),
+  defaultVehicleId: Id.nullable(),
+  active: z.boolean(),
+});
+export type Member = z.infer<typeof Member>;
+
+export const Invite = z.object({
+  id: Id,
+  code: z.string().optional().describe('Only in the answer that creates the invite.'),
+  orgId: Id,
+  role: Role,
+  email: z.string(),
+  expiresAt: Timestamp,
+  usedAt: Timestamp.nullable(),
+});
+export type Invite = z.infer<typeof Invite>;
+
+export const Vehicle = z.object({
+  id: Id,
+  orgId: Id,
+  plate: z.string(),
+  model: z.string(),
+  seats: z.int().describe('Passenger seats.'),
+  active: z.boolean(),
+});
+export type Vehicle = z.infer<typeof Vehicle>;
+
+export const ProviderLink = z.object({
+  assistanceOrgId: Id,
+  assistanceName: z.string(),
+  assistancePhone: z.string(),
+  providerOrgId: Id,
+  providerName: z.string(),
+  providerPhone: z.string(),
+  active: z.boolean(),
+});
+export type ProviderLink = z.infer<typeof ProviderLink>;
+
+/** Two plates are the same when they differ only in case, spaces and dashes. */
+export const plateKey = (plate: string): string => plate.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase();
