@@ -1,5 +1,6 @@
 import { errors } from './en/errors';
 import { i18n } from './index';
+import { formatsFor } from './use-format';
 
 const isKeyOf = <Catalogue extends object>(catalogue: Catalogue, key: unknown): key is keyof Catalogue =>
   typeof key === 'string' && Object.hasOwn(catalogue, key);
@@ -10,8 +11,8 @@ export function errorText(error: unknown) {
   return i18n.t(isKeyOf(errors.refusal, code) ? `errors:refusal.${code}` : 'errors:unexpected');
 }
 
-/** Words for a field's error code. A message that is not a code has been translated already. */
-export function fieldErrorText(code = '') {
-  if (isKeyOf(errors.field, code)) return i18n.t(`errors:field.${code}`);
-  return code.includes(' ') ? code : i18n.t('errors:field.invalid');
+/** Words for a field's error code and the limit that it mentions. Any other text is taken as translated. */
+export function fieldErrorText(code = 'invalid', limit = 0) {
+  if (!isKeyOf(errors.field, code)) return code;
+  return i18n.t(`errors:field.${code}`, { limit: formatsFor(i18n.language).number(limit) });
 }

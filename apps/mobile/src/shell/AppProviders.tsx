@@ -1,22 +1,22 @@
 import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import '@/i18n';
 import { ThemeProvider } from '@/ui';
 import { fontFiles } from '@/ui/font-files';
-import { ToastOutlet } from '@/ui/toast';
+import { GestureRoot } from '@/ui/GestureRoot';
+import { PageToasts } from '@/ui/toast/toaster';
 
 export function AppProviders({ children }: { children: ReactNode }) {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   if (!fontsLoaded && !fontError) return null;
   return (
-    <GestureHandlerRootView>
+    <GestureRoot style={{ flex: 1 }}>
       <ThemeProvider scheme={scheme}>
         {children}
-        <ToastOutlet />
+        <PageToasts />
       </ThemeProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -1,3 +1,4 @@
+import type { JobStatus } from '@taxi/domain/jobs/status';
 import { useTranslation } from 'react-i18next';
 import { Badge } from './Badge';
 import type { Tone } from './tokens';
@@ -12,9 +13,9 @@ export const STATUS_TONES = {
   completed: 'success',
   rejected: 'danger',
   cancelled: 'neutral',
-} satisfies Record<string, Tone>;
+} satisfies Record<JobStatus, Tone>;
 
-export function StatusChip({ status }: { status: keyof typeof STATUS_TONES }) {
+export function StatusChip({ status }: { status: JobStatus }) {
   const { t } = useTranslation();
   return <Badge label={t(`status.${status}`)} tone={STATUS_TONES[status]} />;
 }

@@ -1,4 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { toNestErrors } from '@hookform/resolvers';
+import { checkFields, type FieldError } from '@taxi/domain/common/field-errors';
 import {
   get,
   useForm,
@@ -8,14 +9,25 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { toastError } from '../toast';
+import { fieldErrorText } from '@/i18n/error-text';
+import { toastError } from '../toast/toast-error';
 
-/** A form checked by the same schema as the server's. Errors show on submit, then follow the typing. */
+const inWords = ({ code, limit }: FieldError) => ({ type: code, message: fieldErrorText(code, limit) });
+
+/** A form checked exactly as the server checks it. Errors show on submit, then follow the typing. */
 export function useZodForm<Values extends FieldValues, Output>(
   schema: z.ZodType<Output, Values>,
   defaultValues: NoInfer<DefaultValues<Values>>,
 ) {
-  return useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  return useForm<Values, unknown, Output>({
+    defaultValues,
+    resolver(values, _context, options) {
+      const checked = checkFields(schema, values);
+      if (!checked.errors) return { values: checked.value, errors: {} };
+      const byField = Object.fromEntries(checked.errors.map((error) => [error.field, inWords(error)]));
+      return { values: {}, errors: toNestErrors(byField, options) };
+    },
+  });
 }
 
 /** Puts the server's field errors beside their fields. Any other failure becomes a toast. */
@@ -23,10 +35,10 @@ export function showSaveError<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   error: unknown,
 ) {
-  const fieldErrors = (error as { errors?: { field: string; code: string }[] }).errors ?? [];
+  const fieldErrors = (error as { errors?: FieldError[] }).errors ?? [];
   const inThisForm = fieldErrors.filter(({ field }) => get(form.getValues(), field) !== undefined);
-  inThisForm.forEach(({ field, code }, index) =>
-    form.setError(field as FieldPath<Values>, { message: code }, { shouldFocus: index === 0 }),
+  inThisForm.forEach((fieldError, index) =>
+    form.setError(fieldError.field as FieldPath<Values>, inWords(fieldError), { shouldFocus: index === 0 }),
   );
   if (inThisForm.length === 0) toastError(error);
 }

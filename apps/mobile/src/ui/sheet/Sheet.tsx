@@ -2,13 +2,13 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { IconButton } from '../Button';
+import { GestureRoot } from '../GestureRoot';
 import { Layer } from '../layers';
 import { Column, Row } from '../stacks';
 import { Text } from '../Text';
 import { makeStyles, useLayout } from '../theme';
-import { ToastOutlet } from '../toast';
+import { SheetToasts } from '../toast/toaster';
 import { BottomPanel } from './BottomPanel';
 import { DialogPanel } from './DialogPanel';
 
@@ -54,7 +54,7 @@ export function Sheet({ open = true, onClose, title, subtitle, footer, children 
       aria-label={title}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.window}>
+      <GestureRoot style={styles.window}>
         <Layer>
           <Panel
             onClose={onClose}
@@ -65,9 +65,9 @@ export function Sheet({ open = true, onClose, title, subtitle, footer, children 
               {children}
             </Column>
           </Panel>
-          <ToastOutlet />
+          <SheetToasts />
         </Layer>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }
