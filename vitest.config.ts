@@ -13,7 +13,7 @@ export default defineConfig({
       // Screens are *.test.tsx, and run under jest-expo.
       {
         name: 'unit',
-        include: ['packages/*/src/**/*.test.ts', 'apps/mobile/{src,service-worker}/**/*.test.ts'],
+        include: ['packages/*/src/**/*.test.ts', 'apps/mobile/{src,test,service-worker}/**/*.test.ts'],
       },
       { name: 'embedded', include: serverTests },
       ...(findPostgres()

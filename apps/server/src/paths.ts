@@ -1,0 +1,10 @@
+import { fileURLToPath } from 'node:url';
+
+// This file and the bundle both lie one folder below apps/server, so the same paths hold in the installed package.
+const fromServerFolder = (path: string) => fileURLToPath(new URL(`../${path}`, import.meta.url));
+
+export const webAppFolder = fromServerFolder('../mobile/dist/web');
+export const passengerPageFolder = fromServerFolder('../passenger/dist');
+
+/** A file that the server reads at run time, from apps/server/assets. */
+export const assetPath = (name: string) => fromServerFolder(`assets/${name}`);

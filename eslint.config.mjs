@@ -1,0 +1,127 @@
+import js from '@eslint/js';
+import importPlugin from 'eslint-plugin-import';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '**/test/**'];
+const DOMAIN = 'packages/domain/src/**';
+const SERVER = 'apps/server/src/**';
+const APP = 'apps/mobile/src/**';
+
+const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
+const otherApp = (regex) => ({ regex, message: 'The app and the server share only the domain package.' });
+const appLayer = (layer, above) => ({
+  target: `apps/mobile/src/${layer}`,
+  from: above.map((name) => `apps/mobile/src/${name}`),
+  message: `"${layer}" is a lower layer, and may not depend on this.`,
+});
+
+// Node has all of these, so no test would notice that a phone lacks them.
+const BEYOND_HERMES = [
+  {
+    selector:
+      "MemberExpression[object.name='Intl'][property.name!=/^(Collator|NumberFormat|DateTimeFormat|getCanonicalLocales)$/]",
+    message: "Hermes's Intl has only Collator, NumberFormat and DateTimeFormat.",
+  },
+  {
+    selector: "Property[key.name='signDisplay'], Property[key.name='notation'][value.value='compact']",
+    message: "On iOS, Hermes's NumberFormat has neither signDisplay nor compact notation.",
+  },
+];
+const READING_THE_CLOCK = {
+  selector:
+    "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
+  message: 'Rules take the time as an argument.',
+};
+
+export default defineConfig(
+  globalIgnores([
+    '**/{dist,.expo,.cache}/',
+    'apps/mobile/{android,ios}/',
+    'data*/',
+    '{test-results,playwright-report}/',
+  ]),
+  js.configs.recommended,
+  typescript.configs.strict,
+  {
+    plugins: { import: importPlugin },
+    languageOptions: { globals: globals.node },
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'import/no-duplicates': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: [DOMAIN, SERVER, APP].map((folder) => `${folder}/*.{ts,tsx}`),
+    ignores: TESTS,
+    extends: [typescript.configs.strictTypeChecked],
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    settings: {
+      ...importPlugin.flatConfigs.typescript.settings,
+      'import/ignore': ['node_modules'],
+      'import/resolver': { typescript: { project: 'apps/mobile/tsconfig.json' } },
+    },
+    rules: {
+      '@typescript-eslint/no-confusing-void-expression': [
+        'error',
+        { ignoreArrowShorthand: true, ignoreVoidReturningFunctions: true },
+      ],
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: import.meta.dirname,
+          zones: [
+            appLayer('platform', ['sync', 'features', 'app']),
+            appLayer('ui', ['features', 'app']),
+            appLayer('sync', ['features', 'app']),
+            appLayer('features', ['app']),
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: [`${DOMAIN}/*.ts`],
+    ignores: TESTS,
+    rules: {
+      ...forbidImports({
+        regex: '^(node:|react|expo|@taxi/)|/apps/',
+        message: 'The domain is pure: no I/O, no React, nothing from the apps.',
+      }),
+      'no-restricted-syntax': ['error', ...BEYOND_HERMES, READING_THE_CLOCK],
+    },
+  },
+  {
+    files: [`${SERVER}/*.ts`],
+    ignores: TESTS,
+    rules: forbidImports(otherApp('^@taxi/mobile|/mobile/')),
+  },
+  {
+    files: [`${APP}/*.{ts,tsx}`],
+    ignores: TESTS,
+    extends: [reactHooks.configs.flat.recommended],
+    rules: {
+      ...forbidImports(otherApp('^(node:|@taxi/server)|/server/src/')),
+      'no-restricted-syntax': ['error', ...BEYOND_HERMES],
+      // React ignores what an event handler returns.
+      '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: { attributes: false } }],
+    },
+  },
+  {
+    // Tests, benchmarks and tools fail loudly on a missing value, which is what they should do.
+    files: [...TESTS, '{bench,e2e,simulation}/**'],
+    rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
+  },
+  {
+    // Metro, Babel and Jest load these as CommonJS, and Jest's mock factories cannot use imports.
+    files: ['apps/mobile/**/*.{js,cjs}', ...TESTS],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+);
