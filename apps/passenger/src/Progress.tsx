@@ -1,0 +1,53 @@
+import type { JobStatus } from '@taxi/domain/jobs/status';
+import { clockTime, minutesBetween, otherDay } from './formats';
+import type { RideProps } from './ride-props';
+import { TEXTS, type Texts } from './texts';
+
+const STEPS: JobStatus[] = ['received', 'accepted', 'assigned', 'en_route', 'on_site', 'passenger_on_board'];
+const COUNTDOWN_FROM_MIN = 60;
+
+/** Where the arrival time no longer matters, a sentence takes its place. */
+const SENTENCES: Partial<Record<JobStatus, (texts: Texts) => string>> = {
+  on_site: (texts) => texts.lookForPlate,
+  completed: (texts) => texts.thanks,
+  rejected: (texts) => texts.callForAnother,
+  cancelled: (texts) => texts.callForAnother,
+};
+
+function ArrivalTime({ view: { promisedAt, scheduledAt, now }, language }: RideProps) {
+  const texts = TEXTS[language];
+  const at = promisedAt ?? scheduledAt;
+  const minutes = minutesBetween(now, at);
+  // A call for now has no time worth showing until one is promised.
+  if (!promisedAt && minutes <= 0) return null;
+
+  const promiseLabel = minutes < 0 ? texts.expectedAt : texts.arrives;
+  const isClose = minutes > 0 && minutes < COUNTDOWN_FROM_MIN;
+  return (
+    <p className="arrival">
+      <span className="label">{promisedAt ? promiseLabel : texts.bookedFor}</span>
+      <time dateTime={at}>{clockTime(at, language)}</time>
+      <span>{isClose ? texts.inMinutes(minutes) : otherDay(at, now, language)}</span>
+    </p>
+  );
+}
+
+export function Progress({ view, language }: RideProps) {
+  const texts = TEXTS[language];
+  const reached = view.status === 'completed' ? STEPS.length : STEPS.indexOf(view.status);
+  const sentence = SENTENCES[view.status]?.(texts);
+  return (
+    <section className={`progress ${view.status}`}>
+      <h1 aria-live="polite">{texts.headline[view.status]}</h1>
+      {sentence && <p>{sentence}</p>}
+      {view.canSendPosition && <ArrivalTime view={view} language={language} />}
+      {reached >= 0 && (
+        <div className="steps">
+          {STEPS.map((step, index) => (
+            <span key={step} className={index <= reached ? 'reached' : undefined} />
+          ))}
+        </div>
+      )}
+    </section>
+  );
+}

@@ -1,0 +1,47 @@
+import { Progress } from './Progress';
+import type { RideProps } from './ride-props';
+import { RideMap } from './RideMap';
+import { SendPosition } from './SendPosition';
+import { TEXTS } from './texts';
+
+export function Ride({ view, language }: RideProps) {
+  const texts = TEXTS[language];
+  return (
+    <main className="ride">
+      <Progress view={view} language={language} />
+      <RideMap view={view} language={language} />
+      <section className="details">
+        {view.plate && (
+          <dl className="taxi-facts">
+            <div>
+              <dt>{view.model || texts.vehicle}</dt>
+              <dd className="plate">{view.plate}</dd>
+            </div>
+            {view.driverFirstName && (
+              <div>
+                <dt>{texts.driver}</dt>
+                <dd className="name">{view.driverFirstName}</dd>
+              </div>
+            )}
+          </dl>
+        )}
+        <div className="actions">
+          {view.phone && (
+            <a className="button primary" href={`tel:${view.phone.replace(/[^\d+]/g, '')}`}>
+              {texts.call} {view.phone}
+            </a>
+          )}
+          {view.canSendPosition && <SendPosition texts={texts} />}
+        </div>
+        <dl className="route">
+          {(['pickup', 'destination'] as const).map((stop) => (
+            <div key={stop} className={stop}>
+              <dt>{texts[stop]}</dt>
+              <dd>{view[stop].address}</dd>
+            </div>
+          ))}
+        </dl>
+      </section>
+    </main>
+  );
+}

@@ -1,0 +1,4 @@
+import { render } from 'preact';
+import { Page } from './Page';
+
+render(<Page />, document.body);

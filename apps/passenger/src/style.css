@@ -1,0 +1,3 @@
+@import './styles/base.css';
+@import './styles/ride.css';
+@import './styles/map.css';

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { because, Id } from '../common/fields';
+import { MINUTE } from '../common/time';
+import { UNANSWERED_AFTER_MS } from '../jobs/attention';
+import type { Job } from '../jobs/model';
+
+export const MIN_WAIT_MIN = 1;
+const MAX_WAIT_MIN = 120;
+const MAX_PROVIDERS = 5000;
+
+const Minutes = z.int().min(MIN_WAIT_MIN).max(MAX_WAIT_MIN);
+
+/** How long a request may go unanswered on one link. */
+export const Waits = z.object({
+  remindAfterMin: Minutes.describe("Until the provider's dispatchers are alerted again."),
+  escalateAfterMin: Minutes.describe(
+    "Until the company's operators are alerted, and the request may move on.",
+  ),
+});
+export type Waits = z.infer<typeof Waits>;
+
+export const DEFAULT_WAITS: Waits = { remindAfterMin: UNANSWERED_AFTER_MS / MINUTE, escalateAfterMin: 5 };
+
+export const ProviderEscalation = Waits.extend({
+  providerOrgId: Id,
+  takesForwarded: z.boolean().describe('Whether requests may be passed on to it automatically.'),
+});
+export type ProviderEscalation = z.infer<typeof ProviderEscalation>;
+
+const hasNoRepeats = (providers: ProviderEscalation[]) =>
+  new Set(providers.map(({ providerOrgId }) => providerOrgId)).size === providers.length;
+
+export const EscalationSettings = z.object({
+  autoForward: z
+    .boolean()
+    .describe('Pass a rejected or unanswered request down `providers` with no operator.'),
+  providers: z
+    .array(ProviderEscalation)
+    .max(MAX_PROVIDERS)
+    .refine(hasNoRepeats, because('invalid'))
+    .describe('The linked providers, in the order in which they are tried.'),
+});
+export type EscalationSettings = z.infer<typeof EscalationSettings>;
+
+/** Where a request goes by itself, if anywhere: the first provider of the list that has not had it. */
+export function nextProviderId(job: Job, { autoForward, providers }: EscalationSettings): string | null {
+  if (!autoForward) return null;
+  const tried = new Set([job.providerOrgId, ...job.triedProviderIds]);
+  return (
+    providers.find((next) => next.takesForwarded && !tried.has(next.providerOrgId))?.providerOrgId ?? null
+  );
+}

@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import { Timestamp } from '../common/fields';
+import { addMs, DAY, type Instant, later, MINUTE } from '../common/time';
+import { destinationOf, type Job, pickupOf } from '../jobs/model';
+import { isHeld, isRide, JobStatus } from '../jobs/status';
+import type { Position } from '../location/positions';
+
+const LINK_LIFE_AFTER_RIDE_MS = 30 * MINUTE;
+/** For a job that nobody ever closes. */
+const LINK_LIFE_WHEN_IDLE_MS = DAY;
+
+const Place = z.object({ address: z.string(), lat: z.number(), lng: z.number() });
+
+/** All that a tracking link tells. Anyone may hold one, so it has no price, notes, case or client. */
+export const PassengerView = z.object({
+  status: JobStatus,
+  scheduledAt: Timestamp,
+  promisedAt: Timestamp.nullable(),
+  pickup: Place,
+  destination: Place,
+  plate: z.string().nullable(),
+  model: z.string().nullable(),
+  driverFirstName: z.string().nullable(),
+  position: z
+    .object({ lat: z.number(), lng: z.number(), at: Timestamp })
+    .nullable()
+    .describe('The taxi, during the ride only.'),
+  phone: z.string().nullable().describe('Whom the call button rings.'),
+  canSendPosition: z.boolean(),
+  now: Timestamp.describe("The server's time, as the passenger's clock may be wrong."),
+});
+export type PassengerView = z.infer<typeof PassengerView>;
+
+export const linkExpiry = (job: Job): Instant =>
+  job.closedAt
+    ? addMs(job.closedAt, LINK_LIFE_AFTER_RIDE_MS)
+    : addMs(later(job.scheduledAt, job.statusAt), LINK_LIFE_WHEN_IDLE_MS);
+
+/** Once the driver is there, the pickup no longer moves. */
+export const canSendPosition = ({ status }: Job): boolean =>
+  status === 'received' || status === 'accepted' || status === 'assigned' || status === 'en_route';
+
+interface Phones {
+  provider: string;
+  driver: string;
+  company: string;
+}
+
+/** Whoever can help at this point. A driver's own number is the last resort, and only during the ride. */
+function phoneToCall({ status }: Job, phones: Phones): string | null {
+  const providerHasIt = status !== 'received' && status !== 'rejected' && status !== 'cancelled';
+  const offices = providerHasIt ? phones.provider || phones.company : phones.company || phones.provider;
+  return offices || (isRide(status) && phones.driver) || null;
+}
+
+/** A member who gave no name goes by their e-mail address, which is not for strangers. */
+const firstNameOf = (name: string | null) => (name && !name.includes('@') ? name.replace(/\s.*/s, '') : null);
+
+export function passengerView(
+  job: Job,
+  fix: Pick<Position, 'lat' | 'lng' | 'at'> | null,
+  phones: Phones,
+  now: Instant,
+): PassengerView {
+  const hasTaxi = isHeld(job.status) || job.status === 'completed';
+  const isDuringRide = fix && isRide(job.status) && job.enRouteAt !== null && fix.at >= job.enRouteAt;
+  return {
+    status: job.status,
+    scheduledAt: job.scheduledAt,
+    promisedAt: job.promisedAt,
+    pickup: { address: job.pickupAddress, ...pickupOf(job) },
+    destination: { address: job.destAddress, ...destinationOf(job) },
+    plate: hasTaxi ? job.vehiclePlate : null,
+    model: hasTaxi ? job.vehicleModel : null,
+    driverFirstName: hasTaxi ? firstNameOf(job.driverName) : null,
+    position: isDuringRide ? { lat: fix.lat, lng: fix.lng, at: fix.at } : null,
+    phone: phoneToCall(job, phones),
+    canSendPosition: canSendPosition(job),
+    now,
+  };
+}
