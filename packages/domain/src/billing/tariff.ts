@@ -1,30 +1,68 @@
 import { z } from 'zod';
-
-const price = (max: number) => z.number().min(0).max(max).multipleOf(0.01);
-const ratePerKm = z.number().min(0).max(100).multipleOf(0.0001);
-const timeOfDay = z.iso.time({ precision: -1 });
-
-/** `2027-03-26` is one day; `12-25` comes back every year. */
-const holiday = z
-  .string()
-  .refine((day) => z.iso.date().safeParse(day.length === 5 ? `2000-${day}` : day).success, 'invalid_date');
+import { because, Euros, Id } from '../common/fields';
+import { hasAtMostDecimals } from '../common/money';
 
 export const MAX_HOLIDAYS = 100;
+export const MAX_TARIFFS = 500;
+
+const decimal = (max: number, decimals: number) =>
+  z
+    .number()
+    .min(0)
+    .max(max)
+    .refine((value) => hasAtMostDecimals(value, decimals), because('too_many_decimals', decimals));
+
+const Price = Euros.max(1000);
+const RatePerKm = decimal(20, 4);
+const TimeOfDay = z.iso.time({ precision: -1 });
+
+export const Day = z.iso
+  .date({ abort: true })
+  .refine((day) => day >= '2000' && day < '2200', because('invalid'));
+
+/** `2027-03-26` is one day; `12-25` comes back every year. */
+export const Holiday = z
+  .string()
+  .refine((day) => Day.safeParse(day.length === 5 ? `2000-${day}` : day).success, because('invalid'));
 
 /** A tariff's prices and rules. Every price includes VAT. */
 export const TariffTerms = z.object({
-  startEur: price(1000),
-  minimumEur: price(1000),
-  dayRateEur: ratePerKm,
-  nightRateEur: ratePerKm.describe('Per km at night, at weekends and on holidays.'),
+  startEur: Price,
+  minimumEur: Price,
+  dayRateEur: RatePerKm.describe('Per km, with up to four decimals.'),
+  nightRateEur: RatePerKm.describe('Per km at night, at weekends and on holidays.'),
   distanceBasis: z.enum(['one_way', 'out_and_back']),
-  waitingRateEur: price(1000).describe('Per hour, charged by the minute.'),
+  waitingRateEur: Price.describe('Per hour, charged by the minute.'),
   freeWaitingMin: z.int().min(0).max(1440),
-  nightFrom: timeOfDay,
-  nightTo: timeOfDay.describe('The same time as `nightFrom` means no night hours.'),
+  nightFrom: TimeOfDay,
+  nightTo: TimeOfDay.describe('The same time as `nightFrom` means no night hours.'),
   weekendDays: z.array(z.int().min(1).max(7)).max(7).describe('1 is Monday and 7 is Sunday.'),
-  holidays: z.array(holiday).max(MAX_HOLIDAYS).describe('`YYYY-MM-DD`, or `MM-DD` for every year.'),
-  noShowFeeEur: price(1000),
-  vatPercent: z.number().min(0).max(100).multipleOf(0.01),
+  holidays: z.array(Holiday).max(MAX_HOLIDAYS).describe('`YYYY-MM-DD`, or `MM-DD` for every year.'),
+  noShowFeeEur: Price,
+  vatPercent: decimal(100, 2),
 });
 export type TariffTerms = z.infer<typeof TariffTerms>;
+
+export const NewTariff = TariffTerms.extend({
+  assistanceOrgId: Id.nullable().default(null).describe('Null for the default tariff.'),
+  startsOn: Day.describe("In the provider's time zone."),
+});
+export type NewTariff = z.infer<typeof NewTariff>;
+
+export const Tariff = NewTariff.extend({ id: Id, providerOrgId: Id, assistanceOrgId: Id.nullable() });
+export type Tariff = z.infer<typeof Tariff>;
+
+/** Among one provider's tariffs: the company's own that started last, or else the default that did. */
+export function tariffInForce<T extends Pick<Tariff, 'assistanceOrgId' | 'startsOn'>>(
+  tariffs: readonly T[],
+  assistanceOrgId: string | null,
+  day: string,
+): T | undefined {
+  const started = tariffs
+    .filter((tariff) => tariff.startsOn <= day)
+    .sort((a, b) => b.startsOn.localeCompare(a.startsOn));
+  return (
+    started.find((tariff) => tariff.assistanceOrgId === assistanceOrgId) ??
+    started.find((tariff) => tariff.assistanceOrgId === null)
+  );
+}

@@ -1,0 +1,30 @@
+import { DAY, type Instant, later, MINUTE, msBetween } from '../common/time';
+import { MAX_DISTANCE_KM } from '../jobs/inputs';
+import type { Job } from '../jobs/model';
+import { type PricedJob, quoteJob } from './fare';
+
+type Timeline = Pick<Job, 'scheduledAt' | 'onSiteAt' | 'boardedAt'>;
+
+/** Whole minutes from arriving until boarding. Arriving before the booked time is not waiting. */
+export function waitingMinutes({ scheduledAt, onSiteAt, boardedAt }: Timeline): number {
+  if (!onSiteAt || !boardedAt) return 0;
+  const waited = msBetween(later(onSiteAt, scheduledAt), boardedAt);
+  return Math.floor(Math.min(Math.max(waited, 0), DAY) / MINUTE);
+}
+
+/** What the completion form opens with. Null is left for the driver to type. */
+export function draftCompletion(
+  job: Timeline & PricedJob & Pick<Job, 'clientName'>,
+  { now, gpsKm }: { now: Instant; gpsKm: number | null },
+) {
+  const waitingMin = waitingMinutes(job);
+  const distanceKm = gpsKm !== null && gpsKm <= MAX_DISTANCE_KM ? gpsKm : null;
+  return {
+    dropoffAt: later(now, job.boardedAt ?? now),
+    distanceKm,
+    waitingMin,
+    tollsEur: 0,
+    fareEur: distanceKm === null ? null : (quoteJob(job, { distanceKm, waitingMin })?.fareEur ?? null),
+    signedBy: job.clientName,
+  };
+}

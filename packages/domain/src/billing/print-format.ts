@@ -1,0 +1,29 @@
+import type { Language } from '../common/fields';
+import { type Instant, wallClock } from '../common/time';
+
+function formatsFor(locale: string) {
+  const euro = { style: 'currency', currency: 'EUR' } as const;
+  const euros = new Intl.NumberFormat(locale, euro);
+  const rate = new Intl.NumberFormat(locale, { ...euro, minimumFractionDigits: 2, maximumFractionDigits: 4 });
+  const number = new Intl.NumberFormat(locale, { maximumFractionDigits: 3 });
+  return {
+    euros: (amount: number) => euros.format(amount),
+    rate: (amount: number) => rate.format(amount),
+    number: (value: number) => number.format(value),
+    km: (value: number) => `${number.format(value)} km`,
+  };
+}
+
+/** Paper looks the same from every device, so it follows the language alone. */
+export const PRINT_FORMAT = { en: formatsFor('en-GB'), es: formatsFor('es-ES') } satisfies Record<
+  Language,
+  unknown
+>;
+
+/** `2027-02-01` as `01/02/2027`. */
+export const printDay = (day: string): string => day.split('-').reverse().join('/');
+
+export function printInstant(at: Instant, timeZone: string): string {
+  const { date, time } = wallClock(at, timeZone);
+  return `${printDay(date)} ${time}`;
+}
