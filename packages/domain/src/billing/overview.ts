@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { Id } from '../common/fields';
+import { Day } from './tariff';
+
+export const MAX_OVERVIEW_DAYS = 366;
+
+/** A request for further ahead than this is a booking, whose time to arrive says nothing. */
+export const IMMEDIATE_WITHIN_MIN = 15;
+
+export const Figures = z.object({
+  jobs: z.int().describe('Completed.'),
+  revenueEur: z.number().describe('Fares, cancellation charges and adjustments, with VAT and without tolls.'),
+  answered: z.int().describe('Requests accepted or rejected.'),
+  rejections: z.int(),
+  acceptSeconds: z.number().nullable().describe('Median from request to acceptance.'),
+  arriveSeconds: z.number().nullable().describe('Median from request to arrival, without bookings.'),
+});
+export type Figures = z.infer<typeof Figures>;
+
+export const NO_FIGURES: Figures = {
+  jobs: 0,
+  revenueEur: 0,
+  answered: 0,
+  rejections: 0,
+  acceptSeconds: null,
+  arriveSeconds: null,
+};
+
+export const Overview = z.object({
+  totals: Figures,
+  days: z.array(Figures.extend({ day: Day })).describe('Every day of the period.'),
+  groups: z
+    .array(Figures.extend({ id: Id.nullable(), name: z.string() }))
+    .describe('By revenue. A null id gathers phone-in jobs, or jobs that never had a driver.'),
+});
+export type Overview = z.infer<typeof Overview>;
