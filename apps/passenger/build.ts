@@ -1,10 +1,10 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { readFile, rm, writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
 
-const [folder] = process.argv.slice(2);
-if (!folder) throw new Error('Usage: tsx apps/passenger/build.ts <folder>');
+const outdir = resolve(import.meta.dirname, 'dist');
+await rm(outdir, { recursive: true, force: true });
 
 const { metafile } = await build({
   absWorkingDir: import.meta.dirname,
@@ -15,7 +15,7 @@ const { metafile } = await build({
     'map-worker': 'maplibre-gl/dist/maplibre-gl-worker.mjs',
   },
   loader: { '.html': 'copy', '.woff2': 'file' },
-  outdir: resolve(folder),
+  outdir,
   bundle: true,
   // Keeps the street map out of the page until it is wanted.
   splitting: true,
