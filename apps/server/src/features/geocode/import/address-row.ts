@@ -1,0 +1,128 @@
+import type { AddressEntry, PlaceKind } from '@taxi/domain/addresses/entry';
+import type { Door } from '@taxi/domain/addresses/readings';
+import { parseRoadQuery, roadCode } from '@taxi/domain/addresses/roads/road-query';
+import { COUNTRY_NAMES, STREET_TYPES } from '@taxi/domain/addresses/text/lexicon';
+import { keyOf, wordsOf } from '@taxi/domain/addresses/text/tokens';
+import { cleanCell, parseDoor, parseNumber, parsePostcode, withCapitals } from './cells';
+import type { Column, Layout } from './columns';
+import { municipalityAt } from './municipalities';
+import { positionOf } from './position';
+import type { SourceRow } from './read-file';
+
+/** What one row says: an entry, or one door or kilometre point of it. */
+export type AddressRow = Omit<AddressEntry, 'marks' | 'namesake'> & { mark?: Door };
+
+type Cell = (column: Column) => string;
+/** A row before it has its position, or the reason for skipping it. */
+type Description = (Omit<AddressRow, 'lat' | 'lng' | 'town'> & { town?: string }) | string;
+
+const MAX_TEXT_LENGTH = 300;
+const MAX_KM = 2000;
+
+const PLACE_KINDS: [RegExp, PlaceKind][] = [
+  [/aeropuerto/, 'airport'],
+  [/metro/, 'metro'],
+  [/estacion|rail|tram/, 'station'],
+  [/hospital/, 'hospital'],
+];
+
+function kilometrePoint(road: string, km: number): Description {
+  const name = roadCode(road);
+  if (!name) return 'the road has no code such as A-6';
+  if (!(km >= 0 && km <= MAX_KM)) return 'the kilometre is not valid';
+  return { kind: 'road', name, town: '', mark: { number: km, letter: '' } };
+}
+
+function door(cell: Cell): Description {
+  if (/^k/i.test(cell('numberKind'))) return 'the number is a kilometre, not a door';
+  const mark = parseDoor(cell('number'));
+  if (mark === undefined) return 'the door number is not valid';
+  if (!cell('street')) return 'no street';
+  const name = [cell('streetType'), cell('particle'), uninverted(cell('street'))].filter(Boolean).join(' ');
+  const letter = /^([a-z]|bis)$/i.test(cell('letter')) ? cell('letter').toLowerCase() : undefined;
+  return {
+    kind: 'street',
+    name: withCapitals(name),
+    postcode: parsePostcode(cell('postcode')),
+    mark: mark ? { number: mark.number, letter: letter ?? mark.letter } : undefined,
+  };
+}
+
+/** The city files `Calle de las Aguas` as `AGUAS, CALLE, DE LAS`. */
+function uninverted(street: string): string {
+  if (!street.includes(',')) return street;
+  const [name = '', type = '', ...particles] = street.split(',').map((part) => part.trim());
+  return STREET_TYPES.has(wordsOf(type)[0] ?? '')
+    ? [type, ...particles, name].filter(Boolean).join(' ')
+    : street;
+}
+
+function place(cell: Cell): Description {
+  if (!cell('name')) return 'no name';
+  const type = keyOf(cell('type'));
+  const kind = PLACE_KINDS.find(([pattern]) => pattern.test(type))?.[1] ?? 'place';
+  if (kind === 'airport') return { kind, ...airportNames(cell('name'), cell('code')) };
+  return { kind, name: withCapitals(cell('name')) };
+}
+
+/** `Albacete Airport / Los Llanos Air Base` is `Albacete`, also found by its other name and its code. */
+export function airportNames(names: string, code: string): Pick<AddressRow, 'name' | 'aliases'> {
+  const [name = '', ...aliases] = names
+    .split(' / ')
+    .map((each) => each.replace(/ (International )?Airport\b/g, ''));
+  return { name, aliases: /^[A-Z]{3}$/.test(code) ? [...aliases, code] : aliases };
+}
+
+/** A whole address in one text, such as `Calle Ejemplo 5, 28001 Madrid, Spain`. */
+function labelled(cell: Cell): Description {
+  const label = cell('label') || cell('street');
+  if (!label) return 'no label';
+  const road = parseRoadQuery(label);
+  if (road?.saysKm && road.codes[0]) return kilometrePoint(road.codes[0], road.km);
+
+  const [first = '', ...rest] = label.split(/ ?, ?/);
+  const ownPart = parseDoor(rest[0] ?? '') ?? undefined;
+  const [, street = first, number = ''] = ownPart
+    ? []
+    : (/^(.+?) ((?:n[º°] ?)?\d+(?:[ -]?(?:bis|[a-z])|-\d+)?)$/i.exec(first) ?? []);
+  const mark = ownPart ?? parseDoor(number) ?? undefined;
+  const locality = rest.filter((part) => !COUNTRY_NAMES.has(keyOf(part)));
+  const [, postcode = '', townAfterPostcode] = /\b(\d{5}),? ?([^,]*)/.exec(locality.join(', ')) ?? [];
+  return {
+    kind: mark || STREET_TYPES.has(wordsOf(first)[0] ?? '') ? 'street' : 'place',
+    name: withCapitals(mark ? street : first),
+    town: cell('town') || townAfterPostcode || locality.find((part) => !/\d/.test(part)),
+    postcode: parsePostcode(postcode || cell('postcode')),
+    record: cell('id') ? { id: cell('id'), label } : undefined,
+    mark,
+  };
+}
+
+const DESCRIBE: Record<Layout, (cell: Cell) => Description> = {
+  kilometres: (cell) => kilometrePoint(cell('road'), parseNumber(cell('km'))),
+  doors: door,
+  places: place,
+  labels: labelled,
+};
+
+/** The address in a row of any known layout, or the reason for skipping the row. */
+export function toAddressRow({ header, cells }: SourceRow): AddressRow | string {
+  if (cells.slice(header.width).some((extra) => extra.trim())) return 'more cells than the header has';
+  let isTooLong = false;
+  const cell: Cell = (column) => {
+    const text = cells[header.positions[column] ?? -1] ?? '';
+    isTooLong ||= text.length > MAX_TEXT_LENGTH;
+    return text && !isTooLong ? cleanCell(text) : '';
+  };
+  const position = positionOf(cell);
+  if (typeof position === 'string') return position;
+  const description = DESCRIBE[header.layout](cell);
+  if (isTooLong) return `a cell is over ${MAX_TEXT_LENGTH} characters`;
+  if (typeof description === 'string') return description;
+  const town = description.town ?? cell('town');
+  return {
+    ...description,
+    ...position,
+    town: description.kind === 'road' ? '' : withCapitals(town) || municipalityAt(position),
+  };
+}

@@ -1,0 +1,52 @@
+import type { Outcome } from './draft';
+
+const REPEATED = 'repeats an earlier row';
+const count = (rows: number) => rows.toLocaleString('en');
+
+/** What became of the rows of one file. */
+export class FileReport {
+  rows = 0;
+  private readonly taken = { added: 0, updated: 0, unchanged: 0 };
+  private readonly skipped = new Map<string, { rows: number; first: string }>();
+
+  constructor(private readonly name: string) {}
+
+  record(outcome: Outcome, where: string): void {
+    if (outcome === 'repeated') return this.skip(REPEATED, where);
+    this.rows++;
+    this.taken[outcome]++;
+  }
+
+  skip(reason: string, where: string): void {
+    this.rows++;
+    const tally = this.skipped.get(reason) ?? { rows: 0, first: where };
+    tally.rows++;
+    this.skipped.set(reason, tally);
+  }
+
+  get hasUsableRows(): boolean {
+    return this.takenRows > 0 || this.skipped.has(REPEATED);
+  }
+
+  get reasons(): string[] {
+    return [...this.skipped].map(
+      ([reason, { rows, first }]) => `${count(rows)} × ${reason} (first at ${first})`,
+    );
+  }
+
+  get progress(): string {
+    return `${this.name}: ${count(this.rows)} rows read…`;
+  }
+
+  get summary(): string {
+    const { added, updated, unchanged } = this.taken;
+    const totals =
+      `${this.name}: ${count(this.takenRows)} rows taken (${count(added)} new, ${count(updated)} updated, ` +
+      `${count(unchanged)} already there), ${count(this.rows - this.takenRows)} skipped`;
+    return [totals, ...this.reasons].join('\n  ');
+  }
+
+  private get takenRows(): number {
+    return this.taken.added + this.taken.updated + this.taken.unchanged;
+  }
+}

@@ -1,0 +1,78 @@
+import { isContraction } from '../text/spelling';
+import { GUESS_COST, type Term } from './terms';
+import type { Word, WordRole } from './vocabulary';
+
+/** Names are compared through a bit mask of their words. */
+export const MAX_NAME_WORDS = 30;
+
+/** A typed word that the name lacks. */
+const EXTRA_COST: Record<WordRole, number> = {
+  particle: 0.004,
+  type: 0.3,
+  descriptor: 0.5,
+  title: 0.6,
+  plain: 0.9,
+};
+/** A word of the name that was not typed. */
+const OMITTED_COST: Record<WordRole, number> = {
+  particle: 0.002,
+  type: 0.2,
+  descriptor: 0.01,
+  title: 0.3,
+  plain: 0.45,
+};
+const OMITTED_LEADING_TYPE_COST = 0.02;
+const FURTHER_OMISSION_SHARE = 0.3;
+const OUT_OF_ORDER_COST = 0.1;
+const SHORTHAND_COST = GUESS_COST.beginning + 0.05;
+
+function costAs(term: Term, word: Word): number {
+  const guessed = term.guesses.get(word);
+  if (guessed !== undefined) return guessed;
+  if (!term.shorthand || word.role === 'particle') return Infinity;
+  const { typed, dotted } = term.token;
+  return (dotted ? isContraction(typed, word.text) : word.text.startsWith(typed)) ? SHORTHAND_COST : Infinity;
+}
+
+/** How far the typed terms are from a name: 0 when they are the name, Infinity when they are another. */
+export function nameCost(terms: readonly Term[], words: readonly Word[]): number {
+  let cost = 0;
+  let usedWords = 0;
+  let lastPosition = -1;
+  let matched = 0;
+  let extra = 0;
+  for (const term of terms) {
+    let best = Infinity;
+    let position = -1;
+    for (let at = 0; at < words.length && best > 0; at++) {
+      const word = words[at];
+      const wordCost = !word || usedWords & (1 << at) ? Infinity : costAs(term, word);
+      if (wordCost < best) [best, position] = [wordCost, at];
+    }
+    const role = words[position]?.role;
+    // A particle counts as the start of a longer word only if that saves omitting the word.
+    if (!role || (term.role === 'particle' && best > 0 && position < lastPosition)) {
+      cost += EXTRA_COST[term.role];
+      if (term.role === 'plain' && ++extra > 1) return Infinity;
+      continue;
+    }
+    cost += best;
+    usedWords |= 1 << position;
+    if (role === 'plain' || role === 'title') {
+      matched++;
+      if (position < lastPosition) cost += OUT_OF_ORDER_COST;
+      lastPosition = position;
+    }
+  }
+
+  let omitted = 0;
+  for (let at = 0; at < words.length; at++) {
+    const word = words[at];
+    if (!word || usedWords & (1 << at)) continue;
+    if (at === 0 && word.role === 'type') cost += word.text === 'calle' ? 0.01 : OMITTED_LEADING_TYPE_COST;
+    else cost += OMITTED_COST[word.role] * (omitted ? FURTHER_OMISSION_SHARE : 1);
+    if (word.role === 'plain') omitted++;
+  }
+  // A stray word is forgiven only beside a whole name that is long enough to be no coincidence.
+  return extra && (omitted || matched < 2) ? Infinity : cost;
+}

@@ -1,0 +1,76 @@
+import { MAX_NAME_WORDS, nameCost } from './name-cost';
+import type { Term } from './terms';
+import { append, type Vocabulary, type Word, type WordRole } from './vocabulary';
+
+interface Name<Value> {
+  words: Word[];
+  /** Everything so called: a Calle Mayor is compared once for all the towns that have one. */
+  values: Value[];
+}
+
+export interface NameMatch<Value> {
+  values: readonly Value[];
+  cost: number;
+}
+
+/** From the most telling words to the least. */
+const TIERS: WordRole[][] = [['plain'], ['title', 'descriptor'], ['type', 'particle']];
+
+/** Finds things by the words of their names. */
+export class NameIndex<Value> {
+  private readonly names = new Map<string, Name<Value>>();
+  private readonly namesByWord = new Map<Word, Name<Value>[]>();
+
+  constructor(private readonly vocabulary: Vocabulary) {}
+
+  add(texts: readonly string[], value: Value): void {
+    const key = texts.join(' ');
+    const known = this.names.get(key);
+    if (known) {
+      if (known.values.at(-1) !== value) known.values.push(value);
+      return;
+    }
+    const words = texts.slice(0, MAX_NAME_WORDS).map((text) => this.vocabulary.intern(text));
+    const name = { words, values: [value] };
+    this.names.set(key, name);
+    // `Calle de Goya` is not filed under `calle` or `de`, but `Calle de la Ronda` has nothing better.
+    const telling = words.filter((word) => word.role !== 'type' && word.role !== 'particle');
+    const filedUnder = telling.length ? telling : words.slice(-1);
+    for (const word of new Set(filedUnder)) append(this.namesByWord, word, name);
+  }
+
+  /** With `allowStrayWord`, one typed word may be missing from the name. */
+  search(terms: readonly Term[], allowStrayWord: boolean): NameMatch<Value>[] {
+    const matches: NameMatch<Value>[] = [];
+    const candidates = new Set<Name<Value>>();
+    for (const term of this.rarestTerms(terms).slice(0, allowStrayWord ? 2 : 1)) {
+      for (const word of term.guesses.keys()) {
+        for (const name of this.namesByWord.get(word) ?? []) candidates.add(name);
+      }
+    }
+    for (const { words, values } of candidates) {
+      const cost = nameCost(terms, words);
+      if (cost < Infinity) matches.push({ values, cost });
+    }
+    return matches;
+  }
+
+  private rarestTerms(terms: readonly Term[]): Term[] {
+    for (const roles of TIERS) {
+      const tier = terms.filter((term) => roles.includes(term.role));
+      const whole = tier.filter((term) => !term.shorthand);
+      const usable = whole.length ? whole : tier.filter((term) => this.frequency(term) > 0);
+      if (usable.length === 0) continue;
+      // A lone `calle` or `de` names nothing, and the last word is the one such a name is filed under.
+      if (roles.includes('type')) return terms.length > 1 ? terms.slice(-1) : [];
+      return usable.sort((a, b) => this.frequency(a) - this.frequency(b));
+    }
+    return [];
+  }
+
+  private frequency(term: Term): number {
+    let names = 0;
+    for (const word of term.guesses.keys()) names += this.namesByWord.get(word)?.length ?? 0;
+    return names;
+  }
+}

@@ -1,0 +1,26 @@
+import type { Token } from '../text/tokens';
+import { soundOfWord, type Vocabulary } from './vocabulary';
+
+const MAX_RESPACINGS = 6;
+
+/** The query with one space added or taken out, wherever that makes known words: `Granvía`, `Villa verde`. */
+export function respacings(tokens: readonly Token[], vocabulary: Vocabulary): Token[][] {
+  const isKnown = (text: string) => vocabulary.sounding(soundOfWord(text)).length > 0;
+  const spellings: Token[][] = [];
+  for (const [at, token] of tokens.entries()) {
+    if (token.kind !== 'word') continue;
+    const replace = (count: number, ...texts: string[]) => {
+      const words = texts.map((text) => ({ ...token, text, typed: text, dotted: false }));
+      spellings.push([...tokens.slice(0, at), ...words, ...tokens.slice(at + count)]);
+    };
+    const { typed } = token;
+    const next = tokens[at + 1];
+    if (next?.kind === 'word' && isKnown(typed + next.typed)) replace(2, typed + next.typed);
+    if (vocabulary.spelled(token.text)) continue;
+    for (let cut = 1; cut < typed.length - 1; cut++) {
+      const [left, right] = [typed.slice(0, cut), typed.slice(cut)];
+      if (vocabulary.spelled(left) && vocabulary.spelled(right)) replace(1, left, right);
+    }
+  }
+  return spellings.slice(0, MAX_RESPACINGS);
+}

@@ -1,0 +1,49 @@
+import { NUMERALS } from '../text/lexicon';
+import { fold } from '../text/spelling';
+
+export interface RoadQuery {
+  /** Each road that the text may name, likeliest first: `E-5/A-4` has two. */
+  codes: string[];
+  km: number;
+  /** Whether the text says `km`, so that the number cannot be anything else. */
+  saysKm: boolean;
+}
+
+const KM_WORD = String.raw`(?:p\.? ?k|km|kms|kilometros?|punto kilometrico)`;
+const KM_VALUE = String.raw`(\d{1,4})(?:[.,'+](\d{1,3}))?(?!\d)`;
+const KM_AFTER_WORD = new RegExp(String.raw`(?<![a-z])${KM_WORD}[ .:,]{0,4}${KM_VALUE}`);
+const KM_BEFORE_WORD = new RegExp(String.raw`(?<![\d-])${KM_VALUE} ?km\b`);
+const CODE = String.raw`(?<![a-z\d])(?:([a-z]{1,3})[ .\-–]{0,3}(\d{1,4})([a-z])?|n[ .-]?([iv]{1,3}))(?![a-z\d])`;
+const CODES = new RegExp(CODE, 'g');
+const CODE_THEN_NUMBER = new RegExp(
+  String.raw`^(?:(?:autovia|autopista|carretera|ctra|cr|au|la)[ .]{1,2})?(${CODE})[ ,]{1,3}${KM_VALUE}`,
+);
+
+function plain(text: string): string {
+  return fold(text)
+    .replace(/\s+/g, ' ')
+    .replace(/\bnacional (?=\d|[iv]+\b)/, 'n-');
+}
+
+function codesIn(text: string): string[] {
+  return [...text.matchAll(CODES)].map(([, letters, digits, branch = '', roman]) =>
+    (roman ? `n-${NUMERALS.get(roman)}` : `${letters}-${Number(digits)}${branch}`).toUpperCase(),
+  );
+}
+
+/** One spelling for each road: `n ii`, `N2` and `Nacional 2` are all `N-2`. */
+export function roadCode(name: string): string | undefined {
+  return codesIn(plain(name))[0];
+}
+
+export function parseRoadQuery(query: string): RoadQuery | undefined {
+  const text = plain(query);
+  const stated = KM_AFTER_WORD.exec(text) ?? KM_BEFORE_WORD.exec(text);
+  if (stated) {
+    const codes = codesIn(text.replace(stated[0], ' , '));
+    return { codes, km: Number(`${stated[1]}.${stated[2] ?? 0}`), saysKm: true };
+  }
+  const bare = CODE_THEN_NUMBER.exec(text);
+  if (!bare?.[1]) return undefined;
+  return { codes: codesIn(bare[1]), km: Number(`${bare.at(-2)}.${bare.at(-1) ?? 0}`), saysKm: false };
+}

@@ -1,0 +1,48 @@
+import { LEADING_ABBREVIATIONS, PARTICLES, SYNONYMS } from './lexicon';
+import { fold } from './spelling';
+
+export interface Token {
+  /** Folded, and written out if it was a known abbreviation. */
+  text: string;
+  /** Folded only: `dr` may also be the start of `dracena`. */
+  typed: string;
+  /** An ordinal (`6ª`) is a floor or part of a name, never a door. */
+  kind: 'word' | 'number' | 'ordinal';
+  /** Commas, brackets and spaced dashes divide a text into parts, counted from 0. */
+  part: number;
+  inBrackets: boolean;
+  /** Followed by a full stop or `ª`, as abbreviations are. */
+  dotted: boolean;
+}
+
+const PIECES = /([a-z]+)([.ªº°])?|(\d+)(\.?[ªº°])?|([,;()\n]|\s[-–]\s)/g;
+
+export function tokenise(text: string): Token[] {
+  const tokens: Token[] = [];
+  let part = 0;
+  let inBrackets = false;
+  for (const [, word, dot, digits, ordinalSign, divider] of fold(text).matchAll(PIECES)) {
+    const startsPart = tokens.at(-1)?.part !== part;
+    if (word) {
+      const meaning = SYNONYMS.get(word) ?? (tokens.length ? word : LEADING_ABBREVIATIONS.get(word));
+      tokens.push({ text: meaning ?? word, typed: word, kind: 'word', part, inBrackets, dotted: !!dot });
+    } else if (digits) {
+      const kind = ordinalSign ? 'ordinal' : 'number';
+      tokens.push({ text: String(Number(digits)), typed: digits, kind, part, inBrackets, dotted: false });
+    } else {
+      if (!startsPart) part++;
+      if (divider === '(' || divider === ')') inBrackets = divider === '(';
+    }
+  }
+  return tokens;
+}
+
+export function wordsOf(name: string): string[] {
+  return tokenise(name).map((token) => token.text);
+}
+
+/** A name without its particles, case and accents: `C/ de Alcalá` gives `calle-alcala`. */
+export function keyOf(name: string): string {
+  const words = wordsOf(name);
+  return words.filter((word, at) => at === words.length - 1 || !PARTICLES.has(word)).join('-');
+}
