@@ -61,7 +61,9 @@ export function RideMap({ view, language }: RideProps) {
           {target === destination && (
             <Marker kind="destination" label={texts.destination} at={destination} camera={camera} />
           )}
-          <Marker kind="pickup" label={texts.pickup} at={pickup} camera={camera} />
+          {(!taxi || target === pickup) && (
+            <Marker kind="pickup" label={texts.pickup} at={pickup} camera={camera} />
+          )}
           {taxi && <Marker kind="taxi" label={texts.taxi} at={taxi} camera={camera} />}
         </>
       )}

@@ -3,7 +3,7 @@ import type { Point } from '@taxi/domain/common/geo';
 /** MapLibre's world at zoom 0, so that the markers line up with the street map behind them. */
 const WORLD_PX = 512;
 const MAX_ZOOM = 16;
-const MARGIN_PX = 56;
+const MARGIN_PX = 64;
 
 export interface Size {
   width: number;
@@ -41,6 +41,6 @@ export function frame(a: Point, b: Point, size: Size, previous?: Camera): Camera
   const centre = { lat: (a.lat + b.lat) / 2, lng: (a.lng + b.lng) / 2 };
   const zoom = Math.min(MAX_ZOOM, Math.log2(roomFor([a, b], { centre, zoom: 0 }, size, MARGIN_PX)));
   const stillServes =
-    previous && zoom - previous.zoom < 1 && roomFor([a, b], previous, size, MARGIN_PX / 2) >= 1;
+    previous && zoom - previous.zoom < 1 && roomFor([a, b], previous, size, MARGIN_PX * 0.75) >= 1;
   return stillServes ? previous : { centre, zoom };
 }

@@ -90,8 +90,8 @@ header button {
 
 .chequer {
   width: 24px;
-  height: 16px;
-  background: repeating-conic-gradient(var(--frame) 0 25%, var(--accent) 0 50%) 0 0 / 66.67% 100%;
+  height: 24px;
+  background: repeating-conic-gradient(var(--frame) 0 25%, var(--accent) 0 50%) 0 0 / 66.67% 66.67%;
 }
 
 .offline {
@@ -111,7 +111,7 @@ header button {
 
 .notice .chequer {
   width: 60px;
-  height: 40px;
+  height: 60px;
 }
 
 .button {

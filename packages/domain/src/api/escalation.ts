@@ -1,4 +1,4 @@
-import { EscalationSettings } from '../escalation/settings';
+import { CompanyEscalation, EscalationSettings } from '../escalation/settings';
 import { endpoint } from './endpoint';
 
 export const escalationApi = {
@@ -7,7 +7,7 @@ export const escalationApi = {
     path: '/escalation',
     summary: 'How long each provider has to answer, and the order in which they are tried',
     permission: 'operator',
-    response: EscalationSettings,
+    response: CompanyEscalation,
   }),
   save: endpoint({
     method: 'PUT',
@@ -15,6 +15,6 @@ export const escalationApi = {
     summary: 'Set the waits and the order of providers; those left out go last, with the default waits',
     permission: 'assistanceAdmin',
     body: EscalationSettings,
-    response: EscalationSettings,
+    response: CompanyEscalation,
   }),
 };

@@ -42,6 +42,13 @@ export const EscalationSettings = z.object({
 });
 export type EscalationSettings = z.infer<typeof EscalationSettings>;
 
+const LinkedProvider = ProviderEscalation.extend({ providerName: z.string() });
+export type LinkedProvider = z.infer<typeof LinkedProvider>;
+
+/** The settings as they are answered: every linked provider, with its name. */
+export const CompanyEscalation = EscalationSettings.extend({ providers: z.array(LinkedProvider) });
+export type CompanyEscalation = z.infer<typeof CompanyEscalation>;
+
 /** Where a request goes by itself, if anywhere: the first provider of the list that has not had it. */
 export function nextProviderId(job: Job, { autoForward, providers }: EscalationSettings): string | null {
   if (!autoForward) return null;
