@@ -1,0 +1,1 @@
+export { NotSentScreen as default } from '@/features/offline';

@@ -1,0 +1,52 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { isPending, useIsQueueStalled, useOnline, useQueuedActions } from '@/sync';
+import { Icon, makeStyles, Text, Touchable, useTheme, type IconSource } from '@/ui';
+
+/** Shows while anything stands between the user's taps and the server. Each line leads to "Not sent". */
+export function OfflineBar() {
+  const { t } = useTranslation('sync');
+  const online = useOnline();
+  const isStalled = useIsQueueStalled();
+  const actions = useQueuedActions();
+  const pending = actions.filter(isPending).length;
+  const notSent = actions.length - pending;
+  return (
+    <View role="status">
+      {!online && <Line tone="warning" icon={WifiOff} text={t('offline', { count: pending })} />}
+      {online && isStalled && pending > 0 && (
+        <Line tone="warning" icon={RefreshCw} text={t('retrying', { count: pending })} />
+      )}
+      {notSent > 0 && <Line tone="danger" icon={CircleAlert} text={t('notSent.count', { count: notSent })} />}
+    </View>
+  );
+}
+
+function Line({ tone, icon, text }: { tone: 'warning' | 'danger'; icon: IconSource; text: string }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <Touchable href="/not-sent" style={[styles.line, { backgroundColor: colors[`${tone}Fill`] }]}>
+      <Icon as={icon} color={tone} />
+      <Text variant="smallStrong" color={tone} style={styles.text}>
+        {text}
+      </Text>
+      <Icon as={ChevronRight} color={tone} />
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ controlHeight, gutter, space }) => ({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: controlHeight,
+    paddingHorizontal: gutter,
+  },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,3 @@
+export { NeedsConnection } from './NeedsConnection';
+export { NotSentScreen } from './NotSentScreen';
+export { OfflineBar } from './OfflineBar';

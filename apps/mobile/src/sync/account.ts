@@ -1,0 +1,68 @@
+import type { Me } from '@taxi/domain/api/auth';
+import type { Instant } from '@taxi/domain/common/time';
+import type { Job } from '@taxi/domain/jobs/model';
+import { createStore } from 'zustand/vanilla';
+import { storage } from '@/platform/storage';
+import { queryClient } from './cache/query-client';
+import { openStoredCache } from './cache/stored-cache';
+import type { Api } from './http/client';
+import { jobStore } from './jobs/app-jobs';
+import { newId } from './new-id';
+import { createPingQueue } from './pings/ping-queue';
+import type { QueuedAction } from './queue/action';
+import { createActionQueue } from './queue/action-queue';
+import { announceVerdict } from './queue/announce-verdict';
+
+/** What a person may see changes with their membership and role, so each has a cache of its own. */
+export const scopeOf = ({ userId, member }: Me) => `${userId} ${member?.id} ${member?.role}`;
+
+/** Everything on this device that belongs to one signed-in person. */
+export async function openAccount(me: Me, api: Api, now: () => Instant) {
+  const { userId } = me;
+  const scope = scopeOf(me);
+  const cache = await openStoredCache({ storage, queryClient, jobStore, userId, scope });
+  const unsent = createStore(() => ({ actions: [] as QueuedAction[], isStalled: false }));
+  let isOpen = true;
+
+  async function keepJob(id: string, job: Job | undefined) {
+    if (!isOpen) return;
+    if (job) jobStore.hear(job);
+    else jobStore.remove(id);
+    await cache.save();
+  }
+
+  const pings = createPingQueue({ userId, storage, api });
+  const actions = createActionQueue({
+    userId,
+    storage,
+    api,
+    now,
+    newId,
+    jobs: { get: jobStore.get, keep: keepJob },
+    onChange: (all) => unsent.setState({ actions: all }),
+    onSettled: (isStalled) => unsent.setState({ isStalled }),
+    onVerdict: announceVerdict,
+  });
+  await actions.load();
+
+  const stopWatchingJobs = jobStore.state.subscribe(() => {
+    if (unsent.getState().actions.some(({ state }) => state.is === 'refused')) void actions.send();
+  });
+
+  return {
+    scope,
+    actions,
+    pings,
+    unsent,
+    /** The queues stay stored, and go on when this person next signs in. */
+    async close() {
+      isOpen = false;
+      stopWatchingJobs();
+      actions.stop();
+      pings.stop();
+      await cache.closeAndErase();
+    },
+  };
+}
+
+export type Account = Awaited<ReturnType<typeof openAccount>>;

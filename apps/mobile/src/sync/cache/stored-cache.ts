@@ -1,0 +1,86 @@
+import { SECOND } from '@taxi/domain/common/time';
+import { Job } from '@taxi/domain/jobs/model';
+import { isFinal } from '@taxi/domain/jobs/status';
+import { dehydrate, hydrate, type DehydratedState, type QueryClient } from '@tanstack/react-query';
+import { z } from 'zod';
+import type { DeviceStorage } from '@/platform/storage/types';
+import type { JobStore } from '../jobs/job-store';
+import { parseJson } from '../parse-json';
+
+const SAVE_DELAY_MS = SECOND;
+const ENDED_JOBS_KEPT = 100;
+
+const Snapshot = z.object({ scope: z.string(), jobs: z.array(Job), queries: z.custom<DehydratedState>() });
+
+interface Dependencies {
+  storage: DeviceStorage;
+  queryClient: QueryClient;
+  jobStore: JobStore;
+  userId: string;
+  /** Whose view of the data this is. A snapshot of any other is ignored. */
+  scope: string;
+}
+
+function jobsWorthKeeping(jobStore: JobStore) {
+  const jobs = [...jobStore.state.getState().jobs.values()];
+  const ended = jobs
+    .filter((job) => isFinal(job.status))
+    .sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1));
+  return [...jobs.filter((job) => !isFinal(job.status)), ...ended.slice(0, ENDED_JOBS_KEPT)];
+}
+
+function queriesWorthKeeping(queryClient: QueryClient): DehydratedState {
+  const { queries } = dehydrate(queryClient, {
+    shouldDehydrateQuery: ({ meta, state }) => meta?.keptOffline === true && state.data !== undefined,
+  });
+  // A refetch that failed offline leaves the last good data, which is what the next start needs.
+  const good = { status: 'success', error: null, fetchFailureReason: null, isInvalidated: true } as const;
+  return {
+    mutations: [],
+    queries: queries.map((query) => ({ ...query, state: { ...query.state, ...good } })),
+  };
+}
+
+/** Fills the caches from the device, and from then on stores them as they change. */
+export async function openStoredCache({ storage, queryClient, jobStore, userId, scope }: Dependencies) {
+  const key = `cache:${userId}`;
+  const snapshot = parseJson(Snapshot, await storage.getItem(key));
+  if (snapshot?.scope === scope) {
+    jobStore.reset(snapshot.jobs);
+    hydrate(queryClient, snapshot.queries);
+  }
+
+  let isOpen = true;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  async function save() {
+    clearTimeout(timer);
+    timer = undefined;
+    if (!isOpen) return;
+    const contents = { scope, jobs: jobsWorthKeeping(jobStore), queries: queriesWorthKeeping(queryClient) };
+    // A full disk costs the next offline start its data, but must not hold up the queue.
+    await storage.setItem(key, JSON.stringify(contents)).catch(console.warn);
+  }
+
+  const saveSoon = () => void (timer ??= setTimeout(save, SAVE_DELAY_MS));
+  const unsubscribers = [
+    jobStore.state.subscribe(saveSoon),
+    queryClient.getQueryCache().subscribe((event) => {
+      if (event.type === 'updated' && event.action.type === 'success' && event.query.meta?.keptOffline)
+        saveSoon();
+    }),
+  ];
+
+  return {
+    save,
+    /** Passengers' details don't stay on a device after its user has left. */
+    async closeAndErase() {
+      isOpen = false;
+      clearTimeout(timer);
+      for (const unsubscribe of unsubscribers) unsubscribe();
+      queryClient.clear();
+      jobStore.reset([]);
+      await storage.removeItem(key);
+    },
+  };
+}

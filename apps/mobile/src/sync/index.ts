@@ -1,0 +1,29 @@
+import { clock, session } from './device';
+import { catchUps, serverMessages } from './live/messages';
+
+export { KEPT_OFFLINE, queryClient } from './cache/query-client';
+export { api, apiFile, currentMe } from './device';
+export { ApiError, hasCode, isConflict } from './http/api-error';
+export { changeJob, useJobChange } from './jobs/change-job';
+export { useJob, useJobs, type ShownJobDetail } from './jobs/hooks';
+export { allPages, useLinks, useMembers, useVehicles } from './lists';
+export { usePositions, useTrace } from './live/positions';
+export { catchUp, POLL_INTERVAL_MS } from './live/stay-current';
+export { isPending, targetOf, type QueuedAction, type TypedCompletion } from './queue/action';
+export { dismissParked, enqueuePing, queueCompletion, queueNoShow, queueStep } from './queue/commands';
+export {
+  useHasPending,
+  useIsQueueStalled,
+  useQueuedActions,
+  useRefusedCompletion,
+  useUnsentCount,
+} from './queue/hooks';
+export type { TimelineEvent } from './queue/overlay';
+export { refreshMe, setServerAddress, signOut, updateMe } from './session/commands';
+export { useMe, useMember, useOnline, useServerAddress, useSession } from './session/hooks';
+export { SyncProvider } from './SyncProvider';
+
+export const { signIn } = session;
+export const { now, correct: correctedTime } = clock;
+export const onServerMessage = serverMessages.listen;
+export const onCatchUp = catchUps.listen;

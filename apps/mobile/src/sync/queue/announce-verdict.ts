@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import { i18n } from '@/i18n';
+import { toast, toastError } from '@/ui';
+import type { QueuedAction } from './action';
+import type { Verdict } from './delivery';
+
+/** Tells the user when an action did not simply go through. */
+export function announceVerdict({ job }: QueuedAction, verdict: Verdict) {
+  switch (verdict.is) {
+    case 'applied':
+      return;
+    case 'resend':
+    case 'made_for_them':
+      return toastError('version_conflict');
+    case 'refused':
+      toast.error(i18n.t('sync:completionRefused'));
+      return router.navigate(`/jobs/${job.id}/completion`);
+    case 'parked':
+      toast.error(i18n.t('sync:notSent.title'), {
+        id: `parked ${job.id}`,
+        description: i18n.t(`sync:notSent.reason.${verdict.reason}`),
+        action: { label: i18n.t('sync:notSent.view'), onClick: () => router.navigate('/not-sent') },
+      });
+  }
+}

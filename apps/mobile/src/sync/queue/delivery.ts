@@ -1,0 +1,106 @@
+import { jobsApi } from '@taxi/domain/api/jobs';
+import type { FieldError } from '@taxi/domain/common/field-errors';
+import type { Job } from '@taxi/domain/jobs/model';
+import { STEP_TIME } from '@taxi/domain/jobs/status';
+import { hasCode, isRefusal } from '../http/api-error';
+import type { Api } from '../http/client';
+import { stillApplies, targetOf, type ParkedReason, type QueuedAction } from './action';
+
+/** What the server made of an action. Each function here throws when it is worth trying again. */
+export type Verdict =
+  | { is: 'applied' | 'made_for_them' | 'resend'; job: Job }
+  | { is: 'refused'; errors: FieldError[] }
+  | { is: 'parked'; reason: ParkedReason; job?: Job };
+
+function send(api: Api, { id, job, intent, at, place, version }: QueuedAction) {
+  const params = { id: job.id };
+  const tap = { version, at, ...place };
+  // A resend after a conflict is another request, and needs another key.
+  const options = { idempotencyKey: `${id}-${version}` };
+  switch (intent.kind) {
+    case 'step':
+      return api(jobsApi.advance, { params, body: { toStatus: intent.toStatus, ...tap } }, options);
+    case 'completion':
+      return api(jobsApi.complete, { params, body: { ...intent.completion, ...tap } }, options);
+    case 'no_show':
+      return api(jobsApi.reportNoShow, { params, body: { reason: intent.reason, ...tap } }, options);
+  }
+}
+
+export async function deliver(api: Api, action: QueuedAction): Promise<Verdict> {
+  try {
+    return { is: 'applied', job: await send(api, action) };
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    return reconcile(api, action, error.errors);
+  }
+}
+
+/** Looks at the job as it is now, to decide what becomes of an action that was turned down. */
+export async function reconcile(api: Api, action: QueuedAction, errors: FieldError[]): Promise<Verdict> {
+  let job: Job;
+  try {
+    const {
+      events: _events,
+      signature: _signature,
+      ...current
+    } = await api(jobsApi.get, { params: { id: action.job.id } });
+    job = current;
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    return { is: 'parked', reason: hasCode(error, 'not_found') ? 'reassigned' : 'no_access' };
+  }
+
+  if (job.driverId !== action.job.driverId) return { is: 'parked', reason: 'reassigned', job };
+  if (isAlreadyMade(action, job)) return { is: 'made_for_them', job: await claimTapTime(api, action, job) };
+  if (stillApplies(action, job)) {
+    if (job.version !== action.version) return { is: 'resend', job };
+    if (action.intent.kind === 'completion') return { is: 'refused', errors };
+  }
+  const reason = job.status === 'cancelled' || job.status === 'completed' ? job.status : 'moved_on';
+  return { is: 'parked', reason, job };
+}
+
+function isAlreadyMade({ intent }: QueuedAction, job: Job) {
+  switch (intent.kind) {
+    case 'step':
+      return job[STEP_TIME[intent.toStatus]] !== null;
+    case 'no_show':
+      return job.noShowAt !== null;
+    case 'completion': {
+      // Someone else's figures don't replace the driver's: those must still reach the dispatcher.
+      const figures = ['dropoffAt', 'distanceKm', 'waitingMin', 'tollsEur', 'fareEur', 'signedBy'] as const;
+      const sameNotes = job.completion?.notes === (intent.completion.notes ?? '');
+      return sameNotes && figures.every((name) => job.completion?.[name] === intent.completion[name]);
+    }
+  }
+}
+
+/** The driver was there first, and their drop-off may well be before the boarding time put in for them. */
+async function claimTapTime(api: Api, { id, intent, at }: QueuedAction, job: Job) {
+  if (intent.kind !== 'step' || at >= (job[STEP_TIME[intent.toStatus]] ?? at)) return job;
+  const request = { params: { id: job.id }, body: { toStatus: intent.toStatus, at } };
+  try {
+    return await api(jobsApi.correctStepTime, request, { idempotencyKey: `${id}-time` });
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    return job;
+  }
+}
+
+export async function sendLateReport(api: Api, { id, job, intent, at, place }: QueuedAction) {
+  const body = {
+    toStatus: targetOf(intent),
+    at,
+    ...place,
+    ...(intent.kind === 'completion' && { completion: intent.completion }),
+    ...(intent.kind === 'no_show' && { noShow: true, reason: intent.reason }),
+  } as const;
+  try {
+    await api(jobsApi.lateReport, { params: { id: job.id }, body }, { idempotencyKey: `${id}-late` });
+    return 'sent';
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    return 'refused';
+  }
+}
