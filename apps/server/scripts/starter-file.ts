@@ -13,6 +13,7 @@ import { readInto } from '../src/features/geocode/import/read-into';
 /** Spanish names in everyday use for towns whose official name is another. */
 const OTHER_NAMES: Record<string, string[]> = {
   'A Coruña': ['La Coruña'],
+  'Castelló de la Plana': ['Castellón', 'Castellón de la Plana'],
   Eivissa: ['Ibiza'],
   Girona: ['Gerona'],
   Lleida: ['Lérida'],
@@ -81,6 +82,22 @@ function townsOf(name: string, geometry: Geometry, places: City[]): StarterTown[
 function spanishTowns(): StarterFile['townsByProvince'] {
   const { municipalities, provinces } = readBoundaries();
   const places = cities.filter((city) => city.country === 'ES').sort((a, b) => b.population - a.population);
+  const placesByCode = new Map<string, City[]>();
+  const codeByName = new Map(
+    municipalities.features.map(({ id, properties }) => [
+      `${String(id).slice(0, 2)}${keyOf(properties.name)}`,
+      String(id),
+    ]),
+  );
+  for (const place of places) {
+    // GeoNames files a few towns under a neighbour's code, so a municipality's own name counts first.
+    const ownCode =
+      place.featureCode === 'PPLX'
+        ? undefined
+        : codeByName.get(`${place.muni?.slice(0, 2)}${keyOf(place.name)}`);
+    const code = ownCode ?? place.muni ?? '';
+    placesByCode.set(code, [...(placesByCode.get(code) ?? []), place]);
+  }
   const spanish = provinces.features.filter(({ id }) => Number(id) <= LAST_PROVINCE_CODE);
   return Object.fromEntries(
     spanish.map((province) => [
@@ -88,11 +105,7 @@ function spanishTowns(): StarterFile['townsByProvince'] {
       municipalities.features
         .filter(({ id }) => String(id).startsWith(String(province.id)))
         .flatMap(({ id, properties, geometry }) =>
-          townsOf(
-            properties.name,
-            geometry,
-            places.filter((place) => place.muni === id),
-          ),
+          townsOf(properties.name, geometry, placesByCode.get(String(id)) ?? []),
         )
         .filter(([, , lat]) => Number.isFinite(lat)),
     ]),

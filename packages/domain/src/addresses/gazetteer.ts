@@ -64,9 +64,10 @@ export class Gazetteer {
     const road = parseRoadQuery(typed);
     const onRoad = road && this.roads.locate(road);
     if (onRoad) return [onRoad];
+    const suggestions = this.searchNames(typed, area);
     // A kilometre that cannot be placed is refused: some other point of that road would only mislead.
-    if (road?.codes.some((code) => road.saysKm || this.roads.has(code))) return [];
-    return this.searchNames(typed, area);
+    const isRefused = road?.codes.some((code) => road.saysKm || this.roads.has(code));
+    return isRefused ? suggestions.filter(({ precision }) => precision === 'door') : suggestions;
   }
 
   private searchNames(text: string, area: Point | undefined): Suggestion[] {
@@ -94,12 +95,13 @@ export class Gazetteer {
       }
     };
 
+    const surroundings = { area, home: area && this.towns.around(area), postcode };
     collect(tokens, false, 0);
-    if (least > GOOD_MATCH_COST) {
-      for (const spelling of respacings(tokens, this.vocabulary)) collect(spelling, false, RESPACING_COST);
-      collect(tokens, true, 0);
-    }
-    return rank(candidates, { area, home: area && this.towns.around(area), postcode });
+    const asTyped = rank(candidates, surroundings);
+    if (asTyped.cost <= GOOD_MATCH_COST) return asTyped.suggestions;
+    for (const spelling of respacings(tokens, this.vocabulary)) collect(spelling, false, RESPACING_COST);
+    collect(tokens, true, 0);
+    return rank(candidates, surroundings).suggestions;
   }
 
   private read(tokens: readonly Token[], isUnfinished: boolean, allowSlips: boolean): Reading[] {

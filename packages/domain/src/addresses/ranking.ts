@@ -89,8 +89,7 @@ function hasPostcode({ postcode, marks }: AddressEntry, wanted: number): boolean
 function shortlist(candidates: readonly Candidate[], surroundings: Surroundings): Candidate[] {
   const least = candidates.reduce((cost, candidate) => Math.min(cost, candidate.cost), Infinity);
   const { area, home, postcode } = surroundings;
-  const atHome = candidates.some(({ site, cost }) => site.town === home && cost <= least + OTHER_TOWN_COST);
-  const place = area && (home || atHome) ? surroundings : { area, home: largestTown(candidates, least) };
+  const place = home ? surroundings : { area, home: largestTown(candidates, least) };
   const best: Candidate[] = [];
   for (const candidate of candidates) {
     const limit = best[SHORTLIST - 1]?.cost ?? Infinity;
@@ -115,7 +114,11 @@ function resolve({ site: { id, name, entry }, reading: { door }, cost }: Candida
   return { cost: cost + (DOOR_COST[suggestion.precision] ?? UNPLACED_DOOR_COST), suggestion };
 }
 
-export function rank(candidates: readonly Candidate[], surroundings: Surroundings): Suggestion[] {
+/** The suggestions, and the whole cost of the first. */
+export function rank(
+  candidates: readonly Candidate[],
+  surroundings: Surroundings,
+): { suggestions: Suggestion[]; cost: number } {
   const seen = new Set<Site>();
   const resolved = shortlist(candidates, surroundings)
     .map((candidate) => ({ site: candidate.site, ...resolve(candidate) }))
@@ -127,5 +130,5 @@ export function rank(candidates: readonly Candidate[], surroundings: Surrounding
     if (!seen.has(site) && !suggestions.some(repeats)) suggestions.push(suggestion);
     seen.add(site);
   }
-  return suggestions.slice(0, MAX_SUGGESTIONS);
+  return { suggestions: suggestions.slice(0, MAX_SUGGESTIONS), cost: resolved[0]?.cost ?? Infinity };
 }

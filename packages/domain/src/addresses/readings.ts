@@ -30,6 +30,7 @@ const UNEXPLAINED_WORD_COST = 0.1;
 const MAX_UNEXPLAINED_COST = 0.3;
 const SKIPPED_START_COST = 0.35;
 const TOWN_FIRST_COST = 0.15;
+const BRACKETED_TOWN_COST = 0.16;
 const DOOR_FIRST_COST = 0.02;
 
 /** Takes out the postcode, and the words that only announce a number or say that there is none. */
@@ -102,7 +103,7 @@ export function readingsOf(terms: readonly Term[], towns: Towns): Reading[] {
     const start = before.findLastIndex((term, index) => startsAddress(term, before[index - 1]));
     if (start > 0) read(before.slice(start), after, door, SKIPPED_START_COST, false);
     // `Calle de Goya, Madrid, 5` and `Goya, edificio Sol, 5`.
-    if (firstPartEnd < at) {
+    if (firstPartEnd < at && at === doors[0]) {
       read(terms.slice(0, firstPartEnd), [...terms.slice(firstPartEnd, at), ...after], door, 0.05, false);
     }
   }
@@ -153,13 +154,14 @@ function doorPositions(terms: readonly Term[]): number[] {
 }
 
 /** The door and where it ends: `5`, `5 B` or `5 bis`, but in `5 C/ Goya` the letter is the street type. */
-function doorAt(terms: readonly Term[], at: number): { door: Door; end: number } {
+function doorAt(terms: readonly Term[], at: number): { door?: Door; end: number } {
   const number = Number(terms[at]?.token.text);
   const next = terms[at + 1]?.token;
   const hasLetter =
     next?.kind === 'word' &&
     next.part === terms[at]?.token.part &&
     (next.typed === 'bis' || (/^[a-h]$/.test(next.typed) && (at > 0 || next.typed !== 'c')));
+  if (number === 0) return { end: at + 1 };
   return hasLetter
     ? { door: { number, letter: next.typed }, end: at + 2 }
     : { door: { number, letter: '' }, end: at + 1 };
@@ -170,7 +172,9 @@ function withoutCountry(terms: readonly Term[]): readonly Term[] {
 }
 
 function townsNamed(terms: readonly Term[], towns: Towns): TownMention[] {
-  const canBeTown = terms.every((term) => term.token.kind === 'word') && terms[0]?.role !== 'type';
+  const canBeTown =
+    terms.every((term) => term.token.kind === 'word') &&
+    terms.some((term) => term.token.typed.length > 2 && term.role !== 'type');
   return canBeTown && terms.at(-1)?.role !== 'particle' ? towns.mentionedBy(terms) : [];
 }
 
@@ -183,9 +187,13 @@ function readContext(rest: readonly Term[], towns: Towns): { towns: TownMention[
     if (ASIDES.has(part[0]?.token.text ?? '') || COUNTRY_NAMES.has(part[0]?.token.text ?? '')) continue;
     // The town is the whole part, or what is left of it after a floor: `3º B Getafe`.
     let skipped = 0;
-    let mentions = townsNamed(part, towns);
-    while (mentions.length === 0 && skipped < part.length - 1 && isFloorDetail(part[skipped])) {
+    let mentions = part.every(isFloorDetail) ? [] : townsNamed(part, towns);
+    while (mentions.length === 0 && isFloorDetail(part[skipped]) && !part.every(isFloorDetail)) {
       mentions = townsNamed(part.slice(++skipped), towns);
+    }
+    // Brackets hold a shop or a landmark as often as a town.
+    if (found.length === 0 && part[0]?.token.inBrackets) {
+      mentions = mentions.map((mention) => ({ ...mention, cost: mention.cost + BRACKETED_TOWN_COST }));
     }
     found = narrowerOf(found, mentions);
     if (mentions.length === 0) unexplained += part.filter((term) => term.role !== 'particle').length;

@@ -2,7 +2,7 @@ import { distanceKm, type Point } from '../common/geo';
 import type { AddressEntry } from './entry';
 import { NameIndex } from './names/name-index';
 import type { Term } from './names/terms';
-import type { Vocabulary } from './names/vocabulary';
+import type { Vocabulary, Word } from './names/vocabulary';
 import { keyOf, wordsOf } from './text/tokens';
 
 /** A municipality, shared by everything that lies in it. */
@@ -60,7 +60,11 @@ export class Towns {
   }
 
   mentionedBy(terms: readonly Term[]): TownMention[] {
-    const matches = this.names.search(terms, false);
+    // A town's name is cut short at its end: `Alcalá` is Alcalá de Henares, and `Henares` is not.
+    const opens = (word: Word | undefined) => !word || terms.some((term) => term.guesses.has(word));
+    const matches = this.names
+      .search(terms, false)
+      .filter(({ words }) => opens(words.find((word) => word.role === 'plain')));
     const least = Math.min(MAX_MENTION_COST, ...matches.map((match) => match.cost + 0.1));
     return matches
       .filter((match) => match.cost <= least)

@@ -8,7 +8,7 @@ export const MAX_NAME_WORDS = 30;
 /** A typed word that the name lacks. */
 const EXTRA_COST: Record<WordRole, number> = {
   particle: 0.004,
-  type: 0.3,
+  type: 0.45,
   descriptor: 0.5,
   title: 0.6,
   plain: 0.9,
@@ -21,6 +21,8 @@ const OMITTED_COST: Record<WordRole, number> = {
   title: 0.3,
   plain: 0.45,
 };
+/** Callers say `calle` for any street, so this weighs less than being in another town. */
+const OTHER_LEADING_TYPE_COST = 0.18;
 const OMITTED_LEADING_TYPE_COST = 0.02;
 const FURTHER_OMISSION_SHARE = 0.3;
 const OUT_OF_ORDER_COST = 0.1;
@@ -50,9 +52,8 @@ export function nameCost(terms: readonly Term[], words: readonly Word[]): number
       if (wordCost < best) [best, position] = [wordCost, at];
     }
     const role = words[position]?.role;
-    // A particle counts as the start of a longer word only if that saves omitting the word.
-    if (!role || (term.role === 'particle' && best > 0 && position < lastPosition)) {
-      cost += EXTRA_COST[term.role];
+    if (!role) {
+      cost += term.role === 'type' && term === terms[0] ? OTHER_LEADING_TYPE_COST : EXTRA_COST[term.role];
       if (term.role === 'plain' && ++extra > 1) return Infinity;
       continue;
     }

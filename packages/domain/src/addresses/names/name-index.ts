@@ -9,6 +9,7 @@ interface Name<Value> {
 }
 
 export interface NameMatch<Value> {
+  words: readonly Word[];
   values: readonly Value[];
   cost: number;
 }
@@ -50,7 +51,7 @@ export class NameIndex<Value> {
     }
     for (const { words, values } of candidates) {
       const cost = nameCost(terms, words);
-      if (cost < Infinity) matches.push({ values, cost });
+      if (cost < Infinity) matches.push({ words, values, cost });
     }
     return matches;
   }
@@ -61,8 +62,8 @@ export class NameIndex<Value> {
       const whole = tier.filter((term) => !term.shorthand);
       const usable = whole.length ? whole : tier.filter((term) => this.frequency(term) > 0);
       if (usable.length === 0) continue;
-      // A lone `calle` or `de` names nothing, and the last word is the one such a name is filed under.
-      if (roles.includes('type')) return terms.length > 1 ? terms.slice(-1) : [];
+      // A name with no better word is filed under its last.
+      if (roles.includes('type')) return terms.slice(-1);
       return usable.sort((a, b) => this.frequency(a) - this.frequency(b));
     }
     return [];

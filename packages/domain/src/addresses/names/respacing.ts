@@ -1,3 +1,4 @@
+import { PARTICLES } from '../text/lexicon';
 import type { Token } from '../text/tokens';
 import { soundOfWord, type Vocabulary } from './vocabulary';
 
@@ -19,7 +20,8 @@ export function respacings(tokens: readonly Token[], vocabulary: Vocabulary): To
     if (vocabulary.spelled(token.text)) continue;
     for (let cut = 1; cut < typed.length - 1; cut++) {
       const [left, right] = [typed.slice(0, cut), typed.slice(cut)];
-      if (vocabulary.spelled(left) && vocabulary.spelled(right)) replace(1, left, right);
+      if (vocabulary.spelled(left) && vocabulary.spelled(right) && !PARTICLES.has(right))
+        replace(1, left, right);
     }
   }
   return spellings.slice(0, MAX_RESPACINGS);

@@ -43,7 +43,7 @@ export function toTerm(token: Token, vocabulary: Vocabulary, options: TermOption
   for (const word of vocabulary.sounding(sound)) guess(word, GUESS_COST.sameSound);
   if (token.kind !== 'word') return { token, role: 'plain', guesses, shorthand: false };
 
-  let role = roleOf(text);
+  const role = roleOf(text);
   const abbreviated = LEADING_ABBREVIATIONS.get(text);
   if (abbreviated) guess(vocabulary.spelled(abbreviated), GUESS_COST.abbreviation);
   if (options.unfinished && typed.length >= STEM_LENGTH) {
@@ -64,10 +64,6 @@ export function toTerm(token: Token, vocabulary: Vocabulary, options: TermOption
       });
     }
   }
-  if (role === 'plain' && !vocabulary.spelled(text) && !options.unfinished) {
-    // `Abenida` and `Clale` are still street types, which the name need not have.
-    if ([...guesses.keys()].some((word) => word.role === 'type')) role = 'type';
-  }
   const shorthand = token.dotted || (text.length < STEM_LENGTH && (options.unfinished || role === 'plain'));
   return { token, role, guesses, shorthand };
 }
@@ -77,13 +73,15 @@ function beginningCost(typed: string, word: Word): number {
   return GUESS_COST.beginning + 0.005 * (word.text.length - typed.length);
 }
 
-/** Reads a first word that no table lists, such as `Avnda` or `Trv.`, as the street types it could abbreviate. */
+/** Reads a first word that no table lists, such as `Avnda`, `Trv.` or `Abenida`, as the street types it could be. */
 export function asStreetType(term: Term, vocabulary: Vocabulary): Term {
   const { text, dotted } = term.token;
   if (term.role !== 'plain' || (vocabulary.spelled(text) && !dotted)) return term;
-  const types = [...STREET_TYPES].filter((type) => isContraction(text, type));
+  const types = [...STREET_TYPES]
+    .map((type) => vocabulary.intern(type))
+    .filter((type) => term.guesses.has(type) || isContraction(text, type.text));
   if (types.length === 0) return term;
   const guesses = new Map(term.guesses);
-  for (const type of types) guesses.set(vocabulary.intern(type), GUESS_COST.abbreviation);
+  for (const type of types) guesses.set(type, GUESS_COST.abbreviation);
   return { ...term, role: 'type', guesses };
 }

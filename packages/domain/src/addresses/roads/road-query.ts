@@ -13,7 +13,7 @@ const KM_WORD = String.raw`(?:p\.? ?k|km|kms|kilometros?|punto kilometrico)`;
 const KM_VALUE = String.raw`(\d{1,4})(?:[.,'+](\d{1,3}))?(?!\d)`;
 const KM_AFTER_WORD = new RegExp(String.raw`(?<![a-z])${KM_WORD}[ .:,]{0,4}${KM_VALUE}`);
 const KM_BEFORE_WORD = new RegExp(String.raw`(?<![\d-])${KM_VALUE} ?km\b`);
-const CODE = String.raw`(?<![a-z\d])(?:([a-z]{1,3})[ .\-–]{0,3}(\d{1,4})([a-z])?|n[ .-]?([iv]{1,3}))(?![a-z\d])`;
+const CODE = String.raw`(?<![a-z\d])(?:([a-z]{2}-[a-z]|[a-z]{1,3})[ .\-–]{0,3}(\d{1,4})([a-z])?|n[ .-]?([iv]{1,3}))(?![a-z\d])`;
 const CODES = new RegExp(CODE, 'g');
 const CODE_THEN_NUMBER = new RegExp(
   String.raw`^(?:(?:autovia|autopista|carretera|ctra|cr|au|la)[ .]{1,2})?(${CODE})[ ,]{1,3}${KM_VALUE}`,

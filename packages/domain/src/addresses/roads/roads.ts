@@ -5,7 +5,7 @@ import type { Suggestion } from '../suggestion';
 import type { RoadQuery } from './road-query';
 
 /** A straight line across a longer gap strays too far from the road to send a taxi there. */
-export const MAX_GAP_KM = 40;
+export const MAX_GAP_KM = 20;
 /** This close to a known point, the gap beyond it does not matter. */
 const NEAR_A_POINT_KM = 2;
 /** Kilometre posts and the points measured beside them disagree by up to about this much. */

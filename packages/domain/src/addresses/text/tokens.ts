@@ -15,16 +15,21 @@ export interface Token {
   dotted: boolean;
 }
 
+/** What other systems leave of an `ñ`, and near enough for an accented vowel. */
+const LOST_LETTER = /(?<=[a-z])[?\ufffd](?=[a-z])/g;
 const PIECES = /([a-z]+)([.ªº°])?|(\d+)(\.?[ªº°])?|([,;()\n]|\s[-–]\s)/g;
 
 export function tokenise(text: string): Token[] {
   const tokens: Token[] = [];
   let part = 0;
   let inBrackets = false;
-  for (const [, word, dot, digits, ordinalSign, divider] of fold(text).matchAll(PIECES)) {
+  for (const [, word, dot, digits, ordinalSign, divider] of fold(text)
+    .replace(LOST_LETTER, 'n')
+    .matchAll(PIECES)) {
     const startsPart = tokens.at(-1)?.part !== part;
     if (word) {
-      const meaning = SYNONYMS.get(word) ?? (tokens.length ? word : LEADING_ABBREVIATIONS.get(word));
+      const short = dot === 'º' || dot === '°' ? `${word}o` : word;
+      const meaning = SYNONYMS.get(word) ?? (tokens.length ? word : LEADING_ABBREVIATIONS.get(short));
       tokens.push({ text: meaning ?? word, typed: word, kind: 'word', part, inBrackets, dotted: !!dot });
     } else if (digits) {
       const kind = ordinalSign ? 'ordinal' : 'number';
