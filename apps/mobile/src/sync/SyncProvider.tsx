@@ -1,17 +1,32 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { i18n } from '@/i18n';
+import { installForOffline } from '@/platform/offline-install';
+import { toast } from '@/ui';
+import { scopeOf } from './account';
 import { queryClient } from './cache/query-client';
 import { restoreFromDevice, session, signedIn } from './device';
 import { stayCurrent } from './live/stay-current';
-import { scopeOf } from './account';
+
+const offerUpdate = (reload: () => void) =>
+  toast.info(i18n.t('sync:updateReady'), {
+    id: 'update',
+    duration: Infinity,
+    action: { label: i18n.t('sync:reload'), onClick: reload },
+  });
 
 export function SyncProvider({ children }: { children: ReactNode }) {
   const account = useStore(signedIn, (state) => state.account);
-  const isPublished = useStore(session.state, ({ me }) => me !== null && scopeOf(me) === account?.scope);
+  // An account is opened a moment before the session names its person.
+  const isReady = useStore(session.state, ({ me }) => me !== null && scopeOf(me) === account?.scope);
 
   useEffect(() => void restoreFromDevice(), []);
-  useEffect(() => (account && isPublished ? stayCurrent(account) : undefined), [account, isPublished]);
+  useEffect(() => {
+    if (!account || !isReady) return;
+    installForOffline(offerUpdate);
+    return stayCurrent(account);
+  }, [account, isReady]);
 
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }

@@ -23,7 +23,7 @@ export const signedIn = createStore<{ account: Account | null }>(() => ({ accoun
 export const session = createSession({
   storage,
   tokenStore,
-  fetchMe: (token): Promise<Me> => clientWith({ token: async () => token }).api(authApi.me),
+  fetchMe: (token): Promise<Me> => clientWith({ token: () => Promise.resolve(token) }).api(authApi.me),
   async switchAccount(me) {
     const previous = signedIn.getState().account;
     if (me && previous?.scope === scopeOf(me)) return;

@@ -26,15 +26,15 @@ export function createRetryLoop(work: () => Promise<void>, onSettled?: (failed: 
       // Only a new sign-in can help after a 401, and it runs the work again.
       if (isStopped || hasCode(error, 'unauthenticated')) return;
       const askedMs = error instanceof ApiError ? error.retryAfterMs : 0;
-      timer = setTimeout(run, askedMs + backoffMs(failures++));
+      timer = setTimeout(() => void run(), askedMs + backoffMs(failures++));
     }
   }
 
   async function attemptWhileWanted() {
-    do {
+    while (isWanted && !isStopped) {
       isWanted = false;
       await attempt();
-    } while (isWanted && !isStopped);
+    }
     running = undefined;
   }
 
@@ -47,7 +47,7 @@ export function createRetryLoop(work: () => Promise<void>, onSettled?: (failed: 
 
   return {
     run,
-    stop() {
+    stop: () => {
       isStopped = true;
       clearTimeout(timer);
     },

@@ -5,6 +5,8 @@ export const sync = {
   retrying_one: 'The server is busy – {{count}} action pending',
   retrying_other: 'The server is busy – {{count}} actions pending',
   needsConnection: 'Accepting and assigning need a connection, so that no two people take the same job.',
+  updateReady: 'A new version is ready.',
+  reload: 'Reload',
   completionRefused: 'The completion was not accepted. Check it and send it again.',
   notSent: {
     title: 'Not sent',

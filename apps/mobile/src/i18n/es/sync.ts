@@ -8,6 +8,8 @@ export const sync: Translation<typeof english> = {
   retrying_one: 'El servidor está ocupado – {{count}} acción pendiente',
   retrying_other: 'El servidor está ocupado – {{count}} acciones pendientes',
   needsConnection: 'Para aceptar y asignar hace falta conexión: así dos personas no cogen el mismo servicio.',
+  updateReady: 'Hay una versión nueva.',
+  reload: 'Recargar',
   completionRefused: 'No se ha aceptado el cierre. Revísalo y envíalo de nuevo.',
   notSent: {
     title: 'Sin enviar',

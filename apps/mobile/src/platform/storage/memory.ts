@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { promised } from '../promised';
 import type { DeviceStorage } from './types';
 
 /** A device for tests. Each `open()` is one tab, or one run of the app, on the same stored items. */
@@ -11,16 +12,18 @@ export function createMemoryDevice(items = new Map<string, string>()) {
       for (const watcher of watchers) if (watcher.tab !== tab && watcher.key === key) watcher.listener();
     };
     const tab: DeviceStorage = {
-      getItem: async (key) => items.get(key) ?? null,
+      getItem: (key) => promised(() => items.get(key) ?? null),
       setItem: (key, value) => tab.updateItem(key, () => value),
-      async removeItem(key) {
-        items.delete(key);
-        announce(key);
-      },
-      async updateItem(key, change) {
-        items.set(key, change(items.get(key) ?? null));
-        announce(key);
-      },
+      removeItem: (key) =>
+        promised(() => {
+          items.delete(key);
+          announce(key);
+        }),
+      updateItem: (key, change) =>
+        promised(() => {
+          items.set(key, change(items.get(key) ?? null));
+          announce(key);
+        }),
       onChangeElsewhere(key, listener) {
         const watcher = { tab, key, listener };
         watchers.add(watcher);

@@ -62,7 +62,7 @@ export async function openStoredCache({ storage, queryClient, jobStore, userId, 
     await storage.setItem(key, JSON.stringify(contents)).catch(console.warn);
   }
 
-  const saveSoon = () => void (timer ??= setTimeout(save, SAVE_DELAY_MS));
+  const saveSoon = () => void (timer ??= setTimeout(() => void save(), SAVE_DELAY_MS));
   const unsubscribers = [
     jobStore.state.subscribe(saveSoon),
     queryClient.getQueryCache().subscribe((event) => {

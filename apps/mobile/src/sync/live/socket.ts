@@ -76,7 +76,7 @@ export function connectSocket({ open, address, token, onMessage, onDown }: Socke
   connect();
   return {
     /** The network may have changed: test the connection, or try for one, without waiting. */
-    check() {
+    check: () => {
       if (phase === 'live') ping();
       if (phase === 'waiting') connect();
     },

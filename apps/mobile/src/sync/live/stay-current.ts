@@ -32,16 +32,21 @@ export function stayCurrent(account: Account): () => void {
       case 'subscribed':
         connection.setState({ live: true });
         void probe.run();
-        return catchUp();
+        catchUp();
+        break;
       case 'job':
-        return jobStore.hear(message.job);
+        jobStore.hear(message.job);
+        break;
       case 'job_removed':
-        return jobStore.remove(message.jobId);
+        jobStore.remove(message.jobId);
+        break;
       case 'timeline':
-        return void refetchAfterChange(jobKeys.timeline(message.jobId));
+        void refetchAfterChange(jobKeys.timeline(message.jobId));
+        break;
       case 'changed':
         if (['members', 'organisation', 'all'].includes(message.topic)) void probe.run();
-        return message.topic === 'all' ? catchUp() : void refetchAfterChange([message.topic]);
+        if (message.topic === 'all') catchUp();
+        else void refetchAfterChange([message.topic]);
     }
   }
 

@@ -4,7 +4,7 @@ import type { Instant } from '@taxi/domain/common/time';
 import type { Job } from '@taxi/domain/jobs/model';
 import { z } from 'zod';
 import type { DeviceStorage } from '@/platform/storage/types';
-import { hasCode } from '../http/api-error';
+import { hasCode, type ApiError } from '../http/api-error';
 import type { Api } from '../http/client';
 import { createRetryLoop } from '../retry-loop';
 import { storedList } from '../stored-list';
@@ -100,7 +100,7 @@ export function createActionQueue(dependencies: ActionQueueDependencies) {
 
   async function sendAll() {
     const heldJobs = new Set<string>();
-    let failure: unknown;
+    let failure: ApiError | undefined;
     for (;;) {
       const next = (await stored.read()).find(
         (action) => !heldJobs.has(action.job.id) && needsServer(action),

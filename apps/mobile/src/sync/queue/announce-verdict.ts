@@ -11,10 +11,12 @@ export function announceVerdict({ job }: QueuedAction, verdict: Verdict) {
       return;
     case 'resend':
     case 'made_for_them':
-      return toastError('version_conflict');
+      toastError('version_conflict');
+      return;
     case 'refused':
       toast.error(i18n.t('sync:completionRefused'));
-      return router.navigate(`/jobs/${job.id}/completion`);
+      router.navigate(`/jobs/${job.id}/completion`);
+      return;
     case 'parked':
       toast.error(i18n.t('sync:notSent.title'), {
         id: `parked ${job.id}`,

@@ -8,7 +8,7 @@ const ADDRESS_KEY = 'server-address';
 /** The web app talks to the server that served it. A phone has to be told. */
 export const isAddressEditable = Platform.OS !== 'web';
 
-const builtIn: string | undefined = Constants.expoConfig?.extra?.serverUrl;
+const builtIn = Constants.expoConfig?.extra?.serverUrl as string | undefined;
 
 export const serverAddress = createStore(() => ({
   address: builtIn ?? (isAddressEditable ? '' : location.origin),

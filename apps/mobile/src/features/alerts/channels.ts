@@ -1,0 +1,93 @@
+import { alertsApi } from '@taxi/domain/api/jobs';
+import { pushApi, type PushDevice } from '@taxi/domain/api/notifications';
+import type { ServerMessage } from '@taxi/domain/api/socket';
+import type { Alert } from '@taxi/domain/jobs/alerts';
+import type { PushMessage } from '@/platform/push/message';
+import type { SystemNotifications } from '@/platform/push/types';
+import type { DeviceStorage } from '@/platform/storage/types';
+import type { Api } from '@/sync/http/client';
+
+/** `wasMissed` marks a message that was found by asking, some time after it was sent. */
+export type MessageListener = (message: PushMessage, wasMissed: boolean) => void;
+
+export interface PushChannel {
+  /** Gets ready to receive, at launch and after every gap. Resolves with whether messages will come. */
+  register(): Promise<boolean>;
+  onMessage(listener: MessageListener): () => void;
+}
+
+/** Alerts through FCM, APNs or Web Push, which reach a closed app too. */
+export function platformChannel(api: Api, notifications: SystemNotifications): PushChannel {
+  let isDeliverable: boolean | undefined;
+
+  async function tellServer(body: PushDevice) {
+    isDeliverable = (await api(pushApi.register, { body }, { idempotencyKey: null })).deliverable;
+    return isDeliverable;
+  }
+  const webKey = async () => (await api(pushApi.webKey)).publicKey;
+
+  return {
+    async register() {
+      if ((await notifications.permission()) !== 'granted') return false;
+      return isDeliverable ?? notifications.subscribe(webKey).then(tellServer);
+    },
+    onMessage(listener) {
+      const stopPushes = notifications.onPush((message) => listener(message, false));
+      const stopRenewals = notifications.onNewSubscription((device) => {
+        isDeliverable = undefined;
+        // On failure the next `register` tries again.
+        tellServer(device).catch(() => {});
+      });
+      return () => {
+        stopPushes();
+        stopRenewals();
+      };
+    },
+  };
+}
+
+interface LocalChannelDependencies {
+  api: Api;
+  storage: DeviceStorage;
+  memberId: string;
+  onServerMessage: (listener: (message: ServerMessage) => void) => () => void;
+  textOf: (alert: Alert) => { title: string; body: string };
+  isStillNews: (alert: Alert) => boolean;
+}
+
+/** After a long gap, more than this would bury the ones that matter. */
+const MOST_MISSED_ALERTS = 10;
+
+/** The same alerts from the socket and from polling, with no outside service. */
+export function localChannel(dependencies: LocalChannelDependencies): PushChannel {
+  const { api, storage, memberId, onServerMessage, textOf, isStillNews } = dependencies;
+  const startKey = `alerts-since:${memberId}`;
+  const listeners = new Set<MessageListener>();
+  const messageOf = (alert: Alert) => ({ ...textOf(alert), data: { alertId: alert.id, jobId: alert.jobId } });
+
+  return {
+    async register() {
+      const { items } = await api(alertsApi.list, { query: {} });
+      const since = await storage.getItem(startKey);
+      // What happened before this device's first sign-in is history.
+      if (since === null) await storage.setItem(startKey, items[0]?.createdAt ?? '');
+      const missed = items
+        .filter((alert, index) => index === items.findIndex(({ jobId }) => jobId === alert.jobId))
+        .filter((alert) => since !== null && alert.createdAt > since && isStillNews(alert))
+        .slice(0, MOST_MISSED_ALERTS)
+        .reverse();
+      for (const alert of missed) for (const listener of listeners) listener(messageOf(alert), true);
+      return true;
+    },
+    onMessage(listener) {
+      listeners.add(listener);
+      const stop = onServerMessage((message) => {
+        if (message.type === 'alert') listener(messageOf(message.alert), false);
+      });
+      return () => {
+        listeners.delete(listener);
+        stop();
+      };
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export { AlertsRuntime } from './AlertsRuntime';
+export { NotificationSettings } from './NotificationSettings';
+export { NotificationWarning } from './NotificationWarning';
