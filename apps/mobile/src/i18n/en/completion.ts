@@ -1,1 +1,47 @@
-export const completion = {} as const;
+export const completion = {
+  title: 'Complete the job',
+  editTitle: 'Correct the completion',
+  editUntil: 'Can be corrected until {{time}}. Each change is logged, and the company sees it.',
+  submit: 'Complete job',
+  saveEdit: 'Save correction',
+  completed: 'Job completed',
+  corrected: 'Correction saved',
+  total: 'Fare and tolls',
+  dropoffAt: 'Drop-off time',
+  distanceKm: 'Distance',
+  measured: 'GPS: {{km}}',
+  notMeasured: 'Not measured by GPS',
+  waitingMin: 'Waiting',
+  tollsEur: 'Tolls',
+  fareEur: 'Fare',
+  fareHint: 'With waiting and VAT',
+  useTariff: "Use the tariff's {{fare}}",
+  signedBy: 'Passenger signature name',
+  notes: 'Notes',
+  reason: 'Reason for the correction',
+  overCap: {
+    title: "Over the policy's cap",
+    message: 'This is {{excess}} over the cap of {{cap}}. The company may not pay the difference.',
+  },
+  changedMeanwhile:
+    'This job has changed hands or ended. What you send reaches the dispatcher as a late report.',
+  unavailable: {
+    title: 'Nothing to fill in',
+    notBoarded: 'A job is completed once the passenger is on board.',
+    completed: 'This job is completed. A dispatcher can correct it for 72 hours.',
+    viewJob: 'View the job',
+  },
+  signature: {
+    label: "Passenger's signature",
+    add: 'Sign with a finger',
+    redo: 'Sign again',
+    title: 'Sign here, please',
+    pad: 'Area to sign in',
+    clear: 'Clear',
+  },
+  sheet: {
+    fileName: 'Route sheet',
+    failed: 'The route sheet could not be opened. Try again, or share it as a PDF.',
+    noneThatDay: 'No job of that day has a route sheet.',
+  },
+} as const;

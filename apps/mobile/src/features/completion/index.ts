@@ -1,0 +1,2 @@
+export { SignaturePad } from './SignaturePad';
+export { useRouteSheet } from './use-route-sheet';

@@ -1,0 +1,19 @@
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import type { NavigationApp } from '@/platform/links';
+import { storage } from '@/platform/storage';
+
+interface DriverPreferences {
+  navigationApp: NavigationApp | null;
+  /** The member who chose to share between jobs. A phone passed to a colleague must not share theirs. */
+  sharingMemberId: string | null;
+  /** The last jobs whose steps were tapped on this device. */
+  drivenHere: string[];
+}
+
+export const useDriverPreferences = create<DriverPreferences>()(
+  persist((): DriverPreferences => ({ navigationApp: null, sharingMemberId: null, drivenHere: [] }), {
+    name: 'driver-preferences',
+    storage: createJSONStorage(() => storage),
+  }),
+);

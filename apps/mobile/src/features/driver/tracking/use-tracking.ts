@@ -1,0 +1,65 @@
+import type { Job } from '@taxi/domain/jobs/model';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { locator } from '@/platform/location';
+import { currentMe, useMember } from '@/sync';
+import { useNow } from '@/ui';
+import { useDriverPreferences } from '../preferences';
+import { useInForeground } from '../use-in-foreground';
+import { askForLocation, checkLocationAccess, givesFixes, useLocationAccess } from './access';
+import { recorder } from './device';
+import { trackingPlan } from './plan';
+
+function usePlan(jobs: Job[]) {
+  const member = useMember();
+  const { sharingMemberId, drivenHere } = useDriverPreferences();
+  // An owner-driver is often signed in at the office too, and that computer is not where the taxi is.
+  const mayBeAtTheOffice = Platform.OS === 'web' && member.role === 'dispatcher';
+  const jobsHere = mayBeAtTheOffice ? jobs.filter(({ id }) => drivenHere.includes(id)) : jobs;
+  return trackingPlan(member, jobsHere, sharingMemberId === member.id);
+}
+
+/** Follows the device's position exactly while the driver's jobs, duty and choice call for it. */
+export function useTracking(jobs: Job[]) {
+  const { t } = useTranslation('driver');
+  const plan = usePlan(jobs);
+  const access = useLocationAccess();
+  const inForeground = useInForeground();
+  const tick = useNow();
+  const isWanted = plan !== null;
+
+  // The permission is changed in the system's settings, and nothing tells the app.
+  useEffect(() => void checkLocationAccess(), [inForeground, tick]);
+
+  useEffect(() => {
+    if (isWanted && inForeground && access === 'undecided') void askForLocation();
+  }, [isWanted, inForeground, access]);
+
+  const apply = useEffectEvent(async (isCurrent: () => boolean) => {
+    await recorder.follow(plan);
+    if (!isCurrent() || access === null) return;
+    if (!plan || !givesFixes(access)) return locator.stopTracking();
+    // Android starts tracking only on screen; what is already running goes on behind other apps.
+    if (!inForeground) return;
+    await locator.startTracking({
+      dense: plan.rides.some(({ boardedAt }) => boardedAt !== null),
+      notice: t(`location.notice.${plan.rides.length > 0 ? 'ride' : 'idle'}`, { returnObjects: true }),
+    });
+  });
+
+  const planKey = JSON.stringify(plan);
+  useEffect(() => {
+    let isCurrent = true;
+    void apply(() => isCurrent);
+    return () => void (isCurrent = false);
+  }, [planKey, access, inForeground]);
+
+  // Android also unmounts the screens of an app that is left running in the background.
+  useEffect(
+    () => () => {
+      if (!currentMe()?.member?.drives) void recorder.follow(null).then(locator.stopTracking);
+    },
+    [],
+  );
+}

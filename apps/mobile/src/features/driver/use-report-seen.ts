@@ -1,0 +1,23 @@
+import { jobsApi } from '@taxi/domain/api/jobs';
+import type { Job } from '@taxi/domain/jobs/model';
+import { useQueries } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { api } from '@/sync';
+import { useInForeground } from './use-in-foreground';
+
+/** Tells the server that these assignments have been before the driver's eyes, so nobody is alerted. */
+export function useReportSeen(jobs: readonly Job[]) {
+  const isFocused = useIsFocused();
+  const inForeground = useInForeground();
+  // As queries, they are sent once for each assignment and tried again when the connection returns.
+  useQueries({
+    queries: jobs
+      .filter(({ status }) => status === 'assigned')
+      .map(({ id, assignedAt }) => ({
+        queryKey: ['seen', id, assignedAt],
+        queryFn: () => api(jobsApi.markSeen, { params: { id } }).then(() => true),
+        enabled: isFocused && inForeground,
+        staleTime: 'static' as const,
+      })),
+  });
+}

@@ -1,0 +1,9 @@
+export const disk = new Map<string, string>();
+
+export default {
+  getItemSync: (key: string) => disk.get(key) ?? null,
+  removeItemSync: (key: string) => disk.delete(key),
+  setItemSync(key: string, value: string | ((stored: string | null) => string)) {
+    disk.set(key, typeof value === 'function' ? value(disk.get(key) ?? null) : value);
+  },
+};
