@@ -1,0 +1,75 @@
+import { useMutation } from '@tanstack/react-query';
+import { trackingApi } from '@taxi/domain/api/tracking';
+import type { Language } from '@taxi/domain/common/fields';
+import type { Job } from '@taxi/domain/jobs/model';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { openLink } from '@/platform/links';
+import { api } from '@/sync';
+import { Button, ChipGroup, Field, Input, Row, Sheet, Text, toast, toastError } from '@/ui';
+import { CopyButton } from './CopyButton';
+import { smsLink, whatsAppLink } from './message-links';
+
+const LANGUAGES = [
+  { value: 'es', label: 'Español' },
+  { value: 'en', label: 'English' },
+] as const;
+
+interface TrackingLinkSheetProps {
+  job: Job;
+  url: string;
+  onClose: () => void;
+}
+
+export function TrackingLinkSheet({ job, url, onClose }: TrackingLinkSheetProps) {
+  const { t, i18n } = useTranslation('partners');
+  const [language, setLanguage] = useState<Language>(i18n.language === 'es' ? 'es' : 'en');
+  const revoke = useMutation({
+    mutationFn: () => api(trackingApi.revokeLinks, { params: { id: job.id } }),
+    onSuccess() {
+      toast.success(t('tracking.revoked'));
+      onClose();
+    },
+    onError: toastError,
+  });
+
+  async function send(linkTo: typeof smsLink) {
+    const message = t('tracking.message', { url, lng: language });
+    if (!(await openLink(linkTo(job.clientPhone, message)))) toast.error(t('tracking.noApp'));
+  }
+
+  return (
+    <Sheet
+      title={t('tracking.open')}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            variant="danger"
+            label={t('tracking.revoke')}
+            loading={revoke.isPending}
+            onPress={() => revoke.mutate()}
+          />
+          <CopyButton text={url} label={t('tracking.copy')} />
+        </>
+      }
+    >
+      <Text color="textMuted">{t('tracking.description', { name: job.clientName })}</Text>
+      <Input readOnly selectTextOnFocus label={t('tracking.link')} value={url} />
+      <Field label={t('tracking.language')}>
+        <ChipGroup
+          label={t('tracking.language')}
+          options={LANGUAGES}
+          value={language}
+          onChange={setLanguage}
+        />
+      </Field>
+      <Row wrap>
+        <Button icon={MessageSquareText} label={t('tracking.sms')} onPress={() => send(smsLink)} />
+        <Button icon={MessageCircle} label={t('tracking.whatsApp')} onPress={() => send(whatsAppLink)} />
+      </Row>
+    </Sheet>
+  );
+}

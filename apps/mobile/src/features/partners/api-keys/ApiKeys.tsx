@@ -1,0 +1,91 @@
+import { type ApiKey, apiKeysApi } from '@taxi/domain/api/partners';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/use-format';
+import { api } from '@/sync';
+import {
+  Button,
+  Column,
+  ConfirmSheet,
+  EmptyState,
+  Icon,
+  ListRow,
+  QueryView,
+  Section,
+  toast,
+  toastError,
+} from '@/ui';
+import { useApiKeys, useIntegrationChange } from '../queries';
+import { NewKeySheet } from './NewKeySheet';
+
+function KeyRow({ apiKey: { id, name, createdAt } }: { apiKey: ApiKey }) {
+  const { t } = useTranslation('partners');
+  const format = useFormat();
+  const [confirming, setConfirming] = useState(false);
+  const revoke = useIntegrationChange(async () => {
+    await api(apiKeysApi.revoke, { params: { id } });
+    toast.success(t('keys.revoked'));
+  });
+  const named = t('keys.revokeNamed', { name });
+
+  return (
+    <>
+      <ListRow
+        leading={<Icon as={KeyRound} color="textMuted" />}
+        title={name}
+        subtitle={t('created', { date: format.date(createdAt) })}
+        trailing={
+          <Button
+            variant="danger"
+            label={t('keys.revoke')}
+            aria-label={named}
+            onPress={() => setConfirming(true)}
+          />
+        }
+      />
+      <ConfirmSheet
+        destructive
+        open={confirming}
+        title={named}
+        message={t('keys.revokeMessage')}
+        confirmLabel={t('keys.revoke')}
+        loading={revoke.isPending}
+        onConfirm={() => revoke.mutate(undefined, { onError: toastError })}
+        onClose={() => setConfirming(false)}
+      />
+    </>
+  );
+}
+
+export function ApiKeys() {
+  const { t } = useTranslation('partners');
+  const keys = useApiKeys();
+  const [creating, setCreating] = useState(false);
+
+  return (
+    <Section
+      title={t('tabs.keys')}
+      description={t('keys.description')}
+      action={
+        <Button variant="primary" icon={Plus} label={t('keys.create')} onPress={() => setCreating(true)} />
+      }
+    >
+      <QueryView query={keys}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <EmptyState icon={KeyRound} title={t('keys.emptyTitle')} message={t('keys.emptyMessage')} />
+          ) : (
+            <Column>
+              {items.map((apiKey) => (
+                <KeyRow key={apiKey.id} apiKey={apiKey} />
+              ))}
+            </Column>
+          )
+        }
+      </QueryView>
+      {creating && <NewKeySheet onClose={() => setCreating(false)} />}
+    </Section>
+  );
+}

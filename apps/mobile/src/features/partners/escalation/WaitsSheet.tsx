@@ -1,0 +1,46 @@
+import { type LinkedProvider, Waits } from '@taxi/domain/escalation/settings';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Button, Sheet, SwitchField, TextField, useZodForm } from '@/ui';
+
+const typedMinutes = z.string().trim().min(1).transform(Number);
+
+const WaitsForm = z.object({
+  remindAfterMin: typedMinutes.pipe(Waits.shape.remindAfterMin),
+  escalateAfterMin: typedMinutes.pipe(Waits.shape.escalateAfterMin),
+  takesForwarded: z.boolean(),
+});
+
+interface WaitsSheetProps {
+  provider: LinkedProvider;
+  onSave: (provider: LinkedProvider) => void;
+  onClose: () => void;
+}
+
+export function WaitsSheet({ provider, onSave, onClose }: WaitsSheetProps) {
+  const { t } = useTranslation(['partners', 'common']);
+  const { control, handleSubmit } = useZodForm(WaitsForm, {
+    remindAfterMin: String(provider.remindAfterMin),
+    escalateAfterMin: String(provider.escalateAfterMin),
+    takesForwarded: provider.takesForwarded,
+  });
+  const submit = handleSubmit((values) => onSave({ ...provider, ...values }));
+  const minutes = { control, kind: 'integer', unit: 'min', onSubmitEditing: () => submit() } as const;
+
+  return (
+    <Sheet
+      title={provider.providerName}
+      onClose={onClose}
+      footer={<Button variant="primary" label={t('common:save')} onPress={() => submit()} />}
+    >
+      <TextField {...minutes} name="remindAfterMin" label={t('escalation.remindAfter')} />
+      <TextField {...minutes} name="escalateAfterMin" label={t('escalation.escalateAfter')} />
+      <SwitchField
+        control={control}
+        name="takesForwarded"
+        label={t('escalation.takesForwarded')}
+        hint={t('escalation.takesForwardedHint')}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,72 @@
+import { type Webhook, webhooksApi } from '@taxi/domain/api/partners';
+import { router } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { api } from '@/sync';
+import { ConfirmSheet, ErrorState, IconButton, QueryView, Screen, SwitchRow, toastError } from '@/ui';
+import { useIntegrationChange, useWebhooks } from '../queries';
+import { DeliveryLog } from './DeliveryLog';
+
+const WEBHOOKS = '/integrations?tab=webhooks';
+
+function RemoveButton({ webhook: { id, url } }: { webhook: Webhook }) {
+  const { t } = useTranslation(['partners', 'common']);
+  const [confirming, setConfirming] = useState(false);
+  const remove = useIntegrationChange(async () => {
+    await api(webhooksApi.remove, { params: { id } });
+    router.dismissTo(WEBHOOKS);
+  });
+
+  return (
+    <>
+      <IconButton icon={Trash} label={t('webhooks.remove')} onPress={() => setConfirming(true)} />
+      <ConfirmSheet
+        destructive
+        open={confirming}
+        title={t('webhooks.remove')}
+        message={t('webhooks.removeMessage', { url })}
+        confirmLabel={t('common:delete')}
+        loading={remove.isPending}
+        onConfirm={() => remove.mutate(undefined, { onError: toastError })}
+        onClose={() => setConfirming(false)}
+      />
+    </>
+  );
+}
+
+export function WebhookScreen({ id }: { id: string }) {
+  const { t } = useTranslation('partners');
+  const webhooks = useWebhooks();
+  const webhook = webhooks.data?.items.find((candidate) => candidate.id === id);
+  const update = useIntegrationChange((active: boolean) =>
+    api(webhooksApi.update, { params: { id }, body: { active } }),
+  );
+
+  return (
+    <Screen
+      title={t('webhooks.one')}
+      subtitle={webhook?.url}
+      back={WEBHOOKS}
+      actions={webhook && <RemoveButton webhook={webhook} />}
+    >
+      <QueryView query={webhooks}>
+        {() =>
+          webhook ? (
+            <>
+              <SwitchRow
+                title={t('webhooks.active')}
+                subtitle={t('webhooks.activeHint')}
+                value={webhook.active}
+                onChange={(active) => update.mutate(active, { onError: toastError })}
+              />
+              <DeliveryLog webhook={webhook} />
+            </>
+          ) : (
+            <ErrorState error="not_found" />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
