@@ -15,9 +15,16 @@ export const geocodeApi = {
     method: 'GET',
     path: '/geocode',
     summary: 'Suggest places for an address, a road and kilometre, coordinates or a map link',
-    permission: 'person',
+    permission: 'actor',
     query: z.object({ q: z.string().max(MAX_QUERY_LENGTH) }),
     response: z.array(Suggestion),
+  }),
+  credits: endpoint({
+    method: 'GET',
+    path: '/geocode/credits',
+    summary: 'List the publishers of the imported addresses',
+    permission: 'actor',
+    response: z.array(z.string()),
   }),
   region: endpoint({
     method: 'GET',

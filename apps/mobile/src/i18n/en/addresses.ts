@@ -1,1 +1,28 @@
-export const addresses = {} as const;
+export const addresses = {
+  placeholder: 'Street, road and km, place or map link',
+  suggestions: 'Suggestions',
+  recent: 'Recent places',
+  searching: 'Searching…',
+  notFound: 'No such place found.',
+  shortLink: 'This link holds no position. Open it, and copy the full address from the browser.',
+  fromDevice: 'From the addresses kept on this device.',
+  placeByHand: 'Place a pin',
+  precision: {
+    door: 'Exact door',
+    coordinates: 'Exact position',
+    interpolated: 'Estimated from nearby doors',
+    kilometre: 'Estimated along the road',
+    place: 'The place, not its entrance',
+    approximate: 'Approximate position',
+    street: 'Street only, not the door',
+    town: 'Town centre only',
+  },
+  credits: {
+    title: 'Address data',
+    towns: 'Towns',
+    municipalities: 'Municipalities',
+    airports: 'Airports',
+    imported: 'Streets and roads',
+    publicDomain: 'public domain',
+  },
+} as const;

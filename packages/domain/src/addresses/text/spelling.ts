@@ -34,7 +34,7 @@ export function soundOf(word: string): string {
   return sound.replace(/([a-z])\1+/g, '$1') || word;
 }
 
-const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
+const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 
 /** Calls back with each spelling one slip away: a letter dropped, added, changed or swapped. */
 export function forEachSlip(word: string, visit: (spelling: string) => void): void {
