@@ -37,8 +37,9 @@ export const REFUSALS = {
   already_forwarded: [422, 'This request has already gone to another provider.'],
 
   month_closed: [422, 'That month is closed.'],
-  month_not_over: [422, 'That month has not ended yet.'],
-  earlier_month_open: [422, 'An earlier month must be closed first.'],
+  month_in_future: [422, 'That month has not begun yet.'],
+  statement_changed: [422, 'The statement has changed since it was read.'],
+  credit_too_large: [422, 'An adjustment cannot take more off a job than was charged for it.'],
 } as const satisfies Record<string, readonly [number, string]>;
 
 export type RefusalCode = keyof typeof REFUSALS;

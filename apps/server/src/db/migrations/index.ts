@@ -1,0 +1,17 @@
+import type { Migration } from '../migrate';
+import { sql as organisations } from './001-organisations';
+import { sql as jobs } from './002-jobs';
+import { sql as runtime } from './003-runtime';
+import { sql as addresses } from './004-addresses';
+import { sql as billing } from './005-billing';
+import { sql as partners } from './006-partners';
+
+/** In order. A released migration is never edited: add another. */
+export const migrations: Migration[] = [
+  { name: '001-organisations', sql: organisations },
+  { name: '002-jobs', sql: jobs },
+  { name: '003-runtime', sql: runtime },
+  { name: '004-addresses', sql: addresses },
+  { name: '005-billing', sql: billing },
+  { name: '006-partners', sql: partners },
+];

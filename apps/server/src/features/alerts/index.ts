@@ -1,0 +1,39 @@
+import { alertsApi } from '@taxi/domain/api/jobs';
+import { Id, Timestamp } from '@taxi/domain/common/fields';
+import { addMs, DAY } from '@taxi/domain/common/time';
+import { Alert } from '@taxi/domain/jobs/alerts';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { pageFrom, readCursor } from '../../db/paging';
+
+const LISTED_MS = DAY;
+/** Longer than they are listed, since a push is retried from its alert. */
+const KEPT_MS = 2 * DAY;
+const Cursor = z.tuple([Timestamp, Id]);
+
+export function registerAlerts({ api, db, clock, background }: Context): void {
+  api.handle(alertsApi.list, async ({ actor, query: { limit, cursor }, now }) => {
+    const position = cursor ? readCursor(Cursor, cursor) : null;
+    const newest = db.sql
+      .selectFrom('alerts')
+      .select(Alert.keyof().options)
+      .where('createdAt', '>', addMs(now, -LISTED_MS))
+      .where('exceptMemberId', 'is distinct from', actor.id)
+      .where((row) => (position ? row(row.refTuple('createdAt', 'id'), '<', row.tuple(...position)) : row.lit(true)))
+      .orderBy('createdAt', 'desc')
+      .orderBy('id', 'desc')
+      .limit(limit + 1);
+
+    // Two short walks of an index, where one query with an `or` would read the whole day.
+    const personal = newest.where('memberId', '=', actor.id);
+    const byRole = newest.where('orgId', '=', actor.orgId).where('role', '=', actor.role);
+    const alerts = db.sql.selectFrom(personal.as('personal')).selectAll();
+    const rows = await (actor.role === 'driver' ? alerts : alerts.union(db.sql.selectFrom(byRole.as('byRole')).selectAll()))
+      .orderBy('createdAt', 'desc')
+      .orderBy('id', 'desc')
+      .execute();
+    return pageFrom(rows, limit, ({ createdAt, id }) => [createdAt, id]);
+  });
+
+  background.addChore('expire alerts', () => db.sql.deleteFrom('alerts').where('createdAt', '<', addMs(clock.now(), -KEPT_MS)).execute());
+}

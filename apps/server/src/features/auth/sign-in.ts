@@ -1,0 +1,78 @@
+import { authApi } from '@taxi/domain/api/auth';
+import { Refusal } from '@taxi/domain/common/refusals';
+import { addMs, DAY, type Instant, MINUTE, SECOND } from '@taxi/domain/common/time';
+import type { Context } from '../../context';
+import type { Executor } from '../../db/database';
+import { type Limit, spend } from '../../runtime/limits';
+import { hashSecret, newCode, newId } from '../../runtime/secrets';
+import { signInMail } from '../mail/messages';
+import { openSession } from './sessions';
+
+const CODE_MINUTES = 10;
+const MAX_TRIES = 5;
+
+const CODES_PER_ADDRESS: Limit[] = [
+  { name: 'codes', max: 5, perMs: 10 * MINUTE },
+  { name: 'codes a day', max: 100, perMs: DAY },
+];
+// A whole call centre can sit behind one network address.
+const CODES_PER_CALLER: Limit = { name: 'codes by caller', max: 500, perMs: 10 * MINUTE };
+const TRIES_PER_CALLER: Limit = { name: 'tries by caller', max: 1000, perMs: 10 * MINUTE };
+
+const hashCode = (email: string, code: string) => hashSecret(`${email} ${code}`);
+
+export function registerSignIn({ api, db, clock, config, mailer, background }: Context): void {
+  const spendForCaller = async (executor: Executor, limit: Limit, address: string, now: Instant) => {
+    if (config.rateLimit > 0) await spend(executor, limit, address, now);
+  };
+
+  api.write(authApi.requestCode, async ({ tx, body: { email, language }, request, now }) => {
+    for (const limit of CODES_PER_ADDRESS) await spend(tx, limit, email, now);
+    await spendForCaller(tx, CODES_PER_CALLER, request.ip, now);
+
+    const code = newCode();
+    const fresh = { codeHash: hashCode(email, code), tries: 0, expiresAt: addMs(now, CODE_MINUTES * MINUTE) };
+    await tx.sql
+      .insertInto('signInCodes')
+      .values({ email, ...fresh })
+      .onConflict((conflict) => conflict.column('email').doUpdateSet(fresh))
+      .execute();
+
+    const user = await tx.sql.selectFrom('users').select('language').where('email', '=', email).executeTakeFirst();
+    tx.afterCommit(() => mailer.send({ to: email, ...signInMail(language ?? user?.language ?? 'en', code, CODE_MINUTES) }));
+    return { expiresInSeconds: (CODE_MINUTES * MINUTE) / SECOND };
+  });
+
+  api.handle(authApi.signIn, async ({ body: { email, code, language = 'en' }, request, now }) => {
+    await spendForCaller(db, TRIES_PER_CALLER, request.ip, now);
+
+    // A wrong try must be committed, so the refusal is thrown only after the transaction.
+    const token = await db.transaction(async (tx) => {
+      const stored = await tx.sql
+        .updateTable('signInCodes')
+        .set((row) => ({ tries: row('tries', '+', 1) }))
+        .where('email', '=', email)
+        .where('tries', '<', MAX_TRIES)
+        .where('expiresAt', '>', now)
+        .returning('codeHash')
+        .executeTakeFirst();
+      if (stored?.codeHash !== hashCode(email, code)) return null;
+
+      await tx.sql.deleteFrom('signInCodes').where('email', '=', email).execute();
+      const user = await tx.sql
+        .insertInto('users')
+        .values({ id: newId(), email, language, createdAt: now })
+        .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+        .returning('id')
+        .executeTakeFirstOrThrow();
+      return openSession(tx, user.id, request.headers['user-agent'], now);
+    });
+    if (!token) throw new Refusal('wrong_code');
+    return { token };
+  });
+
+  background.addChore('expire sign-in codes and counters', async () => {
+    await db.sql.deleteFrom('signInCodes').where('expiresAt', '<', clock.now()).execute();
+    await db.sql.deleteFrom('rateCounters').where('resetsAt', '<', clock.now()).execute();
+  });
+}

@@ -1,0 +1,25 @@
+import { jobsApi } from '@taxi/domain/api/jobs';
+import { sideOf } from '@taxi/domain/jobs/visibility';
+import type { Context } from '../../context';
+import { registerAssignmentRoutes } from './assignment-routes';
+import { jobPageJson } from './json';
+import { listJobs } from './list';
+import { loadJobDetail } from './queries';
+import { registerRequestRoutes } from './request-routes';
+import { registerRideRoutes } from './ride-routes';
+import { indexForSearch } from './search';
+
+export function registerJobs(context: Context): void {
+  const { api, db, jobs } = context;
+  jobs.addEffect(indexForSearch);
+
+  api.handle(jobsApi.list, async ({ actor, query }) => {
+    const { items, nextCursor } = await listJobs(context, actor, query);
+    return jobPageJson(sideOf(actor), items, nextCursor);
+  });
+  api.handle(jobsApi.get, ({ actor, params }) => loadJobDetail(db, actor, params.id));
+
+  registerRequestRoutes(context);
+  registerAssignmentRoutes(context);
+  registerRideRoutes(context);
+}

@@ -1,0 +1,101 @@
+import type { Page, PageQuery } from '@taxi/domain/api/endpoint';
+import type { JobFilter } from '@taxi/domain/api/jobs';
+import { Id, Timestamp } from '@taxi/domain/common/fields';
+import type { JobRecord } from '@taxi/domain/jobs/model';
+import { queryWords } from '@taxi/domain/jobs/search';
+import { canSeeJob } from '@taxi/domain/jobs/visibility';
+import type { Actor } from '@taxi/domain/orgs/access';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { readCursor, writeCursor } from '../../db/paging';
+import { searchQuery } from './search';
+
+const ORDERS = {
+  newest: { keys: ['created_at', 'id'], direction: 'desc', position: z.tuple([Timestamp, Id]) },
+  lastEnded: { keys: ['closed_at', 'id'], direction: 'desc', position: z.tuple([Timestamp, Id]) },
+  driverlessThenSoonest: {
+    keys: ['(driver_id is not null)', 'scheduled_at', 'id'],
+    direction: 'asc',
+    position: z.tuple([z.boolean(), Timestamp, Id]),
+  },
+} as const;
+
+const VIEWS = {
+  all: { where: 'true', ...ORDERS.newest },
+  open: { where: `(stage = 'incoming' or stage = 'active')`, ...ORDERS.newest },
+  incoming: { where: `stage = 'incoming'`, ...ORDERS.newest },
+  active: { where: `stage = 'active'`, ...ORDERS.driverlessThenSoonest },
+  done: { where: `stage = 'done'`, ...ORDERS.lastEnded },
+};
+
+/** Two sizes of page keep the statements few and their plans reusable. */
+const rowsToRead = (limit: number) => (limit <= 50 ? 51 : 501);
+/** A common word fills its page from the first jobs in the list; only a rare one needs the index. */
+const JOBS_SCANNED_FIRST = 600;
+
+function conditions(actor: Actor, filter: JobFilter & PageQuery) {
+  const view = VIEWS[filter.view ?? 'all'];
+  const values: unknown[] = [];
+  const bind = (value: unknown) => `$${values.push(value)}`;
+  const [own, other] = actor.role === 'operator' ? ['assistance_org_id', 'provider_org_id'] : ['provider_org_id', 'assistance_org_id'];
+
+  const where = [actor.role === 'driver' ? `driver_id = ${bind(actor.id)}` : `${own} = ${bind(actor.orgId)}`, view.where];
+  if (filter.driverId) where.push(`driver_id = ${bind(filter.driverId)}`);
+  if (filter.with) where.push(`${other} = ${bind(filter.with)}`);
+  if (filter.from) where.push(`scheduled_at >= ${bind(filter.from)}`);
+  if (filter.to) where.push(`scheduled_at < ${bind(filter.to)}`);
+  if (filter.cursor) {
+    const position = readCursor<unknown[]>(view.position, filter.cursor).map(bind);
+    where.push(`(${view.keys.join()}) ${view.direction === 'asc' ? '>' : '<'} (${position.join()})`);
+  }
+  const orderBy = view.keys.map((key) => `${key} ${view.direction}`).join();
+  return { view, values, where: where.join(' and '), orderBy };
+}
+
+/** The database names the jobs and their versions; the jobs themselves mostly come from memory. */
+export async function listJobs(
+  { db, jobs }: Pick<Context, 'db' | 'jobs'>,
+  actor: Actor,
+  filter: JobFilter & PageQuery,
+): Promise<Page<JobRecord>> {
+  const { view, values, where, orderBy } = conditions(actor, filter);
+  const ordered = (limit: number) => `order by ${orderBy} limit ${limit}`;
+  const page = ordered(rowsToRead(filter.limit));
+
+  async function versionsFrom(source: string, parameters: unknown[]) {
+    const [row] = await db.prepared<{ list: string }>(
+      `select array_to_string(array(select id::text || version::text from ${source}), ' ') as list`,
+      parameters,
+    );
+    return row?.list ? row.list.split(' ').map((entry) => ({ id: entry.slice(0, 36), version: Number(entry.slice(36)) })) : [];
+  }
+
+  async function search(text: string) {
+    const words = queryWords(text);
+    if (words.length === 0) return [];
+    const parameters = [...values, searchQuery(actor.orgId, words)];
+    const matches = `terms @@ $${parameters.length}::tsquery`;
+    const first = `(select id, version, driver_id, created_at, scheduled_at, closed_at from jobs where ${where} ${ordered(JOBS_SCANNED_FIRST)}) jobs`;
+    const early = await versionsFrom(`${first} where (select ${matches} from job_search where job_id = id) ${page}`, parameters);
+    if (early.length > filter.limit) return early;
+    const indexed = `(select job_id from job_search where ${matches} offset 0) hits, lateral (select * from jobs where id = job_id offset 0) jobs`;
+    return versionsFrom(`${indexed} where ${where} ${page}`, parameters);
+  }
+
+  const listed = await (filter.q ? search(filter.q) : versionsFrom(`jobs where ${where} ${page}`, values));
+  const items = await jobs.atLeast(listed.slice(0, filter.limit));
+  const last = listed.length > filter.limit ? items.at(-1) : undefined;
+  // A job may have been reassigned since it was listed.
+  return { items: items.filter((job) => canSeeJob(actor, job)), nextCursor: last ? writeCursor(positionOf(last, view.keys)) : null };
+}
+
+function positionOf(job: JobRecord, keys: readonly string[]): unknown[] {
+  const values: Record<string, unknown> = {
+    id: job.id,
+    created_at: job.createdAt,
+    closed_at: job.closedAt,
+    scheduled_at: job.scheduledAt,
+    '(driver_id is not null)': job.driverId !== null,
+  };
+  return keys.map((key) => values[key]);
+}

@@ -1,0 +1,56 @@
+import { enforce, found } from '@taxi/domain/common/refusals';
+import { type Instant, later } from '@taxi/domain/common/time';
+import { type Act, permit } from '@taxi/domain/jobs/changes/change';
+import { forwardJob, type Order } from '@taxi/domain/jobs/changes/create';
+import type { JobRecord } from '@taxi/domain/jobs/model';
+import type { Context } from '../../context';
+import type { Executor } from '../../db/database';
+import { newId } from '../../runtime/secrets';
+import { tariffFor } from '../billing/tariffs';
+import { isLinked } from '../orgs/queries';
+
+type Dependencies = Pick<Context, 'organisations'>;
+
+export async function companyOrder(
+  { organisations }: Dependencies,
+  executor: Executor,
+  assistanceOrgId: string,
+  providerOrgId: string,
+  scheduledAt: Instant,
+): Promise<Order> {
+  enforce((await isLinked(executor, assistanceOrgId, providerOrgId)) ? null : 'not_linked');
+  return {
+    id: newId(),
+    customer: found(await organisations.get(assistanceOrgId, executor)),
+    provider: found(await organisations.get(providerOrgId, executor)),
+    tariff: await tariffFor(executor, providerOrgId, assistanceOrgId, scheduledAt),
+  };
+}
+
+export async function phoneInOrder(
+  { organisations }: Dependencies,
+  executor: Executor,
+  customerName: string,
+  providerOrgId: string,
+  scheduledAt: Instant,
+): Promise<Order> {
+  return {
+    id: newId(),
+    customer: customerName,
+    provider: found(await organisations.get(providerOrgId, executor)),
+    tariff: await tariffFor(executor, providerOrgId, null, scheduledAt),
+  };
+}
+
+/** The two changes that send a request to another provider, for `jobs.commitIn`. */
+export async function forwarding(
+  dependencies: Dependencies,
+  executor: Executor,
+  act: Act,
+  job: JobRecord,
+  { providerOrgId, version }: { providerOrgId: string; version: number },
+) {
+  permit(act, job, 'forward', version);
+  const order = await companyOrder(dependencies, executor, act.actor.orgId, providerOrgId, later(job.scheduledAt, act.now));
+  return forwardJob(act, job, order, version);
+}

@@ -1,0 +1,63 @@
+import { found } from '@taxi/domain/common/refusals';
+import { Completion, Job, type JobDetail, JobEvent, type JobRecord } from '@taxi/domain/jobs/model';
+import type { JobStatus } from '@taxi/domain/jobs/status';
+import { canSeeJob, jobAsSeenBy, sideOf, timelineAsSeenBy } from '@taxi/domain/jobs/visibility';
+import type { Actor } from '@taxi/domain/orgs/access';
+import { snakeCase } from '../../db/columns';
+import type { Executor } from '../../db/database';
+
+/** The fields of a JobRecord that are columns of `jobs`. */
+export const JOB_FIELDS = [...Job.keyof().options.filter((field) => field !== 'completion'), 'formerDriverIds'] as const;
+
+const selectList = (fields: readonly string[]) => fields.map((field) => `${snakeCase(field)} as "${field}"`).join(', ');
+
+const SELECT_JOBS = `select ${selectList(JOB_FIELDS)} from jobs where id = any($1::uuid[])`;
+const SELECT_COMPLETIONS = `select ${selectList(Completion.keyof().options)} from completions where job_id = any($1::uuid[])`;
+const SELECT_TIMELINE = `select ${selectList(JobEvent.keyof().options)} from job_events
+  where job_id = $1 and job_version <= $2 order by job_version, id`;
+
+/** In no particular order; ids that do not exist are left out. */
+export async function loadJobs(executor: Executor, ids: string[]): Promise<JobRecord[]> {
+  const jobs = await executor.prepared<JobRecord>(SELECT_JOBS, [ids]);
+  // Read second, so that a completion is never older than the version it is shown with.
+  const completedIds = jobs.filter(({ status }) => status === 'completed').map(({ id }) => id);
+  const completions = completedIds.length > 0 ? await executor.prepared<Completion>(SELECT_COMPLETIONS, [completedIds]) : [];
+  const completionOf = new Map(completions.map((completion) => [completion.jobId, completion]));
+  return jobs.map((job) => ({ ...job, completion: completionOf.get(job.id) ?? null }));
+}
+
+export async function loadJob(executor: Executor, id: string): Promise<JobRecord | undefined> {
+  const [job] = await loadJobs(executor, [id]);
+  return job;
+}
+
+export function visibleTo(actor: Actor, job: JobRecord | undefined): JobRecord {
+  return found(job && canSeeJob(actor, job) ? job : null);
+}
+
+/** Oldest first, with nothing taken out. */
+export const loadTimeline = (executor: Executor, job: Pick<Job, 'id' | 'version'>): Promise<JobEvent[]> =>
+  executor.prepared<JobEvent>(SELECT_TIMELINE, [job.id, job.version]);
+
+export async function loadSignatures({ sql }: Executor, jobIds: string[]): Promise<Map<string, string | null>> {
+  const rows = await sql
+    .selectFrom('completions')
+    .select(['jobId', 'signature'])
+    .where((row) => row('jobId', '=', row.fn.any(row.val(jobIds))))
+    .execute();
+  return new Map(rows.map(({ jobId, signature }) => [jobId, signature]));
+}
+
+export async function loadJobDetail(executor: Executor, actor: Actor, id: string): Promise<JobDetail> {
+  const job = visibleTo(actor, await loadJob(executor, id));
+  const events = timelineAsSeenBy(actor, job, await loadTimeline(executor, job));
+  const signature = job.completion && (await loadSignatures(executor, [id])).get(id);
+  return { ...jobAsSeenBy(sideOf(actor), job), events, signature: signature ?? null };
+}
+
+/** The assigned and active jobs of these drivers. */
+export const heldJobs = (executor: Executor, driverIds: string[]) =>
+  executor.prepared<{ id: string; driverId: string; status: JobStatus }>(
+    `select id, driver_id as "driverId", status from jobs where stage = 'active' and driver_id = any($1::uuid[])`,
+    [driverIds],
+  );

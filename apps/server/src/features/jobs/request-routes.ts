@@ -1,0 +1,42 @@
+import { jobsApi } from '@taxi/domain/api/jobs';
+import { createJob } from '@taxi/domain/jobs/changes/create';
+import { acceptPickup, declineCancel, editRequest, promiseArrival, requestCancel } from '@taxi/domain/jobs/changes/edit';
+import type { Context } from '../../context';
+import { findVehicle } from '../fleet/queries';
+import { jobChangeRoutes } from './change-route';
+import { companyOrder, forwarding, phoneInOrder } from './ordering';
+import { loadTimeline } from './queries';
+
+/** Ordering a taxi, and changing the order. */
+export function registerRequestRoutes(context: Context): void {
+  const { db, jobs } = context;
+  const route = jobChangeRoutes(context);
+
+  route.custom(jobsApi.create, async (call, receipt) => {
+    const { actor, body, now } = call;
+    const order = await companyOrder(context, db, actor.orgId, body.providerOrgId, body.scheduledAt ?? now);
+    return jobs.commit(createJob(call, order, body), receipt);
+  });
+
+  route.custom(jobsApi.phoneIn, async (call, receipt) => {
+    const { actor, body, now } = call;
+    const order = await phoneInOrder(context, db, body.customerName, actor.orgId, body.scheduledAt ?? now);
+    return jobs.commit(createJob(call, order, body), receipt);
+  });
+
+  route.transacted(jobsApi.forward, (call, job, tx) => forwarding(context, tx, call, job, call.body));
+
+  route.transacted(jobsApi.edit, async (call, job, tx) => {
+    const vehicle = job.vehicleId ? await findVehicle(tx, job.providerOrgId, job.vehicleId) : undefined;
+    return editRequest(call, job, vehicle?.seats, call.body);
+  });
+
+  route.transacted(jobsApi.acceptPickup, async (call, job, tx) => {
+    const { lat = null, lng = null } = (await loadTimeline(tx, job)).findLast(({ type }) => type === 'pickup_suggestion') ?? {};
+    return acceptPickup(call, job, lat === null || lng === null ? null : { lat, lng }, call.body.version);
+  });
+
+  route.decided(jobsApi.promise, (call, job) => promiseArrival(call, job, call.body.promisedAt, call.body.version));
+  route.decided(jobsApi.requestCancel, (call, job) => requestCancel(call, job, call.body.reason, call.body.version));
+  route.decided(jobsApi.declineCancel, (call, job) => declineCancel(call, job, call.body.version));
+}

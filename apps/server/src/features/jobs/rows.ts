@@ -1,0 +1,44 @@
+import type { JobChange } from '@taxi/domain/jobs/changes/change';
+import { stageOf } from '@taxi/domain/jobs/status';
+import { bulkWrite, type Rows, type Step } from '../../db/bulk-write';
+import { asColumns, snakeCase } from '../../db/columns';
+import type { Executor } from '../../db/database';
+import { newId } from '../../runtime/secrets';
+import { JOB_FIELDS } from './queries';
+
+/** A change, and the rows of other tables that must commit with it. */
+export interface JobWrite {
+  change: JobChange;
+  rows: Rows[];
+}
+
+const FIXED_FIELDS: string[] = ['id', 'assistanceOrgId', 'providerOrgId', 'createdAt', 'previousJobId'];
+const COLUMNS = [...JOB_FIELDS.filter((field) => !FIXED_FIELDS.includes(field)), 'stage'].map(snakeCase).join(', ');
+
+const updateJobs = (parameter: string) => `update jobs
+  set (${COLUMNS}) = (select ${COLUMNS} from jsonb_populate_record(jobs, change.patch))
+  from jsonb_to_recordset(${parameter}) as change (job_id uuid, from_version int, patch jsonb)
+  where jobs.id = change.job_id and jobs.version = change.from_version
+  returning 1`;
+
+function ownRows({ before, after, patch, events, signature = null }: JobChange): Rows {
+  const rows: Rows = { jobEvents: events.map((event) => ({ ...event, id: newId(), jobId: after.id, jobVersion: after.version })) };
+  if (!before) rows.jobs = [{ ...after, stage: stageOf(after.status) }];
+  if (after.completion && (!before || patch?.completion)) rows.completions = [{ ...after.completion, signature }];
+  return rows;
+}
+
+/** One statement. It fails whole, as `isStale`, if any of the jobs has moved on from the version decided on. */
+export function writeJobs(executor: Executor, writes: JobWrite[]): Promise<void> {
+  const updates: unknown[] = [];
+  const rowSets: Rows[] = [];
+  for (const { change, rows } of writes) {
+    rowSets.push(ownRows(change), ...rows);
+    if (!change.before || !change.patch) continue;
+    const patch = asColumns(change.patch, { keepNulls: true });
+    patch.stage = stageOf(change.after.status);
+    updates.push({ job_id: change.before.id, from_version: change.before.version, patch });
+  }
+  const update: Step = { sql: updateJobs, input: updates, mustReturn: updates.length };
+  return bulkWrite(executor, rowSets, updates.length > 0 ? update : undefined);
+}

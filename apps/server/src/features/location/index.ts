@@ -1,0 +1,62 @@
+import { locationApi } from '@taxi/domain/api/location';
+import { addMs } from '@taxi/domain/common/time';
+import { JobStatus } from '@taxi/domain/jobs/status';
+import { canSeeDriverPosition } from '@taxi/domain/jobs/visibility';
+import { IDLE_POSITIONS_KEPT_MS, RIDE_POSITIONS_KEPT_MS } from '@taxi/domain/location/positions';
+import type { Context } from '../../context';
+import { pageById } from '../../db/paging';
+import { heldJobs, visibleTo } from '../jobs/queries';
+import { registerPings } from './pings';
+import { latestPositions, rideTrace } from './queries';
+
+const progressOf = (job: { status: JobStatus }) => JobStatus.options.indexOf(job.status);
+
+function registerErasure({ db, clock, background }: Context): void {
+  background.addChore('erase old positions', async () => {
+    const cutoff = addMs(clock.now(), -RIDE_POSITIONS_KEPT_MS);
+    const idleCutoff = addMs(clock.now(), -IDLE_POSITIONS_KEPT_MS);
+    await db.sql.deleteFrom('locationPings').where('jobId', 'is', null).where('at', '<', idleCutoff).execute();
+    // Member by member, so that the primary key finds the old rows without reading the rest.
+    await db.prepared(`delete from location_pings where member_id = any(array(select id from members)) and at < $1`, [cutoff]);
+    await db.sql
+      .updateTable('jobEvents')
+      .set({ lat: null, lng: null })
+      .where('lat', 'is not', null)
+      .where('receivedAt', '<', cutoff)
+      .execute();
+  });
+}
+
+export function registerLocation(context: Context): void {
+  const { api, db, jobs } = context;
+  registerPings(context);
+  registerErasure(context);
+
+  api.handle(locationApi.drivers, async ({ actor, query }) => {
+    const onDuty = db.sql
+      .selectFrom('members')
+      .select(['id', 'displayName', 'phone'])
+      .where((row) => row.and({ orgId: actor.orgId, onDuty: true }));
+    const { items, nextCursor } = await pageById(onDuty, 'id', query);
+    const ids = items.map(({ id }) => id);
+    const [positions, held] = await Promise.all([latestPositions(db, ids), heldJobs(db, ids)]);
+    const furthestJobs = new Map(held.sort((a, b) => progressOf(a) - progressOf(b)).map((job) => [job.driverId, job]));
+
+    const drivers = items.map(({ id, ...driver }) => {
+      const job = furthestJobs.get(id);
+      return { memberId: id, ...driver, jobId: job?.id ?? null, jobStatus: job?.status ?? null, position: positions.get(id) ?? null };
+    });
+    return { items: drivers, nextCursor };
+  });
+
+  api.handle(locationApi.trace, async ({ actor, params }) => {
+    const job = visibleTo(actor, await jobs.load(params.id));
+    if (!job.driverId || !canSeeDriverPosition(actor, job)) return { position: null, points: [] };
+
+    const trace = await rideTrace(db, job);
+    // The provider may know where its driver is now, even before the ride or between two jobs.
+    const showsLatest = actor.role !== 'operator' && job.closedAt === null;
+    const position = showsLatest ? (await latestPositions(db, [job.driverId])).get(job.driverId) : trace.at(-1);
+    return { position: position ?? null, points: trace.map(({ lat, lng, at }) => ({ lat, lng, at })) };
+  });
+}

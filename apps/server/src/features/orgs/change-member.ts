@@ -1,0 +1,78 @@
+import { enforce, found, Refusal } from '@taxi/domain/common/refusals';
+import { isRide } from '@taxi/domain/jobs/status';
+import { changedMember, isActiveAdmin, type MemberPatch, roleRefusal } from '@taxi/domain/orgs/membership';
+import type { Member } from '@taxi/domain/orgs/model';
+import type { Context } from '../../context';
+import { type Transaction, violatedUnique } from '../../db/database';
+import { newId } from '../../runtime/secrets';
+import { findVehicle } from '../fleet/queries';
+import { heldJobs } from '../jobs/queries';
+import { selectMembers } from './queries';
+
+type Dependencies = Pick<Context, 'callers' | 'organisations'>;
+
+function refuseSecondMembership(error: unknown): never {
+  throw violatedUnique(error) === 'members_one_active' ? new Refusal('already_member') : error;
+}
+
+async function hasAnotherAdmin({ sql }: Transaction, member: Member): Promise<boolean> {
+  // Two admins who remove each other at once take turns here.
+  await sql.selectFrom('organisations').select('id').where('id', '=', member.orgId).forNoKeyUpdate().execute();
+  const other = await sql
+    .selectFrom('members')
+    .select('id')
+    .where((row) => row.and({ orgId: member.orgId, isAdmin: true, active: true }))
+    .where('id', '<>', member.id)
+    .executeTakeFirst();
+  return other !== undefined;
+}
+
+export async function changeMember(
+  { callers, organisations }: Dependencies,
+  tx: Transaction,
+  { id, orgId }: Pick<Member, 'id' | 'orgId'>,
+  patch: MemberPatch,
+): Promise<Member> {
+  const before = found(await selectMembers(tx).where('id', '=', id).where('orgId', '=', orgId).forNoKeyUpdate().executeTakeFirst());
+  const after = changedMember(before, patch);
+
+  enforce(roleRefusal(after, found(await organisations.get(orgId, tx)).type));
+  if (isActiveAdmin(before) && !isActiveAdmin(after)) enforce((await hasAnotherAdmin(tx, before)) ? null : 'last_admin');
+  if (patch.onDuty === false) {
+    enforce((await heldJobs(tx, [id])).some(({ status }) => isRide(status)) ? 'on_a_ride' : null);
+  }
+  if (patch.defaultVehicleId && patch.defaultVehicleId !== before.defaultVehicleId) {
+    enforce((await findVehicle(tx, orgId, patch.defaultVehicleId))?.active ? null : 'vehicle_unavailable');
+  }
+
+  const { email: _email, id: _id, orgId: _orgId, userId: _userId, ...fields } = after;
+  await tx.sql.updateTable('members').set(fields).where('id', '=', id).execute().catch(refuseSecondMembership);
+  await callers.memberChanged(tx, before, after);
+  return after;
+}
+
+type Joining = Pick<Member, 'userId' | 'orgId' | 'role'> & Partial<Pick<Member, 'isAdmin' | 'drives' | 'displayName' | 'phone'>>;
+
+/** Someone who comes back to an organisation gets their old member row, and with it their history. */
+export async function addMember({ callers }: Dependencies, tx: Transaction, { userId, orgId, ...joining }: Joining): Promise<Member> {
+  const { email } = await tx.sql.selectFrom('users').select('email').where('id', '=', userId).executeTakeFirstOrThrow();
+  const fields = {
+    role: joining.role,
+    isAdmin: joining.isAdmin ?? false,
+    drives: joining.drives ?? joining.role === 'driver',
+    displayName: joining.displayName ?? email.slice(0, email.indexOf('@')),
+    phone: joining.phone ?? '',
+    onDuty: false,
+    active: true,
+  };
+  const row = await tx.sql
+    .insertInto('members')
+    .values({ id: newId(), userId, orgId, ...fields })
+    .onConflict((conflict) => conflict.columns(['userId', 'orgId']).doUpdateSet(fields))
+    .returningAll()
+    .executeTakeFirstOrThrow()
+    .catch(refuseSecondMembership);
+  const member = { ...row, email };
+  await callers.memberChanged(tx, null, member);
+  return member;
+}

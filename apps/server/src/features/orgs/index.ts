@@ -1,0 +1,12 @@
+import type { Context } from '../../context';
+import { registerArea } from './area';
+import { registerInvites } from './invites';
+import { registerLinks } from './links';
+import { registerOrganisations } from './organisations';
+
+export function registerOrgs(context: Context): void {
+  registerOrganisations(context);
+  registerInvites(context);
+  registerLinks(context);
+  registerArea(context);
+}

@@ -1,0 +1,90 @@
+import { linksApi } from '@taxi/domain/api/orgs';
+import { Id } from '@taxi/domain/common/fields';
+import { found, Refusal } from '@taxi/domain/common/refusals';
+import { HOUR, type Instant } from '@taxi/domain/common/time';
+import type { Actor } from '@taxi/domain/orgs/access';
+import type { Context } from '../../context';
+import type { Executor, Transaction } from '../../db/database';
+import { pageById } from '../../db/paging';
+import { type Limit, spend } from '../../runtime/limits';
+import { newCode } from '../../runtime/secrets';
+
+const CODE_TRIES: Limit = { name: 'link codes', max: 200, perMs: HOUR };
+
+const columnsOf = ({ role }: Actor) =>
+  role === 'operator'
+    ? ({ own: 'assistanceOrgId', other: 'providerOrgId' } as const)
+    : ({ own: 'providerOrgId', other: 'assistanceOrgId' } as const);
+
+const selectLinks = ({ sql }: Executor, actor: Actor) =>
+  sql
+    .selectFrom('providerLinks')
+    .innerJoin('organisations as assistance', 'assistance.id', 'assistanceOrgId')
+    .innerJoin('organisations as provider', 'provider.id', 'providerOrgId')
+    .select([
+      'assistanceOrgId',
+      'assistance.name as assistanceName',
+      'assistance.phone as assistancePhone',
+      'providerOrgId',
+      'provider.name as providerName',
+      'provider.phone as providerPhone',
+      'active',
+    ])
+    .where(columnsOf(actor).own, '=', actor.orgId);
+
+const findLink = (executor: Executor, actor: Actor, otherOrgId: string) =>
+  selectLinks(executor, actor).where(columnsOf(actor).other, '=', otherOrgId).executeTakeFirst();
+
+export function registerLinks({ api, db, bus, background }: Context): void {
+  async function findProvider(executor: Executor, actor: Actor, code: string, now: Instant) {
+    await spend(executor, CODE_TRIES, actor.orgId, now);
+    const provider = await executor.sql
+      .selectFrom('organisations')
+      .select(['id as providerOrgId', 'name as providerName'])
+      .where('linkCode', '=', code)
+      .executeTakeFirst();
+    if (provider) return provider;
+    // The refusal rolls a transaction's count back, and guessing must stay limited.
+    if (executor !== db) background.start('count a wrong link code', () => spend(db, CODE_TRIES, actor.orgId, now).catch(() => undefined));
+    throw new Refusal('invalid_link_code');
+  }
+
+  async function setLink(tx: Transaction, assistanceOrgId: string, providerOrgId: string, active: boolean) {
+    await tx.sql
+      .insertInto('providerLinks')
+      .values({ assistanceOrgId, providerOrgId, active })
+      .onConflict((conflict) => conflict.columns(['assistanceOrgId', 'providerOrgId']).doUpdateSet({ active }))
+      .execute();
+    tx.afterCommit(() => bus.publish('changed', { topic: 'links', orgIds: [assistanceOrgId, providerOrgId] }));
+  }
+
+  api.handle(linksApi.code, async ({ actor }) => {
+    const row = await db.sql.selectFrom('organisations').select('linkCode').where('id', '=', actor.orgId).executeTakeFirst();
+    return { code: found(row?.linkCode) };
+  });
+
+  api.write(linksApi.renewCode, async ({ tx, actor }) => {
+    const code = newCode();
+    await tx.sql.updateTable('organisations').set({ linkCode: code }).where('id', '=', actor.orgId).execute();
+    return { code };
+  });
+
+  api.handle(linksApi.preview, ({ actor, query, now }) => findProvider(db, actor, query.code, now));
+
+  api.write(linksApi.create, async ({ tx, actor, body, now }) => {
+    const { providerOrgId } = await findProvider(tx, actor, body.code, now);
+    await setLink(tx, actor.orgId, providerOrgId, true);
+    return found(await findLink(tx, actor, providerOrgId));
+  });
+
+  api.handle(linksApi.list, ({ actor, query }) => pageById(selectLinks(db, actor), columnsOf(actor).other, query));
+
+  api.write(
+    linksApi.unlink,
+    async ({ tx, actor, params }) => {
+      const link = found(await findLink(tx, actor, params.id));
+      await setLink(tx, link.assistanceOrgId, link.providerOrgId, false);
+    },
+    { isVisible: async (actor, id) => Id.safeParse(id).success && Boolean(await findLink(db, actor, id)) },
+  );
+}

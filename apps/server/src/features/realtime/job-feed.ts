@@ -1,0 +1,87 @@
+import { addMs, type Instant, SECOND } from '@taxi/domain/common/time';
+import type { JobRecord } from '@taxi/domain/jobs/model';
+import { canSeeJob, type Side, sideOf } from '@taxi/domain/jobs/visibility';
+import { LRUCache } from 'lru-cache';
+import type { Context } from '../../context';
+import { jobJson } from '../jobs/json';
+import { frameOf, send, type Subscriber, type Subscribers } from './subscribers';
+
+const SWEEP_INTERVAL_MS = 5 * SECOND;
+/** A change can commit this long after the time that it carries, or on an instance whose clock lags. */
+const OVERLAP_MS = 15 * SECOND;
+const LOAD_SIZE = 500;
+
+const CHANGED_SINCE = `select job_id as id, max(job_version) as version from job_events where received_at > $1 group by job_id`;
+const CHANGED_SINCE_FOR = `select id, version from jobs
+  where id in (select job_id from job_events where received_at > $1) and $2 in (provider_org_id, assistance_org_id)`;
+
+const FRAME_START = Buffer.from('{"type":"job","job":');
+const FRAME_END = Buffer.from('}');
+const jobFrame = (side: Side, job: JobRecord) => Buffer.concat([FRAME_START, jobJson(side, job), FRAME_END]);
+
+export const watchersOf = (subscribers: Subscribers, job: JobRecord): Subscriber[] =>
+  [...new Set([...subscribers.officeOf(job.providerOrgId), ...subscribers.officeOf(job.assistanceOrgId), ...subscribers.of(job.driverId)])].filter(
+    ({ actor }) => canSeeJob(actor, job),
+  );
+
+/**
+ * Sends each change of a job to whoever may see it. The bus brings nearly all of them; a sweep of recent
+ * events finds those whose instance died before it could tell, or that came while this one was not listening.
+ */
+export function createJobFeed({ db, bus, clock, jobs, background }: Context, subscribers: Subscribers, canSend: () => boolean) {
+  const sentVersions = new LRUCache<string, number>({ max: 200_000 });
+  let sweptUntil = clock.now();
+
+  function sendRemoval({ socket, actor }: Subscriber, job: JobRecord) {
+    if (!canSeeJob(actor, job)) send(socket, frameOf({ type: 'job_removed', jobId: job.id }));
+  }
+
+  function broadcast(job: JobRecord) {
+    const sentVersion = sentVersions.get(job.id) ?? 0;
+    if (!canSend() || sentVersion >= job.version) return;
+    sentVersions.set(job.id, job.version);
+    if (subscribers.all.size === 0) return;
+
+    const frames: Partial<Record<Side, Buffer>> = {};
+    for (const { socket, actor } of watchersOf(subscribers, job)) {
+      send(socket, (frames[sideOf(actor)] ??= jobFrame(sideOf(actor), job)));
+    }
+    const mayHaveChangedDriver = job.status === 'assigned' || sentVersion < job.version - 1;
+    for (const memberId of mayHaveChangedDriver ? job.formerDriverIds : []) {
+      for (const subscriber of subscribers.of(memberId)) sendRemoval(subscriber, job);
+    }
+  }
+
+  async function forEachJob(wanted: { id: string; version: number }[], visit: (job: JobRecord) => void) {
+    for (let start = 0; start < wanted.length; start += LOAD_SIZE) {
+      (await jobs.atLeast(wanted.slice(start, start + LOAD_SIZE))).forEach(visit);
+    }
+  }
+
+  async function sweep() {
+    if (!canSend()) return;
+    const startedAt = clock.now();
+    if (subscribers.all.size > 0) {
+      const changed = await db.prepared<{ id: string; version: number }>(CHANGED_SINCE, [addMs(sweptUntil, -OVERLAP_MS)]);
+      await forEachJob(changed.filter(({ id, version }) => (sentVersions.get(id) ?? 0) < version), broadcast);
+    }
+    if (canSend()) sweptUntil = startedAt;
+  }
+
+  bus.on('job', broadcast);
+  background.every(SWEEP_INTERVAL_MS, 'sweep for missed changes', sweep);
+
+  return {
+    sweep,
+    /** Sends one subscriber what changed while it was away. */
+    async replay(subscriber: Subscriber, since: Instant): Promise<void> {
+      const { socket, actor } = subscriber;
+      const changed = await db.prepared<{ id: string; version: number }>(CHANGED_SINCE_FOR, [addMs(since, -OVERLAP_MS), actor.orgId]);
+      await forEachJob(changed, (job) => {
+        if (!subscribers.all.has(subscriber)) return;
+        if (canSeeJob(actor, job)) send(socket, jobFrame(sideOf(actor), job));
+        else if (job.formerDriverIds.includes(actor.id)) sendRemoval(subscriber, job);
+      });
+    },
+  };
+}

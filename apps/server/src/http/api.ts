@@ -1,0 +1,135 @@
+import type { Readable } from 'node:stream';
+import type { Endpoint, ParsedRequestOf, ResponseOf } from '@taxi/domain/api/endpoint';
+import { Refusal } from '@taxi/domain/common/refusals';
+import type { Instant } from '@taxi/domain/common/time';
+import { type Actor, isPermitted, type Permission } from '@taxi/domain/orgs/access';
+import type { Member } from '@taxi/domain/orgs/model';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { bulkWrite } from '../db/bulk-write';
+import type { Database, Transaction } from '../db/database';
+import type { Caller, Callers } from '../features/auth/callers';
+import type { Clock } from '../runtime/clock';
+import { perMinuteLimiter } from '../runtime/limits';
+import { seal, unseal } from '../runtime/secrets';
+import type { Idempotency } from './idempotency';
+import { routeSchema, successStatus } from './openapi';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller | null;
+  }
+}
+
+/** What a permission proves about the caller. */
+type Identity<P extends Permission> = P extends 'public'
+  ? unknown
+  : P extends 'person'
+    ? { caller: Caller & { userId: string }; actor: Member | null }
+    : P extends 'actor' | 'office' | 'operator'
+      ? { caller: Caller; actor: Actor & { id: string } }
+      : { caller: Caller & { userId: string }; actor: Member };
+
+export type Call<E extends Endpoint> = ParsedRequestOf<E> &
+  Identity<E['permission']> & { now: Instant; request: FastifyRequest; reply: FastifyReply };
+
+/** Bytes are sent as they are: as JSON, unless the handler has set another type. */
+type Answer<E extends Endpoint> = ResponseOf<E> | Buffer | Readable;
+
+interface RouteOptions {
+  /** Turns a role's 403 into a 404 when the thing in the path is not even the caller's to see. */
+  isVisible?: (actor: Actor, id: string) => Promise<boolean>;
+}
+
+interface Dependencies {
+  http: FastifyInstance;
+  db: Database;
+  clock: Clock;
+  callers: Callers;
+  idempotently: Idempotency;
+  rateLimit: number;
+}
+
+/** Many people can share one address, so callers with no session get at least this many requests a minute. */
+const MIN_REQUESTS_PER_ADDRESS = 1200;
+
+export type Api = ReturnType<typeof createApi>;
+
+/** The only way to add an API route, so none can skip its permission. */
+export function createApi({ http, db, clock, callers, idempotently, rateLimit }: Dependencies) {
+  const endpoints: Endpoint[] = [];
+  const limitCaller = perMinuteLimiter(rateLimit);
+  const limitAddress = perMinuteLimiter(rateLimit && Math.max(rateLimit, MIN_REQUESTS_PER_ADDRESS));
+  http.decorateRequest('caller', null);
+
+  async function admit(request: FastifyRequest, permission: Permission, { isVisible }: RouteOptions) {
+    if (permission === 'public') return limitAddress(request.ip);
+
+    const token = /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const caller = token ? await callers.identify(token) : undefined;
+    if (!caller) {
+      limitAddress(request.ip);
+      throw new Refusal('unauthenticated');
+    }
+    limitCaller(caller.credentialId);
+    request.caller = caller;
+    if (isPermitted(caller, permission)) return;
+
+    const { id } = request.params as { id?: string };
+    const isHidden = id !== undefined && (!caller.actor || (isVisible && !(await isVisible(caller.actor, id))));
+    throw new Refusal(isHidden ? 'not_found' : 'forbidden');
+  }
+
+  /** A read, or a write that looks after its own atomicity and repeats. */
+  function handle<E extends Endpoint>(
+    endpoint: E,
+    handler: (call: Call<E>) => Answer<E> | Promise<Answer<E>>,
+    options: RouteOptions = {},
+  ): void {
+    endpoints.push(endpoint);
+    const status = successStatus(endpoint);
+    http.route({
+      method: endpoint.method,
+      url: endpoint.path,
+      schema: routeSchema(endpoint),
+      // Before the body is read, so that strangers cannot make the server parse anything.
+      onRequest: (request) => admit(request, endpoint.permission, options),
+      async handler(request, reply) {
+        const { params, query, body, caller } = request;
+        reply.code(status).type('application/json; charset=utf-8');
+        const call = { params, query, body, caller, actor: caller?.actor, now: clock.now(), request, reply };
+        return reply.send(await handler(call as Call<E>));
+      },
+    });
+  }
+
+  /**
+   * A write in one transaction. Its answer may hold secrets or people's details, so for an Idempotency-Key
+   * it is kept sealed under the caller's own token, which the server does not keep.
+   */
+  function write<E extends Endpoint>(
+    endpoint: E,
+    handler: (call: Call<E> & { tx: Transaction }) => Promise<ResponseOf<E>>,
+    options?: RouteOptions,
+  ): void {
+    const runOnce = (call: Call<E>) => {
+      const { request } = call;
+      const secret = request.headers.authorization ?? JSON.stringify(request.body);
+      return idempotently<string, ResponseOf<E>>(request, request.caller?.id ?? `${request.url} ${secret}`, {
+        run: (receipt) =>
+          db.transaction(async (tx) => {
+            const answer = await handler({ ...call, tx });
+            if (receipt) await bulkWrite(tx, [receipt(seal(JSON.stringify({ answer }), secret))]);
+            return answer;
+          }),
+        replay(sealed) {
+          const opened = unseal(sealed, secret);
+          if (opened === null) throw new Refusal('idempotency_key_reused');
+          return (JSON.parse(opened) as { answer: ResponseOf<E> }).answer;
+        },
+      });
+    };
+    handle(endpoint, runOnce, options);
+  }
+
+  return { handle, write, endpoints: endpoints as readonly Endpoint[] };
+}

@@ -1,0 +1,39 @@
+import { Refusal } from '@taxi/domain/common/refusals';
+import { addMs, type Instant, MINUTE, msBetween, SECOND } from '@taxi/domain/common/time';
+import { LRUCache } from 'lru-cache';
+import type { Executor } from '../db/database';
+import { hashSecret } from './secrets';
+
+export interface Limit {
+  name: string;
+  max: number;
+  perMs: number;
+}
+
+const tooMany = (waitMs: number) =>
+  new Refusal('rate_limited', { retryAfterSeconds: Math.max(1, Math.ceil(waitMs / SECOND)) });
+
+const COUNT = `insert into rate_counters as counter (key, count, resets_at) values ($1, 1, $3)
+  on conflict (key) do update set
+    count = case when counter.resets_at <= $2 then 1 else counter.count + 1 end,
+    resets_at = case when counter.resets_at <= $2 then $3 else counter.resets_at end
+  returning count, resets_at as "resetsAt"`;
+
+/** Counts in the database, so the limit holds over instances and restarts. */
+export async function spend(executor: Executor, limit: Limit, subject: string, now: Instant): Promise<void> {
+  const key = hashSecret(`${limit.name}:${subject}`);
+  const [counter] = await executor.prepared<{ count: number; resetsAt: Instant }>(COUNT, [key, now, addMs(now, limit.perMs)]);
+  if (counter && counter.count > limit.max) throw tooMany(msBetween(now, counter.resetsAt));
+}
+
+/** Counts in this instance's memory, which every request can afford. 0 turns it off. */
+export function perMinuteLimiter(max: number): (subject: string) => void {
+  if (max === 0) return () => undefined;
+  const windows = new LRUCache<string, { count: number; endsAt: number }>({ max: 100_000 });
+  return (subject) => {
+    const now = performance.now();
+    let window = windows.get(subject);
+    if (!window || window.endsAt <= now) windows.set(subject, (window = { count: 0, endsAt: now + MINUTE }));
+    if (++window.count > max) throw tooMany(window.endsAt - now);
+  };
+}

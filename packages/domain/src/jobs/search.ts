@@ -1,0 +1,44 @@
+import type { Job } from './model';
+
+const MAX_TERM_LENGTH = 40;
+const MAX_PIECES = 8;
+const MAX_QUERY_WORDS = 8;
+const MIN_PHONE_DIGITS = 3;
+
+const fold = (text: string) =>
+  text
+    .normalize('NFKD')
+    .replace(/\p{M}/gu, '')
+    .toLowerCase();
+
+const piecesOf = (text: string) => fold(text).match(/\p{L}+|\p{N}+/gu) ?? [];
+const termOf = (pieces: string[]) => [...pieces.join('')].slice(0, MAX_TERM_LENGTH).join('');
+
+/** `EXP-27-0042` can be found from `exp`, `27`, `0042` and `42`. */
+function tailsOf(text: string): string[] {
+  const pieces = piecesOf(text);
+  const tails = pieces.slice(0, MAX_PIECES).map((_, start) => termOf(pieces.slice(start)));
+  return [...tails, ...tails.map((tail) => tail.replace(/^0+/, ''))];
+}
+
+function phoneEndings(phone: string): string[] {
+  const digits = phone.replace(/\D/g, '');
+  return Array.from({ length: digits.length - MIN_PHONE_DIGITS + 1 }, (_, start) => digits.slice(start));
+}
+
+export const SEARCHED_FIELDS = ['caseRef', 'clientName', 'clientPhone', 'vehiclePlate', 'pickupAddress', 'destAddress'] as const;
+
+/** A job matches when every word of the query begins one of these. */
+export function searchTerms(job: Pick<Job, (typeof SEARCHED_FIELDS)[number] | 'assistanceOrgId' | 'customerName'>): string[] {
+  const prose = [job.clientName, job.pickupAddress, job.destAddress, job.assistanceOrgId ? '' : job.customerName];
+  const terms = [
+    ...[job.caseRef, job.vehiclePlate ?? '', job.clientPhone, ...prose.join(' ').split(/\s+/)].flatMap(tailsOf),
+    ...phoneEndings(job.clientPhone),
+  ];
+  return [...new Set(terms)].filter(Boolean);
+}
+
+export function queryWords(query: string): string[] {
+  const words = query.split(/\s+/).map((word) => termOf(piecesOf(word)));
+  return [...new Set(words)].filter(Boolean).slice(0, MAX_QUERY_WORDS);
+}
