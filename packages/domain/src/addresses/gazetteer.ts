@@ -7,7 +7,7 @@ import { asStreetType, toTerm } from './names/terms';
 import { Vocabulary } from './names/vocabulary';
 import { isLink, parseCoordinates, parseMapLink } from './pasted';
 import { COST_WINDOW, fitCost, rank, type Candidate, type Site } from './ranking';
-import { readingsOf, toQuery, type Reading } from './readings';
+import { isExact, readingsOf, toQuery, type Reading } from './readings';
 import { parseRoadQuery } from './roads/road-query';
 import { Roads } from './roads/roads';
 import { MAX_QUERY_LENGTH, type Suggestion } from './suggestion';
@@ -16,6 +16,8 @@ import { Towns } from './towns';
 
 /** Up to this cost a match is taken as typed, and slips are not looked for. */
 const GOOD_MATCH_COST = 0.42;
+/** Past this, words match by coincidence, and nonsense must find nothing. */
+const MAX_TEXT_COST = 1.1;
 const MAX_COST = 1.9;
 const RESPACING_COST = 0.15;
 const TOWN_ALONE_COST = 1.2;
@@ -27,6 +29,12 @@ const KIND_HINTS: Partial<Record<AddressEntry['kind'], string[]>> = {
   metro: ['estacion'],
   hospital: ['hospital', 'clinica', 'urgencias'],
 };
+
+/** A station or an airport also goes by each part of its name: `Madrid-Chamartín-Clara Campoamor`. */
+function namesOf({ kind, name, town, aliases = [] }: AddressEntry): string[] {
+  const parts = kind === 'station' || kind === 'airport' ? name.split(/ ?[-–] ?/) : [];
+  return [name, ...aliases, ...parts.filter((part) => part !== name && part !== town)];
+}
 
 /** The address matcher. It indexes streets, not doors, and finds the door once it has the street. */
 export class Gazetteer {
@@ -46,7 +54,7 @@ export class Gazetteer {
     this.sites.set(id, site);
     if (entry.kind === 'town') this.townSites.set(entry, site);
     const hints = KIND_HINTS[entry.kind] ?? [];
-    for (const name of [entry.name, ...(entry.aliases ?? [])]) {
+    for (const name of namesOf(entry)) {
       this.names.add([...wordsOf(fullName({ kind: entry.kind, name })), ...hints], site);
     }
   }
@@ -84,13 +92,12 @@ export class Gazetteer {
         };
         for (const match of this.names.search(reading.name, allowSlips)) {
           const cost = baseCost + reading.cost + match.cost;
-          if (cost > least + COST_WINDOW) continue;
+          if (cost > Math.min(MAX_TEXT_COST, least + COST_WINDOW)) continue;
           for (const site of match.values) offer(site, cost + fitCost(site, reading));
         }
         // An unknown street in a known town still gets the pin to the town.
-        for (const { entry, cost } of reading.towns) {
-          if (entry && cost < 0.1)
-            offer(this.townSites.get(entry), baseCost + TOWN_ALONE_COST + reading.cost);
+        for (const { entry } of reading.towns.filter(isExact)) {
+          if (entry) offer(this.townSites.get(entry), baseCost + TOWN_ALONE_COST + reading.cost);
         }
       }
     };

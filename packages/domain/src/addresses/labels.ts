@@ -2,6 +2,7 @@ import type { DoorPosition } from './doors';
 import type { AddressEntry, PlaceKind } from './entry';
 import type { Door } from './readings';
 import type { Precision, Suggestion } from './suggestion';
+import { fold } from './text/spelling';
 import { wordsOf } from './text/tokens';
 
 /** What a place is called when its own name does not say what it is: the `Sol` of the metro. */
@@ -41,7 +42,13 @@ export function entrySuggestion(id: string, entry: AddressEntry, name: string, d
   }
   if (entry.record) return { ...entry.record, lat, lng, precision };
   const region = entry.kind === 'town' && name === town ? province : town;
-  return { id, label: withTown(name, region === name ? '' : region, entry.postcode), lat, lng, precision };
+  return {
+    id,
+    label: withTown(name, fold(name).split('/').includes(fold(region)) ? '' : region, entry.postcode),
+    lat,
+    lng,
+    precision,
+  };
 }
 
 export function doorSuggestion(

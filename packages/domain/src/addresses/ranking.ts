@@ -2,7 +2,7 @@ import { distanceKm, type Point } from '../common/geo';
 import { locateDoor } from './doors';
 import type { AddressEntry } from './entry';
 import { doorSuggestion, entrySuggestion } from './labels';
-import type { Reading } from './readings';
+import { isExact, type Reading } from './readings';
 import { MAX_SUGGESTIONS, type Precision, type Suggestion } from './suggestion';
 import type { Town } from './towns';
 
@@ -37,23 +37,38 @@ const DOOR_COST: Partial<Record<Precision, number>> = { door: 0, interpolated: 0
 const UNPLACED_DOOR_COST = 0.15;
 const OTHER_POSTCODE_COST = 0.05;
 
+/** What a bare name most often means: `Atocha` is the railway station before the metro, and the street last. */
+const KIND_COST: Record<AddressEntry['kind'], number> = {
+  town: 0,
+  airport: 0,
+  road: 0,
+  station: 0.01,
+  hospital: 0.02,
+  metro: 0.03,
+  place: 0.03,
+  street: 0.1,
+};
+const DISTRICT_COST = 0.06;
+const DOOR_ON_A_PLACE_COST = 0.6;
+
 /** How well the kind of an entry, and its town, fit what was asked. Infinity rules it out. */
-export function fitCost({ entry, town }: Site, { door, towns }: Reading): number {
-  // A door belongs to a street; without one, a name more often means the town or the station.
-  let cost = entry.kind === 'street' ? (door ? 0 : 0.05) : door ? 0.6 : 0;
-  if (entry.kind === 'town' && door) return Infinity;
+export function fitCost({ entry, town }: Site, { name, door, towns }: Reading): number {
+  const asksForStreet = !!door || name[0]?.role === 'type';
+  let cost = entry.kind === 'street' && asksForStreet ? 0 : KIND_COST[entry.kind];
+  if (entry.kind === 'town' && entry.name !== entry.town) cost += DISTRICT_COST;
+  if (door && entry.kind !== 'street') cost += entry.kind === 'town' ? Infinity : DOOR_ON_A_PLACE_COST;
   if (towns.length === 0) return cost;
   const mention = towns.find((candidate) => candidate.town === town);
   if (mention) return cost + mention.cost / 2;
-  // Callers give the province for the town, so its neighbours stay on the list, below the town itself.
+  // A half-typed or misspelled town is weak evidence against a street elsewhere.
+  if (!towns.some(isExact)) return cost + 0.4;
+  // Callers give the province or the nearest city for a town, an airport or a hospital.
   const isNeighbour = towns.some((candidate) => distanceKm(candidate.town, entry) < NEIGHBOURHOOD_KM);
   const inProvince =
     entry.province && towns.some((candidate) => candidate.entry?.province === entry.province);
-  if (entry.kind !== 'street' && (isNeighbour || inProvince)) return cost + 0.05;
-  // A half-typed or misspelled town is weak evidence against a street elsewhere.
-  if (towns.every((candidate) => candidate.cost > 0.15)) return cost + 0.4;
-  cost += WRONG_TOWN_COST;
-  return isNeighbour ? cost : Infinity;
+  if (!asksForStreet && entry.kind !== 'street' && (isNeighbour || inProvince)) return cost + 0.15;
+  // A namesake street nearby stays on the list, but below the town that was asked for.
+  return isNeighbour ? cost + WRONG_TOWN_COST : Infinity;
 }
 
 /** From 0 for the capital to 1 for a hamlet. */
@@ -68,9 +83,15 @@ function whereCost({ site: { entry, town }, reading }: Candidate, { area, home }
     km < NEIGHBOURHOOD_KM ? km / NEIGHBOURHOOD_KM : 1 + smallness(entry.population ?? town.population);
   // Whoever names a town or an airport knows that it is elsewhere.
   const isLandmark = entry.kind === 'town' || entry.kind === 'airport';
-  if (isLandmark) return 0.02 * Math.min(1, remoteness) + 0.1 * smallness(entry.population ?? 1e6) ** 2;
-  if (town === home || reading.towns.length) return 0.001 * remoteness;
-  return OTHER_TOWN_COST + 0.1 * remoteness;
+  if (isLandmark)
+    return (
+      0.02 * Math.min(1, remoteness) +
+      0.1 * smallness(entry.population ?? Math.max(town.population, 1e6)) ** 2
+    );
+  // Between equally good guesses, the long street is the likelier.
+  const obscurity = entry.kind === 'street' ? 0.2 / (20 + (entry.marks?.numbers.length ?? 0)) : 0;
+  if (town === home || reading.towns.length) return obscurity + 0.001 * remoteness;
+  return obscurity + OTHER_TOWN_COST + 0.1 * remoteness;
 }
 
 /** With no area to go by, the largest town among the best matches stands in for it. */

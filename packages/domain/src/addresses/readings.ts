@@ -70,13 +70,13 @@ export function readingsOf(terms: readonly Term[], towns: Towns): Reading[] {
     cost: number,
     isOpenEnded: boolean,
   ) => {
-    if (name.length === 0) return;
+    if (!name.some((term) => term.token.kind === 'word')) return;
     const context = readContext(rest, towns);
     readings.push({ name, door, towns: context.towns, cost: cost + context.cost });
     const inner = withoutCountry(name);
     for (let length = 1; length < inner.length && length <= MAX_TOWN_WORDS; length++) {
       const townLast = isOpenEnded ? townsNamed(inner.slice(-length), towns) : [];
-      const townFirst = context.towns.length ? [] : townsNamed(inner.slice(0, length), towns);
+      const townFirst = context.towns.length ? [] : townsNamed(inner.slice(0, length), towns).filter(isExact);
       if (townLast.length) {
         const townCost = cost + context.cost + UNEXPLAINED_WORD_COST;
         readings.push({ name: inner.slice(0, -length), door, towns: townLast, cost: townCost });
@@ -101,24 +101,30 @@ export function readingsOf(terms: readonly Term[], towns: Towns): Reading[] {
     read(before, after, door, 0, false);
     // `Hotel Ritz, Calle de Goya 5`: the address starts at the last comma or street type.
     const start = before.findLastIndex((term, index) => startsAddress(term, before[index - 1]));
-    if (start > 0) read(before.slice(start), after, door, SKIPPED_START_COST, false);
+    if (start > 0 && !before.slice(start).some(isAside))
+      read(before.slice(start), after, door, SKIPPED_START_COST, false);
     // `Calle de Goya, Madrid, 5` and `Goya, edificio Sol, 5`.
-    if (firstPartEnd < at && at === doors[0]) {
+    if (firstPartEnd < at && at === doors[0] && !before.some(isAside)) {
       read(terms.slice(0, firstPartEnd), [...terms.slice(firstPartEnd, at), ...after], door, 0.05, false);
     }
   }
-  if (doors.length === 0 && firstPartEnd < terms.length && !isAside(terms[firstPartEnd])) {
+  if (doors.length === 0 && firstPartEnd < terms.length) {
     const secondPartEnd = endOfPart(terms, firstPartEnd);
     read(terms.slice(0, secondPartEnd), terms.slice(secondPartEnd), undefined, 0.02, false);
-    read(
-      terms.slice(firstPartEnd, secondPartEnd),
-      terms.slice(secondPartEnd),
-      undefined,
-      2 * SKIPPED_START_COST,
-      true,
-    );
+    if (!isAside(terms[firstPartEnd]))
+      read(
+        terms.slice(firstPartEnd, secondPartEnd),
+        terms.slice(secondPartEnd),
+        undefined,
+        2 * SKIPPED_START_COST,
+        true,
+      );
   }
   return readings;
+}
+
+export function isExact({ cost }: TownMention): boolean {
+  return cost < 0.1;
 }
 
 function endOfPart(terms: readonly Term[], start: number): number {
@@ -148,7 +154,7 @@ function doorPositions(terms: readonly Term[]): number[] {
     if (at > 0 && isAside(term) && term.token.part !== terms[at - 1]?.token.part && positions.length) break;
     const followsUnit = UNITS.has(terms[at - 1]?.token.text ?? '');
     if (term.token.kind === 'number' && !followsUnit && !term.token.inBrackets) positions.push(at);
-    if (positions.length === MAX_DOOR_CANDIDATES || ASIDES.has(term.token.text)) break;
+    if (positions.length === MAX_DOOR_CANDIDATES) break;
   }
   return positions;
 }

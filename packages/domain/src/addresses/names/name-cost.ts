@@ -17,13 +17,15 @@ const EXTRA_COST: Record<WordRole, number> = {
 const OMITTED_COST: Record<WordRole, number> = {
   particle: 0.002,
   type: 0.2,
-  descriptor: 0.01,
+  descriptor: 0.001,
   title: 0.3,
   plain: 0.45,
 };
 /** Callers say `calle` for any street, so this weighs less than being in another town. */
 const OTHER_LEADING_TYPE_COST = 0.18;
 const OMITTED_LEADING_TYPE_COST = 0.02;
+/** Enough that `Sevilla` alone is the city before it is the metro station. */
+const OMITTED_KIND_COST = 0.06;
 const FURTHER_OMISSION_SHARE = 0.3;
 const OUT_OF_ORDER_COST = 0.1;
 const SHORTHAND_COST = GUESS_COST.beginning + 0.05;
@@ -32,8 +34,9 @@ function costAs(term: Term, word: Word): number {
   const guessed = term.guesses.get(word);
   if (guessed !== undefined) return guessed;
   if (!term.shorthand || word.role === 'particle') return Infinity;
-  const { typed, dotted } = term.token;
-  return (dotted ? isContraction(typed, word.text) : word.text.startsWith(typed)) ? SHORTHAND_COST : Infinity;
+  const { typed } = term.token;
+  const fits = term.shorthand === 'beginning' ? word.text.startsWith(typed) : isContraction(typed, word.text);
+  return fits ? SHORTHAND_COST : Infinity;
 }
 
 /** How far the typed terms are from a name: 0 when they are the name, Infinity when they are another. */
@@ -53,7 +56,10 @@ export function nameCost(terms: readonly Term[], words: readonly Word[]): number
     }
     const role = words[position]?.role;
     if (!role) {
-      cost += term.role === 'type' && term === terms[0] ? OTHER_LEADING_TYPE_COST : EXTRA_COST[term.role];
+      cost +=
+        term.role === 'type' && term === terms[0] && words[0]?.role === 'type'
+          ? OTHER_LEADING_TYPE_COST
+          : EXTRA_COST[term.role];
       if (term.role === 'plain' && ++extra > 1) return Infinity;
       continue;
     }
@@ -71,6 +77,7 @@ export function nameCost(terms: readonly Term[], words: readonly Word[]): number
     const word = words[at];
     if (!word || usedWords & (1 << at)) continue;
     if (at === 0 && word.role === 'type') cost += word.text === 'calle' ? 0.01 : OMITTED_LEADING_TYPE_COST;
+    else if (at === 0 && word.role === 'descriptor') cost += OMITTED_KIND_COST;
     else cost += OMITTED_COST[word.role] * (omitted ? FURTHER_OMISSION_SHARE : 1);
     if (word.role === 'plain') omitted++;
   }

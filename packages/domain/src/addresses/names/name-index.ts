@@ -63,7 +63,8 @@ export class NameIndex<Value> {
       const usable = whole.length ? whole : tier.filter((term) => this.frequency(term) > 0);
       if (usable.length === 0) continue;
       // A name with no better word is filed under its last.
-      if (roles.includes('type')) return terms.slice(-1);
+      if (roles.includes('type'))
+        return terms.slice(-1).filter(({ role, token }) => role === 'type' || token.text.length === 1);
       return usable.sort((a, b) => this.frequency(a) - this.frequency(b));
     }
     return [];

@@ -18,7 +18,7 @@ export function respacings(tokens: readonly Token[], vocabulary: Vocabulary): To
     const next = tokens[at + 1];
     if (next?.kind === 'word' && isKnown(typed + next.typed)) replace(2, typed + next.typed);
     if (vocabulary.spelled(token.text)) continue;
-    for (let cut = 1; cut < typed.length - 1; cut++) {
+    for (let cut = /^[cdlo]/.test(typed) ? 1 : 2; cut < typed.length - 1; cut++) {
       const [left, right] = [typed.slice(0, cut), typed.slice(cut)];
       if (vocabulary.spelled(left) && vocabulary.spelled(right) && !PARTICLES.has(right))
         replace(1, left, right);

@@ -9,7 +9,7 @@ export interface Term {
   role: WordRole;
   guesses: Map<Word, number>;
   /** Too short or too irregular to look up, so it is compared with each candidate's words instead. */
-  shorthand: boolean;
+  shorthand?: 'beginning' | 'contraction';
 }
 
 export interface TermOptions {
@@ -41,7 +41,7 @@ export function toTerm(token: Token, vocabulary: Vocabulary, options: TermOption
   guess(vocabulary.spelled(text), 0);
   guess(vocabulary.spelled(typed), 0);
   for (const word of vocabulary.sounding(sound)) guess(word, GUESS_COST.sameSound);
-  if (token.kind !== 'word') return { token, role: 'plain', guesses, shorthand: false };
+  if (token.kind !== 'word') return { token, role: 'plain', guesses };
 
   const role = roleOf(text);
   const abbreviated = LEADING_ABBREVIATIONS.get(text);
@@ -64,13 +64,15 @@ export function toTerm(token: Token, vocabulary: Vocabulary, options: TermOption
       });
     }
   }
-  const shorthand = token.dotted || (text.length < STEM_LENGTH && (options.unfinished || role === 'plain'));
-  return { token, role, guesses, shorthand };
+  if (token.dotted || (options.allowSlips && guesses.size === 0))
+    return { token, role, guesses, shorthand: 'contraction' };
+  const isInitial = text.length < STEM_LENGTH && (options.unfinished || role === 'plain');
+  return { token, role, guesses, shorthand: isInitial ? 'beginning' : undefined };
 }
 
 /** The fewer letters are left to type, the likelier the word. */
 function beginningCost(typed: string, word: Word): number {
-  return GUESS_COST.beginning + 0.005 * (word.text.length - typed.length);
+  return GUESS_COST.beginning + 0.001 * (word.text.length - typed.length);
 }
 
 /** Reads a first word that no table lists, such as `Avnda`, `Trv.` or `Abenida`, as the street types it could be. */

@@ -15,7 +15,7 @@ export const STREET_TYPES = setOf(`
 
 /** Short forms that are a street type only at the start of a name. */
 export const LEADING_ABBREVIATIONS = meanings({
-  calle: 'c cl ca cll clle',
+  calle: 'c cl ca cll clle rua',
   avenida: 'av avd avn',
   paseo: 'p po ps pas pg',
   plaza: 'pl pz',
@@ -35,7 +35,7 @@ export const LEADING_ABBREVIATIONS = meanings({
 
 /** Abbreviations, and the words of Spain's other languages and of English, wherever they stand. */
 export const SYNONYMS = meanings({
-  calle: 'carrer rua kalea street',
+  calle: 'carrer kalea street',
   avenida: 'avda avinguda etorbidea avenue',
   paseo: 'pso passeig',
   plaza: 'pza plza plz placa praza square',
@@ -84,7 +84,7 @@ export const DESCRIPTORS = setOf(`
 
 /** What follows one of these describes the surroundings, not the address. */
 export const ASIDES = setOf(`
-  esquina esq cv junto frente fte enfrente interseccion cruce entre semiesquina chaflan`);
+  esquina esq cv junto frente fte enfrente interseccion cruce con entre semiesquina chaflan`);
 
 /** A number after one of these is not the door. */
 export const UNITS = setOf(`

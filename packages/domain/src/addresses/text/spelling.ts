@@ -31,7 +31,7 @@ const SPELLINGS = new RegExp(Object.keys(SOUNDS).join('|'), 'g');
 /** How a folded word sounds in Spanish: `vallecas`, `bayecas` and `ballekas` come out alike. */
 export function soundOf(word: string): string {
   const sound = word.replace(SPELLINGS, (spelling) => SOUNDS[spelling] ?? spelling);
-  return sound.replace(/([a-z])\1+/g, '$1') || word;
+  return sound.replace(/([a-z])\1/g, '$1') || word;
 }
 
 const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
