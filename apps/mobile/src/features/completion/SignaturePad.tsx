@@ -19,7 +19,7 @@ export function SignaturePad({ path, onDraw }: SignaturePadProps) {
   const { t } = useTranslation('completion');
   const styles = useStyles();
   const { colors } = useTheme();
-  const pad = useRef({ width: width as number, left: 0, top: 0 });
+  const pad = useRef({ width: 1, left: 0, top: 0 });
 
   // Android measures `locationX` from whichever view is under the finger, so moves use page coordinates.
   const touchOf = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) =>

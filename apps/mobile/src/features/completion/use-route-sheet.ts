@@ -56,7 +56,10 @@ export function useRouteSheet() {
   }
 
   // A phone throws when a second dialog is asked for while one is open.
-  const start = (task: () => Promise<unknown>) => void (work.isPending || work.mutate(task));
+  function start(task: () => Promise<unknown>) {
+    if (!work.isPending) work.mutate(task);
+  }
+
   return {
     busy: work.isPending,
     print: (job: SheetJob) => start(async () => printPage(await pageOf(job))),

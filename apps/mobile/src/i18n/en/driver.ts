@@ -17,7 +17,6 @@ export const driver = {
   driveTo: 'Drive to',
   then: 'Then to',
   notes: 'Notes',
-  otherJobs: 'Your other jobs',
   cancelRequested: 'The company asks to cancel this job. Your dispatcher will confirm.',
   need: { child_seat: 'Child seat', wheelchair: 'Wheelchair', pet: 'Pet', luggage: 'Luggage' },
   empty: {
@@ -29,13 +28,12 @@ export const driver = {
     title: 'Pencilled in for you',
     description: 'The details come when the booking is assigned.',
   },
-  lastJob: { title: 'Just completed', print: 'Print route sheet' },
+  completed: { title: 'Completed in the last 24 hours', print: 'Print the route sheet for {{name}}' },
   duty: {
     label: 'On duty',
     on: 'You can be given jobs.',
     off: 'You are off duty and get no new jobs.',
     inRide: 'Finish the ride before going off duty.',
-    goOn: 'Go on duty',
     unseen: 'You are off duty, so your position is not shared and kilometres are not measured.',
   },
   contact: {
@@ -61,7 +59,6 @@ export const driver = {
       'No-show reported at {{time}}. Wait for your dispatcher, or carry on if the passenger turns up.',
   },
   location: {
-    title: 'Position',
     denied: {
       title: 'Location is off',
       message: 'The dispatcher cannot see you, and kilometres are not measured. Your steps still count.',

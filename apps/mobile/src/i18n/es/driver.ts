@@ -20,7 +20,6 @@ export const driver: Translation<typeof english> = {
   driveTo: 'Llevar a',
   then: 'Después, a',
   notes: 'Notas',
-  otherJobs: 'Tus otros servicios',
   cancelRequested: 'La compañía pide cancelar este servicio. Tu coordinador lo confirmará.',
   need: { child_seat: 'Silla infantil', wheelchair: 'Silla de ruedas', pet: 'Mascota', luggage: 'Equipaje' },
   empty: {
@@ -32,13 +31,12 @@ export const driver: Translation<typeof english> = {
     title: 'Reservas previstas para ti',
     description: 'Verás los datos cuando te asignen la reserva.',
   },
-  lastJob: { title: 'Recién finalizado', print: 'Imprimir hoja de ruta' },
+  completed: { title: 'Finalizados en las últimas 24 horas', print: 'Imprimir la hoja de ruta de {{name}}' },
   duty: {
     label: 'De servicio',
     on: 'Te pueden asignar servicios.',
     off: 'Estás fuera de servicio y no recibes viajes nuevos.',
     inRide: 'Termina el viaje antes de dejar el servicio.',
-    goOn: 'Ponerme de servicio',
     unseen: 'Estás fuera de servicio: no se comparte tu ubicación ni se miden los kilómetros.',
   },
   contact: {
@@ -63,7 +61,6 @@ export const driver: Translation<typeof english> = {
     reported: 'Aviso enviado a las {{time}}. Espera a tu coordinador, o continúa si aparece el pasajero.',
   },
   location: {
-    title: 'Ubicación',
     denied: {
       title: 'La ubicación está desactivada',
       message: 'El coordinador no puede verte y no se miden los kilómetros. Tus pasos se guardan igual.',

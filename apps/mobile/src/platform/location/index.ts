@@ -41,11 +41,9 @@ export const locator: Locator = {
       activityType: Location.ActivityType.AutomotiveNavigation,
       showsBackgroundLocationIndicator: true,
       foregroundService: { notificationTitle: notice.title, notificationBody: notice.body },
-    }).then(
-      () => true,
-      // Android refuses while the app is not on screen.
-      () => false,
-    ),
+    })
+      // Android refuses if the app has just left the screen. Each return to it tries again.
+      .catch(() => undefined),
 
   async stopTracking() {
     // Unlike `hasStartedLocationUpdatesAsync`, this needs no location permission.

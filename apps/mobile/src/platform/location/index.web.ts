@@ -1,3 +1,4 @@
+import { promised } from '../promised';
 import { fixInTime, FRESH_FIX_MS, toFix } from './fix';
 import type { Fix, LocationAccess, Locator } from './types';
 
@@ -21,6 +22,9 @@ const askPosition = () =>
       timeout: SILENCE_LIMIT_MS,
     }),
   );
+
+const isRefusal = (error: unknown) =>
+  error instanceof GeolocationPositionError && error.code === error.PERMISSION_DENIED;
 
 /** A browser reports movement only, but a new watch always begins with a fix: renew a silent one. */
 function watch() {
@@ -50,7 +54,7 @@ export const locator: Locator = {
   async requestAccess() {
     answerThisVisit = await askPosition().then(
       () => 'granted',
-      (error: GeolocationPositionError) => (error.code === error.PERMISSION_DENIED ? 'denied' : 'granted'),
+      (error: unknown) => (isRefusal(error) ? 'denied' : 'granted'),
     );
     return answerThisVisit;
   },
@@ -61,13 +65,7 @@ export const locator: Locator = {
     receive = receiver;
   },
 
-  async startTracking() {
-    watch();
-    return true;
-  },
+  startTracking: promised(watch),
 
-  async stopTracking() {
-    endWatch?.();
-    endWatch = undefined;
-  },
+  stopTracking: promised(() => endWatch?.()),
 };

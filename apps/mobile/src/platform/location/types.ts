@@ -17,15 +17,15 @@ export interface TrackingOptions {
 }
 
 export interface Locator {
-  access(): Promise<LocationAccess>;
-  requestAccess(): Promise<LocationAccess>;
+  access: () => Promise<LocationAccess>;
+  requestAccess: () => Promise<LocationAccess>;
   /** One fresh fix, or null when the device gives none in time. */
-  currentFix(): Promise<Fix | null>;
+  currentFix: () => Promise<Fix | null>;
   /** Names the one receiver of fixes. Call it at module scope: a phone can deliver them with no screen. */
-  deliverFixesTo(receiver: (fixes: Fix[]) => void | Promise<void>): void;
-  /** Starts following the position, or applies new options. Answers whether the device agreed. */
-  startTracking(options: TrackingOptions): Promise<boolean>;
-  stopTracking(): Promise<void>;
+  deliverFixesTo: (receiver: (fixes: Fix[]) => Promise<void>) => void;
+  /** Starts following the position, or applies new options. */
+  startTracking: (options: TrackingOptions) => Promise<void>;
+  stopTracking: () => Promise<void>;
   /** Opens the place where a refusal is undone. Browsers let no page do that. */
-  openSettings?(): Promise<void>;
+  openSettings?: () => Promise<void>;
 }

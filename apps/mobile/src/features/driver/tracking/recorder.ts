@@ -21,9 +21,9 @@ interface Stored {
 interface Dependencies {
   storage: DeviceStorage;
   /** The corrected time, for a reading of the device's clock. */
-  correct(deviceTime: number): number;
-  sendPings(pings: Ping[]): Promise<unknown>;
-  stopTracking(): Promise<void>;
+  correct: (deviceTime: number) => number;
+  sendPings: (pings: Ping[]) => Promise<unknown>;
+  stopTracking: () => Promise<void>;
 }
 
 type TimedFix = Fix & { time: number };
@@ -69,12 +69,15 @@ export function createRecorder({ storage, correct, sendPings, stopTracking }: De
     if (isBelievable(fix) && (!latest || fix.time >= latest.time)) latest = fix;
   }
 
-  const update = (change: (state: Stored) => void) =>
-    storage.updateItem(STORAGE_KEY, (text) => {
+  async function update<Result>(change: (state: Stored) => Result) {
+    let result: Result | undefined;
+    await storage.updateItem(STORAGE_KEY, (text) => {
       const state = parse(text);
-      change(state);
+      result = change(state);
       return JSON.stringify(state);
     });
+    return result;
+  }
 
   return {
     follow: (plan: TrackingPlan | null) =>
@@ -96,15 +99,12 @@ export function createRecorder({ storage, correct, sendPings, stopTracking }: De
     async receive(deviceFixes: Fix[]) {
       const fixes = deviceFixes.map(timed).filter(isBelievable);
       fixes.sort((a, b) => a.time - b.time).forEach(remember);
-      let pings: Ping[] = [];
-      let isWanted = false;
-      await update((state) => {
+      const pings = await update((state) => {
         const { plan } = state;
-        isWanted = plan !== null && now() < plan.expiresAt;
-        if (plan && isWanted) pings = fixes.flatMap((fix) => record(state, plan, fix));
+        return plan && now() < plan.expiresAt ? fixes.flatMap((fix) => record(state, plan, fix)) : null;
       });
-      if (!isWanted) await stopTracking();
-      if (pings.length > 0) await sendPings(pings);
+      if (!pings) await stopTracking();
+      else if (pings.length > 0) await sendPings(pings);
     },
 
     /** Keeps a fix for the next tap. It stays on the device until then. */

@@ -1,0 +1,1 @@
+export { MyJobsScreen as default } from '@/features/driver/my-jobs/MyJobsScreen';

@@ -1,0 +1,74 @@
+import type { Job } from '@taxi/domain/jobs/model';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FareSum } from '@/features/billing/FareSum';
+import { useFormat } from '@/i18n/use-format';
+import { Banner, Button, Column, DateTimeField, Row, TextField } from '@/ui';
+import { asTyped, figuresOf } from './typed-completion';
+import type { CompletionForm } from './use-completion-form';
+
+interface Props {
+  job: Job;
+  form: CompletionForm;
+}
+
+/** What a completion and its correction have in common. */
+export function CompletionFields({ job, form, gpsKm }: Props & { gpsKm: number | null }) {
+  const { t } = useTranslation('completion');
+  const { number } = useFormat();
+  const field = (name: 'distanceKm' | 'waitingMin' | 'fareEur' | 'tollsEur') =>
+    ({ control: form.control, name, label: t(name), grow: true, selectTextOnFocus: true }) as const;
+
+  return (
+    <Column gap="lg">
+      <Row gap="md" align="flex-start">
+        <TextField
+          {...field('distanceKm')}
+          kind="decimal"
+          unit="km"
+          hint={gpsKm === null ? t('notMeasured') : t('measured', { km: `${number(gpsKm)} km` })}
+        />
+        <TextField {...field('waitingMin')} kind="integer" unit="min" />
+      </Row>
+      <Row gap="md" align="flex-start">
+        <TextField {...field('fareEur')} kind="decimal" unit="€" hint={t('fareHint')} />
+        <TextField {...field('tollsEur')} kind="decimal" unit="€" placeholder="0" />
+      </Row>
+      <FareChecks job={job} form={form} />
+      <DateTimeField control={form.control} name="dropoffAt" label={t('dropoffAt')} />
+      <TextField control={form.control} name="signedBy" kind="name" label={t('signedBy')} />
+    </Column>
+  );
+}
+
+function FareChecks({ job, form }: Props) {
+  const { t, i18n } = useTranslation('completion');
+  const { euros, km } = useFormat();
+  const { quote, fareEur, excess } = figuresOf(job, useWatch({ control: form.control }));
+
+  const capWarning = (over: number | null, cap: number | null, unit: typeof km) =>
+    over !== null &&
+    cap !== null && (
+      <Banner
+        tone="warning"
+        title={t('overCap.title')}
+        message={t('overCap.message', { excess: unit(over), cap: unit(cap) })}
+      />
+    );
+
+  return (
+    <>
+      {capWarning(excess.eur, job.capEur, euros)}
+      {capWarning(excess.km, job.capKm, km)}
+      {quote && <FareSum quote={quote} />}
+      {quote && quote.fareEur !== fareEur && (
+        <Button
+          label={t('useTariff', { fare: euros(quote.fareEur) })}
+          onPress={() =>
+            form.setValue('fareEur', asTyped(quote.fareEur, i18n.language, 2), { shouldValidate: true })
+          }
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import type { Job } from '@taxi/domain/jobs/model';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Column, Screen } from '@/ui';
+
+export const leaveCompletion = (jobId: string) =>
+  router.canGoBack() ? router.back() : router.replace(`/jobs/${jobId}`);
+
+export function CompletionFrame(props: { job: Job; title: string; footer: ReactNode; children: ReactNode }) {
+  const { job, title, footer, children } = props;
+  const subtitle = [job.clientName, job.caseRef].filter(Boolean).join(' · ');
+  return (
+    <Screen title={title} subtitle={subtitle} back={`/jobs/${job.id}`} footer={footer}>
+      <Column gap="lg">{children}</Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { mayDo } from '@taxi/domain/jobs/actions';
+import type { Job } from '@taxi/domain/jobs/model';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { now, useJob, useMember } from '@/sync';
+import { Button, EmptyState, QueryView, Screen } from '@/ui';
+import { CompletionCorrection } from './CompletionCorrection';
+import { NewCompletion } from './NewCompletion';
+
+export function CompletionScreen({ jobId }: { jobId: string }) {
+  const { t } = useTranslation('completion');
+  const member = useMember();
+  const query = useJob(jobId);
+  const job = query.data;
+  const mayComplete = job !== undefined && mayDo(member, job, 'complete', now());
+
+  // Once a form is open it stays, with what was typed, whatever happens to the job beneath it.
+  const [opened, setOpened] = useState<Job>();
+  if (!opened && job && (mayComplete || mayDo(member, job, 'editCompletion', now()))) setOpened(job);
+
+  if (opened?.completion) return <CompletionCorrection job={opened} completion={opened.completion} />;
+  if (opened) return <NewCompletion job={mayComplete ? job : opened} stillApplies={mayComplete} />;
+  return (
+    <Screen title={t('title')} back={`/jobs/${jobId}`} layout="fill">
+      <QueryView query={query}>
+        {({ status }) => (
+          <EmptyState
+            icon={ClipboardCheck}
+            title={t('unavailable.title')}
+            message={t(status === 'completed' ? 'unavailable.completed' : 'unavailable.notBoarded')}
+            action={<Button label={t('unavailable.viewJob')} href={`/jobs/${jobId}`} />}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,115 @@
+import { draftCompletion } from '@taxi/domain/billing/completion-draft';
+import type { FieldError } from '@taxi/domain/common/field-errors';
+import type { Job } from '@taxi/domain/jobs/model';
+import { useQuery } from '@tanstack/react-query';
+import Check from 'lucide-react-native/icons/check';
+import { useEffect } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useTapGuard } from '@/features/driver/tap-guard';
+import { recorder } from '@/features/driver/tracking/device';
+import { haptics } from '@/platform/haptics';
+import { now, queueCompletion, useRefusedCompletion } from '@/sync';
+import { Banner, Button, QueryView, showSaveError, TextField, toast } from '@/ui';
+import { CompletionFields } from './CompletionFields';
+import { CompletionFrame, leaveCompletion } from './CompletionFrame';
+import { SignatureField } from './SignatureField';
+import { Total } from './Total';
+import { toFormValues, type FormResult, type FormValues } from './typed-completion';
+import { unsentDraft } from './unsent-draft';
+import { useCompletionForm } from './use-completion-form';
+
+interface Props {
+  job: Job;
+  /** False once the job has been cancelled, reassigned or completed beneath the open form. */
+  stillApplies: boolean;
+}
+
+interface Start {
+  filledIn: FormValues;
+  typed?: Partial<FormValues>;
+  gpsKm: number | null;
+  errors?: FieldError[];
+}
+
+/** The form, filled in from a refused attempt, or else from the ride and whatever was typed before. */
+export function NewCompletion({ job, stillApplies }: Props) {
+  const { language } = useTranslation().i18n;
+  const refused = useRefusedCompletion(job.id);
+  const start = useQuery({
+    queryKey: ['completion-start', job.id],
+    gcTime: 0,
+    staleTime: 'static',
+    async queryFn(): Promise<Start> {
+      if (refused) {
+        const { completion, errors } = refused;
+        return { filledIn: toFormValues(completion, language), gpsKm: completion.gpsKm ?? null, errors };
+      }
+      const gpsKm = await recorder.measuredKm(job.id);
+      const filledIn = toFormValues(draftCompletion(job, { now: now(), gpsKm }), language);
+      return { filledIn, gpsKm, typed: await unsentDraft.read(job.id) };
+    },
+  });
+  return <QueryView query={start}>{(data) => <Form {...{ job, stillApplies }} start={data} />}</QueryView>;
+}
+
+function Form({ job, stillApplies, start }: Props & { start: Start }) {
+  const { t } = useTranslation('completion');
+  const { filledIn, typed, gpsKm, errors } = start;
+  const form = useCompletionForm(job, { ...filledIn, ...typed });
+  const { isSubmitting } = useFormState({ control: form.control });
+  const { isResting, guard } = useTapGuard();
+
+  useEffect(() => errors && showSaveError(form, { errors }), [form, errors]);
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => void unsentDraft.write(job.id, values, filledIn),
+      }),
+    [form, job.id, filledIn],
+  );
+
+  async function complete({ reason: _reason, signature, ...completion }: FormResult) {
+    try {
+      await queueCompletion(
+        job,
+        { ...completion, gpsKm, signature: signature || null },
+        recorder.tapPosition(),
+      );
+    } catch (error) {
+      showSaveError(form, error);
+      return;
+    }
+    haptics.success();
+    if (stillApplies) toast.success(t('completed'));
+    leaveCompletion(job.id);
+    await unsentDraft.erase();
+  }
+
+  return (
+    <CompletionFrame
+      job={job}
+      title={t('title')}
+      footer={
+        <>
+          <Total job={job} form={form} />
+          <Button
+            variant="primary"
+            size="huge"
+            icon={Check}
+            label={t('submit')}
+            loading={isSubmitting}
+            disabled={isResting}
+            onPress={guard(() => void form.handleSubmit(complete, haptics.refusal)())}
+          />
+        </>
+      }
+    >
+      {!stillApplies && !isSubmitting && <Banner tone="warning" message={t('changedMeanwhile')} />}
+      <CompletionFields job={job} form={form} gpsKm={gpsKm} />
+      <SignatureField form={form} />
+      <TextField control={form.control} name="notes" label={t('notes')} optional multiline />
+    </CompletionFrame>
+  );
+}

@@ -1,0 +1,85 @@
+import { capExcess } from '@taxi/domain/billing/checks';
+import { quoteJob } from '@taxi/domain/billing/fare';
+import { because } from '@taxi/domain/common/fields';
+import { parseDecimal, toCents, toEuros } from '@taxi/domain/common/money';
+import type { Instant } from '@taxi/domain/common/time';
+import { CompletionData, CompletionEdit } from '@taxi/domain/jobs/inputs';
+import type { Job } from '@taxi/domain/jobs/model';
+import { dropoffError } from '@taxi/domain/jobs/timing';
+import { z } from 'zod';
+
+const { shape } = CompletionData;
+
+const typed = (schema: z.ZodType<number, number>) =>
+  z.string().trim().min(1).transform(parseDecimal).pipe(schema);
+const typedOrZero = (schema: z.ZodType<number, number>) =>
+  z
+    .string()
+    .transform((text) => parseDecimal(text.trim() || '0'))
+    .pipe(schema);
+
+const Figures = z.object({
+  distanceKm: typed(shape.distanceKm),
+  waitingMin: typedOrZero(shape.waitingMin),
+  tollsEur: typedOrZero(shape.tollsEur),
+  fareEur: typed(shape.fareEur),
+});
+
+/** The server's rules for a completion, applied to what is typed into the form. */
+export const completionFormSchema = (job: Pick<Job, 'boardedAt'>, now: () => Instant) =>
+  Figures.extend({
+    dropoffAt: shape.dropoffAt.superRefine((at, context) => {
+      const error = dropoffError(at, job, now());
+      if (error) context.addIssue({ code: 'custom', params: because(error.code, error.limit).params });
+    }),
+    signedBy: shape.signedBy,
+    notes: shape.notes,
+    signature: z.string(),
+    reason: CompletionEdit.shape.reason,
+  });
+
+export type FormValues = z.input<ReturnType<typeof completionFormSchema>>;
+export type FormResult = z.output<ReturnType<typeof completionFormSchema>>;
+
+interface Known extends Record<keyof typeof Figures.shape, number | null> {
+  dropoffAt: Instant;
+  signedBy: string;
+  notes?: string;
+  signature?: string | null;
+}
+
+/** A number as its reader would type it: with their decimal mark, and no thousands separator. */
+export function asTyped(value: number | null, language: string, decimals?: number): string {
+  if (value === null) return '';
+  const text = decimals === undefined ? String(value) : value.toFixed(decimals);
+  return language === 'es' ? text.replace('.', ',') : text;
+}
+
+export const toFormValues = (known: Known, language: string): FormValues => ({
+  dropoffAt: known.dropoffAt,
+  distanceKm: asTyped(known.distanceKm, language),
+  waitingMin: asTyped(known.waitingMin, language),
+  tollsEur: asTyped(known.tollsEur || null, language, 2),
+  fareEur: asTyped(known.fareEur, language, 2),
+  signedBy: known.signedBy,
+  notes: known.notes ?? '',
+  signature: known.signature ?? '',
+  reason: '',
+});
+
+/** What follows from the figures typed so far. Each part is null while a figure that it needs is not valid. */
+export function figuresOf(job: Job, values: Partial<FormValues>) {
+  const read = (name: keyof typeof Figures.shape) => Figures.shape[name].safeParse(values[name]).data ?? null;
+  const [distanceKm, waitingMin, tollsEur, fareEur] = [
+    read('distanceKm'),
+    read('waitingMin'),
+    read('tollsEur'),
+    read('fareEur'),
+  ];
+  return {
+    fareEur,
+    quote: distanceKm === null || waitingMin === null ? null : quoteJob(job, { distanceKm, waitingMin }),
+    totalEur: fareEur === null || tollsEur === null ? null : toEuros(toCents(fareEur) + toCents(tollsEur)),
+    excess: capExcess(job, { fareEur: fareEur ?? 0, distanceKm: distanceKm ?? 0 }),
+  };
+}

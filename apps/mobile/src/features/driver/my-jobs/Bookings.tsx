@@ -1,0 +1,33 @@
+import { jobsApi } from '@taxi/domain/api/jobs';
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/use-format';
+import { api, KEPT_OFFLINE } from '@/sync';
+import { Column, ListRow, Section, Text, useNow } from '@/ui';
+
+/** The times of the bookings pencilled in for this driver. Nothing when there are none. */
+export function Bookings() {
+  const { t } = useTranslation('driver');
+  const { day, time } = useFormat();
+  const now = useNow();
+  const { data } = useQuery({
+    queryKey: ['bookings'],
+    queryFn: () => api(jobsApi.bookings),
+    meta: KEPT_OFFLINE,
+  });
+  if (!data?.items.length) return null;
+
+  return (
+    <Section title={t('bookings.title')} description={t('bookings.description')}>
+      <Column>
+        {data.items.map(({ jobId, scheduledAt }) => (
+          <ListRow
+            key={jobId}
+            leading={<Text variant="figure">{time(scheduledAt)}</Text>}
+            title={day(scheduledAt, now)}
+          />
+        ))}
+      </Column>
+    </Section>
+  );
+}

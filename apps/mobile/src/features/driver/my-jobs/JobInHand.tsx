@@ -1,0 +1,91 @@
+import { waitingMinutes } from '@taxi/domain/billing/completion-draft';
+import type { Job } from '@taxi/domain/jobs/model';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Timer from 'lucide-react-native/icons/timer';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/use-format';
+import { correctedTime, useHasPending, useIsQueueStalled } from '@/sync';
+import { Badge, Banner, Button, Column, Fact, makeStyles, Plate, Row, StatusChip, Text, useNow } from '@/ui';
+import { ContactButtons } from '../ContactButtons';
+import { NoShowButton } from '../NoShowButton';
+import { ScheduledTime } from './ScheduledTime';
+
+/** The job that the big button acts on, with where to drive now in the largest type. */
+export function JobInHand({ job }: { job: Job }) {
+  const { t } = useTranslation(['driver', 'common']);
+  const styles = useStyles();
+  const { time } = useFormat();
+  const isOnBoard = job.status === 'passenger_on_board';
+
+  return (
+    <Column gap="md" style={styles.job}>
+      <Row wrap gap="md" justify="space-between">
+        <ScheduledTime at={job.scheduledAt} variant="display" />
+        <Row wrap gap="xs" style={styles.badges}>
+          <Progress job={job} />
+        </Row>
+      </Row>
+
+      {job.cancelRequestReason !== null && <Banner tone="warning" message={t('cancelRequested')} />}
+      {job.noShowAt && job.status === 'on_site' && (
+        <Banner message={t('noShow.reported', { time: time(job.noShowAt) })} />
+      )}
+
+      <Fact label={t(isOnBoard ? 'driveTo' : 'pickUpAt')}>
+        <Text variant="title" level={2} selectable>
+          {isOnBoard ? job.destAddress : job.pickupAddress}
+        </Text>
+      </Fact>
+      {!isOnBoard && <Fact label={t('then')}>{job.destAddress}</Fact>}
+
+      <Row wrap gap="xs">
+        <Text variant="bodyStrong" style={styles.client}>
+          {job.clientName}
+        </Text>
+        <Badge label={t('common:passengers', { count: job.passengers })} />
+        {job.needs.map((need) => (
+          <Badge key={need} tone="warning" label={t(`need.${need}`)} />
+        ))}
+      </Row>
+      <ContactButtons job={job} />
+      {!!job.notes && <Fact label={t('notes')}>{job.notes}</Fact>}
+      <NoShowButton job={job} />
+
+      <Row wrap>
+        {job.vehiclePlate && <Plate plate={job.vehiclePlate} />}
+        <Row wrap justify="flex-end" style={styles.more}>
+          <Button variant="ghost" label={t('details')} href={`/jobs/${job.id}`} />
+        </Row>
+      </Row>
+    </Column>
+  );
+}
+
+function Progress({ job }: { job: Job }) {
+  const { t } = useTranslation('driver');
+  const { duration, time } = useFormat();
+  const now = correctedTime(useNow());
+  const hasPending = useHasPending(job.id);
+  const isStalled = useIsQueueStalled();
+  const waited = job.status === 'on_site' ? waitingMinutes({ ...job, boardedAt: now }) : 0;
+  return (
+    <>
+      <StatusChip status={job.status} />
+      {waited > 0 && <Badge icon={Timer} label={t('waiting', { duration: duration(waited) })} />}
+      {job.promisedAt && !job.onSiteAt && (
+        <Badge
+          tone={now > job.promisedAt ? 'danger' : 'neutral'}
+          label={t('promised', { time: time(job.promisedAt) })}
+        />
+      )}
+      {hasPending && isStalled && <Badge tone="warning" icon={CloudUpload} label={t('pending')} />}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  job: { paddingBottom: space.sm, borderBottomWidth: 1, borderColor: colors.rule },
+  badges: { flexShrink: 1 },
+  client: { flexShrink: 1, marginRight: space.xs },
+  more: { flexGrow: 1, flexShrink: 1 },
+}));

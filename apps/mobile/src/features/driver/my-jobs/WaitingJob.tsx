@@ -1,0 +1,17 @@
+import type { Job } from '@taxi/domain/jobs/model';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '@/ui';
+import { ScheduledTime } from './ScheduledTime';
+
+/** A job that is not the one in hand. Pressing it makes it so. */
+export function WaitingJob({ job, onPress }: { job: Job; onPress: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      leading={<ScheduledTime at={job.scheduledAt} />}
+      title={job.pickupAddress}
+      subtitle={`${t(`status.${job.status}`)} · ${job.clientName}`}
+      onPress={onPress}
+    />
+  );
+}
