@@ -1,22 +1,35 @@
 import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import '@/i18n';
+import { SyncProvider, useSession } from '@/sync';
 import { ThemeProvider } from '@/ui';
 import { fontFiles } from '@/ui/font-files';
 import { GestureRoot } from '@/ui/GestureRoot';
+import { usePreferences } from '@/ui/preferences';
 import { PageToasts } from '@/ui/toast/toaster';
+import { livery } from '@/ui/tokens';
+import { useAppLanguage } from './use-app-language';
 
 export function AppProviders({ children }: { children: ReactNode }) {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  if (!fontsLoaded && !fontError) return null;
+  const { status } = useSession();
+  const theme = usePreferences((preferences) => preferences.theme);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  useAppLanguage();
+
+  const isReady = (fontsLoaded || fontError !== null) && status !== 'loading';
   return (
-    <GestureRoot style={{ flex: 1 }}>
-      <ThemeProvider scheme={scheme}>
-        {children}
-        <PageToasts />
-      </ThemeProvider>
-    </GestureRoot>
+    <SyncProvider>
+      {isReady && (
+        <GestureRoot style={{ flex: 1, backgroundColor: livery.frame }}>
+          <StatusBar style="light" />
+          <ThemeProvider scheme={theme === 'system' ? systemScheme : theme}>
+            {children}
+            <PageToasts />
+          </ThemeProvider>
+        </GestureRoot>
+      )}
+    </SyncProvider>
   );
 }

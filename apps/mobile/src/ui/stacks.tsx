@@ -1,5 +1,6 @@
+import type { ReactNode } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
-import { useTheme } from './theme';
+import { useLayout, useTheme } from './theme';
 import { space, type Space } from './tokens';
 
 interface StackProps extends ViewProps {
@@ -31,4 +32,19 @@ export function Row({
 export function Divider() {
   const { colors } = useTheme();
   return <View style={{ height: 1, backgroundColor: colors.rule }} />;
+}
+
+/** Two runs of sections: side by side at a desk, otherwise one after the other. */
+export function Columns({ first, second }: { first: ReactNode; second: ReactNode }) {
+  const { isDesk } = useLayout();
+  return (
+    <Column gap={isDesk ? 'xxxl' : 'xxl'} style={isDesk && { flexDirection: 'row' }}>
+      <Column grow={isDesk} gap="xxl">
+        {first}
+      </Column>
+      <Column grow={isDesk} gap="xxl">
+        {second}
+      </Column>
+    </Column>
+  );
 }

@@ -82,14 +82,15 @@ export function LoadingState({ rows = 4 }: { rows?: number }) {
 
 interface QueryViewProps<Data> {
   query: { data: Data | undefined; error: unknown; refetch: () => unknown };
+  loadingRows?: number;
   children: (data: Data) => ReactNode;
 }
 
 /** Shows a query's data as soon as there is any, and until then its loading or error state. */
-export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
+export function QueryView<Data>({ query, loadingRows, children }: QueryViewProps<Data>) {
   if (query.data !== undefined) return children(query.data);
   if (query.error) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
-  return <LoadingState />;
+  return <LoadingState rows={loadingRows} />;
 }
 
 const useStyles = makeStyles(({ colors, gutter, radius, space }) => ({

@@ -23,6 +23,11 @@ export const common = {
   passengers_other: '{{count}} passengers',
   seats_one: '{{count}} seat',
   seats_other: '{{count}} seats',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you typed has not been saved.',
+    confirm: 'Discard',
+  },
   status: {
     received: 'Received',
     accepted: 'Accepted',

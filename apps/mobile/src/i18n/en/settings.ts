@@ -1,1 +1,61 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  profile: {
+    title: 'Account',
+    edit: 'Your details',
+  },
+  display: {
+    title: 'Display',
+    theme: 'Theme',
+    system: 'Automatic',
+    light: 'Light',
+    dark: 'Dark',
+  },
+  signOut: {
+    label: 'Sign out',
+    unsent_one: '{{count}} action has not been sent',
+    unsent_other: '{{count}} actions have not been sent',
+    unsentConsequence: 'The office will not get what is unsent until you sign in again on this device.',
+  },
+  sessions: {
+    title: 'Signed-in devices',
+    current: 'This device',
+    unknownDevice: 'Unknown device',
+    since: 'Since {{date}}',
+    lastUsed: 'Last used {{ago}}',
+    signOutOthers: 'Sign out the others',
+    question: 'Sign out your other devices?',
+    consequence: 'Each will need a new code to sign in.',
+  },
+  data: {
+    title: 'Data and privacy',
+  },
+  export: {
+    title: 'Company data',
+    hint: 'Members, vehicles, links and every job, in one JSON file.',
+    label: 'Export',
+  },
+  erase: {
+    title: 'Erase a client',
+    hint: 'Removes their name and phone from ended jobs.',
+    phone: 'Client’s phone',
+    find: 'Find their jobs',
+    nothingFound: 'No ended job has this phone number.',
+    question: 'Erase {{names}}?',
+    consequence_one: 'The name and phone will be removed from {{count}} job for good.',
+    consequence_other: 'The name and phone will be removed from {{count}} jobs for good.',
+    openJobs_one: '{{count}} job is still open and keeps them.',
+    openJobs_other: '{{count}} jobs are still open and keep them.',
+    confirm: 'Erase',
+    done_one: 'Erased from {{count}} job',
+    done_other: 'Erased from {{count}} jobs',
+  },
+  deleteAccount: {
+    label: 'Delete my account',
+    question: 'Delete your account?',
+    consequence:
+      'You will be signed out everywhere and leave your company, which keeps its jobs. This cannot be undone.',
+    unsent_one: '{{count}} unsent action will be lost.',
+    unsent_other: '{{count}} unsent actions will be lost.',
+  },
+} as const;

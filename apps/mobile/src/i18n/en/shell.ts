@@ -1,1 +1,32 @@
-export const shell = {} as const;
+export const shell = {
+  destination: {
+    inbox: 'Inbox',
+    requests: 'Requests',
+    'my-jobs': 'My jobs',
+    map: 'Live map',
+    search: 'Search',
+    overview: 'Overview',
+    statements: 'Statements',
+    tariffs: 'Tariffs',
+    team: 'Team and cars',
+    partners: 'Team and links',
+    integrations: 'Integrations',
+    settings: 'Settings',
+  },
+  more: 'More',
+  shortcuts: {
+    title: 'Keyboard shortcuts',
+    short: 'Shortcuts',
+    show: 'This list',
+    enabled: 'Use keyboard shortcuts',
+    here: 'On this screen',
+    goTo: 'Go to',
+    newRequest: 'New request',
+    newJob: 'New phone job',
+  },
+  notFound: {
+    title: 'There is no such page',
+    message: 'The link may be old or mistyped.',
+    home: 'Go to the start',
+  },
+} as const;

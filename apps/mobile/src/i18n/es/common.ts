@@ -26,6 +26,11 @@ export const common: Translation<typeof english> = {
   passengers_other: '{{count}} pasajeros',
   seats_one: '{{count}} plaza',
   seats_other: '{{count}} plazas',
+  discard: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que has escrito no se ha guardado.',
+    confirm: 'Descartar',
+  },
   status: {
     received: 'Recibido',
     accepted: 'Aceptado',

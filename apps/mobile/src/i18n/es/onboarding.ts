@@ -1,4 +1,33 @@
 import type { onboarding as english } from '../en/onboarding';
 import type { Translation } from '../translation';
 
-export const onboarding: Translation<typeof english> = {};
+export const onboarding: Translation<typeof english> = {
+  title: 'Te damos la bienvenida',
+  lead: 'Da de alta tu empresa o únete a la que te ha invitado.',
+  provider: {
+    choice: 'Proveedor de taxi',
+    explanation: 'Tengo un taxi o una flota y hago servicios.',
+    title: 'Tu empresa de taxi',
+    lead: 'El nombre y el NIF figuran en las hojas de ruta y las liquidaciones.',
+  },
+  assistance: {
+    choice: 'Compañía de asistencia',
+    explanation: 'Pido taxis para nuestros clientes.',
+    title: 'Tu compañía',
+    lead: 'Los proveedores ven su nombre en cada solicitud.',
+  },
+  invite: {
+    choice: 'Tengo una invitación',
+    explanation: 'Mi empresa me ha enviado un código.',
+    title: 'Únete a tu empresa',
+    lead: 'El código está en la invitación que has recibido por correo.',
+  },
+  signedInAs: 'Has entrado como {{email}}',
+  yourName: 'Tu nombre',
+  yourPhone: 'Tu teléfono',
+  inviteCode: 'Código de invitación',
+  iDrive: 'También conduzco',
+  iDriveHint: 'Quédate un servicio con un solo toque.',
+  create: 'Crear empresa',
+  join: 'Unirme',
+};

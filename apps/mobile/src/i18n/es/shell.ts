@@ -1,4 +1,35 @@
 import type { shell as english } from '../en/shell';
 import type { Translation } from '../translation';
 
-export const shell: Translation<typeof english> = {};
+export const shell: Translation<typeof english> = {
+  destination: {
+    inbox: 'Bandeja',
+    requests: 'Solicitudes',
+    'my-jobs': 'Mis servicios',
+    map: 'Mapa',
+    search: 'Buscar',
+    overview: 'Resumen',
+    statements: 'Liquidaciones',
+    tariffs: 'Tarifas',
+    team: 'Equipo y flota',
+    partners: 'Equipo y red',
+    integrations: 'Integraciones',
+    settings: 'Ajustes',
+  },
+  more: 'Más',
+  shortcuts: {
+    title: 'Atajos de teclado',
+    short: 'Atajos',
+    show: 'Esta lista',
+    enabled: 'Usar los atajos de teclado',
+    here: 'En esta pantalla',
+    goTo: 'Ir a',
+    newRequest: 'Nueva solicitud',
+    newJob: 'Nuevo servicio telefónico',
+  },
+  notFound: {
+    title: 'Esta página no existe',
+    message: 'Puede que el enlace sea antiguo o esté mal escrito.',
+    home: 'Ir al inicio',
+  },
+};

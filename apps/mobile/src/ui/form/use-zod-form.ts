@@ -1,15 +1,17 @@
 import { toNestErrors } from '@hookform/resolvers';
 import { checkFields, type FieldError } from '@taxi/domain/common/field-errors';
+import type { RefusalCode } from '@taxi/domain/common/refusals';
 import {
   get,
   useForm,
+  useFormState,
   type DefaultValues,
   type FieldPath,
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { fieldErrorText } from '@/i18n/error-text';
+import { errorText, fieldErrorText } from '@/i18n/error-text';
 import { toastError } from '../toast/toast-error';
 
 const inWords = ({ code, limit }: FieldError) => ({ type: code, message: fieldErrorText(code, limit) });
@@ -41,4 +43,26 @@ export function showSaveError<Values extends FieldValues, Output>(
     form.setError(fieldError.field as FieldPath<Values>, inWords(fieldError), { shouldFocus: index === 0 }),
   );
   if (inThisForm.length === 0) toastError(error);
+}
+
+/** Wires a form's main button: checks the fields, saves once however often it is pressed, and shows what failed. */
+export function useSubmit<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  save: (values: Output) => Promise<unknown>,
+  /** The refusals that are about one field, to show beside it. */
+  fieldOf: Partial<Record<RefusalCode, FieldPath<Values>>> = {},
+) {
+  const { isSubmitting } = useFormState({ control: form.control });
+
+  function showFailure(error: unknown) {
+    const field = fieldOf[(error as { code: RefusalCode }).code];
+    if (field) form.setError(field, { message: errorText(error) }, { shouldFocus: true });
+    else showSaveError(form, error);
+  }
+
+  function submit() {
+    if (!isSubmitting) void form.handleSubmit((values) => save(values).catch(showFailure))();
+  }
+
+  return { submit, isSubmitting };
 }

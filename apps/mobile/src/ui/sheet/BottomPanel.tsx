@@ -6,24 +6,25 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, use, type ComponentProps, type ReactNode } from 'react';
+import { createContext, use, type ComponentProps } from 'react';
 import { TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../theme';
 import type { PanelProps } from './types';
 
 // The library remounts a footer whose component changes, so its content travels by context instead.
-const PanelContext = createContext<{ footer: ReactNode } | null>(null);
+const PanelContext = createContext<Pick<PanelProps, 'footer' | 'dismissible'> | null>(null);
 
-export function BottomPanel({ header, footer, onClose, children }: PanelProps) {
+export function BottomPanel({ header, footer, dismissible, onClose, children }: PanelProps) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
-    <PanelContext value={{ footer }}>
+    <PanelContext value={{ footer, dismissible }}>
       <BottomSheet
         // Otherwise a screen reader takes the whole sheet for one control.
         accessible={false}
-        enablePanDownToClose
+        enablePanDownToClose={dismissible}
+        enableContentPanningGesture={dismissible}
         keyboardBlurBehavior="restore"
         topInset={top}
         onClose={onClose}
@@ -42,7 +43,16 @@ export function BottomPanel({ header, footer, onClose, children }: PanelProps) {
 }
 
 function Backdrop(props: BottomSheetBackdropProps) {
-  return <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />;
+  const pressBehavior = use(PanelContext)?.dismissible ? 'close' : 'none';
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      pressBehavior={pressBehavior}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+    />
+  );
 }
 
 function Footer(props: BottomSheetFooterProps) {

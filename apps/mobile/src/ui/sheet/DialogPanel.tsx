@@ -9,6 +9,7 @@ export function DialogPanel({
   footer,
   onClose,
   docked,
+  wide,
   children,
 }: PanelProps & { docked?: boolean }) {
   const styles = useStyles();
@@ -21,7 +22,9 @@ export function DialogPanel({
         onStartShouldSetResponder={() => true}
         onResponderRelease={onClose}
       />
-      <View style={[styles.panel, docked ? { paddingBottom: bottom } : styles.floating]}>
+      <View
+        style={[styles.panel, docked ? { paddingBottom: bottom } : [styles.floating, wide && styles.wide]]}
+      >
         {header}
         <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
         {footer}
@@ -40,5 +43,6 @@ const useStyles = makeStyles(({ colors, radius }) => ({
     borderTopWidth: 4,
     borderTopColor: colors.accent,
   },
+  wide: { width: '94%', maxWidth: 820 },
   floating: { maxWidth: 560, borderRadius: radius, borderWidth: 1, borderColor: colors.rule },
 }));

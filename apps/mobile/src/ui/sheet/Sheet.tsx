@@ -16,6 +16,10 @@ interface SheetProps {
   /** Children are mounted only while it is open, so a form inside starts afresh. */
   open?: boolean;
   onClose: () => void;
+  /** False keeps it from being swiped away: for a map, or when `onClose` may leave it open. */
+  dismissible?: boolean;
+  /** A dialog with room for two columns or a map. */
+  wide?: boolean;
   title: string;
   subtitle?: string;
   /** The buttons, main one last. They stay in view while the content scrolls. */
@@ -24,7 +28,16 @@ interface SheetProps {
 }
 
 /** A bottom sheet on a phone, a dialog in a wide window. Escape and Android's back button close it. */
-export function Sheet({ open = true, onClose, title, subtitle, footer, children }: SheetProps) {
+export function Sheet({
+  open = true,
+  dismissible = true,
+  wide,
+  onClose,
+  title,
+  subtitle,
+  footer,
+  children,
+}: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isWide } = useLayout();
@@ -58,6 +71,8 @@ export function Sheet({ open = true, onClose, title, subtitle, footer, children 
         <Layer>
           <Panel
             onClose={onClose}
+            dismissible={dismissible}
+            wide={wide}
             header={header}
             footer={footer && <Column style={[styles.footer, isWide && styles.wideFooter]}>{footer}</Column>}
           >

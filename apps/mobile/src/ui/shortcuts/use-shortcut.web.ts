@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { tinykeys } from 'tinykeys';
 import { useIsFrontLayer } from '../layers';
+import { usePreferences } from '../preferences';
 import { registerShortcut, type ShortcutOptions } from './registry';
 
 /** Plain keys belong to the field being typed in, and Enter to the control that has the focus. */
@@ -13,6 +14,9 @@ function isMeantForTarget({ target, key, ctrlKey, metaKey }: KeyboardEvent) {
   );
 }
 
+/** Whether a symbol needs Shift depends on the keyboard: `/` does on a Spanish one. */
+const spellingsOf = (keys: string) => (/^\W$/.test(keys) ? [keys, `Shift+${keys}`] : [keys]);
+
 export function useShortcut(
   keys: string,
   label: string,
@@ -23,7 +27,7 @@ export function useShortcut(
   const isInFront = useIsFrontLayer();
 
   const onKeys = useEffectEvent((event: KeyboardEvent) => {
-    if (!isInFront || isMeantForTarget(event)) return;
+    if (!isInFront || !usePreferences.getState().shortcutsEnabled || isMeantForTarget(event)) return;
     event.preventDefault();
     event.stopPropagation();
     action();
@@ -33,7 +37,10 @@ export function useShortcut(
     if (!isAvailable) return;
     const unregister = registerShortcut({ keys, label });
     // Captured, because react-native-web's inputs keep their key events from bubbling.
-    const unbind = tinykeys(window, { [keys]: (event) => onKeys(event) }, { capture: true });
+    const bindings = spellingsOf(keys).map(
+      (spelling) => [spelling, (event: KeyboardEvent) => onKeys(event)] as const,
+    );
+    const unbind = tinykeys(window, Object.fromEntries(bindings), { capture: true });
     return () => {
       unregister();
       unbind();

@@ -1,0 +1,69 @@
+import { useMutation } from '@tanstack/react-query';
+import { authApi } from '@taxi/domain/api/auth';
+import { Code, CODE_LENGTH } from '@taxi/domain/common/fields';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '@/i18n/use-language';
+import { api, signIn } from '@/sync';
+import { Button, Column, makeStyles, TextField, toast, toastError, useSubmit, useZodForm } from '@/ui';
+
+export function CodeForm({ email }: { email: string }) {
+  const { t } = useTranslation('auth');
+  const styles = useStyles();
+  const language = useLanguage();
+  const form = useZodForm(authApi.signIn.body, { email, code: '', language });
+  const { submit, isSubmitting } = useSubmit(
+    form,
+    async (body) => signIn((await api(authApi.signIn, { body })).token),
+    { wrong_code: 'code', rate_limited: 'code' },
+  );
+  const resend = useMutation({
+    mutationFn: () => api(authApi.requestCode, { body: { email, language } }),
+    onSuccess: () => {
+      form.resetField('code');
+      toast.success(t('code.resent'));
+    },
+    onError: toastError,
+  });
+
+  function handleTyping(code: string) {
+    form.setValue('code', code);
+    form.clearErrors('code');
+    if (Code.safeParse(code).data?.length === CODE_LENGTH) submit();
+  }
+
+  return (
+    <Column gap="lg">
+      <TextField
+        control={form.control}
+        name="code"
+        kind="code"
+        label={t('code.label')}
+        hint={t('code.hint')}
+        autoComplete="one-time-code"
+        autoFocus
+        onChangeText={handleTyping}
+        onSubmitEditing={submit}
+        style={styles.code}
+      />
+      <Button
+        variant="primary"
+        size="large"
+        label={t('code.signIn')}
+        loading={isSubmitting}
+        onPress={submit}
+      />
+      <Button label={t('code.resend')} loading={resend.isPending} onPress={() => resend.mutate()} />
+    </Column>
+  );
+}
+
+const useStyles = makeStyles(({ type }) => ({
+  code: {
+    minHeight: 56,
+    fontFamily: type.title.fontFamily,
+    fontSize: 26,
+    letterSpacing: 6,
+    textAlign: 'center',
+    textTransform: 'uppercase',
+  },
+}));

@@ -1,0 +1,36 @@
+import { text } from '@taxi/domain/common/fields';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { setServerAddress } from '@/sync';
+import { Button, Column, TextField, useSubmit, useZodForm } from '@/ui';
+
+const ServerChoice = z.object({ address: text(300) });
+
+export function ServerForm({ address, onSaved }: { address: string; onSaved: () => void }) {
+  const { t } = useTranslation('auth');
+  const form = useZodForm(ServerChoice, { address });
+  const { submit, isSubmitting } = useSubmit(form, (typed) =>
+    setServerAddress(typed.address).then(onSaved, () =>
+      form.setError('address', { message: t('server.noAnswer') }),
+    ),
+  );
+  return (
+    <Column gap="lg">
+      <TextField
+        control={form.control}
+        name="address"
+        kind="url"
+        label={t('server.label')}
+        placeholder="taxi.example.com"
+        onSubmitEditing={submit}
+      />
+      <Button
+        variant="primary"
+        size="large"
+        label={t('server.connect')}
+        loading={isSubmitting}
+        onPress={submit}
+      />
+    </Column>
+  );
+}

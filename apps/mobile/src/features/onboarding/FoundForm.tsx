@@ -1,0 +1,67 @@
+import { orgsApi } from '@taxi/domain/api/orgs';
+import type { OrganisationType } from '@taxi/domain/orgs/model';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { TaxIdWarning } from '@/features/team/TaxIdWarning';
+import { foundingTimeZone } from '@/features/team/time-zones';
+import { api, refreshMe } from '@/sync';
+import { Button, Column, SwitchField, TextField, useSubmit, useZodForm } from '@/ui';
+
+const Founding = orgsApi.create.body.required({ displayName: true });
+
+export function FoundForm({ type }: { type: OrganisationType }) {
+  const { t } = useTranslation(['onboarding', 'team']);
+  const form = useZodForm(Founding, {
+    type,
+    name: '',
+    taxId: '',
+    phone: '',
+    displayName: '',
+    drives: false,
+    timeZone: foundingTimeZone(),
+  });
+  const { control } = form;
+  const taxId = useWatch({ control, name: 'taxId' });
+  const { submit, isSubmitting } = useSubmit(form, (body) => api(orgsApi.create, { body }).then(refreshMe));
+
+  return (
+    <Column gap="lg">
+      <TextField
+        control={control}
+        name="name"
+        kind="name"
+        label={t('team:company.name')}
+        autoFocus
+        onSubmitEditing={submit}
+      />
+      <TextField
+        control={control}
+        name="taxId"
+        kind="code"
+        label={t('team:company.taxId')}
+        onSubmitEditing={submit}
+      />
+      <TaxIdWarning taxId={taxId} />
+      <TextField
+        control={control}
+        name="phone"
+        kind="phone"
+        label={t('team:company.phone')}
+        optional
+        onSubmitEditing={submit}
+      />
+      <TextField
+        control={control}
+        name="displayName"
+        kind="name"
+        label={t('yourName')}
+        autoComplete="name"
+        onSubmitEditing={submit}
+      />
+      {type === 'provider' && (
+        <SwitchField control={control} name="drives" label={t('iDrive')} hint={t('iDriveHint')} />
+      )}
+      <Button variant="primary" size="large" label={t('create')} loading={isSubmitting} onPress={submit} />
+    </Column>
+  );
+}

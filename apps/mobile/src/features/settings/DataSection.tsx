@@ -1,0 +1,47 @@
+import { useMutation } from '@tanstack/react-query';
+import { privacyApi } from '@taxi/domain/api/privacy';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shareFile } from '@/platform/share';
+import { apiFile, useMember } from '@/sync';
+import { Button, Column, ListRow, Section, toastError } from '@/ui';
+import { DeleteAccountButton } from './DeleteAccountButton';
+import { EraseClientSheet } from './EraseClientSheet';
+
+async function saveExport() {
+  const { bytes, contentType, filename } = await apiFile(privacyApi.export);
+  await shareFile({ name: filename ?? 'company.json', mimeType: contentType, bytes });
+}
+
+export function DataSection() {
+  const { t } = useTranslation('settings');
+  const { isAdmin } = useMember();
+  const [isErasing, setErasing] = useState(false);
+  const exporting = useMutation({ mutationFn: saveExport, onError: toastError });
+  return (
+    <Section title={t('data.title')}>
+      <Column>
+        {isAdmin && (
+          <>
+            <ListRow
+              title={t('export.title')}
+              subtitle={t('export.hint')}
+              trailing={
+                <Button
+                  label={t('export.label')}
+                  loading={exporting.isPending}
+                  onPress={() => exporting.mutate()}
+                />
+              }
+            />
+            <ListRow title={t('erase.title')} subtitle={t('erase.hint')} onPress={() => setErasing(true)} />
+          </>
+        )}
+      </Column>
+      <Column align="flex-start">
+        <DeleteAccountButton variant="danger" />
+      </Column>
+      {isErasing && <EraseClientSheet onClose={() => setErasing(false)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,69 @@
+import { invitesApi } from '@taxi/domain/api/orgs';
+import type { Invite } from '@taxi/domain/orgs/model';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { api } from '@/sync';
+import {
+  Button,
+  ChoiceField,
+  CopyableCode,
+  FormSheet,
+  Sheet,
+  Text,
+  TextField,
+  useSubmit,
+  useZodForm,
+} from '@/ui';
+import { refresh } from './queries';
+import { useRoleOptions } from './use-role-options';
+
+export function InviteSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation(['team', 'common']);
+  const roles = useRoleOptions();
+  const [sent, setSent] = useState<Invite | null>(null);
+  const form = useZodForm(invitesApi.create.body, { email: '', role: roles.at(-1)?.value });
+  const { control } = form;
+  const { submit } = useSubmit(
+    form,
+    async (body) => {
+      setSent(await api(invitesApi.create, { body }));
+      await refresh('members');
+    },
+    { already_member: 'email' },
+  );
+
+  if (sent) {
+    return (
+      <Sheet
+        title={t('invite.sentTitle')}
+        onClose={onClose}
+        footer={<Button variant="primary" label={t('common:done')} onPress={onClose} />}
+      >
+        <Text>{t('invite.sent', { email: sent.email })}</Text>
+        {sent.code && <CopyableCode code={sent.code} />}
+      </Sheet>
+    );
+  }
+
+  return (
+    <FormSheet
+      control={control}
+      title={t('invite.title')}
+      submitLabel={t('invite.send')}
+      onSubmit={submit}
+      onClose={onClose}
+    >
+      <TextField
+        control={control}
+        name="email"
+        kind="email"
+        label={t('invite.email')}
+        autoFocus
+        onSubmitEditing={submit}
+      />
+      {roles.length > 1 && (
+        <ChoiceField control={control} name="role" label={t('members.role')} options={roles} />
+      )}
+    </FormSheet>
+  );
+}

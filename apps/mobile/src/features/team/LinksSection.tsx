@@ -1,0 +1,99 @@
+import { linksApi } from '@taxi/domain/api/orgs';
+import type { ProviderLink } from '@taxi/domain/orgs/model';
+import Link from 'lucide-react-native/icons/link';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { api, useLinks, useMember } from '@/sync';
+import { Badge, Button, Column, ConfirmButton, EmptyState, ListRow, QueryView, Section } from '@/ui';
+import { LinkCode } from './LinkCode';
+import { LinkSheet } from './LinkSheet';
+import { activeFirst, refresh } from './queries';
+
+export function LinksSection() {
+  return useMember().role === 'operator' ? <LinkedProviders /> : <LinkedAssistanceCompanies />;
+}
+
+function LinkedProviders() {
+  const { t } = useTranslation('team');
+  const [isLinking, setLinking] = useState(false);
+  return (
+    <Section
+      title={t('links.providers')}
+      action={<Button icon={Link} label={t('links.add')} onPress={() => setLinking(true)} />}
+    >
+      <LinkList
+        emptyHint={t('links.noProvidersHint')}
+        otherSide={(link) => ({ id: link.providerOrgId, name: link.providerName, phone: link.providerPhone })}
+      />
+      {isLinking && <LinkSheet onClose={() => setLinking(false)} />}
+    </Section>
+  );
+}
+
+function LinkedAssistanceCompanies() {
+  const { t } = useTranslation('team');
+  return (
+    <Section
+      title={t('links.assistanceCompanies')}
+      description={t('links.codeHint')}
+      action={
+        <ConfirmButton
+          icon={RefreshCw}
+          label={t('links.renew')}
+          question={t('links.renewQuestion')}
+          consequence={t('links.renewConsequence')}
+          onConfirm={() => api(linksApi.renewCode).then(() => refresh('links'))}
+        />
+      }
+    >
+      <LinkCode />
+      <LinkList
+        emptyHint={t('links.noCompaniesHint')}
+        otherSide={(link) => ({
+          id: link.assistanceOrgId,
+          name: link.assistanceName,
+          phone: link.assistancePhone,
+        })}
+      />
+    </Section>
+  );
+}
+
+interface LinkListProps {
+  emptyHint: string;
+  otherSide: (link: ProviderLink) => { id: string; name: string; phone: string };
+}
+
+function LinkList({ emptyHint, otherSide }: LinkListProps) {
+  const { t } = useTranslation('team');
+  return (
+    <QueryView query={useLinks()}>
+      {(links) => (
+        <Column>
+          {links.length === 0 && <EmptyState icon={Link} title={t('links.none')} message={emptyHint} />}
+          {activeFirst(links).map((link) => {
+            const { id, name, phone } = otherSide(link);
+            const unlink = (
+              <ConfirmButton
+                variant="ghost"
+                label={t('links.unlink')}
+                question={t('links.unlinkQuestion', { name })}
+                consequence={t('links.unlinkConsequence')}
+                onConfirm={() => api(linksApi.unlink, { params: { id } }).then(() => refresh('links'))}
+              />
+            );
+            return (
+              <ListRow
+                key={id}
+                title={name}
+                subtitle={phone}
+                trailing={link.active ? unlink : <Badge label={t('links.unlinked')} />}
+              />
+            );
+          })}
+        </Column>
+      )}
+    </QueryView>
+  );
+}

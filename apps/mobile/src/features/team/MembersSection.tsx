@@ -1,0 +1,63 @@
+import type { Member } from '@taxi/domain/orgs/model';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMember, useMembers, useVehicles } from '@/sync';
+import { Avatar, Badge, Button, Column, ListRow, Plate, QueryView, Section } from '@/ui';
+import { InviteSheet } from './InviteSheet';
+import { MemberSheet } from './MemberSheet';
+import { OpenInvites } from './OpenInvites';
+import { activeFirst } from './queries';
+
+export function MembersSection() {
+  const { t } = useTranslation('team');
+  const members = useMembers();
+  const [isInviting, setInviting] = useState(false);
+  const [editing, setEditing] = useState<Member | null>(null);
+  return (
+    <Section
+      title={t('members.title')}
+      action={<Button icon={UserPlus} label={t('invite.open')} onPress={() => setInviting(true)} />}
+    >
+      <QueryView query={members}>
+        {(all) => (
+          <Column>
+            {activeFirst(all).map((member) => (
+              <MemberRow key={member.id} member={member} onPress={() => setEditing(member)} />
+            ))}
+            <OpenInvites />
+          </Column>
+        )}
+      </QueryView>
+      {isInviting && <InviteSheet onClose={() => setInviting(false)} />}
+      {editing && <MemberSheet member={editing} onClose={() => setEditing(null)} />}
+    </Section>
+  );
+}
+
+function MemberRow({ member, onPress }: { member: Member; onPress: () => void }) {
+  const { t } = useTranslation(['team', 'common']);
+  const { data: vehicles } = useVehicles(useMember().role !== 'operator');
+  const vehicle = vehicles?.find(({ id }) => id === member.defaultVehicleId);
+  const facts = [
+    t(`common:role.${member.role}`),
+    member.role === 'dispatcher' && member.drives && t('common:role.driver'),
+    member.isAdmin && t('members.admin'),
+    member.phone,
+  ];
+  return (
+    <ListRow
+      leading={<Avatar name={member.displayName} />}
+      title={member.displayName}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      onPress={onPress}
+      trailing={
+        <Column gap="xs" align="flex-end">
+          {member.active && vehicle && <Plate plate={vehicle.plate} />}
+          {member.onDuty && <Badge tone="success" label={t('members.onDuty')} />}
+          {!member.active && <Badge label={t('inactive')} />}
+        </Column>
+      }
+    />
+  );
+}

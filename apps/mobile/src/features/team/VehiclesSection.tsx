@@ -1,0 +1,48 @@
+import type { Vehicle } from '@taxi/domain/orgs/model';
+import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useVehicles } from '@/sync';
+import { Badge, Button, Column, EmptyState, ListRow, Plate, QueryView, Section } from '@/ui';
+import { activeFirst } from './queries';
+import { VehicleSheet } from './VehicleSheet';
+
+export function VehiclesSection() {
+  const { t } = useTranslation(['team', 'common']);
+  const vehicles = useVehicles();
+  const [editing, setEditing] = useState<{ vehicle?: Vehicle } | null>(null);
+  return (
+    <Section
+      title={t('vehicles.title')}
+      action={<Button icon={Plus} label={t('vehicles.add')} onPress={() => setEditing({})} />}
+    >
+      <QueryView query={vehicles}>
+        {(all) => (
+          <Column>
+            {all.length === 0 && (
+              <EmptyState icon={CarTaxiFront} title={t('vehicles.none')} message={t('vehicles.noneHint')} />
+            )}
+            {activeFirst(all).map((vehicle) => (
+              <ListRow
+                key={vehicle.id}
+                leading={<Plate plate={vehicle.plate} />}
+                title={vehicle.model}
+                subtitle={t('common:seats', { count: vehicle.seats })}
+                trailing={
+                  vehicle.active ? (
+                    <Badge tone="success" label={t('active')} />
+                  ) : (
+                    <Badge label={t('inactive')} />
+                  )
+                }
+                onPress={() => setEditing({ vehicle })}
+              />
+            ))}
+          </Column>
+        )}
+      </QueryView>
+      {editing && <VehicleSheet vehicle={editing.vehicle} onClose={() => setEditing(null)} />}
+    </Section>
+  );
+}

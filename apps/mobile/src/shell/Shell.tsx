@@ -1,0 +1,47 @@
+import { usePathname } from 'expo-router';
+import { useState } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AlertsRuntime } from '@/features/alerts';
+import { DriverRuntime } from '@/features/driver';
+import { OfflineBar } from '@/features/offline';
+import { makeStyles, ThemeProvider, useLayout } from '@/ui';
+import { isDetail } from './screen-access';
+import { ScreenStack } from './ScreenStack';
+import { Shortcuts } from './Shortcuts';
+import { SideRail } from './SideRail';
+import { TabBar } from './TabBar';
+
+/** The black frame around every signed-in screen. */
+export function Shell() {
+  const styles = useStyles();
+  const { isWide } = useLayout();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const path = usePathname();
+  const [showsShortcuts, setShowsShortcuts] = useState(false);
+  const safeArea = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
+
+  return (
+    <View style={[styles.frame, isWide && styles.wideFrame, safeArea]}>
+      {isWide && (
+        <ThemeProvider scheme="dark">
+          <SideRail onShowShortcuts={() => setShowsShortcuts(true)} />
+        </ThemeProvider>
+      )}
+      <KeyboardAvoidingView role="main" behavior="padding" style={styles.page}>
+        <OfflineBar />
+        <ScreenStack />
+      </KeyboardAvoidingView>
+      {!isWide && !isDetail(path) && <TabBar />}
+      <AlertsRuntime />
+      <DriverRuntime />
+      <Shortcuts isListOpen={showsShortcuts} setListOpen={setShowsShortcuts} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  frame: { flex: 1 },
+  wideFrame: { flexDirection: 'row' },
+  page: { flex: 1, backgroundColor: colors.surface },
+}));

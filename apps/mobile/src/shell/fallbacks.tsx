@@ -1,0 +1,33 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import Signpost from 'lucide-react-native/icons/signpost';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, EmptyState, ErrorState, makeStyles, useDocumentTitle } from '@/ui';
+
+export function NotFoundScreen() {
+  const { t } = useTranslation('shell');
+  const styles = useStyles();
+  useDocumentTitle(t('notFound.title'));
+  return (
+    <View role="main" style={styles.page}>
+      <EmptyState
+        icon={Signpost}
+        title={t('notFound.title')}
+        message={t('notFound.message')}
+        action={<Button variant="primary" label={t('notFound.home')} href="/" />}
+      />
+    </View>
+  );
+}
+
+/** Takes the place of a screen that threw while drawing. */
+export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+  const styles = useStyles();
+  return (
+    <View role="main" style={styles.page}>
+      <ErrorState error={error} onRetry={() => void retry()} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({ page: { flex: 1, backgroundColor: colors.surface } }));

@@ -1,0 +1,35 @@
+import { Redirect, useLocalSearchParams, usePathname } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useSession } from '@/sync';
+import { homeOf, mayOpen } from './screen-access';
+
+const PATH_IN_APP = /^(\/[\w-]+)+$/;
+
+/** Sends a visitor to where they belong: sign-in, onboarding, the link they came by, or their role's home. */
+export function GoHome() {
+  const { me } = useSession();
+  const { next } = useLocalSearchParams<{ next?: string }>();
+  if (!me) return <Redirect href="/sign-in" />;
+  if (!me.member) return <Redirect href="/onboarding" />;
+  const canResume = next && PATH_IN_APP.test(next) && mayOpen(me.member, next);
+  return <Redirect href={canResume ? next : homeOf(me.member)} />;
+}
+
+export function SignedOutOnly({ children }: { children: ReactNode }) {
+  return useSession().me ? <GoHome /> : children;
+}
+
+export function NewcomersOnly({ children }: { children: ReactNode }) {
+  const { me } = useSession();
+  return me && !me.member ? children : <GoHome />;
+}
+
+export function MembersOnly({ children }: { children: ReactNode }) {
+  const { me, expired } = useSession();
+  const path = usePathname();
+  const [cameByLink] = useState(!me);
+
+  if (!me && (cameByLink || expired))
+    return <Redirect href={{ pathname: '/sign-in', params: { next: path } }} />;
+  return me?.member && mayOpen(me.member, path) ? children : <GoHome />;
+}

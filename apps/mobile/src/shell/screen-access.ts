@@ -1,0 +1,29 @@
+import { isPermitted, type Permission } from '@taxi/domain/orgs/access';
+import type { Member } from '@taxi/domain/orgs/model';
+
+/** Who each screen is for; the first prefix that matches decides. The server guards the data by itself. */
+const SCREEN_PERMISSIONS: [pathPrefix: string, Permission][] = [
+  ['/requests/new', 'office'],
+  ['/requests', 'operator'],
+  ['/inbox', 'dispatcher'],
+  ['/map', 'dispatcher'],
+  ['/my-jobs', 'driver'],
+  ['/search', 'office'],
+  ['/overview', 'office'],
+  ['/statements', 'office'],
+  ['/tariffs', 'office'],
+  ['/team', 'admin'],
+  ['/integrations', 'admin'],
+];
+
+export function mayOpen(member: Member, path: string) {
+  const permission = SCREEN_PERMISSIONS.find(([prefix]) => path.startsWith(prefix))?.[1] ?? 'member';
+  return isPermitted({ userId: member.userId, actor: member }, permission);
+}
+
+const HOMES = { operator: '/requests', dispatcher: '/inbox/incoming', driver: '/my-jobs' } as const;
+
+export const homeOf = (member: Member) => HOMES[member.role];
+
+/** A screen opened from a list. On a phone it has a back button, and takes the tab bar's room too. */
+export const isDetail = (path: string) => /^\/(jobs\/|requests\/new|not-sent)/.test(path);

@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+import { Text } from './Text';
+import { makeStyles } from './theme';
+
+const initialsOf = (name: string) =>
+  name
+    .split(/\s+/, 2)
+    .map((word) => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
+
+export function Avatar({ name }: { name: string }) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.avatar}>
+      <Text variant="smallStrong" allowFontScaling={false}>
+        {initialsOf(name)}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius }) => ({
+  avatar: {
+    width: 34,
+    height: 34,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.rule,
+    borderRadius: radius,
+  },
+}));

@@ -1,0 +1,29 @@
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import { useTranslation } from 'react-i18next';
+import { Button } from './Button';
+import { Row } from './stacks';
+import { Text } from './Text';
+import { makeStyles } from './theme';
+import { toastError } from './toast/toast-error';
+import { toast } from './toast/toaster';
+
+/** A short code, large enough to read out over the phone. */
+export function CopyableCode({ code }: { code: string }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const copy = () => setStringAsync(code).then(() => toast.success(t('copied')), toastError);
+  return (
+    <Row wrap justify="space-between" style={styles.well}>
+      <Text selectable variant="title" testID="code" style={styles.code}>
+        {code}
+      </Text>
+      <Button icon={Copy} label={t('copy')} onPress={copy} />
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  well: { padding: space.sm, paddingLeft: space.lg, backgroundColor: colors.sunken, borderRadius: radius },
+  code: { letterSpacing: 3, fontVariant: ['tabular-nums'] },
+}));

@@ -1,0 +1,18 @@
+import { demoApi, type DemoPerson } from '@taxi/domain/api/system';
+import { createClient } from './client';
+
+const DEMO_ROLES = {
+  operator: ({ role }) => role === 'operator',
+  dispatcher: ({ role, drives }) => role === 'dispatcher' && !drives,
+  ownerDriver: ({ role, drives }) => role === 'dispatcher' && drives,
+  driver: ({ role }) => role === 'driver',
+} satisfies Record<string, (person: DemoPerson) => boolean>;
+
+export type DemoRole = keyof typeof DEMO_ROLES;
+
+export async function enterDemo(serverUrl: string, role: DemoRole) {
+  const visitor = createClient(serverUrl);
+  const { memberId } = (await visitor(demoApi.people)).find(DEMO_ROLES[role])!;
+  const { token } = await visitor(demoApi.enter, { body: { memberId } });
+  return { token, api: createClient(serverUrl, { authorization: `Bearer ${token}` }) };
+}

@@ -1,0 +1,81 @@
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { newWindow } from './browser';
+import { startMailbox, type Mailbox } from './mailbox';
+import { startServer, type RunningServer } from './server';
+import { createWorld, type Team, type World } from './world';
+
+export { expect };
+export { expectAccessible } from './accessibility';
+export { DESK, PHONE, TABLET } from './browser';
+export { newEmail, type Person, type Team } from './world';
+
+interface WindowOptions extends BrowserContextOptions {
+  /** Runs before the app loads: for init scripts, routes and the clock. */
+  prepare?: (page: Page) => Promise<unknown>;
+}
+
+/** Opens a path of the app, such as `/inbox/incoming`, in a window of its own. Null is a visitor. */
+export type Open = (who: { token: string } | null, path?: string, options?: WindowOptions) => Promise<Page>;
+
+interface WorkerFixtures {
+  mailbox: Mailbox;
+  server: RunningServer;
+  world: World;
+}
+
+export const test = base.extend<{ team: Team; open: Open }, WorkerFixtures>({
+  mailbox: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, use) => {
+      const mailbox = await startMailbox();
+      await use(mailbox);
+      await mailbox.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  server: [
+    async ({ mailbox }, use) => {
+      const server = await startServer('serve', {
+        SMTP_URL: mailbox.url,
+        TRUST_PROXY: 'on',
+        RATE_LIMIT: '0',
+        WEBHOOK_ALLOW_HOSTS: '127.0.0.1',
+      });
+      await use(server);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 240_000 },
+  ],
+
+  world: [({ server, mailbox }, use) => use(createWorld(server.url, mailbox)), { scope: 'worker' }],
+
+  team: async ({ world }, use) => use(await world.team()),
+
+  open: async ({ browser, server }, use) => {
+    const windows: BrowserContext[] = [];
+    const faults: string[] = [];
+
+    await use(async (who, path = '/', { prepare, ...options } = {}) => {
+      const window = await newWindow(browser, server.url, who?.token, options);
+      windows.push(window);
+      const page = await window.newPage();
+      page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
+      page.on('console', (message) => {
+        if (message.text().includes('Content Security Policy')) faults.push(message.text());
+      });
+      await prepare?.(page);
+      await page.goto(`/app${path}`);
+      return page;
+    });
+
+    await Promise.all(windows.map((window) => window.close()));
+    expect(faults, 'uncaught errors and breaches of the content security policy').toEqual([]);
+  },
+});

@@ -1,0 +1,52 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { eventually, freePort } from '../../apps/server/test/waiting';
+
+const MAIN = fileURLToPath(new URL('../../apps/server/src/main.ts', import.meta.url));
+
+export interface RunningServer {
+  url: string;
+  stop(): Promise<void>;
+}
+
+/** The real server in a process of its own, on an empty embedded database, serving the web app as last built. */
+export async function startServer(
+  command: 'serve' | 'demo',
+  env: Record<string, string> = {},
+): Promise<RunningServer> {
+  const port = await freePort();
+  const url = `http://127.0.0.1:${port}`;
+  const folder = await mkdtemp(join(tmpdir(), 'taxi-e2e-'));
+  const child = spawn(process.execPath, ['--import', 'tsx', MAIN, command], {
+    stdio: ['ignore', 'ignore', 'inherit'],
+    // Only these settings: a developer's own DATABASE_URL or SMTP_URL must never be reached by a test.
+    env: {
+      PORT: String(port),
+      DATA_DIR: join(folder, 'data'),
+      MAP_STYLE_URL: 'none',
+      LOG_LEVEL: 'error',
+      ...env,
+    },
+  });
+  const exited = once(child, 'exit');
+
+  await eventually(async () => {
+    if (child.exitCode === null && !(await fetch(`${url}/health`)).ok)
+      throw new Error('The server is not ready.');
+  }, 180_000);
+  if (child.exitCode !== null)
+    throw new Error(`The server ended with code ${child.exitCode} before it was ready.`);
+
+  return {
+    url,
+    async stop() {
+      child.kill();
+      await exited;
+      await rm(folder, { recursive: true, force: true });
+    },
+  };
+}
