@@ -65,7 +65,7 @@ export const locator: Locator = {
     receive = receiver;
   },
 
-  startTracking: promised(watch),
+  startTracking: () => promised(watch),
 
-  stopTracking: promised(() => endWatch?.()),
+  stopTracking: () => promised(() => endWatch?.()),
 };
