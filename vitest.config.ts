@@ -1,26 +1,40 @@
+import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 import { findPostgres } from './scripts/find-programs.mjs';
 
 const serverTests = ['apps/server/src/**/*.test.ts', 'apps/server/test/*.test.ts', 'simulation/**/*.test.ts'];
-const mobileSource = new URL('apps/mobile/src', import.meta.url).pathname;
+/** Tests named so are about one kind of database. Every other server test runs on both. */
+const onlyOn = (database: string) => [`**/${database}.test.ts`, `**/*.${database}.test.ts`];
+
+const projects = [
+  // Screens are *.test.tsx, and run under jest-expo.
+  {
+    name: 'unit',
+    include: ['{packages/*,apps/mobile,apps/passenger}/{src,test,service-worker}/**/*.test.ts'],
+  },
+  { name: 'embedded', include: serverTests, exclude: onlyOn('postgres') },
+  {
+    name: 'postgres',
+    include: serverTests,
+    exclude: onlyOn('embedded'),
+    globalSetup: 'apps/server/test/postgres-setup.ts',
+  },
+  // Real processes of the built command.
+  {
+    name: 'system',
+    include: ['apps/server/test/system/*.test.ts'],
+    globalSetup: 'apps/server/test/system/build-setup.ts',
+    testTimeout: 300_000,
+  },
+];
 
 export default defineConfig({
-  resolve: { alias: { '@': mobileSource } },
+  resolve: { alias: { '@': fileURLToPath(new URL('apps/mobile/src', import.meta.url)) } },
   test: {
     testTimeout: 60_000,
     hookTimeout: 120_000,
-    projects: [
-      // Screens are *.test.tsx, and run under jest-expo.
-      {
-        name: 'unit',
-        include: ['packages/*/src/**/*.test.ts', 'apps/mobile/{src,test,service-worker}/**/*.test.ts'],
-      },
-      { name: 'embedded', include: serverTests },
-      ...(findPostgres()
-        ? [{ name: 'postgres', include: serverTests, globalSetup: 'apps/server/test/postgres-setup.ts' }]
-        : []),
-      // Real processes of the built command.
-      { name: 'system', include: ['apps/server/test/system/**/*.test.ts'], testTimeout: 300_000 },
-    ].map((test) => ({ extends: true, test })),
+    projects: projects
+      .filter(({ name }) => name !== 'postgres' || findPostgres())
+      .map((test) => ({ extends: true, test })),
   },
 });

@@ -17,6 +17,10 @@ const address = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `must be an address like ${example}` });
 const webAddress = (example: string) => address(/^https?$/, example);
 
+// The host may be left out, for a Unix socket that is named in the query.
+const isPostgresUrl = (url: string) =>
+  /^postgres(ql)?:\/\//.test(url) && URL.canParse(url.replace('@/', '@host/'));
+
 const proxyCount = z.union(
   [z.stringbool().transform(Number), wholeNumber(0, 10)],
   'must be on, off, or the number of proxies in front of the server',
@@ -29,7 +33,7 @@ const variables = z.object({
   DATA_DIR: z.string().default('data'),
   DATABASE_URL: z
     .string()
-    .regex(/^postgres(ql)?:\/\//, 'must be an address like postgres://user:password@host/database')
+    .refine(isPostgresUrl, 'must be an address like postgres://user:password@host/database')
     .optional(),
   DATABASE_POOL_SIZE: wholeNumber(2, 1000).default(DEFAULT_POOL_SIZE),
   SMTP_URL: address(/^smtps?$/, 'smtp://127.0.0.1:2525').optional(),
@@ -54,12 +58,12 @@ const variables = z.object({
 
 export type Config = ReturnType<typeof readConfig>;
 
-export function localUrl(host: string, port: number): string {
+function localUrl(host: string, port: number): string {
   const reachable = host === '0.0.0.0' || host === '::' ? 'localhost' : host;
   return `http://${isIPv6(reachable) ? `[${reachable}]` : reachable}:${port}`;
 }
 
-type Environment = Record<string, string | undefined>;
+export type Environment = Record<string, string | undefined>;
 
 /** An empty variable counts as unset. */
 function parse<Settings>(schema: z.ZodType<Settings>, environment: Environment): Settings {
@@ -70,6 +74,17 @@ function parse<Settings>(schema: z.ZodType<Settings>, environment: Environment):
   if (result.success) return result.data;
   const [issue] = result.error.issues;
   throw new OperatorError(`${String(issue?.path[0])} ${String(issue?.message)}.`);
+}
+
+/** Anyone who reaches the demo can enter it, so it takes no setting that would expose it or touch real data. */
+export function demoEnvironment({
+  PORT,
+  DATA_DIR,
+  MAP_STYLE_URL,
+  LOG_LEVEL,
+  RATE_LIMIT,
+}: Environment): Environment {
+  return { PORT, MAP_STYLE_URL, LOG_LEVEL, RATE_LIMIT, DATA_DIR: `${readConfig({ DATA_DIR }).dataDir}-demo` };
 }
 
 export function readConfig(environment: Environment) {

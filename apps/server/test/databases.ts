@@ -24,10 +24,12 @@ export async function createTestDriver(): Promise<Driver> {
 /** In memory, from a template that is kept until the migrations change. */
 export async function createEmbeddedTestDriver(): Promise<Driver> {
   const template = fileURLToPath(new URL(`../../../.cache/${templateName}.tar`, import.meta.url));
-  if (existsSync(template)) return driverFor(await startEngine({ loadDataDir: await openAsBlob(template) }));
+  if (existsSync(template)) {
+    return driverFor(async () => startEngine({ loadDataDir: await openAsBlob(template) }));
+  }
 
   const engine = await startEngine({});
-  const driver = await driverFor(engine);
+  const driver = await driverFor(() => Promise.resolve(engine));
   await migrate(driver, migrations);
   await engine.exec('checkpoint');
   const draft = `${template}.${process.pid}`;

@@ -26,8 +26,8 @@ export class DatabaseUnavailable extends Error {
 const UNAVAILABLE_SQL_STATE = /^(08(?!P01)|53|57|58)[0-9A-Z]{3}$|^(25006|25P03)$/;
 const NETWORK_ERROR_CODE =
   /^E(CONN(REFUSED|RESET|ABORTED)|PIPE|TIMEDOUT|(HOST|NET)UNREACH|NOTFOUND|AI_AGAIN)$/;
-// `pg` gives these no code.
-const LOST_CONNECTION_MESSAGE = /^Connection terminated|is not queryable$/;
+// `pg` gives a lost connection no code, and PostgreSQL has none for a quota or a file-size limit.
+const UNAVAILABLE_MESSAGE = /^Connection terminated|is not queryable$|^could not (extend|write)/;
 
 export function isUnavailable(error: unknown): boolean {
   if (error instanceof DatabaseUnavailable) return true;
@@ -36,7 +36,7 @@ export function isUnavailable(error: unknown): boolean {
   return (
     UNAVAILABLE_SQL_STATE.test(code) ||
     NETWORK_ERROR_CODE.test(code) ||
-    LOST_CONNECTION_MESSAGE.test(error.message)
+    UNAVAILABLE_MESSAGE.test(error.message)
   );
 }
 

@@ -6,6 +6,8 @@ import { startEngineInFolder } from './engine';
 import { lockFolder } from './folder-lock';
 import { runUpkeep, UPKEEP_INTERVAL_MS } from './upkeep';
 
+export const databaseFolder = (dataDir: string) => join(dataDir, 'database');
+
 /** PostgreSQL inside this process, stored under `dataDir`. */
 export async function openEmbedded(
   dataDir: string,
@@ -14,7 +16,7 @@ export async function openEmbedded(
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const unlock = lockFolder(dataDir);
   try {
-    const driver = await driverFor(await startEngineInFolder(join(dataDir, 'database')));
+    const driver = await driverFor(() => startEngineInFolder(databaseFolder(dataDir)));
     const timer = setInterval(() => void runUpkeep(driver).catch(onUpkeepError), UPKEEP_INTERVAL_MS).unref();
     return {
       ...driver,

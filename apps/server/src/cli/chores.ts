@@ -1,0 +1,15 @@
+import { z } from 'zod';
+import { backUp } from '../backup/backup';
+import type { Driver } from '../db/driver';
+
+/** Work on the database that a command does itself, or asks the running server to do. Paths are absolute. */
+export const choreSchema = z.discriminatedUnion('name', [
+  z.object({ name: z.literal('backup'), file: z.string() }),
+]);
+export type Chore = z.infer<typeof choreSchema>;
+export type Report = (progress: string) => void;
+
+/** Gives the sentence that tells the outcome. */
+export async function runChore(driver: Driver, chore: Chore, report: Report): Promise<string> {
+  return `Backed up ${(await backUp(driver, chore.file)).toLocaleString('en')} rows to ${chore.file}.`;
+}

@@ -1,0 +1,47 @@
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { verifyBackup } from '../backup/format';
+import { restore } from '../backup/restore';
+import type { Config } from '../config';
+import type { Driver } from '../db/driver';
+import { databaseFolder } from '../db/embedded';
+import { FolderInUse } from '../db/embedded/folder-lock';
+import { refuseNewer } from '../db/migrate';
+import { migrations } from '../db/migrations';
+import { openDriver } from '../db/open';
+import { OperatorError } from '../operator-error';
+import { runChore, type Chore } from './chores';
+import { askRunningServer } from './control-socket';
+
+async function using(opening: Promise<Driver>, work: (driver: Driver) => Promise<string>) {
+  const driver = await opening;
+  return work(driver).finally(() => driver.close());
+}
+
+async function doChore(config: Config, open: (config: Config) => Promise<Driver>, chore: Chore) {
+  try {
+    return await using(open(config), (driver) => runChore(driver, chore, console.error));
+  } catch (error) {
+    if (error instanceof FolderInUse) return askRunningServer(config.dataDir, chore, console.error);
+    throw error;
+  }
+}
+
+/** It does not migrate, so that a backup taken before an upgrade is of the data as it was. */
+export function backupCommand(config: Config, file: string): Promise<string> {
+  if (!config.databaseUrl && !existsSync(databaseFolder(config.dataDir))) {
+    throw new OperatorError(
+      `There is no database in ${config.dataDir}; set DATA_DIR or DATABASE_URL as for the server.`,
+    );
+  }
+  return doChore(config, openDriver, { name: 'backup', file: resolve(file) });
+}
+
+export async function restoreCommand(config: Config, file: string): Promise<string> {
+  const header = await verifyBackup(file);
+  refuseNewer('The backup', header.migrations, migrations);
+  return using(openDriver(config), async (driver) => {
+    const rows = await restore(driver, file, header, migrations);
+    return `Restored ${rows.toLocaleString('en')} rows from the backup of ${header.createdAt}.`;
+  });
+}

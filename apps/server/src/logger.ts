@@ -1,0 +1,42 @@
+import { destination, pino, type DestinationStream, type Level, type Logger } from 'pino';
+
+/** A reader that falls this far behind loses lines; the server does not wait for it. */
+const MAX_BUFFERED_BYTES = 16 * 1024 * 1024;
+/** SQLSTATE class 22, whose messages quote the value that was refused. */
+const DATA_EXCEPTION = /^22[0-9A-Z]{3}$/;
+const EMAIL_ADDRESS = /[^\s<>"']{1,64}@[^\s<>"']+/g;
+
+/** Libraries hang whole rows, recipients and requests on their errors, so only named parts are logged. */
+function describeError(error: unknown): object {
+  if (!(error instanceof Error)) return { type: typeof error };
+  const code = 'code' in error ? String(error.code) : undefined;
+  const message = DATA_EXCEPTION.test(code ?? '') ? 'The database refused a value.' : error.message;
+  return {
+    type: error.name,
+    code,
+    message: message.replace(EMAIL_ADDRESS, '[address]'),
+    stack: error.stack
+      ?.split('\n')
+      .filter((line) => line.startsWith('    at '))
+      .join('\n'),
+    cause: error.cause === undefined ? undefined : describeError(error.cause),
+  };
+}
+
+function standardError(): DestinationStream {
+  // A full disk or a closed pipe under the log must not stop the server.
+  return destination({ dest: 2, sync: false, maxLength: MAX_BUFFERED_BYTES }).on('error', () => undefined);
+}
+
+export function createLogger(level: Level | 'silent', stream = standardError()): Logger {
+  return pino(
+    {
+      level,
+      timestamp: pino.stdTimeFunctions.isoTime,
+      formatters: { level: (label) => ({ level: label }) },
+      // A URL can hold a tracking token or a passenger's name.
+      serializers: { err: describeError, req: () => undefined },
+    },
+    stream,
+  );
+}

@@ -1,0 +1,62 @@
+import type { Logger } from 'pino';
+import { buildApp } from '../app';
+import { scheduleDailyBackups } from '../backup/daily';
+import { runChore } from '../cli/chores';
+import { openControlSocket } from '../cli/control-socket';
+import type { Config } from '../config';
+import type { Context } from '../context';
+import { openMigratedDriver } from '../db/open';
+import { webAppFolder } from '../paths';
+import { addHealth, databaseCheck } from './health';
+import { addMetrics, readingsOf } from './metrics';
+import { addRequestLog } from './request-log';
+import { addSecurityHeaders } from './security-headers';
+import { addWebApp } from './web-app';
+
+const IDLE_SWEEP_MS = 100;
+
+/** The API with all that an operator needs around it, listening. */
+export async function startServer(
+  config: Config,
+  logger: Logger,
+  prepare?: (context: Context) => Promise<unknown>,
+) {
+  const driver = await openMigratedDriver(config, (error) =>
+    logger.error({ err: error }, 'database upkeep failed'),
+  );
+  const app = await buildApp({ config, driver, logger });
+  const { http, context } = app;
+  const isDatabaseUp = databaseCheck(driver);
+  let stopping = false;
+
+  addSecurityHeaders(http, config.publicUrl);
+  addRequestLog(http);
+  addHealth(http, async () => !stopping && (await isDatabaseUp()));
+  addWebApp(http, webAppFolder, config.mapStyleUrl);
+  if (config.metricsToken) addMetrics(http, config.metricsToken, readingsOf(context, isDatabaseUp));
+  await prepare?.(context);
+
+  const stoppers: (() => Promise<void>)[] = [];
+  if (driver.kind === 'embedded') {
+    stoppers.push(scheduleDailyBackups(driver, config.dataDir, logger));
+    // Windows has no socket files, and its named pipes are open to every user.
+    if (process.platform !== 'win32') {
+      stoppers.push(
+        await openControlSocket(config.dataDir, (chore, report) => runChore(driver, chore, report)),
+      );
+    }
+  }
+  await http.listen({ host: config.host, port: config.port });
+
+  return {
+    /** Takes no new connections, finishes what is under way, then closes the database. */
+    async stop() {
+      stopping = true;
+      // A kept-alive connection would otherwise hold the server open long after its last answer.
+      const sweep = setInterval(() => http.server.closeIdleConnections(), IDLE_SWEEP_MS);
+      await Promise.all([app.close(), ...stoppers.map((stop) => stop())]);
+      clearInterval(sweep);
+      await driver.close();
+    },
+  };
+}

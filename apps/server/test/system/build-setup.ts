@@ -1,0 +1,3 @@
+import { buildServer } from '../../../../scripts/build.mjs';
+
+export const setup = buildServer;
