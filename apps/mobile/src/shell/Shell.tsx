@@ -2,6 +2,7 @@ import { usePathname } from 'expo-router';
 import { useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOfflineAddresses } from '@/features/addresses';
 import { AlertsRuntime } from '@/features/alerts';
 import { DriverRuntime } from '@/features/driver';
 import { OfflineBar } from '@/features/offline';
@@ -19,6 +20,7 @@ export function Shell() {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const path = usePathname();
   const [showsShortcuts, setShowsShortcuts] = useState(false);
+  useOfflineAddresses();
   const safeArea = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
 
   return (

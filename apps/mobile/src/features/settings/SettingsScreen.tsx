@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { DataCredits } from '@/features/addresses';
 import { NotificationSettings } from '@/features/alerts';
 import { DriverSettings } from '@/features/driver';
 import { Columns, Screen } from '@/ui';
@@ -21,6 +22,7 @@ export function SettingsScreen() {
     <>
       <SessionsSection />
       <DataSection />
+      <DataCredits />
     </>
   );
   return (

@@ -37,8 +37,9 @@ export const errors = {
     edit_window_closed: 'Completion data can be corrected for 72 hours only.',
     already_forwarded: 'This request has already gone to another provider.',
     month_closed: 'That month is closed.',
-    month_not_over: 'That month has not ended yet.',
-    earlier_month_open: 'Close the earlier month first.',
+    month_in_future: 'That month has not begun yet.',
+    statement_changed: 'The statement has changed since you opened it. Check it again.',
+    credit_too_large: 'An adjustment cannot take off more than the job was charged.',
   } satisfies Record<RefusalCode | 'offline' | 'timeout', string>,
   field: {
     required: 'Fill this in.',

@@ -37,8 +37,9 @@ export const errors: Translation<typeof english> = {
     edit_window_closed: 'Los datos de cierre solo se pueden corregir durante 72 horas.',
     already_forwarded: 'Esta solicitud ya se ha enviado a otro proveedor.',
     month_closed: 'Ese mes está cerrado.',
-    month_not_over: 'Ese mes aún no ha terminado.',
-    earlier_month_open: 'Cierra antes el mes anterior.',
+    month_in_future: 'Ese mes aún no ha empezado.',
+    statement_changed: 'La liquidación ha cambiado desde que la abriste. Revísala de nuevo.',
+    credit_too_large: 'Un ajuste no puede descontar más de lo que se cobró por el servicio.',
   },
   field: {
     required: 'Rellena este campo.',

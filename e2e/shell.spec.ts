@@ -1,0 +1,48 @@
+import { expect, PHONE, test } from './support';
+
+test('each role starts at its home, and is led back there from a screen of another role', async ({
+  open,
+  team,
+}) => {
+  const visits = [
+    [team.operator, '/inbox/incoming', /\/requests$/],
+    [team.dispatcher, '/my-jobs', /\/inbox\/incoming$/],
+    [team.driver, '/team', /\/my-jobs$/],
+  ] as const;
+  for (const [person, path, home] of visits) await expect(await open(person, path)).toHaveURL(home);
+});
+
+test('keys lead around the app, are listed under ?, and can be turned off', async ({ open, team }) => {
+  const page = await open(team.dispatcher, '/settings');
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  await page.keyboard.type('gu');
+  await expect(page).toHaveTitle(/^Members and vehicles/);
+  await page.goBack();
+  await expect(page).toHaveTitle(/^Settings/);
+
+  await page.keyboard.press('Shift+?');
+  const list = page.getByRole('dialog', { name: 'Keyboard shortcuts' });
+  await expect(list).toContainText('Live map');
+  await list.getByRole('switch').click();
+  await page.keyboard.press('Escape');
+  await expect(list).toBeHidden();
+  await page.keyboard.type('gu');
+  await page.getByRole('button', { name: 'Shortcuts' }).click();
+  await expect(list.getByRole('switch')).not.toBeChecked();
+  await expect(page).toHaveURL(/\/settings$/);
+});
+
+test('on a phone, what does not fit in the tab bar is under More', async ({ open, team }) => {
+  await team.job();
+  const page = await open(team.dispatcher, '/', PHONE);
+  await expect(page.getByRole('navigation').getByRole('link', { name: 'Inbox' })).toContainText('1');
+  await page.getByRole('navigation').getByRole('button', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+});
+
+test('an unknown address offers the way back', async ({ open, team }) => {
+  const page = await open(team.operator, '/nowhere');
+  await page.getByRole('link', { name: 'Go to the start' }).click();
+  await expect(page).toHaveURL(/\/requests$/);
+});
