@@ -9,6 +9,7 @@ import { createAlerts } from './features/alerts/service';
 import { registerAuth } from './features/auth';
 import { createCallers } from './features/auth/callers';
 import { registerFleet } from './features/fleet';
+import { registerGeocode } from './features/geocode';
 import { registerJobs } from './features/jobs';
 import { createJobStore } from './features/jobs/store';
 import { registerLocation } from './features/location';
@@ -33,6 +34,7 @@ const FEATURES: ((context: Context) => unknown)[] = [
   registerJobs,
   registerLocation,
   registerAlerts,
+  registerGeocode,
 ];
 
 export interface AppDependencies {
@@ -45,7 +47,12 @@ export interface AppDependencies {
 
 export type App = Awaited<ReturnType<typeof buildApp>>;
 
-async function createContext({ config, driver, logger: log, clock = systemClock }: AppDependencies): Promise<Context> {
+async function createContext({
+  config,
+  driver,
+  logger: log,
+  clock = systemClock,
+}: AppDependencies): Promise<Context> {
   const db = createDatabase(driver);
   const background = createBackground(log);
   const bus = await createBus(db, background, log);
@@ -76,7 +83,10 @@ export async function buildApp(dependencies: AppDependencies) {
 
   await registerOpenApi(http);
   for (const register of FEATURES) await register(context);
-  api.handle(systemApi.config, () => ({ mapStyleUrl: config.mapStyleUrl, demo: api.endpoints.includes(demoApi.enter) }));
+  api.handle(systemApi.config, () => ({
+    mapStyleUrl: config.mapStyleUrl,
+    demo: api.endpoints.includes(demoApi.enter),
+  }));
   tasks.start();
 
   return {

@@ -96,7 +96,8 @@ export class Gazetteer {
           for (const site of match.values) offer(site, cost + fitCost(site, reading));
         }
         // An unknown street in a known town still gets the pin to the town.
-        for (const { entry } of reading.towns.filter(isExact)) {
+        const isAddress = reading.door ?? (reading.name[0]?.role === 'type' || tokens.at(-1)?.part);
+        for (const { entry } of isAddress ? reading.towns.filter(isExact) : []) {
           if (entry) offer(this.townSites.get(entry), baseCost + TOWN_ALONE_COST + reading.cost);
         }
       }
@@ -112,9 +113,11 @@ export class Gazetteer {
   }
 
   private read(tokens: readonly Token[], isUnfinished: boolean, allowSlips: boolean): Reading[] {
+    // Most short words are one slip from some name, so they are corrected only in what looks like an address.
+    const minLettersForSlip = !allowSlips ? Infinity : tokens.some(({ kind }) => kind === 'number') ? 3 : 4;
     const terms = tokens.map((token, at) => {
       const unfinished = isUnfinished && at === tokens.length - 1;
-      const term = toTerm(token, this.vocabulary, { unfinished, allowSlips });
+      const term = toTerm(token, this.vocabulary, { unfinished, minLettersForSlip });
       const opensName = tokens.slice(0, at).every(({ kind }) => kind === 'number') && at < tokens.length - 1;
       return opensName ? asStreetType(term, this.vocabulary) : term;
     });

@@ -46,7 +46,7 @@ const KIND_COST: Record<AddressEntry['kind'], number> = {
   hospital: 0.02,
   metro: 0.03,
   place: 0.03,
-  street: 0.1,
+  street: 0.15,
 };
 const DISTRICT_COST = 0.06;
 const DOOR_ON_A_PLACE_COST = 0.6;
@@ -86,7 +86,7 @@ function whereCost({ site: { entry, town }, reading }: Candidate, { area, home }
   if (isLandmark)
     return (
       0.02 * Math.min(1, remoteness) +
-      0.1 * smallness(entry.population ?? Math.max(town.population, 1e6)) ** 2
+      0.14 * smallness(entry.population ?? Math.max(town.population, 1e6)) ** 2
     );
   // Between equally good guesses, the long street is the likelier.
   const obscurity = entry.kind === 'street' ? 0.2 / (20 + (entry.marks?.numbers.length ?? 0)) : 0;

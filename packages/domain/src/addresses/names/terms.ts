@@ -15,7 +15,8 @@ export interface Term {
 export interface TermOptions {
   /** The last word of the query, which may not be typed out yet. */
   unfinished: boolean;
-  allowSlips: boolean;
+  /** Infinity takes every word as typed. */
+  minLettersForSlip: number;
 }
 
 export const GUESS_COST = {
@@ -27,7 +28,7 @@ export const GUESS_COST = {
   slipAsHeard: 0.5,
   slipInBeginning: 0.7,
 };
-const MIN_LETTERS_FOR_SLIP = 3;
+
 const MIN_LETTERS_FOR_LOOSE_SLIP = 5;
 const MAX_WORD_LETTERS = 24;
 
@@ -50,7 +51,7 @@ export function toTerm(token: Token, vocabulary: Vocabulary, options: TermOption
     for (const word of vocabulary.beginning(typed)) guess(word, beginningCost(typed, word));
     for (const word of vocabulary.beginningLike(sound)) guess(word, GUESS_COST.beginningAsHeard);
   }
-  if (options.allowSlips && text.length >= MIN_LETTERS_FOR_SLIP && text.length <= MAX_WORD_LETTERS) {
+  if (text.length >= options.minLettersForSlip && text.length <= MAX_WORD_LETTERS) {
     const isLong = text.length >= MIN_LETTERS_FOR_LOOSE_SLIP;
     const tryBeginnings = options.unfinished && isLong && guesses.size === 0;
     forEachSlip(text, (slip) => {
@@ -58,13 +59,13 @@ export function toTerm(token: Token, vocabulary: Vocabulary, options: TermOption
       if (!tryBeginnings || slip.length < MIN_LETTERS_FOR_LOOSE_SLIP) return;
       for (const word of vocabulary.beginning(slip)) guess(word, GUESS_COST.slipInBeginning);
     });
-    if (isLong) {
+    if (sound.length >= MIN_LETTERS_FOR_LOOSE_SLIP) {
       forEachSlip(sound, (slip) => {
         for (const word of vocabulary.sounding(slip)) guess(word, GUESS_COST.slipAsHeard);
       });
     }
   }
-  if (token.dotted || (options.allowSlips && guesses.size === 0))
+  if (token.dotted || (text.length >= options.minLettersForSlip && guesses.size === 0))
     return { token, role, guesses, shorthand: 'contraction' };
   const isInitial = text.length < STEM_LENGTH && (options.unfinished || role === 'plain');
   return { token, role, guesses, shorthand: isInitial ? 'beginning' : undefined };

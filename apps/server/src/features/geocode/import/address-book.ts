@@ -35,6 +35,10 @@ export class AddressBook {
     return draft.take(row);
   }
 
+  get hasChanges(): boolean {
+    return [...this.drafts.values()].some((namesakes) => namesakes.some((draft) => draft.isChanged));
+  }
+
   *changedEntries(): Generator<AddressEntry> {
     for (const namesakes of this.drafts.values()) {
       for (const draft of namesakes) if (draft.isChanged) yield draft.toEntry();

@@ -1,0 +1,40 @@
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import { geocodeApi, type RegionPage } from '@taxi/domain/api/geocode';
+import type { Point } from '@taxi/domain/common/geo';
+import type { Context } from '../../context';
+import { LiveIndex } from './live-index';
+import { importsAfter, listCredits } from './queries';
+import { createRegions } from './regions';
+
+export function registerGeocode({ api, db, organisations, background }: Context): void {
+  const index = new LiveIndex(db);
+  const regionAround = createRegions(index);
+
+  async function areaOf(orgId: string): Promise<Point | undefined> {
+    const { areaLat: lat = null, areaLng: lng = null } = (await organisations.get(orgId)) ?? {};
+    return lat === null || lng === null ? undefined : { lat, lng };
+  }
+
+  // The starter places alone are indexed in a moment, on the first search; imported ones get a head start.
+  background.start('addresses', async () => {
+    if ((await importsAfter(db, 0)).length > 0) await index.catchUp();
+  });
+
+  api.handle(geocodeApi.search, async ({ query, actor }) => {
+    await index.readyToSearch();
+    return index.gazetteer.search(query.q, await areaOf(actor.orgId));
+  });
+
+  api.handle(geocodeApi.credits, () => listCredits(db));
+
+  api.handle(geocodeApi.region, async ({ query, actor, request, reply }) => {
+    const { revision, pages } = await regionAround(await areaOf(actor.orgId));
+    const entries = query.unless === revision ? [] : (pages[query.page] ?? []);
+    const page: RegionPage = { revision, pageCount: pages.length, entries };
+    reply.header('vary', 'accept-encoding');
+    if (!request.headers['accept-encoding']?.includes('gzip')) return page;
+    reply.header('content-encoding', 'gzip');
+    return promisify(gzip)(JSON.stringify(page));
+  });
+}

@@ -1,0 +1,20 @@
+import type { AddressEntry } from '@taxi/domain/addresses/entry';
+import type { Instant } from '@taxi/domain/common/time';
+import type { Generated } from 'kysely';
+
+declare module '../../db/tables' {
+  interface Tables {
+    addressImports: {
+      id: string;
+      revision: number | null;
+      credit: string | null;
+      createdAt: Generated<Instant>;
+    };
+    addresses: { importId: string; id: string; entry: AddressEntry };
+  }
+}
+
+export interface AddressImport {
+  id: string;
+  revision: number;
+}
