@@ -9,7 +9,6 @@ import { createAlerts } from './features/alerts/service';
 import { registerAuth } from './features/auth';
 import { createCallers } from './features/auth/callers';
 import { registerFleet } from './features/fleet';
-import { registerGeocode } from './features/geocode';
 import { registerJobs } from './features/jobs';
 import { createJobStore } from './features/jobs/store';
 import { registerLocation } from './features/location';
@@ -17,6 +16,14 @@ import { createMailer } from './features/mail/mailer';
 import { registerOrgs } from './features/orgs';
 import { createOrganisations } from './features/orgs/queries';
 import { registerRealtime } from './features/realtime';
+import { registerGeocode } from './features/geocode';
+import { registerBilling } from './features/billing';
+import { registerRouteSheet } from './features/route-sheet';
+import { registerPush } from './features/push';
+import { registerEscalation } from './features/escalation';
+import { registerPartners } from './features/partners';
+import { registerTracking } from './features/tracking';
+import { registerPrivacy } from './features/privacy';
 import { createApi } from './http/api';
 import { createIdempotency } from './http/idempotency';
 import { registerOpenApi } from './http/openapi';
@@ -35,6 +42,13 @@ const FEATURES: ((context: Context) => unknown)[] = [
   registerLocation,
   registerAlerts,
   registerGeocode,
+  registerBilling,
+  registerRouteSheet,
+  registerPush,
+  registerEscalation,
+  registerPartners,
+  registerTracking,
+  registerPrivacy,
 ];
 
 export interface AppDependencies {

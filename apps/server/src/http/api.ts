@@ -75,7 +75,8 @@ export function createApi({ http, db, clock, callers, idempotently, rateLimit }:
     if (isPermitted(caller, permission)) return;
 
     const { id } = request.params as { id?: string };
-    const isHidden = id !== undefined && (!caller.actor || (isVisible && !(await isVisible(caller.actor, id))));
+    const isHidden =
+      id !== undefined && (!caller.actor || (isVisible && !(await isVisible(caller.actor, id))));
     throw new Refusal(isHidden ? 'not_found' : 'forbidden');
   }
 
@@ -97,7 +98,7 @@ export function createApi({ http, db, clock, callers, idempotently, rateLimit }:
         const { params, query, body, caller } = request;
         reply.code(status).type('application/json; charset=utf-8');
         const call = { params, query, body, caller, actor: caller?.actor, now: clock.now(), request, reply };
-        return reply.send(await handler(call as Call<E>));
+        return reply.send(await handler(call as unknown as Call<E>));
       },
     });
   }

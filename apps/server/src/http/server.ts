@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { checkFields } from '@taxi/domain/common/field-errors';
 import { badFields, Refusal } from '@taxi/domain/common/refusals';
 import { SECOND } from '@taxi/domain/common/time';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import type { z } from 'zod';
 import type { Config } from '../config';
 import { sendProblem } from './problems';
@@ -14,7 +14,7 @@ const MAX_FIELD_ERRORS = 30;
 export function createHttpServer(config: Config, log: FastifyBaseLogger): FastifyInstance {
   const http = Fastify({
     loggerInstance: log,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     trustProxy: config.trustProxy > 0 && ((_address, hop) => hop < config.trustProxy),
     return503OnClosing: false,
@@ -34,7 +34,10 @@ export function createHttpServer(config: Config, log: FastifyBaseLogger): Fastif
   http.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {
     const { value, errors } = checkFields(schema, input);
     if (!errors) return { value };
-    return { error: httpPart === 'params' ? new Refusal('not_found') : badFields(...errors.slice(0, MAX_FIELD_ERRORS)) };
+    return {
+      error:
+        httpPart === 'params' ? new Refusal('not_found') : badFields(...errors.slice(0, MAX_FIELD_ERRORS)),
+    };
   });
   // Answers are typed by their schemas and checked against them in the tests, so they are not parsed again here.
   http.setSerializerCompiler(() => (answer) => JSON.stringify(answer));

@@ -19,21 +19,29 @@ export function registerAlerts({ api, db, clock, background }: Context): void {
       .select(Alert.keyof().options)
       .where('createdAt', '>', addMs(now, -LISTED_MS))
       .where('exceptMemberId', 'is distinct from', actor.id)
-      .where((row) => (position ? row(row.refTuple('createdAt', 'id'), '<', row.tuple(...position)) : row.lit(true)))
+      .where((row) =>
+        position ? row(row.refTuple('createdAt', 'id'), '<', row.tuple(...position)) : row.lit(true),
+      )
       .orderBy('createdAt', 'desc')
       .orderBy('id', 'desc')
       .limit(limit + 1);
 
     // Two short walks of an index, where one query with an `or` would read the whole day.
     const personal = newest.where('memberId', '=', actor.id);
-    const byRole = newest.where('orgId', '=', actor.orgId).where('role', '=', actor.role);
+    const byRole = newest
+      .where('orgId', '=', actor.orgId)
+      .where('role', '=', actor.role === 'operator' ? 'operator' : 'dispatcher');
     const alerts = db.sql.selectFrom(personal.as('personal')).selectAll();
-    const rows = await (actor.role === 'driver' ? alerts : alerts.union(db.sql.selectFrom(byRole.as('byRole')).selectAll()))
+    const rows = await (
+      actor.role === 'driver' ? alerts : alerts.union(db.sql.selectFrom(byRole.as('byRole')).selectAll())
+    )
       .orderBy('createdAt', 'desc')
       .orderBy('id', 'desc')
       .execute();
     return pageFrom(rows, limit, ({ createdAt, id }) => [createdAt, id]);
   });
 
-  background.addChore('expire alerts', () => db.sql.deleteFrom('alerts').where('createdAt', '<', addMs(clock.now(), -KEPT_MS)).execute());
+  background.addChore('expire alerts', () =>
+    db.sql.deleteFrom('alerts').where('createdAt', '<', addMs(clock.now(), -KEPT_MS)).execute(),
+  );
 }

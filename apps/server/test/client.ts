@@ -1,0 +1,57 @@
+import { deepStrictEqual } from 'node:assert';
+import type { Endpoint, Problem, RequestOf, ResponseOf } from '@taxi/domain/api/endpoint';
+
+export type Input<E extends Endpoint> = Partial<RequestOf<E>> & {
+  key?: string;
+  headers?: Record<string, string>;
+};
+
+export class Refused extends Error {
+  constructor(readonly problem: Problem) {
+    super(JSON.stringify(problem));
+  }
+}
+
+export type Client = ReturnType<typeof createClient>;
+
+/** Calls the API over HTTP, and checks every answer against its schema, stray fields included. */
+export function createClient(url: string, token?: string) {
+  function send<E extends Endpoint>(endpoint: E, input: Input<E> = {}): Promise<Response> {
+    const { params = {}, query = {}, body, key, headers } = input as Record<string, Record<string, string>>;
+    const path = endpoint.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name]!));
+    const search = new URLSearchParams(
+      Object.entries(query).filter(([, value]) => value !== undefined),
+    ).toString();
+    return fetch(`${url}${path}${search && `?${search}`}`, {
+      method: endpoint.method,
+      body: body && JSON.stringify(body),
+      headers: {
+        ...(body && { 'content-type': 'application/json' }),
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(key && { 'idempotency-key': String(key) }),
+        ...headers,
+      },
+    });
+  }
+
+  /** The answer; a refusal is thrown. */
+  async function call<E extends Endpoint>(endpoint: E, input?: Input<E>): Promise<ResponseOf<E>> {
+    const response = await send(endpoint, input);
+    const answer: unknown = response.status === 204 ? undefined : await response.json();
+    if (!response.ok) throw new Refused(answer as Problem);
+    deepStrictEqual(answer, endpoint.response.parse(answer));
+    return answer as ResponseOf<E>;
+  }
+
+  /** The refusal, or null if the call succeeded. */
+  const refusal = <E extends Endpoint>(endpoint: E, input?: Input<E>): Promise<Problem | null> =>
+    call(endpoint, input).then(
+      () => null,
+      (error: unknown) => {
+        if (error instanceof Refused) return error.problem;
+        throw error;
+      },
+    );
+
+  return { url, token, send, call, refusal };
+}

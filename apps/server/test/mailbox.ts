@@ -1,0 +1,52 @@
+import { EventEmitter, once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+export interface ReceivedMail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export type Mailbox = Awaited<ReturnType<typeof startMailbox>>;
+
+/** A real SMTP server on loopback that keeps what it receives. */
+export async function startMailbox() {
+  const unread: ReceivedMail[] = [];
+  const arrivals = new EventEmitter().setMaxListeners(0);
+  const server = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onData(stream, { envelope }, done) {
+      simpleParser(stream).then(({ subject = '', text = '' }) => {
+        unread.push(...envelope.rcptTo.map(({ address }) => ({ to: address, subject, text })));
+        arrivals.emit('mail');
+        done();
+      }, done);
+    },
+  });
+  // A sender that is killed mid-conversation resets its connection.
+  server.on('error', () => undefined);
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+
+  async function next(to: string): Promise<ReceivedMail> {
+    const signal = AbortSignal.timeout(50_000);
+    for (;;) {
+      const index = unread.findIndex((mail) => mail.to === to);
+      if (index >= 0) return unread.splice(index, 1)[0]!;
+      await once(arrivals, 'mail', { signal });
+    }
+  }
+
+  return {
+    url: `smtp://127.0.0.1:${(server.server.address() as AddressInfo).port}`,
+    unread,
+    /** Waits for the oldest unread mail to this address. */
+    next,
+    nextCode: async (to: string) => (await next(to)).subject.slice(0, 8),
+    close: () => new Promise<void>((resolve) => server.close(resolve)),
+  };
+}
