@@ -40,7 +40,7 @@ async function buildIfStale(output, sources, build) {
   writeFileSync(stamp, fingerprint);
 }
 
-/** One file of our own code. The libraries stay outside it, as the package's dependencies. */
+/** Our own code only. The libraries stay outside, as the package's dependencies. */
 export function buildServer() {
   return buildIfStale('apps/server/dist', 'apps/server/src', async (folder) => {
     progress('Building the server…');
@@ -50,6 +50,7 @@ export function buildServer() {
       entryPoints: [join(projectRoot, 'apps/server/src/main.ts')],
       outdir: folder,
       bundle: true,
+      splitting: true,
       platform: 'node',
       format: 'esm',
       target: 'node20',
@@ -59,14 +60,8 @@ export function buildServer() {
 }
 
 export async function buildPages() {
-  await buildIfStale('apps/passenger/dist', 'apps/passenger', (folder) =>
-    setUpStep("Building the passenger's page", [
-      'exec',
-      '--',
-      'tsx',
-      'apps/passenger/build.ts',
-      relative(projectRoot, folder),
-    ]),
+  await buildIfStale('apps/passenger/dist', 'apps/passenger', () =>
+    setUpStep("Building the passenger's page", ['run', 'build', '--workspace=@taxi/passenger']),
   );
   await buildIfStale('apps/mobile/dist/web', 'apps/mobile', async (folder) => {
     await setUpStep('Building the web app', ['run', 'build:web', '--workspace=@taxi/mobile']);

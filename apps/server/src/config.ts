@@ -50,6 +50,7 @@ const variables = z.object({
       'must be a web address, or "none"',
     )
     .default(DEFAULT_MAP_STYLE),
+  CORS_ORIGIN: webAddress('http://localhost:8081').optional(),
   METRICS_TOKEN: z.string().min(16, 'must be at least 16 characters long').optional(),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
@@ -77,14 +78,10 @@ function parse<Settings>(schema: z.ZodType<Settings>, environment: Environment):
 }
 
 /** Anyone who reaches the demo can enter it, so it takes no setting that would expose it or touch real data. */
-export function demoEnvironment({
-  PORT,
-  DATA_DIR,
-  MAP_STYLE_URL,
-  LOG_LEVEL,
-  RATE_LIMIT,
-}: Environment): Environment {
-  return { PORT, MAP_STYLE_URL, LOG_LEVEL, RATE_LIMIT, DATA_DIR: `${readConfig({ DATA_DIR }).dataDir}-demo` };
+export function demoEnvironment(environment: Environment): Environment {
+  const { PORT, DATA_DIR, MAP_STYLE_URL, LOG_LEVEL, RATE_LIMIT, CORS_ORIGIN } = environment;
+  const ownFolder = `${readConfig({ DATA_DIR }).dataDir}-demo`;
+  return { PORT, DATA_DIR: ownFolder, MAP_STYLE_URL, LOG_LEVEL, RATE_LIMIT, CORS_ORIGIN };
 }
 
 export function readConfig(environment: Environment) {
@@ -106,6 +103,7 @@ export function readConfig(environment: Environment) {
     webhookAllowHosts: data.WEBHOOK_ALLOW_HOSTS,
     push: parse(pushSettings, environment),
     mapStyleUrl: data.MAP_STYLE_URL,
+    corsOrigin: data.CORS_ORIGIN && new URL(data.CORS_ORIGIN).origin,
     metricsToken: data.METRICS_TOKEN,
     logLevel: data.LOG_LEVEL,
   };

@@ -2,7 +2,7 @@
 import { Command } from 'commander';
 import pg from 'pg';
 import { description, version } from '../../../package.json';
-import { backupCommand, restoreCommand } from './cli/data-commands';
+import { backupCommand, importAddressesCommand, restoreCommand } from './cli/data-commands';
 import { serveCommand } from './cli/serve';
 import { readConfig } from './config';
 import { isUnavailable } from './db/driver';
@@ -31,6 +31,13 @@ program
   .command('serve')
   .description('run the API and the web app')
   .action(() => serveCommand(process.env));
+program
+  .command('import-addresses <file...>')
+  .description('load address files into the address table')
+  .option('--credit <text>', 'who published the data, shown in Settings')
+  .action(async (files: string[], { credit }: { credit?: string }) =>
+    console.log(await importAddressesCommand(config(), files, credit)),
+  );
 program
   .command('backup <file>')
   .description('write everything to one file, also while the server runs')

@@ -26,7 +26,7 @@ export function restore(driver: Driver, file: string, header: Header, migrations
   });
 }
 
-/** A database that a server has merely started on, with nobody signed up, holds nothing worth keeping. */
+/** A database that a server has merely started on, with no user and no import, holds nothing worth keeping. */
 async function refuseDatabaseInUse(connection: Connection, header: Header) {
   const hasRows = async (from: string) =>
     Boolean((await connection.query(`select from ${from} limit 1`)).rowCount);
@@ -37,7 +37,7 @@ async function refuseDatabaseInUse(connection: Connection, header: Header) {
   }
   if ((await listTables(connection)).length === 0) return;
   const applied = await appliedMigrations(connection);
-  if (applied.length === 0 || (await hasRows('users'))) {
+  if (applied.length === 0 || (await hasRows('users')) || (await hasRows('address_imports'))) {
     throw new OperatorError(`This database already holds data, and nothing was changed; ${USE_ANOTHER}.`);
   }
   if (applied.some((name) => !header.migrations.includes(name))) {

@@ -8,7 +8,7 @@ import { databaseFolder } from '../db/embedded';
 import { FolderInUse } from '../db/embedded/folder-lock';
 import { refuseNewer } from '../db/migrate';
 import { migrations } from '../db/migrations';
-import { openDriver } from '../db/open';
+import { openDriver, openMigratedDriver } from '../db/open';
 import { OperatorError } from '../operator-error';
 import { runChore, type Chore } from './chores';
 import { askRunningServer } from './control-socket';
@@ -25,6 +25,14 @@ async function doChore(config: Config, open: (config: Config) => Promise<Driver>
     if (error instanceof FolderInUse) return askRunningServer(config.dataDir, chore, console.error);
     throw error;
   }
+}
+
+export function importAddressesCommand(config: Config, files: string[], credit?: string): Promise<string> {
+  return doChore(config, openMigratedDriver, {
+    name: 'import-addresses',
+    files: files.map((file) => resolve(file)),
+    credit,
+  });
 }
 
 /** It does not migrate, so that a backup taken before an upgrade is of the data as it was. */

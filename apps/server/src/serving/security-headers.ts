@@ -1,3 +1,4 @@
+import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 
 /** Every answer starts with these. Pages and static files replace the policy and the caching with their own. */
@@ -15,5 +16,14 @@ export function addSecurityHeaders(http: FastifyInstance, publicUrl: string): vo
   http.addHook('onRequest', (_request, reply, done) => {
     reply.headers(headers);
     done();
+  });
+}
+
+/** Lets a copy of the web app on one other origin, such as the development server's, call the API. */
+export async function allowOrigin(http: FastifyInstance, origin: string): Promise<void> {
+  await http.register(cors, {
+    origin: [origin],
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['date', 'retry-after', 'content-disposition'],
   });
 }

@@ -10,7 +10,7 @@ import { webAppFolder } from '../paths';
 import { addHealth, databaseCheck } from './health';
 import { addMetrics, readingsOf } from './metrics';
 import { addRequestLog } from './request-log';
-import { addSecurityHeaders } from './security-headers';
+import { addSecurityHeaders, allowOrigin } from './security-headers';
 import { addWebApp } from './web-app';
 
 const IDLE_SWEEP_MS = 100;
@@ -30,6 +30,7 @@ export async function startServer(
   let stopping = false;
 
   addSecurityHeaders(http, config.publicUrl);
+  if (config.corsOrigin) await allowOrigin(http, config.corsOrigin);
   addRequestLog(http);
   addHealth(http, async () => !stopping && (await isDatabaseUp()));
   addWebApp(http, webAppFolder, config.mapStyleUrl);
