@@ -25,7 +25,7 @@ test('Check 1, New provider: the Inbox is empty and the vehicle is listed as act
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('img', { name: 'Done' })).toHaveCount(1);
 
-  await page.getByRole('link', { name: 'Team and cars' }).click();
+  await page.getByRole('link', { name: 'Members and vehicles' }).click();
   await expect(page.getByRole('button', { name: '1234-ABC' })).toHaveText(/Toyota Corolla.*4 seats.*Active/);
 });
 
@@ -41,7 +41,7 @@ test('a bad address and a wrong code are explained beside their fields', async (
   await page.getByLabel('Code').fill('00000000');
   await expect(page.getByLabel('Code')).toHaveAccessibleDescription('That code is wrong, used or expired.');
 
-  const code = (await mailbox.signInCode(email)).toLowerCase();
+  const code = (await mailbox.nextCode(email)).toLowerCase();
   await page.getByLabel('Code').fill(`${code.slice(0, 4)} ${code.slice(4)}`);
   await expect(page.getByRole('heading', { name: 'Welcome' })).toBeVisible();
 });
@@ -60,7 +60,7 @@ test('a Spanish browser gets Spanish, and the new account keeps it', async ({ op
   await expect(page.getByText('Prueba la demo')).toBeHidden();
   await page.getByLabel('Correo electrónico').fill(email);
   await page.keyboard.press('Enter');
-  await page.getByLabel('Código').fill(await mailbox.signInCode(email));
+  await page.getByLabel('Código').fill(await mailbox.nextCode(email));
   await expect(page.getByRole('heading', { name: 'Te damos la bienvenida' })).toBeVisible();
 });
 

@@ -1,5 +1,5 @@
 import { demoApi, type DemoPerson } from '@taxi/domain/api/system';
-import { createClient } from './client';
+import { createClient } from '../../apps/server/test/client';
 
 const DEMO_ROLES = {
   operator: ({ role }) => role === 'operator',
@@ -11,8 +11,8 @@ const DEMO_ROLES = {
 export type DemoRole = keyof typeof DEMO_ROLES;
 
 export async function enterDemo(serverUrl: string, role: DemoRole) {
-  const visitor = createClient(serverUrl);
+  const visitor = createClient(serverUrl).call;
   const { memberId } = (await visitor(demoApi.people)).find(DEMO_ROLES[role])!;
   const { token } = await visitor(demoApi.enter, { body: { memberId } });
-  return { token, api: createClient(serverUrl, { authorization: `Bearer ${token}` }) };
+  return { token, api: createClient(serverUrl, token).call };
 }

@@ -6,7 +6,7 @@ import {
   type Page,
 } from '@playwright/test';
 import { newWindow } from './browser';
-import { startMailbox, type Mailbox } from './mailbox';
+import { startMailbox, type Mailbox } from '../../apps/server/test/mailbox';
 import { startServer, type RunningServer } from './server';
 import { createWorld, type Team, type World } from './world';
 
@@ -35,7 +35,7 @@ export const test = base.extend<{ team: Team; open: Open }, WorkerFixtures>({
     async ({}, use) => {
       const mailbox = await startMailbox();
       await use(mailbox);
-      await mailbox.stop();
+      await mailbox.close();
     },
     { scope: 'worker' },
   ],
@@ -44,7 +44,6 @@ export const test = base.extend<{ team: Team; open: Open }, WorkerFixtures>({
     async ({ mailbox }, use) => {
       const server = await startServer('serve', {
         SMTP_URL: mailbox.url,
-        TRUST_PROXY: 'on',
         RATE_LIMIT: '0',
         WEBHOOK_ALLOW_HOSTS: '127.0.0.1',
       });
@@ -54,7 +53,7 @@ export const test = base.extend<{ team: Team; open: Open }, WorkerFixtures>({
     { scope: 'worker', timeout: 240_000 },
   ],
 
-  world: [({ server, mailbox }, use) => use(createWorld(server.url, mailbox)), { scope: 'worker' }],
+  world: [({ server, mailbox }, use) => use(createWorld({ url: server.url, mailbox })), { scope: 'worker' }],
 
   team: async ({ world }, use) => use(await world.team()),
 

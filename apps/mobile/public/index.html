@@ -39,9 +39,10 @@
       :is(a, button, input, textarea, [tabindex='0']):focus-visible {
         outline: 2px solid #111110 !important;
         outline-offset: -2px;
-        box-shadow:
-          0 0 0 2px #ffcb05,
-          inset 0 0 0 3px #ffcb05;
+        box-shadow: inset 0 0 0 4px #ffcb05;
+      }
+      :is(input, textarea):is(:focus-visible, [tabindex='0']:focus-visible) {
+        box-shadow: 0 0 0 2px #ffcb05;
       }
     </style>
   </head>

@@ -35,7 +35,12 @@ export function SideRail({ onShowShortcuts }: { onShowShortcuts: () => void }) {
           <Chequer columns={3} rows={3} />
         </Column>
         {items.map(({ name, href, icon, label, isCurrent, count }) => (
-          <NavigationTab key={name} {...leadingTo(href)} {...{ icon, label, isCurrent, count }} />
+          <NavigationTab
+            key={name}
+            {...leadingTo(href)}
+            {...{ icon, isCurrent, count }}
+            label={name === 'team' ? t('shortTeam') : label}
+          />
         ))}
       </ScrollView>
     );
@@ -105,7 +110,7 @@ function RailLink({ item, opensGroup }: { item: NavigationItem; opensGroup: bool
 }
 
 const useStyles = makeStyles(({ colors, controlHeight, radius, space }) => ({
-  rail: { width: 224 },
+  rail: { width: 232 },
   narrowRail: { width: 88, flexGrow: 0 },
   brand: { height: 60, paddingHorizontal: 20 },
   links: { gap: space.xxs, padding: space.sm },

@@ -11,12 +11,12 @@ interface SectionProps {
   children?: ReactNode;
 }
 
-/** A titled part of a page, opened by a heavy rule. */
+/** A titled part of a page, with a heavy rule under its title. */
 export function Section({ title, description, action, children }: SectionProps) {
   const styles = useStyles();
   return (
-    <Column gap="md" style={styles.section}>
-      <Row wrap gap="md" align="flex-start">
+    <Column gap="md">
+      <Row wrap align="flex-end" style={styles.head}>
         <Column gap="xxs" style={styles.heading}>
           <Text variant="heading" level={2}>
             {title}
@@ -48,10 +48,10 @@ export function Fact({ label, children }: { label: string; children: ReactNode }
 }
 
 const useStyles = makeStyles(({ colors, space, scheme }) => ({
-  section: {
-    borderTopWidth: 2,
+  head: {
+    paddingBottom: space.sm,
+    borderBottomWidth: 2,
     borderColor: scheme === 'light' ? colors.text : colors.border,
-    paddingTop: space.md,
   },
-  heading: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  heading: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
 }));

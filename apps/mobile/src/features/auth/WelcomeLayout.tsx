@@ -84,7 +84,7 @@ const useStyles = makeStyles(({ colors, gutter, size, space }) => ({
   deskLivery: { flex: 1 },
   margins: { padding: gutter },
   deskMargins: { paddingHorizontal: space.xxxl, paddingVertical: space.xxl },
-  slogan: { fontSize: 56, lineHeight: 58, letterSpacing: -1.8, maxWidth: 560 },
+  slogan: { fontSize: 56, lineHeight: 58, letterSpacing: -1.8, maxWidth: 430 },
   pitch: { fontSize: 17, lineHeight: 26, maxWidth: 460 },
   page: { flex: 1, backgroundColor: colors.surface },
   scrolled: { flexGrow: 1, alignItems: 'center', justifyContent: size === 'phone' ? 'flex-start' : 'center' },

@@ -43,13 +43,12 @@ function MemberRow({ member, onPress }: { member: Member; onPress: () => void })
     t(`common:role.${member.role}`),
     member.role === 'dispatcher' && member.drives && t('common:role.driver'),
     member.isAdmin && t('members.admin'),
-    member.phone,
   ];
   return (
     <ListRow
       leading={<Avatar name={member.displayName} />}
       title={member.displayName}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={[facts.filter(Boolean).join(' · '), member.phone].join('\n').trim()}
       onPress={onPress}
       trailing={
         <Column gap="xs" align="flex-end">

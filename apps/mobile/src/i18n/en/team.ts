@@ -1,6 +1,6 @@
 export const team = {
   providerTitle: 'Members and vehicles',
-  assistanceTitle: 'Members and providers',
+  assistanceTitle: 'Members and links',
   active: 'Active',
   inactive: 'Deactivated',
   tab: {

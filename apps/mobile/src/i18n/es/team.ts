@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const team: Translation<typeof english> = {
   providerTitle: 'Equipo y vehículos',
-  assistanceTitle: 'Equipo y proveedores',
+  assistanceTitle: 'Equipo y vínculos',
   active: 'De alta',
   inactive: 'De baja',
   tab: {
