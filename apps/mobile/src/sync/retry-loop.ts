@@ -7,8 +7,13 @@ const LONGEST_WAIT_MS = 20 * SECOND;
 export const backoffMs = (failures: number) =>
   Math.min(LONGEST_WAIT_MS, SECOND * 2 ** failures) * (0.5 + Math.random() / 2);
 
+interface Options {
+  onSettled?: (failed: boolean) => void;
+  backoff?: typeof backoffMs;
+}
+
 /** Runs `work` on demand, never twice at once, and again on a timer for as long as it throws. */
-export function createRetryLoop(work: () => Promise<void>, onSettled?: (failed: boolean) => void) {
+export function createRetryLoop(work: () => Promise<void>, { onSettled, backoff = backoffMs }: Options = {}) {
   let running: Promise<void> | undefined;
   let isWanted = false;
   let isStopped = false;
@@ -26,7 +31,7 @@ export function createRetryLoop(work: () => Promise<void>, onSettled?: (failed: 
       // Only a new sign-in can help after a 401, and it runs the work again.
       if (isStopped || hasCode(error, 'unauthenticated')) return;
       const askedMs = error instanceof ApiError ? error.retryAfterMs : 0;
-      timer = setTimeout(() => void run(), askedMs + backoffMs(failures++));
+      timer = setTimeout(() => void run(), askedMs + backoff(failures++));
     }
   }
 

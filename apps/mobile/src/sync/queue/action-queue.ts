@@ -27,6 +27,7 @@ export interface ActionQueueDependencies {
   onVerdict?: (action: QueuedAction, verdict: Verdict) => void;
   /** An attempt to send has ended, with or without something left to try again. */
   onSettled?: (failed: boolean) => void;
+  backoff?: (failures: number) => number;
 }
 
 export const actionsKey = (userId: string) => `actions:${userId}`;
@@ -36,9 +37,8 @@ const Place = z.object({ lat: Latitude, lng: Longitude });
 /** The list with a new action. It replaces a refused completion, and a double tap adds nothing. */
 function withAction(actions: QueuedAction[], action: QueuedAction): QueuedAction[] {
   const isOfJob = (other: QueuedAction) => other.job.id === action.job.id;
-  const isRepeat = (other: QueuedAction) =>
-    isOfJob(other) && isPending(other) && JSON.stringify(other.intent) === JSON.stringify(action.intent);
-  if (actions.some(isRepeat)) return actions;
+  const last = actions.filter(isOfJob).at(-1);
+  if (last && isPending(last) && JSON.stringify(last.intent) === JSON.stringify(action.intent)) return actions;
   const isCorrected = (other: QueuedAction) =>
     isOfJob(other) && other.state.is === 'refused' && action.intent.kind === 'completion';
   return [...actions.filter((other) => !isCorrected(other)), action];
@@ -63,7 +63,7 @@ const withState = (actions: QueuedAction[], id: string, state: ActionState) =>
 
 /** One user's taps and completions: stored first, then sent in order for as long as it takes. */
 export function createActionQueue(dependencies: ActionQueueDependencies) {
-  const { userId, storage, api, now, newId, jobs, onChange, onVerdict, onSettled } = dependencies;
+  const { userId, storage, api, now, newId, jobs, onChange, onVerdict, onSettled, backoff } = dependencies;
   const key = actionsKey(userId);
   const stored = storedList(storage, key, QueuedAction);
 
@@ -118,7 +118,7 @@ export function createActionQueue(dependencies: ActionQueueDependencies) {
     if (failure) throw failure;
   }
 
-  const sender = createRetryLoop(() => storage.inOneTab(key, sendAll), onSettled);
+  const sender = createRetryLoop(() => storage.inOneTab(key, sendAll), { onSettled, backoff });
 
   async function load() {
     const actions = await stored.read();
