@@ -91,7 +91,7 @@ export const statementsApi = {
       sheets: z.enum(['true', 'false']).default('true').describe('Whether a PDF has the route sheets.'),
     }),
     response: Statement,
-    produces: Object.values(EXPORT_TYPES),
+    produces: ['application/json', ...Object.values(EXPORT_TYPES)],
   }),
   summary: endpoint({
     method: 'GET',

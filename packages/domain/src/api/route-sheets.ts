@@ -3,7 +3,7 @@ import { Day } from '../billing/tariff';
 import { Language } from '../common/fields';
 import { ById, endpoint } from './endpoint';
 
-export const MAX_SHEETS_PER_FILE = 5000;
+export const MAX_SHEETS_PER_FILE = 20_000;
 
 const SheetQuery = z.object({
   format: z.enum(['html', 'pdf']).default('html'),

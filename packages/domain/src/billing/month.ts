@@ -17,12 +17,6 @@ export function addMonths(month: Month, count: number): Month {
   return first.toISOString().slice(0, 7);
 }
 
-/** Every day of the month, as `YYYY-MM-DD`. */
-export function daysOf(month: Month): string[] {
-  const length = new Date(Date.parse(`${addMonths(month, 1)}-01`) - 1).getUTCDate();
-  return Array.from({ length }, (_, index) => `${month}-${String(index + 1).padStart(2, '0')}`);
-}
-
 /** Months close in order, so whatever belongs to a closed one goes to the first that is still open. */
 export const openMonthFrom = (month: Month, closedThrough: Month | null): Month =>
   closedThrough !== null && month <= closedThrough ? addMonths(closedThrough, 1) : month;

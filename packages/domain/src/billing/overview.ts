@@ -1,5 +1,8 @@
 import { z } from 'zod';
+import { fieldError } from '../common/field-errors';
 import { Id } from '../common/fields';
+import { badFields } from '../common/refusals';
+import { addMs, DAY, msBetween } from '../common/time';
 import { Day } from './tariff';
 
 export const MAX_OVERVIEW_DAYS = 366;
@@ -34,3 +37,11 @@ export const Overview = z.object({
     .describe('By revenue. A null id gathers phone-in jobs, or jobs that never had a driver.'),
 });
 export type Overview = z.infer<typeof Overview>;
+
+/** Every day of the period, which is refused if it is backwards or too long. */
+export function overviewDays({ from, to }: { from: string; to: string }): string[] {
+  const length = msBetween(from, to) / DAY + 1;
+  if (length < 1) throw badFields(fieldError('to', 'invalid'));
+  if (length > MAX_OVERVIEW_DAYS) throw badFields(fieldError('to', 'too_many', MAX_OVERVIEW_DAYS));
+  return Array.from({ length }, (_, index) => addMs(from, index * DAY).slice(0, 10));
+}

@@ -1,3 +1,13 @@
+import { overviewApi } from '@taxi/domain/api/billing';
 import type { Context } from '../../context';
+import { registerLineRoutes } from './line-routes';
+import { readOverview } from './overview';
+import { registerStatementRoutes } from './statement-routes';
+import { registerTariffRoutes } from './tariff-routes';
 
-export function registerBilling(_context: Context): void {}
+export function registerBilling(context: Context): void {
+  registerTariffRoutes(context);
+  registerStatementRoutes(context);
+  registerLineRoutes(context);
+  context.api.handle(overviewApi.get, ({ actor, query }) => readOverview(context.db, actor, query));
+}

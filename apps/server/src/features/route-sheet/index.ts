@@ -1,3 +1,45 @@
+import { routeSheetsApi } from '@taxi/domain/api/route-sheets';
+import type { Language } from '@taxi/domain/common/fields';
+import { found, Refusal } from '@taxi/domain/common/refusals';
+import { DOCUMENT_END, documentStart, sheetHtml } from '@taxi/domain/route-sheet/html';
+import { hasRouteSheet, type SheetJob } from '@taxi/domain/route-sheet/template';
+import { SHEET_WORDS } from '@taxi/domain/route-sheet/words';
 import type { Context } from '../../context';
+import type { Call } from '../../http/api';
+import { loadJobDetail } from '../jobs/queries';
+import { languageOf, sendFile } from './files';
+import { pdfBytes } from './pdf-document';
+import { jobsOfDay, sheetJobs } from './queries';
+import { drawSheets } from './sheet-pdf';
 
-export function registerRouteSheet(_context: Context): void {}
+type Jobs = AsyncIterable<SheetJob> | SheetJob[];
+
+async function* sheetsHtml(jobs: Jobs, language: Language) {
+  yield documentStart(language);
+  for await (const job of jobs) yield sheetHtml(job, language);
+  yield DOCUMENT_END;
+}
+
+export function registerRouteSheets({ api, db, organisations }: Context): void {
+  async function send(call: Omit<Call<typeof routeSheetsApi.ofJob>, 'params'>, jobs: Jobs, subject: string) {
+    const language = await languageOf(db, call);
+    const name = [SHEET_WORDS[language].title, subject];
+    if (call.query.format === 'html') {
+      return sendFile(call.reply, { name, extension: 'html', type: 'text/html' }, sheetsHtml(jobs, language));
+    }
+    const bytes = pdfBytes({ title: name.join(' '), language }, (pdf) => drawSheets(pdf, jobs, language));
+    return sendFile(call.reply, { name, extension: 'pdf', type: 'application/pdf' }, bytes);
+  }
+
+  api.handle(routeSheetsApi.ofJob, async (call) => {
+    const job = await loadJobDetail(db, call.actor, call.params.id);
+    if (!hasRouteSheet(job)) throw new Refusal('illegal_transition', { detail: 'A job has a route sheet once it is assigned.' });
+    return send(call, [job], job.caseRef);
+  });
+
+  api.handle(routeSheetsApi.ofDay, async (call) => {
+    const ids = await jobsOfDay(db, found(await organisations.get(call.actor.orgId)), call.query.day);
+    if (ids.length === 0) throw new Refusal('not_found', { detail: 'No job of that day has a route sheet.' });
+    return send(call, sheetJobs(db, ids), call.query.day);
+  });
+}

@@ -1,0 +1,1 @@
+export { TariffsScreen as default } from '@/features/billing/tariffs/TariffsScreen';

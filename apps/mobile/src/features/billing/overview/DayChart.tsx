@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg, { Line, Path } from 'react-native-svg';
+import { Column, makeStyles, Row, Text, useTheme } from '@/ui';
+import { useCalendar } from '../use-calendar';
+
+const HEIGHT = 112;
+const WIDEST_BAR = 28;
+
+export interface DayValue {
+  day: string;
+  value: number | null;
+}
+
+interface DayChartProps {
+  title: string;
+  /** For the whole period. */
+  total: number | null;
+  hint: string;
+  days: DayValue[];
+  format: (value: number) => string;
+}
+
+/** A figure over a bar for each day. Pointing at a bar, or touching it, shows that day's figure. */
+export function DayChart({ title, total, hint, days, format }: DayChartProps) {
+  const { t } = useTranslation('billing');
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const calendar = useCalendar();
+  const [width, setWidth] = useState(0);
+  const [pointedAt, setPointedAt] = useState<number | null>(null);
+
+  const highest = Math.max(0, ...days.map(({ value }) => value ?? 0));
+  const peak = days.find(({ value }) => value === highest && value > 0);
+  const slot = width / days.length;
+  const barWidth = Math.min(WIDEST_BAR, slot * 0.72);
+  const pointed = pointedAt === null ? undefined : days[Math.floor(pointedAt / slot)];
+  const shown = pointed ? pointed.value : total;
+
+  const bars = days.map(({ value }, index) => {
+    const height = value && value > 0 ? Math.max(1, (value / highest) * HEIGHT) : 0;
+    return `M${(index + 0.5) * slot - barWidth / 2} ${HEIGHT}v${-height}h${barWidth}v${height}z`;
+  });
+  const description = peak
+    ? t('overview.chart', { title, value: format(highest), day: calendar.day(peak.day) })
+    : t('overview.emptyChart', { title });
+  const axisLabel = (day: DayValue | undefined) => (
+    <Text variant="small" color="textMuted">
+      {day && (days.length > 300 ? calendar.day : calendar.shortDay)(day.day)}
+    </Text>
+  );
+
+  return (
+    <Column gap="xxs" style={styles.chart}>
+      <Text variant="heading" level={2}>
+        {title}
+      </Text>
+      <Text variant="display">{shown === null ? '—' : format(shown)}</Text>
+      <Row justify="space-between" align="flex-end">
+        <Text variant="small" color="textMuted" numberOfLines={1} style={styles.hint}>
+          {pointed ? calendar.day(pointed.day) : hint}
+        </Text>
+        <Text variant="small" color="textMuted">
+          {peak && format(highest)}
+        </Text>
+      </Row>
+      <View
+        role="img"
+        aria-label={description}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onPointerMove={({ nativeEvent }) => setPointedAt(nativeEvent.offsetX)}
+        onPointerLeave={() => setPointedAt(null)}
+        onTouchMove={({ nativeEvent }) => setPointedAt(nativeEvent.locationX)}
+        onTouchEnd={() => setPointedAt(null)}
+        style={styles.plot}
+      >
+        <Svg width={width} height={HEIGHT} style={styles.drawing}>
+          {[0.5, HEIGHT / 2].map((y) => (
+            <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={colors.rule} />
+          ))}
+          <Path d={bars.join('')} fill={colors.text} />
+          {pointed && <Path d={bars[days.indexOf(pointed)]} fill={colors.accent} stroke={colors.onAccent} />}
+        </Svg>
+      </View>
+      <Row aria-hidden justify="space-between">
+        {axisLabel(days[0])}
+        {axisLabel(days.at(-1))}
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = makeStyles(({ colors, scheme, space }) => ({
+  chart: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 280,
+    paddingTop: space.md,
+    borderTopWidth: 2,
+    borderColor: scheme === 'light' ? colors.text : colors.border,
+  },
+  hint: { flexShrink: 1 },
+  plot: { height: HEIGHT + 1, borderBottomWidth: 1, borderColor: colors.border },
+  drawing: { position: 'absolute', pointerEvents: 'none' },
+}));

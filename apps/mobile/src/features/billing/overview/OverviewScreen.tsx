@@ -1,0 +1,84 @@
+import type { OverviewQuery } from '@taxi/domain/api/billing';
+import { NO_FIGURES, type Overview } from '@taxi/domain/billing/overview';
+import { PHONE_IN } from '@taxi/domain/billing/statement';
+import { addMs, DAY } from '@taxi/domain/common/time';
+import { sideOf } from '@taxi/domain/jobs/visibility';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMember } from '@/sync';
+import { Button, ChipGroup, EmptyState, QueryView, Row, Screen, Section, TabStrip } from '@/ui';
+import { useOrganisationDay, useOverview, useRefreshAsJobsEnd } from '../queries';
+import { Breakdown, type Group } from './Breakdown';
+import { DayChart } from './DayChart';
+import { useMeasures } from './use-measures';
+
+const PERIOD_DAYS = { week: 7, month: 30, quarter: 90, year: 365 };
+type Period = keyof typeof PERIOD_DAYS;
+
+type Focus = { name: string } & Pick<OverviewQuery, 'with' | 'driverId'>;
+
+export function OverviewScreen() {
+  const { t } = useTranslation('billing');
+  const isProvider = sideOf(useMember()) === 'provider';
+  const { today } = useOrganisationDay();
+  const [period, setPeriod] = useState<Period>('month');
+  const [by, setBy] = useState<OverviewQuery['by']>('organisation');
+  const [focus, setFocus] = useState<Focus | null>(null);
+  const from = addMs(today, (1 - PERIOD_DAYS[period]) * DAY).slice(0, 10);
+  const query = useOverview({ from, to: today, by, with: focus?.with, driverId: focus?.driverId });
+  const measures = useMeasures(query.data?.totals ?? NO_FIGURES);
+  useRefreshAsJobsEnd();
+
+  function chooser({ id, name }: Group) {
+    if (by === 'organisation') return () => setFocus({ name, with: id ?? PHONE_IN });
+    return id === null ? undefined : () => setFocus({ name, driverId: id });
+  }
+
+  const chartRow = ({ totals, days }: Overview, shown: typeof measures) => (
+    <Row wrap gap="xl" align="flex-start">
+      {shown.map(({ key, ...measure }) => (
+        <DayChart key={key} {...measure} total={totals[key]} days={days.map((day) => ({ day: day.day, value: day[key] }))} />
+      ))}
+    </Row>
+  );
+
+  function content(overview: Overview) {
+    if (overview.groups.length === 0) {
+      return <EmptyState icon={ChartColumn} title={t('overview.emptyTitle')} message={t('overview.emptyMessage')} />;
+    }
+    const nameless = t(by === 'driver' ? 'overview.noDriver' : 'phoneIn');
+    const groups = overview.groups.map((group) => (group.id === null ? { ...group, name: nameless } : group));
+    const groupings = [
+      { value: 'organisation', label: t('overview.byCompany') },
+      { value: 'driver', label: t('overview.byDriver') },
+    ] as const;
+    return (
+      <>
+        {chartRow(overview, measures.slice(0, 2))}
+        {chartRow(overview, measures.slice(2))}
+        <Section
+          title={t(isProvider ? 'overview.breakdown' : 'overview.byProvider')}
+          description={t('overview.breakdownHint')}
+          action={isProvider && <ChipGroup label={t('overview.breakdown')} options={groupings} value={by} onChange={setBy} />}
+        >
+          <Breakdown groups={groups} measures={measures} chooser={chooser} />
+        </Section>
+      </>
+    );
+  }
+
+  const periods = (Object.keys(PERIOD_DAYS) as Period[]).map((value) => ({ value, label: t(`overview.period.${value}`) }));
+  return (
+    <Screen
+      layout="page"
+      title={t('overview.title')}
+      subtitle={focus?.name}
+      actions={focus && <Button icon={X} label={t('overview.showAll')} onPress={() => setFocus(null)} />}
+      toolbar={<TabStrip tabs={periods} value={period} onChange={setPeriod} />}
+    >
+      <QueryView query={query}>{content}</QueryView>
+    </Screen>
+  );
+}

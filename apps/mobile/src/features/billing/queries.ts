@@ -1,0 +1,73 @@
+import { type OverviewQuery, overviewApi, type StatementScope, statementsApi, tariffsApi } from '@taxi/domain/api/billing';
+import type { Endpoint } from '@taxi/domain/api/endpoint';
+import { MINUTE, SECOND, wallClock } from '@taxi/domain/common/time';
+import { isFinal } from '@taxi/domain/jobs/status';
+import { isPermitted } from '@taxi/domain/orgs/access';
+import { DEFAULT_TIME_ZONE } from '@taxi/domain/orgs/model';
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { allPages, api, KEPT_OFFLINE, now, onServerMessage, queryClient, useMe } from '@/sync';
+
+/** The server's `billing` topic refetches everything under this key. */
+const BILLING = 'billing';
+const GATHER_CHANGES_MS = 3 * SECOND;
+/** A national company's month takes longer than the usual ten seconds to arrive. */
+export const SLOW_ANSWER_MS = MINUTE;
+
+const refresh = () => queryClient.invalidateQueries({ queryKey: [BILLING] });
+
+export const useTariffs = () =>
+  useQuery({ queryKey: [BILLING, 'tariffs'], queryFn: () => allPages(tariffsApi.list), meta: KEPT_OFFLINE });
+
+export const useStatementSummary = (month: string) =>
+  useQuery({
+    queryKey: [BILLING, 'summary', month],
+    queryFn: ({ signal }) => api(statementsApi.summary, { query: { month } }, { signal, timeoutMs: SLOW_ANSWER_MS }),
+  });
+
+export const useStatement = (query: StatementScope) =>
+  useQuery({
+    queryKey: [BILLING, 'statement', query],
+    queryFn: ({ signal }) => api(statementsApi.get, { query }, { signal, timeoutMs: SLOW_ANSWER_MS }),
+    gcTime: MINUTE,
+  });
+
+export const useOverview = (query: OverviewQuery) =>
+  useQuery({
+    queryKey: [BILLING, 'overview', query],
+    queryFn: ({ signal }) => api(overviewApi.get, { query }, { signal }),
+    placeholderData: keepPreviousData,
+  });
+
+/** A write that refreshes what is shown, after a refusal too: most mean that it was out of date. */
+export const useBillingChange = <Input, Answer>(write: (input: Input) => Promise<Answer>) =>
+  useMutation({ mutationFn: write, onSettled: () => void refresh() });
+
+/** Keeps the figures current as jobs end, with one refetch for a burst of them. */
+export function useRefreshAsJobsEnd() {
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const stopListening = onServerMessage((message) => {
+      if (message.type !== 'job' || !isFinal(message.job.status)) return;
+      timer ??= setTimeout(() => {
+        timer = undefined;
+        void refresh();
+      }, GATHER_CHANGES_MS);
+    });
+    return () => {
+      stopListening();
+      clearTimeout(timer);
+    };
+  }, []);
+}
+
+/** Billing goes by the organisation's calendar, not the device's. */
+export function useOrganisationDay() {
+  const timeZone = useMe().organisation?.timeZone ?? DEFAULT_TIME_ZONE;
+  return { timeZone, today: wallClock(now(), timeZone).date };
+}
+
+export function useMay({ permission }: Endpoint) {
+  const { userId, member } = useMe();
+  return isPermitted({ userId, actor: member }, permission);
+}

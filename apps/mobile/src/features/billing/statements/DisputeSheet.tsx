@@ -1,0 +1,44 @@
+import { Dispute } from '@taxi/domain/api/billing';
+import { useTranslation } from 'react-i18next';
+import { Button, Chip, Row, Sheet, showSaveError, TextField, toast, useZodForm } from '@/ui';
+import { useBillingChange } from '../queries';
+
+const USUAL_REASONS = ['distance', 'tariff', 'waiting', 'cap'] as const;
+
+interface DisputeSheetProps {
+  count: number;
+  subtitle?: string;
+  send: (reason: string) => Promise<unknown>;
+  onClose: () => void;
+}
+
+export function DisputeSheet({ count, subtitle, send, onClose }: DisputeSheetProps) {
+  const { t } = useTranslation('billing');
+  const form = useZodForm(Dispute, { reason: '' });
+  const dispute = useBillingChange(send);
+  const submit = form.handleSubmit(async ({ reason }) => {
+    try {
+      await dispute.mutateAsync(reason);
+      toast.success(t('statements.disputed', { count }));
+      onClose();
+    } catch (error) {
+      showSaveError(form, error);
+    }
+  });
+
+  return (
+    <Sheet
+      title={t('statements.disputeTitle', { count })}
+      subtitle={subtitle}
+      onClose={onClose}
+      footer={<Button variant="primary" label={t('statements.dispute')} loading={dispute.isPending} onPress={submit} />}
+    >
+      <Row wrap>
+        {USUAL_REASONS.map((key) => t(`statements.reasons.${key}`)).map((reason) => (
+          <Chip key={reason} label={reason} onPress={() => form.setValue('reason', reason, { shouldValidate: true })} />
+        ))}
+      </Row>
+      <TextField multiline control={form.control} name="reason" label={t('statements.reason')} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,55 @@
+import { EXPORT_TYPES, type StatementScope, statementsApi } from '@taxi/domain/api/billing';
+import { MINUTE } from '@taxi/domain/common/time';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { useFormat } from '@/i18n/use-format';
+import { shareFile } from '@/platform/share';
+import { apiFile } from '@/sync';
+import { ListRow, Sheet, Text, toastError, useTheme } from '@/ui';
+import { useLanguage } from '../use-language';
+
+const FILES = [
+  { name: 'xlsx', format: 'xlsx' },
+  { name: 'csv', format: 'csv' },
+  { name: 'pdf', format: 'pdf', sheets: 'true' },
+  { name: 'shortPdf', format: 'pdf', sheets: 'false' },
+] as const;
+
+/** Thousands of route sheets take minutes to draw. */
+const DOWNLOAD_TIMEOUT_MS = 10 * MINUTE;
+
+export function DownloadSheet({ scope, onClose }: { scope: StatementScope; onClose: () => void }) {
+  const { t } = useTranslation('billing');
+  const { month } = useFormat();
+  const { colors } = useTheme();
+  const language = useLanguage();
+  const download = useMutation({
+    async mutationFn({ name: _name, ...file }: (typeof FILES)[number]) {
+      const query = { ...scope, ...file, language };
+      const { bytes, filename } = await apiFile(statementsApi.get, { query }, { timeoutMs: DOWNLOAD_TIMEOUT_MS });
+      await shareFile({ name: filename ?? `${scope.month}.${file.format}`, mimeType: EXPORT_TYPES[file.format], bytes });
+    },
+    onSuccess: onClose,
+    onError: toastError,
+  });
+
+  return (
+    <Sheet title={t('statements.downloadTitle')} subtitle={month(scope.month)} onClose={onClose}>
+      <View>
+        {FILES.map((file) => (
+          <ListRow
+            key={file.name}
+            title={t(`statements.file.${file.name}`)}
+            subtitle={t(`statements.file.${file.name}Hint`)}
+            trailing={download.isPending && download.variables === file && <ActivityIndicator aria-hidden color={colors.text} />}
+            onPress={() => download.isPending || download.mutate(file)}
+          />
+        ))}
+      </View>
+      <Text variant="small" color="textMuted">
+        {t('statements.notInvoice')}
+      </Text>
+    </Sheet>
+  );
+}

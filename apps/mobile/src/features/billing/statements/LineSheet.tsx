@@ -1,0 +1,94 @@
+import { statementsApi } from '@taxi/domain/api/billing';
+import type { StatementLine } from '@taxi/domain/billing/statement';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/use-format';
+import { api } from '@/sync';
+import { Banner, Button, Fact, RouteLine, Row, Sheet, toast, toastError } from '@/ui';
+import { DeclaredFigures, WarningBadge } from '../DeclaredFigures';
+import { FactGrid } from '../FactGrid';
+import { useBillingChange, useMay } from '../queries';
+import { useCalendar } from '../use-calendar';
+import { AdjustmentSheet } from './AdjustmentSheet';
+import { DisputeSheet } from './DisputeSheet';
+import { KindBadges, ReviewBadge } from './LineBadges';
+
+interface LineSheetProps {
+  /** As it was when opened: a review applies to these amounts or not at all. */
+  line: StatementLine;
+  month: string;
+  onClose: () => void;
+}
+
+export function LineSheet({ line, month, onClose }: LineSheetProps) {
+  const { t } = useTranslation('billing');
+  const { euros, number } = useFormat();
+  const calendar = useCalendar();
+  const mayReview = useMay(statementsApi.approve);
+  const mayAdjust = useMay(statementsApi.adjust);
+  const [step, setStep] = useState<'details' | 'dispute' | 'adjust'>('details');
+  const params = { id: line.id };
+  const seen = { fareEur: line.fareEur, tollsEur: line.tollsEur };
+  const approve = useBillingChange(() => api(statementsApi.approve, { params, body: { seen } }));
+  const title = line.caseRef || line.customerName;
+  const isDisputed = line.review === 'disputed';
+
+  if (step === 'adjust') return <AdjustmentSheet line={line} onClose={onClose} />;
+  if (step === 'dispute') {
+    const send = (reason: string) => api(statementsApi.dispute, { params, body: { seen, reason } });
+    return <DisputeSheet count={1} subtitle={title} send={send} onClose={onClose} />;
+  }
+
+  function openJob() {
+    onClose();
+    router.push(`/jobs/${line.jobId}`);
+  }
+  const approveLine = () =>
+    approve.mutate(undefined, {
+      onSuccess: () => toast.success(t('statements.approved', { count: 1 })),
+      onError: toastError,
+      onSettled: onClose,
+    });
+
+  const footer = (
+    <>
+      <Button variant="ghost" label={t('statements.openJob')} onPress={openJob} />
+      {mayAdjust && (
+        <Button
+          variant={isDisputed ? 'primary' : 'secondary'}
+          label={t(isDisputed ? 'statements.settle' : 'statements.adjust')}
+          onPress={() => setStep('adjust')}
+        />
+      )}
+      {mayReview && !isDisputed && <Button label={t('statements.dispute')} onPress={() => setStep('dispute')} />}
+      {mayReview && line.review !== 'approved' && line.review !== 'settled' && (
+        <Button variant="primary" label={t('statements.approve')} loading={approve.isPending} onPress={approveLine} />
+      )}
+    </>
+  );
+
+  return (
+    <Sheet title={title} subtitle={`${calendar.day(line.date)}, ${line.time} · ${line.clientName}`} onClose={onClose} footer={footer}>
+      <Row wrap gap="xs">
+        <ReviewBadge review={line.review} />
+        <KindBadges line={line} month={month} />
+        {line.warnings.includes('over_cap') && <WarningBadge warning="over_cap" />}
+      </Row>
+      {line.disputeReason !== null && (
+        <Banner tone={isDisputed ? 'warning' : 'neutral'} title={t('statements.disputeReason')} message={line.disputeReason} />
+      )}
+      <RouteLine from={line.pickupAddress} to={line.destAddress} />
+      {line.distanceKm !== null && <DeclaredFigures {...line} distanceKm={line.distanceKm} />}
+      {line.reason !== null && <Fact label={t('statements.reason')}>{line.reason}</Fact>}
+      <FactGrid
+        facts={[
+          [t('statements.net'), euros(line.netEur)],
+          [`${t('statements.vat')} ${number(line.vatPercent)} %`, euros(line.vatEur)],
+          [t('statements.tolls'), euros(line.tollsEur)],
+          [t('statements.total'), euros(line.totalEur)],
+        ]}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,115 @@
+import { StatementScope, statementsApi } from '@taxi/domain/api/billing';
+import { addMonths } from '@taxi/domain/billing/month';
+import type { StatementSummary } from '@taxi/domain/billing/statement';
+import { router, useLocalSearchParams } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Download from 'lucide-react-native/icons/download';
+import Lock from 'lucide-react-native/icons/lock';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/use-format';
+import { Badge, Button, Column, EmptyState, IconButton, makeStyles, QueryView, Row, Screen, Text, useLayout } from '@/ui';
+import { useMay, useOrganisationDay, useRefreshAsJobsEnd, useStatement, useStatementSummary } from '../queries';
+import { AccountPicker } from './AccountPicker';
+import { CloseMonth } from './CloseMonth';
+import { DownloadSheet } from './DownloadSheet';
+import { StatementLines } from './StatementLines';
+
+/** The month and the company live in the URL, so that a statement can be linked to. */
+const show = (scope: StatementScope) => router.setParams({ month: scope.month, with: scope.with });
+
+function MonthSwitch({ month, closed }: { month: string; closed: boolean | undefined }) {
+  const { t } = useTranslation('billing');
+  const styles = useStyles();
+  const name = useFormat().month(month);
+  const step = (months: number) => () => show({ month: addMonths(month, months) });
+  return (
+    <Row gap="xs" style={styles.months}>
+      <IconButton icon={ChevronLeft} label={t('statements.previousMonth')} onPress={step(-1)} />
+      <Text variant="heading" level={2} align="center" style={styles.month}>
+        {name.charAt(0).toUpperCase() + name.slice(1)}
+      </Text>
+      <IconButton icon={ChevronRight} label={t('statements.nextMonth')} onPress={step(1)} />
+      {closed !== undefined && (
+        <Badge
+          tone={closed ? 'success' : 'neutral'}
+          icon={closed ? Lock : undefined}
+          label={t(closed ? 'statements.closed' : 'statements.open')}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function StatementsScreen() {
+  const { t } = useTranslation('billing');
+  const format = useFormat();
+  const { isDesk } = useLayout();
+  const thisMonth = useOrganisationDay().today.slice(0, 7);
+  const scope = StatementScope.safeParse({ month: thisMonth, ...useLocalSearchParams() }).data ?? { month: thisMonth };
+  const summaryQuery = useStatementSummary(scope.month);
+  const statementQuery = useStatement(scope);
+  const mayClose = useMay(statementsApi.close);
+  const mayReview = useMay(statementsApi.approveAll);
+  const [isDownloading, setDownloading] = useState(false);
+  useRefreshAsJobsEnd();
+
+  const whole = summaryQuery.data;
+  const hasLines = whole !== undefined && whole.accounts.length > 0;
+  const closeButton = mayClose && hasLines && !whole.closed && scope.month <= thisMonth && (
+    <CloseMonth summary={whole} isOver={scope.month < thisMonth} />
+  );
+  const actions = hasLines && (
+    <>
+      {isDesk && closeButton}
+      <Button
+        variant={mayReview ? 'secondary' : 'primary'}
+        icon={Download}
+        label={t('statements.download')}
+        onPress={() => setDownloading(true)}
+      />
+    </>
+  );
+
+  function content(summary: StatementSummary) {
+    if (!hasLines) {
+      const title = t('statements.emptyTitle', { month: format.month(scope.month) });
+      return <EmptyState icon={ReceiptText} title={title} message={t('statements.emptyMessage')} />;
+    }
+    const picker = (summary.accounts.length > 1 || isDesk) && (
+      <AccountPicker summary={summary} value={scope.with} onChange={(other) => show({ ...scope, with: other })} />
+    );
+    return (
+      <Row grow align="stretch" style={{ gap: 0 }}>
+        {isDesk && picker}
+        <Column grow>
+          <QueryView query={statementQuery}>
+            {(statement) => (
+              <StatementLines key={scope.month + String(scope.with)} scope={scope} statement={statement} header={!isDesk && picker} />
+            )}
+          </QueryView>
+        </Column>
+      </Row>
+    );
+  }
+
+  return (
+    <Screen
+      layout="fill"
+      title={t('statements.title')}
+      actions={actions}
+      toolbar={<MonthSwitch month={scope.month} closed={statementQuery.data?.closed} />}
+      footer={!isDesk && closeButton}
+    >
+      <QueryView query={summaryQuery}>{content}</QueryView>
+      {isDownloading && <DownloadSheet scope={scope} onClose={() => setDownloading(false)} />}
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ colors, gutter, space }) => ({
+  months: { paddingLeft: gutter - space.md, paddingRight: gutter, paddingBottom: space.xs, borderBottomWidth: 1, borderColor: colors.rule },
+  month: { minWidth: 140, flexShrink: 1 },
+}));

@@ -1,0 +1,127 @@
+import { tariffsApi } from '@taxi/domain/api/billing';
+import { quoteAtBand } from '@taxi/domain/billing/fare';
+import { type NewTariff, type Tariff, TariffTerms } from '@taxi/domain/billing/tariff';
+import { useState } from 'react';
+import { type Control, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { api, useLinks } from '@/sync';
+import { Banner, Button, ChoiceField, ConfirmSheet, DateTimeField, Row, Section, Sheet, showSaveError, Text, TextField, toast, useZodForm } from '@/ui';
+import { FareSum } from '../FareSum';
+import { useBillingChange } from '../queries';
+import { useLanguage } from '../use-language';
+import { Holidays, WeekendDays } from './NightDays';
+import { TariffForm, type TariffValues, valuesOf } from './tariff-form';
+
+const EXAMPLE_RIDE = { distanceKm: 60, waitingMin: 0 };
+
+function Example({ control }: { control: Control<TariffValues, unknown, NewTariff> }) {
+  const { t } = useTranslation('billing');
+  const { data: terms } = TariffForm.safeParse(useWatch({ control }));
+  return terms && <FareSum quote={quoteAtBand(terms, 'day', EXAMPLE_RIDE)} totalLabel={t('tariffs.example')} />;
+}
+
+export interface TariffDraft {
+  tariff: NewTariff;
+  /** Set when an existing tariff is edited, whose company and start date then stay. */
+  editing?: string;
+}
+
+interface TariffSheetProps extends TariffDraft {
+  existing: readonly Tariff[];
+  onClose: () => void;
+}
+
+export function TariffSheet({ tariff, editing, existing, onClose }: TariffSheetProps) {
+  const { t } = useTranslation(['billing', 'common']);
+  const links = useLinks().data ?? [];
+  const form = useZodForm(TariffForm, valuesOf(tariff, useLanguage()));
+  const { control } = form;
+  const { isDirty } = useFormState({ control });
+  const [isDiscarding, setDiscarding] = useState(false);
+  const [company, startsOn] = useWatch({ control, name: ['assistanceOrgId', 'startsOn'] });
+  const replaces = existing.some((other) => other.assistanceOrgId === company && other.startsOn === startsOn);
+  const save = useBillingChange((body: NewTariff) => api(tariffsApi.save, { body }));
+
+  const submit = form.handleSubmit(async (values) => {
+    try {
+      await save.mutateAsync(values);
+      toast.success(t('tariffs.saved'));
+      onClose();
+    } catch (error) {
+      showSaveError(form, error);
+    }
+  });
+  const leave = () => (isDirty ? setDiscarding(true) : onClose());
+
+  const companies = [
+    { value: null, label: t('tariffs.default') },
+    ...links.filter((link) => link.active).map((link) => ({ value: link.assistanceOrgId, label: link.assistanceName })),
+  ];
+  const bases = TariffTerms.shape.distanceBasis.options.map((value) => ({ value, label: t(`tariffs.basis.${value}`) }));
+  const amount = (name: `${string}${'Eur' | 'Min' | 'Percent'}` & keyof TariffValues, unit: string, hint?: string) => (
+    <TextField
+      grow
+      {...{ control, name, unit, hint }}
+      label={t(`tariffs.${name}`)}
+      kind={name === 'freeWaitingMin' ? 'integer' : 'decimal'}
+      onSubmitEditing={() => void submit()}
+    />
+  );
+
+  return (
+    <Sheet
+      title={t(editing ? 'tariffs.edit' : 'tariffs.add')}
+      subtitle={editing ?? t('tariffs.subtitle')}
+      onClose={leave}
+      footer={<Button variant="primary" label={t('common:save')} loading={save.isPending} onPress={submit} />}
+    >
+      {!editing && (
+        <>
+          <ChoiceField control={control} name="assistanceOrgId" label={t('tariffs.appliesTo')} options={companies} />
+          <DateTimeField control={control} name="startsOn" mode="date" label={t('tariffs.startsOn')} />
+          {replaces && !save.isPending && <Banner tone="warning" message={t('tariffs.replaces')} />}
+        </>
+      )}
+      <Section title={t('tariffs.prices')}>
+        <Row gap="md" align="flex-start">
+          {amount('startEur', '€')}
+          {amount('minimumEur', '€')}
+        </Row>
+        <Row gap="md" align="flex-start">
+          {amount('dayRateEur', '€/km')}
+          {amount('nightRateEur', '€/km', t('tariffs.nightRateHint'))}
+        </Row>
+        <ChoiceField control={control} name="distanceBasis" label={t('tariffs.distanceBasis')} options={bases} />
+        <Row gap="md" align="flex-start">
+          {amount('waitingRateEur', '€/h')}
+          {amount('freeWaitingMin', 'min')}
+        </Row>
+        <Row gap="md" align="flex-end">
+          {amount('noShowFeeEur', '€')}
+          {amount('vatPercent', '%')}
+        </Row>
+        <Example control={control} />
+      </Section>
+      <Section title={t('tariffs.nightTimes')} description={t('tariffs.nightTimesHint')}>
+        <Row gap="md" align="flex-start">
+          <DateTimeField grow control={control} name="nightFrom" mode="time" label={t('tariffs.nightFrom')} />
+          <DateTimeField grow control={control} name="nightTo" mode="time" label={t('tariffs.nightTo')} />
+        </Row>
+        <WeekendDays control={control} />
+        <Holidays control={control} />
+      </Section>
+      <Text variant="small" color="textMuted">
+        {t('tariffs.keeps')}
+      </Text>
+      <ConfirmSheet
+        destructive
+        open={isDiscarding}
+        title={t('tariffs.discardTitle')}
+        message={t('tariffs.discardMessage')}
+        confirmLabel={t('tariffs.discard')}
+        onConfirm={onClose}
+        onClose={() => setDiscarding(false)}
+      />
+    </Sheet>
+  );
+}

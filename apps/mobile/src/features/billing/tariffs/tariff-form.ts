@@ -1,0 +1,53 @@
+import { NewTariff, type TariffTerms } from '@taxi/domain/billing/tariff';
+import { usualVatPercent } from '@taxi/domain/billing/vat';
+import type { Language } from '@taxi/domain/common/fields';
+import type { z } from 'zod';
+import { typedNumber } from '../typed-number';
+
+const { shape } = NewTariff;
+
+export const TariffForm = NewTariff.extend({
+  assistanceOrgId: shape.assistanceOrgId.unwrap(),
+  startEur: typedNumber(shape.startEur, 0),
+  minimumEur: typedNumber(shape.minimumEur, 0),
+  dayRateEur: typedNumber(shape.dayRateEur),
+  nightRateEur: typedNumber(shape.nightRateEur.optional()),
+  waitingRateEur: typedNumber(shape.waitingRateEur, 0),
+  freeWaitingMin: typedNumber(shape.freeWaitingMin, 0),
+  noShowFeeEur: typedNumber(shape.noShowFeeEur, 0),
+  vatPercent: typedNumber(shape.vatPercent),
+}).transform((tariff): NewTariff => ({ ...tariff, nightRateEur: tariff.nightRateEur ?? tariff.dayRateEur }));
+
+export type TariffValues = z.input<typeof TariffForm>;
+
+export const blankTerms = (timeZone: string): TariffTerms => ({
+  startEur: 0,
+  minimumEur: 0,
+  dayRateEur: 0,
+  nightRateEur: 0,
+  distanceBasis: 'one_way',
+  waitingRateEur: 0,
+  freeWaitingMin: 0,
+  nightFrom: '22:00',
+  nightTo: '06:00',
+  weekendDays: [6, 7],
+  holidays: [],
+  noShowFeeEur: 0,
+  vatPercent: usualVatPercent(timeZone),
+});
+
+export function valuesOf(tariff: NewTariff, language: Language): TariffValues {
+  const typed = (text: string) => (language === 'es' ? text.replace('.', ',') : text);
+  const price = (value: number) => (value === 0 ? '' : typed(value.toFixed(4).replace(/0{1,2}$/, '')));
+  return {
+    ...tariff,
+    startEur: price(tariff.startEur),
+    minimumEur: price(tariff.minimumEur),
+    dayRateEur: price(tariff.dayRateEur),
+    nightRateEur: tariff.nightRateEur === tariff.dayRateEur ? '' : price(tariff.nightRateEur) || '0',
+    waitingRateEur: price(tariff.waitingRateEur),
+    freeWaitingMin: String(tariff.freeWaitingMin || ''),
+    noShowFeeEur: price(tariff.noShowFeeEur),
+    vatPercent: typed(String(tariff.vatPercent)),
+  };
+}

@@ -1,0 +1,41 @@
+import type { Review, StatementLine } from '@taxi/domain/billing/statement';
+import type { Instant } from '@taxi/domain/common/time';
+import { asColumns } from '../../db/columns';
+import type { Transaction } from '../../db/database';
+import type { Tables } from '../../db/tables';
+import { inBatches } from '../../runtime/batches';
+
+export type Verdict = Pick<Review, 'state' | 'reason'> & { reviewedBy: string; reviewedAt: Instant };
+
+const SAVE = `insert into statement_reviews as old
+  select * from json_populate_recordset(null::statement_reviews, $1)
+  on conflict (job_id, entry_id) do update
+  set (state, reason, fare_eur, tolls_eur, reviewed_by, reviewed_at) =
+    (excluded.state, excluded.reason, excluded.fare_eur, excluded.tolls_eur, excluded.reviewed_by, excluded.reviewed_at)
+  where $2 or (old.fare_eur, old.tolls_eur) <> (excluded.fare_eur, excluded.tolls_eur)
+  returning 1`;
+
+/** Answers how many lines took the verdict. Without `overrule`, one that a colleague just reviewed keeps theirs. */
+export async function saveReviews(
+  tx: Transaction,
+  lines: readonly StatementLine[],
+  verdict: Verdict,
+  { overrule }: { overrule: boolean },
+): Promise<number> {
+  let saved = 0;
+  for await (const batch of inBatches(lines)) {
+    const rows = batch.map(({ id, jobId, fareEur, tollsEur }) => {
+      const row: Tables['statementReviews'] = { jobId, entryId: id, fareEur, tollsEur, ...verdict };
+      return asColumns(row, { keepNulls: false });
+    });
+    saved += (await tx.prepared(SAVE, [JSON.stringify(rows), overrule])).length;
+  }
+  return saved;
+}
+
+export const settleDispute = ({ sql }: Transaction, { id, jobId }: Pick<StatementLine, 'id' | 'jobId'>) =>
+  sql
+    .updateTable('statementReviews')
+    .set({ state: 'settled' })
+    .where((review) => review.and({ jobId, entryId: id, state: 'disputed' }))
+    .execute();

@@ -1,0 +1,82 @@
+import { Readable } from 'node:stream';
+import { EXPORT_TYPES, type ExportFormat, type StatementScope, statementsApi } from '@taxi/domain/api/billing';
+import { isFirstCharge } from '@taxi/domain/billing/ledger';
+import { monthAt } from '@taxi/domain/billing/month';
+import type { Statement } from '@taxi/domain/billing/statement';
+import type { Language } from '@taxi/domain/common/fields';
+import { found, Refusal } from '@taxi/domain/common/refusals';
+import type { Actor } from '@taxi/domain/orgs/access';
+import type { Context } from '../../context';
+import { bulkWrite } from '../../db/bulk-write';
+import type { Call } from '../../http/api';
+import { languageOf, sendFile } from '../route-sheet/files';
+import { sheetJobs } from '../route-sheet/queries';
+import { announce } from './announce';
+import { closeMonth } from './closing';
+import { statementCsv } from './exports/csv';
+import { statementJson } from './exports/json';
+import { statementPdf } from './exports/pdf';
+import { WORDS } from './exports/words';
+import { statementXlsx } from './exports/xlsx';
+import { saveReviews, type Verdict } from './reviews';
+import { readStatement, requireRevision, withoutLines } from './statements';
+
+export function registerStatementRoutes({ api, db, bus, idempotently, organisations }: Context): void {
+  const read = (actor: Actor, scope: StatementScope) => readStatement(db, { actor, counterpart: scope.with }, scope.month);
+  const announceTo = (orgId: string, { accounts }: Pick<Statement, 'accounts'>) =>
+    announce(bus, [orgId, ...accounts.flatMap((account) => [account.providerOrgId, account.assistanceOrgId])]);
+
+  function exported(statement: Statement, format: ExportFormat, language: Language, withSheets: boolean) {
+    if (format === 'csv') return statementCsv(statement, language);
+    if (format === 'xlsx') return statementXlsx(statement, language);
+    const billed = statement.lines.filter((line) => withSheets && (isFirstCharge(line) || line.kind === 'correction'));
+    return statementPdf(statement, sheetJobs(db, [...new Set(billed.map(({ jobId }) => jobId))]), language);
+  }
+
+  api.handle(statementsApi.get, async (call) => {
+    const { format, month, sheets } = call.query;
+    const statement = await read(call.actor, call.query);
+    if (format === 'json') return Readable.from(statementJson(statement), { objectMode: false });
+
+    const language = await languageOf(db, call);
+    const [only, another] = statement.accounts;
+    const parties = only && !another ? [only.providerName, only.customerName] : [];
+    const file = { name: [WORDS[language].fileName, month, ...parties], extension: format, type: EXPORT_TYPES[format] };
+    return sendFile(call.reply, file, exported(statement, format, language, sheets === 'true'));
+  });
+
+  api.handle(statementsApi.summary, async ({ actor, query }) => withoutLines(await read(actor, query)));
+
+  /** The month is read before the transaction, which would otherwise hold the embedded database for that long. */
+  function reviewAll(call: Call<typeof statementsApi.approveAll>, verdict: Pick<Verdict, 'state' | 'reason'>) {
+    const { request, caller, actor, body, now } = call;
+    return idempotently<number, { lines: number }>(request, caller.id, {
+      async run(receipt) {
+        const statement = await read(actor, body);
+        requireRevision(statement.revision, body.revision);
+        const pending = statement.lines.filter((line) => line.review === 'pending');
+        const lines = await db.transaction(async (tx) => {
+          const saved = await saveReviews(tx, pending, { ...verdict, reviewedBy: actor.id, reviewedAt: now }, { overrule: false });
+          if (receipt) await bulkWrite(tx, [receipt(saved)]);
+          return saved;
+        });
+        announceTo(actor.orgId, statement);
+        return { lines };
+      },
+      replay: (lines) => ({ lines }),
+    });
+  }
+
+  api.handle(statementsApi.approveAll, (call) => reviewAll(call, { state: 'approved', reason: null }));
+  api.handle(statementsApi.disputeAll, (call) => reviewAll(call, { state: 'disputed', reason: call.body.reason }));
+
+  // Closing a closed month changes nothing, so a repeat needs no stored outcome.
+  api.handle(statementsApi.close, async ({ actor, body, now }) => {
+    const { timeZone } = found(await organisations.get(actor.orgId));
+    if (body.month > monthAt(now, timeZone)) throw new Refusal('month_in_future');
+    await closeMonth(db, { ...body, providerOrgId: actor.orgId, now });
+    const summary = withoutLines(await read(actor, body));
+    announceTo(actor.orgId, summary);
+    return summary;
+  });
+}
