@@ -11,11 +11,6 @@ export interface Measures {
   waitingMin: number;
 }
 
-export interface Ride extends Measures {
-  boardedAt: Instant;
-  timeZone: string;
-}
-
 /** A fare with the parts that add up to it. */
 export interface FareQuote {
   terms: TariffTerms;
@@ -41,11 +36,7 @@ export function bandAt(terms: TariffTerms, at: Instant, timeZone: string): Band 
   return isNight(terms, time) ? 'night' : 'day';
 }
 
-export function quoteFare(
-  terms: TariffTerms,
-  { distanceKm, waitingMin, boardedAt, timeZone }: Ride,
-): FareQuote {
-  const band = bandAt(terms, boardedAt, timeZone);
+export function quoteAtBand(terms: TariffTerms, band: Band, { distanceKm, waitingMin }: Measures): FareQuote {
   const rateEur = band === 'day' ? terms.dayRateEur : terms.nightRateEur;
   const metres = Math.round(distanceKm * 1000) * (terms.distanceBasis === 'out_and_back' ? 2 : 1);
   const chargedWaitingMin = Math.max(0, waitingMin - terms.freeWaitingMin);
@@ -72,6 +63,6 @@ export function quoteFare(
 export type PricedJob = Pick<Job, 'tariff' | 'boardedAt' | 'timeZone'>;
 
 /** Null for a job without a tariff, and until the passenger boards. */
-export function quoteJob({ tariff, boardedAt, timeZone }: PricedJob, { distanceKm, waitingMin }: Measures) {
-  return tariff && boardedAt ? quoteFare(tariff, { distanceKm, waitingMin, boardedAt, timeZone }) : null;
+export function quoteJob({ tariff, boardedAt, timeZone }: PricedJob, measures: Measures): FareQuote | null {
+  return tariff && boardedAt ? quoteAtBand(tariff, bandAt(tariff, boardedAt, timeZone), measures) : null;
 }

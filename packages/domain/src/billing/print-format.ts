@@ -6,9 +6,13 @@ function formatsFor(locale: string) {
   const euros = new Intl.NumberFormat(locale, euro);
   const rate = new Intl.NumberFormat(locale, { ...euro, minimumFractionDigits: 2, maximumFractionDigits: 4 });
   const number = new Intl.NumberFormat(locale, { maximumFractionDigits: 3 });
+  const amount = new Intl.NumberFormat(locale, { minimumFractionDigits: 2 });
+  const month = new Intl.DateTimeFormat(locale, { month: 'long', year: 'numeric', timeZone: 'UTC' });
   return {
-    euros: (amount: number) => euros.format(amount),
-    rate: (amount: number) => rate.format(amount),
+    euros: (value: number) => euros.format(value),
+    amount: (value: number) => amount.format(value),
+    month: (yearAndMonth: string) => month.format(new Date(`${yearAndMonth}-01`)),
+    rate: (value: number) => rate.format(value),
     number: (value: number) => number.format(value),
     km: (value: number) => `${number.format(value)} km`,
   };

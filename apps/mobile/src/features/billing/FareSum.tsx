@@ -3,7 +3,7 @@ import { describeFare } from '@taxi/domain/billing/fare-text';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { Column, Divider, makeStyles, Row, Text } from '@/ui';
-import { useLanguage } from './use-language';
+import { useLanguage } from '@/i18n/use-language';
 
 /** How the tariff arrives at a fare, part by part. */
 export function FareSum({ quote, totalLabel }: { quote: FareQuote; totalLabel?: string }) {

@@ -1,4 +1,10 @@
-import { type OverviewQuery, overviewApi, type StatementScope, statementsApi, tariffsApi } from '@taxi/domain/api/billing';
+import {
+  type OverviewQuery,
+  overviewApi,
+  type StatementScope,
+  statementsApi,
+  tariffsApi,
+} from '@taxi/domain/api/billing';
 import type { Endpoint } from '@taxi/domain/api/endpoint';
 import { MINUTE, SECOND, wallClock } from '@taxi/domain/common/time';
 import { isFinal } from '@taxi/domain/jobs/status';
@@ -22,7 +28,8 @@ export const useTariffs = () =>
 export const useStatementSummary = (month: string) =>
   useQuery({
     queryKey: [BILLING, 'summary', month],
-    queryFn: ({ signal }) => api(statementsApi.summary, { query: { month } }, { signal, timeoutMs: SLOW_ANSWER_MS }),
+    queryFn: ({ signal }) =>
+      api(statementsApi.summary, { query: { month } }, { signal, timeoutMs: SLOW_ANSWER_MS }),
   });
 
 export const useStatement = (query: StatementScope) =>

@@ -5,7 +5,7 @@ import { renderRouteSheets } from '@taxi/domain/route-sheet/html';
 import type { SheetJob } from '@taxi/domain/route-sheet/template';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '@/features/billing/use-language';
+import { useLanguage } from '@/i18n/use-language';
 import { pageToPdf, printPage } from '@/platform/print';
 import { shareFile } from '@/platform/share';
 import { api, ApiError, apiFile, hasCode, useOnline } from '@/sync';

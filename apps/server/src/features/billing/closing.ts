@@ -12,7 +12,10 @@ import { createRevision } from './summary';
 
 const FIRST_MONTH = '1970-01';
 
-export const entryRow = (entry: Entry, { providerOrgId, assistanceOrgId }: BilledJob): Tables['statementEntries'] => ({
+export const entryRow = (
+  entry: Entry,
+  { providerOrgId, assistanceOrgId }: BilledJob,
+): Tables['statementEntries'] => ({
   ...entry,
   providerOrgId,
   assistanceOrgId,
@@ -32,7 +35,8 @@ export interface Closing {
  */
 export async function closeMonth(db: Database, closing: Closing): Promise<void> {
   const { providerOrgId, month, now } = closing;
-  const lastClosed = async (executor: Executor) => (await loadClosedMonths(executor, providerOrgId)).get(providerOrgId);
+  const lastClosed = async (executor: Executor) =>
+    (await loadClosedMonths(executor, providerOrgId)).get(providerOrgId);
   const before = await lastClosed(db);
   if (before !== undefined && before >= month) return;
 

@@ -2,7 +2,7 @@ import type { Entry } from '@taxi/domain/billing/ledger';
 import { addMonths, type Month } from '@taxi/domain/billing/month';
 import type { BilledJob, Review } from '@taxi/domain/billing/statement';
 import { DAY, toInstant } from '@taxi/domain/common/time';
-import { COMPLETION_EDIT_MS } from '@taxi/domain/jobs/actions';
+import { COMPLETION_EDIT_WINDOW_MS } from '@taxi/domain/jobs/actions';
 import { sql } from 'kysely';
 import { snakeCase } from '../../db/columns';
 import type { Executor, Transaction } from '../../db/database';
@@ -26,7 +26,12 @@ export const BILLED_AT = sql`coalesce(completions.dropoff_at, jobs.status_at)`;
  * Every job that may have an entry in these months, roughly in order of time: those with a stored one,
  * those dated in an open month, and those that changed since the provider last closed. The ledger decides.
  */
-export async function findCandidates(executor: Executor, scope: Scope, { from, to }: MonthRange, limit: number) {
+export async function findCandidates(
+  executor: Executor,
+  scope: Scope,
+  { from, to }: MonthRange,
+  limit: number,
+) {
   const start = toInstant(Date.parse(`${from}-01`) - SLACK_MS);
   const end = toInstant(Date.parse(`${addMonths(to, 1)}-01`) + SLACK_MS);
   const { rows } = await sql<{ ids: string | null }>`
@@ -45,10 +50,12 @@ export async function findCandidates(executor: Executor, scope: Scope, { from, t
       where ${inScope('jobs', scope)} and ${IS_BILLED}
         and closed_through >= ${addMonths(from, -1)} and closed_through < ${to}
         and jobs.updated_at >= closed_months.closed_at - ${interval(SLACK_MS)}
-        and jobs.closed_at >= closed_months.closed_at - ${interval(COMPLETION_EDIT_MS + SLACK_MS)}
+        and jobs.closed_at >= closed_months.closed_at - ${interval(COMPLETION_EDIT_WINDOW_MS + SLACK_MS)}
     )
     select string_agg(id::text, ',') as ids
-    from (select id from candidates group by id order by min(at) limit ${limit}) as ordered`.execute(executor.sql);
+    from (select id from candidates group by id order by min(at) limit ${limit}) as ordered`.execute(
+    executor.sql,
+  );
   return rows[0]?.ids?.split(',') ?? [];
 }
 
@@ -99,7 +106,8 @@ const SELECT_LEDGERS = `select ${columns('jobs', JOB_FIELDS)},
   (select closed_through from closed_months where provider_org_id = jobs.provider_org_id) as "closedThrough"
   from unnest($1::uuid[]) as wanted (id), lateral (select * from jobs where id = wanted.id offset 0) as jobs`;
 
-type Row = BilledJob & Pick<Ledger, 'closedThrough'> & { [List in 'stored' | 'reviews']: Ledger[List] | null };
+type Row = BilledJob &
+  Pick<Ledger, 'closedThrough'> & { [List in 'stored' | 'reviews']: Ledger[List] | null };
 
 export async function loadLedgers(executor: Executor, jobIds: string[]): Promise<Ledger[]> {
   const rows = await executor.prepared<Row>(SELECT_LEDGERS, [jobIds]);

@@ -25,7 +25,8 @@ async function findEntry(executor: Executor, actor: Actor, id: string) {
 
 export function registerLineRoutes({ api, db, bus }: Context): void {
   const visibility = {
-    isVisible: async (actor: Actor, id: string) => EntryId.safeParse(id).success && Boolean(await findEntry(db, actor, id)),
+    isVisible: async (actor: Actor, id: string) =>
+      EntryId.safeParse(id).success && Boolean(await findEntry(db, actor, id)),
   };
 
   async function review(
@@ -36,12 +37,21 @@ export function registerLineRoutes({ api, db, bus }: Context): void {
     const { ledger, entry } = found(await findEntry(tx, actor, params.id));
     if (seen && !hasSameAmounts(seen, entry)) throw new Refusal('statement_changed');
     const line = lineIn(ledger, entry);
-    await saveReviews(tx, [line], { state, reason, reviewedBy: actor.id, reviewedAt: now }, { overrule: true });
+    await saveReviews(
+      tx,
+      [line],
+      { state, reason, reviewedBy: actor.id, reviewedAt: now },
+      { overrule: true },
+    );
     tx.afterCommit(() => announce(bus, [line.providerOrgId, line.assistanceOrgId]));
     return { ...line, review: state, disputeReason: reason };
   }
 
-  api.write(statementsApi.approve, (call) => review(call, call.body.seen, { state: 'approved', reason: null }), visibility);
+  api.write(
+    statementsApi.approve,
+    (call) => review(call, call.body.seen, { state: 'approved', reason: null }),
+    visibility,
+  );
   api.write(
     statementsApi.dispute,
     (call) => review(call, call.body.seen, { state: 'disputed', reason: call.body.reason }),

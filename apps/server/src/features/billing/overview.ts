@@ -1,5 +1,11 @@
 import type { OverviewQuery } from '@taxi/domain/api/billing';
-import { type Figures, IMMEDIATE_WITHIN_MIN, NO_FIGURES, type Overview, overviewDays } from '@taxi/domain/billing/overview';
+import {
+  type Figures,
+  IMMEDIATE_WITHIN_MIN,
+  NO_FIGURES,
+  type Overview,
+  overviewDays,
+} from '@taxi/domain/billing/overview';
 import { addMs, DAY } from '@taxi/domain/common/time';
 import { Refusal } from '@taxi/domain/common/refusals';
 import type { Actor } from '@taxi/domain/orgs/access';
@@ -8,9 +14,15 @@ import type { Executor } from '../../db/database';
 import { BILLED_AT, IS_BILLED } from './ledger-queries';
 import { inScope, partyColumns } from './scope';
 
-type Row = Figures & { level: 'total' | 'day' | 'group'; day: string; id: string | null; name: string | null };
+type Row = Figures & {
+  level: 'total' | 'day' | 'group';
+  day: string;
+  id: string | null;
+  name: string | null;
+};
 
-const secondsUntil = (column: string) => sql`greatest(0, date_part('epoch', ${sql.id('jobs', column)} - jobs.created_at))`;
+const secondsUntil = (column: string) =>
+  sql`greatest(0, date_part('epoch', ${sql.id('jobs', column)} - jobs.created_at))`;
 
 /** Answers count on the day of the request and money on the day of the drop-off, by the provider's clock. */
 function selectFigures(actor: Actor, { from, to, by, driverId, with: counterpart }: OverviewQuery) {
@@ -55,7 +67,11 @@ function selectFigures(actor: Actor, { from, to, by, driverId, with: counterpart
 
 const figuresOf = ({ level: _level, day: _day, id: _id, name: _name, ...figures }: Row): Figures => figures;
 
-export async function readOverview(executor: Executor, actor: Actor, query: OverviewQuery): Promise<Overview> {
+export async function readOverview(
+  executor: Executor,
+  actor: Actor,
+  query: OverviewQuery,
+): Promise<Overview> {
   const asksForDrivers = query.by === 'driver' || query.driverId !== undefined;
   if (asksForDrivers && actor.role === 'operator') throw new Refusal('forbidden');
   const days = overviewDays(query);

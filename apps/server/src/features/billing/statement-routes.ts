@@ -1,5 +1,10 @@
 import { Readable } from 'node:stream';
-import { EXPORT_TYPES, type ExportFormat, type StatementScope, statementsApi } from '@taxi/domain/api/billing';
+import {
+  EXPORT_TYPES,
+  type ExportFormat,
+  type StatementScope,
+  statementsApi,
+} from '@taxi/domain/api/billing';
 import { isFirstCharge } from '@taxi/domain/billing/ledger';
 import { monthAt } from '@taxi/domain/billing/month';
 import type { Statement } from '@taxi/domain/billing/statement';
@@ -22,14 +27,20 @@ import { saveReviews, type Verdict } from './reviews';
 import { readStatement, requireRevision, withoutLines } from './statements';
 
 export function registerStatementRoutes({ api, db, bus, idempotently, organisations }: Context): void {
-  const read = (actor: Actor, scope: StatementScope) => readStatement(db, { actor, counterpart: scope.with }, scope.month);
+  const read = (actor: Actor, scope: StatementScope) =>
+    readStatement(db, { actor, counterpart: scope.with }, scope.month);
   const announceTo = (orgId: string, { accounts }: Pick<Statement, 'accounts'>) =>
-    announce(bus, [orgId, ...accounts.flatMap((account) => [account.providerOrgId, account.assistanceOrgId])]);
+    announce(bus, [
+      orgId,
+      ...accounts.flatMap((account) => [account.providerOrgId, account.assistanceOrgId]),
+    ]);
 
   function exported(statement: Statement, format: ExportFormat, language: Language, withSheets: boolean) {
     if (format === 'csv') return statementCsv(statement, language);
     if (format === 'xlsx') return statementXlsx(statement, language);
-    const billed = statement.lines.filter((line) => withSheets && (isFirstCharge(line) || line.kind === 'correction'));
+    const billed = statement.lines.filter(
+      (line) => withSheets && (isFirstCharge(line) || line.kind === 'correction'),
+    );
     return statementPdf(statement, sheetJobs(db, [...new Set(billed.map(({ jobId }) => jobId))]), language);
   }
 
@@ -41,14 +52,21 @@ export function registerStatementRoutes({ api, db, bus, idempotently, organisati
     const language = await languageOf(db, call);
     const [only, another] = statement.accounts;
     const parties = only && !another ? [only.providerName, only.customerName] : [];
-    const file = { name: [WORDS[language].fileName, month, ...parties], extension: format, type: EXPORT_TYPES[format] };
+    const file = {
+      name: [WORDS[language].fileName, month, ...parties],
+      extension: format,
+      type: EXPORT_TYPES[format],
+    };
     return sendFile(call.reply, file, exported(statement, format, language, sheets === 'true'));
   });
 
   api.handle(statementsApi.summary, async ({ actor, query }) => withoutLines(await read(actor, query)));
 
   /** The month is read before the transaction, which would otherwise hold the embedded database for that long. */
-  function reviewAll(call: Call<typeof statementsApi.approveAll>, verdict: Pick<Verdict, 'state' | 'reason'>) {
+  function reviewAll(
+    call: Call<typeof statementsApi.approveAll>,
+    verdict: Pick<Verdict, 'state' | 'reason'>,
+  ) {
     const { request, caller, actor, body, now } = call;
     return idempotently<number, { lines: number }>(request, caller.id, {
       async run(receipt) {
@@ -56,7 +74,12 @@ export function registerStatementRoutes({ api, db, bus, idempotently, organisati
         requireRevision(statement.revision, body.revision);
         const pending = statement.lines.filter((line) => line.review === 'pending');
         const lines = await db.transaction(async (tx) => {
-          const saved = await saveReviews(tx, pending, { ...verdict, reviewedBy: actor.id, reviewedAt: now }, { overrule: false });
+          const saved = await saveReviews(
+            tx,
+            pending,
+            { ...verdict, reviewedBy: actor.id, reviewedAt: now },
+            { overrule: false },
+          );
           if (receipt) await bulkWrite(tx, [receipt(saved)]);
           return saved;
         });
@@ -68,7 +91,9 @@ export function registerStatementRoutes({ api, db, bus, idempotently, organisati
   }
 
   api.handle(statementsApi.approveAll, (call) => reviewAll(call, { state: 'approved', reason: null }));
-  api.handle(statementsApi.disputeAll, (call) => reviewAll(call, { state: 'disputed', reason: call.body.reason }));
+  api.handle(statementsApi.disputeAll, (call) =>
+    reviewAll(call, { state: 'disputed', reason: call.body.reason }),
+  );
 
   // Closing a closed month changes nothing, so a repeat needs no stored outcome.
   api.handle(statementsApi.close, async ({ actor, body, now }) => {

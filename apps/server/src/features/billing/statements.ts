@@ -5,7 +5,13 @@ import { lineOf, type Statement, type StatementLine } from '@taxi/domain/billing
 import { Refusal } from '@taxi/domain/common/refusals';
 import type { Executor } from '../../db/database';
 import { inBatches } from '../../runtime/batches';
-import { findCandidates, type Ledger, loadClosedMonths, loadLedgers, type MonthRange } from './ledger-queries';
+import {
+  findCandidates,
+  type Ledger,
+  loadClosedMonths,
+  loadLedgers,
+  type MonthRange,
+} from './ledger-queries';
 import type { Scope } from './scope';
 import { createSummariser } from './summary';
 
@@ -46,8 +52,10 @@ export async function forEachEntry(
 const compare = (a: string, b: string) => (a < b ? -1 : Number(a > b));
 
 /** A job's charge comes before its adjustments, and each in the order made. */
-const placeOf = ({ jobId, kind, id }: StatementLine) => `${jobId}${Number(kind === 'adjustment')}${id.padStart(44)}`;
-const inOrder = (a: StatementLine, b: StatementLine) => compare(a.at, b.at) || compare(placeOf(a), placeOf(b));
+const placeOf = ({ jobId, kind, id }: StatementLine) =>
+  `${jobId}${Number(kind === 'adjustment')}${id.padStart(44)}`;
+const inOrder = (a: StatementLine, b: StatementLine) =>
+  compare(a.at, b.at) || compare(placeOf(a), placeOf(b));
 
 export async function readStatement(executor: Executor, scope: Scope, month: Month): Promise<Statement> {
   // Read first, so that a month shown as closed always has its frozen lines.

@@ -1,11 +1,19 @@
 import { crc32 } from 'node:zlib';
 import type { Entry } from '@taxi/domain/billing/ledger';
 import type { Month } from '@taxi/domain/billing/month';
-import { type Account, type BilledJob, type StatementLine, type StatementSummary, totalsOf } from '@taxi/domain/billing/statement';
+import {
+  type Account,
+  type BilledJob,
+  type StatementLine,
+  type StatementSummary,
+  totalsOf,
+} from '@taxi/domain/billing/statement';
 import type { Scope } from './scope';
 
-export const accountKey = ({ providerOrgId, assistanceOrgId }: Pick<Account, 'providerOrgId' | 'assistanceOrgId'>) =>
-  `${providerOrgId} ${assistanceOrgId}`;
+export const accountKey = ({
+  providerOrgId,
+  assistanceOrgId,
+}: Pick<Account, 'providerOrgId' | 'assistanceOrgId'>) => `${providerOrgId} ${assistanceOrgId}`;
 
 /** A checksum of entries that does not depend on the order in which they are added. */
 export function createRevision() {
@@ -53,7 +61,9 @@ export function createSummariser(month: Month, closedThrough: Map<string, Month>
     },
 
     finish({ actor, counterpart }: Scope): StatementSummary {
-      const accounts = [...groups.values()].map(accountOf).sort((a, b) => b.totals.totalEur - a.totals.totalEur || accountKey(a).localeCompare(accountKey(b)));
+      const accounts = [...groups.values()]
+        .map(accountOf)
+        .sort((a, b) => b.totals.totalEur - a.totals.totalEur || accountKey(a).localeCompare(accountKey(b)));
       const closed =
         accounts.length > 0
           ? accounts.every((account) => account.closed)

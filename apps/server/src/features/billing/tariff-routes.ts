@@ -31,7 +31,11 @@ function visibleTariffs(executor: Executor, { role, orgId }: Actor, now: Instant
 
 export function registerTariffRoutes({ api, db, bus, clock }: Context): void {
   async function announceToLinked(tx: Transaction, providerOrgId: string) {
-    const links = await tx.sql.selectFrom('providerLinks').select('assistanceOrgId').where('providerOrgId', '=', providerOrgId).execute();
+    const links = await tx.sql
+      .selectFrom('providerLinks')
+      .select('assistanceOrgId')
+      .where('providerOrgId', '=', providerOrgId)
+      .execute();
     tx.afterCommit(() => announce(bus, [providerOrgId, ...links.map((link) => link.assistanceOrgId)]));
   }
 
@@ -41,7 +45,8 @@ export function registerTariffRoutes({ api, db, bus, clock }: Context): void {
   });
 
   api.write(tariffsApi.save, async ({ tx, actor: { orgId }, body }) => {
-    if (body.assistanceOrgId && !(await isLinked(tx, body.assistanceOrgId, orgId))) throw new Refusal('not_linked');
+    if (body.assistanceOrgId && !(await isLinked(tx, body.assistanceOrgId, orgId)))
+      throw new Refusal('not_linked');
     const tariff = await saveTariff(tx, orgId, body);
     const kept = await tx.sql.selectFrom('tariffs').select('id').where('providerOrgId', '=', orgId).execute();
     if (kept.length > MAX_TARIFFS) throw new Refusal('limit_reached');
@@ -58,7 +63,8 @@ export function registerTariffRoutes({ api, db, bus, clock }: Context): void {
     },
     {
       isVisible: async (actor, id) =>
-        Id.safeParse(id).success && Boolean(await visibleTariffs(db, actor, clock.now()).where('id', '=', id).executeTakeFirst()),
+        Id.safeParse(id).success &&
+        Boolean(await visibleTariffs(db, actor, clock.now()).where('id', '=', id).executeTakeFirst()),
     },
   );
 }

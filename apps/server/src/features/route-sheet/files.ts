@@ -10,13 +10,25 @@ export async function languageOf(
   { query, caller }: { query: { language?: Language }; caller: Caller },
 ): Promise<Language> {
   if (query.language) return query.language;
-  const user = await sql.selectFrom('users').select('language').where('id', '=', caller.id).executeTakeFirst();
+  const user = await sql
+    .selectFrom('users')
+    .select('language')
+    .where('id', '=', caller.id)
+    .executeTakeFirst();
   return user?.language ?? 'en';
 }
 
 /** Names hold users' text, of which only plain letters and digits reach the header. */
 const fileNameOf = (parts: string[]) =>
-  (parts.join(' ').normalize('NFD').replace(/\p{M}/gu, '').match(/[A-Za-z\d]+/g) ?? []).join('-').slice(0, 100);
+  (
+    parts
+      .join(' ')
+      .normalize('NFD')
+      .replace(/\p{M}/gu, '')
+      .match(/[A-Za-z\d]+/g) ?? []
+  )
+    .join('-')
+    .slice(0, 100);
 
 export function sendFile(
   reply: FastifyReply,

@@ -20,7 +20,7 @@ async function* sheetsHtml(jobs: Jobs, language: Language) {
   yield DOCUMENT_END;
 }
 
-export function registerRouteSheets({ api, db, organisations }: Context): void {
+export function registerRouteSheet({ api, db, organisations }: Context): void {
   async function send(call: Omit<Call<typeof routeSheetsApi.ofJob>, 'params'>, jobs: Jobs, subject: string) {
     const language = await languageOf(db, call);
     const name = [SHEET_WORDS[language].title, subject];
@@ -33,7 +33,8 @@ export function registerRouteSheets({ api, db, organisations }: Context): void {
 
   api.handle(routeSheetsApi.ofJob, async (call) => {
     const job = await loadJobDetail(db, call.actor, call.params.id);
-    if (!hasRouteSheet(job)) throw new Refusal('illegal_transition', { detail: 'A job has a route sheet once it is assigned.' });
+    if (!hasRouteSheet(job))
+      throw new Refusal('illegal_transition', { detail: 'A job has a route sheet once it is assigned.' });
     return send(call, [job], job.caseRef);
   });
 

@@ -75,7 +75,8 @@ export interface Letterhead {
 export function letterhead(pdf: Pdf, { title, subtitle, label, value }: Letterhead): number {
   pdf.addPage().rect(PAGE.left, PAGE.top, MARK_SIZE, MARK_SIZE).fill(INK.text);
   const square = MARK_SIZE / 3;
-  for (const [column, row] of CHEQUER) pdf.rect(PAGE.left + column * square, PAGE.top + row * square, square, square);
+  for (const [column, row] of CHEQUER)
+    pdf.rect(PAGE.left + column * square, PAGE.top + row * square, square, square);
   pdf.fill(INK.accent);
 
   const left = { x: PAGE.left + MARK_SIZE + 11, width: 240 };

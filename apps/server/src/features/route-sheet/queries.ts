@@ -25,7 +25,11 @@ export function sheetJobs(executor: Executor, ids: string[]): AsyncIterable<Shee
 }
 
 /** The provider's jobs of that day that have a driver and were not called off for nothing. */
-export async function jobsOfDay({ sql }: Executor, { id, timeZone }: Organisation, day: string): Promise<string[]> {
+export async function jobsOfDay(
+  { sql }: Executor,
+  { id, timeZone }: Organisation,
+  day: string,
+): Promise<string[]> {
   const jobs = await sql
     .selectFrom('jobs')
     .select('id')

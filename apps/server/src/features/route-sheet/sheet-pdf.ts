@@ -1,8 +1,24 @@
 import type { Language } from '@taxi/domain/common/fields';
 import { SIGNATURE_BOX } from '@taxi/domain/jobs/inputs';
 import { INK } from '@taxi/domain/route-sheet/look';
-import { type RouteSheet, routeSheetOf, type SheetField, type SheetJob } from '@taxi/domain/route-sheet/template';
-import { type Box, footer, fullWidth, heightOf, letterhead, PAGE, type Pdf, roomFor, rule, write } from './pdf-document';
+import {
+  type RouteSheet,
+  routeSheetOf,
+  type SheetField,
+  type SheetJob,
+} from '@taxi/domain/route-sheet/template';
+import {
+  type Box,
+  footer,
+  fullWidth,
+  heightOf,
+  letterhead,
+  PAGE,
+  type Pdf,
+  roomFor,
+  rule,
+  write,
+} from './pdf-document';
 
 const HEADING_HEIGHT = 25;
 const SIGNATURE_HEIGHT = 62;

@@ -21,7 +21,8 @@ export function Breakdown({ groups, measures, chooser }: BreakdownProps) {
     const value = group[key];
     return value === null ? '—' : format(value);
   };
-  const inWords = (group: Group) => measures.map((measure) => `${measure.title}: ${figureOf(group, measure)}`).join(' · ');
+  const inWords = (group: Group) =>
+    measures.map((measure) => `${measure.title}: ${figureOf(group, measure)}`).join(' · ');
 
   return (
     <View>

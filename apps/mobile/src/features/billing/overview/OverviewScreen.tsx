@@ -39,14 +39,25 @@ export function OverviewScreen() {
   const chartRow = ({ totals, days }: Overview, shown: typeof measures) => (
     <Row wrap gap="xl" align="flex-start">
       {shown.map(({ key, ...measure }) => (
-        <DayChart key={key} {...measure} total={totals[key]} days={days.map((day) => ({ day: day.day, value: day[key] }))} />
+        <DayChart
+          key={key}
+          {...measure}
+          total={totals[key]}
+          days={days.map((day) => ({ day: day.day, value: day[key] }))}
+        />
       ))}
     </Row>
   );
 
   function content(overview: Overview) {
     if (overview.groups.length === 0) {
-      return <EmptyState icon={ChartColumn} title={t('overview.emptyTitle')} message={t('overview.emptyMessage')} />;
+      return (
+        <EmptyState
+          icon={ChartColumn}
+          title={t('overview.emptyTitle')}
+          message={t('overview.emptyMessage')}
+        />
+      );
     }
     const nameless = t(by === 'driver' ? 'overview.noDriver' : 'phoneIn');
     const groups = overview.groups.map((group) => (group.id === null ? { ...group, name: nameless } : group));
@@ -61,7 +72,11 @@ export function OverviewScreen() {
         <Section
           title={t(isProvider ? 'overview.breakdown' : 'overview.byProvider')}
           description={t('overview.breakdownHint')}
-          action={isProvider && <ChipGroup label={t('overview.breakdown')} options={groupings} value={by} onChange={setBy} />}
+          action={
+            isProvider && (
+              <ChipGroup label={t('overview.breakdown')} options={groupings} value={by} onChange={setBy} />
+            )
+          }
         >
           <Breakdown groups={groups} measures={measures} chooser={chooser} />
         </Section>
@@ -69,7 +84,10 @@ export function OverviewScreen() {
     );
   }
 
-  const periods = (Object.keys(PERIOD_DAYS) as Period[]).map((value) => ({ value, label: t(`overview.period.${value}`) }));
+  const periods = (Object.keys(PERIOD_DAYS) as Period[]).map((value) => ({
+    value,
+    label: t(`overview.period.${value}`),
+  }));
   return (
     <Screen
       layout="page"

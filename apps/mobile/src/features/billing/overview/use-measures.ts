@@ -23,6 +23,11 @@ export function useMeasures({ rejections, answered }: Figures): Measure[] {
     { key: 'revenueEur', title: t(`overview.${money}`), hint: t('overview.moneyHint'), format: euros },
     { key: 'acceptSeconds', title: t('overview.accept'), hint: t('overview.median'), format: span },
     { key: 'arriveSeconds', title: t('overview.arrive'), hint: t('overview.arriveHint'), format: span },
-    { key: 'rejections', title: t('overview.rejections'), hint: t('overview.rejectionShare', { share }), format: number },
+    {
+      key: 'rejections',
+      title: t('overview.rejections'),
+      hint: t('overview.rejectionShare', { share }),
+      format: number,
+    },
   ];
 }

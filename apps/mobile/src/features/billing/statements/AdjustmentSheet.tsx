@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useFormat } from '@/i18n/use-format';
 import { api } from '@/sync';
-import { Banner, Button, ChoiceField, Row, Sheet, showSaveError, Text, TextField, toast, useZodForm } from '@/ui';
+import { Banner, ChoiceField, Row, FormSheet, useSubmit, Text, TextField, toast, useZodForm } from '@/ui';
 import { useBillingChange } from '../queries';
 import { typedNumber } from '../typed-number';
 
@@ -42,36 +42,57 @@ export function AdjustmentSheet({ line, onClose }: { line: StatementLine; onClos
     .filter((value) => isDisputed || value !== 'stand')
     .map((value) => ({ value, label: t(`statements.${value}`) }));
 
-  const adjust = useBillingChange((body: Adjustment) => api(statementsApi.adjust, { params: { id: line.id }, body }));
-  const submit = form.handleSubmit(async (adjustment) => {
-    try {
-      await adjust.mutateAsync(adjustment);
-      toast.success(t('statements.adjusted'));
-      onClose();
-    } catch (error) {
-      showSaveError(form, error);
-    }
+  const adjust = useBillingChange((body: Adjustment) =>
+    api(statementsApi.adjust, { params: { id: line.id }, body }),
+  );
+  const { submit } = useSubmit(form, async (adjustment) => {
+    await adjust.mutateAsync(adjustment);
+    toast.success(t('statements.adjusted'));
+    onClose();
   });
 
   return (
-    <Sheet
+    <FormSheet
+      control={form.control}
       title={t(isDisputed ? 'statements.settle' : 'statements.adjust')}
       subtitle={`${line.caseRef || line.customerName} · ${euros(line.totalEur)}`}
       onClose={onClose}
-      footer={<Button variant="primary" label={t('common:save')} loading={adjust.isPending} onPress={submit} />}
+      submitLabel={t('common:save')}
+      onSubmit={submit}
     >
-      {isDisputed && <Banner tone="warning" title={t('statements.disputeReason')} message={line.disputeReason ?? ''} />}
-      <ChoiceField control={control} name="direction" label={t('statements.direction')} options={directions} />
+      {isDisputed && (
+        <Banner tone="warning" title={t('statements.disputeReason')} message={line.disputeReason ?? ''} />
+      )}
+      <ChoiceField
+        control={control}
+        name="direction"
+        label={t('statements.direction')}
+        options={directions}
+      />
       {direction !== 'stand' && (
         <Row gap="md" align="flex-start">
-          <TextField grow control={control} name="fareEur" kind="decimal" unit="€" label={t('statements.fareChange')} />
-          <TextField grow control={control} name="tollsEur" kind="decimal" unit="€" label={t('statements.tollsChange')} />
+          <TextField
+            grow
+            control={control}
+            name="fareEur"
+            kind="decimal"
+            unit="€"
+            label={t('statements.fareChange')}
+          />
+          <TextField
+            grow
+            control={control}
+            name="tollsEur"
+            kind="decimal"
+            unit="€"
+            label={t('statements.tollsChange')}
+          />
         </Row>
       )}
       <TextField multiline control={control} name="reason" label={t('statements.reason')} />
       <Text variant="small" color="textMuted">
         {t('statements.adjustmentHint')}
       </Text>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -25,7 +25,9 @@ export function CloseMonth({ summary, isOver }: { summary: StatementSummary; isO
         <ConfirmSheet
           destructive={!isOver}
           title={t('statements.closeTitle', { month: format.month(month) })}
-          message={[!isOver && t('statements.closeEarly'), t('statements.closeMessage')].filter(Boolean).join('\n\n')}
+          message={[!isOver && t('statements.closeEarly'), t('statements.closeMessage')]
+            .filter(Boolean)
+            .join('\n\n')}
           confirmLabel={t('statements.close')}
           loading={close.isPending}
           onConfirm={() =>

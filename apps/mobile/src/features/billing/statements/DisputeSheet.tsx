@@ -1,6 +1,6 @@
 import { Dispute } from '@taxi/domain/api/billing';
 import { useTranslation } from 'react-i18next';
-import { Button, Chip, Row, Sheet, showSaveError, TextField, toast, useZodForm } from '@/ui';
+import { Chip, Row, FormSheet, useSubmit, TextField, toast, useZodForm } from '@/ui';
 import { useBillingChange } from '../queries';
 
 const USUAL_REASONS = ['distance', 'tariff', 'waiting', 'cap'] as const;
@@ -16,29 +16,31 @@ export function DisputeSheet({ count, subtitle, send, onClose }: DisputeSheetPro
   const { t } = useTranslation('billing');
   const form = useZodForm(Dispute, { reason: '' });
   const dispute = useBillingChange(send);
-  const submit = form.handleSubmit(async ({ reason }) => {
-    try {
-      await dispute.mutateAsync(reason);
-      toast.success(t('statements.disputed', { count }));
-      onClose();
-    } catch (error) {
-      showSaveError(form, error);
-    }
+  const { submit } = useSubmit(form, async ({ reason }) => {
+    await dispute.mutateAsync(reason);
+    toast.success(t('statements.disputed', { count }));
+    onClose();
   });
 
   return (
-    <Sheet
+    <FormSheet
+      control={form.control}
       title={t('statements.disputeTitle', { count })}
       subtitle={subtitle}
       onClose={onClose}
-      footer={<Button variant="primary" label={t('statements.dispute')} loading={dispute.isPending} onPress={submit} />}
+      submitLabel={t('statements.dispute')}
+      onSubmit={submit}
     >
       <Row wrap>
         {USUAL_REASONS.map((key) => t(`statements.reasons.${key}`)).map((reason) => (
-          <Chip key={reason} label={reason} onPress={() => form.setValue('reason', reason, { shouldValidate: true })} />
+          <Chip
+            key={reason}
+            label={reason}
+            onPress={() => form.setValue('reason', reason, { shouldValidate: true })}
+          />
         ))}
       </Row>
       <TextField multiline control={form.control} name="reason" label={t('statements.reason')} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -7,7 +7,7 @@ import { useFormat } from '@/i18n/use-format';
 import { shareFile } from '@/platform/share';
 import { apiFile } from '@/sync';
 import { ListRow, Sheet, Text, toastError, useTheme } from '@/ui';
-import { useLanguage } from '../use-language';
+import { useLanguage } from '@/i18n/use-language';
 
 const FILES = [
   { name: 'xlsx', format: 'xlsx' },
@@ -27,8 +27,16 @@ export function DownloadSheet({ scope, onClose }: { scope: StatementScope; onClo
   const download = useMutation({
     async mutationFn({ name: _name, ...file }: (typeof FILES)[number]) {
       const query = { ...scope, ...file, language };
-      const { bytes, filename } = await apiFile(statementsApi.get, { query }, { timeoutMs: DOWNLOAD_TIMEOUT_MS });
-      await shareFile({ name: filename ?? `${scope.month}.${file.format}`, mimeType: EXPORT_TYPES[file.format], bytes });
+      const { bytes, filename } = await apiFile(
+        statementsApi.get,
+        { query },
+        { timeoutMs: DOWNLOAD_TIMEOUT_MS },
+      );
+      await shareFile({
+        name: filename ?? `${scope.month}.${file.format}`,
+        mimeType: EXPORT_TYPES[file.format],
+        bytes,
+      });
     },
     onSuccess: onClose,
     onError: toastError,
@@ -42,7 +50,10 @@ export function DownloadSheet({ scope, onClose }: { scope: StatementScope; onClo
             key={file.name}
             title={t(`statements.file.${file.name}`)}
             subtitle={t(`statements.file.${file.name}Hint`)}
-            trailing={download.isPending && download.variables === file && <ActivityIndicator aria-hidden color={colors.text} />}
+            trailing={
+              download.isPending &&
+              download.variables === file && <ActivityIndicator aria-hidden color={colors.text} />
+            }
             onPress={() => download.isPending || download.mutate(file)}
           />
         ))}

@@ -55,7 +55,11 @@ export const LineRow = memo(function LineRow({ line, month, counterpart, onOpen 
   const { euros, km } = useFormat();
   const calendar = useCalendar();
   const remark = line.review === 'disputed' ? line.disputeReason : line.reason;
-  const total = <Text variant="bodyStrong" align="right" style={isDesk && styles.total}>{euros(line.totalEur)}</Text>;
+  const total = (
+    <Text variant="bodyStrong" align="right" style={isDesk && styles.total}>
+      {euros(line.totalEur)}
+    </Text>
+  );
 
   return (
     <Touchable onPress={() => onOpen(line)} style={styles.row}>
@@ -92,7 +96,9 @@ export const LineRow = memo(function LineRow({ line, month, counterpart, onOpen 
           />
           <Compared
             declared={euros(line.fareEur)}
-            expected={line.tariffFareEur !== null && t('figures.tariff', { value: euros(line.tariffFareEur) })}
+            expected={
+              line.tariffFareEur !== null && t('figures.tariff', { value: euros(line.tariffFareEur) })
+            }
           />
           {total}
           <Row style={styles.review}>

@@ -61,22 +61,38 @@ export function LineSheet({ line, month, onClose }: LineSheetProps) {
           onPress={() => setStep('adjust')}
         />
       )}
-      {mayReview && !isDisputed && <Button label={t('statements.dispute')} onPress={() => setStep('dispute')} />}
+      {mayReview && !isDisputed && (
+        <Button label={t('statements.dispute')} onPress={() => setStep('dispute')} />
+      )}
       {mayReview && line.review !== 'approved' && line.review !== 'settled' && (
-        <Button variant="primary" label={t('statements.approve')} loading={approve.isPending} onPress={approveLine} />
+        <Button
+          variant="primary"
+          label={t('statements.approve')}
+          loading={approve.isPending}
+          onPress={approveLine}
+        />
       )}
     </>
   );
 
   return (
-    <Sheet title={title} subtitle={`${calendar.day(line.date)}, ${line.time} · ${line.clientName}`} onClose={onClose} footer={footer}>
+    <Sheet
+      title={title}
+      subtitle={`${calendar.day(line.date)}, ${line.time} · ${line.clientName}`}
+      onClose={onClose}
+      footer={footer}
+    >
       <Row wrap gap="xs">
         <ReviewBadge review={line.review} />
         <KindBadges line={line} month={month} />
         {line.warnings.includes('over_cap') && <WarningBadge warning="over_cap" />}
       </Row>
       {line.disputeReason !== null && (
-        <Banner tone={isDisputed ? 'warning' : 'neutral'} title={t('statements.disputeReason')} message={line.disputeReason} />
+        <Banner
+          tone={isDisputed ? 'warning' : 'neutral'}
+          title={t('statements.disputeReason')}
+          message={line.disputeReason}
+        />
       )}
       <RouteLine from={line.pickupAddress} to={line.destAddress} />
       {line.distanceKm !== null && <DeclaredFigures {...line} distanceKm={line.distanceKm} />}

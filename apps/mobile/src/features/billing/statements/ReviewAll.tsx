@@ -44,7 +44,10 @@ export function ReviewAll({ scope, statement }: { scope: StatementScope; stateme
         label={t('statements.approveAll')}
         onPress={() => setAsked({ to: 'approve', seen: statement })}
       />
-      <Button label={t('statements.disputeAll')} onPress={() => setAsked({ to: 'dispute', seen: statement })} />
+      <Button
+        label={t('statements.disputeAll')}
+        onPress={() => setAsked({ to: 'dispute', seen: statement })}
+      />
       <ConfirmSheet
         open={asked?.to === 'approve'}
         title={t('statements.approveAllTitle', { count: pending.length })}

@@ -10,8 +10,26 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
-import { Badge, Button, Column, EmptyState, IconButton, makeStyles, QueryView, Row, Screen, Text, useLayout } from '@/ui';
-import { useMay, useOrganisationDay, useRefreshAsJobsEnd, useStatement, useStatementSummary } from '../queries';
+import {
+  Badge,
+  Button,
+  Column,
+  EmptyState,
+  IconButton,
+  makeStyles,
+  QueryView,
+  Row,
+  Screen,
+  Text,
+  useLayout,
+} from '@/ui';
+import {
+  useMay,
+  useOrganisationDay,
+  useRefreshAsJobsEnd,
+  useStatement,
+  useStatementSummary,
+} from '../queries';
 import { AccountPicker } from './AccountPicker';
 import { CloseMonth } from './CloseMonth';
 import { DownloadSheet } from './DownloadSheet';
@@ -48,7 +66,9 @@ export function StatementsScreen() {
   const format = useFormat();
   const { isDesk } = useLayout();
   const thisMonth = useOrganisationDay().today.slice(0, 7);
-  const scope = StatementScope.safeParse({ month: thisMonth, ...useLocalSearchParams() }).data ?? { month: thisMonth };
+  const scope = StatementScope.safeParse({ month: thisMonth, ...useLocalSearchParams() }).data ?? {
+    month: thisMonth,
+  };
   const summaryQuery = useStatementSummary(scope.month);
   const statementQuery = useStatement(scope);
   const mayClose = useMay(statementsApi.close);
@@ -79,7 +99,11 @@ export function StatementsScreen() {
       return <EmptyState icon={ReceiptText} title={title} message={t('statements.emptyMessage')} />;
     }
     const picker = (summary.accounts.length > 1 || isDesk) && (
-      <AccountPicker summary={summary} value={scope.with} onChange={(other) => show({ ...scope, with: other })} />
+      <AccountPicker
+        summary={summary}
+        value={scope.with}
+        onChange={(other) => show({ ...scope, with: other })}
+      />
     );
     return (
       <Row grow align="stretch" style={{ gap: 0 }}>
@@ -87,7 +111,12 @@ export function StatementsScreen() {
         <Column grow>
           <QueryView query={statementQuery}>
             {(statement) => (
-              <StatementLines key={scope.month + String(scope.with)} scope={scope} statement={statement} header={!isDesk && picker} />
+              <StatementLines
+                key={scope.month + String(scope.with)}
+                scope={scope}
+                statement={statement}
+                header={!isDesk && picker}
+              />
             )}
           </QueryView>
         </Column>
@@ -110,6 +139,12 @@ export function StatementsScreen() {
 }
 
 const useStyles = makeStyles(({ colors, gutter, space }) => ({
-  months: { paddingLeft: gutter - space.md, paddingRight: gutter, paddingBottom: space.xs, borderBottomWidth: 1, borderColor: colors.rule },
+  months: {
+    paddingLeft: gutter - space.md,
+    paddingRight: gutter,
+    paddingBottom: space.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
   month: { minWidth: 140, flexShrink: 1 },
 }));

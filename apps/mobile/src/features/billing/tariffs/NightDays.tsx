@@ -17,12 +17,18 @@ export function WeekendDays({ control }: Props) {
   const { t } = useTranslation('billing');
   const calendar = useCalendar();
   const { value, onChange } = useController({ control, name: 'weekendDays' }).field;
-  const toggle = (toggled: number) => onChange(WEEK.filter((day) => value.includes(day) !== (day === toggled)));
+  const toggle = (toggled: number) =>
+    onChange(WEEK.filter((day) => value.includes(day) !== (day === toggled)));
   return (
     <Field label={t('tariffs.weekendDays')}>
       <Row wrap gap="xs" role="group" aria-label={t('tariffs.weekendDays')}>
         {WEEK.map((day) => (
-          <Chip key={day} label={calendar.weekday(day)} selected={value.includes(day)} onPress={() => toggle(day)} />
+          <Chip
+            key={day}
+            label={calendar.weekday(day)}
+            selected={value.includes(day)}
+            onPress={() => toggle(day)}
+          />
         ))}
       </Row>
     </Field>

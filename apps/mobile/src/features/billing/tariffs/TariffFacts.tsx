@@ -5,7 +5,7 @@ import { useFormat } from '@/i18n/use-format';
 import { useLayout } from '@/ui';
 import { FactGrid } from '../FactGrid';
 import { useCalendar } from '../use-calendar';
-import { useLanguage } from '../use-language';
+import { useLanguage } from '@/i18n/use-language';
 
 export function TariffFacts({ terms }: { terms: TariffTerms }) {
   const { t } = useTranslation('billing');

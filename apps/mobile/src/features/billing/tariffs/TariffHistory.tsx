@@ -32,13 +32,17 @@ export function TariffHistory({ group, today, actions }: TariffHistoryProps) {
   const calendar = useCalendar();
   const [showsPast, setShowsPast] = useState(false);
   const current = tariffInForce(group.tariffs, group.assistanceOrgId, today);
-  const stateOf = (tariff: Tariff) => (tariff === current ? 'current' : tariff.startsOn > today ? 'future' : 'past');
+  const stateOf = (tariff: Tariff) =>
+    tariff === current ? 'current' : tariff.startsOn > today ? 'future' : 'past';
   const latestFirst = [...group.tariffs].sort((a, b) => b.startsOn.localeCompare(a.startsOn));
   const shown = latestFirst.filter((tariff) => showsPast || stateOf(tariff) !== 'past');
   const hidden = latestFirst.length - shown.length;
 
   const newPrices = actions && current && (
-    <Button label={t('tariffs.copy')} onPress={() => actions.open({ tariff: { ...current, startsOn: today } })} />
+    <Button
+      label={t('tariffs.copy')}
+      onPress={() => actions.open({ tariff: { ...current, startsOn: today } })}
+    />
   );
   return (
     <Section title={group.title} description={group.description} action={newPrices}>
@@ -61,7 +65,11 @@ export function TariffHistory({ group, today, actions }: TariffHistoryProps) {
                     label={`${t('common:edit')}: ${name}`}
                     onPress={() => actions.open({ tariff, editing: name })}
                   />
-                  <IconButton icon={Trash} label={`${t('common:delete')}: ${name}`} onPress={() => actions.remove(tariff)} />
+                  <IconButton
+                    icon={Trash}
+                    label={`${t('common:delete')}: ${name}`}
+                    onPress={() => actions.remove(tariff)}
+                  />
                 </>
               )}
             </Row>
@@ -71,7 +79,11 @@ export function TariffHistory({ group, today, actions }: TariffHistoryProps) {
       })}
       {hidden > 0 && (
         <Row>
-          <Button variant="ghost" label={t('tariffs.showPast', { count: hidden })} onPress={() => setShowsPast(true)} />
+          <Button
+            variant="ghost"
+            label={t('tariffs.showPast', { count: hidden })}
+            onPress={() => setShowsPast(true)}
+          />
         </Row>
       )}
     </Section>

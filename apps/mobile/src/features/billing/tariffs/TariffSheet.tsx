@@ -1,14 +1,25 @@
 import { tariffsApi } from '@taxi/domain/api/billing';
 import { quoteAtBand } from '@taxi/domain/billing/fare';
 import { type NewTariff, type Tariff, TariffTerms } from '@taxi/domain/billing/tariff';
-import { useState } from 'react';
-import { type Control, useFormState, useWatch } from 'react-hook-form';
+import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api, useLinks } from '@/sync';
-import { Banner, Button, ChoiceField, ConfirmSheet, DateTimeField, Row, Section, Sheet, showSaveError, Text, TextField, toast, useZodForm } from '@/ui';
+import {
+  Banner,
+  ChoiceField,
+  DateTimeField,
+  Row,
+  Section,
+  FormSheet,
+  useSubmit,
+  Text,
+  TextField,
+  toast,
+  useZodForm,
+} from '@/ui';
 import { FareSum } from '../FareSum';
 import { useBillingChange } from '../queries';
-import { useLanguage } from '../use-language';
+import { useLanguage } from '@/i18n/use-language';
 import { Holidays, WeekendDays } from './NightDays';
 import { TariffForm, type TariffValues, valuesOf } from './tariff-form';
 
@@ -17,7 +28,9 @@ const EXAMPLE_RIDE = { distanceKm: 60, waitingMin: 0 };
 function Example({ control }: { control: Control<TariffValues, unknown, NewTariff> }) {
   const { t } = useTranslation('billing');
   const { data: terms } = TariffForm.safeParse(useWatch({ control }));
-  return terms && <FareSum quote={quoteAtBand(terms, 'day', EXAMPLE_RIDE)} totalLabel={t('tariffs.example')} />;
+  return (
+    terms && <FareSum quote={quoteAtBand(terms, 'day', EXAMPLE_RIDE)} totalLabel={t('tariffs.example')} />
+  );
 }
 
 export interface TariffDraft {
@@ -36,29 +49,31 @@ export function TariffSheet({ tariff, editing, existing, onClose }: TariffSheetP
   const links = useLinks().data ?? [];
   const form = useZodForm(TariffForm, valuesOf(tariff, useLanguage()));
   const { control } = form;
-  const { isDirty } = useFormState({ control });
-  const [isDiscarding, setDiscarding] = useState(false);
   const [company, startsOn] = useWatch({ control, name: ['assistanceOrgId', 'startsOn'] });
   const replaces = existing.some((other) => other.assistanceOrgId === company && other.startsOn === startsOn);
   const save = useBillingChange((body: NewTariff) => api(tariffsApi.save, { body }));
 
-  const submit = form.handleSubmit(async (values) => {
-    try {
-      await save.mutateAsync(values);
-      toast.success(t('tariffs.saved'));
-      onClose();
-    } catch (error) {
-      showSaveError(form, error);
-    }
+  const { submit } = useSubmit(form, async (values) => {
+    await save.mutateAsync(values);
+    toast.success(t('tariffs.saved'));
+    onClose();
   });
-  const leave = () => (isDirty ? setDiscarding(true) : onClose());
 
   const companies = [
     { value: null, label: t('tariffs.default') },
-    ...links.filter((link) => link.active).map((link) => ({ value: link.assistanceOrgId, label: link.assistanceName })),
+    ...links
+      .filter((link) => link.active)
+      .map((link) => ({ value: link.assistanceOrgId, label: link.assistanceName })),
   ];
-  const bases = TariffTerms.shape.distanceBasis.options.map((value) => ({ value, label: t(`tariffs.basis.${value}`) }));
-  const amount = (name: `${string}${'Eur' | 'Min' | 'Percent'}` & keyof TariffValues, unit: string, hint?: string) => (
+  const bases = TariffTerms.shape.distanceBasis.options.map((value) => ({
+    value,
+    label: t(`tariffs.basis.${value}`),
+  }));
+  const amount = (
+    name: `${string}${'Eur' | 'Min' | 'Percent'}` & keyof TariffValues,
+    unit: string,
+    hint?: string,
+  ) => (
     <TextField
       grow
       {...{ control, name, unit, hint }}
@@ -69,15 +84,22 @@ export function TariffSheet({ tariff, editing, existing, onClose }: TariffSheetP
   );
 
   return (
-    <Sheet
+    <FormSheet
+      control={form.control}
       title={t(editing ? 'tariffs.edit' : 'tariffs.add')}
       subtitle={editing ?? t('tariffs.subtitle')}
-      onClose={leave}
-      footer={<Button variant="primary" label={t('common:save')} loading={save.isPending} onPress={submit} />}
+      onClose={onClose}
+      submitLabel={t('common:save')}
+      onSubmit={submit}
     >
       {!editing && (
         <>
-          <ChoiceField control={control} name="assistanceOrgId" label={t('tariffs.appliesTo')} options={companies} />
+          <ChoiceField
+            control={control}
+            name="assistanceOrgId"
+            label={t('tariffs.appliesTo')}
+            options={companies}
+          />
           <DateTimeField control={control} name="startsOn" mode="date" label={t('tariffs.startsOn')} />
           {replaces && !save.isPending && <Banner tone="warning" message={t('tariffs.replaces')} />}
         </>
@@ -91,7 +113,12 @@ export function TariffSheet({ tariff, editing, existing, onClose }: TariffSheetP
           {amount('dayRateEur', '€/km')}
           {amount('nightRateEur', '€/km', t('tariffs.nightRateHint'))}
         </Row>
-        <ChoiceField control={control} name="distanceBasis" label={t('tariffs.distanceBasis')} options={bases} />
+        <ChoiceField
+          control={control}
+          name="distanceBasis"
+          label={t('tariffs.distanceBasis')}
+          options={bases}
+        />
         <Row gap="md" align="flex-start">
           {amount('waitingRateEur', '€/h')}
           {amount('freeWaitingMin', 'min')}
@@ -113,15 +140,6 @@ export function TariffSheet({ tariff, editing, existing, onClose }: TariffSheetP
       <Text variant="small" color="textMuted">
         {t('tariffs.keeps')}
       </Text>
-      <ConfirmSheet
-        destructive
-        open={isDiscarding}
-        title={t('tariffs.discardTitle')}
-        message={t('tariffs.discardMessage')}
-        confirmLabel={t('tariffs.discard')}
-        onConfirm={onClose}
-        onClose={() => setDiscarding(false)}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -51,17 +51,29 @@ export function TariffsScreen() {
       variant="primary"
       icon={Plus}
       label={t('tariffs.add')}
-      onPress={() => setDraft({ tariff: { ...blankTerms(timeZone), assistanceOrgId: null, startsOn: today } })}
+      onPress={() =>
+        setDraft({ tariff: { ...blankTerms(timeZone), assistanceOrgId: null, startsOn: today } })
+      }
     />
   );
   const emptyMessage = mayEdit ? 'emptyProvider' : isProvider ? 'emptyDispatcher' : 'emptyCompany';
 
   return (
-    <Screen layout="page" title={t('tariffs.title')} subtitle={t('tariffs.subtitle')} actions={groups.length > 0 && addButton}>
+    <Screen
+      layout="page"
+      title={t('tariffs.title')}
+      subtitle={t('tariffs.subtitle')}
+      actions={groups.length > 0 && addButton}
+    >
       <QueryView query={query}>
         {() =>
           groups.length === 0 ? (
-            <EmptyState icon={Tags} title={t('tariffs.emptyTitle')} message={t(`tariffs.${emptyMessage}`)} action={addButton} />
+            <EmptyState
+              icon={Tags}
+              title={t('tariffs.emptyTitle')}
+              message={t(`tariffs.${emptyMessage}`)}
+              action={addButton}
+            />
           ) : (
             groups.map((group) => (
               <TariffHistory
@@ -82,7 +94,9 @@ export function TariffsScreen() {
           message={t('tariffs.keeps')}
           confirmLabel={t('common:delete')}
           loading={remove.isPending}
-          onConfirm={() => remove.mutate(doomed.id, { onSuccess: () => setDoomed(null), onError: toastError })}
+          onConfirm={() =>
+            remove.mutate(doomed.id, { onSuccess: () => setDoomed(null), onError: toastError })
+          }
           onClose={() => setDoomed(null)}
         />
       )}

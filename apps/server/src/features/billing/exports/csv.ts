@@ -19,7 +19,10 @@ export async function* statementCsv(statement: Statement, language: Language): A
     quoted_match: /[,;\t\r\n]/,
     cast: {
       number: (value, { column }) => ({
-        value: (columns[Number(column)]?.type === 'money' ? value.toFixed(2) : String(value)).replace('.', decimal),
+        value: (columns[Number(column)]?.type === 'money' ? value.toFixed(2) : String(value)).replace(
+          '.',
+          decimal,
+        ),
         quoted_match: null,
       }),
     },

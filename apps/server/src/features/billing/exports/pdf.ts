@@ -2,7 +2,18 @@ import { PRINT_FORMAT, printDay } from '@taxi/domain/billing/print-format';
 import type { Account, Statement, StatementLine, StatementTotals } from '@taxi/domain/billing/statement';
 import type { Language } from '@taxi/domain/common/fields';
 import type { SheetJob } from '@taxi/domain/route-sheet/template';
-import { footer, fullWidth, heightOf, letterhead, PAGE, type Pdf, pdfBytes, roomFor, rule, write } from '../../route-sheet/pdf-document';
+import {
+  footer,
+  fullWidth,
+  heightOf,
+  letterhead,
+  PAGE,
+  type Pdf,
+  pdfBytes,
+  roomFor,
+  rule,
+  write,
+} from '../../route-sheet/pdf-document';
 import { drawSheets, fieldRow, sectionHeading } from '../../route-sheet/sheet-pdf';
 import { groupBy, inBatches } from '../../../runtime/batches';
 import { accountKey } from '../summary';
@@ -23,13 +34,19 @@ const cellStyle = (index: number, bold: boolean) => ({
 const cellWidth = (index: number) => (WIDTHS[index] ?? 0) - (index < TEXT_COLUMNS ? 5 : 0);
 
 const rowHeight = (pdf: Pdf, cells: string[]) =>
-  6 + Math.max(...cells.slice(0, TEXT_COLUMNS).map((text, i) => heightOf(pdf, text, cellWidth(i), cellStyle(i, false))));
+  6 +
+  Math.max(
+    ...cells.slice(0, TEXT_COLUMNS).map((text, i) => heightOf(pdf, text, cellWidth(i), cellStyle(i, false))),
+  );
 
 function tableRow(pdf: Pdf, cells: string[], y: number, bold = false): number {
   let x: number = PAGE.left;
   let end = y;
   cells.forEach((text, index) => {
-    end = Math.max(end, write(pdf, text, { x, y: y + 2, width: cellWidth(index) }, cellStyle(index, bold)) + 4);
+    end = Math.max(
+      end,
+      write(pdf, text, { x, y: y + 2, width: cellWidth(index) }, cellStyle(index, bold)) + 4,
+    );
     x += WIDTHS[index] ?? 0;
   });
   rule(pdf, fullWidth(end), bold ? 'heavy' : 'hairline');
@@ -40,7 +57,16 @@ function tableRow(pdf: Pdf, cells: string[], y: number, bold = false): number {
 function pagesOf(pdf: Pdf, { month }: Statement, language: Language) {
   const words = WORDS[language];
   const { euros, amount, number, month: monthName } = PRINT_FORMAT[language];
-  const titles = [words.date, words.caseRef, words.route, words.km, words.net, words.vat, words.tolls, words.total];
+  const titles = [
+    words.date,
+    words.caseRef,
+    words.route,
+    words.km,
+    words.net,
+    words.vat,
+    words.tolls,
+    words.total,
+  ];
   const sumCells = (sums: Sums) => [sums.netEur, sums.vatEur, sums.tollsEur, sums.totalEur].map(amount);
   const field = (label: string, value: string, span = 1) => ({ label, value: value || '—', span });
 
@@ -50,7 +76,11 @@ function pagesOf(pdf: Pdf, { month }: Statement, language: Language) {
     y = sectionHeading(pdf, words.summary, y);
     if (parties) {
       const { providerName, providerTaxId, customerName, customerTaxId } = parties;
-      y = fieldRow(pdf, [field(words.provider, providerName, 4), field(words.providerTaxId, providerTaxId)], y);
+      y = fieldRow(
+        pdf,
+        [field(words.provider, providerName, 4), field(words.providerTaxId, providerTaxId)],
+        y,
+      );
       const customer = field(words.customer, customerName || words.phoneIn, 4);
       y = fieldRow(pdf, [customer, field(words.customerTaxId, customerTaxId)], y);
     }
@@ -103,7 +133,10 @@ function pagesOf(pdf: Pdf, { month }: Statement, language: Language) {
   function cover({ accounts, totals }: Statement): void {
     let y = opening('', null, totals);
     for (const { providerName, customerName, totals: sums } of accounts) {
-      const parties = [field(words.provider, providerName, 2), field(words.customer, customerName || words.phoneIn, 2)];
+      const parties = [
+        field(words.provider, providerName, 2),
+        field(words.customer, customerName || words.phoneIn, 2),
+      ];
       y = fieldRow(pdf, [...parties, field(words.total, euros(sums.totalEur))], y);
     }
   }
@@ -112,7 +145,11 @@ function pagesOf(pdf: Pdf, { month }: Statement, language: Language) {
 }
 
 /** A statement for each provider and company, then the route sheets of `jobs`. */
-export function statementPdf(statement: Statement, jobs: AsyncIterable<SheetJob> | SheetJob[], language: Language) {
+export function statementPdf(
+  statement: Statement,
+  jobs: AsyncIterable<SheetJob> | SheetJob[],
+  language: Language,
+) {
   return pdfBytes({ title: `${WORDS[language].title} ${statement.month}`, language }, async function* (pdf) {
     const pages = pagesOf(pdf, statement, language);
     if (statement.accounts.length !== 1) pages.cover(statement);

@@ -1,4 +1,9 @@
-import { isCarried, type Statement, type StatementLine, type StatementTotals } from '@taxi/domain/billing/statement';
+import {
+  isCarried,
+  type Statement,
+  type StatementLine,
+  type StatementTotals,
+} from '@taxi/domain/billing/statement';
 import type { Words } from './words';
 
 export type Cell = string | number | null;
@@ -28,7 +33,13 @@ function columnsOf<Row>() {
 type Sums = Omit<StatementTotals, 'jobs'>;
 
 function sumColumns<Row>(words: Words, totals: Sums, sumsOf: (row: Row) => Sums): Column<Row>[] {
-  const titles = { netEur: words.net, vatEur: words.vat, fareEur: words.fare, tollsEur: words.tolls, totalEur: words.total };
+  const titles = {
+    netEur: words.net,
+    vatEur: words.vat,
+    fareEur: words.fare,
+    tollsEur: words.tolls,
+    totalEur: words.total,
+  };
   return (Object.keys(titles) as (keyof Sums)[]).map((key) =>
     columnsOf<Row>()('money', titles[key], 13, (row) => sumsOf(row)[key], totals[key]),
   );

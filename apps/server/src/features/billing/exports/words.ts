@@ -48,7 +48,11 @@ const en = {
     adjustment: 'Adjustment',
   },
   reviews: { pending: 'To review', approved: 'Approved', disputed: 'Disputed', settled: 'Settled' },
-  warnings: { distance_differs: 'Differs from GPS', fare_differs: 'Differs from tariff', over_cap: 'Over the cap' },
+  warnings: {
+    distance_differs: 'Differs from GPS',
+    fare_differs: 'Differs from tariff',
+    over_cap: 'Over the cap',
+  },
 };
 
 export type Words = typeof en;

@@ -16,10 +16,15 @@ const UNIX_EPOCH_SERIAL = 25_569;
 /** Excel's built-in formats, which it shows in the user's own regional style. */
 const NUMBER_FORMATS = { number: 0, money: 4, date: 14, text: 49 };
 const TYPES = Object.keys(NUMBER_FORMATS);
-const LOOKS = { row: 'fontId="0" fillId="0"', total: 'fontId="1" fillId="0"', title: 'fontId="1" fillId="2"' };
+const LOOKS = {
+  row: 'fontId="0" fillId="0"',
+  total: 'fontId="1" fillId="0"',
+  title: 'fontId="1" fillId="2"',
+};
 type Look = keyof typeof LOOKS;
 
-const styleId = (look: Look, type: string) => Object.keys(LOOKS).indexOf(look) * TYPES.length + TYPES.indexOf(type);
+const styleId = (look: Look, type: string) =>
+  Object.keys(LOOKS).indexOf(look) * TYPES.length + TYPES.indexOf(type);
 
 const CELL_STYLES = Object.values(LOOKS).flatMap((look) =>
   Object.values(NUMBER_FORMATS).map(
@@ -37,7 +42,13 @@ const STYLES = `${XML}<styleSheet ${MAIN}><fonts count="2"><font>${FONT}</font><
 <cellXfs count="${CELL_STYLES.length}">${CELL_STYLES.join('')}</cellXfs>\
 <cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles></styleSheet>`;
 
-const ENTITIES: Partial<Record<string, string>> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '\n': '\n', '\t': '\t' };
+const ENTITIES: Partial<Record<string, string>> = {
+  '&': '&amp;',
+  '<': '&lt;',
+  '>': '&gt;',
+  '\n': '\n',
+  '\t': '\t',
+};
 
 /** XML cannot hold most control characters; the format spells them `_x0007_`, and so text that looks like that. */
 const escape = (text: string) =>
@@ -65,15 +76,22 @@ function valueOf<Row>({ type, cell }: Column<Row>, row: Row): Cell {
 async function* sheetXml<Row>({ columns, rows }: Table<Row>): AsyncGenerator<string> {
   let rowNumber = 0;
   const rowWriter = (look: Look) => {
-    const places = columns.map((column, index) => ({ column, letter: letterOf(index), style: styleId(look, column.type) }));
+    const places = columns.map((column, index) => ({
+      column,
+      letter: letterOf(index),
+      style: styleId(look, column.type),
+    }));
     return (cellOf: (column: Column<Row>) => Cell | undefined) => {
       let xml = `<row r="${++rowNumber}">`;
-      for (const { column, letter, style } of places) xml += cellXml(`${letter}${rowNumber}`, style, cellOf(column));
+      for (const { column, letter, style } of places)
+        xml += cellXml(`${letter}${rowNumber}`, style, cellOf(column));
       return `${xml}</row>`;
     };
   };
 
-  const widths = columns.map(({ width }, i) => `<col min="${i + 1}" max="${i + 1}" width="${width}" customWidth="1"/>`);
+  const widths = columns.map(
+    ({ width }, i) => `<col min="${i + 1}" max="${i + 1}" width="${width}" customWidth="1"/>`,
+  );
   yield `${XML}<worksheet ${MAIN}><sheetViews><sheetView workbookViewId="0">\
 <pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>\
 <cols>${widths.join('')}</cols><sheetData>${rowWriter('title')(({ title }) => title)}`;
@@ -89,19 +107,27 @@ async function* sheetXml<Row>({ columns, rows }: Table<Row>): AsyncGenerator<str
 export const sheetOf = <Row>(table: Table<Row>) => ({ name: table.name, xml: sheetXml(table) });
 
 function relationships(targets: { type: string; path: string }[]): string {
-  const items = targets.map(({ type, path }, i) => `<Relationship Id="rId${i + 1}" Type="${RELATION}/${type}" Target="${path}"/>`);
+  const items = targets.map(
+    ({ type, path }, i) => `<Relationship Id="rId${i + 1}" Type="${RELATION}/${type}" Target="${path}"/>`,
+  );
   return `${XML}<Relationships xmlns="${SCHEMAS}/package/2006/relationships">${items.join('')}</Relationships>`;
 }
 
 /** An XLSX file (ECMA-376) of these sheets. */
 export function workbook(sheets: ReturnType<typeof sheetOf>[]): NodeJS.ReadableStream {
-  const worksheets = sheets.map((sheet, i) => ({ ...sheet, type: 'worksheet', path: `worksheets/sheet${i + 1}.xml` }));
+  const worksheets = sheets.map((sheet, i) => ({
+    ...sheet,
+    type: 'worksheet',
+    path: `worksheets/sheet${i + 1}.xml`,
+  }));
   const parts = [...worksheets, { type: 'styles', path: 'styles.xml' }];
   const contentTypes = [{ type: 'sheet.main', path: 'workbook.xml' }, ...parts].map(
     ({ type, path }) =>
       `<Override PartName="/xl/${path}" ContentType="application/vnd.openxmlformats-officedocument.spreadsheetml.${type}+xml"/>`,
   );
-  const tabs = sheets.map(({ name }, i) => `<sheet name="${escape(name)}" sheetId="${i + 1}" r:id="rId${i + 1}"/>`);
+  const tabs = sheets.map(
+    ({ name }, i) => `<sheet name="${escape(name)}" sheetId="${i + 1}" r:id="rId${i + 1}"/>`,
+  );
 
   const zip = new ZipFile();
   const files = {

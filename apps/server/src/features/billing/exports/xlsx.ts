@@ -5,4 +5,7 @@ import { WORDS } from './words';
 import { sheetOf, workbook } from './workbook';
 
 export const statementXlsx = (statement: Statement, language: Language) =>
-  workbook([sheetOf(linesTable(statement, WORDS[language])), sheetOf(accountsTable(statement, WORDS[language]))]);
+  workbook([
+    sheetOf(linesTable(statement, WORDS[language])),
+    sheetOf(accountsTable(statement, WORDS[language])),
+  ]);
