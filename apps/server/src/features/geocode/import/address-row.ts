@@ -2,6 +2,7 @@ import type { AddressEntry, PlaceKind } from '@taxi/domain/addresses/entry';
 import type { Door } from '@taxi/domain/addresses/readings';
 import { parseRoadQuery, roadCode } from '@taxi/domain/addresses/roads/road-query';
 import { COUNTRY_NAMES, STREET_TYPES } from '@taxi/domain/addresses/text/lexicon';
+import { fold } from '@taxi/domain/addresses/text/spelling';
 import { keyOf, wordsOf } from '@taxi/domain/addresses/text/tokens';
 import { cleanCell, parseDoor, parseNumber, parsePostcode, withCapitals } from './cells';
 import type { Column, Layout } from './columns';
@@ -18,6 +19,10 @@ type Description = (Omit<AddressRow, 'lat' | 'lng' | 'town'> & { town?: string }
 
 const MAX_TEXT_LENGTH = 300;
 const MAX_KM = 2000;
+
+const DOOR = String.raw`(?:n[º°] ?)?\d{1,4}(?:[ -]?(?:bis|[a-z])|-\d+)?`;
+const DOOR_ALONE = new RegExp(`^${DOOR}$`, 'i');
+const STREET_AND_DOOR = new RegExp(`^(.+?) (${DOOR})$`, 'i');
 
 const PLACE_KINDS: [RegExp, PlaceKind][] = [
   [/aeropuerto/, 'airport'],
@@ -81,11 +86,10 @@ function labelled(cell: Cell): Description {
   if (road?.saysKm && road.codes[0]) return kilometrePoint(road.codes[0], road.km);
 
   const [first = '', ...rest] = label.split(/ ?, ?/);
-  const ownPart = parseDoor(rest[0] ?? '') ?? undefined;
-  const [, street = first, number = ''] = ownPart
-    ? []
-    : (/^(.+?) ((?:n[º°] ?)?\d+(?:[ -]?(?:bis|[a-z])|-\d+)?)$/i.exec(first) ?? []);
-  const mark = ownPart ?? parseDoor(number) ?? undefined;
+  // The door ends the first part, or is a part of its own: `Calle de Goya, 48`.
+  const doorPart = DOOR_ALONE.test(rest[0] ?? '') ? ` ${rest[0]}` : '';
+  const [, street = first, number = ''] = STREET_AND_DOOR.exec(first + doorPart) ?? [];
+  const mark = parseDoor(number) ?? undefined;
   const locality = rest.filter((part) => !COUNTRY_NAMES.has(keyOf(part)));
   const [, postcode = '', townAfterPostcode] = /\b(\d{5}),? ?([^,]*)/.exec(locality.join(', ')) ?? [];
   return {
@@ -119,6 +123,7 @@ export function toAddressRow({ header, cells }: SourceRow): AddressRow | string 
   const description = DESCRIBE[header.layout](cell);
   if (isTooLong) return `a cell is over ${MAX_TEXT_LENGTH} characters`;
   if (typeof description === 'string') return description;
+  if (!/[a-z\d]/i.test(fold(description.name))) return 'the name has no Latin letters to search by';
   const town = description.town ?? cell('town');
   return {
     ...description,

@@ -8,10 +8,9 @@ const UTF8_READ_AS_LATIN = /^[ -~\xa0-\xffŒœŠšŸŽžƒˆ˜–—‘’‚“
 
 /** One line of text with single spaces, and blank for the words that stand for nothing. */
 export function cleanCell(cell: string): string {
-  const text = repairAccents(cell)
+  const text = repairAccents(cell.normalize())
     .replace(/[\s\p{C}]+/gu, ' ')
-    .trim()
-    .normalize();
+    .trim();
   return BLANK.test(text) ? '' : text;
 }
 
@@ -27,7 +26,10 @@ function repairAccents(cell: string): string {
  * `km 14,500`; where a file meant thousands, the position is out of range and the row is reported.
  */
 export function parseNumber(cell: string): number {
-  const text = cell.replace(/[ '’°]/g, '').replace(/[−–]/, '-');
+  const text = cell
+    .normalize('NFKC')
+    .replace(/[ '’°]/g, '')
+    .replace(/[−–]/, '-');
   const separators = text.match(/[.,]/g) ?? [];
   const hasDecimals = separators.length === 1 || separators.at(-1) !== separators[0];
   const plain = hasDecimals

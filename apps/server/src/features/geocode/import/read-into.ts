@@ -27,7 +27,9 @@ export async function readInto(
     }
     if (!report.hasUsableRows) throw new Error(['it has no usable row', ...report.reasons].join('; '));
   } catch (error) {
-    const cause = hasErrorCode(error, 'ENOENT') ? 'there is no such file' : messageOf(error);
+    const cause = hasErrorCode(error, 'ENOENT')
+      ? 'there is no such file'
+      : messageOf(error).replace(/\s+/g, ' ');
     throw new OperatorError(`Nothing was imported, because of ${path}: ${cause}.`, { cause: error });
   }
   return report.summary;
