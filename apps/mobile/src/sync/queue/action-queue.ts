@@ -38,7 +38,8 @@ const Place = z.object({ lat: Latitude, lng: Longitude });
 function withAction(actions: QueuedAction[], action: QueuedAction): QueuedAction[] {
   const isOfJob = (other: QueuedAction) => other.job.id === action.job.id;
   const last = actions.filter(isOfJob).at(-1);
-  if (last && isPending(last) && JSON.stringify(last.intent) === JSON.stringify(action.intent)) return actions;
+  if (last && isPending(last) && JSON.stringify(last.intent) === JSON.stringify(action.intent))
+    return actions;
   const isCorrected = (other: QueuedAction) =>
     isOfJob(other) && other.state.is === 'refused' && action.intent.kind === 'completion';
   return [...actions.filter((other) => !isCorrected(other)), action];
@@ -84,8 +85,8 @@ export function createActionQueue(dependencies: ActionQueueDependencies) {
   async function advance(action: QueuedAction) {
     const { id, state } = action;
     if (state.is === 'parked') {
-      const report = await sendLateReport(api, action);
-      await update((actions) => withState(actions, id, { ...state, report }));
+      const reported = await sendLateReport(api, action, state.reason);
+      await update((actions) => withState(actions, id, reported));
       return true;
     }
     const verdict = await (state.is === 'refused'

@@ -4,7 +4,7 @@ import type { Job } from '@taxi/domain/jobs/model';
 import { STEP_TIME } from '@taxi/domain/jobs/status';
 import { hasCode, isRefusal } from '../http/api-error';
 import type { Api } from '../http/client';
-import { stillApplies, targetOf, type ParkedReason, type QueuedAction } from './action';
+import { stillApplies, targetOf, type ActionState, type ParkedReason, type QueuedAction } from './action';
 
 /** What the server made of an action. Each function here throws when it is worth trying again. */
 export type Verdict =
@@ -88,7 +88,11 @@ async function claimTapTime(api: Api, { id, intent, at }: QueuedAction, job: Job
   }
 }
 
-export async function sendLateReport(api: Api, { id, job, intent, at, place }: QueuedAction) {
+export async function sendLateReport(
+  api: Api,
+  { id, job, intent, at, place }: QueuedAction,
+  reason: ParkedReason,
+): Promise<ActionState> {
   const body = {
     toStatus: targetOf(intent),
     at,
@@ -98,9 +102,10 @@ export async function sendLateReport(api: Api, { id, job, intent, at, place }: Q
   } as const;
   try {
     await api(jobsApi.lateReport, { params: { id: job.id }, body }, { idempotencyKey: `${id}-late` });
-    return 'sent';
+    return { is: 'parked', reason, report: 'sent' };
   } catch (error) {
     if (!isRefusal(error)) throw error;
-    return 'refused';
+    // Any member who once held the job may report on it, so this one is a member no longer.
+    return { is: 'parked', reason: hasCode(error, 'not_found') ? 'no_access' : reason, report: 'refused' };
   }
 }
