@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { temporaryFolder } from '../temporary-folder';
 import { startTrial } from './faults/trial';
-import { Client, Network } from './support/client';
+import { PatientClient, Network } from './support/patient-client';
 import { runCommand, startServer } from './support/command';
 import { DATABASE_KINDS, newDatabase } from './support/database';
 
@@ -27,7 +27,7 @@ test.for(DATABASE_KINDS)('a backup of a busy %s server restores whole into the o
   const target = await newDatabase(DATABASE_KINDS.find((other) => other !== kind) ?? kind);
   expect(await runCommand(['restore', file], target)).toMatchObject({ exitCode: 0, stderr: '' });
   const { url } = await startServer(target);
-  const operator = new Client(new Network([url]), trial.operator.token);
+  const operator = new PatientClient(new Network([url]), trial.operator.token);
   const restored = new Map((await operator.listAll('/jobs')).map((job) => [job.id, job.version]));
   for (const { id, writes } of acknowledged)
     expect(restored.get(id)).toBeGreaterThanOrEqual(writes.at(-1)!.version);

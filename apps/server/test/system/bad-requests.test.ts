@@ -10,7 +10,7 @@ import { spoil, toJson, validValue } from './fuzz/values';
 import { createWorld, STATUSES } from './fuzz/world';
 import { startServer } from './support/command';
 import { DATABASE_KINDS, newDatabase } from './support/database';
-import { startMailbox } from './support/mailbox';
+import { mailboxForTest } from './support/site';
 
 const REQUESTS = isLongRun ? 100_000 : 12_000;
 const ROUNDS_PER_ROUTE = isLongRun ? 21 : 7;
@@ -49,7 +49,7 @@ async function sendBadMessages(url: string, token: string, count: number, dice: 
 
 test.for(DATABASE_KINDS)(`${REQUESTS} bad requests give no 5xx and no crash (%s)`, async (kind) => {
   const dice = new Dice(Number(process.env.SEED ?? kind.length + kind.charCodeAt(0)));
-  const mailbox = await startMailbox();
+  const mailbox = await mailboxForTest();
   const server = await startServer({
     ...(await newDatabase(kind)),
     SMTP_URL: mailbox.url,

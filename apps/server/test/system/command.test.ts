@@ -5,13 +5,13 @@ import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { version } from '../../../../package.json';
+import { buildWorld, jobIn, requestDetails } from '../builders';
 import { listenOnLoopback } from '../outside/loopback';
 import { temporaryFolder } from '../temporary-folder';
 import { eventually, freePort } from '../waiting';
-import { Client, Network } from './support/client';
+import { PatientClient, Network } from './support/patient-client';
 import { runCommand, startServer } from './support/command';
-import { driveOneJob, PASSENGER, setUpCompanies } from './support/companies';
-import { startMailbox } from './support/mailbox';
+import { mailboxForTest } from './support/site';
 
 const oneSentence = (pattern: RegExp) => ({
   exitCode: 1,
@@ -54,7 +54,7 @@ test('what stops a start is told in one sentence', async () => {
 });
 
 test('a server keeps its files, logs and metrics private, and drains on SIGTERM', async () => {
-  const mailbox = await startMailbox();
+  const mailbox = await mailboxForTest();
   const METRICS_TOKEN = 'a-token-for-prometheus';
   const settings = {
     DATA_DIR: join(temporaryFolder(), 'data'),
@@ -64,14 +64,14 @@ test('a server keeps its files, logs and metrics private, and drains on SIGTERM'
   };
   const server = await startServer(settings);
   const network = new Network([server.url]);
-  const companies = await setUpCompanies(network, mailbox, 1);
-  const { operator } = companies;
-  const job = await operator.must('POST', '/jobs', companies.request('OPEN'));
+  const world = await buildWorld({ url: server.url, mailbox });
+  const operator = new PatientClient(network, world.operator.token);
+  const job = await jobIn(world, 'received');
   const link = await operator.must('POST', `/jobs/${job.id}/tracking-link`);
-  await new Client(network).must('GET', `/tracking/${link.token}`);
+  await new PatientClient(network).must('GET', `/tracking/${link.token}`);
   await operator.send('GET', `/no-such-route/${link.token}`);
-  await operator.must('GET', '/jobs?q=Quispe');
-  await driveOneJob(companies, 'DONE');
+  await operator.must('GET', '/jobs?q=Ortega');
+  await jobIn(world, 'completed');
 
   expect(await runCommand(['serve'], settings)).toMatchObject(oneSentence(/Another taxi-dispatch is using/));
   expect(await operator.send('GET', '/demo/people')).toMatchObject({ status: 404 });
@@ -98,7 +98,10 @@ test('a server keeps its files, logs and metrics private, and drains on SIGTERM'
   await once(underWay, 'continue');
   const ended = server.signal('SIGTERM');
   await eventually(async () => expect((await network.attempt('GET', '/health', {}))?.status).not.toBe(200));
-  const [answer] = await once(underWay.end(JSON.stringify(companies.request('LAST'))), 'response');
+  const [answer] = await once(
+    underWay.end(JSON.stringify(requestDetails({ providerOrgId: job.providerOrgId }))),
+    'response',
+  );
   expect(answer.resume().statusCode).toBe(201);
 
   const { exitCode, stdout, stderr } = await ended;
@@ -114,10 +117,10 @@ test('a server keeps its files, logs and metrics private, and drains on SIGTERM'
   for (const secret of [
     operator.token,
     link.token,
-    'Quispe',
-    PASSENGER.clientPhone,
-    'Calle Mayor',
-    '@assist.example',
+    'Ortega',
+    job.clientPhone,
+    job.pickupAddress,
+    world.operator.email,
   ]) {
     expect(stdout + stderr).not.toContain(secret);
   }
@@ -128,7 +131,7 @@ test('the demo stays on loopback, in a folder of its own', async () => {
   const real = { DATA_DIR, HOST: '0.0.0.0', DATABASE_URL: `postgres://127.0.0.1:${await freePort()}/real` };
   const demo = await startServer(real, 'demo');
   expect(demo.url).toMatch(/^http:\/\/127\.0\.0\.1:/);
-  expect(await new Client(new Network([demo.url])).must('GET', '/demo/people')).not.toHaveLength(0);
+  expect(await new PatientClient(new Network([demo.url])).must('GET', '/demo/people')).not.toHaveLength(0);
   expect([existsSync(DATA_DIR), existsSync(`${DATA_DIR}-demo`)]).toEqual([false, true]);
   expect(await demo.signal('SIGINT')).toMatchObject({ exitCode: 0 });
 });

@@ -2,11 +2,11 @@ import { randomInt } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { findPostgres } from '../../../../scripts/find-programs.mjs';
+import { signIn } from '../builders';
 import { runSql, startPostgres, type PostgresCluster } from '../postgres-cluster';
 import { eventually } from '../waiting';
 import { isLongRun, startTrial } from './faults/trial';
-import { Client, Network } from './support/client';
-import { signIn } from './support/companies';
+import { PatientClient, Network } from './support/patient-client';
 
 const KILLS = isLongRun ? 100 : 3;
 const CRASHES = isLongRun ? 20 : 2;
@@ -55,8 +55,8 @@ describe.skipIf(!findPostgres())('on PostgreSQL, nothing is lost through', () =>
 
   test(`${CUTS} cuts of the LISTEN connections, and a sign-out during one still holds`, async ({ task }) => {
     const trial = await startOnNewDatabase(2);
-    const { token } = await signIn(trial.network, trial.mailbox, 'leaver@taxis.example');
-    const [here, there] = trial.servers.map(({ url }) => new Client(new Network([url]), token));
+    const { token } = await signIn({ url: trial.network.nextUrl(), mailbox: trial.mailbox });
+    const [here, there] = trial.servers.map(({ url }) => new PatientClient(new Network([url]), token));
     for (let cut = 1; cut <= CUTS; cut++) {
       await trial.fleet.progress(20);
       await eventually(async () =>

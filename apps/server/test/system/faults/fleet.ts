@@ -1,7 +1,8 @@
 import { setTimeout } from 'node:timers/promises';
 import { expect } from 'vitest';
-import type { Client } from '../support/client';
-import { completionData, type Companies, type FleetDriver } from '../support/companies';
+import { completionData } from '../../builders';
+import type { PatientClient } from '../support/patient-client';
+import type { Companies, FleetDriver } from '../support/companies';
 
 const DRIVER_LIMIT = 3;
 /** A pause between steps, which keeps the load steady without taking the whole machine. */
@@ -59,7 +60,7 @@ export class Fleet {
     const ride: Ride = { caseRef, id, writes: [{ version, status }], pingTimes: [] };
     this.rides.push(ride);
     this.acknowledged++;
-    const advance = (who: Client, toStatus: string, reason?: string) =>
+    const advance = (who: PatientClient, toStatus: string, reason?: string) =>
       this.write(ride, who, 'advance', { toStatus, reason });
 
     if (number % 11 === 0) return expect(await advance(dispatcher, 'rejected', 'No car free')).toBe('done');
@@ -83,7 +84,14 @@ export class Fleet {
       expect(await advance(driver.client, toStatus)).toBe('done');
     }
     this.countHeld(driver, -1);
-    expect(await this.write(ride, driver.client, 'completion', completionData())).toBe('done');
+    expect(
+      await this.write(
+        ride,
+        driver.client,
+        'completion',
+        completionData(await driver.client.must('GET', `/jobs/${id}`)),
+      ),
+    ).toBe('done');
   }
 
   private async assign(ride: Ride, firstChoice: number) {
@@ -109,7 +117,7 @@ export class Fleet {
   }
 
   /** Gives "done" or the code of the refusal. */
-  private async write(ride: Ride, who: Client, path: string, fields: object): Promise<string> {
+  private async write(ride: Ride, who: PatientClient, path: string, fields: object): Promise<string> {
     const { version } = ride.writes.at(-1)!;
     await setTimeout(STEP_PAUSE_MS);
     const { status, body } = await who.send('POST', `/jobs/${ride.id}/${path}`, { ...fields, version });

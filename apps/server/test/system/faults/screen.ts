@@ -1,12 +1,12 @@
 import { onTestFinished } from 'vitest';
 import WebSocket from 'ws';
-import type { Client } from '../support/client';
+import type { PatientClient } from '../support/patient-client';
 
 /**
  * What one person's screen shows: job versions from the socket, and from one fetch after each subscription.
  * Unlike the app it never polls, so a change that the server fails to pass on stays missing.
  */
-export function openScreen(client: Client) {
+export function openScreen(client: PatientClient) {
   const versions = new Map<string, number>();
   const show = ({ id, version }: { id: string; version: number }) =>
     versions.set(id, Math.max(version, versions.get(id) ?? 0));

@@ -1,8 +1,11 @@
 import { createECDH, randomBytes } from 'node:crypto';
+import type { Job } from '@taxi/domain/jobs/model';
+import { isFinal } from '@taxi/domain/jobs/status';
+import { completionData, signIn } from '../../builders';
+import type { Mailbox } from '../../mailbox';
 import { startReceiver } from '../../outside/loopback';
-import { Network, type Client } from '../support/client';
-import { completionData, setUpCompanies, signIn } from '../support/companies';
-import type { Mailbox } from '../support/mailbox';
+import { Network } from '../support/patient-client';
+import { setUpCompanies } from '../support/companies';
 import type { Dice } from './dice';
 import type { Route } from './requests';
 import type { Known } from './values';
@@ -22,7 +25,7 @@ export async function createWorld(url: string, mailbox: Mailbox, dice: Dice) {
   const network = new Network([url]);
   const { operator, dispatcher, drivers, request } = await setUpCompanies(network, mailbox, 2);
   const { client: driver, driverId, vehicleId } = drivers[0]!;
-  const newcomer = await signIn(network, mailbox, 'newcomer@taxis.example');
+  const newcomer = await signIn({ url, mailbox });
   const receiver = await startReceiver();
   const { providerOrgId } = request('');
   const { organisation: company } = await operator.must('GET', '/me');
@@ -37,23 +40,23 @@ export async function createWorld(url: string, mailbox: Mailbox, dice: Dice) {
     auth: randomBytes(16).toString('base64url'),
   };
 
-  let job: { id: string; status: string; version: number } | undefined;
+  let job: Job | undefined;
   let trackingToken = '';
 
   /** Keeps one job in the wanted status, replacing it when a request has moved it on. */
   async function prepareJob(status: string) {
     if (job) job = await dispatcher.must('GET', `/jobs/${job.id}`);
     if (job?.status === status) return;
-    const step = (who: Client, path: string, body: object) =>
-      who.send('POST', `/jobs/${job!.id}/${path}`, { ...body, version: job!.version });
-    if (job) await step(dispatcher, 'advance', { toStatus: 'cancelled', reason: 'Replaced' });
+    async function step(path: string, body: object) {
+      job = await dispatcher.must('POST', `/jobs/${job!.id}/${path}`, { ...body, version: job!.version });
+    }
+    if (job && !isFinal(job.status)) await step('advance', { toStatus: 'cancelled', reason: 'Replaced' });
     job = await operator.must('POST', '/jobs', request('FUZZ'));
     trackingToken = (await operator.must('POST', `/jobs/${job!.id}/tracking-link`)).token;
     for (const toStatus of STATUSES.slice(1, STATUSES.indexOf(status) + 1)) {
-      if (toStatus === 'assigned') await step(dispatcher, 'assign', { driverId, vehicleId });
-      else if (toStatus === 'completed') await step(dispatcher, 'completion', completionData());
-      else await step(dispatcher, 'advance', { toStatus });
-      job!.version++;
+      if (toStatus === 'assigned') await step('assign', { driverId, vehicleId });
+      else if (toStatus === 'completed') await step('completion', completionData(job!));
+      else await step('advance', { toStatus });
     }
   }
 

@@ -33,7 +33,7 @@ export class Network {
 }
 
 /** Behaves as the app does: repeats a request, with one Idempotency-Key, until the answer is definite. */
-export class Client {
+export class PatientClient {
   constructor(
     readonly network: Network,
     readonly token?: string,
