@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
+import Printer from 'lucide-react-native/icons/printer';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { urgencyOf } from '@taxi/domain/jobs/attention';
+import type { Stage } from '@taxi/domain/jobs/status';
+import { NotificationWarning } from '@/features/alerts';
+import { JobWorkspace } from '@/features/job/list/JobWorkspace';
+import { useInstant } from '@/features/job/use-instant';
+import { useJobs } from '@/sync';
+import { Button, IconButton, Screen, TabStrip, useLayout, useShortcut, useTheme } from '@/ui';
+import { PrintDaySheet } from './PrintDaySheet';
+
+const STAGES: Stage[] = ['incoming', 'active', 'done'];
+
+export function InboxLayout() {
+  const { t } = useTranslation('inbox');
+  const { colors } = useTheme();
+  const { isWide } = useLayout();
+  const [isPrinting, setPrinting] = useState(false);
+  const HeaderButton = isWide ? Button : IconButton;
+  return (
+    <Screen
+      layout="fill"
+      title={t('title')}
+      actions={
+        <>
+          <HeaderButton icon={Printer} label={t('printDay.title')} onPress={() => setPrinting(true)} />
+          <HeaderButton icon={PhoneIncoming} label={t('phoneIn')} href="/requests/new" />
+        </>
+      }
+    >
+      <NotificationWarning />
+      <JobWorkspace>
+        <Tabs
+          tabBar={({ state }) => <StageTabs stage={STAGES[state.index] ?? 'incoming'} />}
+          screenOptions={{ headerShown: false, tabBarPosition: 'top', sceneStyle: { backgroundColor: colors.surface } }}
+        >
+          {STAGES.map((stage) => (
+            <Tabs.Screen key={stage} name={stage} />
+          ))}
+        </Tabs>
+      </JobWorkspace>
+      {isPrinting && <PrintDaySheet onClose={() => setPrinting(false)} />}
+    </Screen>
+  );
+}
+
+function StageTabs({ stage }: { stage: Stage }) {
+  const { t } = useTranslation('inbox');
+  const { isDesk } = useLayout();
+  const now = useInstant();
+  const jobs = {
+    incoming: useJobs({ view: 'incoming' }).data,
+    active: useJobs({ view: 'active' }).data,
+    done: useJobs({ view: 'done' }).data,
+  };
+
+  // Naming the first job at once keeps the pane and its map from closing between tabs.
+  const show = (next: Stage) =>
+    router.navigate({ pathname: `/inbox/${next}`, params: { job: isDesk ? jobs[next]?.[0]?.id : undefined } });
+  useShortcut('1', t('tab.incoming'), () => show('incoming'));
+  useShortcut('2', t('tab.active'), () => show('active'));
+  useShortcut('3', t('tab.done'), () => show('done'));
+
+  const needsAttention = jobs.active?.some((job) => urgencyOf(job, now));
+  return (
+    <TabStrip
+      value={stage}
+      onChange={show}
+      tabs={[
+        { value: 'incoming', label: t('tab.incoming'), count: jobs.incoming?.length, countTone: 'accent' },
+        { value: 'active', label: t('tab.active'), count: jobs.active?.length, countTone: needsAttention ? 'danger' : 'neutral' },
+        { value: 'done', label: t('tab.done') },
+      ]}
+    />
+  );
+}

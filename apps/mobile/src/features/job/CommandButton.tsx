@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
+import Car from 'lucide-react-native/icons/car';
+import Clock from 'lucide-react-native/icons/clock';
+import Copy from 'lucide-react-native/icons/copy';
+import FileDown from 'lucide-react-native/icons/file-down';
+import Forward from 'lucide-react-native/icons/forward';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Printer from 'lucide-react-native/icons/printer';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useTranslation } from 'react-i18next';
+import { jobsApi } from '@taxi/domain/api/jobs';
+import type { Job } from '@taxi/domain/jobs/model';
+import { useRouteSheet } from '@/features/completion';
+import { useMember, useOnline } from '@/sync';
+import { Button, toast, useShortcut, type ButtonProps, type IconSource } from '@/ui';
+import type { Command } from './commands';
+import { openJobSheet } from './sheets/open-sheet';
+import { useJobWrite } from './use-job-write';
+
+const LOOKS: Record<Command, { icon?: IconSource; key?: string; worksOffline?: true }> = {
+  take: { key: 't' },
+  accept: { key: 'a' },
+  reject: { key: 'r' },
+  assign: { key: 'a' },
+  reassign: { icon: UserRound, key: 'a' },
+  forward: { icon: Forward, key: 'f' },
+  print: { icon: Printer, key: 'p', worksOffline: true },
+  pencil: { icon: Pencil },
+  promise: { icon: Clock },
+  changeVehicle: { icon: Car, key: 'v' },
+  editCompletion: { icon: Pencil, key: 'e' },
+  edit: { icon: Pencil, key: 'e' },
+  sharePdf: { icon: FileDown, worksOffline: true },
+  copy: { icon: Copy, worksOffline: true },
+  returnTrip: { icon: Undo2, worksOffline: true },
+  requestCancel: { icon: Ban, key: 'x' },
+  cancel: { icon: Ban, key: 'x' },
+};
+
+function useCommand(command: Command, job: Job) {
+  const { t } = useTranslation('job');
+  const { role } = useMember();
+  const { write, isWriting } = useJobWrite(job);
+  const routeSheet = useRouteSheet();
+
+  async function run() {
+    switch (command) {
+      case 'accept': {
+        const accepted = await write(jobsApi.advance, { toStatus: 'accepted' });
+        return accepted && openJobSheet('assign', accepted);
+      }
+      case 'take':
+        return (await write(jobsApi.take, {})) && toast.success(t('taken'));
+      case 'reassign':
+        return openJobSheet('assign', job);
+      case 'cancel':
+        return openJobSheet(role === 'dispatcher' ? 'cancel' : 'withdraw', job);
+      case 'print':
+      case 'sharePdf':
+        return routeSheet[command](job);
+      case 'edit':
+        return router.push(`/jobs/${job.id}/edit`);
+      case 'editCompletion':
+        return router.push(`/jobs/${job.id}/completion`);
+      case 'copy':
+      case 'returnTrip':
+        return router.push({ pathname: '/requests/new', params: { [command]: job.id } });
+      default:
+        return openJobSheet(command, job);
+    }
+  }
+  return { run: () => void run(), isRunning: isWriting || routeSheet.busy };
+}
+
+type Props = Pick<ButtonProps, 'variant' | 'size' | 'style'> & {
+  command: Command;
+  job: Job;
+  /** Only the open job answers the keyboard, not every row. */
+  withShortcut?: boolean;
+};
+
+export function CommandButton({ command, job, withShortcut, ...button }: Props) {
+  const { t } = useTranslation('job');
+  const { run, isRunning } = useCommand(command, job);
+  const { icon, key, worksOffline } = LOOKS[command];
+  const isEnabled = useOnline() || worksOffline === true;
+  const label = t(`action.${command}`);
+  const shortcut = withShortcut ? key : undefined;
+  useShortcut(shortcut ?? '', label, run, { enabled: isEnabled && shortcut !== undefined });
+  return (
+    <Button
+      {...button}
+      label={label}
+      icon={icon}
+      keyHint={button.size === 'large' ? shortcut?.toUpperCase() : undefined}
+      disabled={!isEnabled}
+      loading={isRunning}
+      onPress={run}
+    />
+  );
+}

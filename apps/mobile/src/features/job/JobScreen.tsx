@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { useJob } from '@/sync';
+import { Screen, useLayout } from '@/ui';
+import { JobPane } from './details/JobPane';
+
+export function JobScreen({ jobId }: { jobId: string }) {
+  const { t } = useTranslation('job');
+  const { isDesk } = useLayout();
+  const job = useJob(jobId).data;
+  return (
+    <Screen layout="fill" back="/" title={job?.caseRef ? t('titleWithCase', { caseRef: job.caseRef }) : t('title')}>
+      <JobPane jobId={jobId} mapBeside={isDesk} />
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import type { Instant } from '@taxi/domain/common/time';
+import { mayDo, type JobAction } from '@taxi/domain/jobs/actions';
+import { isBooking, urgencyOf } from '@taxi/domain/jobs/attention';
+import type { Job } from '@taxi/domain/jobs/model';
+import type { Actor } from '@taxi/domain/orgs/access';
+import { hasRouteSheet } from '@taxi/domain/route-sheet/template';
+
+/** What a screen offers for a job, apart from the driver's steps, in the order shown. */
+const COMMANDS = [
+  'take',
+  'accept',
+  'reject',
+  'assign',
+  'reassign',
+  'forward',
+  'print',
+  'pencil',
+  'promise',
+  'changeVehicle',
+  'editCompletion',
+  'edit',
+  'sharePdf',
+  'copy',
+  'returnTrip',
+  'requestCancel',
+  'cancel',
+] as const;
+export type Command = (typeof COMMANDS)[number];
+
+function isOffered(command: Command, actor: Actor, job: Job, now: Instant): boolean {
+  const may = (action: JobAction) => mayDo(actor, job, action, now);
+  switch (command) {
+    case 'assign':
+    case 'reassign':
+      return may('assign') && (job.driverId === null) === (command === 'assign');
+    case 'pencil':
+      return may('pencil') && isBooking(job);
+    case 'print':
+    case 'sharePdf':
+      return hasRouteSheet(job);
+    case 'copy':
+    case 'returnTrip':
+      // A provider's copy is a phone-in job, which would cut the company out of its own request.
+      return actor.role === 'operator' || (actor.role === 'dispatcher' && job.assistanceOrgId === null);
+    case 'cancel':
+      return may('cancel') && !may('reject');
+    default:
+      return may(command);
+  }
+}
+
+function isNext(command: Command, job: Job, now: Instant): boolean {
+  if (command === 'print') return job.status === 'completed';
+  if (command === 'forward') return job.status === 'rejected' || urgencyOf(job, now) === 'unanswered';
+  return command === 'take' || command === 'accept' || command === 'reject' || command === 'assign';
+}
+
+/** `next` is what the job is waiting for, which its row offers too; the first of them is the main action. */
+export function commandsFor(actor: Actor, job: Job, now: Instant): { next: Command[]; others: Command[] } {
+  const offered = COMMANDS.filter((command) => isOffered(command, actor, job, now));
+  return {
+    next: offered.filter((command) => isNext(command, job, now)),
+    others: offered.filter((command) => !isNext(command, job, now)),
+  };
+}

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { urgencyOf } from '@taxi/domain/jobs/attention';
+import type { Job } from '@taxi/domain/jobs/model';
+import { isFinal } from '@taxi/domain/jobs/status';
+import { useFormat } from '@/i18n/use-format';
+import { Badge, Column, RouteLine, Row, StatusChip, Text } from '@/ui';
+import { CapBadges, NeedBadges, UrgencyBadge } from '../JobMarks';
+import { useInstant } from '../use-instant';
+
+export function JobHeader({ job }: { job: Job }) {
+  const { t } = useTranslation(['job', 'common']);
+  const format = useFormat();
+  const now = useInstant();
+  const urgency = urgencyOf(job, now);
+  return (
+    <Column gap="md">
+      <Row wrap justify="space-between">
+        <Row align="baseline">
+          <Text variant="display">{format.time(job.scheduledAt)}</Text>
+          <Text color="textMuted">{format.day(job.scheduledAt, now)}</Text>
+        </Row>
+        <Row wrap gap="xs" testID="status">
+          {urgency && <UrgencyBadge urgency={urgency} />}
+          <StatusChip status={job.status} />
+        </Row>
+      </Row>
+      <RouteLine from={job.pickupAddress} to={job.destAddress} />
+      <Row wrap gap="xs">
+        <Badge label={t('common:passengers', { count: job.passengers })} />
+        <NeedBadges needs={job.needs} />
+        <CapBadges job={job} />
+        {job.promisedAt && !isFinal(job.status) && (
+          <Badge tone="info" label={t('promise.by', { time: format.when(job.promisedAt, now) })} />
+        )}
+      </Row>
+    </Column>
+  );
+}

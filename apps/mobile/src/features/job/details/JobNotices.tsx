@@ -1,0 +1,98 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useTranslation } from 'react-i18next';
+import { jobsApi } from '@taxi/domain/api/jobs';
+import { mayDo, type JobAction } from '@taxi/domain/jobs/actions';
+import { urgencyOf } from '@taxi/domain/jobs/attention';
+import type { Job, JobDetail } from '@taxi/domain/jobs/model';
+import { useFormat } from '@/i18n/use-format';
+import { useMember } from '@/sync';
+import { Banner, Button, Row } from '@/ui';
+import { openJobSheet } from '../sheets/open-sheet';
+import { useCrewNotes } from '../use-crew-notes';
+import { useInstant } from '../use-instant';
+import { useJobWrite } from '../use-job-write';
+import { reasonText } from './event-text';
+import { suggestedPickup } from './suggested-pickup';
+
+/** Whatever about the job is out of the ordinary, with the button that answers it. */
+export function JobNotices({ job }: { job: JobDetail }) {
+  const { t } = useTranslation('job');
+  const format = useFormat();
+  const member = useMember();
+  const now = useInstant();
+  const { write, isWriting } = useJobWrite(job);
+  const { stranded } = useCrewNotes(job);
+  const may = (action: JobAction) => mayDo(member, job, action, now);
+  const suggestion = may('movePickup') ? suggestedPickup(job) : null;
+  const cancel = () => openJobSheet('cancel', job);
+
+  return (
+    <>
+      {job.cancelRequestReason !== null && (
+        <Banner
+          tone="danger"
+          title={
+            member.role === 'operator'
+              ? t('requestCancel.waiting', { name: job.providerName })
+              : t('requestCancel.asked', { name: job.customerName })
+          }
+          message={job.cancelRequestReason}
+          action={
+            may('declineCancel') && (
+              <Row wrap>
+                <Button label={t('requestCancel.decline')} loading={isWriting} onPress={() => write(jobsApi.declineCancel, {})} />
+                <Button variant="danger" label={t('requestCancel.accept')} onPress={cancel} />
+              </Row>
+            )
+          }
+        />
+      )}
+      {job.noShowAt !== null && urgencyOf(job, now) === 'no_show' && (
+        <Banner
+          tone="warning"
+          message={t('noShow.reported', { time: format.when(job.noShowAt, now) })}
+          action={may('cancel') && <Button variant="danger" label={t('noShow.cancel')} onPress={cancel} />}
+        />
+      )}
+      {stranded && <Banner tone="danger" title={t(`stranded.${stranded}`)} message={t(`stranded.${stranded}Advice`)} />}
+      {suggestion && (
+        <Banner
+          icon={MapPin}
+          title={t('suggestion.title')}
+          message={t('suggestion.distance', {
+            distance: suggestion.awayKm < 1 ? `${Math.round(suggestion.awayKm * 1000)} m` : format.km(suggestion.awayKm),
+          })}
+          action={<Button label={t('suggestion.use')} loading={isWriting} onPress={() => write(jobsApi.acceptPickup, {})} />}
+        />
+      )}
+      <Ending job={job} />
+      {job.previousJobId && (
+        <Banner
+          tone="neutral"
+          message={t('forward.cameFrom')}
+          action={<Button label={t('forward.openEarlier')} href={`/jobs/${job.previousJobId}`} />}
+        />
+      )}
+    </>
+  );
+}
+
+function Ending({ job }: { job: Job }) {
+  const { t } = useTranslation('job');
+  const format = useFormat();
+  if (job.status !== 'rejected' && job.status !== 'cancelled') return null;
+  const words = [
+    reasonText(job.rejectReason ?? job.cancelReason, t),
+    job.cancelOutcome && t(`outcome.${job.cancelOutcome}`),
+    job.cancelChargeEur !== null && t('cancel.charged', { amount: format.euros(job.cancelChargeEur) }),
+  ];
+  const name = job.cancelledBy === 'operator' ? job.customerName : job.providerName;
+  return (
+    <Banner
+      tone={job.status === 'rejected' && !job.nextJobId ? 'danger' : 'neutral'}
+      title={t(job.status === 'rejected' ? 'reject.by' : 'cancel.by', { name })}
+      message={words.filter(Boolean).join(' · ')}
+      action={job.nextJobId && <Button label={t('forward.openNext')} href={`/jobs/${job.nextJobId}`} />}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import type { TFunction } from 'i18next';
+import { WITHDRAWN } from '@taxi/domain/jobs/changes/create';
+import { Need } from '@taxi/domain/jobs/inputs';
+import type { FieldChange, JobEvent } from '@taxi/domain/jobs/model';
+import { JobStatus } from '@taxi/domain/jobs/status';
+import { job as english } from '@/i18n/en/job';
+import type { Formats } from '@/i18n/formats';
+
+type Translate = TFunction<'job'>;
+type Words = { t: Translate; format: Formats };
+
+export const reasonText = (reason: string | null, t: Translate) =>
+  reason === WITHDRAWN ? t('reason.withdrawn') : reason;
+
+function statusText(value: string | null, t: Translate): string {
+  const status = JobStatus.safeParse(value);
+  return status.success ? t(`status.${status.data}`, { ns: 'common' }) : '';
+}
+
+function valueText(field: string, value: FieldChange['to'] | undefined, { t, format }: Words): string {
+  if (value === null || value === undefined || value === '') return '—';
+  if (Array.isArray(value)) return value.map((need) => t(`need.${Need.parse(need)}`)).join(', ') || '—';
+  if (typeof value === 'string') return field.endsWith('At') ? format.dateTime(value) : value;
+  if (field.endsWith('Eur')) return format.euros(value);
+  return field.endsWith('Km') ? format.km(value) : format.number(value);
+}
+
+const isNamedField = (field: string): field is keyof typeof english.field => Object.hasOwn(english.field, field);
+const fieldText = (field: string, t: Translate) => (isNamedField(field) ? t(`field.${field}`) : field);
+
+function changeText({ field, from, to }: FieldChange, words: Words): string {
+  const { t } = words;
+  if (/L(at|ng)$/.test(field)) return t(field.startsWith('pickup') ? 'timeline.pickupPin' : 'timeline.destPin');
+  // The timeline never holds a client's name or phone.
+  if (from === null && to === null) return fieldText(field, t);
+  return `${fieldText(field, t)}: ${valueText(field, from, words)} → ${valueText(field, to, words)}`;
+}
+
+function titleOf({ type, fromValue, toValue, details }: JobEvent, { t, format }: Words): string {
+  const values = { from: fromValue ?? '', to: toValue ?? '' };
+  switch (type) {
+    case 'status':
+      return statusText(toValue, t);
+    case 'assignment':
+      return t(fromValue ? 'event.reassignment' : 'event.assignment', values);
+    case 'promise':
+      return toValue ? t('event.promise', { time: format.time(toValue) }) : t('event.promiseWithdrawn');
+    case 'pencil':
+      return toValue ? t('event.pencil', values) : t('event.pencilRubbedOut');
+    case 'late_report':
+      return t('event.late_report', { step: details?.report?.noShow ? t('outcome.no_show') : statusText(toValue, t) });
+    default:
+      return t(`event.${type}`, values);
+  }
+}
+
+/** An event in words: what happened, then one line for each thing that it carries. */
+export function describeEvent(event: JobEvent, words: Words): { title: string; lines: string[] } {
+  const { t } = words;
+  const changes = event.details?.changes?.map((change) => changeText(change, words)) ?? [];
+  const typed = Object.entries(event.details?.report?.completion ?? {})
+    .filter(([, value]) => value !== undefined && value !== '')
+    .map(([field, value]) => `${fieldText(field, t)}: ${valueText(field, value, words)}`);
+  const reason = reasonText(event.reason, t);
+  return { title: titleOf(event, words), lines: [...new Set([...(reason ? [reason] : []), ...changes, ...typed])] };
+}
+
+/** An assignment also logs a move to `assigned`, which would say the same thing twice. */
+export const isWorthShowing = ({ type, toValue }: JobEvent) => type !== 'status' || toValue !== 'assigned';

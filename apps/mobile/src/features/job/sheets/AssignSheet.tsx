@@ -1,0 +1,126 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { jobsApi } from '@taxi/domain/api/jobs';
+import type { DriverOption } from '@taxi/domain/jobs/assignment';
+import { isBooking } from '@taxi/domain/jobs/attention';
+import type { Job } from '@taxi/domain/jobs/model';
+import { useFormat } from '@/i18n/use-format';
+import { api } from '@/sync';
+import { Badge, Button, OptionRow, QueryView, Row, Sheet, toast } from '@/ui';
+import { useJobSummary } from '../use-job-summary';
+import { useJobWrite } from '../use-job-write';
+import { ArrivalChips, inMinutes } from './ArrivalChips';
+import { openJobSheet, type JobSheetProps } from './open-sheet';
+import { OptionList } from './OptionList';
+import { SubmitButton } from './SubmitButton';
+import { VehicleOptions } from './VehicleOptions';
+
+export function AssignSheet({ job, onClose }: JobSheetProps) {
+  const { t } = useTranslation('job');
+  const { write, isWriting } = useJobWrite(job, { onSettled: onClose });
+  const options = useQuery({
+    queryKey: ['assign-options', job.id, job.version],
+    queryFn: () => api(jobsApi.assignOptions, { params: { id: job.id } }),
+    // The ranking must not shift under the dispatcher's finger, nor be remembered for next time.
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  const [chosenDriverId, chooseDriver] = useState<string>();
+  const [chosenVehicleId, chooseVehicle] = useState<string>();
+  const [minutes, setMinutes] = useState<number | null>(null);
+
+  const eligible = options.data?.drivers.filter(({ refusal }) => refusal === null);
+  const driver = eligible?.find(({ id }) => id === chosenDriverId) ?? eligible?.[0];
+  const vehicleId = chosenVehicleId ?? driver?.vehicleId;
+
+  async function assign() {
+    if (!driver || !vehicleId) return;
+    const promisedAt = minutes === null ? undefined : inMinutes(minutes);
+    const assigned = await write(jobsApi.assign, { driverId: driver.id, vehicleId, promisedAt });
+    if (assigned) toast.success(t('assign.done', { name: driver.displayName }));
+    else void options.refetch();
+  }
+
+  return (
+    <Sheet
+      wide
+      title={t(job.driverId ? 'assign.reassignTitle' : 'assign.title')}
+      subtitle={useJobSummary(job)}
+      onClose={onClose}
+      footer={
+        <>
+          {job.status === 'accepted' && isBooking(job) && (
+            <Button size="large" label={t('action.pencil')} onPress={() => openJobSheet('pencil', job)} />
+          )}
+          <SubmitButton
+            label={driver ? t('assign.confirmNamed', { name: driver.displayName }) : t('action.assign')}
+            disabled={!driver || !vehicleId}
+            loading={isWriting}
+            onPress={assign}
+          />
+        </>
+      }
+    >
+      <QueryView query={options}>
+        {({ drivers, vehicles }) => (
+          <>
+            <Row wrap gap="lg" align="flex-start">
+              <OptionList
+                label={t('driver')}
+                options={drivers}
+                selectedId={driver?.id}
+                searchText={({ displayName }) => displayName}
+                emptyMessage={t('assign.noDrivers')}
+              >
+                {(option) => (
+                  <DriverRow
+                    key={option.id}
+                    job={job}
+                    driver={option}
+                    selected={option === driver}
+                    onPress={() => {
+                      chooseDriver(option.id);
+                      chooseVehicle(undefined);
+                    }}
+                  />
+                )}
+              </OptionList>
+              <VehicleOptions vehicles={vehicles} value={vehicleId} onChange={chooseVehicle} />
+            </Row>
+            {!isBooking(job) && (
+              <ArrivalChips
+                optional
+                minutes={minutes}
+                onChange={(tapped) => setMinutes(tapped === minutes ? null : tapped)}
+              />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Sheet>
+  );
+}
+
+type DriverRowProps = { job: Job; driver: DriverOption; selected: boolean; onPress: () => void };
+
+function DriverRow({ job, driver, ...choice }: DriverRowProps) {
+  const { t } = useTranslation('job');
+  const format = useFormat();
+  const { id, displayName, distanceKm, jobCount, refusal } = driver;
+  const distance = distanceKm === null ? t('assign.positionUnknown') : format.km(distanceKm);
+  const load = jobCount === 0 ? t('assign.free') : t('assign.jobs', { count: jobCount });
+  const note =
+    (refusal && t(`assign.refusal.${refusal}`)) ||
+    (id === job.pencilledDriverId && t('assign.pencilled')) ||
+    (id === job.driverId && t('assign.currentDriver'));
+  return (
+    <OptionRow
+      {...choice}
+      title={displayName}
+      subtitle={`${distance} · ${load}`}
+      disabled={refusal !== null}
+      trailing={note && <Badge label={note} tone={refusal ? 'neutral' : 'info'} />}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { jobsApi } from '@taxi/domain/api/jobs';
+import { Advance, CancelOutcome, CancelRequest } from '@taxi/domain/jobs/inputs';
+import { ChoiceField, Sheet, TextField, useZodForm } from '@/ui';
+import { optionalDecimal } from '../optional-decimal';
+import { useJobSummary } from '../use-job-summary';
+import { useJobWrite } from '../use-job-write';
+import type { JobSheetProps } from './open-sheet';
+import { ReasonField } from './ReasonField';
+import { SubmitButton } from './SubmitButton';
+
+const Cancellation = z.object({
+  reason: CancelRequest.shape.reason,
+  outcome: CancelOutcome.nullable(),
+  chargeEur: optionalDecimal(Advance.shape.chargeEur),
+});
+
+const USUAL_REASONS = ['clientCancelled', 'nobodyThere', 'breakdown', 'noDrivers'] as const;
+
+/** The dispatcher's cancellation, which can put a charge on the statement. */
+export function CancelSheet({ job, onClose }: JobSheetProps) {
+  const { t } = useTranslation('job');
+  const { write, isWriting } = useJobWrite(job, { onSettled: onClose });
+  const isNoShow = job.noShowAt !== null && job.status === 'on_site';
+  const form = useZodForm(Cancellation, {
+    reason: job.cancelRequestReason ?? (isNoShow ? t('reason.nobodyThere') : ''),
+    outcome: isNoShow ? 'no_show' : null,
+    chargeEur: job.tariff?.noShowFeeEur ? job.tariff.noShowFeeEur.toFixed(2) : '',
+  });
+  const { control } = form;
+  const outcome = useWatch({ control, name: 'outcome' });
+  const submit = form.handleSubmit(({ chargeEur, ...cancellation }) =>
+    write(jobsApi.advance, { toStatus: 'cancelled', ...cancellation, chargeEur: outcome && chargeEur }),
+  );
+  return (
+    <Sheet
+      title={t('cancel.title')}
+      subtitle={useJobSummary(job)}
+      onClose={onClose}
+      footer={<SubmitButton variant="danger" label={t('cancel.confirm')} loading={isWriting} onPress={submit} />}
+    >
+      <ReasonField control={control} name="reason" usual={USUAL_REASONS.map((reason) => t(`reason.${reason}`))} />
+      <ChoiceField
+        control={control}
+        name="outcome"
+        label={t('cancel.outcome')}
+        options={[null, ...CancelOutcome.options].map((value) => ({ value, label: t(`outcome.${value ?? 'none'}`) }))}
+      />
+      {outcome && (
+        <TextField
+          control={control}
+          name="chargeEur"
+          kind="decimal"
+          unit="€"
+          optional
+          label={t('cancel.charge')}
+          hint={t('cancel.chargeHint')}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,54 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { jobsApi } from '@taxi/domain/api/jobs';
+import { vehicleChangeRefusal } from '@taxi/domain/jobs/assignment';
+import { VehicleChange } from '@taxi/domain/jobs/inputs';
+import { useVehicles } from '@/sync';
+import { QueryView, Sheet, useZodForm } from '@/ui';
+import { useJobSummary } from '../use-job-summary';
+import { useJobWrite } from '../use-job-write';
+import type { JobSheetProps } from './open-sheet';
+import { ReasonField } from './ReasonField';
+import { SubmitButton } from './SubmitButton';
+import { VehicleOptions } from './VehicleOptions';
+
+const Choice = VehicleChange.omit({ version: true });
+const USUAL_REASONS = ['breakdown', 'moreRoom', 'refuelling', 'shiftChange'] as const;
+
+export function ChangeVehicleSheet({ job, onClose }: JobSheetProps) {
+  const { t } = useTranslation('job');
+  const vehicles = useVehicles();
+  const { write, isWriting } = useJobWrite(job, { onSettled: onClose });
+  const form = useZodForm(Choice, { vehicleId: '', reason: '' });
+  const { field: vehicle } = useController({ control: form.control, name: 'vehicleId' });
+  return (
+    <Sheet
+      title={t('action.changeVehicle')}
+      subtitle={useJobSummary(job)}
+      onClose={onClose}
+      footer={
+        <SubmitButton
+          label={t('action.changeVehicle')}
+          disabled={!vehicle.value}
+          loading={isWriting}
+          onPress={form.handleSubmit((choice) => write(jobsApi.changeVehicle, choice))}
+        />
+      }
+    >
+      <QueryView query={vehicles}>
+        {(fleet) => (
+          <VehicleOptions
+            vehicles={fleet.map((one) => ({ ...one, refusal: vehicleChangeRefusal(one, job) }))}
+            value={vehicle.value}
+            onChange={vehicle.onChange}
+          />
+        )}
+      </QueryView>
+      <ReasonField
+        control={form.control}
+        name="reason"
+        usual={USUAL_REASONS.map((reason) => t(`reason.${reason}`))}
+      />
+    </Sheet>
+  );
+}

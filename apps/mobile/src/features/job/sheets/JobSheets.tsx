@@ -1,0 +1,30 @@
+import { useEffect, type ComponentType } from 'react';
+import { AssignSheet } from './AssignSheet';
+import { CancelSheet } from './CancelSheet';
+import { ChangeVehicleSheet } from './ChangeVehicleSheet';
+import { ForwardSheet } from './ForwardSheet';
+import { closeJobSheet, useOpenSheet, type JobSheetProps, type SheetKind } from './open-sheet';
+import { PencilSheet } from './PencilSheet';
+import { PromiseSheet } from './PromiseSheet';
+import { RejectSheet, RequestCancelSheet, WithdrawSheet } from './ReasonSheets';
+
+const SHEETS: Record<SheetKind, ComponentType<JobSheetProps>> = {
+  assign: AssignSheet,
+  pencil: PencilSheet,
+  promise: PromiseSheet,
+  changeVehicle: ChangeVehicleSheet,
+  reject: RejectSheet,
+  cancel: CancelSheet,
+  withdraw: WithdrawSheet,
+  requestCancel: RequestCancelSheet,
+  forward: ForwardSheet,
+};
+
+export function JobSheets() {
+  const sheet = useOpenSheet((state) => state.sheet);
+  // Whoever signs in next must not find it open.
+  useEffect(() => closeJobSheet, []);
+  if (!sheet) return null;
+  const OpenSheet = SHEETS[sheet.kind];
+  return <OpenSheet key={sheet.job.id} job={sheet.job} onClose={closeJobSheet} />;
+}

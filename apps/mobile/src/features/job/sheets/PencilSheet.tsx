@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { jobsApi } from '@taxi/domain/api/jobs';
+import { canDrive } from '@taxi/domain/jobs/assignment';
+import { useMembers } from '@/sync';
+import { Button, OptionRow, QueryView, Sheet, Text } from '@/ui';
+import { useJobSummary } from '../use-job-summary';
+import { useJobWrite } from '../use-job-write';
+import type { JobSheetProps } from './open-sheet';
+import { OptionList } from './OptionList';
+import { SubmitButton } from './SubmitButton';
+
+export function PencilSheet({ job, onClose }: JobSheetProps) {
+  const { t } = useTranslation('job');
+  const members = useMembers();
+  const { write, isWriting } = useJobWrite(job, { onSettled: onClose });
+  const [driverId, setDriverId] = useState(job.pencilledDriverId);
+  return (
+    <Sheet
+      title={t('pencil.title')}
+      subtitle={useJobSummary(job)}
+      onClose={onClose}
+      footer={
+        <>
+          {job.pencilledDriverId && (
+            <Button
+              size="large"
+              label={t('pencil.rubOut')}
+              onPress={() => write(jobsApi.pencil, { driverId: null })}
+            />
+          )}
+          <SubmitButton
+            label={t('action.pencil')}
+            disabled={driverId === job.pencilledDriverId}
+            loading={isWriting}
+            onPress={() => write(jobsApi.pencil, { driverId })}
+          />
+        </>
+      }
+    >
+      <Text color="textMuted">{t('pencil.explanation')}</Text>
+      <QueryView query={members}>
+        {(everyone) => (
+          <OptionList
+            label={t('driver')}
+            options={everyone.filter((member) => canDrive(member, job))}
+            selectedId={driverId}
+            searchText={({ displayName }) => displayName}
+            emptyMessage={t('assign.noDrivers')}
+          >
+            {({ id, displayName, onDuty }) => (
+              <OptionRow
+                key={id}
+                title={displayName}
+                subtitle={t(onDuty ? 'pencil.onDuty' : 'assign.refusal.driver_off_duty')}
+                selected={id === driverId}
+                onPress={() => setDriverId(id)}
+              />
+            )}
+          </OptionList>
+        )}
+      </QueryView>
+    </Sheet>
+  );
+}

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { jobsApi } from '@taxi/domain/api/jobs';
+import type { Instant } from '@taxi/domain/common/time';
+import { Button, DateTimeInput, Sheet } from '@/ui';
+import { useJobSummary } from '../use-job-summary';
+import { useJobWrite } from '../use-job-write';
+import { ArrivalChips, inMinutes } from './ArrivalChips';
+import type { JobSheetProps } from './open-sheet';
+import { SubmitButton } from './SubmitButton';
+
+export function PromiseSheet({ job, onClose }: JobSheetProps) {
+  const { t } = useTranslation('job');
+  const { write, isWriting } = useJobWrite(job, { onSettled: onClose });
+  const [exactTime, setExactTime] = useState(job.promisedAt);
+  const promise = (promisedAt: Instant | null) => write(jobsApi.promise, { promisedAt });
+  return (
+    <Sheet
+      title={t('promise.title')}
+      subtitle={useJobSummary(job)}
+      onClose={onClose}
+      footer={
+        <>
+          {job.promisedAt && <Button size="large" label={t('promise.withdraw')} onPress={() => promise(null)} />}
+          <SubmitButton
+            label={t('promise.confirm')}
+            disabled={!exactTime || exactTime === job.promisedAt}
+            loading={isWriting}
+            onPress={() => promise(exactTime)}
+          />
+        </>
+      }
+    >
+      <ArrivalChips minutes={null} onChange={(minutes) => promise(inMinutes(minutes))} />
+      <DateTimeInput label={t('promise.exactTime')} value={exactTime} onChange={setExactTime} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { jobsApi } from '@taxi/domain/api/jobs';
+import { CancelRequest } from '@taxi/domain/jobs/inputs';
+import { Sheet, Text, useZodForm } from '@/ui';
+import { useJobSummary } from '../use-job-summary';
+import { useJobWrite } from '../use-job-write';
+import type { JobSheetProps } from './open-sheet';
+import { ReasonField } from './ReasonField';
+import { SubmitButton } from './SubmitButton';
+
+const Reasoned = CancelRequest.pick({ reason: true });
+
+const PROVIDER_REASONS = ['noDrivers', 'tooFar', 'noSuitableVehicle', 'capTooLow'] as const;
+const COMPANY_REASONS = ['clientCancelled', 'otherTransport', 'carRepaired', 'duplicate'] as const;
+
+export const RejectSheet = (props: JobSheetProps) => <ReasonSheet {...props} ending="reject" />;
+export const WithdrawSheet = (props: JobSheetProps) => <ReasonSheet {...props} ending="cancel" />;
+export const RequestCancelSheet = (props: JobSheetProps) => <ReasonSheet {...props} ending="requestCancel" />;
+
+/** The endings that need nothing but a reason. */
+function ReasonSheet({ job, onClose, ending }: JobSheetProps & { ending: 'reject' | 'cancel' | 'requestCancel' }) {
+  const { t } = useTranslation('job');
+  const { write, isWriting } = useJobWrite(job, { onSettled: onClose });
+  const form = useZodForm(Reasoned, { reason: '' });
+  const submit = form.handleSubmit(({ reason }) =>
+    ending === 'requestCancel'
+      ? write(jobsApi.requestCancel, { reason })
+      : write(jobsApi.advance, { toStatus: ending === 'reject' ? 'rejected' : 'cancelled', reason }),
+  );
+  const usual = ending === 'reject' ? PROVIDER_REASONS : COMPANY_REASONS;
+  return (
+    <Sheet
+      title={t(`${ending}.title`)}
+      subtitle={useJobSummary(job)}
+      onClose={onClose}
+      footer={<SubmitButton variant="danger" label={t(`${ending}.confirm`)} loading={isWriting} onPress={submit} />}
+    >
+      {ending === 'requestCancel' && <Text color="textMuted">{t('requestCancel.explanation')}</Text>}
+      <ReasonField control={form.control} name="reason" usual={usual.map((reason) => t(`reason.${reason}`))} />
+    </Sheet>
+  );
+}

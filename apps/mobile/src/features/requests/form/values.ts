@@ -1,0 +1,111 @@
+import { z } from 'zod';
+import { Need, NewRequest, PhoneInJob, RequestDetails } from '@taxi/domain/jobs/inputs';
+import type { Job } from '@taxi/domain/jobs/model';
+import { optionalDecimal } from '@/features/job/optional-decimal';
+
+/** The form as typed, which is also what a draft stores. */
+export const RequestValues = z.object({
+  providerOrgId: z.string().nullable(),
+  customerName: z.string(),
+  clientName: z.string(),
+  clientPhone: z.string(),
+  caseRef: z.string(),
+  pickupAddress: z.string(),
+  pickupLat: z.number().nullable(),
+  pickupLng: z.number().nullable(),
+  pickupInDoubt: z.boolean(),
+  destAddress: z.string(),
+  destLat: z.number().nullable(),
+  destLng: z.number().nullable(),
+  destInDoubt: z.boolean(),
+  isForLater: z.boolean(),
+  scheduledAt: z.string().nullable(),
+  passengers: z.number(),
+  needs: z.array(Need),
+  capEur: z.string(),
+  capKm: z.string(),
+  notes: z.string(),
+});
+export type RequestValues = z.infer<typeof RequestValues>;
+
+/** The prefix of a place's fields. */
+export type Stop = 'pickup' | 'dest';
+export const STOPS: Stop[] = ['pickup', 'dest'];
+
+export const BLANK_REQUEST: RequestValues = {
+  providerOrgId: null,
+  customerName: '',
+  clientName: '',
+  clientPhone: '',
+  caseRef: '',
+  pickupAddress: '',
+  pickupLat: null,
+  pickupLng: null,
+  pickupInDoubt: false,
+  destAddress: '',
+  destLat: null,
+  destLng: null,
+  destInDoubt: false,
+  isForLater: false,
+  scheduledAt: null,
+  passengers: 1,
+  needs: [],
+  capEur: '',
+  capKm: '',
+  notes: '',
+};
+
+export const valuesOf = (job: Job): RequestValues =>
+  RequestValues.parse({
+    ...BLANK_REQUEST,
+    ...job,
+    isForLater: true,
+    capEur: job.capEur?.toString() ?? '',
+    capKm: job.capKm?.toString() ?? '',
+  });
+
+export const copyOf = (job: Job): RequestValues => ({ ...valuesOf(job), isForLater: false, scheduledAt: null });
+
+export const returnTripOf = (job: Job): RequestValues => ({
+  ...copyOf(job),
+  pickupAddress: job.destAddress,
+  pickupLat: job.destLat,
+  pickupLng: job.destLng,
+  destAddress: job.pickupAddress,
+  destLat: job.pickupLat,
+  destLng: job.pickupLng,
+});
+
+const typedCaps = {
+  capEur: optionalDecimal(RequestDetails.shape.capEur),
+  capKm: optionalDecimal(RequestDetails.shape.capKm),
+};
+
+/** "Now" is no time at all, while "later" with no time is an empty field. */
+const fromForm = <Output>(schema: z.ZodType<Output>) =>
+  RequestValues.transform((values): unknown => ({
+    ...values,
+    scheduledAt: values.isForLater ? (values.scheduledAt ?? '') : null,
+  })).pipe(schema);
+
+const PhonedIn = PhoneInJob.extend(typedCaps);
+
+export const REQUEST_SCHEMAS = {
+  request: fromForm(NewRequest.extend(typedCaps)),
+  phoneIn: fromForm(
+    // Whoever phones for a taxi is usually its passenger too.
+    z.preprocess(
+      (values: RequestValues) => ({ ...values, customerName: values.customerName.trim() || values.clientName }),
+      PhonedIn,
+    ),
+  ),
+  editRequest: fromForm(RequestDetails.extend(typedCaps)),
+  editPhoneIn: fromForm(PhonedIn.omit({ customerName: true })),
+};
+
+/** Only what the user changed, so that an edit does not undo someone else's or trip the lock on the pickup. */
+export function changedDetails(before: Job, after: RequestDetails): Partial<RequestDetails> {
+  const isChanged = ([field, value]: [string, unknown]) =>
+    JSON.stringify(value) !== JSON.stringify(before[field as keyof RequestDetails]);
+  return Object.fromEntries(Object.entries(after).filter(isChanged));
+}

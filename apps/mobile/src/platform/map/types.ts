@@ -1,0 +1,32 @@
+import type { Point } from '@taxi/domain/common/geo';
+
+export type MapMarker = Point & {
+  id: string;
+  kind: 'pickup' | 'destination' | 'person';
+  color: string;
+  /** Written beside the marker. */
+  label: string;
+  /** The full address or state, for the list that stands in for the map. */
+  detail?: string;
+  /** An old position is drawn faint. */
+  stale?: boolean;
+};
+
+/** There is no routing service, so a line is either what was driven or plainly straight. */
+export type MapLine = { kind: 'driven' | 'straight'; color: string; points: readonly Point[] };
+
+/** The view moves to the points when the key changes, and is otherwise left where the user put it. */
+export type MapFrame = { key: string; points: readonly Point[] };
+
+export type MapProps = {
+  accessibilityLabel: string;
+  markers: readonly MapMarker[];
+  lines?: readonly MapLine[];
+  frame: MapFrame;
+  selectedId?: string;
+  onSelect?: (markerId: string) => void;
+  /** Makes the map a picker. */
+  onPlace?: (point: Point) => void;
+  /** Inside a scrolling page, so that a swipe or the wheel scrolls the page. */
+  embedded?: boolean;
+};

@@ -1,0 +1,142 @@
+import type { Point } from '@taxi/domain/common/geo';
+import { Map as MapLibre, ScaleControl, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
+import 'maplibre-gl/dist/maplibre-gl.css';
+import { boundsOf, STREET_SPAN } from '../bounds';
+import { glide } from '../glide';
+import type { MapPalette } from '../palette';
+import type { MapLine, MapMarker } from '../types';
+import { addOverlay, lineFeatures, LINES, markerFeatures, MARKERS } from './overlay';
+
+declare const require: { unstable_resolveWorker(path: string): string };
+setWorkerUrl(require.unstable_resolveWorker('./worker'));
+
+const STYLE_TIMEOUT_MS = 4000;
+const GLIDE_MS = 900;
+const TAP_RADIUS_PX = 14;
+/** The outline has no streets, so a close view of it would be blank. */
+const OUTLINE_SPAN = 0.06;
+
+type Options = {
+  container: HTMLElement;
+  styleUrl: string | null;
+  palette: MapPalette;
+  points: readonly Point[];
+  embedded: boolean;
+  locale: Record<string, string>;
+  onTap: (point: Point, markerId?: string) => void;
+  /** Not even the outline could be fetched. */
+  onFailure: () => void;
+};
+
+export type MapEngine = ReturnType<typeof createMapEngine>;
+
+/** A MapLibre map on the configured style, or on the bundled outline when that style or its tiles fail. */
+export function createMapEngine({ container, styleUrl, palette, points, embedded, ...options }: Options) {
+  const map = new MapLibre({
+    container,
+    locale: options.locale,
+    cooperativeGestures: embedded,
+    attributionControl: { compact: false },
+    dragRotate: false,
+    touchPitch: false,
+    renderWorldCopies: false,
+    fadeDuration: 0,
+  });
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  map.addControl(new ScaleControl(), 'bottom-left');
+
+  let drawn: readonly MapMarker[] = [];
+  let selected: string | undefined;
+  let drawnLines: readonly MapLine[] = [];
+  let framed = points;
+  let glideId = 0;
+  let onOutline = false;
+  let removed = false;
+
+  const source = (id: string) => map.getSource<GeoJSONSource>(id);
+  const drawMarkers = () => source(MARKERS)?.setData(markerFeatures(drawn, selected));
+  const drawLines = () => source(LINES)?.setData(lineFeatures(drawnLines));
+
+  function fit(animate: boolean) {
+    const { west, south, east, north } = boundsOf(framed, onOutline ? OUTLINE_SPAN : STREET_SPAN);
+    const padding = Math.min(72, container.clientWidth / 5, container.clientHeight / 5);
+    map.fitBounds([west, south, east, north], { padding, animate, duration: 350, linear: true });
+  }
+
+  async function showOutline() {
+    if (onOutline) return;
+    onOutline = true;
+    fit(false);
+    const { outlineStyle } = await import('./outline-style');
+    if (!removed) map.setStyle(outlineStyle(palette), { diff: false });
+  }
+  const fallBack = () => void showOutline().catch(options.onFailure);
+
+  const styleTimer = setTimeout(fallBack, STYLE_TIMEOUT_MS);
+  let tilesArrived = false;
+  map.on('sourcedata', ({ tile, source }) => (tilesArrived ||= Boolean(tile) && source.type !== 'geojson'));
+  map.on('error', () => tilesArrived || fallBack());
+  map.on('style.load', () => {
+    clearTimeout(styleTimer);
+    addOverlay(map, palette);
+    void drawMarkers();
+    void drawLines();
+  });
+  // Tests and screenshots wait for this; it also tells assistive technology that the map is still coming.
+  container.ariaBusy = 'true';
+  map.on('idle', () => source(MARKERS) && (container.ariaBusy = 'false'));
+
+  map.on('click', ({ lngLat, point: { x, y } }) => {
+    const [hit] = map.getLayer(MARKERS)
+      ? map.queryRenderedFeatures(
+          [
+            [x - TAP_RADIUS_PX, y - TAP_RADIUS_PX],
+            [x + TAP_RADIUS_PX, y + TAP_RADIUS_PX],
+          ],
+          { layers: [MARKERS] },
+        )
+      : [];
+    options.onTap({ lat: lngLat.lat, lng: lngLat.lng }, hit?.properties.id);
+  });
+  map.getCanvas().addEventListener('keydown', ({ key }) => {
+    const { lat, lng } = map.getCenter();
+    if (key === 'Enter') options.onTap({ lat, lng });
+  });
+
+  fit(false);
+  if (styleUrl) map.setStyle(styleUrl);
+  else fallBack();
+
+  return {
+    async showMarkers(markers: readonly MapMarker[], selectedId?: string) {
+      const [from, started, thisGlide] = [drawn, performance.now(), ++glideId];
+      const moved = glide(from, markers, 0).some((marker, index) => marker !== markers[index]);
+      const duration = moved && !matchMedia('(prefers-reduced-motion: reduce)').matches ? GLIDE_MS : 0;
+      selected = selectedId;
+      // Each frame waits for the worker to take the last, so a slow machine draws fewer and builds no backlog.
+      while (thisGlide === glideId) {
+        const progress = duration ? Math.min(1, (performance.now() - started) / duration) : 1;
+        drawn = glide(from, markers, progress);
+        await drawMarkers();
+        if (progress === 1) return;
+        await new Promise(requestAnimationFrame);
+      }
+    },
+    showLines(lines: readonly MapLine[]) {
+      drawnLines = lines;
+      void drawLines();
+    },
+    frame(next: readonly Point[]) {
+      framed = next;
+      fit(true);
+    },
+    zoomBy: (levels: number) => void map.zoomTo(map.getZoom() + levels, { duration: 200 }),
+    remove() {
+      removed = true;
+      glideId++;
+      clearTimeout(styleTimer);
+      map.remove();
+    },
+  };
+}
