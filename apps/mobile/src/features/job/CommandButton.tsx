@@ -86,7 +86,7 @@ export function CommandButton({ command, job, withShortcut, ...button }: Props) 
   const { run, isRunning } = useCommand(command, job);
   const { icon, key, worksOffline } = LOOKS[command];
   const isEnabled = useOnline() || worksOffline === true;
-  const label = t(`action.${command}`);
+  const label = t(command === 'take' && job.status === 'accepted' ? 'action.takeAccepted' : `action.${command}`);
   const shortcut = withShortcut ? key : undefined;
   useShortcut(shortcut ?? '', label, run, { enabled: isEnabled && shortcut !== undefined });
   return (

@@ -1,1 +1,212 @@
-export const job = {} as const;
+export const job = {
+  "title": "Job",
+  "titleWithCase": "Case {{caseRef}}",
+  "map": "Map of the route",
+  "client": "Client",
+  "company": "Company",
+  "provider": "Provider",
+  "phonedInBy": "Phoned in by",
+  "driver": "Driver",
+  "vehicle": "Vehicle",
+  "completion": "Completion",
+  "call": "Call {{name}}, {{phone}}",
+  "cap": "Cap {{amount}}",
+  "taken": "The job is yours",
+  "needsConnection": "This needs a connection.",
+  "action": {
+    "take": "Accept and take it",
+    "takeAccepted": "Take it",
+    "accept": "Accept",
+    "reject": "Reject",
+    "assign": "Assign",
+    "reassign": "Reassign",
+    "forward": "Send to another provider",
+    "print": "Print",
+    "pencil": "Pencil in",
+    "promise": "Promise arrival",
+    "changeVehicle": "Change vehicle",
+    "editCompletion": "Correct figures",
+    "edit": "Edit",
+    "sharePdf": "Share PDF",
+    "copy": "Copy request",
+    "returnTrip": "Return trip",
+    "requestCancel": "Ask to cancel",
+    "cancel": "Cancel job"
+  },
+  "need": {
+    "child_seat": "Child seat",
+    "wheelchair": "Wheelchair",
+    "pet": "Pet",
+    "luggage": "Luggage"
+  },
+  "urgency": {
+    "cancel_requested": "Cancellation asked",
+    "no_show": "No-show",
+    "unanswered": "Unanswered",
+    "late": "Late",
+    "due_without_driver": "Needs a driver"
+  },
+  "stranded": {
+    "driver": "Driver deactivated",
+    "driverAdvice": "Reassign the job, or take its steps for the driver.",
+    "vehicle": "Vehicle deactivated",
+    "vehicleAdvice": "Change the vehicle if it is no longer on the road."
+  },
+  "assign": {
+    "title": "Assign a driver",
+    "reassignTitle": "Reassign the job",
+    "confirmNamed": "Assign to {{name}}",
+    "done": "Assigned to {{name}}",
+    "find": "Search among {{count}}",
+    "positionUnknown": "Position unknown",
+    "free": "No jobs",
+    "jobs_one": "{{count}} job",
+    "jobs_other": "{{count}} jobs",
+    "pencilled": "Pencilled in",
+    "currentDriver": "Has it now",
+    "currentVehicle": "In use on this job",
+    "notEnoughSeats": "Not enough seats",
+    "noDrivers": "There are no drivers yet. An admin can invite them.",
+    "noVehicles": "There are no active vehicles. An admin can add one.",
+    "refusal": {
+      "driver_unavailable": "Unavailable",
+      "driver_off_duty": "Off duty",
+      "driver_at_limit": "At the job limit"
+    }
+  },
+  "pencil": {
+    "title": "Pencil in a driver",
+    "explanation": "The driver sees the booking’s time, and is preselected when you assign it. It does not count towards their limit.",
+    "for": "Pencilled in for",
+    "onDuty": "On duty",
+    "rubOut": "Remove"
+  },
+  "promise": {
+    "title": "Promise an arrival time",
+    "arrivesIn": "Arrives in",
+    "exactTime": "Or at this time",
+    "confirm": "Promise this time",
+    "withdraw": "Withdraw",
+    "by": "Arrives by {{time}}"
+  },
+  "reject": {
+    "title": "Reject the job",
+    "confirm": "Reject job",
+    "by": "Rejected by {{name}}"
+  },
+  "cancel": {
+    "title": "Cancel the job",
+    "confirm": "Cancel job",
+    "by": "Cancelled by {{name}}",
+    "outcome": "Outcome",
+    "charge": "Charge",
+    "chargeHint": "It goes on the month’s statement.",
+    "charged": "Charge {{amount}}"
+  },
+  "outcome": {
+    "none": "Nothing to charge",
+    "no_show": "No-show",
+    "late_cancellation": "Late cancellation"
+  },
+  "requestCancel": {
+    "title": "Ask to cancel",
+    "explanation": "The taxi has set off, so its dispatcher has to confirm, and there may be a charge.",
+    "confirm": "Send the request to cancel",
+    "waiting": "Waiting for {{name}} to confirm the cancellation",
+    "asked": "{{name}} asks to cancel",
+    "accept": "Confirm cancellation",
+    "decline": "Keep going"
+  },
+  "noShow": {
+    "reported": "At {{time}} the driver reported that the passenger is not there.",
+    "cancel": "Cancel as a no-show"
+  },
+  "forward": {
+    "explanation": "{{name}} will only see that the request was withdrawn.",
+    "noOthers": "No other provider is linked to your company.",
+    "tried": "Already tried",
+    "done": "Sent to {{name}}",
+    "sentOn": "Sent on",
+    "cameFrom": "This request went to another provider first.",
+    "openEarlier": "Open the earlier job",
+    "openNext": "Open the new job"
+  },
+  "suggestion": {
+    "title": "The passenger sent their position",
+    "distance": "It is {{distance}} from the pickup pin.",
+    "use": "Use this position",
+    "marker": "Passenger"
+  },
+  "reason": {
+    "label": "Reason",
+    "usual": "Usual reasons",
+    "placeholder": "Choose one above, or type your own",
+    "noDrivers": "No driver available",
+    "tooFar": "Too far away",
+    "noSuitableVehicle": "No suitable vehicle",
+    "capTooLow": "The cap is too low",
+    "clientCancelled": "Client no longer needs it",
+    "otherTransport": "Found other transport",
+    "carRepaired": "Car repaired on the spot",
+    "duplicate": "Duplicate request",
+    "nobodyThere": "Passenger not there",
+    "breakdown": "Breakdown",
+    "moreRoom": "More room needed",
+    "refuelling": "Refuelling or charging",
+    "shiftChange": "Shift change",
+    "withdrawn": "The request was withdrawn"
+  },
+  "timeline": {
+    "title": "Timeline",
+    "failed": "The timeline could not be loaded.",
+    "pending": "Waiting to be sent",
+    "onBehalf": "{{name}}, for the driver",
+    "receivedAt": "received {{time}}",
+    "before_previous": "The phone said {{time}}, before the previous step",
+    "in_future": "The phone said {{time}}, a time still to come",
+    "pickupPin": "Pickup pin moved",
+    "destPin": "Destination pin moved"
+  },
+  "event": {
+    "assignment": "Assigned to {{to}}",
+    "reassignment": "Reassigned from {{from}} to {{to}}",
+    "vehicle_change": "Vehicle changed from {{from}} to {{to}}",
+    "completion_edit": "Figures corrected",
+    "edit": "Request edited",
+    "promise": "Arrival promised by {{time}}",
+    "promiseWithdrawn": "Arrival time withdrawn",
+    "pencil": "Pencilled in for {{to}}",
+    "pencilRubbedOut": "No longer pencilled in",
+    "cancel_request": "Cancellation asked",
+    "cancel_request_declined": "Cancellation declined",
+    "no_show": "No-show reported",
+    "step_time": "Time taken from the driver’s own tap",
+    "forward": "Sent on from {{from}} to {{to}}",
+    "erasure": "Client’s details erased",
+    "seen": "Seen by the driver",
+    "late_report": "Late report, not applied: {{step}}",
+    "pickup_suggestion": "The passenger sent their position"
+  },
+  "field": {
+    "caseRef": "Case reference",
+    "clientName": "Client name",
+    "clientPhone": "Client phone",
+    "pickupAddress": "Pickup",
+    "destAddress": "Destination",
+    "scheduledAt": "Pickup time",
+    "passengers": "Passengers",
+    "needs": "Needs",
+    "capEur": "Fare cap",
+    "capKm": "Distance cap",
+    "notes": "Notes",
+    "enRouteAt": "Set off",
+    "onSiteAt": "Arrived",
+    "boardedAt": "Boarded",
+    "dropoffAt": "Drop-off",
+    "distanceKm": "Distance",
+    "waitingMin": "Waiting minutes",
+    "tollsEur": "Tolls",
+    "fareEur": "Fare",
+    "signedBy": "Signed by"
+  }
+} as const;

@@ -7,32 +7,39 @@ import type { useJobs } from '@/sync';
 import { LoadingState, QueryView, useLayout, useShortcut } from '@/ui';
 import { JobRow } from './JobRow';
 
-const selectJob = (jobId: string) => router.setParams({ job: jobId });
+const selectJob = (jobId?: string) => router.setParams({ job: jobId });
 const visitJob = (jobId: string) => router.push(`/jobs/${jobId}`);
 
-type Props = { jobs: ReturnType<typeof useJobs>; empty: ReactNode };
+type Props = { jobs: ReturnType<typeof useJobs>; empty: ReactNode;
+  /** Drops a selection that the list no longer holds, as a search must. */
+  followsResults?: boolean };
 
 /** At a desk a row opens beside the list, as `?job=<id>`; elsewhere it opens a screen of its own. */
-export function JobList({ jobs, empty }: Props) {
+export function JobList({ jobs, empty, followsResults }: Props) {
+  const { isDesk } = useLayout();
+  const { job: selectedId } = useLocalSearchParams<{ job?: string }>();
+
+  // Kept in the URL from the start, so that a job arriving at the top never takes the keyboard's next command.
+  const isStale = followsResults && jobs.data?.every(({ id }) => id !== selectedId);
+  const wantedId = selectedId && !isStale ? selectedId : jobs.data?.[0]?.id;
+  const mustSelect = useIsFocused() && isDesk && wantedId !== selectedId;
+  useEffect(() => {
+    if (mustSelect) selectJob(wantedId);
+  }, [mustSelect, wantedId]);
+
   return (
     <QueryView query={jobs}>
-      {(data) => (data.length === 0 ? empty : <Rows jobs={data} hasMore={jobs.hasMore} loadMore={jobs.loadMore} />)}
+      {(data) => (data.length === 0 ? empty : <Rows jobs={data} selectedId={selectedId} hasMore={jobs.hasMore} loadMore={jobs.loadMore} />)}
     </QueryView>
   );
 }
 
-function Rows({ jobs, hasMore, loadMore }: { jobs: Job[]; hasMore: boolean; loadMore: () => void }) {
+type RowsProps = { jobs: Job[]; selectedId?: string; hasMore: boolean; loadMore: () => void };
+
+function Rows({ jobs, selectedId, hasMore, loadMore }: RowsProps) {
   const { t } = useTranslation('inbox');
   const { isDesk } = useLayout();
-  const { job: selectedId } = useLocalSearchParams<{ job?: string }>();
   const list = useRef<FlashListRef<Job>>(null);
-
-  // Kept in the URL from the start, so that a job arriving at the top never takes the keyboard's next command.
-  const firstId = jobs[0]?.id;
-  const needsSelection = useIsFocused() && isDesk && !selectedId;
-  useEffect(() => {
-    if (needsSelection && firstId) selectJob(firstId);
-  }, [needsSelection, firstId]);
 
   function step(by: 1 | -1) {
     const index = Math.max(0, jobs.findIndex(({ id }) => id === selectedId) + by);

@@ -16,7 +16,7 @@ export function useDraft(slot: string, origin: string) {
   const query = useQuery({
     queryKey: ['draft', key, origin],
     queryFn: async () => {
-      const draft = StoredDraft.safeParse(parseJson(await storage.getItem(key))).data;
+      const draft = parseJson(StoredDraft, await storage.getItem(key));
       return draft?.origin === origin ? draft.values : null;
     },
     networkMode: 'always',

@@ -1,4 +1,6 @@
+import type { Control } from 'react-hook-form';
 import { z } from 'zod';
+import type { Point } from '@taxi/domain/common/geo';
 import { Need, NewRequest, PhoneInJob, RequestDetails } from '@taxi/domain/jobs/inputs';
 import type { Job } from '@taxi/domain/jobs/model';
 import { optionalDecimal } from '@/features/job/optional-decimal';
@@ -27,6 +29,8 @@ export const RequestValues = z.object({
   notes: z.string(),
 });
 export type RequestValues = z.infer<typeof RequestValues>;
+
+export type RequestControl = Control<RequestValues, unknown, RequestDetails>;
 
 /** The prefix of a place's fields. */
 export type Stop = 'pickup' | 'dest';
@@ -108,4 +112,9 @@ export function changedDetails(before: Job, after: RequestDetails): Partial<Requ
   const isChanged = ([field, value]: [string, unknown]) =>
     JSON.stringify(value) !== JSON.stringify(before[field as keyof RequestDetails]);
   return Object.fromEntries(Object.entries(after).filter(isChanged));
+}
+
+export function pointOf(values: Partial<RequestValues>, stop: Stop): Point | null {
+  const [lat, lng] = [values[`${stop}Lat`], values[`${stop}Lng`]];
+  return typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null;
 }

@@ -1,3 +1,4 @@
+import { MADRID_LANDMARKS } from '@taxi/domain/addresses/madrid-landmarks';
 import spainJson from 'es-atlas/es/municipalities.json';
 import type { Feature, FeatureCollection, MultiPolygon, Point, Polygon } from 'geojson';
 import { feature, mesh } from 'topojson-client';
@@ -29,7 +30,17 @@ function labelsOf(areas: GeometryCollection<Named>): FeatureCollection<Point, Na
   return { type: 'FeatureCollection', features };
 }
 
+const landmarks: FeatureCollection<Point, Named> = {
+  type: 'FeatureCollection',
+  features: MADRID_LANDMARKS.filter(({ kind }) => kind !== 'street').map(({ name, lat, lng }) => ({
+    type: 'Feature',
+    properties: { name },
+    geometry: { type: 'Point', coordinates: [lng, lat] },
+  })),
+};
+
 export const outlineData = {
+  landmarks,
   neighbours: feature(world, {
     type: 'GeometryCollection',
     geometries: world.objects.countries.geometries.filter(({ properties }) =>

@@ -39,6 +39,31 @@ export function outlineStyle(palette: MapPalette): StyleSpecification {
         },
       },
       {
+        id: 'landmark-dots',
+        type: 'circle',
+        source: 'landmarks',
+        minzoom: TOWN_ZOOM,
+        paint: {
+          'circle-color': palette.provinceBorder,
+          'circle-radius': ['interpolate', ['linear'], ['zoom'], TOWN_ZOOM, 0.8, 13, 3],
+        },
+      },
+      {
+        id: 'landmarks',
+        type: 'symbol',
+        source: 'landmarks',
+        minzoom: 10.5,
+        layout: {
+          'text-field': ['get', 'name'],
+          'text-font': ['sans-serif'],
+          'text-size': 11,
+          'text-anchor': 'top',
+          'text-offset': [0, 0.4],
+          'text-padding': 12,
+        },
+        paint: labelPaint,
+      },
+      {
         id: 'provinces',
         type: 'symbol',
         source: 'provinces',

@@ -1,0 +1,5 @@
+import { InboxTab } from '@/features/inbox/InboxTab';
+
+export default function ActiveRoute() {
+  return <InboxTab stage="active" />;
+}

@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { jobsApi } from '@taxi/domain/api/jobs';
+import { mayDo } from '@taxi/domain/jobs/actions';
+import type { RequestDetails } from '@taxi/domain/jobs/inputs';
+import type { Job } from '@taxi/domain/jobs/model';
+import { changeJob, isConflict, now, useJob, useMember } from '@/sync';
+import { EmptyState, QueryView, Screen, toast } from '@/ui';
+import { useDraft } from './form/draft';
+import { RequestForm } from './form/RequestForm';
+import { changedDetails, REQUEST_SCHEMAS, valuesOf } from './form/values';
+
+export function EditRequestScreen({ jobId }: { jobId: string }) {
+  const { t } = useTranslation('requests');
+  const member = useMember();
+  const query = useJob(jobId);
+  return (
+    <Screen layout="fill" back={`/jobs/${jobId}`} title={t('edit.title')}>
+      <QueryView query={query}>
+        {(job) =>
+          mayDo(member, job, 'edit', now()) ? (
+            <EditForm key={job.id} job={job} />
+          ) : (
+            <EmptyState icon={Lock} title={t('edit.closed')} message={t('edit.closedReason')} />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+function EditForm({ job }: { job: Job }) {
+  const { t } = useTranslation(['requests', 'common']);
+  const member = useMember();
+  const [opened] = useState(job);
+  const draft = useDraft('edit', `${opened.id} ${opened.version}`);
+  // After a conflict the user has been told, so saving again goes onto the job as it then stood.
+  const [version, setVersion] = useState<number | null>(opened.version);
+  if (version === null) setVersion(job.version);
+
+  async function save(details: RequestDetails) {
+    const body = { ...changedDetails(opened, details), version: version ?? job.version };
+    await changeJob(jobsApi.edit, { params: { id: job.id }, body }).catch((error: unknown) => {
+      if (isConflict(error)) setVersion(null);
+      throw error;
+    });
+    toast.success(t('common:saved'));
+    return () => (router.canGoBack() ? router.back() : router.replace(`/jobs/${job.id}`));
+  }
+
+  return (
+    <QueryView query={draft.query}>
+      {() => (
+        <RequestForm
+          schema={job.assistanceOrgId ? REQUEST_SCHEMAS.editRequest : REQUEST_SCHEMAS.editPhoneIn}
+          initial={valuesOf(opened)}
+          draft={draft}
+          editing={{ job, isPickupLocked: !mayDo(member, job, 'movePickup', now()) }}
+          submitLabel={t('edit.save')}
+          save={save}
+        />
+      )}
+    </QueryView>
+  );
+}

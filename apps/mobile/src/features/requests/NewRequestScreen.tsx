@@ -1,0 +1,109 @@
+import { router } from 'expo-router';
+import Link2 from 'lucide-react-native/icons/link-2';
+import { useTranslation } from 'react-i18next';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { jobsApi } from '@taxi/domain/api/jobs';
+import { openJobSheet } from '@/features/job/sheets/open-sheet';
+import { storage } from '@/platform/storage';
+import { changeJob, useJob, useLinks, useMember } from '@/sync';
+import { Button, ChoiceField, EmptyState, QueryView, Screen, TextField, toast } from '@/ui';
+import { useDraft, type Draft } from './form/draft';
+import { RequestForm } from './form/RequestForm';
+import { BLANK_REQUEST, copyOf, REQUEST_SCHEMAS, returnTripOf, type RequestValues } from './form/values';
+
+const useLastProvider = create<{ id: string | null }>()(
+  persist((): { id: string | null } => ({ id: null }), { name: 'last-provider', storage: createJSONStorage(() => storage) }),
+);
+
+/** `copy` and `returnTrip` are ids of a job to start from. */
+export function NewRequestScreen({ copy, returnTrip }: { copy?: string; returnTrip?: string }) {
+  const { t } = useTranslation('requests');
+  const isPhoneIn = useMember().role === 'dispatcher';
+  const sourceId = returnTrip ?? copy;
+  return (
+    <Screen layout="fill" back="/" title={t(returnTrip ? 'returnTrip' : isPhoneIn ? 'phoneIn.title' : 'new')}>
+      {sourceId ? <FromJob jobId={sourceId} isReturn={sourceId === returnTrip} /> : <NewJob initial={BLANK_REQUEST} />}
+    </Screen>
+  );
+}
+
+function FromJob({ jobId, isReturn }: { jobId: string; isReturn: boolean }) {
+  return (
+    <QueryView query={useJob(jobId)}>
+      {(job) => <NewJob initial={isReturn ? returnTripOf(job) : copyOf(job)} origin={`${jobId} ${isReturn}`} />}
+    </QueryView>
+  );
+}
+
+function NewJob({ initial, origin }: { initial: RequestValues; origin?: string }) {
+  const draft = useDraft(origin ? 'copy' : 'new', origin ?? '');
+  const Form = useMember().role === 'dispatcher' ? PhoneInForm : ProviderRequestForm;
+  return <QueryView query={draft.query}>{() => <Form initial={initial} draft={draft} />}</QueryView>;
+}
+
+type FormProps = { initial: RequestValues; draft: Draft };
+
+function ProviderRequestForm({ initial, draft }: FormProps) {
+  const { t } = useTranslation(['requests', 'job']);
+  const { isAdmin } = useMember();
+  const lastProviderId = useLastProvider(({ id }) => id);
+  return (
+    <QueryView query={useLinks()}>
+      {(links) => {
+        const providers = links
+          .filter(({ active }) => active)
+          .map(({ providerOrgId, providerName }) => ({ value: providerOrgId, label: providerName }));
+        const usual = providers.find(({ value }) => value === (initial.providerOrgId ?? lastProviderId)) ?? providers[0];
+        if (!usual) {
+          return (
+            <EmptyState
+              icon={Link2}
+              title={t('noProviders.title')}
+              message={t(isAdmin ? 'noProviders.admin' : 'noProviders.member')}
+              action={isAdmin && <Button variant="primary" label={t('noProviders.link')} href="/team?tab=links" />}
+            />
+          );
+        }
+        return (
+          <RequestForm
+            schema={REQUEST_SCHEMAS.request}
+            initial={{ ...initial, providerOrgId: usual.value }}
+            draft={draft}
+            submitLabel={t('send')}
+            partyField={(control) => (
+              <ChoiceField control={control} name="providerOrgId" label={t('job:provider')} options={providers} />
+            )}
+            save={async (body) => {
+              const job = await changeJob(jobsApi.create, { body });
+              useLastProvider.setState({ id: job.providerOrgId });
+              toast.success(t('sent', { name: job.providerName }));
+              return () => router.dismissTo({ pathname: '/requests', params: { job: job.id } });
+            }}
+          />
+        );
+      }}
+    </QueryView>
+  );
+}
+
+function PhoneInForm(props: FormProps) {
+  const { t } = useTranslation('requests');
+  return (
+    <RequestForm
+      {...props}
+      schema={REQUEST_SCHEMAS.phoneIn}
+      submitLabel={t('phoneIn.save')}
+      partyField={(control) => (
+        <TextField control={control} name="customerName" kind="name" label={t('phoneIn.customer')} hint={t('phoneIn.customerHint')} optional />
+      )}
+      save={async (body) => {
+        const job = await changeJob(jobsApi.phoneIn, { body });
+        return () => {
+          router.dismissTo({ pathname: '/inbox/active', params: { job: job.id } });
+          openJobSheet('assign', job);
+        };
+      }}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import type { Point } from '@taxi/domain/common/geo';
+import { stopMarker } from '@/features/job/stop-marker';
+import { MapView } from '@/platform/map';
+import { Button, Column, Sheet, Text, useShortcut, useTheme } from '@/ui';
+import { useHomeArea } from './use-home-area';
+import { pointOf, type RequestValues, type Stop } from './values';
+
+type Props = { stop: Stop; values: RequestValues; onConfirm: (point: Point) => void; onClose: () => void };
+
+/** Places a pin by hand, or confirms one that is less exact than a door. */
+export function PinSheet({ stop, values, onConfirm, onClose }: Props) {
+  const { t } = useTranslation('requests');
+  const { colors } = useTheme();
+  const { height } = useWindowDimensions();
+  const homeArea = useHomeArea();
+  const known = pointOf(values, stop);
+  const [point, setPoint] = useState(known);
+  const nearby = known ?? pointOf(values, stop === 'pickup' ? 'dest' : 'pickup');
+  const address = values[`${stop}Address`];
+  const confirm = () => point && onConfirm(point);
+
+  return (
+    <Sheet
+      wide
+      title={t(`pin.title.${stop}`)}
+      subtitle={address}
+      onClose={onClose}
+      footer={<ConfirmPin disabled={!point} onPress={confirm} />}
+    >
+      <Text color="textMuted">{t(known ? 'pin.howToMove' : 'pin.howToPlace')}</Text>
+      <Column style={{ height: Math.min(440, height * 0.48) }}>
+        <MapView
+          accessibilityLabel={t('pin.mapLabel')}
+          markers={point ? [stopMarker(stop === 'pickup' ? 'pickup' : 'destination', point, address, colors)] : []}
+          frame={{ key: stop, points: nearby ? [nearby] : homeArea }}
+          onPlace={setPoint}
+        />
+      </Column>
+    </Sheet>
+  );
+}
+
+// A component of its own, because a shortcut belongs to the sheet only when it is bound inside it.
+function ConfirmPin({ disabled, onPress }: { disabled: boolean; onPress: () => void }) {
+  const { t } = useTranslation('requests');
+  useShortcut('$mod+Enter', t('pin.confirm'), onPress, { enabled: !disabled });
+  return <Button variant="primary" size="large" label={t('pin.confirm')} keyHint="Ctrl ↵" disabled={disabled} onPress={onPress} />;
+}

@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import type { RequestDetails } from '@taxi/domain/jobs/inputs';
+import type { Job } from '@taxi/domain/jobs/model';
+import { SubmitButton } from '@/features/job/sheets/SubmitButton';
+import { useMember } from '@/sync';
+import { Banner, Button, Column, Fact, makeStyles, Row, TextField, useLayout } from '@/ui';
+import { DuplicateCaseWarning } from './DuplicateCaseWarning';
+import { PinSheet } from './PinSheet';
+import { PlaceField } from './PlaceField';
+import { RoutePreview } from './RoutePreview';
+import { TripFields } from './TripFields';
+import { useRequestForm, type RequestFormOptions } from './use-request-form';
+import { STOPS, type RequestControl } from './values';
+
+type Props<Output> = RequestFormOptions<Output> & {
+  submitLabel: string;
+  editing?: { job: Job; isPickupLocked: boolean };
+  /** The field that names the other party, which follows the five that have to be typed. */
+  partyField?: (control: RequestControl) => ReactNode;
+};
+
+export function RequestForm<Output extends RequestDetails>({ submitLabel, editing, partyField, ...options }: Props<Output>) {
+  const { t } = useTranslation(['requests', 'job', 'common']);
+  const styles = useStyles();
+  const { isDesk, isPhone } = useLayout();
+  const { form, submit, pinnedStop, ...request } = useRequestForm(options);
+  const control = form.control as RequestControl;
+  const { isSubmitting } = useFormState({ control });
+  const isPhonedIn = useMember().role === 'dispatcher';
+  const Pair = isPhone ? Column : Row;
+
+  return (
+    <Row grow align="stretch" style={styles.columns}>
+      <Column style={isDesk ? styles.besideMap : styles.alone}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+          {request.hasDraft && (
+            <Banner
+              tone="neutral"
+              message={t('draft.restored')}
+              action={<Button label={t('draft.discard')} onPress={request.startAfresh} />}
+            />
+          )}
+          <TextField control={control} name="clientName" kind="name" label={t('job:field.clientName')} autoFocus={isDesk} />
+          <Pair gap="lg" align={isPhone ? 'stretch' : 'flex-start'}>
+            <TextField control={control} name="clientPhone" kind="phone" label={t('job:field.clientPhone')} grow={!isPhone} />
+            <TextField
+              control={control}
+              name="caseRef"
+              kind="code"
+              label={t('job:field.caseRef')}
+              optional={isPhonedIn}
+              grow={!isPhone}
+            />
+          </Pair>
+          <DuplicateCaseWarning control={control} exceptJobId={editing?.job.id} />
+          {STOPS.map((stop) =>
+            stop === 'pickup' && editing?.isPickupLocked ? (
+              <Fact key={stop} label={t('pickupLocked')}>
+                {editing.job.pickupAddress}
+              </Fact>
+            ) : (
+              <PlaceField
+                key={stop}
+                control={control}
+                stop={stop}
+                onPin={(pin) => request.setPin(stop, pin)}
+                onOpenMap={() => request.openMap(stop)}
+              />
+            ),
+          )}
+          {partyField?.(control)}
+          <TripFields control={control} isNew={!editing} />
+        </ScrollView>
+        <Column gap="sm" style={styles.footer}>
+          <SubmitButton label={submitLabel} loading={isSubmitting} onPress={submit} />
+        </Column>
+      </Column>
+      {isDesk && <RoutePreview control={control} />}
+      {pinnedStop && (
+        <PinSheet
+          key={pinnedStop}
+          stop={pinnedStop}
+          values={form.getValues()}
+          onConfirm={(point) => request.confirmPin(pinnedStop, point)}
+          onClose={request.closeMap}
+        />
+      )}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ colors, gutter, space }) => ({
+  columns: { gap: 0 },
+  alone: { flex: 1, minWidth: 0 },
+  besideMap: { width: 580, borderRightWidth: 1, borderColor: colors.rule },
+  fields: { gap: space.lg, padding: gutter },
+  footer: { paddingHorizontal: gutter, paddingVertical: space.md, borderTopWidth: 1, borderColor: colors.rule },
+}));

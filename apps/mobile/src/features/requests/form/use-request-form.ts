@@ -1,0 +1,69 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { z } from 'zod';
+import type { Point } from '@taxi/domain/common/geo';
+import type { RequestDetails } from '@taxi/domain/jobs/inputs';
+import { isConflict } from '@/sync';
+import { showSaveError, toastError, useZodForm } from '@/ui';
+import type { Draft } from './draft';
+import type { Pin } from './PlaceField';
+import { STOPS, type RequestValues, type Stop } from './values';
+
+export type RequestFormOptions<Output> = {
+  schema: z.ZodType<Output, RequestValues>;
+  /** What the form holds when there is no draft. */
+  initial: RequestValues;
+  draft: Draft;
+  /** Throws when the server refuses. Resolves to the function that leaves the screen. */
+  save: (details: Output) => Promise<() => void>;
+};
+
+export function useRequestForm<Output extends RequestDetails>({ schema, initial, draft, save }: RequestFormOptions<Output>) {
+  const form = useZodForm(schema, draft.query.data ?? initial);
+  const [hasDraft, setHasDraft] = useState(Boolean(draft.query.data));
+  const [pinning, setPinning] = useState<{ stop: Stop; thenSave: boolean } | null>(null);
+
+  // Only the user's own changes have a `name`: submitting and resetting must not bring the draft back.
+  const keepDraft = useEffectEvent(() => void draft.save(form.getValues()).catch(toastError));
+  useEffect(() => {
+    const changes = form.watch((_values, { name }) => name && keepDraft());
+    return () => changes.unsubscribe();
+  }, [form]);
+
+  function setPin(stop: Stop, { lat, lng, inDoubt }: Pin) {
+    form.setValue(`${stop}Lat`, lat);
+    form.setValue(`${stop}Lng`, lng);
+    form.setValue(`${stop}InDoubt`, inDoubt);
+  }
+
+  const submit = form.handleSubmit(async (details) => {
+    const doubtful = STOPS.find((stop) => form.getValues(`${stop}InDoubt`));
+    if (doubtful) return setPinning({ stop: doubtful, thenSave: true });
+    try {
+      const leave = await save(details);
+      await draft.discard();
+      leave();
+    } catch (error) {
+      if (!isConflict(error)) showSaveError(form, error);
+    }
+  });
+
+  return {
+    form,
+    submit: () => void submit(),
+    setPin,
+    pinnedStop: pinning?.stop,
+    openMap: (stop: Stop) => setPinning({ stop, thenSave: false }),
+    closeMap: () => setPinning(null),
+    confirmPin(stop: Stop, point: Point) {
+      setPin(stop, { ...point, inDoubt: false });
+      setPinning(null);
+      if (pinning?.thenSave) void submit();
+    },
+    hasDraft,
+    startAfresh() {
+      form.reset(initial);
+      setHasDraft(false);
+      void draft.discard();
+    },
+  };
+}
