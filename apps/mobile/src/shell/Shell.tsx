@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOfflineAddresses } from '@/features/addresses';
 import { AlertsRuntime } from '@/features/alerts';
 import { DriverRuntime } from '@/features/driver';
+import { JobRuntime } from '@/features/job/JobRuntime';
 import { OfflineBar } from '@/features/offline';
 import { makeStyles, ThemeProvider, useLayout } from '@/ui';
 import { isDetail } from './screen-access';
@@ -37,6 +38,7 @@ export function Shell() {
       {!isWide && !isDetail(path) && <TabBar />}
       <AlertsRuntime />
       <DriverRuntime />
+<JobRuntime />
       <Shortcuts isListOpen={showsShortcuts} setListOpen={setShowsShortcuts} />
     </View>
   );

@@ -25,6 +25,7 @@ export function PinSheet({ stop, values, onConfirm, onClose }: Props) {
   return (
     <Sheet
       wide
+      dismissible={false}
       title={t(`pin.title.${stop}`)}
       subtitle={address}
       onClose={onClose}
