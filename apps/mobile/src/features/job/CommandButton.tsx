@@ -35,8 +35,8 @@ const LOOKS: Record<Command, { icon?: IconSource; key?: string; worksOffline?: t
   sharePdf: { icon: FileDown, worksOffline: true },
   copy: { icon: Copy, worksOffline: true },
   returnTrip: { icon: Undo2, worksOffline: true },
-  requestCancel: { icon: Ban, key: 'x' },
-  cancel: { icon: Ban, key: 'x' },
+  requestCancel: { icon: Ban, key: 'c' },
+  cancel: { icon: Ban, key: 'c' },
 };
 
 function useCommand(command: Command, job: Job) {
@@ -86,7 +86,9 @@ export function CommandButton({ command, job, withShortcut, ...button }: Props) 
   const { run, isRunning } = useCommand(command, job);
   const { icon, key, worksOffline } = LOOKS[command];
   const isEnabled = useOnline() || worksOffline === true;
-  const label = t(command === 'take' && job.status === 'accepted' ? 'action.takeAccepted' : `action.${command}`);
+  const label = t(
+    command === 'take' && job.status === 'accepted' ? 'action.takeAccepted' : `action.${command}`,
+  );
   const shortcut = withShortcut ? key : undefined;
   useShortcut(shortcut ?? '', label, run, { enabled: isEnabled && shortcut !== undefined });
   return (

@@ -7,8 +7,8 @@ import type { MapPalette } from '../palette';
 import type { MapLine, MapMarker } from '../types';
 import { addOverlay, lineFeatures, LINES, markerFeatures, MARKERS } from './overlay';
 
-declare const require: { unstable_resolveWorker(path: string): string };
-setWorkerUrl(require.unstable_resolveWorker('./worker'));
+// metro.config.js puts it there.
+setWorkerUrl(`${process.env.EXPO_BASE_URL}/maplibre-gl-worker.mjs`);
 
 const STYLE_TIMEOUT_MS = 4000;
 const GLIDE_MS = 900;
