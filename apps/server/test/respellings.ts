@@ -8,8 +8,8 @@ export interface ListedDoor {
   town: string;
 }
 
-type Random = () => number;
-type Respell = (door: ListedDoor, random: Random) => string;
+export type Random = () => number;
+export type Respell = (door: ListedDoor, random: Random) => string;
 
 export function seededRandom(seed: number): Random {
   let state = seed;
