@@ -1,5 +1,11 @@
 import { deepStrictEqual } from 'node:assert';
-import type { Endpoint, Problem, RequestOf, ResponseOf } from '@taxi/domain/api/endpoint';
+import {
+  type Endpoint,
+  pathOf,
+  type Problem,
+  type RequestOf,
+  type ResponseOf,
+} from '@taxi/domain/api/endpoint';
 
 export type Input<E extends Endpoint> = Partial<RequestOf<E>> & {
   key?: string;
@@ -18,7 +24,7 @@ export type Client = ReturnType<typeof createClient>;
 export function createClient(url: string, token?: string) {
   function send<E extends Endpoint>(endpoint: E, input: Input<E> = {}): Promise<Response> {
     const { params = {}, query = {}, body, key, headers } = input as Record<string, Record<string, string>>;
-    const path = endpoint.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name]!));
+    const path = pathOf(endpoint, params);
     const search = new URLSearchParams(
       Object.entries(query).filter(([, value]) => value !== undefined),
     ).toString();

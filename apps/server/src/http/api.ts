@@ -40,6 +40,11 @@ interface RouteOptions {
   isVisible?: (actor: Actor, id: string) => Promise<boolean>;
 }
 
+interface WriteOptions<E extends Endpoint> extends RouteOptions {
+  /** Runs before the transaction: for a check that is slow, or that must count even when the write fails. */
+  before?: (call: Call<E>) => Promise<void>;
+}
+
 interface Dependencies {
   http: FastifyInstance;
   db: Database;
@@ -110,18 +115,20 @@ export function createApi({ http, db, clock, callers, idempotently, rateLimit }:
   function write<E extends Endpoint>(
     endpoint: E,
     handler: (call: Call<E> & { tx: Transaction }) => Promise<ResponseOf<E>>,
-    options?: RouteOptions,
+    options: WriteOptions<E> = {},
   ): void {
     const runOnce = (call: Call<E>) => {
       const { request } = call;
       const secret = request.headers.authorization ?? JSON.stringify(request.body);
       return idempotently<string, ResponseOf<E>>(request, request.caller?.id ?? `${request.url} ${secret}`, {
-        run: (receipt) =>
-          db.transaction(async (tx) => {
+        async run(receipt) {
+          await options.before?.(call);
+          return db.transaction(async (tx) => {
             const answer = await handler({ ...call, tx });
             if (receipt) await bulkWrite(tx, [receipt(seal(JSON.stringify({ answer }), secret))]);
             return answer;
-          }),
+          });
+        },
         replay(sealed) {
           const opened = unseal(sealed, secret);
           if (opened === null) throw new Refusal('idempotency_key_reused');

@@ -67,3 +67,8 @@ export type Problem = Omit<z.infer<typeof Problem>, 'code' | 'errors'> & {
   code: RefusalCode;
   errors?: FieldError[];
 };
+
+export const pathOf = ({ path }: Endpoint, params: object = {}): string =>
+  path.replace(/:(\w+)/g, (_, name: string) =>
+    encodeURIComponent((params as Record<string, string>)[name] ?? ''),
+  );

@@ -1,7 +1,8 @@
 import { linksApi } from '@taxi/domain/api/orgs';
 import { Id } from '@taxi/domain/common/fields';
 import { found, Refusal } from '@taxi/domain/common/refusals';
-import { HOUR, type Instant } from '@taxi/domain/common/time';
+import { HOUR } from '@taxi/domain/common/time';
+import type { Act } from '@taxi/domain/jobs/changes/change';
 import type { Actor } from '@taxi/domain/orgs/access';
 import type { Context } from '../../context';
 import type { Executor, Transaction } from '../../db/database';
@@ -16,7 +17,7 @@ const columnsOf = ({ role }: Actor) =>
     ? ({ own: 'assistanceOrgId', other: 'providerOrgId' } as const)
     : ({ own: 'providerOrgId', other: 'assistanceOrgId' } as const);
 
-const selectLinks = ({ sql }: Executor, actor: Actor) =>
+export const selectLinks = ({ sql }: Executor, actor: Actor) =>
   sql
     .selectFrom('providerLinks')
     .innerJoin('organisations as assistance', 'assistance.id', 'assistanceOrgId')
@@ -35,31 +36,38 @@ const selectLinks = ({ sql }: Executor, actor: Actor) =>
 const findLink = (executor: Executor, actor: Actor, otherOrgId: string) =>
   selectLinks(executor, actor).where(columnsOf(actor).other, '=', otherOrgId).executeTakeFirst();
 
-export function registerLinks({ api, db, bus, background }: Context): void {
-  async function findProvider(executor: Executor, actor: Actor, code: string, now: Instant) {
-    await spend(executor, CODE_TRIES, actor.orgId, now);
-    const provider = await executor.sql
-      .selectFrom('organisations')
-      .select(['id as providerOrgId', 'name as providerName'])
-      .where('linkCode', '=', code)
-      .executeTakeFirst();
-    if (provider) return provider;
-    // The refusal rolls a transaction's count back, and guessing must stay limited.
-    if (executor !== db) background.start('count a wrong link code', () => spend(db, CODE_TRIES, actor.orgId, now).catch(() => undefined));
-    throw new Refusal('invalid_link_code');
-  }
+async function findProvider({ sql }: Executor, code: string) {
+  const provider = await sql
+    .selectFrom('organisations')
+    .select(['id as providerOrgId', 'name as providerName'])
+    .where('linkCode', '=', code)
+    .executeTakeFirst();
+  if (!provider) throw new Refusal('invalid_link_code');
+  return provider;
+}
+
+export function registerLinks({ api, db, bus }: Context): void {
+  const countTry = ({ actor, now }: Act) => spend(db, CODE_TRIES, actor.orgId, now);
 
   async function setLink(tx: Transaction, assistanceOrgId: string, providerOrgId: string, active: boolean) {
     await tx.sql
       .insertInto('providerLinks')
       .values({ assistanceOrgId, providerOrgId, active })
-      .onConflict((conflict) => conflict.columns(['assistanceOrgId', 'providerOrgId']).doUpdateSet({ active }))
+      .onConflict((conflict) =>
+        conflict.columns(['assistanceOrgId', 'providerOrgId']).doUpdateSet({ active }),
+      )
       .execute();
-    tx.afterCommit(() => bus.publish('changed', { topic: 'links', orgIds: [assistanceOrgId, providerOrgId] }));
+    tx.afterCommit(() =>
+      bus.publish('changed', { topic: 'links', orgIds: [assistanceOrgId, providerOrgId] }),
+    );
   }
 
   api.handle(linksApi.code, async ({ actor }) => {
-    const row = await db.sql.selectFrom('organisations').select('linkCode').where('id', '=', actor.orgId).executeTakeFirst();
+    const row = await db.sql
+      .selectFrom('organisations')
+      .select('linkCode')
+      .where('id', '=', actor.orgId)
+      .executeTakeFirst();
     return { code: found(row?.linkCode) };
   });
 
@@ -69,15 +77,24 @@ export function registerLinks({ api, db, bus, background }: Context): void {
     return { code };
   });
 
-  api.handle(linksApi.preview, ({ actor, query, now }) => findProvider(db, actor, query.code, now));
-
-  api.write(linksApi.create, async ({ tx, actor, body, now }) => {
-    const { providerOrgId } = await findProvider(tx, actor, body.code, now);
-    await setLink(tx, actor.orgId, providerOrgId, true);
-    return found(await findLink(tx, actor, providerOrgId));
+  api.handle(linksApi.preview, async (call) => {
+    await countTry(call);
+    return findProvider(db, call.query.code);
   });
 
-  api.handle(linksApi.list, ({ actor, query }) => pageById(selectLinks(db, actor), columnsOf(actor).other, query));
+  api.write(
+    linksApi.create,
+    async ({ tx, actor, body }) => {
+      const { providerOrgId } = await findProvider(tx, body.code);
+      await setLink(tx, actor.orgId, providerOrgId, true);
+      return found(await findLink(tx, actor, providerOrgId));
+    },
+    { before: countTry },
+  );
+
+  api.handle(linksApi.list, ({ actor, query }) =>
+    pageById(selectLinks(db, actor), columnsOf(actor).other, query),
+  );
 
   api.write(
     linksApi.unlink,

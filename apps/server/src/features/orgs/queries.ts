@@ -19,10 +19,20 @@ export const selectMembers = ({ sql }: Executor) =>
     .selectFrom('members')
     .selectAll()
     .select((member) =>
-      member.selectFrom('users').select('email').whereRef('users.id', '=', 'members.userId').$asScalar().$notNull().as('email'),
+      member
+        .selectFrom('users')
+        .select('email')
+        .whereRef('users.id', '=', 'members.userId')
+        .$asScalar()
+        .$notNull()
+        .as('email'),
     );
 
-export async function isLinked({ sql }: Executor, assistanceOrgId: string, providerOrgId: string): Promise<boolean> {
+export async function isLinked(
+  { sql }: Executor,
+  assistanceOrgId: string,
+  providerOrgId: string,
+): Promise<boolean> {
   const link = await sql
     .selectFrom('providerLinks')
     .select('active')
@@ -33,8 +43,18 @@ export async function isLinked({ sql }: Executor, assistanceOrgId: string, provi
 }
 
 /** The route option for a path whose `:id` names a row that an organisation owns. */
-export const ownedIn = ({ sql }: Executor, table: 'members' | 'vehicles' | 'invites' | 'apiKeys') => ({
+export const ownedIn = (
+  { sql }: Executor,
+  table: 'members' | 'vehicles' | 'invites' | 'apiKeys' | 'webhooks',
+) => ({
   isVisible: async ({ orgId }: Actor, id: string) =>
     Id.safeParse(id).success &&
-    Boolean(await sql.selectFrom(table).select('id').where('id', '=', id).where('orgId', '=', orgId).executeTakeFirst()),
+    Boolean(
+      await sql
+        .selectFrom(table)
+        .select('id')
+        .where('id', '=', id)
+        .where('orgId', '=', orgId)
+        .executeTakeFirst(),
+    ),
 });

@@ -1,0 +1,119 @@
+import { authApi } from '@taxi/domain/api/auth';
+import { DAY, MINUTE } from '@taxi/domain/common/time';
+import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
+import { startTestServer } from '../../../test/server';
+import { foundOrganisation, signIn, unique } from '../../../test/builders';
+import { subscribe } from '../../../test/socket';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+const { stranger, mailbox, clock } = server;
+
+async function askForCode(email = `${unique()}@example.com`) {
+  await stranger.call(authApi.requestCode, { body: { email } });
+  return { email, code: await mailbox.nextCode(email) };
+}
+const tryCode = async (body) => (await stranger.refusal(authApi.signIn, { body }))?.code ?? 'signed in';
+
+describe('a sign-in code', () => {
+  test('is mailed, starts the subject, and is never in the answer or the database', async () => {
+    const email = `${unique()}@example.com`;
+    const answer = await stranger.call(authApi.requestCode, { body: { email, language: 'es' } });
+    const { subject } = await mailbox.next(email);
+    expect(answer).toEqual({ expiresInSeconds: 600 });
+    expect(subject).toMatch(/^[A-HJKMNP-Z2-9]{8} es tu código/);
+
+    const code = subject.slice(0, 8);
+    const { sql } = server.context.db;
+    expect(JSON.stringify(await sql.selectFrom('signInCodes').selectAll().execute())).not.toContain(code);
+    const { token } = await stranger.call(authApi.signIn, { body: { email, code } });
+    expect(JSON.stringify(await sql.selectFrom('sessions').selectAll().execute())).not.toContain(token);
+  });
+
+  test('works once, even when tried twice at the same moment, whatever the case and spaces', async () => {
+    const { email, code } = await askForCode();
+    const typed = {
+      email: ` ${email.toUpperCase()} `,
+      code: ` ${code.slice(0, 4)} ${code.slice(4)}`.toLowerCase(),
+    };
+    expect((await Promise.all([tryCode(typed), tryCode(typed)])).sort()).toEqual(['signed in', 'wrong_code']);
+  });
+
+  test.each([
+    [4, 'signed in'],
+    [5, 'wrong_code'],
+  ])('after %d wrong tries gives: %s', async (tries, outcome) => {
+    const { email, code } = await askForCode();
+    await Promise.all(Array.from({ length: tries }, () => tryCode({ email, code: 'WRONG234' })));
+    expect(await tryCode({ email, code })).toBe(outcome);
+  });
+
+  test('lasts ten minutes, and is for its own address alone', async () => {
+    const [mine, theirs] = [await askForCode(), await askForCode()];
+    expect(await tryCode({ email: theirs.email, code: mine.code })).toBe('wrong_code');
+    clock.advance(10 * MINUTE);
+    expect(await tryCode(mine)).toBe('wrong_code');
+  });
+
+  test('is sent five times in ten minutes at most', async () => {
+    const body = { email: `${unique()}@example.com` };
+    for (let count = 0; count < 5; count++) await askForCode(body.email);
+    const sixth = await stranger.send(authApi.requestCode, { body });
+    expect(sixth.status).toBe(429);
+    expect(Number(sixth.headers.get('retry-after'))).toBeGreaterThan(500);
+    clock.advance(10 * MINUTE);
+    expect(await tryCode(await askForCode(body.email))).toBe('signed in');
+  });
+});
+
+describe('a session', () => {
+  test('starts with no organisation', async () => {
+    const person = await signIn(server);
+    expect(await person.call(authApi.me)).toMatchObject({
+      email: person.email,
+      member: null,
+      organisation: null,
+    });
+  });
+
+  test('ends at sign-out, with its socket', async () => {
+    const admin = await foundOrganisation(server, 'provider');
+    const socket = await subscribe(admin);
+    await admin.call(authApi.signOut);
+    expect(await admin.refusal(authApi.me)).toMatchObject({ status: 401, code: 'unauthenticated' });
+    expect(await socket.closed).toBe(4401);
+  });
+
+  test('can list the others and sign them out', async () => {
+    const phone = await signIn(server);
+    const desk = await signIn(server, phone.email);
+    await phone.call(authApi.me);
+    expect((await desk.call(authApi.sessions)).items.map(({ current }) => current)).toEqual([true, false]);
+    await desk.call(authApi.signOutOthers);
+    expect([await phone.refusal(authApi.me), await desk.refusal(authApi.me)]).toMatchObject([
+      { status: 401 },
+      null,
+    ]);
+  });
+
+  test('expires after 60 days unused, and not while in use', async () => {
+    const [idle, busy] = [await signIn(server), await signIn(server)];
+    clock.advance(59 * DAY);
+    await busy.call(authApi.me);
+    clock.advance(2 * DAY);
+    expect([await idle.refusal(authApi.me), await busy.refusal(authApi.me)]).toMatchObject([
+      { status: 401 },
+      null,
+    ]);
+  });
+
+  test('has a rate limit of its own', async () => {
+    const limited = await startTestServer({ env: { RATE_LIMIT: '3' } });
+    onTestFinished(() => limited.close());
+    const [greedy, other] = [await signIn(limited), await signIn(limited)];
+    const answers = await Promise.all([1, 2, 3, 4].map(() => greedy.send(authApi.me)));
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 200, 200, 429]);
+    expect(answers.find(({ ok }) => !ok).headers.get('retry-after')).toMatch(/^\d+$/);
+    expect(await other.refusal(authApi.me)).toBeNull();
+  });
+});

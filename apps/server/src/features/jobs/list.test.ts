@@ -1,0 +1,59 @@
+import { jobsApi } from '@taxi/domain/api/jobs';
+import { addMs, HOUR } from '@taxi/domain/common/time';
+import { afterAll, expect, test } from 'vitest';
+import { startTestServer } from '../../../test/server';
+import { buildWorld, foundOrganisation, jobIn, link } from '../../../test/builders';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+
+const world = await buildWorld(server);
+const { operator, dispatcher, driver } = world;
+const otherCompany = await foundOrganisation(server, 'assistance');
+await link(otherCompany, dispatcher);
+
+const inHours = (hours) => addMs(server.clock.now(), hours * HOUR);
+await jobIn(world, 'completed', { caseRef: 'done' });
+await jobIn(world, 'assigned', { caseRef: 'later', scheduledAt: inHours(5) });
+await jobIn(world, 'en_route', { caseRef: 'sooner', scheduledAt: inHours(1) });
+await jobIn(world, 'accepted', {
+  caseRef: 'driverless',
+  scheduledAt: inHours(9),
+  clientName: "Seán O'Brien",
+});
+await jobIn(world, 'rejected', { caseRef: 'rejected' });
+await jobIn(world, 'received', { caseRef: 'new', clientPhone: '699 88 77 66' });
+await jobIn({ ...world, operator: otherCompany }, 'received', { caseRef: 'theirs' });
+
+/** Reads two at a time, so that every order is also tested across pages. */
+async function listed(who, query) {
+  const { items, nextCursor } = await who.call(jobsApi.list, { query: { limit: 2, ...query } });
+  return [
+    ...items.map(({ caseRef }) => caseRef),
+    ...(nextCursor ? await listed(who, { ...query, cursor: nextCursor }) : []),
+  ];
+}
+
+test.each([
+  ['operator', {}, ['new', 'rejected', 'driverless', 'sooner', 'later', 'done']],
+  ['dispatcher', { view: 'incoming' }, ['theirs', 'new']],
+  ['dispatcher', { view: 'active' }, ['driverless', 'sooner', 'later']],
+  ['dispatcher', { view: 'done' }, ['rejected', 'done']],
+  ['operator', { view: 'open' }, ['new', 'driverless', 'sooner', 'later']],
+  ['driver', {}, ['sooner', 'later', 'done']],
+  ['driver', { view: 'active' }, ['sooner', 'later']],
+  ['driver', { view: 'incoming' }, []],
+  ['dispatcher', { with: otherCompany.orgId }, ['theirs']],
+  ['dispatcher', { driverId: driver.id, view: 'done' }, ['done']],
+  ['dispatcher', { from: inHours(2), to: inHours(6) }, ['later']],
+  ['dispatcher', { q: "sean o'brien" }, ['driverless']],
+  ['dispatcher', { q: '699887766' }, ['new']],
+  ['dispatcher', { q: world.vehicle.plate }, ['sooner', 'later', 'done']],
+  ['dispatcher', { q: 'alcalá', view: 'active' }, ['driverless', 'sooner', 'later']],
+  ['operator', { q: 'theirs' }, []],
+  ['driver', { q: 'brien' }, []],
+  ['dispatcher', { q: '%' }, []],
+  ['dispatcher', { q: "'); drop table jobs; --" }, []],
+])('the %s lists %j', async (role, query, expected) => {
+  expect(await listed({ operator, dispatcher, driver }[role], query)).toEqual(expected);
+});
