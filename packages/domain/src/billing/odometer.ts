@@ -3,7 +3,7 @@ import { HOUR, SECOND } from '../common/time';
 
 const TOP_SPEED_KMH = 200;
 /** Less movement than this, or than the fixes' own error, is a standing taxi's jitter. */
-const MIN_MOVE_KM = 0.012;
+const MIN_MOVE_KM = 0.003;
 const JITTER_PER_ERROR = 1.5;
 /** Fixes from masts and approximate permissions are vaguer than this, and are not used. */
 const MAX_ERROR_M = 75;
@@ -89,9 +89,7 @@ export function addFix(odometer: Odometer, fix: Fix): Odometer {
 }
 
 /** The kilometres driven until `endedAt`, to 10 m. Null when the trace has a hole, at its ends too. */
-export function odometerKm(odometer: Odometer, endedAt: number): number | null {
-  const { track, hasHole } =
-    odometer.track && odometer.stray ? followStray(odometer, odometer.track, odometer.stray) : odometer;
+export function odometerKm({ track, hasHole }: Odometer, endedAt: number): number | null {
   if (!track || hasHole || endedAt - track.last.time > HOLE.ms) return null;
   // A taxi that was never seen moving has not been measured.
   return track.km === 0 ? null : Math.round(track.km * 100) / 100;
