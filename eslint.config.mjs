@@ -39,7 +39,7 @@ const READING_THE_CLOCK = {
 export default defineConfig(
   globalIgnores([
     '**/{dist,.expo,.cache}/',
-    'apps/mobile/{android,ios}/',
+    'apps/mobile/{android,ios,public}/',
     'data*/',
     '{test-results,playwright-report}/',
   ]),

@@ -24,8 +24,10 @@ const projects = [
     name: 'system',
     include: ['apps/server/test/system/*.test.ts'],
     globalSetup: 'apps/server/test/system/build-setup.ts',
-    testTimeout: 300_000,
+    testTimeout: process.env.FAULTS === 'long' ? 3_600_000 : 300_000,
   },
+  // It downloads every library twice, so `npm test` leaves it to `npm run test:package`.
+  { name: 'package', include: ['apps/server/test/package/*.test.ts'], testTimeout: 900_000 },
 ];
 
 export default defineConfig({

@@ -16,7 +16,7 @@ if (process.env.CI === 'true' && leftOut.length > 0) {
 }
 
 const suites = {
-  'Rules, server and faults (Vitest)': ['exec', '--', 'vitest', 'run'],
+  'Rules, server and faults (Vitest)': ['exec', '--', 'vitest', 'run', '--project=!package'],
   'Screens on iOS and Android (Jest)': ['test', '--workspace=@taxi/mobile'],
   ...(chromium && { 'Browser (Playwright)': ['exec', '--', 'playwright', 'test'] }),
 };

@@ -4,7 +4,7 @@ import pg from 'pg';
 import { description, version } from '../../../package.json';
 import { backupCommand, importAddressesCommand, restoreCommand } from './cli/data-commands';
 import { serveCommand } from './cli/serve';
-import { readConfig } from './config';
+import { demoEnvironment, readConfig } from './config';
 import { isUnavailable } from './db/driver';
 import { messageOf, OperatorError } from './operator-error';
 
@@ -31,6 +31,12 @@ program
   .command('serve')
   .description('run the API and the web app')
   .action(() => serveCommand(process.env));
+program
+  .command('demo')
+  .description('run with sample companies and moving taxis, for this computer only')
+  .action(async () =>
+    serveCommand(demoEnvironment(process.env), (await import('./features/demo')).startDemo),
+  );
 program
   .command('import-addresses <file...>')
   .description('load address files into the address table')

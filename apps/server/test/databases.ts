@@ -21,6 +21,11 @@ export async function createTestDriver(): Promise<Driver> {
   return clusterUrl ? openPostgres(await createTestDatabaseUrl()) : createEmbeddedTestDriver();
 }
 
+/** The same, with no tables yet. */
+export async function createEmptyTestDriver(): Promise<Driver> {
+  return clusterUrl ? openPostgres(await createDatabase(clusterUrl)) : driverFor(() => startEngine({}));
+}
+
 /** In memory, from a template that is kept until the migrations change. */
 export async function createEmbeddedTestDriver(): Promise<Driver> {
   const template = fileURLToPath(new URL(`../../../.cache/${templateName}.tar`, import.meta.url));

@@ -1,7 +1,6 @@
 import { createReadStream, createWriteStream } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
-import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { z } from 'zod';
@@ -50,6 +49,17 @@ export async function writeEntries(file: string, entries: AsyncIterable<Entry>):
   }
 }
 
+/** `readline` would read a thousand batches ahead of the database. */
+async function* linesOf(chunks: AsyncIterable<string>) {
+  let unfinished = '';
+  for await (const chunk of chunks) {
+    const lines = chunk.split('\n');
+    lines[0] = unfinished + String(lines[0]);
+    unfinished = lines.pop() ?? '';
+    yield* lines;
+  }
+}
+
 /** Ends with an error unless the file is a whole backup. */
 export async function* readEntries(file: string): AsyncGenerator<Entry> {
   const damaged = new OperatorError(
@@ -61,7 +71,7 @@ export async function* readEntries(file: string): AsyncGenerator<Entry> {
   let rows = 0;
   let last: Entry | undefined;
   try {
-    for await (const line of createInterface({ input })) {
+    for await (const line of linesOf(input.setEncoding('utf8'))) {
       const entry = entrySchema.parse(JSON.parse(line));
       if ((entry.kind === 'taxi-dispatch-backup') !== (last === undefined)) throw damaged;
       if (entry.kind === 'rows') rows += entry.rows.length;

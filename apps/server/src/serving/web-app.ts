@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
@@ -10,7 +10,7 @@ const FILE_NAME = /\.[a-z0-9]+$/i;
 const SAFE_PATH = /^[\w@+./-]{1,250}$/;
 const INLINE_SCRIPT = /<script(?![^>]*\bsrc=)[^>]*>([^]*?)<\/script>/g;
 
-export function contentSecurityPolicy(page: string, mapStyleUrl: string | null): string {
+function contentSecurityPolicy(page: string, mapStyleUrl: string | null): string {
   const mapOrigin = mapStyleUrl ? [new URL(mapStyleUrl).origin] : [];
   const inlineScripts = [...page.matchAll(INLINE_SCRIPT)].map(
     ([, source = '']) => `'sha256-${createHash('sha256').update(source).digest('base64')}'`,
@@ -40,7 +40,11 @@ export function addWebApp(http: FastifyInstance, folder: string, mapStyleUrl: st
     preCompressed: true,
     cacheControl: false,
     dotfiles: 'ignore',
-    suppressWarning: true,
+    // Called only for a file that exists: during an upgrade, a cached "not found" would break the app for good.
+    setHeaders(reply, file) {
+      if (HASHED_FILE.test(basename(file)))
+        reply.header('cache-control', 'public, max-age=31536000, immutable');
+    },
   });
   for (const path of ['/', '/app']) http.get(path, hidden, (_request, reply) => reply.redirect('/app/'));
 
@@ -61,12 +65,5 @@ export function addWebApp(http: FastifyInstance, folder: string, mapStyleUrl: st
       return reply;
     }
     return reply.sendFile(path);
-  });
-
-  // Only once the file is known to exist: during an upgrade, a cached "not found" would break the app for good.
-  http.addHook('onSend', (request, reply, _payload, done) => {
-    if (reply.statusCode < 400 && HASHED_FILE.test(request.url))
-      reply.header('cache-control', 'public, max-age=31536000, immutable');
-    done();
   });
 }

@@ -41,7 +41,7 @@ test.for(DATABASE_KINDS)('a backup of a busy %s server restores whole into the o
 
 test('a damaged backup is refused before anything is made', async () => {
   const folder = temporaryFolder();
-  const whole = readFileSync(new URL('../fixtures/version-0.1.backup', import.meta.url));
+  const whole = readFileSync(new URL('../fixtures/version-0.1.0.backup', import.meta.url));
   const settings = { DATA_DIR: join(folder, 'data') };
   writeFileSync(join(folder, 'cut'), whole.subarray(0, -5));
   expect(await runCommand(['restore', join(folder, 'cut')], settings)).toMatchObject(

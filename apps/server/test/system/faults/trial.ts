@@ -4,7 +4,7 @@ import { startRelay } from '../../tcp-relay';
 import { eventually, freePort } from '../../waiting';
 import { Network } from '../support/patient-client';
 import { startServer, type Settings } from '../support/command';
-import { setUpCompanies } from '../support/companies';
+import { setUpCompanies, type Companies } from '../support/companies';
 import { mailboxForTest } from '../support/site';
 import { Fleet, type Ride } from './fleet';
 import { openScreen } from './screen';
@@ -13,7 +13,11 @@ export const isLongRun = process.env.FAULTS === 'long';
 const DRIVERS = 3;
 
 /** Real server processes with a fleet at work on them. The test causes the faults, then calls `audit`. */
-export async function startTrial(settings: Settings, instanceCount = 1) {
+export async function startTrial(
+  settings: Settings,
+  instanceCount = 1,
+  beforeWork?: (companies: Companies) => Promise<void>,
+) {
   const mailbox = await mailboxForTest();
   const mailLine = await startRelay(mailbox.url);
   onTestFinished(mailLine.close);
@@ -32,6 +36,7 @@ export async function startTrial(settings: Settings, instanceCount = 1) {
   const companies = await setUpCompanies(network, mailbox, DRIVERS);
   const { operator, dispatcher, drivers } = companies;
   const screens = [operator, dispatcher, ...drivers.map(({ client }) => client)].map(openScreen);
+  await beforeWork?.(companies);
   const fleet = new Fleet(companies);
   onTestFinished(({ task }) => {
     if (task.result?.state === 'fail')

@@ -1,0 +1,59 @@
+import { createECDH, randomBytes } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { startReceiver } from '../outside/loopback';
+import { eventually } from '../waiting';
+import { isLongRun, startTrial } from './faults/trial';
+import { newDatabase } from './support/database';
+import { PatientClient } from './support/patient-client';
+
+const WRITES_PER_FAULT = isLongRun ? 1000 : 60;
+
+test('mail, push and webhook receivers that hang or fail hold up no work, and miss nothing', async ({
+  task,
+}) => {
+  const local = { WEBHOOK_ALLOW_HOSTS: '127.0.0.1', WEB_PUSH_ALLOW_HOSTS: '127.0.0.1' };
+  let fault: 'hang' | { status: number } | undefined = 'hang';
+  const delivered = new Set<string>();
+  const hook = await startReceiver(({ body }) => {
+    const { job } = JSON.parse(body.toString()).data;
+    if (!fault) delivered.add(`${job.id} ${job.version}`);
+    return fault ?? { status: 204 };
+  });
+  const pushService = await startReceiver(() => fault ?? { status: 201 });
+  const trial = await startTrial(
+    { ...(await newDatabase('embedded')), ...local },
+    1,
+    async ({ operator, dispatcher }) => {
+      await operator.must('POST', '/webhooks', { url: hook.url });
+      const keys = {
+        p256dh: createECDH('prime256v1').generateKeys('base64url'),
+        auth: randomBytes(16).toString('base64url'),
+      };
+      await dispatcher.must('PUT', '/push/device', { platform: 'web', endpoint: pushService.url, keys });
+    },
+  );
+  const askForCode = (email: string) =>
+    new PatientClient(trial.network).must('POST', '/auth/code', { email });
+
+  trial.mailLine.set('frozen');
+  await askForCode('first@example.com');
+  await trial.fleet.progress(WRITES_PER_FAULT);
+  fault = { status: 503 };
+  trial.mailLine.set('cut');
+  await askForCode('second@example.com');
+  await trial.fleet.progress(WRITES_PER_FAULT);
+  await eventually(() => expect(pushService.received).not.toHaveLength(0));
+  fault = undefined;
+  trial.mailLine.set('open');
+
+  await trial.audit(task.name);
+  expect(trial.network.answers.none).toBeUndefined();
+  for (const email of ['first@example.com', 'second@example.com']) await trial.mailbox.next(email);
+  const changes = trial.fleet.rides.flatMap(({ id, writes }) =>
+    writes.map(({ version }) => `${id} ${version}`),
+  );
+  await eventually(
+    () => expect(changes.filter((change) => !delivered.has(change))).toEqual([]),
+    isLongRun ? 900_000 : 120_000,
+  );
+});
