@@ -48,7 +48,7 @@ test('signing out warns of a tap that has not been sent', async ({ open, team })
   const { id } = await team.job('assigned');
   const page = await open(team.driver, '/my-jobs', PHONE);
   await page.route('**/advance', (route) => route.abort());
-  await page.getByRole('button', { name: /en route|way/i }).click();
+  await page.getByRole('button', { name: 'Go to pickup' }).click();
   await page.getByRole('link', { name: 'Settings' }).click();
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByRole('heading', { name: '1 action has not been sent' })).toBeVisible();

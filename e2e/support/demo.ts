@@ -1,5 +1,6 @@
+import { jobsApi } from '@taxi/domain/api/jobs';
 import { demoApi, type DemoPerson } from '@taxi/domain/api/system';
-import { createClient } from '../../apps/server/test/client';
+import { createClient, type Client } from '../../apps/server/test/client';
 
 const DEMO_ROLES = {
   operator: ({ role }) => role === 'operator',
@@ -15,4 +16,13 @@ export async function enterDemo(serverUrl: string, role: DemoRole) {
   const { memberId } = (await visitor(demoApi.people)).find(DEMO_ROLES[role])!;
   const { token } = await visitor(demoApi.enter, { body: { memberId } });
   return { token, api: createClient(serverUrl, token).call };
+}
+
+/** One job of each status that this person can see. */
+export async function jobIdsByStatus(api: Client['call']) {
+  const views = await Promise.all([
+    api(jobsApi.list, { query: { view: 'done' } }),
+    api(jobsApi.list, { query: { view: 'open' } }),
+  ]);
+  return Object.fromEntries(views.flatMap(({ items }) => items).map(({ status, id }) => [status, id]));
 }

@@ -1,21 +1,19 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 import { SyncProvider, useSession } from '@/sync';
 import { ThemeProvider } from '@/ui';
 import { fontFiles } from '@/ui/font-files';
 import { GestureRoot } from '@/ui/GestureRoot';
-import { usePreferences } from '@/ui/preferences';
 import { PageToasts } from '@/ui/toast/toaster';
 import { livery } from '@/ui/tokens';
 import { useAppLanguage } from './use-app-language';
+import { useAppScheme } from './use-app-scheme';
 
 export function AppProviders({ children }: { children: ReactNode }) {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   const { status } = useSession();
-  const theme = usePreferences((preferences) => preferences.theme);
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = useAppScheme();
   useAppLanguage();
 
   const isReady = (fontsLoaded || fontError !== null) && status !== 'loading';
@@ -24,7 +22,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
       {isReady && (
         <GestureRoot style={{ flex: 1, backgroundColor: livery.frame }}>
           <StatusBar style="light" />
-          <ThemeProvider scheme={theme === 'system' ? systemScheme : theme}>
+          <ThemeProvider scheme={scheme}>
             {children}
             <PageToasts />
           </ThemeProvider>

@@ -1,6 +1,5 @@
 import { useId } from 'react';
 import { unstable_createElement as createElement } from 'react-native-web';
-import { useTheme } from '../theme';
 import { useControlStyles } from './control-styles';
 import { wallClock, type DateTimeInputProps } from './date-time-value';
 import { Field } from './Field';
@@ -8,7 +7,6 @@ import { Field } from './Field';
 /** The browser's own picker, which can also be typed into. */
 export function DateTimeInput({ mode = 'datetime', value, onChange, ...field }: DateTimeInputProps) {
   const control = useControlStyles();
-  const { scheme } = useTheme();
   const noteId = useId();
   const isInstant = mode === 'datetime';
 
@@ -31,7 +29,7 @@ export function DateTimeInput({ mode = 'datetime', value, onChange, ...field }: 
         style: [
           control.box,
           control.text,
-          { colorScheme: scheme, borderStyle: 'solid', boxSizing: 'border-box', width: '100%' },
+          { borderStyle: 'solid', boxSizing: 'border-box', width: '100%' },
           !!field.error && control.invalid,
         ],
       })}
