@@ -1,6 +1,8 @@
 import type { LookupAddress } from 'node:dns';
 import { lookup } from 'node:dns/promises';
 import { isIP } from 'node:net';
+import { fieldError } from '@taxi/domain/common/field-errors';
+import { badFields } from '@taxi/domain/common/refusals';
 import { z } from 'zod';
 import { isPublicAddress } from './public-address';
 
@@ -17,12 +19,15 @@ export class RefusedDestination extends Error {
 /** One spelling per host. The URL parser has already turned `0x7f.1` and the like into dotted form. */
 const hostOf = (url: URL) => url.hostname.replace(/^\[|\]$|\.$/g, '');
 
-const allowedHost = z.string().transform((entry, context) => {
-  const url = URL.parse(`http://${isIP(entry) === 6 ? `[${entry}]` : entry}`);
-  if (url && url.href === `http://${url.hostname}/`) return hostOf(url);
-  context.addIssue(`"${entry}" is not a host: give a name or an IP address, with no scheme, port or path`);
-  return z.NEVER;
-});
+const urlAt = (host: string) => `http://${isIP(host) === 6 ? `[${host}]` : host}`;
+
+const allowedHost = z
+  .string()
+  .refine((entry) => /^http:\/\/([^/:@]+|\[.+\])\/$/.test(URL.parse(urlAt(entry))?.href ?? ''), {
+    error: ({ input }) =>
+      `must list hosts with no scheme, port or path, and "${String(input)}" is not a host`,
+  })
+  .transform((entry) => hostOf(new URL(urlAt(entry))));
 
 /** The setting that names private hosts which may be called all the same, separated by commas. */
 export const allowedHostsSetting = z
@@ -67,5 +72,12 @@ export class DestinationGuard {
     } catch (error) {
       return error instanceof RefusedDestination ? error.refusal : null;
     }
+  }
+
+  /** Refuses a request whose `field` holds an address that may not be called. */
+  async enforce(field: string, address: string): Promise<void> {
+    const refusal = await this.refusalOf(new URL(address));
+    if (refusal)
+      throw badFields(fieldError(field, refusal === 'credentials_in_url' ? 'invalid' : 'private_host'));
   }
 }

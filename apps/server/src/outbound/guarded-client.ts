@@ -20,7 +20,7 @@ export class GuardedClient {
     const lookup: LookupFunction = (hostname, _options, done) => {
       guard.addressesOf(hostname).then(
         (addresses) => done(null, addresses),
-        (error: Error) => done(error, []),
+        (error: unknown) => done(error as Error, []),
       );
     };
     // `autoSelectFamily` makes Node ask `lookup` for the whole list.

@@ -4,7 +4,7 @@ import { json } from 'node:stream/consumers';
 import { createVerifier } from 'fast-jwt';
 import { onTestFinished } from 'vitest';
 import { listenOnLoopback } from './loopback';
-import { pemOf } from './pem';
+import { fileWith, pemOf } from './credentials';
 
 const keys = pemOf(generateKeyPairSync('ec', { namedCurve: 'P-256' }));
 const verify = createVerifier({
@@ -45,5 +45,13 @@ export async function startApple(now: () => Date) {
 
   const urls = { production: await start('production'), sandbox: await start('sandbox') };
   const config = { key: keys.privateKey, keyId: 'KEY', teamId: 'TEAM', bundleId: 'example.taxi', urls };
-  return { config, delivered, failures, connections };
+  const env = {
+    APNS_KEY_FILE: fileWith(config.key),
+    APNS_KEY_ID: config.keyId,
+    APNS_TEAM_ID: config.teamId,
+    APNS_BUNDLE_ID: config.bundleId,
+    APNS_URL: urls.production,
+    APNS_SANDBOX_URL: urls.sandbox,
+  };
+  return { config, env, delivered, failures, connections };
 }

@@ -1,7 +1,7 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { createVerifier } from 'fast-jwt';
 import { startReceiver, type Answer } from './loopback';
-import { pemOf } from './pem';
+import { fileWith, pemOf } from './credentials';
 
 const keys = pemOf(generateKeyPairSync('rsa', { modulusLength: 2048 }));
 const verifyAssertion = createVerifier({
@@ -51,5 +51,6 @@ export async function startFirebase() {
     private_key: keys.privateKey,
     token_uri: `${url}/token`,
   };
-  return { config: { account, url }, messages, failures, received };
+  const env = { FCM_SERVICE_ACCOUNT_FILE: fileWith(JSON.stringify(account)), FCM_URL: url };
+  return { config: { account, url }, env, messages, failures, received };
 }

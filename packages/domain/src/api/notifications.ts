@@ -1,13 +1,18 @@
 import { z } from 'zod';
-import { text } from '../common/fields';
+
 import { endpoint, NoContent } from './endpoint';
+
+const Ascii = z
+  .string()
+  .max(2000)
+  .regex(/^[!-~]+$/);
 
 /** Base64url of this many bytes; browsers differ on the padding. */
 const keyOf = (bytes: number) =>
   z.string().regex(new RegExp(`^[\\w-]{${Math.ceil((bytes * 4) / 3)}}={0,2}$`));
 
 export const PushDevice = z.discriminatedUnion('platform', [
-  z.object({ platform: z.literal('android'), token: text(2000) }),
+  z.object({ platform: z.literal('android'), token: Ascii }),
   z.object({
     platform: z.literal('ios'),
     token: z.hex().min(1).max(400).toLowerCase(),
@@ -18,7 +23,7 @@ export const PushDevice = z.discriminatedUnion('platform', [
   }),
   z.object({
     platform: z.literal('web'),
-    endpoint: text(2000).check(z.url()),
+    endpoint: Ascii.check(z.url()),
     keys: z.object({ p256dh: keyOf(65), auth: keyOf(16) }),
   }),
 ]);

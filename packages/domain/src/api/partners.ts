@@ -7,7 +7,12 @@ import { ById, endpoint, NoContent, pageOf, PageQuery } from './endpoint';
 export const MAX_API_KEYS = 50;
 export const MAX_WEBHOOKS = 10;
 
-export const ApiKey = z.object({ id: Id, name: z.string(), createdAt: Timestamp });
+export const ApiKey = z.object({
+  id: Id,
+  name: z.string(),
+  createdAt: Timestamp,
+  lastUsedAt: Timestamp.nullable().describe('To the hour.'),
+});
 export type ApiKey = z.infer<typeof ApiKey>;
 
 export const NewApiKey = z.object({

@@ -1,5 +1,5 @@
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
-import { Button, type InputProps, Sheet, showSaveError, TextField } from '@/ui';
+import { FormSheet, type InputProps, TextField, useSubmit } from '@/ui';
 import { useIntegrationChange } from './queries';
 import { SecretSheet } from './SecretSheet';
 
@@ -16,25 +16,18 @@ interface NewSecretSheetProps<Values extends FieldValues> {
 export function NewSecretSheet<Values extends FieldValues>(props: NewSecretSheetProps<Values>) {
   const { form, field, labels, create, onClose } = props;
   const creation = useIntegrationChange(create);
-  const submit = form.handleSubmit((values) => {
-    if (!creation.isPending) creation.mutate(values, { onError: (error) => showSaveError(form, error) });
-  });
+  const { submit } = useSubmit(form, creation.mutateAsync);
 
   if (creation.data) return <SecretSheet title={labels.secret} secret={creation.data} onClose={onClose} />;
   return (
-    <Sheet
+    <FormSheet
+      control={form.control}
       title={labels.title}
+      submitLabel={labels.submit}
+      onSubmit={submit}
       onClose={onClose}
-      footer={
-        <Button
-          variant="primary"
-          label={labels.submit}
-          loading={creation.isPending}
-          onPress={() => submit()}
-        />
-      }
     >
-      <TextField autoFocus control={form.control} onSubmitEditing={() => submit()} {...field} />
-    </Sheet>
+      <TextField autoFocus control={form.control} onSubmitEditing={submit} {...field} />
+    </FormSheet>
   );
 }

@@ -13,6 +13,7 @@ export function SecretSheet({ title, secret, onClose }: SecretSheetProps) {
   const { t } = useTranslation(['partners', 'common']);
   return (
     <Sheet
+      dismissible={false}
       title={title}
       onClose={onClose}
       footer={

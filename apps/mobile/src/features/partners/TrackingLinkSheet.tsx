@@ -1,11 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { trackingApi } from '@taxi/domain/api/tracking';
-import type { Language } from '@taxi/domain/common/fields';
+
 import type { Job } from '@taxi/domain/jobs/model';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '@/i18n/use-language';
 import { openLink } from '@/platform/links';
 import { api } from '@/sync';
 import { Button, ChipGroup, Field, Input, Row, Sheet, Text, toast, toastError } from '@/ui';
@@ -24,8 +25,8 @@ interface TrackingLinkSheetProps {
 }
 
 export function TrackingLinkSheet({ job, url, onClose }: TrackingLinkSheetProps) {
-  const { t, i18n } = useTranslation('partners');
-  const [language, setLanguage] = useState<Language>(i18n.language === 'es' ? 'es' : 'en');
+  const { t } = useTranslation('partners');
+  const [language, setLanguage] = useState(useLanguage());
   const revoke = useMutation({
     mutationFn: () => api(trackingApi.revokeLinks, { params: { id: job.id } }),
     onSuccess() {

@@ -32,6 +32,8 @@ export const partners = {
     name: 'Name',
     nameHint: 'The timeline shows it as the author of each change.',
     secret: 'Your API key',
+    lastUsed: 'last used {{date}}',
+    neverUsed: 'never used',
     revoke: 'Revoke',
     revokeNamed: 'Revoke {{name}}',
     revokeMessage: 'Whatever uses this key stops working at once. Its requests go on.',

@@ -36,6 +36,8 @@ export const partners: Translation<typeof english> = {
     name: 'Nombre',
     nameHint: 'Figura en el historial como autor de cada cambio.',
     secret: 'Tu clave de API',
+    lastUsed: 'último uso: {{date}}',
+    neverUsed: 'sin usar',
     revoke: 'Revocar',
     revokeNamed: 'Revocar {{name}}',
     revokeMessage:

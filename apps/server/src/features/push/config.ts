@@ -4,15 +4,16 @@ import { z } from 'zod';
 import { allowedHostsSetting } from '../../outbound/destination-guard';
 
 /** A setting that names a file, read at start so that a wrong one stops the server and not a push. */
-const fileSetting = <Content>(expected: string, parse: (text: string) => Content) =>
-  z.string().transform((path, context) => {
+function fileSetting<Content>(expected: string, parse: (text: string) => Content) {
+  return z.string().transform((path, context) => {
     try {
       return parse(readFileSync(path, 'utf8'));
     } catch {
       context.addIssue(`must be the path of ${expected}, and ${path} is not`);
-      return z.NEVER;
+      return undefined;
     }
   });
+}
 
 const serviceAccount = z.object({
   project_id: z.string(),

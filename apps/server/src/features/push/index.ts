@@ -1,3 +1,10 @@
 import type { Context } from '../../context';
+import { registerDelivery } from './delivery';
+import { registerDevices } from './devices';
+import { createPushGateway } from './gateway';
 
-export function registerPush(_context: Context): void {}
+export function registerPush(context: Context): void {
+  const gateway = createPushGateway(context);
+  registerDevices(context, gateway);
+  registerDelivery(context, gateway);
+}

@@ -5,57 +5,36 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { api } from '@/sync';
-import {
-  Button,
-  Column,
-  ConfirmSheet,
-  EmptyState,
-  Icon,
-  ListRow,
-  QueryView,
-  Section,
-  toast,
-  toastError,
-} from '@/ui';
+import { Button, Column, ConfirmButton, EmptyState, Icon, ListRow, QueryView, Section, toast } from '@/ui';
 import { useApiKeys, useIntegrationChange } from '../queries';
 import { NewKeySheet } from './NewKeySheet';
 
-function KeyRow({ apiKey: { id, name, createdAt } }: { apiKey: ApiKey }) {
+function KeyRow({ apiKey: { id, name, createdAt, lastUsedAt } }: { apiKey: ApiKey }) {
   const { t } = useTranslation('partners');
   const format = useFormat();
-  const [confirming, setConfirming] = useState(false);
   const revoke = useIntegrationChange(async () => {
     await api(apiKeysApi.revoke, { params: { id } });
     toast.success(t('keys.revoked'));
   });
+  const usage = lastUsedAt ? t('keys.lastUsed', { date: format.date(lastUsedAt) }) : t('keys.neverUsed');
   const named = t('keys.revokeNamed', { name });
 
   return (
-    <>
-      <ListRow
-        leading={<Icon as={KeyRound} color="textMuted" />}
-        title={name}
-        subtitle={t('created', { date: format.date(createdAt) })}
-        trailing={
-          <Button
-            variant="danger"
-            label={t('keys.revoke')}
-            aria-label={named}
-            onPress={() => setConfirming(true)}
-          />
-        }
-      />
-      <ConfirmSheet
-        destructive
-        open={confirming}
-        title={named}
-        message={t('keys.revokeMessage')}
-        confirmLabel={t('keys.revoke')}
-        loading={revoke.isPending}
-        onConfirm={() => revoke.mutate(undefined, { onError: toastError })}
-        onClose={() => setConfirming(false)}
-      />
-    </>
+    <ListRow
+      leading={<Icon as={KeyRound} color="textMuted" />}
+      title={name}
+      subtitle={`${t('created', { date: format.date(createdAt) })} · ${usage}`}
+      trailing={
+        <ConfirmButton
+          variant="danger"
+          label={t('keys.revoke')}
+          aria-label={named}
+          question={named}
+          consequence={t('keys.revokeMessage')}
+          onConfirm={() => revoke.mutateAsync(undefined)}
+        />
+      }
+    />
   );
 }
 

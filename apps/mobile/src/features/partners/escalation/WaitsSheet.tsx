@@ -1,7 +1,7 @@
 import { type LinkedProvider, Waits } from '@taxi/domain/escalation/settings';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button, Sheet, SwitchField, TextField, useZodForm } from '@/ui';
+import { FormSheet, SwitchField, TextField, useZodForm } from '@/ui';
 
 const typedMinutes = z.string().trim().min(1).transform(Number);
 
@@ -24,14 +24,16 @@ export function WaitsSheet({ provider, onSave, onClose }: WaitsSheetProps) {
     escalateAfterMin: String(provider.escalateAfterMin),
     takesForwarded: provider.takesForwarded,
   });
-  const submit = handleSubmit((values) => onSave({ ...provider, ...values }));
-  const minutes = { control, kind: 'integer', unit: 'min', onSubmitEditing: () => submit() } as const;
+  const submit = () => void handleSubmit((values) => onSave({ ...provider, ...values }))();
+  const minutes = { control, kind: 'integer', unit: 'min', onSubmitEditing: submit } as const;
 
   return (
-    <Sheet
+    <FormSheet
+      control={control}
       title={provider.providerName}
+      submitLabel={t('common:save')}
+      onSubmit={submit}
       onClose={onClose}
-      footer={<Button variant="primary" label={t('common:save')} onPress={() => submit()} />}
     >
       <TextField {...minutes} name="remindAfterMin" label={t('escalation.remindAfter')} />
       <TextField {...minutes} name="escalateAfterMin" label={t('escalation.escalateAfter')} />
@@ -41,6 +43,6 @@ export function WaitsSheet({ provider, onSave, onClose }: WaitsSheetProps) {
         label={t('escalation.takesForwarded')}
         hint={t('escalation.takesForwardedHint')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,10 +1,8 @@
 import { type Webhook, webhooksApi } from '@taxi/domain/api/partners';
 import { router } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '@/sync';
-import { ConfirmSheet, ErrorState, IconButton, QueryView, Screen, SwitchRow, toastError } from '@/ui';
+import { ConfirmButton, ErrorState, QueryView, Screen, SwitchRow, toastError } from '@/ui';
 import { useIntegrationChange, useWebhooks } from '../queries';
 import { DeliveryLog } from './DeliveryLog';
 
@@ -12,26 +10,19 @@ const WEBHOOKS = '/integrations?tab=webhooks';
 
 function RemoveButton({ webhook: { id, url } }: { webhook: Webhook }) {
   const { t } = useTranslation(['partners', 'common']);
-  const [confirming, setConfirming] = useState(false);
   const remove = useIntegrationChange(async () => {
     await api(webhooksApi.remove, { params: { id } });
     router.dismissTo(WEBHOOKS);
   });
 
   return (
-    <>
-      <IconButton icon={Trash} label={t('webhooks.remove')} onPress={() => setConfirming(true)} />
-      <ConfirmSheet
-        destructive
-        open={confirming}
-        title={t('webhooks.remove')}
-        message={t('webhooks.removeMessage', { url })}
-        confirmLabel={t('common:delete')}
-        loading={remove.isPending}
-        onConfirm={() => remove.mutate(undefined, { onError: toastError })}
-        onClose={() => setConfirming(false)}
-      />
-    </>
+    <ConfirmButton
+      variant="danger"
+      label={t('common:delete')}
+      question={t('webhooks.remove')}
+      consequence={t('webhooks.removeMessage', { url })}
+      onConfirm={() => remove.mutateAsync(undefined)}
+    />
   );
 }
 

@@ -105,7 +105,7 @@ export function referenceHtml(document: OpenApiDocument, publicUrl: string): str
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>API reference · ${document.info.title}</title>
-        <link rel="icon" href="data:," />
+
         !${`<style>${REFERENCE_STYLE}</style>`}
       </head>
       <body>

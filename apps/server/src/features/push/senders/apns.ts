@@ -62,6 +62,6 @@ export function apnsSender(config: ApnsConfig, now: () => Date): PushSender<Appl
       }
       return { outcome: 'refused', reason };
     },
-    close: async () => Object.values(hosts).forEach((host) => host.close()),
+    close: () => Object.values(hosts).forEach((host) => host.close()),
   };
 }

@@ -19,7 +19,7 @@ export class Http2Client {
     const stream = session.request({ ':method': 'POST', ':path': path, ...headers }, { signal });
     stream.end(JSON.stringify(body));
     try {
-      const [answer] = await once(stream, 'response', { signal });
+      const [answer] = (await once(stream, 'response', { signal })) as [{ ':status': number }];
       return { status: answer[':status'], body: await json(stream).catch(() => null) };
     } catch (error) {
       // A connection that a firewall dropped in silence still looks open.

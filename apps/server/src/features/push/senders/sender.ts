@@ -19,7 +19,7 @@ export type PushOutcome =
 export interface PushSender<Device> {
   /** `attempt` counts from 1. Throws when the service cannot be reached. */
   send(device: Device, message: PushMessage, attempt: number): Promise<PushOutcome>;
-  close(): Promise<void>;
+  close: () => unknown;
 }
 
 export const RATE_LIMITED_WAIT_MS = 60_000;

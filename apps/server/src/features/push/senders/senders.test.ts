@@ -155,7 +155,11 @@ describe('Web Push', () => {
 
   async function setUp(allowedHosts = ['127.0.0.1']) {
     const browser = await startBrowserPush(vapid.publicKey);
-    const sender = webPushSender(vapid, new GuardedClient(new DestinationGuard(allowedHosts)), () => START);
+    const sender = webPushSender(
+      async () => vapid,
+      new GuardedClient(new DestinationGuard(allowedHosts)),
+      () => START,
+    );
     onTestFinished(sender.close);
     return { browser, send: () => sender.send(browser.subscription, message, 1) };
   }

@@ -1,3 +1,4 @@
+import { HOUR } from '@taxi/domain/common/time';
 import { LRUCache } from 'lru-cache';
 import { encrypt, getVapidHeaders, type PushSubscription, type VapidKeys } from 'web-push';
 import type { GuardedClient } from '../../../outbound/guarded-client';
@@ -13,16 +14,18 @@ export interface Vapid extends VapidKeys {
 
 /** Sends to browsers. The library signs and encrypts; the guarded client sends, as users give the address. */
 export function webPushSender(
-  vapid: Vapid,
+  loadVapid: () => Promise<Vapid>,
   client: GuardedClient,
   now: () => Date,
 ): PushSender<PushSubscription> {
   // A signature lasts 12 hours, and Apple asks for a new one at most once an hour.
   const authorizations = new LRUCache<string, string>({
     max: 100,
-    ttl: 6 * 3_600_000,
-    memoMethod: (origin) =>
-      getVapidHeaders(origin, vapid.contact, vapid.publicKey, vapid.privateKey, ENCODING).Authorization,
+    ttl: 6 * HOUR,
+    async fetchMethod(origin) {
+      const { contact, publicKey, privateKey } = await loadVapid();
+      return getVapidHeaders(origin, contact, publicKey, privateKey, ENCODING).Authorization;
+    },
   });
 
   return {
@@ -31,7 +34,7 @@ export function webPushSender(
       const { statusCode, headers } = await client.post(
         endpoint,
         {
-          authorization: authorizations.memo(new URL(endpoint).origin),
+          authorization: await authorizations.forceFetch(new URL(endpoint).origin),
           'content-encoding': ENCODING,
           'content-type': 'application/octet-stream',
           ttl: String(secondsToLive(message, now())),

@@ -1,0 +1,10 @@
+import type { Webhook, WebhookDelivery } from '@taxi/domain/api/partners';
+
+declare module '../../db/tables' {
+  interface Tables {
+    /** The secret signs each delivery, so unlike an API key it cannot be kept as a hash. */
+    webhooks: Webhook & { orgId: string; secret: string };
+    /** `taskId` names the one task that may send it: a resend takes over from the retries before it. */
+    webhookDeliveries: WebhookDelivery & { webhookId: string; taskId: string; body: string };
+  }
+}

@@ -1,0 +1,42 @@
+import { trackingApi } from '@taxi/domain/api/tracking';
+import { enforce } from '@taxi/domain/common/refusals';
+import { MINUTE } from '@taxi/domain/common/time';
+import { suggestPickup } from '@taxi/domain/jobs/changes/edit';
+import { isRide } from '@taxi/domain/jobs/status';
+import { canSendPosition, passengerView } from '@taxi/domain/tracking/passenger-view';
+import type { Context } from '../../context';
+import { spend } from '../../runtime/limits';
+import { rideTrace } from '../location/queries';
+import { trackedJob } from './links';
+
+/** Each one rings two offices. */
+const POSITIONS_PER_JOB = { name: 'passenger positions', max: 5, perMs: 10 * MINUTE };
+
+/** What whoever holds a link may see and do. */
+export function registerPassenger({ api, db, jobs, organisations }: Context): void {
+  const phoneOf = async (orgId: string | null) => (orgId && (await organisations.get(orgId))?.phone) ?? '';
+
+  api.handle(trackingApi.view, async ({ params, now }) => {
+    const job = await trackedJob(db, params.token, now);
+    const [[fix = null], [driver]] = isRide(job.status)
+      ? await Promise.all([
+          rideTrace(db, job, 1),
+          db.prepared<{ phone: string }>('select phone from members where id = $1', [job.driverId]),
+        ])
+      : [[], []];
+    const phones = {
+      provider: await phoneOf(job.providerOrgId),
+      company: await phoneOf(job.assistanceOrgId),
+      driver: driver?.phone ?? '',
+    };
+
+    return passengerView(job, fix, phones, now);
+  });
+
+  api.write(trackingApi.sendPosition, async ({ tx, params, body, now }) => {
+    const job = await trackedJob(tx, params.token, now);
+    enforce(canSendPosition(job) ? null : 'pickup_locked');
+    await spend(tx, POSITIONS_PER_JOB, job.id, now);
+    await jobs.commitIn(tx, [suggestPickup(now, job, body)]);
+  });
+}
