@@ -9,6 +9,7 @@ import { openMigratedDriver } from '../db/open';
 import { webAppFolder } from '../paths';
 import { addHealth, databaseCheck } from './health';
 import { addMetrics, readingsOf } from './metrics';
+import { hangUpOnRefusedUploads } from './refused-uploads';
 import { addRequestLog } from './request-log';
 import { addSecurityHeaders, allowOrigin } from './security-headers';
 import { addWebApp } from './web-app';
@@ -31,6 +32,7 @@ export async function startServer(
 
   addSecurityHeaders(http, config.publicUrl);
   if (config.corsOrigin) await allowOrigin(http, config.corsOrigin);
+  hangUpOnRefusedUploads(http);
   addRequestLog(http);
   addHealth(http, async () => !stopping && (await isDatabaseUp()));
   addWebApp(http, webAppFolder, config.mapStyleUrl);

@@ -2,6 +2,7 @@ import { enforce, found, Refusal } from '@taxi/domain/common/refusals';
 import { isRide } from '@taxi/domain/jobs/status';
 import { changedMember, isActiveAdmin, type MemberPatch, roleRefusal } from '@taxi/domain/orgs/membership';
 import type { Member } from '@taxi/domain/orgs/model';
+import { isDeletedAccount } from '@taxi/domain/privacy/erased';
 import type { Context } from '../../context';
 import { type Transaction, violatedUnique } from '../../db/database';
 import { newId } from '../../runtime/secrets';
@@ -17,7 +18,12 @@ function refuseSecondMembership(error: unknown): never {
 
 async function hasAnotherAdmin({ sql }: Transaction, member: Member): Promise<boolean> {
   // Two admins who remove each other at once take turns here.
-  await sql.selectFrom('organisations').select('id').where('id', '=', member.orgId).forNoKeyUpdate().execute();
+  await sql
+    .selectFrom('organisations')
+    .select('id')
+    .where('id', '=', member.orgId)
+    .forNoKeyUpdate()
+    .execute();
   const other = await sql
     .selectFrom('members')
     .select('id')
@@ -33,11 +39,19 @@ export async function changeMember(
   { id, orgId }: Pick<Member, 'id' | 'orgId'>,
   patch: MemberPatch,
 ): Promise<Member> {
-  const before = found(await selectMembers(tx).where('id', '=', id).where('orgId', '=', orgId).forNoKeyUpdate().executeTakeFirst());
+  const before = found(
+    await selectMembers(tx)
+      .where('id', '=', id)
+      .where('orgId', '=', orgId)
+      .forNoKeyUpdate()
+      .executeTakeFirst(),
+  );
+  enforce(isDeletedAccount(before) ? 'not_found' : null);
   const after = changedMember(before, patch);
 
   enforce(roleRefusal(after, found(await organisations.get(orgId, tx)).type));
-  if (isActiveAdmin(before) && !isActiveAdmin(after)) enforce((await hasAnotherAdmin(tx, before)) ? null : 'last_admin');
+  if (isActiveAdmin(before) && !isActiveAdmin(after))
+    enforce((await hasAnotherAdmin(tx, before)) ? null : 'last_admin');
   if (patch.onDuty === false) {
     enforce((await heldJobs(tx, [id])).some(({ status }) => isRide(status)) ? 'on_a_ride' : null);
   }
@@ -46,16 +60,30 @@ export async function changeMember(
   }
 
   const { email: _email, id: _id, orgId: _orgId, userId: _userId, ...fields } = after;
-  await tx.sql.updateTable('members').set(fields).where('id', '=', id).execute().catch(refuseSecondMembership);
+  await tx.sql
+    .updateTable('members')
+    .set(fields)
+    .where('id', '=', id)
+    .execute()
+    .catch(refuseSecondMembership);
   await callers.memberChanged(tx, before, after);
   return after;
 }
 
-type Joining = Pick<Member, 'userId' | 'orgId' | 'role'> & Partial<Pick<Member, 'isAdmin' | 'drives' | 'displayName' | 'phone'>>;
+type Joining = Pick<Member, 'userId' | 'orgId' | 'role'> &
+  Partial<Pick<Member, 'isAdmin' | 'drives' | 'displayName' | 'phone'>>;
 
 /** Someone who comes back to an organisation gets their old member row, and with it their history. */
-export async function addMember({ callers }: Dependencies, tx: Transaction, { userId, orgId, ...joining }: Joining): Promise<Member> {
-  const { email } = await tx.sql.selectFrom('users').select('email').where('id', '=', userId).executeTakeFirstOrThrow();
+export async function addMember(
+  { callers }: Dependencies,
+  tx: Transaction,
+  { userId, orgId, ...joining }: Joining,
+): Promise<Member> {
+  const { email } = await tx.sql
+    .selectFrom('users')
+    .select('email')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
   const fields = {
     role: joining.role,
     isAdmin: joining.isAdmin ?? false,

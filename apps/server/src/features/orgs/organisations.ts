@@ -2,11 +2,20 @@ import { membersApi, orgsApi } from '@taxi/domain/api/orgs';
 import { enforce } from '@taxi/domain/common/refusals';
 import { roleRefusal, ROLES_OF } from '@taxi/domain/orgs/membership';
 import { DEFAULT_TIME_ZONE } from '@taxi/domain/orgs/model';
+import { deletedAccountEmail } from '@taxi/domain/privacy/erased';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { pageById } from '../../db/paging';
 import { newCode, newId } from '../../runtime/secrets';
 import { addMember, changeMember } from './change-member';
 import { ORGANISATION_FIELDS, ownedIn, selectMembers } from './queries';
+
+/** A deleted account is listed only while it holds a job, which the Inbox must flag. */
+const isWorthListing = sql<boolean>`(
+  active
+  or not exists (select from users where users.id = user_id and email like ${deletedAccountEmail('%')})
+  or exists (select from jobs where driver_id = members.id and stage = 'active')
+)`;
 
 export function registerOrganisations(context: Context): void {
   const { api, db, bus, organisations } = context;
@@ -28,7 +37,9 @@ export function registerOrganisations(context: Context): void {
 
   api.write(orgsApi.update, async ({ tx, actor: { orgId }, body }) => {
     await organisations.invalidate(tx, orgId);
-    tx.afterCommit(() => bus.publish('changed', { topic: 'organisation', orgIds: [orgId], withDrivers: true }));
+    tx.afterCommit(() =>
+      bus.publish('changed', { topic: 'organisation', orgIds: [orgId], withDrivers: true }),
+    );
     return tx.sql
       .updateTable('organisations')
       .set({ ...body, id: orgId })
@@ -37,7 +48,9 @@ export function registerOrganisations(context: Context): void {
       .executeTakeFirstOrThrow();
   });
 
-  api.handle(membersApi.list, ({ actor, query }) => pageById(selectMembers(db).where('orgId', '=', actor.orgId), 'id', query));
+  api.handle(membersApi.list, ({ actor, query }) =>
+    pageById(selectMembers(db).where('orgId', '=', actor.orgId).where(isWorthListing), 'id', query),
+  );
 
   api.write(
     membersApi.update,

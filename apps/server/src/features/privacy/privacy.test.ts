@@ -158,6 +158,10 @@ describe('deleting an account', () => {
     expect(await dispatcher.call(jobsApi.get, { params: { id: riding.id } })).toMatchObject({
       driverName: driver.member.displayName,
     });
+    expect((await dispatcher.call(membersApi.list)).items).toMatchObject([{ id: dispatcher.id }]);
+    expect(
+      await dispatcher.refusal(membersApi.update, { params: { id: driver.id }, body: { active: true } }),
+    ).toMatchObject({ status: 404 });
     expect(await (await signIn(server, driver.email)).call(authApi.me)).toMatchObject({ member: null });
   });
 
