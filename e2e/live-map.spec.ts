@@ -1,0 +1,61 @@
+import { locationApi } from '@taxi/domain/api/location';
+import { expect, PHONE, test } from './support';
+import { button, drawnMap } from './support/jobs';
+
+test('the live map draws a driver where they are, follows their state, and lists those it cannot draw', async ({
+  team,
+  world,
+  open,
+}) => {
+  const unplaced = await world.join(team.dispatcher, 'driver', 'Raúl Vega');
+  const ping = (lat: number, secondsAgo: number) =>
+    team.driver.api(locationApi.ping, {
+      body: { pings: [{ lat, lng: -3.7, at: new Date(Date.now() - secondsAgo * 1000).toISOString() }] },
+    });
+  await ping(40.42, 310);
+  const page = await open(team.dispatcher, '/map', { reducedMotion: 'reduce' });
+  const row = page.getByTestId(`driver-${team.driver.id}`);
+  await expect(row).toContainText(/Free · \d min ago/);
+  await expect(page.getByRole('heading', { name: 'No position: 1' })).toBeVisible();
+  await expect(page.getByTestId(`driver-${unplaced.id}`)).toContainText('Raúl Vega');
+
+  // The only marker is in the middle of the map, and a tap on it picks its driver.
+  const map = await drawnMap(page);
+  await map.click();
+  await expect(row.locator('[aria-current=true]')).toBeVisible();
+
+  await ping(40.44, 0);
+  await expect(row).toContainText('just now');
+  await page.getByTestId(`driver-${unplaced.id}`).getByRole('button').first().click();
+  await button(page, 'Fit everything in view').click();
+  await expect(async () => {
+    await map.click();
+    await expect(row.locator('[aria-current=true]')).toBeVisible({ timeout: 500 });
+  }).toPass();
+
+  await team.job('on_site');
+  await expect(row).toContainText('On site');
+});
+
+test('a style that cannot be fetched gives way to the outline map', async ({ team, open, server }) => {
+  const job = await team.job();
+  const page = await open(team.operator, `/jobs/${job.id}`, {
+    ...PHONE,
+    prepare: (page) =>
+      page.route('**/config', (route) =>
+        route.fulfill({ json: { demo: false, mapStyleUrl: `${server.url}/no-style` } }),
+      ),
+  });
+  await drawnMap(page);
+  await expect(page.getByTestId('map')).toContainText('Instituto Geográfico Nacional');
+});
+
+test('a map that cannot load gives way to the address list', async ({ team, open }) => {
+  const job = await team.job();
+  const page = await open(team.operator, `/jobs/${job.id}`, {
+    ...PHONE,
+    prepare: (page) => page.route('**/engine-*.js', (route) => route.abort()),
+  });
+  await expect(page.getByText('The map is not available.')).toBeVisible();
+  await expect(page.getByText(job.destAddress)).toHaveCount(2);
+});
