@@ -8,28 +8,42 @@ import type { Shift, Tap } from './shift';
 
 export type Fate = 'applied' | 'made for them' | 'parked' | 'corrected';
 
-const isEventFor = ({ intent }: Tap) => (event: JobEvent) =>
-  intent.kind === 'no_show' ? event.type === 'no_show' : event.type === 'status' && event.toValue === targetOf(intent);
+const isEventFor =
+  ({ intent }: Tap) =>
+  (event: JobEvent) =>
+    intent.kind === 'no_show'
+      ? event.type === 'no_show'
+      : event.type === 'status' && event.toValue === targetOf(intent);
 
 /** A step that the dispatcher made has the driver's time, unless theirs was later or out of order. */
 function wasMadeForThem(tap: Tap, job: JobDetail) {
   const steps = job.events.filter(({ type }) => type === 'status' || type === 'assignment');
-  return steps.some((event, index) => event.onBehalf && isEventFor(tap)(event) && event.at <= later(tap.at, steps[index - 1]!.at));
+  return steps.some(
+    (event, index) =>
+      event.onBehalf && isEventFor(tap)(event) && event.at <= later(tap.at, steps[index - 1]!.at),
+  );
 }
 
 function fateOf(tap: Tap, { jobs, leftOnPhone, takenAway }: Shift, driverId: string): Fate {
   const job = jobs.find(({ id }) => id === tap.jobId)!;
-  const fromThisTap = job.events.filter(({ actorId, claimedAt }) => actorId === driverId && claimedAt === tap.at);
+  const fromThisTap = job.events.filter(
+    ({ actorId, claimedAt }) => actorId === driverId && claimedAt === tap.at,
+  );
   const applied = fromThisTap.filter(isEventFor(tap));
   const reports = fromThisTap.filter(({ type }) => type === 'late_report');
   const parked = leftOnPhone.filter(({ job: { id }, at }) => id === tap.jobId && at === tap.at);
   expect(applied.length, 'times applied').toBeLessThanOrEqual(1);
 
   if (parked.length > 0) {
-    expect(takenAway, 'only a job that was taken away parks a tap').toContain(job.id);
+    const boardedForThem = job.events.some(
+      ({ onBehalf, toValue }) => onBehalf && toValue === 'passenger_on_board',
+    );
+    const hasCause = takenAway.has(job.id) || (tap.intent.kind === 'no_show' && boardedForThem);
+    expect(hasCause, 'a tap is parked only when it can no longer apply').toBe(true);
     expect(parked).toMatchObject([{ intent: tap.intent, state: { is: 'parked', report: 'sent' } }]);
     expect(reports).toMatchObject([{ toValue: targetOf(tap.intent) ?? null }]);
-    if (tap.intent.kind === 'completion') expect(reports[0]!.details?.report?.completion).toEqual(tap.intent.completion);
+    if (tap.intent.kind === 'completion')
+      expect(reports[0]!.details?.report?.completion).toEqual(tap.intent.completion);
     return 'parked';
   }
   expect(reports).toEqual([]);
@@ -50,14 +64,23 @@ function fateOf(tap: Tap, { jobs, leftOnPhone, takenAway }: Shift, driverId: str
 /** Checks that every tap of a shift was applied once with its time, or parked with its data. */
 export function audit(shift: Shift, driverId: string): Fate[] {
   for (const { events } of shift.jobs) {
-    const statuses = events.filter(({ type }) => type === 'status').map(({ toValue }) => toValue as JobStatus);
+    const statuses = events
+      .filter(({ type }) => type === 'status')
+      .map(({ toValue }) => toValue as JobStatus);
     expect(statuses.slice(0, -1).filter(isFinal), 'no job is revived').toEqual([]);
-    for (const { claimedAt } of events.filter(({ actorId, type }) => actorId === driverId && type !== 'step_time')) {
-      expect(shift.taps.map(({ at }) => at), 'every event of the driver is a tap of theirs').toContain(claimedAt);
+    for (const { claimedAt } of events.filter(
+      ({ actorId, type }) => actorId === driverId && type !== 'step_time',
+    )) {
+      expect(
+        shift.taps.map(({ at }) => at),
+        'every event of the driver is a tap of theirs',
+      ).toContain(claimedAt);
     }
   }
   for (const { at, trueAt = at } of shift.taps) {
-    expect(Math.abs(msBetween(trueAt, at)), 'error of the stamp').toBeLessThan(CLOCK_TOLERANCE_MS + 10 * SECOND);
+    expect(Math.abs(msBetween(trueAt, at)), 'error of the stamp').toBeLessThan(
+      CLOCK_TOLERANCE_MS + 10 * SECOND,
+    );
   }
   return shift.taps.map((tap) => fateOf(tap, shift, driverId));
 }

@@ -12,7 +12,7 @@ export const TABLET = { viewport: { width: 768, height: 1024 }, hasTouch: true }
 export const DESK = { viewport: { width: 1440, height: 900 } };
 
 /** Where the web app keeps its session. */
-const TOKEN_KEY = 'taxi-dispatch.session-token';
+export const TOKEN_KEY = 'taxi-dispatch.session-token';
 
 /** A browser window with storage of its own, signed in when given a token. */
 export function newWindow(

@@ -1,5 +1,12 @@
-import { clientsClaim } from 'workbox-core';
-import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
+import { cacheNames, clientsClaim } from 'workbox-core';
+import {
+  addRoute,
+  createHandlerBoundToURL,
+  getCacheKeyForURL,
+  matchPrecache,
+  precache,
+  type PrecacheEntry,
+} from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { claimAlert, type PushMessage } from '../src/platform/push/message';
 import { notificationOptions } from '../src/platform/push/web-notification';
@@ -13,8 +20,26 @@ declare const APP_FILES: PrecacheEntry[];
 self.addEventListener('install', () => void self.skipWaiting());
 clientsClaim();
 
-precacheAndRoute(APP_FILES);
-registerRoute(new NavigationRoute(createHandlerBoundToURL('index.html')));
+const PAGE = 'index.html';
+precache(APP_FILES);
+const storedPage = createHandlerBoundToURL(PAGE);
+
+/** The page's content security policy follows the server's settings, which change without a new build. */
+async function refreshPageHeaders() {
+  const [fresh, stored] = await Promise.all([fetch(PAGE), matchPrecache(PAGE)]);
+  const key = getCacheKeyForURL(PAGE);
+  if (key && (await fresh.clone().text()) === (await stored?.text())) {
+    await (await caches.open(cacheNames.precache)).put(key, fresh);
+  }
+}
+
+registerRoute(
+  new NavigationRoute((options) => {
+    options.event.waitUntil(refreshPageHeaders().catch(() => {}));
+    return storedPage(options);
+  }),
+);
+addRoute();
 
 async function showPush(message: PushMessage) {
   const isFirst = await claimAlert(storage, message.data.alertId).catch(() => true);

@@ -25,7 +25,7 @@ export function createRetryLoop(work: () => Promise<void>, { onSettled, backoff 
     try {
       await work();
       failures = 0;
-      onSettled?.(false);
+      if (!isStopped) onSettled?.(false);
     } catch (error) {
       onSettled?.(true);
       // Only a new sign-in can help after a 401, and it runs the work again.

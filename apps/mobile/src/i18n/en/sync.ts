@@ -4,7 +4,7 @@ export const sync = {
   offline_other: 'Offline – {{count}} actions pending',
   retrying_one: 'The server is busy – {{count}} action pending',
   retrying_other: 'The server is busy – {{count}} actions pending',
-  needsConnection: 'Accepting and assigning need a connection, so that no two people take the same job.',
+  needsConnection: 'Accepting, assigning and editing need a connection. They come back as soon as it does.',
   updateReady: 'A new version is ready.',
   reload: 'Reload',
   completionRefused: 'The completion was not accepted. Check it and send it again.',

@@ -7,7 +7,7 @@ export const sync: Translation<typeof english> = {
   offline_other: 'Sin conexión – {{count}} acciones pendientes',
   retrying_one: 'El servidor está ocupado – {{count}} acción pendiente',
   retrying_other: 'El servidor está ocupado – {{count}} acciones pendientes',
-  needsConnection: 'Para aceptar y asignar hace falta conexión: así dos personas no cogen el mismo servicio.',
+  needsConnection: 'Para aceptar, asignar y editar hace falta conexión. Podrás hacerlo en cuanto vuelva.',
   updateReady: 'Hay una versión nueva.',
   reload: 'Recargar',
   completionRefused: 'No se ha aceptado el cierre. Revísalo y envíalo de nuevo.',

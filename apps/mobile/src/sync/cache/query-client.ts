@@ -1,13 +1,22 @@
-import { DAY } from '@taxi/domain/common/time';
+import { DAY, SECOND } from '@taxi/domain/common/time';
 import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { isRefusal } from '../http/api-error';
+
+const RETRY_INTERVAL_MS = 20 * SECOND;
 
 /** As a query's `meta`: its data is stored on the device, and shown when the app starts offline. */
 export const KEPT_OFFLINE = { keptOffline: true };
 
 export const queryClient = new QueryClient({
   defaultOptions: {
-    // The browser's idea of being online is not asked: a query fails fast, and runs again on reconnection.
-    queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false, gcTime: DAY },
+    queries: {
+      // The browser's idea of being online is not asked. A query says at once that it failed, and tries again later.
+      networkMode: 'always',
+      retry: false,
+      refetchInterval: ({ state: { error } }) => (error && !isRefusal(error) ? RETRY_INTERVAL_MS : false),
+      refetchOnWindowFocus: false,
+      gcTime: DAY,
+    },
     mutations: { networkMode: 'always' },
   },
 });

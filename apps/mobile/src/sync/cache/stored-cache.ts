@@ -7,7 +7,7 @@ import type { DeviceStorage } from '@/platform/storage/types';
 import type { JobStore } from '../jobs/job-store';
 import { parseJson } from '../parse-json';
 
-const SAVE_DELAY_MS = SECOND;
+const SAVE_INTERVAL_MS = SECOND;
 const ENDED_JOBS_KEPT = 100;
 
 const Snapshot = z.object({ scope: z.string(), jobs: z.array(Job), queries: z.custom<DehydratedState>() });
@@ -52,8 +52,10 @@ export async function openStoredCache({ storage, queryClient, jobStore, userId, 
 
   let isOpen = true;
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let savedAt = -Infinity;
 
   async function save() {
+    savedAt = performance.now();
     clearTimeout(timer);
     timer = undefined;
     if (!isOpen) return;
@@ -62,7 +64,10 @@ export async function openStoredCache({ storage, queryClient, jobStore, userId, 
     await storage.setItem(key, JSON.stringify(contents)).catch(console.warn);
   }
 
-  const saveSoon = () => void (timer ??= setTimeout(() => void save(), SAVE_DELAY_MS));
+  function saveSoon() {
+    timer ??= setTimeout(() => void save(), Math.max(0, savedAt + SAVE_INTERVAL_MS - performance.now()));
+  }
+
   const unsubscribers = [
     jobStore.state.subscribe(saveSoon),
     queryClient.getQueryCache().subscribe((event) => {

@@ -24,7 +24,8 @@ export function catchUp() {
 /** Keeps an account in step with the server, in both directions. Returns the function that stops it. */
 export function stayCurrent(account: Account): () => void {
   // Asking who we are tells whether the server can be reached, and whether anything about us has changed.
-  const probe = createRetryLoop(refreshMe);
+  const probe = createRetryLoop(refreshMe, { onSettled: recoverAfterOutage });
+  let wasDown = false;
   const sendStored = () => void Promise.all([account.actions.send(), account.pings.send()]);
 
   function apply(message: ServerMessage) {
@@ -85,12 +86,18 @@ export function stayCurrent(account: Account): () => void {
     catchUp();
   }, POLL_INTERVAL_MS);
 
+  // Only the probe's word counts: one route that keeps failing must not set everything off again and again.
+  function recoverAfterOutage(isDown: boolean) {
+    if (wasDown && !isDown) {
+      live?.check();
+      sendStored();
+      catchUp();
+    }
+    wasDown = isDown;
+  }
+
   const stopWatchingOnline = connection.subscribe(({ online }, before) => {
-    if (online === before.online) return;
-    if (!online) return void probe.run();
-    live?.check();
-    sendStored();
-    catchUp();
+    if (online !== before.online && (!online || wasDown)) void probe.run();
   });
 
   function tryEverything() {

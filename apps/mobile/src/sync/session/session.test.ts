@@ -80,3 +80,12 @@ test("a tab whose session ends leaves another tab's sign-in alone", async () => 
   await tab.signOut();
   expect((await launch()).state.getState().me).toEqual(second);
 });
+
+test("signing out with no connection signs out the person's other tabs", async () => {
+  const { launch } = phone();
+  const tab = await launch();
+  await tab.signIn('first');
+  const otherTab = await launch();
+  await tab.signOut();
+  await expect.poll(() => otherTab.state.getState().status).toBe('signedOut');
+});

@@ -22,6 +22,8 @@ export interface SessionDependencies {
 }
 
 const ME_KEY = 'me';
+/** Names whoever last signed out, for their other tabs to hear even with no connection. */
+const SIGNED_OUT_KEY = 'signed-out';
 
 /** Who is signed in. The app trusts its stored copy until the server itself refuses the token. */
 export function createSession({ storage, tokenStore, fetchMe, switchAccount }: SessionDependencies) {
@@ -67,11 +69,21 @@ export function createSession({ storage, tokenStore, fetchMe, switchAccount }: S
     await publish(token === null ? null : me);
   }
 
+  async function followOtherTab() {
+    if ((await storage.getItem(SIGNED_OUT_KEY)) === currentMe()?.userId) await end(false);
+  }
+  storage.onChangeElsewhere(SIGNED_OUT_KEY, () => void changes.runExclusive(followOtherTab));
+
   return {
     state,
     restore: () => changes.runExclusive(restore),
     signIn: (token: string) => changes.runExclusive(() => begin(token)),
-    signOut: () => changes.runExclusive(() => end(false)),
+    signOut: () =>
+      changes.runExclusive(async () => {
+        const userId = currentMe()?.userId;
+        await end(false);
+        if (userId) await storage.setItem(SIGNED_OUT_KEY, userId);
+      }),
     expire: (refusedToken: string) =>
       changes.runExclusive(async () => {
         if (refusedToken === knownToken) await end(true);
