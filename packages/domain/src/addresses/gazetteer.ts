@@ -3,22 +3,24 @@ import { entryId, type AddressEntry } from './entry';
 import { fullName } from './labels';
 import { NameIndex } from './names/name-index';
 import { respacings } from './names/respacing';
-import { asStreetType, toTerm } from './names/terms';
+import { toTerms, type Tolerance } from './names/terms';
 import { Vocabulary } from './names/vocabulary';
 import { isLink, parseCoordinates, parseMapLink } from './pasted';
-import { COST_WINDOW, fitCost, rank, type Candidate, type Site } from './ranking';
-import { isExact, readingsOf, toQuery, type Reading } from './readings';
+import { rank, type Match } from './ranking';
+import { isExact, readingsOf } from './readings';
 import { parseRoadQuery } from './roads/road-query';
 import { Roads } from './roads/roads';
+import type { Site } from './site-cost';
 import { MAX_QUERY_LENGTH, type Suggestion } from './suggestion';
-import { tokenise, wordsOf, type Token } from './text/tokens';
+import { toQuery, type Query } from './text/query';
+import { wordsOf } from './text/tokens';
 import { Towns } from './towns';
 
-/** Up to this cost a match is taken as typed, and slips are not looked for. */
-const GOOD_MATCH_COST = 0.42;
+/** Up to these costs no correction could do better, so slips are not looked for. */
+const GOOD_DOOR_COST = 0.42;
+const GOOD_NAME_COST = 0.55;
 /** Past this, words match by coincidence, and nonsense must find nothing. */
 const MAX_TEXT_COST = 1.1;
-const MAX_COST = 1.9;
 const RESPACING_COST = 0.15;
 const TOWN_ALONE_COST = 1.2;
 const MAX_ADDRESS_LENGTH = 300;
@@ -79,48 +81,37 @@ export class Gazetteer {
   }
 
   private searchNames(text: string, area: Point | undefined): Suggestion[] {
-    const { tokens, postcode } = toQuery(tokenise(text));
-    const isUnfinished = /[a-zà-ÿ]\s*$/i.test(text);
-    const candidates: Candidate[] = [];
-    let least = Infinity;
-    const collect = (spelling: readonly Token[], allowSlips: boolean, baseCost: number) => {
-      for (const reading of this.read(spelling, isUnfinished, allowSlips)) {
-        const offer = (site: Site | undefined, cost: number) => {
-          if (!site || cost > Math.min(MAX_COST, least + COST_WINDOW)) return;
-          candidates.push({ site, reading, cost });
-          least = Math.min(least, cost);
-        };
-        for (const match of this.names.search(reading.name, allowSlips)) {
-          const cost = baseCost + reading.cost + match.cost;
-          if (cost > Math.min(MAX_TEXT_COST, least + COST_WINDOW)) continue;
-          for (const site of match.values) offer(site, cost + fitCost(site, reading));
-        }
-        // An unknown street in a known town still gets the pin to the town.
-        const isAddress = reading.door ?? (reading.name[0]?.role === 'type' || tokens.at(-1)?.part);
-        for (const { entry } of isAddress ? reading.towns.filter(isExact) : []) {
-          if (entry) offer(this.townSites.get(entry), baseCost + TOWN_ALONE_COST + reading.cost);
-        }
-      }
-    };
+    const query = toQuery(text);
+    const surroundings = { area, home: area && this.towns.around(area), postcode: query.postcode };
+    const matches = this.match(query, 'asTyped');
+    const asTyped = rank(matches, surroundings);
+    const hasNumber = query.tokens.some(({ kind }) => kind === 'number');
+    if (asTyped.cost <= (hasNumber ? GOOD_DOOR_COST : GOOD_NAME_COST)) return asTyped.suggestions;
 
-    const surroundings = { area, home: area && this.towns.around(area), postcode };
-    collect(tokens, false, 0);
-    const asTyped = rank(candidates, surroundings);
-    if (asTyped.cost <= GOOD_MATCH_COST) return asTyped.suggestions;
-    for (const spelling of respacings(tokens, this.vocabulary)) collect(spelling, false, RESPACING_COST);
-    collect(tokens, true, 0);
-    return rank(candidates, surroundings).suggestions;
+    const respaced = respacings(query.tokens, this.vocabulary)
+      .flatMap((tokens) => this.match({ ...query, tokens }, 'asTyped'))
+      .map((match) => ({ ...match, cost: match.cost + RESPACING_COST }));
+    return rank([...respaced, ...this.match(query, 'withSlips')], surroundings).suggestions;
   }
 
-  private read(tokens: readonly Token[], isUnfinished: boolean, allowSlips: boolean): Reading[] {
-    // Most short words are one slip from some name, so they are corrected only in what looks like an address.
-    const minLettersForSlip = !allowSlips ? Infinity : tokens.some(({ kind }) => kind === 'number') ? 3 : 4;
-    const terms = tokens.map((token, at) => {
-      const unfinished = isUnfinished && at === tokens.length - 1;
-      const term = toTerm(token, this.vocabulary, { unfinished, minLettersForSlip });
-      const opensName = tokens.slice(0, at).every(({ kind }) => kind === 'number') && at < tokens.length - 1;
-      return opensName ? asStreetType(term, this.vocabulary) : term;
-    });
-    return readingsOf(terms, this.towns);
+  private match(query: Query, tolerance: Tolerance): Match[] {
+    const matches: Match[] = [];
+
+    for (const reading of readingsOf(toTerms(query, this.vocabulary, tolerance), this.towns)) {
+      for (const { values, cost } of this.names.search(reading.name, tolerance === 'withSlips')) {
+        if (reading.cost + cost <= MAX_TEXT_COST)
+          matches.push({ sites: values, reading, cost: reading.cost + cost });
+      }
+      // An unknown street in a known town still gets the pin to the town.
+      if (reading.door ?? (reading.name[0]?.role === 'type' || query.tokens.at(-1)?.part)) {
+        const sites = reading.towns
+          .filter(isExact)
+          .flatMap(({ entry }) => (entry && this.townSites.get(entry)) ?? []);
+        const townAlone = { name: [], towns: [], cost: 0 };
+        if (sites.length > 0)
+          matches.push({ sites, reading: townAlone, cost: TOWN_ALONE_COST + reading.cost });
+      }
+    }
+    return matches;
   }
 }

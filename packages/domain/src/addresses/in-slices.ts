@@ -1,15 +1,23 @@
-/** Short enough that a phone draws between slices, and that a server's other requests hardly wait. */
-const SLICE_SIZE = 250;
+/** Half a frame: a phone draws between slices, and a server's other requests hardly wait. */
+const SLICE_MS = 8;
 
-/** Does `work` for every item, awaiting `pause` between slices. */
+export interface Pacer {
+  nowMs(): number;
+  pause(): Promise<unknown>;
+}
+
+/** Does `work` for every item, with a pause after each slice of time and at the end. */
 export async function inSlices<Item>(
   items: Iterable<Item>,
   work: (item: Item) => void,
-  pause: () => Promise<unknown>,
+  pacer: Pacer,
 ): Promise<void> {
-  let done = 0;
+  let sliceEnd = pacer.nowMs() + SLICE_MS;
   for (const item of items) {
     work(item);
-    if (++done % SLICE_SIZE === 0) await pause();
+    if (pacer.nowMs() < sliceEnd) continue;
+    await pacer.pause();
+    sliceEnd = pacer.nowMs() + SLICE_MS;
   }
+  await pacer.pause();
 }

@@ -1,6 +1,5 @@
 import type { Term } from './names/terms';
-import { ASIDES, COUNTRY_NAMES, LEADING_ABBREVIATIONS, NUMBER_SIGNS, UNITS } from './text/lexicon';
-import type { Token } from './text/tokens';
+import { ASIDES, COUNTRY_NAMES, LEADING_ABBREVIATIONS, UNITS } from './text/lexicon';
 import type { TownMention, Towns } from './towns';
 
 export interface Door {
@@ -18,12 +17,6 @@ export interface Reading {
   cost: number;
 }
 
-export interface Query {
-  tokens: Token[];
-  postcode?: number;
-}
-
-const MAX_TOKENS = 32;
 const MAX_DOOR_CANDIDATES = 3;
 const MAX_TOWN_WORDS = 6;
 const UNEXPLAINED_WORD_COST = 0.1;
@@ -32,31 +25,6 @@ const SKIPPED_START_COST = 0.35;
 const TOWN_FIRST_COST = 0.15;
 const BRACKETED_TOWN_COST = 0.16;
 const DOOR_FIRST_COST = 0.02;
-
-/** Takes out the postcode, and the words that only announce a number or say that there is none. */
-export function toQuery(all: readonly Token[]): Query {
-  const query: Query = { tokens: [] };
-  let breaks = 0;
-  let skipped = -1;
-  all.slice(0, MAX_TOKENS).forEach((token, at) => {
-    const next = all[at + 1];
-    if (at === skipped) return;
-    if (token.kind === 'number' && token.typed.length === 5) {
-      query.postcode ??= Number(token.text);
-      breaks++;
-    } else if (/^(s n|sin numero)$/.test(`${token.typed} ${next?.typed}`)) {
-      skipped = at + 1;
-      breaks++;
-    } else if (at > 0 && (token.typed === 'sn' || (token.typed === 'cp' && next?.kind === 'number'))) {
-      breaks++;
-    } else if (!NUMBER_SIGNS.has(token.typed) || (next ? next.kind !== 'number' : !token.dotted)) {
-      if (at > 0 && (ASIDES.has(token.text) || UNITS.has(token.text)) && all[at - 1]?.text !== 'calle')
-        breaks++;
-      query.tokens.push(breaks ? { ...token, part: token.part + breaks } : token);
-    }
-  });
-  return query;
-}
 
 export function readingsOf(terms: readonly Term[], towns: Towns): Reading[] {
   const readings: Reading[] = [];

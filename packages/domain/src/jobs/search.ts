@@ -5,11 +5,7 @@ const MAX_PIECES = 8;
 const MAX_QUERY_WORDS = 8;
 const MIN_PHONE_DIGITS = 3;
 
-const fold = (text: string) =>
-  text
-    .normalize('NFKD')
-    .replace(/\p{M}/gu, '')
-    .toLowerCase();
+const fold = (text: string) => text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
 
 const piecesOf = (text: string) => fold(text).match(/\p{L}+|\p{N}+/gu) ?? [];
 const termOf = (pieces: string[]) => [...pieces.join('')].slice(0, MAX_TERM_LENGTH).join('');
@@ -26,13 +22,29 @@ function phoneEndings(phone: string): string[] {
   return Array.from({ length: digits.length - MIN_PHONE_DIGITS + 1 }, (_, start) => digits.slice(start));
 }
 
-export const SEARCHED_FIELDS = ['caseRef', 'clientName', 'clientPhone', 'vehiclePlate', 'pickupAddress', 'destAddress'] as const;
+export const SEARCHED_FIELDS = [
+  'caseRef',
+  'clientName',
+  'clientPhone',
+  'vehiclePlate',
+  'pickupAddress',
+  'destAddress',
+] as const;
 
 /** A job matches when every word of the query begins one of these. */
-export function searchTerms(job: Pick<Job, (typeof SEARCHED_FIELDS)[number] | 'assistanceOrgId' | 'customerName'>): string[] {
-  const prose = [job.clientName, job.pickupAddress, job.destAddress, job.assistanceOrgId ? '' : job.customerName];
+export function searchTerms(
+  job: Pick<Job, (typeof SEARCHED_FIELDS)[number] | 'assistanceOrgId' | 'customerName'>,
+): string[] {
+  const prose = [
+    job.clientName,
+    job.pickupAddress,
+    job.destAddress,
+    job.assistanceOrgId ? '' : job.customerName,
+  ];
   const terms = [
-    ...[job.caseRef, job.vehiclePlate ?? '', job.clientPhone, ...prose.join(' ').split(/\s+/)].flatMap(tailsOf),
+    ...[job.caseRef, job.vehiclePlate ?? '', job.clientPhone, ...prose.join(' ').split(/\s+/)].flatMap(
+      tailsOf,
+    ),
     ...phoneEndings(job.clientPhone),
   ];
   return [...new Set(terms)].filter(Boolean);

@@ -1,11 +1,14 @@
 import type { AddressEntry } from '@taxi/domain/addresses/entry';
 import type { Gazetteer } from '@taxi/domain/addresses/gazetteer';
-import { inSlices } from '@taxi/domain/addresses/in-slices';
+import { inSlices, type Pacer } from '@taxi/domain/addresses/in-slices';
 import { readManifest, readPage } from './stored-region';
 
 export const loadMatcher = () => import('./matcher-chunk');
 
-const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve));
+const betweenFrames: Pacer = {
+  nowMs: () => performance.now(),
+  pause: () => new Promise((resolve) => setTimeout(resolve)),
+};
 
 let current: { revision: string | undefined; gazetteer: Promise<Gazetteer> } | undefined;
 
@@ -15,7 +18,7 @@ export async function deviceGazetteer(): Promise<Gazetteer> {
   const build = async () => {
     const gazetteer = new Gazetteer();
     const addAll = (entries: Iterable<AddressEntry>) =>
-      inSlices(entries, (entry) => gazetteer.add(entry), letScreenDraw);
+      inSlices(entries, (entry) => gazetteer.add(entry), betweenFrames);
     await addAll(starterEntries());
     for (let page = 0; manifest && page < manifest.pageCount; page++)
       await addAll(await readPage(manifest, page));

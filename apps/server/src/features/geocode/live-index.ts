@@ -1,10 +1,10 @@
-import { setImmediate } from 'node:timers/promises';
 import type { AddressEntry } from '@taxi/domain/addresses/entry';
 import { Gazetteer } from '@taxi/domain/addresses/gazetteer';
 import { inSlices } from '@taxi/domain/addresses/in-slices';
 import { starterEntries } from '@taxi/domain/addresses/starter';
 import { isUnavailable } from '../../db/driver';
 import type { Executor } from '../../db/database';
+import { betweenRequests } from './pacer';
 import { forEachEntry, importsAfter } from './queries';
 import type { AddressImport } from './tables';
 
@@ -41,7 +41,7 @@ export class LiveIndex {
 
   private async load(): Promise<void> {
     if (!this.hasStarter)
-      await inSlices(starterEntries(), (entry) => this.gazetteer.add(entry), setImmediate);
+      await inSlices(starterEntries(), (entry) => this.gazetteer.add(entry), betweenRequests);
     this.hasStarter = true;
     // A later import takes over rows of earlier ones, perhaps while those are being read, so ask until none is new.
     for (;;) {

@@ -52,7 +52,9 @@ export function nameCost(terms: readonly Term[], words: readonly Word[]): number
     for (let at = 0; at < words.length && best > 0; at++) {
       const word = words[at];
       const wordCost = !word || usedWords & (1 << at) ? Infinity : costAs(term, word);
-      if (wordCost < best) [best, position] = [wordCost, at];
+      if (wordCost >= best) continue;
+      best = wordCost;
+      position = at;
     }
     const role = words[position]?.role;
     if (!role) {

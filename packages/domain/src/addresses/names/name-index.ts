@@ -44,7 +44,10 @@ export class NameIndex<Value> {
   search(terms: readonly Term[], allowStrayWord: boolean): NameMatch<Value>[] {
     const matches: NameMatch<Value>[] = [];
     const candidates = new Set<Name<Value>>();
-    for (const term of this.rarestTerms(terms).slice(0, allowStrayWord ? 2 : 1)) {
+    // Every match has the rarest word, or the second rarest if the first is the stray one.
+    const mayStray =
+      allowStrayWord && terms.filter(({ role }) => role === 'plain' || role === 'title').length > 2;
+    for (const term of this.rarestTerms(terms).slice(0, mayStray ? 2 : 1)) {
       for (const word of term.guesses.keys()) {
         for (const name of this.namesByWord.get(word) ?? []) candidates.add(name);
       }

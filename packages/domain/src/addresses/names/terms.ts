@@ -1,5 +1,6 @@
 import { LEADING_ABBREVIATIONS, STREET_TYPES } from '../text/lexicon';
-import { forEachSlip, isContraction } from '../text/spelling';
+import { isContraction, slipsOf } from '../text/spelling';
+import type { Query } from '../text/query';
 import type { Token } from '../text/tokens';
 import { roleOf, soundOfWord, STEM_LENGTH, type Vocabulary, type Word, type WordRole } from './vocabulary';
 
@@ -12,12 +13,7 @@ export interface Term {
   shorthand?: 'beginning' | 'contraction';
 }
 
-export interface TermOptions {
-  /** The last word of the query, which may not be typed out yet. */
-  unfinished: boolean;
-  /** Infinity takes every word as typed. */
-  minLettersForSlip: number;
-}
+export type Tolerance = 'asTyped' | 'withSlips';
 
 export const GUESS_COST = {
   abbreviation: 0.03,
@@ -32,43 +28,69 @@ export const GUESS_COST = {
 const MIN_LETTERS_FOR_LOOSE_SLIP = 5;
 const MAX_WORD_LETTERS = 24;
 
-export function toTerm(token: Token, vocabulary: Vocabulary, options: TermOptions): Term {
-  const { text, typed } = token;
-  const guesses = new Map<Word, number>();
-  const guess = (word: Word | undefined, cost: number) => {
-    if (word && cost < (guesses.get(word) ?? Infinity)) guesses.set(word, cost);
-  };
-  const sound = soundOfWord(text);
-  guess(vocabulary.spelled(text), 0);
-  guess(vocabulary.spelled(typed), 0);
-  for (const word of vocabulary.sounding(sound)) guess(word, GUESS_COST.sameSound);
-  if (token.kind !== 'word') return { token, role: 'plain', guesses };
+export function toTerms(
+  { tokens, isUnfinished }: Query,
+  vocabulary: Vocabulary,
+  tolerance: Tolerance,
+): Term[] {
+  // Most short words are one slip from some name, so they are corrected only in what looks like an address.
+  const minLettersForSlip = tokens.some(({ kind }) => kind === 'number') ? 3 : 4;
+  const firstWord = tokens.findIndex(({ kind }) => kind === 'word');
+  return tokens.map((token, at) => {
+    const isLast = at === tokens.length - 1;
+    const term = toTerm(token, vocabulary, isUnfinished && isLast);
+    const mayHaveSlip =
+      token.kind === 'word' && term.role !== 'type' && token.text.length >= minLettersForSlip;
+    if (tolerance === 'withSlips' && mayHaveSlip) guessSlips(term, vocabulary, isUnfinished && isLast);
+    return at === firstWord && !isLast ? asStreetType(term, vocabulary) : term;
+  });
+}
 
-  const role = roleOf(text);
-  const abbreviated = LEADING_ABBREVIATIONS.get(text);
-  if (abbreviated) guess(vocabulary.spelled(abbreviated), GUESS_COST.abbreviation);
-  if (options.unfinished && typed.length >= STEM_LENGTH) {
-    for (const word of vocabulary.beginning(typed)) guess(word, beginningCost(typed, word));
-    for (const word of vocabulary.beginningLike(sound)) guess(word, GUESS_COST.beginningAsHeard);
+function guess({ guesses }: Term, word: Word | undefined, cost: number): void {
+  if (word && cost < (guesses.get(word) ?? Infinity)) guesses.set(word, cost);
+}
+
+function toTerm(token: Token, vocabulary: Vocabulary, isUnfinished: boolean): Term {
+  const { text, typed } = token;
+  const term: Term = { token, role: roleOf(text), guesses: new Map(), shorthand: undefined };
+  const sound = soundOfWord(text);
+  guess(term, vocabulary.spelled(text), 0);
+  guess(term, vocabulary.spelled(typed), 0);
+  for (const word of vocabulary.sounding(sound)) guess(term, word, GUESS_COST.sameSound);
+  if (token.kind !== 'word') return term;
+
+  guess(term, vocabulary.spelled(LEADING_ABBREVIATIONS.get(text) ?? ''), GUESS_COST.abbreviation);
+  if (isUnfinished && typed.length >= STEM_LENGTH) {
+    for (const word of vocabulary.beginning(typed)) guess(term, word, beginningCost(typed, word));
+    for (const word of vocabulary.beginningLike(sound)) guess(term, word, GUESS_COST.beginningAsHeard);
   }
-  if (text.length >= options.minLettersForSlip && text.length <= MAX_WORD_LETTERS) {
-    const isLong = text.length >= MIN_LETTERS_FOR_LOOSE_SLIP;
-    const tryBeginnings = options.unfinished && isLong && guesses.size === 0;
-    forEachSlip(text, (slip) => {
-      guess(vocabulary.spelled(slip), GUESS_COST.slip);
-      if (!tryBeginnings || slip.length < MIN_LETTERS_FOR_LOOSE_SLIP) return;
-      for (const word of vocabulary.beginning(slip)) guess(word, GUESS_COST.slipInBeginning);
-    });
-    if (sound.length >= MIN_LETTERS_FOR_LOOSE_SLIP) {
-      forEachSlip(sound, (slip) => {
-        for (const word of vocabulary.sounding(slip)) guess(word, GUESS_COST.slipAsHeard);
-      });
+  if (token.dotted) term.shorthand = 'contraction';
+  else if (text.length < STEM_LENGTH && (isUnfinished || term.role === 'plain')) term.shorthand = 'beginning';
+  return term;
+}
+
+function guessSlips(term: Term, vocabulary: Vocabulary, isUnfinished: boolean): void {
+  const { text } = term.token;
+  if (text.length > MAX_WORD_LETTERS) return;
+  const isUnknown = term.guesses.size === 0;
+  const slips = slipsOf(text);
+  for (const slip of slips) guess(term, vocabulary.spelled(slip), GUESS_COST.slip);
+
+  const sound = soundOfWord(text);
+  if (isUnknown && sound.length >= MIN_LETTERS_FOR_LOOSE_SLIP) {
+    for (const slip of sound === text ? slips : slipsOf(sound)) {
+      for (const word of vocabulary.sounding(slip)) guess(term, word, GUESS_COST.slipAsHeard);
     }
   }
-  if (token.dotted || (text.length >= options.minLettersForSlip && guesses.size === 0))
-    return { token, role, guesses, shorthand: 'contraction' };
-  const isInitial = text.length < STEM_LENGTH && (options.unfinished || role === 'plain');
-  return { token, role, guesses, shorthand: isInitial ? 'beginning' : undefined };
+  if (isUnknown && isUnfinished && text.length >= MIN_LETTERS_FOR_LOOSE_SLIP) {
+    const beginnings = new Set(slips);
+    for (const word of vocabulary.beginning(text.slice(0, STEM_LENGTH))) {
+      const fits = [0, 1].some((more) => beginnings.has(word.text.slice(0, text.length + more)));
+      if (fits) guess(term, word, GUESS_COST.slipInBeginning);
+    }
+  }
+  // What is no known word and no slip of one may be an abbreviation without its full stop: `fdez`.
+  if (term.guesses.size === 0) term.shorthand = 'contraction';
 }
 
 /** The fewer letters are left to type, the likelier the word. */
@@ -77,7 +99,7 @@ function beginningCost(typed: string, word: Word): number {
 }
 
 /** Reads a first word that no table lists, such as `Avnda`, `Trv.` or `Abenida`, as the street types it could be. */
-export function asStreetType(term: Term, vocabulary: Vocabulary): Term {
+function asStreetType(term: Term, vocabulary: Vocabulary): Term {
   const { text, dotted } = term.token;
   if (term.role !== 'plain' || (vocabulary.spelled(text) && !dotted)) return term;
   const types = [...STREET_TYPES]

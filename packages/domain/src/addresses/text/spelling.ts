@@ -36,19 +36,21 @@ export function soundOf(word: string): string {
 
 const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 
-/** Calls back with each spelling one slip away: a letter dropped, added, changed or swapped. */
-export function forEachSlip(word: string, visit: (spelling: string) => void): void {
+/** Every spelling one slip away: a letter dropped, added, changed or swapped. */
+export function slipsOf(word: string): string[] {
+  const slips: string[] = [];
   for (let at = 0; at <= word.length; at++) {
     const before = word.slice(0, at);
     const from = word.slice(at);
     const after = word.slice(at + 1);
     for (const letter of ALPHABET) {
-      visit(before + letter + from);
-      if (from) visit(before + letter + after);
+      slips.push(before + letter + from);
+      if (from) slips.push(before + letter + after);
     }
-    if (from) visit(before + after);
-    if (after) visit(before + after.charAt(0) + from.charAt(0) + after.slice(1));
+    if (from) slips.push(before + after);
+    if (after) slips.push(before + after.charAt(0) + from.charAt(0) + after.slice(1));
   }
+  return slips;
 }
 
 /** Whether `short` could abbreviate `word`, as `fdez` does `fernandez`. */

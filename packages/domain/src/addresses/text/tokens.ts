@@ -42,12 +42,29 @@ export function tokenise(text: string): Token[] {
   return tokens;
 }
 
-export function wordsOf(name: string): string[] {
-  return tokenise(name).map((token) => token.text);
+const REMEMBERED_NAMES = 500;
+const recentNames = new Map<string, { words: readonly string[]; key: string }>();
+
+/** Indexing an entry asks for its name and its town several times over, and is most of a phone's wait. */
+function analyse(name: string): { words: readonly string[]; key: string } {
+  let known = recentNames.get(name);
+  if (!known) {
+    const words = tokenise(name).map((token) => token.text);
+    known = {
+      words,
+      key: words.filter((word, at) => at === words.length - 1 || !PARTICLES.has(word)).join('-'),
+    };
+    if (recentNames.size >= REMEMBERED_NAMES) recentNames.clear();
+    recentNames.set(name, known);
+  }
+  return known;
+}
+
+export function wordsOf(name: string): readonly string[] {
+  return analyse(name).words;
 }
 
 /** A name without its particles, case and accents: `C/ de Alcalá` gives `calle-alcala`. */
 export function keyOf(name: string): string {
-  const words = wordsOf(name);
-  return words.filter((word, at) => at === words.length - 1 || !PARTICLES.has(word)).join('-');
+  return analyse(name).key;
 }

@@ -8,7 +8,7 @@ import { Draft, type Outcome } from './draft';
 const SAME_DOOR_KM = 1;
 /** `Calle Río` is `Calle del Río` only if it lies this close to it. */
 const SAME_STREET_KM = 1;
-const MAX_NAMESAKES = 200;
+export const MAX_NAMESAKES = 200;
 
 /** Merges the rows of an import into the entries that are already stored. */
 export class AddressBook {
@@ -27,7 +27,7 @@ export class AddressBook {
     const namesakes = this.namesakesOf(row);
     let draft = row.kind === 'road' ? namesakes[0] : nearestFitting(namesakes, row);
     if (!draft) {
-      if (namesakes.length >= MAX_NAMESAKES) return 'repeated';
+      if (namesakes.length >= MAX_NAMESAKES) return 'overLimit';
       const { kind, name, town, lat, lng } = row;
       draft = new Draft({ kind, name, town, lat, lng, namesake: namesakes.length || undefined }, true);
       namesakes.push(draft);

@@ -5,10 +5,9 @@ import { COUNTRY_NAMES, STREET_TYPES } from '@taxi/domain/addresses/text/lexicon
 import { fold } from '@taxi/domain/addresses/text/spelling';
 import { keyOf, wordsOf } from '@taxi/domain/addresses/text/tokens';
 import { cleanCell, parseDoor, parseNumber, parsePostcode, withCapitals } from './cells';
-import type { Column, Layout } from './columns';
+import type { Column, Layout, SourceRow } from './columns';
 import { municipalityAt } from './municipalities';
 import { positionOf } from './position';
-import type { SourceRow } from './read-file';
 
 /** What one row says: an entry, or one door or kilometre point of it. */
 export type AddressRow = Omit<AddressEntry, 'marks' | 'namesake'> & { mark?: Door };
@@ -125,9 +124,7 @@ export function toAddressRow({ header, cells }: SourceRow): AddressRow | string 
   if (typeof description === 'string') return description;
   if (!/[a-z\d]/i.test(fold(description.name))) return 'the name has no Latin letters to search by';
   const town = description.town ?? cell('town');
-  return {
-    ...description,
-    ...position,
+  return Object.assign(description, position, {
     town: description.kind === 'road' ? '' : withCapitals(town) || municipalityAt(position),
-  };
+  });
 }

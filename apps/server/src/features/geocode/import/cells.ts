@@ -4,13 +4,16 @@ import type { Door } from '@taxi/domain/addresses/readings';
 import { windows1252fromString } from '@exodus/bytes/single-byte.js';
 
 const BLANK = /^(null|none|n\/a|na|nan|-+)$/i;
+const ALREADY_CLEAN = /^[!-~áéíóúñ]+( [!-~áéíóúñ]+)*$/;
 const UTF8_READ_AS_LATIN = /^[ -~\xa0-\xffŒœŠšŸŽžƒˆ˜–—‘’‚“”„†‡•…‰‹›€™\x80-\x9f]*$/;
 
 /** One line of text with single spaces, and blank for the words that stand for nothing. */
 export function cleanCell(cell: string): string {
-  const text = repairAccents(cell.normalize())
-    .replace(/[\s\p{C}]+/gu, ' ')
-    .trim();
+  const text = ALREADY_CLEAN.test(cell)
+    ? cell
+    : repairAccents(cell.normalize())
+        .replace(/[\s\p{C}]+/gu, ' ')
+        .trim();
   return BLANK.test(text) ? '' : text;
 }
 
@@ -26,6 +29,7 @@ function repairAccents(cell: string): string {
  * `km 14,500`; where a file meant thousands, the position is out of range and the row is reported.
  */
 export function parseNumber(cell: string): number {
+  if (/^-?\d+(\.\d+)?$/.test(cell)) return Number(cell);
   const text = cell
     .normalize('NFKC')
     .replace(/[ '’°]/g, '')

@@ -33,6 +33,13 @@ export interface Header {
   width: number;
 }
 
+export interface SourceRow {
+  /** Where to look in the file, such as `row 12`. */
+  where: string;
+  header: Header;
+  cells: string[];
+}
+
 export const EXPECTED_COLUMNS =
   'a position (lat and lng, or UTM x and y) and one of: label; street and number; name; road and km';
 

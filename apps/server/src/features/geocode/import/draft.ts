@@ -1,27 +1,21 @@
-import type { AddressEntry, Marks } from '@taxi/domain/addresses/entry';
+import type { AddressEntry } from '@taxi/domain/addresses/entry';
 import { markAt } from '@taxi/domain/addresses/marks';
+import type { Door } from '@taxi/domain/addresses/readings';
 import { distanceKm, type Point } from '@taxi/domain/common/geo';
 import type { AddressRow } from './address-row';
+import { MarkColumns } from './mark-columns';
 
-export type Outcome = 'added' | 'updated' | 'unchanged' | 'repeated';
+export type Outcome = 'added' | 'updated' | 'unchanged' | 'repeated' | 'overLimit';
 
-interface Mark extends Point {
-  number: number;
-  letter: string;
-  postcode: number;
-  id: string;
-  label: string;
-  /** The first row of an import for a door is the one that counts. */
-  isFromThisImport: boolean;
-}
+/** A point every 100 m of the longest road, with room to spare. */
+export const MAX_MARKS = 20_000;
 
-const keyOfMark = ({ number, letter }: Pick<Mark, 'number' | 'letter'>) =>
-  letter ? number + letter : number;
-
-/** An entry while an import adds to it. */
+/** An entry while an import adds to it. The first row of an import for a door is the one that counts. */
 export class Draft {
   isChanged: boolean;
-  private readonly marks = new Map<string | number, Mark>();
+  private readonly marks: MarkColumns;
+  private readonly storedMarks: number;
+  private readonly retaken = new Set<number>();
   private readonly box: { south: number; north: number; west: number; east: number };
   private hasOwnRow = false;
 
@@ -30,19 +24,10 @@ export class Draft {
     private readonly isNew: boolean,
   ) {
     this.isChanged = isNew;
+    this.marks = new MarkColumns(entry.marks);
+    this.storedMarks = this.marks.length;
     this.box = { south: entry.lat, north: entry.lat, west: entry.lng, east: entry.lng };
-    const { marks } = entry;
-    marks?.numbers.forEach((number, at) => {
-      this.setMark({
-        ...markAt(marks, at),
-        number,
-        letter: marks.letters?.[at] ?? '',
-        postcode: marks.postcodes?.[at] ?? 0,
-        id: marks.ids?.[at] ?? '',
-        label: marks.labels?.[at] ?? '',
-        isFromThisImport: false,
-      });
-    });
+    for (let at = 0; at < this.storedMarks; at++) this.extendTo(this.marks.get(at));
   }
 
   get name(): string {
@@ -56,16 +41,18 @@ export class Draft {
     return distanceKm(point, { lat, lng: Math.min(east, Math.max(west, point.lng)) });
   }
 
-  /** Where this entry already has the door that a row describes. */
+  /** Where this entry already has the door or the place that a row describes. */
   positionOf({ mark }: AddressRow): Point | undefined {
-    if (mark) return this.marks.get(keyOfMark(mark));
-    return this.entry.kind === 'street' && !this.hasOwnRow ? undefined : this.entry;
+    if (!mark) return this.entry.kind === 'street' && !this.hasOwnRow ? undefined : this.entry;
+    const at = this.marks.indexOf(mark);
+    return at < 0 ? undefined : this.marks.get(at);
   }
 
   take(row: AddressRow): Outcome {
     const outcome = row.mark ? this.takeMark(row, row.mark) : this.takeOwnRow(row);
     this.isChanged ||= outcome === 'added' || outcome === 'updated';
-    if (richness(row.name) > richness(this.entry.name)) {
+    // Of two spellings of a name, the one with its particles and accents is shown.
+    if (row.name !== this.name && Buffer.byteLength(row.name) > Buffer.byteLength(this.name)) {
       this.entry = { ...this.entry, name: row.name };
       this.isChanged = true;
     }
@@ -73,46 +60,32 @@ export class Draft {
   }
 
   toEntry(): AddressEntry {
-    const sorted = [...this.marks.values()].sort(
-      (a, b) => a.number - b.number || a.letter.localeCompare(b.letter),
-    );
-    const middle = sorted[sorted.length >> 1];
-    if (!middle) return this.entry;
-    const column = <Value>(pick: (mark: Mark) => Value) => (sorted.some(pick) ? sorted.map(pick) : undefined);
-    const marks: Marks = {
-      numbers: sorted.map((mark) => mark.number),
-      lats: sorted.map((mark) => mark.lat),
-      lngs: sorted.map((mark) => mark.lng),
-      postcodes: column((mark) => mark.postcode),
-      letters: column((mark) => mark.letter),
-      ids: column((mark) => mark.id),
-      labels: column((mark) => mark.label),
-    };
-    const { lat, lng } = this.isNew && !this.hasOwnRow ? middle : this.entry;
+    if (this.marks.length === 0) return this.entry;
+    const marks = this.marks.sorted();
+    const { lat, lng } = this.isNew && !this.hasOwnRow ? markAt(marks, this.marks.length >> 1) : this.entry;
     return { ...this.entry, lat, lng, marks };
   }
 
-  private takeMark(
-    { lat, lng, postcode, record }: AddressRow,
-    door: Pick<Mark, 'number' | 'letter'>,
-  ): Outcome {
-    const known = this.marks.get(keyOfMark(door));
-    if (known?.isFromThisImport) return 'repeated';
+  private takeMark({ lat, lng, postcode, record }: AddressRow, { number, letter }: Door): Outcome {
+    const at = this.marks.indexOf({ number, letter });
+    if (at >= this.storedMarks || this.retaken.has(at)) return 'repeated';
+    if (at < 0 && this.marks.length >= MAX_MARKS) return 'overLimit';
+    const known = at < 0 ? undefined : this.marks.get(at);
     const mark = {
       lat,
       lng,
-      number: door.number,
-      letter: door.letter,
+      number,
+      letter,
       postcode: postcode ?? known?.postcode ?? 0,
       id: record?.id ?? known?.id ?? '',
       label: record?.label ?? known?.label ?? '',
-      isFromThisImport: true,
     };
-    this.setMark(mark);
+    this.marks.set(known ? at : this.marks.length, mark);
+    this.extendTo(mark);
     if (!known) return 'added';
-    return (['lat', 'lng', 'postcode', 'id', 'label'] as const).every((key) => known[key] === mark[key])
-      ? 'unchanged'
-      : 'updated';
+    this.retaken.add(at);
+    const fields = ['lat', 'lng', 'postcode', 'id', 'label'] as const;
+    return fields.every((field) => known[field] === mark[field]) ? 'unchanged' : 'updated';
   }
 
   private takeOwnRow({ lat, lng, postcode, aliases, record }: AddressRow): Outcome {
@@ -140,17 +113,11 @@ export class Draft {
     return own(before) === own(this.entry) ? 'unchanged' : 'updated';
   }
 
-  private setMark(mark: Mark): void {
-    this.marks.set(keyOfMark(mark), mark);
+  private extendTo({ lat, lng }: Point): void {
     const { box } = this;
-    box.south = Math.min(box.south, mark.lat);
-    box.north = Math.max(box.north, mark.lat);
-    box.west = Math.min(box.west, mark.lng);
-    box.east = Math.max(box.east, mark.lng);
+    box.south = Math.min(box.south, lat);
+    box.north = Math.max(box.north, lat);
+    box.west = Math.min(box.west, lng);
+    box.east = Math.max(box.east, lng);
   }
-}
-
-/** Of two spellings of a name, the one with its particles and accents is shown. */
-function richness(name: string): number {
-  return Buffer.byteLength(name);
 }

@@ -1,6 +1,10 @@
-import type { Outcome } from './draft';
+import { MAX_NAMESAKES } from './address-book';
+import { MAX_MARKS, type Outcome } from './draft';
 
-const REPEATED = 'repeats an earlier row';
+const SKIP_REASONS = {
+  repeated: 'repeats an earlier row',
+  overLimit: `past ${MAX_MARKS} points on one street or road, or ${MAX_NAMESAKES} namesakes in one town`,
+};
 const count = (rows: number) => rows.toLocaleString('en');
 
 /** What became of the rows of one file. */
@@ -12,9 +16,12 @@ export class FileReport {
   constructor(private readonly name: string) {}
 
   record(outcome: Outcome, where: string): void {
-    if (outcome === 'repeated') return this.skip(REPEATED, where);
-    this.rows++;
-    this.taken[outcome]++;
+    if (outcome === 'repeated' || outcome === 'overLimit') {
+      this.skip(SKIP_REASONS[outcome], where);
+    } else {
+      this.rows++;
+      this.taken[outcome]++;
+    }
   }
 
   skip(reason: string, where: string): void {
@@ -25,7 +32,7 @@ export class FileReport {
   }
 
   get hasUsableRows(): boolean {
-    return this.takenRows > 0 || this.skipped.has(REPEATED);
+    return this.takenRows > 0 || this.skipped.has(SKIP_REASONS.repeated);
   }
 
   get reasons(): string[] {

@@ -17,7 +17,7 @@ export async function readInto(
 ): Promise<string> {
   const report = new FileReport(basename(path));
   try {
-    for await (const source of readRows(path)) {
+    for await (const source of await readRows(path)) {
       const row = toAddressRow(source);
       if (typeof row === 'string') report.skip(row, source.where);
       else report.record(book.take(row), source.where);

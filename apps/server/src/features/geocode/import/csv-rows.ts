@@ -1,0 +1,39 @@
+import { Readable } from 'node:stream';
+import { parse, type Options } from 'csv-parse';
+import { parse as parseAll } from 'csv-parse/sync';
+import { EXPECTED_COLUMNS, recogniseHeader, type Header, type SourceRow } from './columns';
+
+const MAX_LINES_ABOVE_HEADER = 30;
+const DELIMITERS = [',', ';', '\t', '|'];
+const CSV_OPTIONS: Options = {
+  relax_column_count: true,
+  relax_quotes: true,
+  ltrim: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
+  max_record_size: 100_000,
+};
+
+export async function* csvRows(start: string, chunks: Iterable<string>): AsyncGenerator<SourceRow> {
+  const { header, delimiter, line: headerLine } = findHeader(start);
+  const parser = Readable.from(chunks).pipe(parse({ ...CSV_OPTIONS, delimiter, from_line: headerLine + 1 }));
+  let row = headerLine;
+  for await (const cells of parser as AsyncIterable<string[]>) {
+    row++;
+    if (cells.some((cell) => cell.trim())) yield { where: `row ${row}`, header, cells };
+  }
+}
+
+/** The header is the first line that has known columns under some delimiter, whatever title is above it. */
+function findHeader(text: string): { header: Header; delimiter: string; line: number } {
+  const lines = text.split(/\r\n|\n|\r/, MAX_LINES_ABOVE_HEADER);
+  for (const [index, line] of lines.entries()) {
+    for (const delimiter of DELIMITERS) {
+      const [cells = []] = parseAll(line, { ...CSV_OPTIONS, delimiter, skip_records_with_error: true });
+      const header = recogniseHeader(cells);
+      if (header) return { header, delimiter, line: index + 1 };
+    }
+  }
+  throw new Error(
+    text.trim() ? `its columns are not recognised; it needs ${EXPECTED_COLUMNS}` : 'it is empty',
+  );
+}

@@ -1,0 +1,90 @@
+import { distanceKm, type Point } from '../common/geo';
+import type { AddressEntry } from './entry';
+import { isExact, type Reading } from './readings';
+import type { Town } from './towns';
+
+/** An entry as the index holds it. */
+export interface Site {
+  id: string;
+  name: string;
+  entry: AddressEntry;
+  town: Town;
+}
+
+export interface Surroundings {
+  area?: Point;
+  home?: Town;
+  postcode?: number;
+}
+
+const OTHER_TOWN_COST = 0.22;
+const OTHER_POSTCODE_COST = 0.05;
+const WRONG_TOWN_COST = 1.3;
+const NEIGHBOURHOOD_KM = 50;
+const KM_PER_DEGREE_OF_LATITUDE = 111;
+
+/** What a bare name most often means: `Atocha` is the railway station before the metro, and the street last. */
+const KIND_COST: Record<AddressEntry['kind'], number> = {
+  town: 0,
+  airport: 0,
+  road: 0,
+  station: 0.01,
+  hospital: 0.02,
+  metro: 0.03,
+  place: 0.03,
+  street: 0.15,
+};
+const DISTRICT_COST = 0.06;
+const DOOR_ON_A_PLACE_COST = 0.6;
+
+/** How well the kind of an entry, and its town, fit what was asked. Infinity rules it out. */
+export function fitCost({ entry, town }: Site, { name, door, towns }: Reading): number {
+  const asksForStreet = !!door || name[0]?.role === 'type';
+  let cost = entry.kind === 'street' && asksForStreet ? 0 : KIND_COST[entry.kind];
+  if (entry.kind === 'town' && entry.name !== entry.town) cost += DISTRICT_COST;
+  if (door && entry.kind !== 'street') cost += entry.kind === 'town' ? Infinity : DOOR_ON_A_PLACE_COST;
+  if (towns.length === 0) return cost;
+  const mention = towns.find((candidate) => candidate.town === town);
+  if (mention) return cost + mention.cost / 2;
+  // A half-typed or misspelled town is weak evidence against a street elsewhere.
+  if (!towns.some(isExact)) return cost + 0.4;
+  // Callers give the province or the nearest city for a town, an airport or a hospital.
+  const isNeighbour = towns.some((candidate) => kmIfNear(candidate.town, entry) < NEIGHBOURHOOD_KM);
+  const inProvince =
+    entry.province && towns.some((candidate) => candidate.entry?.province === entry.province);
+  if (!asksForStreet && entry.kind !== 'street' && (isNeighbour || inProvince)) return cost + 0.15;
+  // A namesake street nearby stays on the list, but below the town that was asked for.
+  return isNeighbour ? cost + WRONG_TOWN_COST : Infinity;
+}
+
+/** Spares the trigonometry for the thousands of namesakes that are plainly far away. */
+function kmIfNear(a: Point, b: Point): number {
+  return Math.abs(a.lat - b.lat) * KM_PER_DEGREE_OF_LATITUDE < NEIGHBOURHOOD_KM ? distanceKm(a, b) : Infinity;
+}
+
+/** From 0 for the capital to 1 for a hamlet. */
+function smallness(population: number): number {
+  return Math.max(0, 1 - Math.log10(population + 1) / 6.6);
+}
+
+/** A postcode that was typed, else the organisation's own town, then those around it, then the rest by size. */
+export function whereCost(
+  { entry, town }: Site,
+  reading: Reading,
+  { area, home, postcode }: Surroundings,
+): number {
+  if (postcode !== undefined && (entry.postcode === postcode || entry.marks?.postcodes?.includes(postcode)))
+    return 0;
+  const unpinned = postcode === undefined ? 0 : OTHER_POSTCODE_COST;
+  const km = area ? kmIfNear(area, entry) : Infinity;
+  const remoteness = km < NEIGHBOURHOOD_KM ? km / NEIGHBOURHOOD_KM : 1 + smallness(town.population);
+  // Whoever names a town or an airport knows that it may be far away.
+  if (entry.kind === 'town' || entry.kind === 'airport') {
+    const population = entry.population ?? Math.max(town.population, 1e6);
+    return unpinned + 0.02 * Math.min(1, remoteness) + 0.14 * smallness(population) ** 2;
+  }
+  // Between equally good guesses, the long street is the likelier.
+  const obscurity = entry.kind === 'street' ? 0.2 / (20 + (entry.marks?.numbers.length ?? 0)) : 0;
+  const isExpected = town === home || reading.towns.length > 0;
+  return unpinned + obscurity + (isExpected ? 0.001 * remoteness : OTHER_TOWN_COST + 0.1 * remoteness);
+}

@@ -1,0 +1,41 @@
+import { ASIDES, NUMBER_SIGNS, UNITS } from './lexicon';
+import { tokenise, type Token } from './tokens';
+
+export interface Query {
+  tokens: Token[];
+  postcode?: number;
+  /** It ends in a word, which may not be typed out yet. */
+  isUnfinished: boolean;
+}
+
+const MAX_TOKENS = 32;
+
+/** How many tokens from `at` say that there is no door (`s/n`) or that a postcode follows (`C.P.`). */
+function fillerLength(tokens: readonly Token[], at: number): number {
+  const [first = '', second = ''] = [tokens[at]?.typed, tokens[at + 1]?.typed];
+  if (at === 0) return 0;
+  if (first === 'sn' || first === 'cp') return 1;
+  return /^(s n|sin numero|c p|codigo postal)$/.test(`${first} ${second}`) ? 2 : 0;
+}
+
+/** Takes out the postcode and the words that only announce a number. Asides and floors start a new part. */
+export function toQuery(text: string): Query {
+  const all = tokenise(text).slice(0, MAX_TOKENS);
+  const query: Query = { tokens: [], isUnfinished: /[a-zà-ÿ]\s*$/i.test(text) };
+  let breaks = 0;
+  let resumeAt = 0;
+  for (const [at, token] of all.entries()) {
+    const isPostcode = token.kind === 'number' && token.typed.length === 5;
+    const dropped = isPostcode ? 1 : fillerLength(all, at);
+    if (isPostcode) query.postcode ??= Number(token.text);
+    if (dropped) resumeAt = at + dropped;
+    const next = all[at + 1];
+    const announcesNumber = NUMBER_SIGNS.has(token.typed) && (next ? next.kind === 'number' : token.dotted);
+    const opensAside =
+      (ASIDES.has(token.text) || UNITS.has(token.text)) && at > 0 && all[at - 1]?.text !== 'calle';
+    if (dropped || opensAside) breaks++;
+    if (at >= resumeAt && !announcesNumber)
+      query.tokens.push(breaks ? { ...token, part: token.part + breaks } : token);
+  }
+  return query;
+}
