@@ -32,6 +32,19 @@ test('keys lead around the app, are listed under ?, and can be turned off', asyn
   await expect(page).toHaveURL(/\/settings$/);
 });
 
+test('a row of choices is one stop for the Tab key, and the arrows move within it', async ({
+  open,
+  team,
+}) => {
+  const page = await open(team.dispatcher, '/team');
+  await page.getByRole('button', { name: 'Add vehicle' }).click();
+  await page.getByLabel('Model').press('Tab');
+  await page.keyboard.press('ArrowRight');
+  await expect(page.getByRole('radio', { name: '5', checked: true })).toBeFocused();
+  await page.keyboard.press('Tab');
+  await expect(page.getByRole('button', { name: 'Save' })).toBeFocused();
+});
+
 test('on a phone, what does not fit in the tab bar is under More', async ({ open, team }) => {
   await team.job();
   const page = await open(team.dispatcher, '/', PHONE);

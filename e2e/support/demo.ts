@@ -24,5 +24,7 @@ export async function jobIdsByStatus(api: Client['call']) {
     api(jobsApi.list, { query: { view: 'done' } }),
     api(jobsApi.list, { query: { view: 'open' } }),
   ]);
-  return Object.fromEntries(views.flatMap(({ items }) => items).map(({ status, id }) => [status, id]));
+  return Object.fromEntries(
+    views.flatMap(({ items }) => items.toReversed()).map(({ status, id }) => [status, id]),
+  );
 }

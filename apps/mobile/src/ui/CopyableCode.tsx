@@ -1,24 +1,21 @@
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
+import { copyAndSay } from './copy-and-say';
 import { Row } from './stacks';
 import { Text } from './Text';
 import { makeStyles } from './theme';
-import { toastError } from './toast/toast-error';
-import { toast } from './toast/toaster';
 
 /** A short code, large enough to read out over the phone. */
 export function CopyableCode({ code }: { code: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const copy = () => setStringAsync(code).then(() => toast.success(t('copied')), toastError);
   return (
     <Row wrap justify="space-between" style={styles.well}>
       <Text selectable variant="title" testID="code" style={styles.code}>
         {code}
       </Text>
-      <Button icon={Copy} label={t('copy')} onPress={copy} />
+      <Button icon={Copy} label={t('copy')} onPress={() => copyAndSay(code)} />
     </Row>
   );
 }

@@ -25,5 +25,12 @@ const useStyles = makeStyles(({ colors, radius }) => ({
     overflow: 'hidden',
   },
   band: { width: 6, backgroundColor: colors.plateBand },
-  number: { paddingHorizontal: 6, paddingVertical: 1, letterSpacing: 0.6, fontVariant: ['tabular-nums'] },
+  number: {
+    minWidth: 84,
+    textAlign: 'center',
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    letterSpacing: 0.6,
+    fontVariant: ['tabular-nums'],
+  },
 }));

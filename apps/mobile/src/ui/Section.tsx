@@ -47,8 +47,11 @@ export function Fact({ label, children }: { label: string; children: ReactNode }
   );
 }
 
-const useStyles = makeStyles(({ colors, space, scheme }) => ({
+const useStyles = makeStyles(({ colors, controlHeight, space, scheme, size }) => ({
   head: {
+    // The same with a button or without, so that sections side by side line up.
+    minHeight: size === 'desk' ? controlHeight + space.md : undefined,
+    alignContent: 'flex-end',
     paddingBottom: space.sm,
     borderBottomWidth: 2,
     borderColor: scheme === 'light' ? colors.text : colors.border,

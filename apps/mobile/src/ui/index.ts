@@ -4,6 +4,7 @@ export { Banner } from './Banner';
 export { Button, IconButton, type ButtonProps } from './Button';
 export { Chequer } from './Chequer';
 export { Chip, ChipGroup, type Option } from './Chip';
+export { copyAndSay } from './copy-and-say';
 export { CopyableCode } from './CopyableCode';
 export { useDocumentTitle, useTitleCount } from './document-title';
 export { DateTimeInput } from './form/DateTimeInput';

@@ -1,15 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '@/i18n/use-language';
+import { LANGUAGES, useLanguage } from '@/i18n/use-language';
 import type { Language } from '@/i18n';
 import { currentMe, updateMe } from '@/sync';
 import { ChipGroup, toastError } from '@/ui';
 import { setPreferences } from '@/ui/preferences';
-
-// Each in its own language, so that it can be found from the other.
-const LANGUAGES = [
-  { value: 'es', label: 'Español' },
-  { value: 'en', label: 'English' },
-] as const;
 
 /** The account keeps the language too, since mail and push messages are written in it. */
 async function choose(language: Language) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServerAddress, useSession } from '@/sync';
-import { Banner, Button, Column, ListRow } from '@/ui';
+import { Banner, Button, Column, ListRow, Text } from '@/ui';
 import { CodeForm } from './CodeForm';
 import { DemoRoles } from './DemoRoles';
 import { EmailForm } from './EmailForm';
@@ -37,9 +37,10 @@ export function SignInScreen() {
   }
 
   return (
-    <WelcomeLayout title={t('email.title')} lead={t('email.lead')}>
+    <WelcomeLayout title={t('email.title')}>
       {expired && <Banner tone="warning" message={t('expired')} />}
       <DemoRoles />
+      <Text color="textMuted">{t('email.lead')}</Text>
       <EmailForm
         email={email}
         onSent={(address) => {

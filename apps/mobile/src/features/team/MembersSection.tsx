@@ -3,7 +3,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember, useMembers, useVehicles } from '@/sync';
-import { Avatar, Badge, Button, Column, ListRow, Plate, QueryView, Section } from '@/ui';
+import { Avatar, Badge, Button, Column, ListRow, Plate, QueryView, Row, Section, useLayout } from '@/ui';
 import { InviteSheet } from './InviteSheet';
 import { MemberSheet } from './MemberSheet';
 import { OpenInvites } from './OpenInvites';
@@ -39,23 +39,26 @@ function MemberRow({ member, onPress }: { member: Member; onPress: () => void })
   const { t } = useTranslation(['team', 'common']);
   const { data: vehicles } = useVehicles(useMember().role !== 'operator');
   const vehicle = vehicles?.find(({ id }) => id === member.defaultVehicleId);
+  const { isPhone } = useLayout();
+  const Stack = isPhone ? Column : Row;
   const facts = [
     t(`common:role.${member.role}`),
     member.role === 'dispatcher' && member.drives && t('common:role.driver'),
     member.isAdmin && t('members.admin'),
+    member.phone.replaceAll(' ', '\u00a0'),
   ];
   return (
     <ListRow
       leading={<Avatar name={member.displayName} />}
       title={member.displayName}
-      subtitle={[facts.filter(Boolean).join(' · '), member.phone].join('\n').trim()}
+      subtitle={facts.filter(Boolean).join(' · ')}
       onPress={onPress}
       trailing={
-        <Column gap="xs" align="flex-end">
-          {member.active && vehicle && <Plate plate={vehicle.plate} />}
+        <Stack gap="xs" align={isPhone ? 'flex-end' : 'center'}>
           {member.onDuty && <Badge tone="success" label={t('members.onDuty')} />}
+          {member.active && vehicle && <Plate plate={vehicle.plate} />}
           {!member.active && <Badge label={t('inactive')} />}
-        </Column>
+        </Stack>
       }
     />
   );

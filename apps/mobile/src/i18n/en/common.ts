@@ -7,6 +7,7 @@ export const common = {
   close: 'Close',
   copied: 'Copied',
   copy: 'Copy',
+  copyFailed: 'It could not be copied. Select it and copy it by hand.',
   delete: 'Delete',
   done: 'Done',
   edit: 'Edit',

@@ -23,7 +23,7 @@ export const shell = {
     here: 'On this screen',
     goTo: 'Go to',
     newRequest: 'New request',
-    newJob: 'New phone job',
+    newJob: 'Phone-in job',
   },
   notFound: {
     title: 'There is no such page',

@@ -10,6 +10,7 @@ export const common: Translation<typeof english> = {
   close: 'Cerrar',
   copied: 'Copiado',
   copy: 'Copiar',
+  copyFailed: 'No se ha podido copiar. Selecciónalo y cópialo a mano.',
   delete: 'Eliminar',
   done: 'Hecho',
   edit: 'Editar',

@@ -16,7 +16,7 @@ export function PageToasts() {
   return createPortal(
     <Toaster
       theme="dark"
-      position={isWide ? 'bottom-left' : 'top-center'}
+      position={isWide ? 'bottom-right' : 'top-center'}
       containerAriaLabel={t('notices')}
       toastOptions={{
         style: { ...font, ...square, background: colors.frame, borderColor: palettes.dark.border },
