@@ -153,7 +153,8 @@ test('a completion for a job that was cancelled meanwhile is kept under Not sent
   await expect(page.getByText('Offline – 1 action pending')).toBeVisible();
 
   line.set('open');
-  await page.getByRole('link', { name: '1 action not sent' }).click();
+  // A toast lies over the bar for a while.
+  await page.getByRole('link', { name: '1 action not sent' }).press('Enter');
   const kept = page.getByRole('listitem').filter({ hasText: '€128.40' });
   await expect(kept).toContainText('The job was cancelled before this arrived.');
   await expect(kept).toContainText('Your dispatcher has it as a late report.');
@@ -223,4 +224,24 @@ test('one route that keeps failing does not set the app reloading everything', a
   await button(page, 'Go to pickup').click();
   await expect(page.getByText('The server is busy – 1 action pending')).toBeVisible();
   expect(tries).toBe(1);
+});
+
+test("the stored page takes up the server's new security policy without a new build", async ({
+  team,
+  open,
+}) => {
+  const page = await open(team.driver, '/my-jobs', { serviceWorkers: 'allow' });
+  await untilInstalled(page);
+  await page.context().route('**/app/index.html', async (route) => {
+    const response = await route.fetch();
+    const policy = `${response.headers()['content-security-policy']}; report-to maps`;
+    await route.fulfill({
+      body: await response.text(),
+      contentType: 'text/html',
+      headers: { 'content-security-policy': policy },
+    });
+  });
+
+  const policyAfterReload = async () => (await page.reload())?.headers()['content-security-policy'];
+  await expect.poll(policyAfterReload).toContain('report-to maps');
 });

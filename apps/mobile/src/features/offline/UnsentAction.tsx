@@ -16,13 +16,19 @@ export function UnsentAction({ action }: { action: QueuedAction }) {
       : t(intent.kind === 'completion' ? 'notSent.completion' : 'notSent.noShow');
   return (
     <Column role="listitem" gap="md" style={styles.action}>
-      <Row wrap gap="md" align="baseline">
-        <Text variant="figure">{format.when(at, now())}</Text>
-        <Text variant="heading" level={2}>
-          {name}
-        </Text>
-        {!!job.caseRef && <Text color="textMuted">{t('notSent.caseRef', { caseRef: job.caseRef })}</Text>}
-      </Row>
+      <Column>
+        <Row wrap gap="md" align="baseline">
+          <Text variant="figure">{format.when(at, now())}</Text>
+          <Text variant="heading" level={2}>
+            {name}
+          </Text>
+        </Row>
+        {!!job.caseRef && (
+          <Text variant="small" color="textMuted">
+            {t('notSent.caseRef', { caseRef: job.caseRef })}
+          </Text>
+        )}
+      </Column>
       <RouteLine from={job.pickupAddress} to={job.destAddress} />
       {intent.kind === 'completion' && <TypedFigures completion={intent.completion} />}
       {intent.kind === 'no_show' && !!intent.reason && (
