@@ -48,6 +48,8 @@ export interface RouteSheet {
 /** A sheet exists from `assigned` on, whatever became of the job afterwards. */
 export const hasRouteSheet = (job: Pick<Job, 'assignedAt'>): boolean => job.assignedAt !== null;
 
+const CHARACTERS_PER_LINE = 110;
+const ROOMY_NOTE_LINES = 9;
 const NO_VALUE = '—';
 const field = (label: string, value: string | null, span = 1): SheetField => ({
   label,
@@ -160,8 +162,13 @@ export function routeSheetOf(job: SheetJob, language: Language): RouteSheet {
   const notes = [
     { title: words.notes, text: job.notes },
     { title: words.completionNotes, text: job.completion?.notes ?? '' },
-  ].filter(({ text }) => text !== '');
-  const noteLength = notes.reduce((length, { text }) => length + text.length, 0);
+  ]
+    .filter(({ text }) => text !== '')
+    // A run of empty lines could fill a page.
+    .map(({ title, text }) => ({ title, text: text.replace(/\n\s*\n/g, '\n\n') }));
+  const noteLines = notes
+    .flatMap(({ text }) => text.split('\n'))
+    .reduce((count, line) => count + 1 + Math.floor(line.length / CHARACTERS_PER_LINE), 0);
 
   return {
     title: words.title,
@@ -175,7 +182,7 @@ export function routeSheetOf(job: SheetJob, language: Language): RouteSheet {
       name: `${words.signedBy}: ${job.completion?.signedBy ?? ''}`,
     },
     notes,
-    noteSize: noteLength > 700 ? 7.5 : 9.5,
+    noteSize: noteLines > ROOMY_NOTE_LINES ? 7.5 : 9.5,
     footer: { text: words.footer(job.timeZone), jobId: job.id },
   };
 }

@@ -3,7 +3,7 @@ import { addMonths, type Month } from '@taxi/domain/billing/month';
 import type { BilledJob, Review } from '@taxi/domain/billing/statement';
 import { DAY, toInstant } from '@taxi/domain/common/time';
 import { COMPLETION_EDIT_WINDOW_MS } from '@taxi/domain/jobs/actions';
-import { sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import { snakeCase } from '../../db/columns';
 import type { Executor, Transaction } from '../../db/database';
 import { inScope, type Scope } from './scope';
@@ -91,6 +91,20 @@ const JOB_FIELDS = [
   'cancelOutcome',
   'cancelChargeEur',
 ] satisfies (keyof BilledJob)[];
+const COMPLETION_FIELDS = ['dropoffAt', 'distanceKm', 'gpsKm', 'waitingMin', 'fareEur', 'tollsEur'];
+const ENTRY_FIELDS = [
+  'id',
+  'jobId',
+  'month',
+  'kind',
+  'at',
+  'distanceKm',
+  'waitingMin',
+  'fareEur',
+  'tollsEur',
+  'reason',
+];
+const REVIEW_FIELDS = ['entryId', 'state', 'reason', 'fareEur', 'tollsEur'];
 
 const columns = (table: string, fields: string[]) =>
   fields.map((field) => `${table}.${snakeCase(field)} as "${field}"`).join(', ');
@@ -99,24 +113,36 @@ const ofTheJob = (aggregate: string, table: string, fields: string[]) =>
   `(select ${aggregate}(item) from (select ${columns(table, fields)} from ${table} where job_id = jobs.id) as item)`;
 
 // One statement, so that a month closing meanwhile is seen either wholly or not at all.
-const SELECT_LEDGERS = `select ${columns('jobs', JOB_FIELDS)},
-  ${ofTheJob('row_to_json', 'completions', ['dropoffAt', 'distanceKm', 'gpsKm', 'waitingMin', 'fareEur', 'tollsEur'])} as completion,
-  ${ofTheJob('json_agg', 'statement_entries', ['id', 'jobId', 'month', 'kind', 'at', 'distanceKm', 'waitingMin', 'fareEur', 'tollsEur', 'reason'])} as stored,
-  ${ofTheJob('json_agg', 'statement_reviews', ['entryId', 'state', 'reason', 'fareEur', 'tollsEur'])} as reviews,
-  (select closed_through from closed_months where provider_org_id = jobs.provider_org_id) as "closedThrough"
-  from unnest($1::uuid[]) as wanted (id), lateral (select * from jobs where id = wanted.id offset 0) as jobs`;
+// One JSON value, since the embedded database's driver is slow at rows of many columns.
+const SELECT_LEDGERS = `select json_agg(ledger) as ledgers from (
+  select ${columns('jobs', JOB_FIELDS)},
+    ${ofTheJob('row_to_json', 'completions', COMPLETION_FIELDS)} as completion,
+    ${ofTheJob('json_agg', 'statement_entries', ENTRY_FIELDS)} as stored,
+    ${ofTheJob('json_agg', 'statement_reviews', REVIEW_FIELDS)} as reviews,
+    closed_months.closed_through as "closedThrough"
+  from unnest($1::uuid[]) as wanted (id)
+    cross join lateral (select * from jobs where id = wanted.id offset 0) as jobs
+    left join closed_months using (provider_org_id)
+) as ledger`;
 
 type Row = BilledJob &
   Pick<Ledger, 'closedThrough'> & { [List in 'stored' | 'reviews']: Ledger[List] | null };
 
-export async function loadLedgers(executor: Executor, jobIds: string[]): Promise<Ledger[]> {
-  const rows = await executor.prepared<Row>(SELECT_LEDGERS, [jobIds]);
-  return rows.map((job) => {
-    // Times inside JSON come in PostgreSQL's own spelling.
-    if (job.completion) job.completion.dropoffAt = toInstant(job.completion.dropoffAt);
-    const stored = job.stored?.map((entry) => ({ ...entry, at: toInstant(entry.at) })) ?? [];
-    return { job, closedThrough: job.closedThrough, stored, reviews: job.reviews ?? [] };
-  });
+function ledgerOf(job: Row): Ledger {
+  // Times inside JSON come in PostgreSQL's own spelling.
+  job.statusAt = toInstant(job.statusAt);
+  job.boardedAt &&= toInstant(job.boardedAt);
+  if (job.completion) job.completion.dropoffAt = toInstant(job.completion.dropoffAt);
+  for (const entry of job.stored ?? []) entry.at = toInstant(entry.at);
+  return { job, closedThrough: job.closedThrough, stored: job.stored ?? [], reviews: job.reviews ?? [] };
+}
+
+export async function loadLedgers({ sql }: Executor, jobIds: string[]): Promise<Ledger[]> {
+  // Planned afresh: closing a first month fills a table that a kept plan would go on scanning whole.
+  const { rows } = await sql.executeQuery<{ ledgers: Row[] | null }>(
+    CompiledQuery.raw(SELECT_LEDGERS, [jobIds]),
+  );
+  return rows[0]?.ledgers?.map(ledgerOf) ?? [];
 }
 
 /** The last closed month of each provider that the caller deals with, itself included. */

@@ -1,8 +1,8 @@
-import { createRequire } from 'node:module';
 import { setImmediate } from 'node:timers/promises';
 import type { Language } from '@taxi/domain/common/fields';
 import { CHEQUER, INK } from '@taxi/domain/route-sheet/look';
 import PDFDocument from 'pdfkit';
+import { openFont } from './fonts';
 
 export type Pdf = PDFKit.PDFDocument;
 
@@ -11,15 +11,13 @@ export const PAGE = { left: 42, right: 553, width: 511, top: 37, bottom: 790 } a
 const PAGE_HEIGHT = 841.89;
 const MARK_SIZE = 37;
 
-// pdfkit's own fonts have no Ł and no Cyrillic.
-const fontFile = (weight: string) =>
-  createRequire(import.meta.url).resolve(`source-sans/TTF/SourceSans3-${weight}.ttf`);
-
 export interface TextStyle {
   size: number;
   bold?: boolean;
   muted?: boolean;
   align?: 'right';
+  /** Otherwise line breaks count as spaces, as they do in HTML. */
+  keepsLines?: boolean;
 }
 
 export interface Box {
@@ -28,8 +26,11 @@ export interface Box {
   width: number;
 }
 
-/** Fonts draw a box for any control character but the line break. */
-const printable = (text: string) => text.replace(/\r\n?/g, '\n').replace(/(?!\n)\p{Cc}/gu, ' ');
+/** Fonts draw a box for a control character. */
+export const oneLine = (text: string) => text.replace(/\p{Cc}+/gu, ' ');
+
+const printable = (text: string, { keepsLines }: TextStyle) =>
+  (keepsLines ? text.split(/\r?\n/).map(oneLine).join('\n') : oneLine(text)) || ' ';
 
 const styled = (pdf: Pdf, { size, bold }: TextStyle) => pdf.font(bold ? 'bold' : 'regular').fontSize(size);
 
@@ -37,13 +38,13 @@ const styled = (pdf: Pdf, { size, bold }: TextStyle) => pdf.font(bold ? 'bold' :
 const layout = (width: number, { size, align }: TextStyle) => ({ width, align, lineGap: -0.22 * size });
 
 export const heightOf = (pdf: Pdf, text: string, width: number, style: TextStyle): number =>
-  styled(pdf, style).heightOfString(printable(text) || ' ', layout(width, style));
+  styled(pdf, style).heightOfString(printable(text, style), layout(width, style));
 
 /** Wraps the text, on to further pages if need be, and answers where it ends. */
 export function write(pdf: Pdf, text: string, { x, y, width }: Box, style: TextStyle): number {
   styled(pdf, style)
     .fillColor(style.muted ? INK.muted : INK.text)
-    .text(printable(text) || ' ', x, y, layout(width, style));
+    .text(printable(text, style), x, y, layout(width, style));
   return pdf.y;
 }
 
@@ -83,9 +84,12 @@ export function letterhead(pdf: Pdf, { title, subtitle, label, value }: Letterhe
   const right = { x: PAGE.right - 215, width: 215 };
   write(pdf, title, { ...left, y: PAGE.top - 6 }, { size: 22, bold: true });
   write(pdf, label, { ...right, y: PAGE.top + 2 }, { size: 8, muted: true, align: 'right' });
-  return Math.max(
-    write(pdf, subtitle, { ...left, y: PAGE.top + 22 }, { size: 11 }),
-    write(pdf, value, { ...right, y: PAGE.top + 12 }, { size: 17, bold: true, align: 'right' }),
+  return (
+    6 +
+    Math.max(
+      write(pdf, subtitle, { ...left, y: PAGE.top + 22 }, { size: 11 }),
+      write(pdf, value, { ...right, y: PAGE.top + 12 }, { size: 17, bold: true, align: 'right' }),
+    )
   );
 }
 
@@ -112,7 +116,9 @@ export async function* pdfBytes(
     displayTitle: true,
     info: { Title: title },
   });
-  pdf.registerFont('regular', fontFile('Regular')).registerFont('bold', fontFile('Bold'));
+  // pdfkit takes a fontkit font here, though its types do not say so.
+  for (const weight of ['regular', 'bold'] as const)
+    pdf.registerFont(weight, openFont(weight) as unknown as Buffer);
 
   for await (const _piece of draw(pdf)) {
     let finished: Buffer | string | null;

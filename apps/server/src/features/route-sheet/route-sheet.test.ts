@@ -83,3 +83,8 @@ test("a dispatcher gets the sheets of one day on the provider's clock, in order"
   expect((await sheets('2027-01-25')).status).toBe(404);
   expect((await sheets('2027-01-20', 'pdf', world.driver)).status).toBe(403);
 });
+
+test('runs of line breaks make no blank page', async () => {
+  const gap = (lines: number) => `a${'\n'.repeat(lines)}b`;
+  expect(await pagesOf(await ride(world, {}, { notes: gap(3000), pickupAddress: gap(400) }))).toHaveLength(1);
+});

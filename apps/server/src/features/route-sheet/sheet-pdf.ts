@@ -109,7 +109,10 @@ function drawSheet(pdf: Pdf, sheet: RouteSheet): void {
   }
   y = drawClosing(pdf, sheet, y);
   for (const { title, text } of sheet.notes) {
-    y = write(pdf, text, fullWidth(sectionHeading(pdf, title, y) + 3), { size: sheet.noteSize });
+    y = write(pdf, text, fullWidth(sectionHeading(pdf, title, y) + 3), {
+      size: sheet.noteSize,
+      keepsLines: true,
+    });
   }
 }
 

@@ -7,6 +7,7 @@ import {
   fullWidth,
   heightOf,
   letterhead,
+  oneLine,
   PAGE,
   type Pdf,
   pdfBytes,
@@ -28,6 +29,7 @@ type Sums = Omit<StatementTotals, 'jobs'>;
 
 const cellStyle = (index: number, bold: boolean) => ({
   size: 8,
+  keepsLines: true,
   bold,
   align: index < TEXT_COLUMNS ? undefined : ('right' as const),
 });
@@ -109,11 +111,11 @@ function pagesOf(pdf: Pdf, { month }: Statement, language: Language) {
       isReviewed && line.review && words.reviews[line.review],
       remarksOf(line, month, words),
     ];
-    const route = `${line.pickupAddress} → ${line.destAddress}\n${notes.filter(Boolean).join(' · ')}`;
+    const route = [`${line.pickupAddress} → ${line.destAddress}`, notes.filter(Boolean).join(' · ')];
     return [
       `${printDay(line.date)}\n${line.time}`,
-      line.caseRef || line.customerName,
-      route.trim().replace(/\s{2,}/g, ' '),
+      oneLine(line.caseRef || line.customerName),
+      route.map(oneLine).join('\n').trim(),
       line.distanceKm === null ? '' : number(line.distanceKm),
       ...sumCells(line),
     ];
