@@ -86,7 +86,10 @@ describe('erasing a client', () => {
       body: { version, signedBy: 'Zenobia Quirós', fareEur: 60, reason: 'Sra. Quiros asked' },
     });
     await driver.call(jobsApi.lateReport, { params, body: { completion: typed } });
-    await operator.call(statementsApi.dispute, { params, body: { reason: 'Zenobia says it was shorter' } });
+    await operator.call(statementsApi.dispute, {
+      params: { id: `${boarded.id}.c0` },
+      body: { reason: 'Zenobia says it was shorter' },
+    });
     await advance(
       operator,
       await jobIn(world, 'received', { ...client, clientPhone: '655987654' }),

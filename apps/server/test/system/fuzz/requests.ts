@@ -60,6 +60,9 @@ const escape = (value: unknown) =>
     (typeof value === 'string' ? value : (toJson(value) ?? '')).replace(/\p{Cs}/gu, '\ufffd'),
   ).replaceAll('%EF%BF%BD', '%ED%A0%80');
 
+/** Past 16 kB of headers Node itself hangs up, which the test of limits covers. */
+const MAX_URL_LENGTH = 15_000;
+
 const BAD_HEADERS = {
   'content-type': ['text/plain', 'application/json; charset=utf-16', 'multipart/form-data', ';;', ''],
   'idempotency-key': ['', 'always-the-same', 'k'.repeat(3000), '\xff\xfe', "'\\"],
@@ -102,7 +105,10 @@ export function badRequest(route: Route, token: string, known: Known, dice: Dice
     .flatMap(([name, value]) => [value].flat().map((item) => `${name}=${escape(item)}`));
   return {
     method: route.method,
-    path: `${route.path.replace(/{(\w+)}/g, (_, name) => escape(input.path?.[name]))}?${query.join('&')}`,
+    path: `${route.path.replace(/{(\w+)}/g, (_, name) => escape(input.path?.[name]))}?${query.join('&')}`.slice(
+      0,
+      MAX_URL_LENGTH,
+    ),
     headers,
     body:
       flaw === 'bytes'
@@ -120,7 +126,7 @@ export function sendRaw(url: string, { method, path, headers, body }: RawRequest
     httpRequest(url, { agent, method, path, headers: { ...headers, ...length } }, (response) => {
       text(response).then((text) => resolve({ status: response.statusCode!, text }), reject);
     })
-      .on('error', reject)
+      .on('error', (cause) => reject(new Error(`No answer to ${method} ${path.slice(0, 200)}`, { cause })))
       .end(body);
   });
 }

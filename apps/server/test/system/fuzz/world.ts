@@ -66,7 +66,9 @@ export async function createWorld(url: string, mailbox: Mailbox, dice: Dice) {
     (field) => {
       const today = new Date().toISOString().slice(0, 10);
       const values: Record<string, unknown> = {
-        id: idsByFirstSegment[firstSegment(route)] ?? job?.id,
+        id: route.path.startsWith('/statements')
+          ? `${job?.id}.c0`
+          : (idsByFirstSegment[firstSegment(route)] ?? job?.id),
         jobId: job?.id,
         deliveryId: job?.id,
         version: job?.version,
