@@ -2,7 +2,6 @@
 const DEVICE_LIBRARIES = {
   '@gorhom/bottom-sheet': 'bottom-sheet',
   '@react-native-community/netinfo': 'network',
-  'expo-audio': 'audio',
   'expo-crypto': 'crypto',
   'expo-location': 'gps',
   'expo-notifications': 'notifications',
@@ -21,9 +20,8 @@ function project(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
     resolver: 'react-native-reanimated/jest/resolver',
-    transform: { '\\.woff2$': 'jest-expo/src/preset/assetFileTransformer.js' },
     transformIgnorePatterns: [
-      expoPackages.replace('(?!(', '(?!(@shopify/flash-list|sonner-native|'),
+      expoPackages.replace('(?!(', '(?!(@shopify/flash-list|nanoid|sonner-native|'),
       ...neverTransformed,
     ],
     moduleNameMapper: {

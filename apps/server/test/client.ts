@@ -45,7 +45,8 @@ export function createClient(url: string, token?: string) {
     const response = await send(endpoint, input);
     const answer: unknown = response.status === 204 ? undefined : await response.json();
     if (!response.ok) throw new Refused(answer as Problem);
-    deepStrictEqual(answer, endpoint.response.parse(answer));
+    // The clone evens out prototypes: under Jest, a schema comes from another realm than the answer.
+    deepStrictEqual(answer, structuredClone(endpoint.response.parse(answer)));
     return answer as ResponseOf<E>;
   }
 

@@ -1,1 +1,1 @@
-export { randomUUID } from 'node:crypto';
+export { randomBytes as getRandomBytes } from 'node:crypto';

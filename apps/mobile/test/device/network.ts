@@ -1,18 +1,13 @@
-import type { WebSocket as HostSocket } from 'ws';
-
-declare const hostNetwork: { fetch: typeof fetch; WebSocket: typeof HostSocket };
-
-/** For other people's requests, which the phone's airplane mode does not stop. */
-export const hostFetch = hostNetwork.fetch;
+import { realFetch, RealSocket } from '../outside';
 
 const listeners = new Set<(state: { isConnected: boolean }) => void>();
-const sockets = new Set<HostSocket>();
+const sockets = new Set<PhoneSocket>();
 let isConnected = true;
 
 export const phoneFetch: typeof fetch = (input, init) =>
-  isConnected ? hostFetch(input, init) : Promise.reject(new TypeError('Network request failed'));
+  isConnected ? realFetch(input, init) : Promise.reject(new TypeError('Network request failed'));
 
-export class PhoneSocket extends hostNetwork.WebSocket {
+export class PhoneSocket extends RealSocket {
   constructor(url: string) {
     super(url);
     // React Native's socket needs no error listener; this one throws without.

@@ -1,6 +1,7 @@
 import type { Job } from '@taxi/domain/jobs/model';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { BesideJobMap } from '@/features/driver/BesideJobMap';
 import { Column, Screen } from '@/ui';
 
 export const leaveCompletion = (jobId: string) =>
@@ -10,8 +11,10 @@ export function CompletionFrame(props: { job: Job; title: string; footer: ReactN
   const { job, title, footer, children } = props;
   const subtitle = [job.clientName, job.caseRef].filter(Boolean).join(' · ');
   return (
-    <Screen title={title} subtitle={subtitle} back={`/jobs/${job.id}`} footer={footer}>
-      <Column gap="lg">{children}</Column>
-    </Screen>
+    <BesideJobMap jobId={job.id}>
+      <Screen title={title} subtitle={subtitle} back={`/jobs/${job.id}`} footer={footer}>
+        <Column gap="lg">{children}</Column>
+      </Screen>
+    </BesideJobMap>
   );
 }

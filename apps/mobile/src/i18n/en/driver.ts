@@ -9,8 +9,8 @@ export const driver = {
   stepOnBehalf: 'Mark for the driver: {{status}}',
   completeOnBehalf: 'Complete for the driver',
   pending: 'Not sent yet',
+  jobCount: '{{count}} jobs to do',
   details: 'Details',
-  changeVehicle: 'Change vehicle',
   promised: 'Promised for {{time}}',
   waiting: 'Waiting {{duration}}',
   pickUpAt: 'Pick up at',
@@ -18,7 +18,6 @@ export const driver = {
   then: 'Then to',
   notes: 'Notes',
   cancelRequested: 'The company asks to cancel this job. Your dispatcher will confirm.',
-  need: { child_seat: 'Child seat', wheelchair: 'Wheelchair', pet: 'Pet', luggage: 'Luggage' },
   empty: {
     title: 'No jobs right now',
     onDuty: 'You are on duty. A new job will ring and show here.',

@@ -12,8 +12,8 @@ export const driver: Translation<typeof english> = {
   stepOnBehalf: 'Marcar por el conductor: {{status}}',
   completeOnBehalf: 'Finalizar por el conductor',
   pending: 'Aún sin enviar',
+  jobCount: '{{count}} servicios pendientes',
   details: 'Detalles',
-  changeVehicle: 'Cambiar vehículo',
   promised: 'Llegada prometida: {{time}}',
   waiting: '{{duration}} de espera',
   pickUpAt: 'Recoger en',
@@ -21,7 +21,6 @@ export const driver: Translation<typeof english> = {
   then: 'Después, a',
   notes: 'Notas',
   cancelRequested: 'La compañía pide cancelar este servicio. Tu coordinador lo confirmará.',
-  need: { child_seat: 'Silla infantil', wheelchair: 'Silla de ruedas', pet: 'Mascota', luggage: 'Equipaje' },
   empty: {
     title: 'Ahora no tienes servicios',
     onDuty: 'Estás de servicio. Cuando te asignen uno, sonará y lo verás aquí.',

@@ -3,9 +3,11 @@ import type { Job } from '@taxi/domain/jobs/model';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
+import { CommandButton } from '@/features/job/CommandButton';
+import { CapBadges, NeedBadges } from '@/features/job/JobMarks';
 import { useFormat } from '@/i18n/use-format';
 import { correctedTime, useHasPending, useIsQueueStalled } from '@/sync';
-import { Badge, Banner, Button, Column, Fact, makeStyles, Plate, Row, StatusChip, Text, useNow } from '@/ui';
+import { Badge, Banner, Column, Fact, makeStyles, Plate, Row, StatusChip, Text, useNow } from '@/ui';
 import { ContactButtons } from '../ContactButtons';
 import { NoShowButton } from '../NoShowButton';
 import { ScheduledTime } from './ScheduledTime';
@@ -43,19 +45,16 @@ export function JobInHand({ job }: { job: Job }) {
           {job.clientName}
         </Text>
         <Badge label={t('common:passengers', { count: job.passengers })} />
-        {job.needs.map((need) => (
-          <Badge key={need} tone="warning" label={t(`need.${need}`)} />
-        ))}
+        <NeedBadges needs={job.needs} />
+        <CapBadges job={job} />
       </Row>
       <ContactButtons job={job} />
       {!!job.notes && <Fact label={t('notes')}>{job.notes}</Fact>}
       <NoShowButton job={job} />
 
-      <Row wrap>
+      <Row wrap justify="space-between">
         {job.vehiclePlate && <Plate plate={job.vehiclePlate} />}
-        <Row wrap justify="flex-end" style={styles.more}>
-          <Button variant="ghost" label={t('details')} href={`/jobs/${job.id}`} />
-        </Row>
+        <CommandButton command="changeVehicle" job={job} variant="ghost" />
       </Row>
     </Column>
   );
@@ -87,5 +86,4 @@ const useStyles = makeStyles(({ colors, space }) => ({
   job: { paddingBottom: space.sm, borderBottomWidth: 1, borderColor: colors.rule },
   badges: { flexShrink: 1 },
   client: { flexShrink: 1, marginRight: space.xs },
-  more: { flexGrow: 1, flexShrink: 1 },
 }));

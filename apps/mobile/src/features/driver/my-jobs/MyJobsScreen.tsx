@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { NotificationWarning } from '@/features/alerts';
 import { useFormat } from '@/i18n/use-format';
 import { useMember } from '@/sync';
-import { Column, EmptyState, QueryView, Screen, Text } from '@/ui';
+import { Button, Column, EmptyState, QueryView, Screen, Text } from '@/ui';
+import { BesideJobMap } from '../BesideJobMap';
 import { DutySwitch } from '../DutySwitch';
 import { LocationBanner } from '../LocationBanner';
 import { NextStepButton } from '../NextStepButton';
@@ -30,37 +31,44 @@ export function MyJobsScreen() {
   useReportSeen(jobs);
 
   return (
-    <Screen title={t('title')} footer={inHand && <NextStep job={inHand} isOneOfSeveral={jobs.length > 1} />}>
-      <Column gap="md">
-        {(!inHand || !onDuty) && <DutySwitch />}
-        {inRide && <LocationBanner />}
-        <QueryView query={query}>
-          {() =>
-            inHand ? (
-              jobs.map((job) =>
-                job === inHand ? (
-                  <JobInHand key={job.id} job={job} />
-                ) : (
-                  <WaitingJob key={job.id} job={job} onPress={() => choose(job.id)} />
-                ),
+    <BesideJobMap jobId={inHand?.id}>
+      <Screen
+        title={t('title')}
+        subtitle={jobs.length > 1 ? t('jobCount', { count: jobs.length }) : undefined}
+        actions={inHand && <Button label={t('details')} href={`/jobs/${inHand.id}`} />}
+        footer={inHand && <NextStep job={inHand} isOneOfSeveral={jobs.length > 1} />}
+      >
+        <Column gap="md">
+          {(!inHand || !onDuty) && <DutySwitch />}
+          {inRide && <LocationBanner />}
+          <QueryView query={query}>
+            {() =>
+              inHand ? (
+                jobs.map((job) =>
+                  job === inHand ? (
+                    <JobInHand key={job.id} job={job} />
+                  ) : (
+                    <WaitingJob key={job.id} job={job} onPress={() => choose(job.id)} />
+                  ),
+                )
+              ) : (
+                <EmptyState
+                  icon={CarTaxiFront}
+                  title={t('empty.title')}
+                  message={t(onDuty ? 'empty.onDuty' : 'empty.offDuty')}
+                  action={onDuty && <SendPositionButton />}
+                />
               )
-            ) : (
-              <EmptyState
-                icon={CarTaxiFront}
-                title={t('empty.title')}
-                message={t(onDuty ? 'empty.onDuty' : 'empty.offDuty')}
-                action={onDuty && <SendPositionButton />}
-              />
-            )
-          }
-        </QueryView>
-        {inHand && onDuty && !inRide && <DutySwitch />}
-        {onDuty && !inRide && <LocationBanner />}
-        {onDuty && !inRide && <NotificationWarning />}
-      </Column>
-      <Bookings />
-      <RecentlyCompleted />
-    </Screen>
+            }
+          </QueryView>
+          {inHand && onDuty && !inRide && <DutySwitch />}
+          {onDuty && !inRide && <LocationBanner />}
+          {onDuty && !inRide && <NotificationWarning />}
+        </Column>
+        <Bookings />
+        <RecentlyCompleted />
+      </Screen>
+    </BesideJobMap>
   );
 }
 

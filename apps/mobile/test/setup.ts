@@ -1,0 +1,37 @@
+import { afterEach, beforeEach, jest } from '@jest/globals';
+import '@shopify/flash-list/jestSetup';
+import { cleanup, configure } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup';
+import { AppState, Dimensions } from 'react-native';
+import { resetGps } from './device/gps';
+import { phoneFetch, PhoneSocket, setAirplaneMode } from './device/network';
+import { printDialogs } from './device/printer';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
+);
+
+// Node has these and Hermes does not, so code that leans on one must fail here too.
+for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter']) {
+  Reflect.deleteProperty(Intl, name);
+}
+
+Object.assign(globalThis, { fetch: phoneFetch, WebSocket: PhoneSocket });
+Object.assign(AppState, { currentState: 'active' });
+const size = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: size, screen: size });
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(() => {
+  // The server's answers and messages arrive when they please, not inside `act`.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
+afterEach(async () => {
+  setAirplaneMode(false);
+  await jest.requireActual<typeof import('@/sync')>('@/sync').signOut();
+  await cleanup();
+  resetGps();
+  printDialogs.length = 0;
+});

@@ -1,0 +1,139 @@
+import type { Page } from '@playwright/test';
+import { jobsApi } from '@taxi/domain/api/jobs';
+import { locationApi } from '@taxi/domain/api/location';
+import { addMs, DAY, wallClock } from '@taxi/domain/common/time';
+import { DriverStep } from '@taxi/domain/jobs/status';
+import { expect, PHONE, test } from './support';
+import { readJob, reaches } from './support/job-on-server';
+import { button } from './support/jobs';
+import { driveTo, northOfPickup, PICKUP, WITH_GPS } from './support/taxi';
+
+const tap = (page: Page, name: string) => button(page, name).click();
+
+test('Check 6, status flow: three taps put three timed steps on the timeline', async ({ open, team }) => {
+  const job = await team.job('assigned');
+  const page = await open(team.driver, '/', PHONE);
+  for (const step of ['Go to pickup', 'Arrived at pickup', 'Passenger on board']) await tap(page, step);
+  const { events } = await reaches(team, job, 'passenger_on_board');
+  const steps = events.filter(({ toValue }) => DriverStep.safeParse(toValue).success);
+  expect(steps.map(({ toValue }) => toValue)).toEqual(DriverStep.options);
+  expect(events.map(({ type }) => type)).toContain('seen');
+
+  await page.getByRole('link', { name: 'Details' }).click();
+  await expect(page.getByRole('list', { name: 'Timeline' }).getByRole('listitem')).toContainText(
+    ['En route', 'On site', 'Passenger on board'].map(
+      (label, index) => wallClock(steps[index]!.at, 'Europe/Madrid').time + label,
+    ),
+  );
+});
+
+test('Check 11, location permission denied: the banner appears and steps succeed', async ({ open, team }) => {
+  const job = await team.job('assigned');
+  const page = await open(team.driver, '/', { ...PHONE, permissions: [] });
+  await tap(page, 'Go to pickup');
+  await expect(page.getByText('The dispatcher cannot see you')).toBeInViewport();
+  await tap(page, 'Arrived at pickup');
+  const { events } = await reaches(team, job, 'on_site');
+  expect(events.at(-1)).toMatchObject({ toValue: 'on_site', lat: null, lng: null });
+});
+
+test('with a GPS that never answers, a double tap is one step, sent with no coordinates', async ({
+  open,
+  team,
+}) => {
+  const job = await team.job('assigned');
+  const page = await open(team.driver, '/', {
+    ...PHONE,
+    permissions: ['geolocation'],
+    async prepare(page) {
+      await page.clock.install();
+      await page.addInitScript(() => {
+        navigator.geolocation.getCurrentPosition = () => {};
+        navigator.geolocation.watchPosition = () => 1;
+      });
+    },
+  });
+  const step = button(page, 'Go to pickup');
+  await expect(step).toBeEnabled();
+  // With time stopped, no timeout can be what lets the tap through.
+  await page.clock.pauseAt(Date.now() + 5000);
+  await step.dblclick({ delay: 50 });
+
+  const { events } = await reaches(team, job, 'en_route');
+  expect(events.findLast(({ type }) => type === 'status')).toMatchObject({
+    toValue: 'en_route',
+    lat: null,
+    lng: null,
+  });
+  await page.clock.resume();
+  await expect(page.getByRole('button', { name: 'Arrived at pickup' })).toBeEnabled();
+  expect((await readJob(team, job)).status).toBe('en_route');
+});
+
+test('the position is sent during a ride only, unless the driver chooses otherwise', async ({
+  open,
+  team,
+}) => {
+  const lastPosition = async () => (await team.dispatcher.api(locationApi.drivers)).items[0]!.position;
+  const job = await team.job('assigned');
+  const page = await open(team.driver, '/', { ...PHONE, ...WITH_GPS });
+  await expect(page.getByRole('button', { name: 'Go to pickup' })).toBeVisible();
+  await driveTo(page, PICKUP, 31);
+  expect(await lastPosition()).toBeNull();
+
+  await tap(page, 'Go to pickup');
+  expect((await reaches(team, job, 'en_route')).events.at(-1)).toMatchObject(PICKUP);
+  await driveTo(page, northOfPickup(100), 5);
+  await driveTo(page, northOfPickup(100), 31);
+  await expect.poll(lastPosition).toMatchObject({ ...northOfPickup(100), jobId: job.id });
+
+  const { version } = await readJob(team, job);
+  await team.dispatcher.api(jobsApi.advance, {
+    params: { id: job.id },
+    body: { toStatus: 'cancelled', reason: 'Car repaired', version },
+  });
+  await expect(page.getByText('No jobs right now')).toBeVisible();
+  const pings: unknown[] = [];
+  page.on('request', (request) => request.url().endsWith('/pings') && pings.push(request.postDataJSON()));
+  await driveTo(page, northOfPickup(900), 31);
+  await tap(page, 'Send my position once');
+  await expect.poll(lastPosition).toMatchObject({ ...northOfPickup(900), jobId: null });
+  expect(pings).toHaveLength(1);
+});
+
+test('a driver sees needs and pencilled bookings, navigates, and reports a no-show', async ({
+  open,
+  team,
+}) => {
+  const job = await team.job('on_site', { needs: ['child_seat'] });
+  const booking = await team.job('accepted', { scheduledAt: addMs(job.createdAt, 3 * DAY) });
+  const page = await open(team.driver, '/', {
+    ...PHONE,
+    prepare: (page) =>
+      page.addInitScript(() => (window.open = (url) => ((document.body.dataset.opened = String(url)), null))),
+  });
+  await expect(page.getByText('Child seat')).toBeVisible();
+  await team.dispatcher.api(jobsApi.pencil, {
+    params: { id: booking.id },
+    body: { driverId: team.driver.id, version: booking.version },
+  });
+  await expect(page.getByText('Pencilled in for you')).toBeVisible();
+
+  await tap(page, 'Navigate');
+  await tap(page, 'Waze');
+  await expect(page.locator('body')).toHaveAttribute(
+    'data-opened',
+    /waze\.com\/ul\?ll=40\.417900%2C-3\.699500/,
+  );
+
+  await tap(page, 'Nobody here');
+  await tap(page, 'No answer on the phone');
+  await tap(page, 'Report no-show');
+  await expect(page.getByText('No-show reported at')).toBeVisible();
+  await expect
+    .poll(async () => (await readJob(team, job)).events.at(-1))
+    .toMatchObject({ type: 'no_show', reason: 'No answer on the phone' });
+
+  await page.goto('/app/settings');
+  await expect(page.getByRole('switch', { name: 'On duty' })).toBeDisabled();
+});
