@@ -18,6 +18,11 @@ export class Refused extends Error {
   }
 }
 
+export function readAnswer(response: Response): Promise<unknown> | undefined {
+  if (response.status === 204) return undefined;
+  return response.headers.get('content-type')?.includes('json') ? response.json() : response.text();
+}
+
 export type Client = ReturnType<typeof createClient>;
 
 /** Calls the API over HTTP, and checks every answer against its schema, stray fields included. */
@@ -43,7 +48,7 @@ export function createClient(url: string, token?: string) {
   /** The answer; a refusal is thrown. */
   async function call<E extends Endpoint>(endpoint: E, input?: Input<E>): Promise<ResponseOf<E>> {
     const response = await send(endpoint, input);
-    const answer: unknown = response.status === 204 ? undefined : await response.json();
+    const answer: unknown = await readAnswer(response);
     if (!response.ok) throw new Refused(answer as Problem);
     // The clone evens out prototypes: under Jest, a schema comes from another realm than the answer.
     deepStrictEqual(answer, structuredClone(endpoint.response.parse(answer)));

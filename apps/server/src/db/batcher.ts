@@ -15,7 +15,9 @@ interface Waiter<Item, Result> {
  * callers share a round trip and a disk flush, and a lone caller waits for nobody.
  * `run` must be all or nothing; its one result goes to every caller in the batch.
  */
-export function createBatcher<Item, Result>(run: (items: Item[]) => Promise<Result>): (item: Item) => Promise<Result> {
+export function createBatcher<Item, Result>(
+  run: (items: Item[]) => Promise<Result>,
+): (item: Item) => Promise<Result> {
   const waiting: Waiter<Item, Result>[] = [];
   let isRunning = false;
 
@@ -49,4 +51,10 @@ export function createBatcher<Item, Result>(run: (items: Item[]) => Promise<Resu
       if (!isRunning) schedule();
       isRunning = true;
     });
+}
+
+/** Finds one thing by its key, sharing the query with whoever else is looking. */
+export function createLookup<Value>(findAll: (keys: string[]) => Promise<Map<string, Value>>) {
+  const find = createBatcher(findAll);
+  return async (key: string): Promise<Value | undefined> => (await find(key)).get(key);
 }

@@ -1,8 +1,11 @@
+import { sql } from 'kysely';
+
 const snakeCases = new Map<string, string>();
 
 export function snakeCase(name: string): string {
   let snake = snakeCases.get(name);
-  if (!snake) snakeCases.set(name, (snake = name.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`)));
+  if (!snake)
+    snakeCases.set(name, (snake = name.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`)));
   return snake;
 }
 
@@ -15,3 +18,6 @@ export function asColumns(fields: object, { keepNulls }: { keepNulls: boolean })
   }
   return row;
 }
+
+/** For `column = anyOf(values)`: one parameter however long the list, and it may be empty. */
+export const anyOf = <Value>(values: readonly Value[]) => sql<Value>`any(${values})`;

@@ -17,13 +17,17 @@ export interface Transaction extends Executor {
 
 export interface Database extends Executor {
   driver: Driver;
+  /** `work` runs again if it loses a deadlock, so anything but queries belongs in `afterCommit`. */
   transaction<T>(work: (tx: Transaction) => Promise<T>, mode?: string): Promise<T>;
 }
 
 const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
 const statementNames = new Map<string, string>();
 
-function executorOn(connect: Driver['connect'], run: <T>(work: (connection: Connection) => Promise<T>) => Promise<T>): Executor {
+function executorOn(
+  connect: Driver['connect'],
+  run: <T>(work: (connection: Connection) => Promise<T>) => Promise<T>,
+): Executor {
   // Kysely's pool type also covers cursors, which nothing here uses.
   const pool = { connect, end: () => Promise.resolve() } as unknown as PostgresPool;
   return {
@@ -37,33 +41,44 @@ function executorOn(connect: Driver['connect'], run: <T>(work: (connection: Conn
   };
 }
 
-export function createDatabase(driver: Driver): Database {
-  return {
-    driver,
-    ...executorOn(
-      () => driver.connect(),
-      (work) => withConnection(driver, work),
-    ),
+const DEADLOCK = '40P01';
+const MAX_ATTEMPTS = 4;
 
-    async transaction(work, mode) {
-      const followUps: (() => unknown)[] = [];
-      const result = await withTransaction(
-        driver,
-        (connection) => {
-          const held: Connection = { query: connection.query, release: () => undefined };
-          const executor = executorOn(
-            () => Promise.resolve(held),
-            (statement) => statement(held),
-          );
-          return work({ ...executor, afterCommit: (followUp) => followUps.push(followUp) });
-        },
-        mode,
-      );
-      await Promise.all(followUps.map((followUp) => Promise.resolve(followUp())));
-      return result;
-    },
+async function transact<T>(
+  driver: Driver,
+  work: (tx: Transaction) => Promise<T>,
+  mode?: string,
+  attempt = 1,
+): Promise<T> {
+  const followUps: (() => unknown)[] = [];
+  const run = (connection: Connection) => {
+    const held: Connection = { query: connection.query, release: () => undefined };
+    const executor = executorOn(
+      () => Promise.resolve(held),
+      (statement) => statement(held),
+    );
+    return work({ ...executor, afterCommit: (followUp) => followUps.push(followUp) });
   };
+
+  let result: T;
+  try {
+    result = await withTransaction(driver, run, mode);
+  } catch (error) {
+    if ((error as { code?: string }).code !== DEADLOCK || attempt === MAX_ATTEMPTS) throw error;
+    return transact(driver, work, mode, attempt + 1);
+  }
+  await Promise.all(followUps.map((followUp) => Promise.resolve(followUp())));
+  return result;
 }
+
+export const createDatabase = (driver: Driver): Database => ({
+  driver,
+  ...executorOn(
+    () => driver.connect(),
+    (work) => withConnection(driver, work),
+  ),
+  transaction: (work, mode) => transact(driver, work, mode),
+});
 
 /** The name of the unique constraint that an error violates, if that is what it is. */
 export function violatedUnique(error: unknown): string | undefined {

@@ -36,7 +36,6 @@ export const REFUSALS = {
   edit_window_closed: [422, 'Completion data can be edited for 72 hours only.'],
   already_forwarded: [422, 'This request has already gone to another provider.'],
 
-  month_closed: [422, 'That month is closed.'],
   month_in_future: [422, 'That month has not begun yet.'],
   statement_changed: [422, 'The statement has changed since it was read.'],
   credit_too_large: [422, 'An adjustment cannot take more off a job than was charged for it.'],

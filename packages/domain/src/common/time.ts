@@ -41,23 +41,40 @@ function formatterFor(timeZone: string): Intl.DateTimeFormat {
   return formatter;
 }
 
+const QUARTER_HOUR = 15 * MINUTE;
+const MAX_KEPT_OFFSETS = 20_000;
+const offsets = new Map<string, number>();
+
+/** Intl is slow, and clocks change only on a quarter of an hour, so it is asked once for each. */
+function offsetAt(ms: number, timeZone: string): number {
+  const start = Math.floor(ms / QUARTER_HOUR) * QUARTER_HOUR;
+  const key = `${start} ${timeZone}`;
+  let offset = offsets.get(key);
+  if (offset === undefined) {
+    const parts = formatterFor(timeZone).formatToParts(start);
+    const part = (type: string) => parts.find((candidate) => candidate.type === type)?.value;
+    offset =
+      Date.parse(`${part('year')}-${part('month')}-${part('day')}T${part('hour')}:${part('minute')}Z`) -
+      start;
+    if (offsets.size >= MAX_KEPT_OFFSETS) offsets.clear();
+    offsets.set(key, offset);
+  }
+  return offset;
+}
+
 /** What a clock on the wall shows at that instant in that zone. */
 export function wallClock(at: Instant, timeZone: string): WallClock {
-  const parts = formatterFor(timeZone).formatToParts(new Date(at));
-  const part = (type: string) => parts.find((candidate) => candidate.type === type)?.value;
-  const date = `${part('year')}-${part('month')}-${part('day')}`;
-  return { date, time: `${part('hour')}:${part('minute')}`, weekday: new Date(date).getUTCDay() || 7 };
+  const ms = Date.parse(at);
+  const shown = new Date(ms + offsetAt(ms, timeZone));
+  const text = shown.toISOString();
+  return { date: text.slice(0, 10), time: text.slice(11, 16), weekday: shown.getUTCDay() || 7 };
 }
 
 /** The instant at which that zone's clocks show that date and time. */
 export function fromWallClock(date: string, time: string, timeZone: string): Instant {
   const asUtc = Date.parse(`${date}T${time}:00Z`);
-  const offsetAt = (ms: number) => {
-    const shown = wallClock(toInstant(ms), timeZone);
-    return Date.parse(`${shown.date}T${shown.time}:00Z`) - ms;
-  };
   // The first guess may fall on the other side of a clock change.
-  return toInstant(asUtc - offsetAt(asUtc - offsetAt(asUtc)));
+  return toInstant(asUtc - offsetAt(asUtc - offsetAt(asUtc, timeZone), timeZone));
 }
 
 export function isTimeZone(name: string): boolean {

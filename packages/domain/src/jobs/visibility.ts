@@ -21,7 +21,7 @@ export function canSeeJob(viewer: Viewer, job: Parties): boolean {
   }
 }
 
-export const onceHeld = (memberId: string, job: JobRecord): boolean =>
+export const onceHeld = (memberId: string, job: Pick<JobRecord, 'driverId' | 'formerDriverIds'>): boolean =>
   job.driverId === memberId || job.formerDriverIds.includes(memberId);
 
 /** Providers never learn of each other, and a provider's planning is its own. */

@@ -36,7 +36,6 @@ export const errors = {
     pickup_locked: 'The pickup cannot change once the driver is there.',
     edit_window_closed: 'Completion data can be corrected for 72 hours only.',
     already_forwarded: 'This request has already gone to another provider.',
-    month_closed: 'That month is closed.',
     month_in_future: 'That month has not begun yet.',
     statement_changed: 'The statement has changed since you opened it. Check it again.',
     credit_too_large: 'An adjustment cannot take off more than the job was charged.',

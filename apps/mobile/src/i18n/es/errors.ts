@@ -36,7 +36,6 @@ export const errors: Translation<typeof english> = {
     pickup_locked: 'No se puede cambiar la recogida cuando el conductor ya ha llegado.',
     edit_window_closed: 'Los datos de cierre solo se pueden corregir durante 72 horas.',
     already_forwarded: 'Esta solicitud ya se ha enviado a otro proveedor.',
-    month_closed: 'Ese mes está cerrado.',
     month_in_future: 'Ese mes aún no ha empezado.',
     statement_changed: 'La liquidación ha cambiado desde que la abriste. Revísala de nuevo.',
     credit_too_large: 'Un ajuste no puede descontar más de lo que se cobró por el servicio.',

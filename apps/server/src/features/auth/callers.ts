@@ -1,13 +1,14 @@
 import { DAY, HOUR, type Instant, msBetween } from '@taxi/domain/common/time';
-import type { Actor, Principal } from '@taxi/domain/orgs/access';
+import type { Principal } from '@taxi/domain/orgs/access';
 import type { Member } from '@taxi/domain/orgs/model';
-import type { Database, Executor, Transaction } from '../../db/database';
+import { createLookup } from '../../db/batcher';
+import type { Database, Transaction } from '../../db/database';
 import type { Background } from '../../runtime/background';
 import type { Bus } from '../../runtime/bus';
 import type { Clock } from '../../runtime/clock';
 import { hashSecret } from '../../runtime/secrets';
 import { createSharedCache } from '../../runtime/shared-cache';
-import { selectMembers } from '../orgs/queries';
+import { type Credential, loadActiveMembers, loadCredentials } from './queries';
 
 declare module '../../runtime/bus' {
   interface BusMessages {
@@ -28,40 +29,25 @@ export interface Caller extends Principal {
   tokenHash: string;
 }
 
-type Credential = { id: string; lastUsedAt: Instant | null } & ({ userId: string } | { apiKey: Actor });
-
-async function loadCredential({ sql }: Executor, tokenHash: string): Promise<Credential | undefined> {
-  const session = await sql
-    .selectFrom('sessions')
-    .select(['id', 'userId', 'lastUsedAt'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
-  if (session) return session;
-
-  const key = await sql
-    .selectFrom('apiKeys')
-    .select(['id', 'orgId', 'name', 'lastUsedAt'])
-    .where('tokenHash', '=', tokenHash)
-    .where('revokedAt', 'is', null)
-    .executeTakeFirst();
-  if (!key) return undefined;
-  const { id, orgId, name, lastUsedAt } = key;
-  const apiKey: Actor = { id, orgId, userId: null, role: 'operator', isAdmin: false, drives: false, displayName: name };
-  return { id, lastUsedAt, apiKey };
-}
-
-async function loadMembership(executor: Executor, userId: string): Promise<{ member: Member | null }> {
-  const member = await selectMembers(executor).where('userId', '=', userId).where('active', '=', true).executeTakeFirst();
-  return { member: member ?? null };
-}
-
 export type Callers = ReturnType<typeof createCallers>;
 
 /** Turns a bearer token into who is calling. */
-export function createCallers(dependencies: { db: Database; bus: Bus; clock: Clock; background: Background }) {
+export function createCallers(dependencies: {
+  db: Database;
+  bus: Bus;
+  clock: Clock;
+  background: Background;
+}) {
   const { db, bus, clock, background } = dependencies;
-  const credentials = createSharedCache(dependencies, 'credentials', loadCredential);
-  const memberships = createSharedCache(dependencies, 'memberships', loadMembership);
+  // After a restart a whole fleet signs back in at once, so lookups share their queries.
+  const findCredential = createLookup((tokenHashes) => loadCredentials(db, tokenHashes));
+  const findMember = createLookup((userIds) => loadActiveMembers(db, userIds));
+  const credentials = createSharedCache(dependencies, 'credentials', (_db, tokenHash) =>
+    findCredential(tokenHash),
+  );
+  const memberships = createSharedCache(dependencies, 'memberships', async (_db, userId) => ({
+    member: await findMember(userId),
+  }));
 
   function touch(credential: Credential, now: Instant) {
     credential.lastUsedAt = now;
@@ -84,7 +70,8 @@ export function createCallers(dependencies: { db: Database; bus: Bus; clock: Clo
     if (idleMs > TOUCH_INTERVAL_MS) touch(credential, now);
 
     const credentialId = credential.id;
-    if ('apiKey' in credential) return { id: credentialId, credentialId, tokenHash, userId: null, actor: credential.apiKey };
+    if ('apiKey' in credential)
+      return { id: credentialId, credentialId, tokenHash, userId: null, actor: credential.apiKey };
     const { userId } = credential;
     const membership = memberships.peek(userId) ?? (await memberships.get(userId));
     return { id: userId, credentialId, tokenHash, userId, actor: membership?.member ?? null };
@@ -103,8 +90,11 @@ export function createCallers(dependencies: { db: Database; bus: Bus; clock: Clo
     /** Call it in the transaction that adds or changes a member. */
     async memberChanged(tx: Transaction, before: Member | null, after: Member): Promise<void> {
       await memberships.invalidate(tx, after.userId);
-      if (before?.active && (!after.active || before.role !== after.role)) await bus.announce(tx, 'accessLost', [after.id]);
-      tx.afterCommit(() => bus.publish('changed', { topic: 'members', orgIds: [after.orgId], memberIds: [after.id] }));
+      if (before?.active && (!after.active || before.role !== after.role))
+        await bus.announce(tx, 'accessLost', [after.id]);
+      tx.afterCommit(() =>
+        bus.publish('changed', { topic: 'members', orgIds: [after.orgId], memberIds: [after.id] }),
+      );
     },
   };
 }

@@ -3,13 +3,17 @@ import { Completion, Job, type JobDetail, JobEvent, type JobRecord } from '@taxi
 import type { JobStatus } from '@taxi/domain/jobs/status';
 import { canSeeJob, jobAsSeenBy, sideOf, timelineAsSeenBy } from '@taxi/domain/jobs/visibility';
 import type { Actor } from '@taxi/domain/orgs/access';
-import { snakeCase } from '../../db/columns';
+import { anyOf, snakeCase } from '../../db/columns';
 import type { Executor } from '../../db/database';
 
 /** The fields of a JobRecord that are columns of `jobs`. */
-export const JOB_FIELDS = [...Job.keyof().options.filter((field) => field !== 'completion'), 'formerDriverIds'] as const;
+export const JOB_FIELDS = [
+  ...Job.keyof().options.filter((field) => field !== 'completion'),
+  'formerDriverIds',
+] as const;
 
-const selectList = (fields: readonly string[]) => fields.map((field) => `${snakeCase(field)} as "${field}"`).join(', ');
+export const selectList = (fields: readonly string[]) =>
+  fields.map((field) => `${snakeCase(field)} as "${field}"`).join(', ');
 
 const SELECT_JOBS = `select ${selectList(JOB_FIELDS)} from jobs where id = any($1::uuid[])`;
 const SELECT_COMPLETIONS = `select ${selectList(Completion.keyof().options)} from completions where job_id = any($1::uuid[])`;
@@ -21,7 +25,8 @@ export async function loadJobs(executor: Executor, ids: string[]): Promise<JobRe
   const jobs = await executor.prepared<JobRecord>(SELECT_JOBS, [ids]);
   // Read second, so that a completion is never older than the version it is shown with.
   const completedIds = jobs.filter(({ status }) => status === 'completed').map(({ id }) => id);
-  const completions = completedIds.length > 0 ? await executor.prepared<Completion>(SELECT_COMPLETIONS, [completedIds]) : [];
+  const completions =
+    completedIds.length > 0 ? await executor.prepared<Completion>(SELECT_COMPLETIONS, [completedIds]) : [];
   const completionOf = new Map(completions.map((completion) => [completion.jobId, completion]));
   return jobs.map((job) => ({ ...job, completion: completionOf.get(job.id) ?? null }));
 }
@@ -39,11 +44,14 @@ export function visibleTo(actor: Actor, job: JobRecord | undefined): JobRecord {
 export const loadTimeline = (executor: Executor, job: Pick<Job, 'id' | 'version'>): Promise<JobEvent[]> =>
   executor.prepared<JobEvent>(SELECT_TIMELINE, [job.id, job.version]);
 
-export async function loadSignatures({ sql }: Executor, jobIds: string[]): Promise<Map<string, string | null>> {
+export async function loadSignatures(
+  { sql }: Executor,
+  jobIds: string[],
+): Promise<Map<string, string | null>> {
   const rows = await sql
     .selectFrom('completions')
     .select(['jobId', 'signature'])
-    .where((row) => row('jobId', '=', row.fn.any(row.val(jobIds))))
+    .where('jobId', '=', anyOf(jobIds))
     .execute();
   return new Map(rows.map(({ jobId, signature }) => [jobId, signature]));
 }

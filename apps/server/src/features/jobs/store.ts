@@ -25,7 +25,10 @@ export interface Consequences {
 }
 
 /** What else a change brings about. It runs for every change, so answer from memory when there is nothing to do. */
-export type Effect = (change: JobChange, executor: Executor) => Consequences | undefined | Promise<Consequences | undefined>;
+export type Effect = (
+  change: JobChange,
+  executor: Executor,
+) => Consequences | undefined | Promise<Consequences | undefined>;
 
 /** Rows that the caller wants committed with the change, such as its idempotency receipt. */
 export type RowsFor = (job: JobRecord) => Rows;
@@ -102,11 +105,8 @@ export function createJobStore({ db, bus, tasks }: { db: Database; bus: Bus; tas
     addEffect: (effect: Effect): void => void effects.push(effect),
     commit,
 
-    /** From the database. */
+    /** From the database, never from memory. */
     load,
-
-    /** From memory if it is there, so perhaps a moment old. */
-    recent: (id: string): JobRecord | undefined => (bus.isCurrent ? cache.get(id) : undefined),
 
     /** The jobs, in the order given, each at that version or a later one. */
     async atLeast(wanted: { id: string; version: number }[]): Promise<JobRecord[]> {
@@ -137,7 +137,8 @@ export function createJobStore({ db, bus, tasks }: { db: Database; bus: Bus; tas
     async commitIn(tx: Transaction, changes: JobChange[], rowsFor?: RowsFor): Promise<JobRecord> {
       const last = found(changes.at(-1));
       const writes = [];
-      for (const change of changes) writes.push(await prepare(tx, change, change === last ? rowsFor : undefined));
+      for (const change of changes)
+        writes.push(await prepare(tx, change, change === last ? rowsFor : undefined));
       await writeJobs(tx, writes).catch((error: unknown) => {
         throw isStale(error) ? new Refusal('version_conflict') : error;
       });

@@ -1,11 +1,11 @@
 import { locationApi } from '@taxi/domain/api/location';
-import type { JobRecord } from '@taxi/domain/jobs/model';
-import { canSeeDriverPosition, onceHeld } from '@taxi/domain/jobs/visibility';
+import { canSeeDriverPosition } from '@taxi/domain/jobs/visibility';
 import { isPlausibleFix, newerPosition, type Position } from '@taxi/domain/location/positions';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import { createBatcher } from '../../db/batcher';
 import { bulkWrite } from '../../db/bulk-write';
+import { createRides, type Ride } from './rides';
 
 declare module '../../runtime/bus' {
   interface BusMessages {
@@ -15,7 +15,7 @@ declare module '../../runtime/bus' {
 }
 
 /** The company follows only the present driver of its own job, and only from when they set off. */
-function watchersOf(providerOrgId: string, position: Position, job: JobRecord | undefined): string[] {
+function watchersOf(providerOrgId: string, position: Position, job: Ride | undefined): string[] {
   const companyId = job?.assistanceOrgId;
   const isFollowed =
     companyId &&
@@ -27,30 +27,24 @@ function watchersOf(providerOrgId: string, position: Position, job: JobRecord | 
 }
 
 export function registerPings({ api, db, bus, jobs }: Context): void {
-  const store = createBatcher((batches: Position[][]) => bulkWrite(db, batches.map((locationPings) => ({ locationPings }))));
+  const rides = createRides({ db, bus });
+  const store = createBatcher((batches: Position[][]) =>
+    bulkWrite(
+      db,
+      batches.map((locationPings) => ({ locationPings })),
+    ),
+  );
 
   const newestSent = new LRUCache<string, string>({ max: 120_000 });
   bus.on('position', ({ position }) => newestSent.set(position.memberId, position.at));
 
-  function share(providerOrgId: string, position: Position, job: JobRecord | undefined) {
+  function share(providerOrgId: string, position: Position, job: Ride | undefined) {
     if (position.at <= (newestSent.get(position.memberId) ?? '')) return;
     bus.publish('position', { position, orgIds: watchersOf(providerOrgId, position, job) });
   }
 
   api.handle(locationApi.ping, async ({ actor, body: { pings }, now }) => {
-    const heldJobs = new Map<string, JobRecord>();
-    const unknownIds = new Set<string>();
-    for (const { jobId } of pings) {
-      const job = jobId && jobs.recent(jobId);
-      if (job && onceHeld(actor.id, job)) heldJobs.set(job.id, job);
-      else if (jobId) unknownIds.add(jobId);
-    }
-    if (unknownIds.size > 0) {
-      for (const job of await Promise.all([...unknownIds].map(jobs.load))) {
-        if (job && onceHeld(actor.id, job)) heldJobs.set(job.id, job);
-      }
-    }
-
+    const heldJobs = await rides.heldBy(actor.id, new Set(pings.flatMap(({ jobId }) => jobId ?? [])));
     const positions = pings
       .filter((ping) => isPlausibleFix(ping, now) && (ping.jobId ? heldJobs.has(ping.jobId) : actor.onDuty))
       .map(({ jobId = null, lat, lng, accuracyM = null, at }) => ({
@@ -65,17 +59,33 @@ export function registerPings({ api, db, bus, jobs }: Context): void {
       await store(positions);
       const newest = positions.reduce(newerPosition);
       // The job may have ended while the pings were being stored.
-      share(actor.orgId, newest, newest.jobId ? (jobs.recent(newest.jobId) ?? heldJobs.get(newest.jobId)) : undefined);
+      share(
+        actor.orgId,
+        newest,
+        newest.jobId ? (rides.known(newest.jobId) ?? heldJobs.get(newest.jobId)) : undefined,
+      );
     }
     return { accepted: positions.length, ignored: pings.length - positions.length };
   });
 
   // The position of a driver's own tap counts as a fix.
   jobs.addEffect(({ after: job, events }) => {
-    const tap = events.find(({ actorId, lat }) => lat !== null && actorId !== null && actorId === job.driverId);
+    const tap = events.find(
+      ({ actorId, lat }) => lat !== null && actorId !== null && actorId === job.driverId,
+    );
     if (!tap?.actorId || tap.lat === null || tap.lng === null) return undefined;
-    const position = { memberId: tap.actorId, jobId: job.id, lat: tap.lat, lng: tap.lng, accuracyM: null, at: tap.at };
+    const position = {
+      memberId: tap.actorId,
+      jobId: job.id,
+      lat: tap.lat,
+      lng: tap.lng,
+      accuracyM: null,
+      at: tap.at,
+    };
     if (!isPlausibleFix(position, tap.receivedAt)) return undefined;
-    return { rows: { locationPings: [position] }, afterCommit: () => share(job.providerOrgId, position, job) };
+    return {
+      rows: { locationPings: [position] },
+      afterCommit: () => share(job.providerOrgId, position, job),
+    };
   });
 }
