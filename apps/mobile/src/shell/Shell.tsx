@@ -38,7 +38,7 @@ export function Shell() {
       {!isWide && !isDetail(path) && <TabBar />}
       <AlertsRuntime />
       <DriverRuntime />
-<JobRuntime />
+      <JobRuntime />
       <Shortcuts isListOpen={showsShortcuts} setListOpen={setShowsShortcuts} />
     </View>
   );

@@ -9,6 +9,7 @@ import type { Stage } from '@taxi/domain/jobs/status';
 import { NotificationWarning } from '@/features/alerts';
 import { JobWorkspace } from '@/features/job/list/JobWorkspace';
 import { useInstant } from '@/features/job/use-instant';
+import { NeedsConnection } from '@/features/offline';
 import { useJobs } from '@/sync';
 import { Button, IconButton, Screen, TabStrip, useLayout, useShortcut, useTheme } from '@/ui';
 import { PrintDaySheet } from './PrintDaySheet';
@@ -33,10 +34,15 @@ export function InboxLayout() {
       }
     >
       <NotificationWarning />
+      <NeedsConnection />
       <JobWorkspace>
         <Tabs
           tabBar={({ state }) => <StageTabs stage={STAGES[state.index] ?? 'incoming'} />}
-          screenOptions={{ headerShown: false, tabBarPosition: 'top', sceneStyle: { backgroundColor: colors.surface } }}
+          screenOptions={{
+            headerShown: false,
+            tabBarPosition: 'top',
+            sceneStyle: { backgroundColor: colors.surface },
+          }}
         >
           {STAGES.map((stage) => (
             <Tabs.Screen key={stage} name={stage} />
@@ -60,7 +66,10 @@ function StageTabs({ stage }: { stage: Stage }) {
 
   // Naming the first job at once keeps the pane and its map from closing between tabs.
   const show = (next: Stage) =>
-    router.navigate({ pathname: `/inbox/${next}`, params: { job: isDesk ? jobs[next]?.[0]?.id : undefined } });
+    router.navigate({
+      pathname: `/inbox/${next}`,
+      params: { job: isDesk ? jobs[next]?.[0]?.id : undefined },
+    });
   useShortcut('1', t('tab.incoming'), () => show('incoming'));
   useShortcut('2', t('tab.active'), () => show('active'));
   useShortcut('3', t('tab.done'), () => show('done'));
@@ -72,7 +81,12 @@ function StageTabs({ stage }: { stage: Stage }) {
       onChange={show}
       tabs={[
         { value: 'incoming', label: t('tab.incoming'), count: jobs.incoming?.length, countTone: 'accent' },
-        { value: 'active', label: t('tab.active'), count: jobs.active?.length, countTone: needsAttention ? 'danger' : 'neutral' },
+        {
+          value: 'active',
+          label: t('tab.active'),
+          count: jobs.active?.length,
+          countTone: needsAttention ? 'danger' : 'neutral',
+        },
         { value: 'done', label: t('tab.done') },
       ]}
     />

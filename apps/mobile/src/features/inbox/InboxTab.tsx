@@ -18,5 +18,7 @@ export function InboxTab({ stage }: { stage: Stage }) {
 function EmptyTab({ stage }: { stage: Stage }) {
   const { t } = useTranslation('inbox');
   if (useNeedsFirstSteps() && stage === 'incoming') return <FirstSteps />;
-  return <EmptyState icon={ICONS[stage]} title={t(`empty.${stage}.title`)} message={t(`empty.${stage}.message`)} />;
+  return (
+    <EmptyState icon={ICONS[stage]} title={t(`empty.${stage}.title`)} message={t(`empty.${stage}.message`)} />
+  );
 }

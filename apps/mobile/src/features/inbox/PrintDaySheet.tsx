@@ -17,7 +17,14 @@ export function PrintDaySheet({ onClose }: { onClose: () => void }) {
       title={t('printDay.title')}
       subtitle={t('printDay.explanation')}
       onClose={onClose}
-      footer={<SubmitButton label={t('printDay.confirm')} disabled={!day} loading={busy} onPress={() => day && printDay(day)} />}
+      footer={
+        <SubmitButton
+          label={t('printDay.confirm')}
+          disabled={!day}
+          loading={busy}
+          onPress={() => day && printDay(day)}
+        />
+      }
     >
       <DateTimeInput mode="date" label={t('printDay.day')} value={day} onChange={setDay} />
     </Sheet>

@@ -14,7 +14,7 @@ import { jobsApi } from '@taxi/domain/api/jobs';
 import type { Job } from '@taxi/domain/jobs/model';
 import { useRouteSheet } from '@/features/completion';
 import { useMember, useOnline } from '@/sync';
-import { Button, toast, useShortcut, type ButtonProps, type IconSource } from '@/ui';
+import { Button, IconButton, toast, useShortcut, type ButtonProps, type IconSource } from '@/ui';
 import type { Command } from './commands';
 import { openJobSheet } from './sheets/open-sheet';
 import { useJobWrite } from './use-job-write';
@@ -79,9 +79,10 @@ type Props = Pick<ButtonProps, 'variant' | 'size' | 'style'> & {
   job: Job;
   /** Only the open job answers the keyboard, not every row. */
   withShortcut?: boolean;
+  iconOnly?: boolean;
 };
 
-export function CommandButton({ command, job, withShortcut, ...button }: Props) {
+export function CommandButton({ command, job, withShortcut, iconOnly, ...button }: Props) {
   const { t } = useTranslation('job');
   const { run, isRunning } = useCommand(command, job);
   const { icon, key, worksOffline } = LOOKS[command];
@@ -91,6 +92,7 @@ export function CommandButton({ command, job, withShortcut, ...button }: Props) 
   );
   const shortcut = withShortcut ? key : undefined;
   useShortcut(shortcut ?? '', label, run, { enabled: isEnabled && shortcut !== undefined });
+  if (iconOnly && icon) return <IconButton icon={icon} label={label} style={button.style} onPress={run} />;
   return (
     <Button
       {...button}

@@ -12,6 +12,8 @@ import { Column, IconButton, makeStyles, Row, Text, Touchable } from '@/ui';
 import { stateOf } from './driver-state';
 import { StateDot } from './StateDot';
 
+const collator = new Intl.Collator('es');
+
 type Props = { drivers: DriverOnDuty[]; selectedId?: string; onSelect: (memberId: string) => void };
 
 /** The map in words, which also holds the drivers whom the map cannot show. */
@@ -19,9 +21,10 @@ export function DriverList({ drivers, selectedId, onSelect }: Props) {
   const { t } = useTranslation('map');
   const styles = useStyles();
   const list = useRef<FlashListRef<DriverOnDuty | string>>(null);
-  const unplaced = drivers.filter(({ position }) => !position);
+  const byName = [...drivers].sort((a, b) => collator.compare(a.displayName, b.displayName));
+  const unplaced = byName.filter(({ position }) => !position);
   const rows = [
-    ...drivers.filter(({ position }) => position),
+    ...byName.filter(({ position }) => position),
     ...(unplaced.length > 0 ? [t('withoutPosition', { count: unplaced.length }), ...unplaced] : []),
   ];
 
@@ -66,7 +69,12 @@ const DriverRow = memo(function DriverRow({ driver, isSelected, onSelect }: RowP
   const state = stateOf(driver);
   return (
     <Row testID={`driver-${memberId}`} gap="xxs" style={[styles.row, isSelected && styles.selected]}>
-      <Touchable aria-current={isSelected} onPress={() => onSelect(memberId)} style={styles.summary} activeStyle={{}}>
+      <Touchable
+        aria-current={isSelected}
+        onPress={() => onSelect(memberId)}
+        style={styles.summary}
+        activeStyle={{}}
+      >
         <StateDot state={state} />
         <Column grow>
           <Text variant="bodyStrong" numberOfLines={1}>
@@ -78,7 +86,13 @@ const DriverRow = memo(function DriverRow({ driver, isSelected, onSelect }: RowP
         </Column>
       </Touchable>
       {jobId && <IconButton icon={ArrowRight} label={t('openJob', { name })} href={`/jobs/${jobId}`} />}
-      {phone !== '' && <IconButton icon={Phone} label={t('job:call', { name, phone })} onPress={() => void callPhone(phone)} />}
+      {phone !== '' && (
+        <IconButton
+          icon={Phone}
+          label={t('job:call', { name, phone })}
+          onPress={() => void callPhone(phone)}
+        />
+      )}
     </Row>
   );
 });
@@ -87,5 +101,12 @@ const useStyles = makeStyles(({ colors, gutter, space }) => ({
   heading: { paddingHorizontal: gutter, paddingVertical: space.sm, backgroundColor: colors.sunken },
   row: { paddingRight: space.sm, borderBottomWidth: 1, borderColor: colors.rule },
   selected: { backgroundColor: colors.selected },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingLeft: gutter, paddingVertical: space.sm },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: gutter,
+    paddingVertical: space.sm,
+  },
 }));

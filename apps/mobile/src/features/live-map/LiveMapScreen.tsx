@@ -3,17 +3,14 @@ import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DriverOnDuty } from '@taxi/domain/api/location';
-import { MINUTE, msBetween } from '@taxi/domain/common/time';
-import { isFresh } from '@taxi/domain/location/positions';
-import { searchKey } from '@/features/job/sheets/shortlist';
-import { useInstant } from '@/features/job/use-instant';
-import { useFormat } from '@/i18n/use-format';
-import { MapView, type MapMarker } from '@/platform/map';
+import { searchKey } from '@/features/job/search-key';
+import { MapView } from '@/platform/map';
 import { usePositions } from '@/sync';
-import { Column, EmptyState, Input, makeStyles, QueryView, Row, Screen, Text, useLayout, useTheme } from '@/ui';
-import { DRIVER_STATES, STATE_COLORS, stateOf } from './driver-state';
+import { Column, EmptyState, Input, makeStyles, QueryView, Row, Screen, Text, useLayout } from '@/ui';
+import { DRIVER_STATES, stateOf } from './driver-state';
 import { DriverList } from './DriverList';
 import { StateDot } from './StateDot';
+import { useDriverMarkers } from './use-driver-markers';
 
 const SEARCHABLE_FROM = 12;
 
@@ -21,10 +18,18 @@ export function LiveMapScreen() {
   const { t } = useTranslation('map');
   const drivers = usePositions();
   return (
-    <Screen layout="fill" title={t('title')} subtitle={drivers.data && t('onDuty', { count: drivers.data.length })}>
+    <Screen
+      layout="fill"
+      title={t('title')}
+      subtitle={drivers.data && t('onDuty', { count: drivers.data.length })}
+    >
       <QueryView query={drivers}>
         {(onDuty) =>
-          onDuty.length > 0 ? <Fleet drivers={onDuty} /> : <EmptyState icon={CarTaxiFront} title={t('empty.title')} message={t('empty.message')} />
+          onDuty.length > 0 ? (
+            <Fleet drivers={onDuty} />
+          ) : (
+            <EmptyState icon={CarTaxiFront} title={t('empty.title')} message={t('empty.message')} />
+          )
         }
       </QueryView>
     </Screen>
@@ -41,7 +46,9 @@ function Fleet({ drivers }: { drivers: DriverOnDuty[] }) {
   const [soughtId, seek] = useState<string>();
 
   const wanted = searchKey(query);
-  const shown = wanted ? drivers.filter(({ displayName }) => searchKey(displayName).includes(wanted)) : drivers;
+  const shown = wanted
+    ? drivers.filter(({ displayName }) => searchKey(displayName).includes(wanted))
+    : drivers;
   const markers = useDriverMarkers(shown);
   const sought = markers.find(({ id }) => id === soughtId);
 
@@ -60,7 +67,15 @@ function Fleet({ drivers }: { drivers: DriverOnDuty[] }) {
         <Column gap="sm" style={styles.legend}>
           <Legend drivers={drivers} />
           {drivers.length >= SEARCHABLE_FROM && (
-            <Input hideLabel kind="search" icon={Search} label={t('find')} placeholder={t('find')} value={query} onChangeText={setQuery} />
+            <Input
+              hideLabel
+              kind="search"
+              icon={Search}
+              label={t('find')}
+              placeholder={t('find')}
+              value={query}
+              onChangeText={setQuery}
+            />
           )}
         </Column>
         <DriverList
@@ -74,34 +89,6 @@ function Fleet({ drivers }: { drivers: DriverOnDuty[] }) {
       </Column>
     </Column>
   );
-}
-
-function useDriverMarkers(drivers: DriverOnDuty[]): MapMarker[] {
-  const { t } = useTranslation('map');
-  const { colors } = useTheme();
-  const format = useFormat();
-  const now = useInstant();
-  // Translating costs more than all the rest, so it is done once for each state and each minute of age.
-  const stateNames = new Map(DRIVER_STATES.map((state) => [state, t(`state.${state}`)]));
-  const ages = new Map<number, string>();
-  return drivers.flatMap((driver) => {
-    const { memberId, displayName, position } = driver;
-    if (!position) return [];
-    const state = stateOf(driver);
-    const minutes = Math.floor(msBetween(position.at, now) / MINUTE);
-    const age = ages.get(minutes) ?? format.ago(position.at, now);
-    ages.set(minutes, age);
-    return {
-      id: memberId,
-      kind: 'person',
-      lat: position.lat,
-      lng: position.lng,
-      color: colors[STATE_COLORS[state]],
-      label: `${displayName}\n${age}`,
-      detail: stateNames.get(state),
-      stale: !isFresh(position, now),
-    };
-  });
 }
 
 function Legend({ drivers }: { drivers: DriverOnDuty[] }) {
@@ -123,5 +110,10 @@ const useStyles = makeStyles(({ colors, gutter, space }) => ({
   sideBySide: { flexDirection: 'row-reverse' },
   beside: { width: 320, borderRightWidth: 1, borderColor: colors.rule },
   below: { flex: 1, borderTopWidth: 1, borderColor: colors.rule },
-  legend: { paddingHorizontal: gutter, paddingVertical: space.md, borderBottomWidth: 1, borderColor: colors.rule },
+  legend: {
+    paddingHorizontal: gutter,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
 }));

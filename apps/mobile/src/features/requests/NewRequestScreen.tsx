@@ -13,7 +13,10 @@ import { RequestForm } from './form/RequestForm';
 import { BLANK_REQUEST, copyOf, REQUEST_SCHEMAS, returnTripOf, type RequestValues } from './form/values';
 
 const useLastProvider = create<{ id: string | null }>()(
-  persist((): { id: string | null } => ({ id: null }), { name: 'last-provider', storage: createJSONStorage(() => storage) }),
+  persist((): { id: string | null } => ({ id: null }), {
+    name: 'last-provider',
+    storage: createJSONStorage(() => storage),
+  }),
 );
 
 /** `copy` and `returnTrip` are ids of a job to start from. */
@@ -23,7 +26,11 @@ export function NewRequestScreen({ copy, returnTrip }: { copy?: string; returnTr
   const sourceId = returnTrip ?? copy;
   return (
     <Screen layout="fill" back="/" title={t(returnTrip ? 'returnTrip' : isPhoneIn ? 'phoneIn.title' : 'new')}>
-      {sourceId ? <FromJob jobId={sourceId} isReturn={sourceId === returnTrip} /> : <NewJob initial={BLANK_REQUEST} />}
+      {sourceId ? (
+        <FromJob jobId={sourceId} isReturn={sourceId === returnTrip} />
+      ) : (
+        <NewJob initial={BLANK_REQUEST} />
+      )}
     </Screen>
   );
 }
@@ -31,7 +38,9 @@ export function NewRequestScreen({ copy, returnTrip }: { copy?: string; returnTr
 function FromJob({ jobId, isReturn }: { jobId: string; isReturn: boolean }) {
   return (
     <QueryView query={useJob(jobId)}>
-      {(job) => <NewJob initial={isReturn ? returnTripOf(job) : copyOf(job)} origin={`${jobId} ${isReturn}`} />}
+      {(job) => (
+        <NewJob initial={isReturn ? returnTripOf(job) : copyOf(job)} origin={`${jobId} ${isReturn}`} />
+      )}
     </QueryView>
   );
 }
@@ -54,14 +63,17 @@ function ProviderRequestForm({ initial, draft }: FormProps) {
         const providers = links
           .filter(({ active }) => active)
           .map(({ providerOrgId, providerName }) => ({ value: providerOrgId, label: providerName }));
-        const usual = providers.find(({ value }) => value === (initial.providerOrgId ?? lastProviderId)) ?? providers[0];
+        const usual =
+          providers.find(({ value }) => value === (initial.providerOrgId ?? lastProviderId)) ?? providers[0];
         if (!usual) {
           return (
             <EmptyState
               icon={Link2}
               title={t('noProviders.title')}
               message={t(isAdmin ? 'noProviders.admin' : 'noProviders.member')}
-              action={isAdmin && <Button variant="primary" label={t('noProviders.link')} href="/team?tab=links" />}
+              action={
+                isAdmin && <Button variant="primary" label={t('noProviders.link')} href="/team?tab=links" />
+              }
             />
           );
         }
@@ -72,7 +84,12 @@ function ProviderRequestForm({ initial, draft }: FormProps) {
             draft={draft}
             submitLabel={t('send')}
             partyField={(control) => (
-              <ChoiceField control={control} name="providerOrgId" label={t('job:provider')} options={providers} />
+              <ChoiceField
+                control={control}
+                name="providerOrgId"
+                label={t('job:provider')}
+                options={providers}
+              />
             )}
             save={async (body) => {
               const job = await changeJob(jobsApi.create, { body });
@@ -95,7 +112,14 @@ function PhoneInForm(props: FormProps) {
       schema={REQUEST_SCHEMAS.phoneIn}
       submitLabel={t('phoneIn.save')}
       partyField={(control) => (
-        <TextField control={control} name="customerName" kind="name" label={t('phoneIn.customer')} hint={t('phoneIn.customerHint')} optional />
+        <TextField
+          control={control}
+          name="customerName"
+          kind="name"
+          label={t('phoneIn.customer')}
+          hint={t('phoneIn.customerHint')}
+          optional
+        />
       )}
       save={async (body) => {
         const job = await changeJob(jobsApi.phoneIn, { body });

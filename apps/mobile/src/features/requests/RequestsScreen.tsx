@@ -20,7 +20,14 @@ export function RequestsScreen() {
   const needsAttention = lists.open.data?.some((job) => urgencyOf(job, now));
 
   const newRequest = (
-    <Button variant="primary" size={isPhone ? 'large' : 'regular'} icon={Plus} label={t('new')} keyHint="N" href="/requests/new" />
+    <Button
+      variant="primary"
+      size={isPhone ? 'large' : 'regular'}
+      icon={Plus}
+      label={t('new')}
+      keyHint="N"
+      href="/requests/new"
+    />
   );
   return (
     <Screen
@@ -36,7 +43,12 @@ export function RequestsScreen() {
           onChange={(view) => router.setParams({ view })}
           tabs={[
             { value: 'all', label: t('tab.all') },
-            { value: 'open', label: t('tab.open'), count: lists.open.data?.length, countTone: needsAttention ? 'danger' : 'neutral' },
+            {
+              value: 'open',
+              label: t('tab.open'),
+              count: lists.open.data?.length,
+              countTone: needsAttention ? 'danger' : 'neutral',
+            },
           ]}
         />
         <JobList
@@ -44,7 +56,12 @@ export function RequestsScreen() {
           jobs={lists[tab]}
           empty={
             isEmpty ? (
-              <EmptyState icon={ClipboardList} title={t('empty.title')} message={t('empty.message')} action={newRequest} />
+              <EmptyState
+                icon={ClipboardList}
+                title={t('empty.title')}
+                message={t('empty.message')}
+                action={newRequest}
+              />
             ) : (
               <EmptyState icon={ClipboardList} title={t('noneOpen.title')} message={t('noneOpen.message')} />
             )

@@ -8,7 +8,19 @@ import { getTimeZone } from 'react-native-localize';
 import { JobList } from '@/features/job/list/JobList';
 import { JobWorkspace } from '@/features/job/list/JobWorkspace';
 import { useJobs, useLinks, useMember } from '@/sync';
-import { Button, Column, DateTimeInput, EmptyState, IconButton, Input, makeStyles, Row, Screen, Select, useLayout } from '@/ui';
+import {
+  Button,
+  Column,
+  DateTimeInput,
+  EmptyState,
+  IconButton,
+  Input,
+  makeStyles,
+  Row,
+  Screen,
+  Select,
+  useLayout,
+} from '@/ui';
 import { filterOf, type SearchParams } from './filter';
 
 const TYPING_PAUSE_MS = 200;
@@ -68,7 +80,13 @@ export function SearchScreen(params: SearchParams) {
         <JobList
           followsResults
           jobs={jobs}
-          empty={<EmptyState icon={SearchX} title={t('search.nothing')} message={t(isFiltered ? 'search.tryFewerFilters' : 'search.tryOtherWords')} />}
+          empty={
+            <EmptyState
+              icon={SearchX}
+              title={t('search.nothing')}
+              message={t(isFiltered ? 'search.tryFewerFilters' : 'search.tryOtherWords')}
+            />
+          }
         />
       </JobWorkspace>
     </Screen>
@@ -80,13 +98,20 @@ function Filters(params: SearchParams) {
   const styles = useStyles();
   const isOperator = useMember().role === 'operator';
   const parties = (useLinks().data ?? []).map((link) =>
-    isOperator ? { value: link.providerOrgId, label: link.providerName } : { value: link.assistanceOrgId, label: link.assistanceName },
+    isOperator
+      ? { value: link.providerOrgId, label: link.providerName }
+      : { value: link.assistanceOrgId, label: link.assistanceName },
   );
   return (
     <>
       {(['from', 'to'] as const).map((end) => (
         <Column key={end} style={styles.filter}>
-          <DateTimeInput mode="date" label={t(`search.${end}`)} value={params[end]} onChange={(day) => router.setParams({ [end]: day ?? undefined })} />
+          <DateTimeInput
+            mode="date"
+            label={t(`search.${end}`)}
+            value={params[end]}
+            onChange={(day) => router.setParams({ [end]: day ?? undefined })}
+          />
         </Column>
       ))}
       <Column style={styles.party}>
@@ -102,7 +127,12 @@ function Filters(params: SearchParams) {
 }
 
 const useStyles = makeStyles(({ colors, gutter, space }) => ({
-  toolbar: { paddingHorizontal: gutter, paddingBottom: space.md, borderBottomWidth: 1, borderColor: colors.rule },
+  toolbar: {
+    paddingHorizontal: gutter,
+    paddingBottom: space.md,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
   query: { flexGrow: 6, flexShrink: 1, flexBasis: 300 },
   filter: { flexGrow: 1, flexBasis: 140 },
   party: { flexGrow: 2, flexBasis: 200 },

@@ -1,68 +1,69 @@
 export const requests = {
-  "title": "Requests",
-  "new": "New request",
-  "returnTrip": "Return trip",
-  "send": "Send request",
-  "sent": "Request sent to {{name}}",
-  "notesHint": "The dispatcher and the driver read these.",
-  "pickupLocked": "Pickup (fixed once the driver has arrived)",
-  "tab": {
-    "all": "All",
-    "open": "Open"
+  title: 'Requests',
+  new: 'New request',
+  returnTrip: 'Return trip',
+  send: 'Send request',
+  sent: 'Request sent to {{name}}',
+  notesHint: 'The dispatcher and the driver read these.',
+  pickupLocked: 'Pickup (fixed once the driver has arrived)',
+  tab: {
+    all: 'All',
+    open: 'Open',
   },
-  "empty": {
-    "title": "No requests yet",
-    "message": "Ask a provider for a taxi, and follow it here as it happens."
+  empty: {
+    title: 'No requests yet',
+    message: 'Ask a provider for a taxi, and follow it here as it happens.',
   },
-  "noneOpen": {
-    "title": "No open requests",
-    "message": "Nobody is waiting for a taxi."
+  noneOpen: {
+    title: 'No open requests',
+    message: 'Nobody is waiting for a taxi.',
   },
-  "noProviders": {
-    "title": "No provider is linked yet",
-    "admin": "Ask a taxi provider for their link code, and enter it to send them requests.",
-    "member": "Ask your administrator to link a taxi provider.",
-    "link": "Link a provider"
+  noProviders: {
+    title: 'No provider is linked yet',
+    admin: 'Ask a taxi provider for their link code, and enter it to send them requests.',
+    member: 'Ask your administrator to link a taxi provider.',
+    link: 'Link a provider',
   },
-  "when": {
-    "label": "When",
-    "now": "Now",
-    "later": "Later",
-    "past": "This time has already passed."
+  when: {
+    label: 'When',
+    now: 'Now',
+    later: 'Later',
+    past: 'This time has already passed.',
   },
-  "draft": {
-    "restored": "This is the draft that you left unsent.",
-    "discard": "Discard draft"
+  draft: {
+    restored: 'This is the draft that you left unsent.',
+    discard: 'Discard draft',
   },
-  "duplicate": {
-    "title": "This case already has an open job",
-    "open": "Open it"
+  duplicate: {
+    title: 'This case already has an open job',
+    open: 'Open it',
   },
-  "pin": {
-    "title": {
-      "pickup": "Pin the pickup",
-      "dest": "Pin the destination"
+  pin: {
+    title: {
+      pickup: 'Pin the pickup',
+      dest: 'Pin the destination',
     },
-    "missing": "Choose a suggestion, or place the pin on the map.",
-    "inDoubt": "This is not an exact door, so the pin needs confirming.",
-    "check": "Check the pin",
-    "place": "Place the pin",
-    "move": "Move the pin",
-    "confirm": "Confirm the pin",
-    "howToPlace": "Tap the exact spot on the map. The address stays as you typed it.",
-    "howToMove": "The driver is sent to this pin. Tap the map to move it.",
-    "mapLabel": "Map. Arrow keys move it, and Enter places the pin in the middle."
+    missing: 'Choose a suggestion, or place the pin on the map.',
+    needsConfirming: '{{doubt}}: the pin needs confirming.',
+    retyped: 'The address has changed',
+    check: 'Check the pin',
+    place: 'Place the pin',
+    move: 'Move the pin',
+    confirm: 'Confirm the pin',
+    howToPlace: 'Tap the exact spot on the map. The address stays as you typed it.',
+    howToMove: 'The driver is sent to this pin. Tap the map to move it.',
+    mapLabel: 'Map. Arrow keys move it, and Enter places the pin in the middle.',
   },
-  "phoneIn": {
-    "title": "Phone-in job",
-    "customer": "Ordered by",
-    "customerHint": "A hotel or a firm, when it is not the client.",
-    "save": "Save and assign"
+  phoneIn: {
+    title: 'Phone-in job',
+    customer: 'Ordered by',
+    customerHint: 'A hotel or a firm, when it is not the client.',
+    save: 'Save and assign',
   },
-  "edit": {
-    "title": "Edit request",
-    "save": "Save changes",
-    "closed": "This job cannot be edited",
-    "closedReason": "Only whoever ordered a job can edit it, and only until it ends."
-  }
+  edit: {
+    title: 'Edit request',
+    save: 'Save changes',
+    closed: 'This job cannot be edited',
+    closedReason: 'Only whoever ordered a job can edit it, and only until it ends.',
+  },
 } as const;

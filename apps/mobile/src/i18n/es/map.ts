@@ -2,31 +2,33 @@ import type { map as english } from '../en/map';
 import type { Translation } from '../translation';
 
 export const map: Translation<typeof english> = {
-  "title": "Mapa en directo",
-  "fleetMap": "Mapa de los conductores de servicio",
-  "onDuty_one": "{{count}} conductor de servicio",
-  "onDuty_other": "{{count}} conductores de servicio",
-  "find": "Buscar un conductor",
-  "openJob": "Abrir el servicio de {{name}}",
-  "withoutPosition": "Sin posición: {{count}}",
-  "whyNoPosition": "Entre servicios, los conductores solo comparten su posición si quieren.",
-  "state": {
-    "free": "Libre",
-    "assigned": "Asignado",
-    "en_route": "En camino",
-    "on_site": "En la recogida",
-    "passenger_on_board": "Con pasajero"
+  title: 'Mapa en directo',
+  fleetMap: 'Mapa de los conductores de servicio',
+  onDuty_one: '{{count}} conductor de servicio',
+  onDuty_other: '{{count}} conductores de servicio',
+  find: 'Buscar un conductor',
+  openJob: 'Abrir el servicio de {{name}}',
+  withoutPosition: 'Sin posición: {{count}}',
+  whyNoPosition: 'Entre servicios, los conductores solo comparten su posición si quieren.',
+  state: {
+    free: 'Libre',
+    assigned: 'Asignado',
+    en_route: 'En camino',
+    on_site: 'En la recogida',
+    passenger_on_board: 'Con pasajero',
   },
-  "empty": {
-    "title": "No hay nadie de servicio",
-    "message": "Los conductores aparecen aquí cuando se ponen de servicio en su aplicación."
+  empty: {
+    title: 'No hay nadie de servicio',
+    message: 'Los conductores aparecen aquí cuando se ponen de servicio en su aplicación.',
   },
-  "zoomIn": "Acercar",
-  "zoomOut": "Alejar",
-  "showAll": "Encuadrar todo",
-  "showList": "Ver como lista",
-  "showMap": "Ver el mapa",
-  "unavailable": "El mapa no está disponible.",
-  "zoomHint": "Mantén {{key}} y usa la rueda para acercar",
-  "panHint": "Usa dos dedos para mover el mapa"
+  loading: 'Cargando el mapa',
+  outlineCredit: '© IGN · Natural Earth · Vías aproximadas',
+  zoomIn: 'Acercar',
+  zoomOut: 'Alejar',
+  showAll: 'Encuadrar todo',
+  showList: 'Ver como lista',
+  showMap: 'Ver el mapa',
+  unavailable: 'El mapa no está disponible.',
+  zoomHint: 'Mantén {{key}} y usa la rueda para acercar',
+  panHint: 'Usa dos dedos para mover el mapa',
 };

@@ -93,8 +93,13 @@ export function MapView({ markers, lines = [], frame, onSelect, onPlace, embedde
 }
 
 const NativeMarker = memo(function NativeMarker(marker: MapMarker & Pick<MapProps, 'onSelect'>) {
-  const { id, kind, color, label, detail, stale, onSelect } = marker;
-  const shared = { coordinate: toCoordinate(marker), title: label, description: detail, onPress: () => onSelect?.(id) };
+  const { id, kind, color, label, caption, detail, stale, onSelect } = marker;
+  const shared = {
+    coordinate: toCoordinate(marker),
+    title: label,
+    description: [detail, caption].filter(Boolean).join(' · '),
+    onPress: () => onSelect?.(id),
+  };
   if (kind !== 'person') return <Marker {...shared} pinColor={color} />;
   return (
     <Marker {...shared} anchor={{ x: 0.5, y: 0.5 }} opacity={stale ? 0.4 : 1} tracksViewChanges={false}>

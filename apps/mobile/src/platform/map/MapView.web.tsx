@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Scan from 'lucide-react-native/icons/scan';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { systemApi } from '@taxi/domain/api/system';
 import type { Point } from '@taxi/domain/common/geo';
 import { api } from '@/sync';
@@ -35,6 +35,7 @@ export function MapView(props: MapProps) {
   const container = useRef<HTMLDivElement>(null);
   const [engine, setEngine] = useState<MapEngine>();
   const [hasFailed, setFailed] = useState(false);
+  const [isDrawn, setDrawn] = useState(false);
   const [showsList, setShowsList] = useState(false);
 
   const onTap = useEffectEvent((point: Point, markerId?: string) => {
@@ -43,6 +44,7 @@ export function MapView(props: MapProps) {
   });
   const openingOptions = useEffectEvent(() => ({
     points: frame.points,
+    outlineCredit: t('outlineCredit'),
     locale: {
       'Map.Title': props.accessibilityLabel,
       'CooperativeGesturesHandler.WindowsHelpText': t('zoomHint', { key: 'Ctrl' }),
@@ -60,7 +62,12 @@ export function MapView(props: MapProps) {
       .then(({ createMapEngine }) => {
         if (!isWanted || !container.current) return;
         const options = { container: container.current, styleUrl, palette, embedded, onFailure };
-        opened = createMapEngine({ ...options, ...openingOptions(), onTap: (...tap) => onTap(...tap) });
+        opened = createMapEngine({
+          ...options,
+          ...openingOptions(),
+          onTap: (...tap) => onTap(...tap),
+          onDrawn: () => setDrawn(true),
+        });
         setEngine(opened);
       })
       .catch(onFailure);
@@ -78,6 +85,12 @@ export function MapView(props: MapProps) {
 
   if (hasFailed) return <MarkerList markers={markers} onSelect={onSelect} note={t('unavailable')} />;
 
+  const containerStyle = {
+    flex: 1,
+    visibility: isDrawn && !showsList ? 'visible' : 'hidden',
+    '--map-ground': palette.land,
+    '--map-ink': palette.label,
+  } as const;
   const zoomButtons = [
     { icon: Plus, label: t('zoomIn'), onPress: () => engine?.zoomBy(1) },
     { icon: Minus, label: t('zoomOut'), onPress: () => engine?.zoomBy(-1) },
@@ -90,7 +103,10 @@ export function MapView(props: MapProps) {
   const listButtons = [{ icon: MapIcon, label: t('showMap'), onPress: () => setShowsList(false) }];
   return (
     <Column grow testID="map" style={{ backgroundColor: palette.land }}>
-      <div ref={container} style={{ flex: 1, visibility: showsList ? 'hidden' : 'visible' }} />
+      <div ref={container} aria-busy={!isDrawn} style={containerStyle} />
+      {!isDrawn && (
+        <ActivityIndicator aria-label={t('loading')} color={palette.label} style={StyleSheet.absoluteFill} />
+      )}
       {showsList && (
         <View style={StyleSheet.absoluteFill}>
           <MarkerList markers={markers} onSelect={onSelect} />

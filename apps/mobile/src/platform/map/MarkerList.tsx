@@ -3,7 +3,11 @@ import { Column, ListRow, makeStyles, Text } from '@/ui';
 import type { MapProps } from './types';
 
 /** Stands in for a map that cannot be drawn. */
-export function MarkerList({ markers, onSelect, note }: Pick<MapProps, 'markers' | 'onSelect'> & { note?: string }) {
+export function MarkerList({
+  markers,
+  onSelect,
+  note,
+}: Pick<MapProps, 'markers' | 'onSelect'> & { note?: string }) {
   const styles = useStyles();
   return (
     <ScrollView nestedScrollEnabled tabIndex={0} style={styles.list} contentContainerStyle={styles.content}>
@@ -12,11 +16,11 @@ export function MarkerList({ markers, onSelect, note }: Pick<MapProps, 'markers'
           {note}
         </Text>
       )}
-      {markers.map(({ id, label, detail, color }) => (
+      {markers.map(({ id, label, caption, detail, color }) => (
         <ListRow
           key={id}
           title={label}
-          subtitle={detail}
+          subtitle={[detail, caption].filter(Boolean).join(' · ')}
           leading={<Column style={[styles.dot, { backgroundColor: color }]} />}
           onPress={onSelect && (() => onSelect(id))}
         />

@@ -6,6 +6,8 @@ export type MapMarker = Point & {
   color: string;
   /** Written beside the marker. */
   label: string;
+  /** A smaller second line, such as the age of a position. */
+  caption?: string;
   /** The full address or state, for the list that stands in for the map. */
   detail?: string;
   /** An old position is drawn faint. */

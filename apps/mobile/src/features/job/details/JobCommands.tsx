@@ -1,11 +1,12 @@
 import type { StyleProp, ViewStyle } from 'react-native';
+import { mayDo } from '@taxi/domain/jobs/actions';
 import type { Job } from '@taxi/domain/jobs/model';
 import { isHeld } from '@taxi/domain/jobs/status';
 import { ContactButtons, LocationBanner, NextStepButton, NoShowButton } from '@/features/driver';
-import { NeedsConnection } from '@/features/offline';
+
 import { TrackingLinkButton } from '@/features/partners/TrackingLinkButton';
 import { useMember } from '@/sync';
-import { Column, Row } from '@/ui';
+import { Column, makeStyles, Row } from '@/ui';
 import { CommandButton } from '../CommandButton';
 import { commandsFor } from '../commands';
 import { useInstant } from '../use-instant';
@@ -18,7 +19,6 @@ export function NextCommands({ job, style }: { job: Job; style?: StyleProp<ViewS
   if (next.length === 0 && !takesSteps) return null;
   return (
     <Column gap="sm" style={style}>
-      {(next.includes('accept') || next.includes('assign')) && <NeedsConnection />}
       {takesSteps ? (
         <NextStepButton job={job} />
       ) : (
@@ -42,7 +42,9 @@ export function NextCommands({ job, style }: { job: Job; style?: StyleProp<ViewS
 
 export function OtherCommands({ job }: { job: Job }) {
   const member = useMember();
-  const { others } = commandsFor(member, job, useInstant());
+  const styles = useStyles();
+  const now = useInstant();
+  const { others } = commandsFor(member, job, now);
   return (
     <Column gap="sm">
       {isHeld(job.status) && job.driverId === member.id && (
@@ -51,9 +53,13 @@ export function OtherCommands({ job }: { job: Job }) {
           <ContactButtons job={job} />
         </>
       )}
-      <Row wrap>
-        <NoShowButton job={job} />
-        <TrackingLinkButton job={job} />
+      <NoShowButton job={job} />
+      <Row wrap align="stretch">
+        {mayDo(member, job, 'shareTracking', now) && (
+          <Column style={styles.half}>
+            <TrackingLinkButton job={job} />
+          </Column>
+        )}
         {others.map((command) => (
           <CommandButton
             key={command}
@@ -61,9 +67,12 @@ export function OtherCommands({ job }: { job: Job }) {
             job={job}
             withShortcut
             variant={command === 'cancel' || command === 'requestCancel' ? 'danger' : 'secondary'}
+            style={styles.half}
           />
         ))}
       </Row>
     </Column>
   );
 }
+
+const useStyles = makeStyles(() => ({ half: { flexGrow: 1, flexBasis: '40%', minWidth: 150 } }));

@@ -25,7 +25,11 @@ export function JobFacts({ job }: { job: JobDetail }) {
         {role === 'operator' ? (
           <Party label={t('provider')} name={job.providerName} phone={link?.providerPhone} />
         ) : (
-          <Party label={t(job.assistanceOrgId ? 'company' : 'phonedInBy')} name={job.customerName} phone={link?.assistancePhone} />
+          <Party
+            label={t(job.assistanceOrgId ? 'company' : 'phonedInBy')}
+            name={job.customerName}
+            phone={link?.assistancePhone}
+          />
         )}
         {job.driverName && <Party label={t('driver')} name={job.driverName} phone={driverPhone} />}
         {job.vehiclePlate && (
@@ -66,7 +70,11 @@ function Party({ label, name, phone }: { label: string; name: string; phone?: st
         {name}
       </Text>
       {!!phone && (
-        <Touchable aria-label={t('call', { name, phone })} onPress={() => void callPhone(phone)} style={styles.phone}>
+        <Touchable
+          aria-label={t('call', { name, phone })}
+          onPress={() => void callPhone(phone)}
+          style={styles.phone}
+        >
           <Icon as={Phone} size={14} color="info" />
           <Text color="info" style={styles.wraps}>
             {phone}
@@ -81,5 +89,11 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
   grid: { gap: 0, rowGap: space.md, paddingTop: space.lg, borderTopWidth: 1, borderColor: colors.rule },
   cell: { width: '50%', paddingRight: space.sm },
   wraps: { maxWidth: '100%', flexShrink: 1 },
-  phone: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%', minHeight: size === 'desk' ? 24 : 44 },
+  phone: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+    minHeight: size === 'desk' ? 24 : 44,
+  },
 }));

@@ -3,7 +3,7 @@ import { destinationOf, pickupOf, type JobDetail } from '@taxi/domain/jobs/model
 import { isFinal, isHeld } from '@taxi/domain/jobs/status';
 import { isFresh } from '@taxi/domain/location/positions';
 import { useFormat } from '@/i18n/use-format';
-import { MapView, type MapLine, type MapMarker } from '@/platform/map';
+import { MapView, MARKER_COLORS, type MapLine, type MapMarker } from '@/platform/map';
 import { useTrace } from '@/sync';
 import { useTheme } from '@/ui';
 import { stopMarker } from '../stop-marker';
@@ -25,7 +25,13 @@ export function JobMap({ job, embedded }: { job: JobDetail; embedded?: boolean }
     stopMarker('destination', destination, job.destAddress, colors),
   ];
   if (suggestion) {
-    markers.push({ ...suggestion, id: 'passenger', kind: 'person', color: colors.warning, label: t('suggestion.marker') });
+    markers.push({
+      ...suggestion,
+      id: 'passenger',
+      kind: 'person',
+      color: MARKER_COLORS.orange,
+      label: t('suggestion.marker'),
+    });
   }
   if (position) {
     markers.push({
@@ -33,15 +39,17 @@ export function JobMap({ job, embedded }: { job: JobDetail; embedded?: boolean }
       kind: 'person',
       lat: position.lat,
       lng: position.lng,
-      color: colors.info,
-      label: `${job.driverName} · ${format.ago(position.at, now)}`,
+      color: MARKER_COLORS.blue,
+      label: job.driverName ?? '',
+      caption: format.ago(position.at, now),
       detail: job.vehiclePlate ?? undefined,
       stale: !isFresh(position, now),
     });
   }
 
   const lines: MapLine[] = [{ kind: 'straight', color: colors.border, points: [pickup, destination] }];
-  if (trace && trace.points.length > 1) lines.push({ kind: 'driven', color: colors.info, points: trace.points });
+  if (trace && trace.points.length > 1)
+    lines.push({ kind: 'driven', color: MARKER_COLORS.blue, points: trace.points });
 
   return (
     <MapView

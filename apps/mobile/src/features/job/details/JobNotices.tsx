@@ -40,7 +40,11 @@ export function JobNotices({ job }: { job: JobDetail }) {
           action={
             may('declineCancel') && (
               <Row wrap>
-                <Button label={t('requestCancel.decline')} loading={isWriting} onPress={() => write(jobsApi.declineCancel, {})} />
+                <Button
+                  label={t('requestCancel.decline')}
+                  loading={isWriting}
+                  onPress={() => write(jobsApi.declineCancel, {})}
+                />
                 <Button variant="danger" label={t('requestCancel.accept')} onPress={cancel} />
               </Row>
             )
@@ -54,15 +58,26 @@ export function JobNotices({ job }: { job: JobDetail }) {
           action={may('cancel') && <Button variant="danger" label={t('noShow.cancel')} onPress={cancel} />}
         />
       )}
-      {stranded && <Banner tone="danger" title={t(`stranded.${stranded}`)} message={t(`stranded.${stranded}Advice`)} />}
+      {stranded && (
+        <Banner tone="danger" title={t(`stranded.${stranded}`)} message={t(`stranded.${stranded}Advice`)} />
+      )}
       {suggestion && (
         <Banner
           icon={MapPin}
           title={t('suggestion.title')}
           message={t('suggestion.distance', {
-            distance: suggestion.awayKm < 1 ? `${Math.round(suggestion.awayKm * 1000)} m` : format.km(suggestion.awayKm),
+            distance:
+              suggestion.awayKm < 1
+                ? `${Math.round(suggestion.awayKm * 1000)} m`
+                : format.km(suggestion.awayKm),
           })}
-          action={<Button label={t('suggestion.use')} loading={isWriting} onPress={() => write(jobsApi.acceptPickup, {})} />}
+          action={
+            <Button
+              label={t('suggestion.use')}
+              loading={isWriting}
+              onPress={() => write(jobsApi.acceptPickup, {})}
+            />
+          }
         />
       )}
       <Ending job={job} />

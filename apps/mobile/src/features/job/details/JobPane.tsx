@@ -1,3 +1,4 @@
+import { useEffect, useRef, type ComponentRef } from 'react';
 import { ScrollView } from 'react-native';
 import { useJob } from '@/sync';
 import { Column, makeStyles, QueryView, Row, useLayout } from '@/ui';
@@ -13,6 +14,8 @@ export function JobPane({ jobId, mapBeside }: { jobId: string; mapBeside: boolea
   const styles = useStyles();
   const { isPhone } = useLayout();
   const query = useJob(jobId);
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [jobId]);
   return (
     <Column grow testID="job-details">
       <QueryView query={query}>
@@ -20,7 +23,7 @@ export function JobPane({ jobId, mapBeside }: { jobId: string; mapBeside: boolea
           <Row grow align="stretch" style={styles.columns}>
             <Column style={mapBeside ? styles.besideMap : styles.alone}>
               {/* The parts with state start afresh for each job; the map, which is slow to open, stays. */}
-              <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+              <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={styles.content}>
                 <JobHeader job={job} />
                 <JobNotices key={`notices ${job.id}`} job={job} />
                 {!isPhone && <NextCommands key={`next ${job.id}`} job={job} />}
@@ -49,5 +52,10 @@ const useStyles = makeStyles(({ colors, gutter, space }) => ({
   besideMap: { width: '52%', maxWidth: 600, borderRightWidth: 1, borderColor: colors.rule },
   content: { gap: space.lg, padding: gutter, paddingTop: space.lg, paddingBottom: space.xxl },
   embeddedMap: { height: 220, borderWidth: 1, borderColor: colors.rule },
-  footer: { paddingHorizontal: gutter, paddingVertical: space.md, borderTopWidth: 1, borderColor: colors.rule },
+  footer: {
+    paddingHorizontal: gutter,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+  },
 }));

@@ -14,7 +14,11 @@ export function Timeline({ job, state, onRetry }: Props) {
     <Section title={t('timeline.title')}>
       {state === 'loading' && <LoadingState rows={2} />}
       {state === 'failed' && (
-        <Banner tone="neutral" message={t('timeline.failed')} action={<Button label={t('common:retry')} onPress={onRetry} />} />
+        <Banner
+          tone="neutral"
+          message={t('timeline.failed')}
+          action={<Button label={t('common:retry')} onPress={onRetry} />}
+        />
       )}
       {events.length > 0 && (
         <Column role="list" aria-label={t('timeline.title')}>
@@ -52,7 +56,10 @@ function Entry({ event, isLast }: { event: TimelineEvent; isLast: boolean }) {
         {!isLast && <Column style={styles.line} />}
       </Column>
       <Column grow gap="xxs" align="flex-start" style={styles.words}>
-        <Text variant={isMilestone ? 'bodyStrong' : 'body'} color={event.type === 'late_report' ? 'warning' : 'text'}>
+        <Text
+          variant={isMilestone ? 'bodyStrong' : 'body'}
+          color={event.type === 'late_report' ? 'warning' : 'text'}
+        >
           {title}
         </Text>
         {lines.map((line) => (
@@ -67,7 +74,10 @@ function Entry({ event, isLast }: { event: TimelineEvent; isLast: boolean }) {
         )}
         {event.pending && <Badge tone="warning" label={t('timeline.pending')} />}
         {event.timeFlag && event.claimedAt && (
-          <Badge tone="warning" label={t(`timeline.${event.timeFlag}`, { time: format.dateTime(event.claimedAt) })} />
+          <Badge
+            tone="warning"
+            label={t(`timeline.${event.timeFlag}`, { time: format.dateTime(event.claimedAt) })}
+          />
         )}
       </Column>
     </Row>

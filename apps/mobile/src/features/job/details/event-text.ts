@@ -25,12 +25,14 @@ function valueText(field: string, value: FieldChange['to'] | undefined, { t, for
   return field.endsWith('Km') ? format.km(value) : format.number(value);
 }
 
-const isNamedField = (field: string): field is keyof typeof english.field => Object.hasOwn(english.field, field);
+const isNamedField = (field: string): field is keyof typeof english.field =>
+  Object.hasOwn(english.field, field);
 const fieldText = (field: string, t: Translate) => (isNamedField(field) ? t(`field.${field}`) : field);
 
 function changeText({ field, from, to }: FieldChange, words: Words): string {
   const { t } = words;
-  if (/L(at|ng)$/.test(field)) return t(field.startsWith('pickup') ? 'timeline.pickupPin' : 'timeline.destPin');
+  if (/L(at|ng)$/.test(field))
+    return t(field.startsWith('pickup') ? 'timeline.pickupPin' : 'timeline.destPin');
   // The timeline never holds a client's name or phone.
   if (from === null && to === null) return fieldText(field, t);
   return `${fieldText(field, t)}: ${valueText(field, from, words)} → ${valueText(field, to, words)}`;
@@ -48,7 +50,9 @@ function titleOf({ type, fromValue, toValue, details }: JobEvent, { t, format }:
     case 'pencil':
       return toValue ? t('event.pencil', values) : t('event.pencilRubbedOut');
     case 'late_report':
-      return t('event.late_report', { step: details?.report?.noShow ? t('outcome.no_show') : statusText(toValue, t) });
+      return t('event.late_report', {
+        step: details?.report?.noShow ? t('outcome.no_show') : statusText(toValue, t),
+      });
     default:
       return t(`event.${type}`, values);
   }
@@ -62,7 +66,10 @@ export function describeEvent(event: JobEvent, words: Words): { title: string; l
     .filter(([, value]) => value !== undefined && value !== '')
     .map(([field, value]) => `${fieldText(field, t)}: ${valueText(field, value, words)}`);
   const reason = reasonText(event.reason, t);
-  return { title: titleOf(event, words), lines: [...new Set([...(reason ? [reason] : []), ...changes, ...typed])] };
+  return {
+    title: titleOf(event, words),
+    lines: [...new Set([...(reason ? [reason] : []), ...changes, ...typed])],
+  };
 }
 
 /** An assignment also logs a move to `assigned`, which would say the same thing twice. */

@@ -10,9 +10,12 @@ import { JobRow } from './JobRow';
 const selectJob = (jobId?: string) => router.setParams({ job: jobId });
 const visitJob = (jobId: string) => router.push(`/jobs/${jobId}`);
 
-type Props = { jobs: ReturnType<typeof useJobs>; empty: ReactNode;
+type Props = {
+  jobs: ReturnType<typeof useJobs>;
+  empty: ReactNode;
   /** Drops a selection that the list no longer holds, as a search must. */
-  followsResults?: boolean };
+  followsResults?: boolean;
+};
 
 /** At a desk a row opens beside the list, as `?job=<id>`; elsewhere it opens a screen of its own. */
 export function JobList({ jobs, empty, followsResults }: Props) {
@@ -29,7 +32,13 @@ export function JobList({ jobs, empty, followsResults }: Props) {
 
   return (
     <QueryView query={jobs}>
-      {(data) => (data.length === 0 ? empty : <Rows jobs={data} selectedId={selectedId} hasMore={jobs.hasMore} loadMore={jobs.loadMore} />)}
+      {(data) =>
+        data.length === 0 ? (
+          empty
+        ) : (
+          <Rows jobs={data} selectedId={selectedId} hasMore={jobs.hasMore} loadMore={jobs.loadMore} />
+        )
+      }
     </QueryView>
   );
 }

@@ -45,7 +45,7 @@ export const JobRow = memo(function JobRow({ job, isSelected, isLeading, onOpen 
         style={styles.summary}
         activeStyle={isSelected ? styles.selected : undefined}
       >
-        <Column style={styles.time}>
+        <Column style={[styles.time, next[0] === 'print' && styles.aboveButton]}>
           <Text variant="figure">{format.time(job.scheduledAt)}</Text>
           <Text variant="small" color="textMuted">
             {format.day(job.scheduledAt, now)}
@@ -59,15 +59,16 @@ export const JobRow = memo(function JobRow({ job, isSelected, isLeading, onOpen 
           <Marks job={job} urgency={urgency} now={now} />
         </Column>
       </Touchable>
-      {next.length > 0 && (
+      {next[0] === 'print' && <CommandButton iconOnly command="print" job={job} style={styles.underTime} />}
+      {next.length > 0 && next[0] !== 'print' && (
         <Row wrap style={styles.commands}>
           {next.map((command, index) => (
             <CommandButton
               key={`${job.id} ${command}`}
               command={command}
               job={job}
-              variant={isLeading && index === 0 && command !== 'print' ? 'primary' : 'secondary'}
-              style={next.length > 1 && styles.sharesWidth}
+              variant={isLeading && index === 0 ? 'primary' : 'secondary'}
+              style={styles.sharesWidth}
             />
           ))}
         </Row>
@@ -109,12 +110,33 @@ function Marks({ job, urgency, now }: { job: Job; urgency: Urgency | null; now: 
 
 const TIME_WIDTH = 64;
 
-const useStyles = makeStyles(({ colors, gutter, space }) => ({
+const useStyles = makeStyles(({ colors, controlHeight, gutter, space }) => ({
   row: { borderBottomWidth: 1, borderColor: colors.rule },
   selected: { backgroundColor: colors.selected },
-  urgentEdge: { position: 'absolute', top: 0, bottom: 0, width: 4, zIndex: 1, backgroundColor: colors.danger },
-  summary: { flexDirection: 'row', gap: space.sm, paddingLeft: gutter, paddingRight: space.lg, paddingVertical: space.md },
+  urgentEdge: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 4,
+    zIndex: 1,
+    backgroundColor: colors.danger,
+  },
+  summary: {
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingLeft: gutter,
+    paddingRight: space.lg,
+    paddingVertical: space.md,
+  },
   time: { minWidth: TIME_WIDTH },
+  aboveButton: { paddingBottom: controlHeight },
   commands: { paddingLeft: gutter + TIME_WIDTH + space.sm, paddingRight: space.lg, paddingBottom: space.md },
+  underTime: {
+    position: 'absolute',
+    left: gutter,
+    bottom: space.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   sharesWidth: { flexGrow: 1 },
 }));

@@ -7,7 +7,7 @@ import { isBooking } from '@taxi/domain/jobs/attention';
 import type { Job } from '@taxi/domain/jobs/model';
 import { useFormat } from '@/i18n/use-format';
 import { api } from '@/sync';
-import { Badge, Button, OptionRow, QueryView, Row, Sheet, toast } from '@/ui';
+import { Badge, Button, Column, OptionRow, QueryView, Row, Sheet, toast, useLayout } from '@/ui';
 import { useJobSummary } from '../use-job-summary';
 import { useJobWrite } from '../use-job-write';
 import { ArrivalChips, inMinutes } from './ArrivalChips';
@@ -18,6 +18,8 @@ import { VehicleOptions } from './VehicleOptions';
 
 export function AssignSheet({ job, onClose }: JobSheetProps) {
   const { t } = useTranslation('job');
+  const { isWide } = useLayout();
+  const Pair = isWide ? Row : Column;
   const { write, isWriting } = useJobWrite(job, { onSettled: onClose });
   const options = useQuery({
     queryKey: ['assign-options', job.id, job.version],
@@ -65,29 +67,33 @@ export function AssignSheet({ job, onClose }: JobSheetProps) {
       <QueryView query={options}>
         {({ drivers, vehicles }) => (
           <>
-            <Row wrap gap="lg" align="flex-start">
-              <OptionList
-                label={t('driver')}
-                options={drivers}
-                selectedId={driver?.id}
-                searchText={({ displayName }) => displayName}
-                emptyMessage={t('assign.noDrivers')}
-              >
-                {(option) => (
-                  <DriverRow
-                    key={option.id}
-                    job={job}
-                    driver={option}
-                    selected={option === driver}
-                    onPress={() => {
-                      chooseDriver(option.id);
-                      chooseVehicle(undefined);
-                    }}
-                  />
-                )}
-              </OptionList>
-              <VehicleOptions vehicles={vehicles} value={vehicleId} onChange={chooseVehicle} />
-            </Row>
+            <Pair gap="lg" align={isWide ? 'flex-start' : 'stretch'}>
+              <Column grow={isWide}>
+                <OptionList
+                  label={t('driver')}
+                  options={drivers}
+                  selectedId={driver?.id}
+                  searchText={({ displayName }) => displayName}
+                  emptyMessage={t('assign.noDrivers')}
+                >
+                  {(option) => (
+                    <DriverRow
+                      key={option.id}
+                      job={job}
+                      driver={option}
+                      selected={option === driver}
+                      onPress={() => {
+                        chooseDriver(option.id);
+                        chooseVehicle(undefined);
+                      }}
+                    />
+                  )}
+                </OptionList>
+              </Column>
+              <Column grow={isWide}>
+                <VehicleOptions vehicles={vehicles} value={vehicleId} onChange={chooseVehicle} />
+              </Column>
+            </Pair>
             {!isBooking(job) && (
               <ArrivalChips
                 optional

@@ -1,4 +1,4 @@
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { jobsApi } from '@taxi/domain/api/jobs';
@@ -34,19 +34,30 @@ export function CancelSheet({ job, onClose }: JobSheetProps) {
   const submit = form.handleSubmit(({ chargeEur, ...cancellation }) =>
     write(jobsApi.advance, { toStatus: 'cancelled', ...cancellation, chargeEur: outcome && chargeEur }),
   );
+  const { isDirty } = useFormState({ control });
   return (
     <Sheet
+      dismissible={!isDirty}
       title={t('cancel.title')}
       subtitle={useJobSummary(job)}
       onClose={onClose}
-      footer={<SubmitButton variant="danger" label={t('cancel.confirm')} loading={isWriting} onPress={submit} />}
+      footer={
+        <SubmitButton variant="danger" label={t('cancel.confirm')} loading={isWriting} onPress={submit} />
+      }
     >
-      <ReasonField control={control} name="reason" usual={USUAL_REASONS.map((reason) => t(`reason.${reason}`))} />
+      <ReasonField
+        control={control}
+        name="reason"
+        usual={USUAL_REASONS.map((reason) => t(`reason.${reason}`))}
+      />
       <ChoiceField
         control={control}
         name="outcome"
         label={t('cancel.outcome')}
-        options={[null, ...CancelOutcome.options].map((value) => ({ value, label: t(`outcome.${value ?? 'none'}`) }))}
+        options={[null, ...CancelOutcome.options].map((value) => ({
+          value,
+          label: t(`outcome.${value ?? 'none'}`),
+        }))}
       />
       {outcome && (
         <TextField

@@ -1,4 +1,4 @@
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { vehicleChangeRefusal } from '@taxi/domain/jobs/assignment';
@@ -21,8 +21,10 @@ export function ChangeVehicleSheet({ job, onClose }: JobSheetProps) {
   const { write, isWriting } = useJobWrite(job, { onSettled: onClose });
   const form = useZodForm(Choice, { vehicleId: '', reason: '' });
   const { field: vehicle } = useController({ control: form.control, name: 'vehicleId' });
+  const { isDirty } = useFormState({ control: form.control });
   return (
     <Sheet
+      dismissible={!isDirty}
       title={t('action.changeVehicle')}
       subtitle={useJobSummary(job)}
       onClose={onClose}

@@ -1,10 +1,12 @@
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Column, Input, Text } from '@/ui';
+import { Banner, Button, Column, Input, Text, useLayout } from '@/ui';
 import { shortlist } from './shortlist';
 
-const MOST_ROWS = 8;
+const FIRST_ROWS = { phone: 4, wide: 8 };
+const MORE_ROWS = 20;
+const SEARCHABLE_FROM = 12;
 
 type Props<Option> = {
   label: string;
@@ -18,21 +20,24 @@ type Props<Option> = {
 /** A radio group that stays short for a fleet of hundreds: the first few, and a search for the rest. */
 export function OptionList<Option extends { id: string }>({ label, options, ...props }: Props<Option>) {
   const { t } = useTranslation('job');
+  const { isPhone } = useLayout();
   const [query, setQuery] = useState('');
-  const shown = shortlist(options, { query, limit: MOST_ROWS, ...props });
+  const [limit, setLimit] = useState(isPhone ? FIRST_ROWS.phone : FIRST_ROWS.wide);
+  const { shown, hiddenCount } = shortlist(options, { query, limit, ...props });
+  const invitation = t('assign.find', { count: options.length });
   return (
-    <Column gap="xs" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 280 }}>
+    <Column gap="xs">
       <Text variant="label" color="textMuted">
         {label}
       </Text>
       {options.length === 0 && <Banner tone="warning" message={props.emptyMessage} />}
-      {options.length > MOST_ROWS && (
+      {options.length >= SEARCHABLE_FROM && (
         <Input
           hideLabel
           kind="search"
           icon={Search}
-          label={`${label}: ${t('assign.find', { count: options.length })}`}
-          placeholder={t('assign.find', { count: options.length })}
+          label={`${label}: ${invitation}`}
+          placeholder={invitation}
           value={query}
           onChangeText={setQuery}
         />
@@ -40,6 +45,13 @@ export function OptionList<Option extends { id: string }>({ label, options, ...p
       <Column role="radiogroup" aria-label={label}>
         {shown.map(props.children)}
       </Column>
+      {hiddenCount > 0 && (
+        <Button
+          variant="ghost"
+          label={t('assign.showMore', { count: Math.min(hiddenCount, MORE_ROWS) })}
+          onPress={() => setLimit(limit + MORE_ROWS)}
+        />
+      )}
     </Column>
   );
 }

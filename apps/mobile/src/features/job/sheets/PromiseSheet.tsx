@@ -21,7 +21,9 @@ export function PromiseSheet({ job, onClose }: JobSheetProps) {
       onClose={onClose}
       footer={
         <>
-          {job.promisedAt && <Button size="large" label={t('promise.withdraw')} onPress={() => promise(null)} />}
+          {job.promisedAt && (
+            <Button size="large" label={t('promise.withdraw')} onPress={() => promise(null)} />
+          )}
           <SubmitButton
             label={t('promise.confirm')}
             disabled={!exactTime || exactTime === job.promisedAt}

@@ -1,3 +1,4 @@
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { CancelRequest } from '@taxi/domain/jobs/inputs';
@@ -18,7 +19,11 @@ export const WithdrawSheet = (props: JobSheetProps) => <ReasonSheet {...props} e
 export const RequestCancelSheet = (props: JobSheetProps) => <ReasonSheet {...props} ending="requestCancel" />;
 
 /** The endings that need nothing but a reason. */
-function ReasonSheet({ job, onClose, ending }: JobSheetProps & { ending: 'reject' | 'cancel' | 'requestCancel' }) {
+function ReasonSheet({
+  job,
+  onClose,
+  ending,
+}: JobSheetProps & { ending: 'reject' | 'cancel' | 'requestCancel' }) {
   const { t } = useTranslation('job');
   const { write, isWriting } = useJobWrite(job, { onSettled: onClose });
   const form = useZodForm(Reasoned, { reason: '' });
@@ -28,15 +33,23 @@ function ReasonSheet({ job, onClose, ending }: JobSheetProps & { ending: 'reject
       : write(jobsApi.advance, { toStatus: ending === 'reject' ? 'rejected' : 'cancelled', reason }),
   );
   const usual = ending === 'reject' ? PROVIDER_REASONS : COMPANY_REASONS;
+  const { isDirty } = useFormState({ control: form.control });
   return (
     <Sheet
+      dismissible={!isDirty}
       title={t(`${ending}.title`)}
       subtitle={useJobSummary(job)}
       onClose={onClose}
-      footer={<SubmitButton variant="danger" label={t(`${ending}.confirm`)} loading={isWriting} onPress={submit} />}
+      footer={
+        <SubmitButton variant="danger" label={t(`${ending}.confirm`)} loading={isWriting} onPress={submit} />
+      }
     >
       {ending === 'requestCancel' && <Text color="textMuted">{t('requestCancel.explanation')}</Text>}
-      <ReasonField control={form.control} name="reason" usual={usual.map((reason) => t(`reason.${reason}`))} />
+      <ReasonField
+        control={form.control}
+        name="reason"
+        usual={usual.map((reason) => t(`reason.${reason}`))}
+      />
     </Sheet>
   );
 }

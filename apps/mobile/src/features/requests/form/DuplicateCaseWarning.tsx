@@ -1,16 +1,23 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { searchKey } from '@/features/job/sheets/shortlist';
+import { searchKey } from '@/features/job/search-key';
 import { useJobs } from '@/sync';
 import { Banner, Button } from '@/ui';
 import type { RequestControl } from './values';
 
 /** Only a warning: a return trip or a second taxi rightly shares its case. */
-export function DuplicateCaseWarning({ control, exceptJobId }: { control: RequestControl; exceptJobId?: string }) {
+export function DuplicateCaseWarning({
+  control,
+  exceptJobId,
+}: {
+  control: RequestControl;
+  exceptJobId?: string;
+}) {
   const { t } = useTranslation(['requests', 'common']);
   const typed = searchKey(useWatch({ control, name: 'caseRef' }));
   const openJobs = useJobs({ view: 'open' }).data;
-  const twin = typed && openJobs?.find(({ id, caseRef }) => id !== exceptJobId && searchKey(caseRef) === typed);
+  const twin =
+    typed && openJobs?.find(({ id, caseRef }) => id !== exceptJobId && searchKey(caseRef) === typed);
   if (!twin) return null;
   return (
     <Banner

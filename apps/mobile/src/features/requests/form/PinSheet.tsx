@@ -35,7 +35,9 @@ export function PinSheet({ stop, values, onConfirm, onClose }: Props) {
       <Column style={{ height: Math.min(440, height * 0.48) }}>
         <MapView
           accessibilityLabel={t('pin.mapLabel')}
-          markers={point ? [stopMarker(stop === 'pickup' ? 'pickup' : 'destination', point, address, colors)] : []}
+          markers={
+            point ? [stopMarker(stop === 'pickup' ? 'pickup' : 'destination', point, address, colors)] : []
+          }
           frame={{ key: stop, points: nearby ? [nearby] : homeArea }}
           onPlace={setPoint}
         />
@@ -48,5 +50,14 @@ export function PinSheet({ stop, values, onConfirm, onClose }: Props) {
 function ConfirmPin({ disabled, onPress }: { disabled: boolean; onPress: () => void }) {
   const { t } = useTranslation('requests');
   useShortcut('$mod+Enter', t('pin.confirm'), onPress, { enabled: !disabled });
-  return <Button variant="primary" size="large" label={t('pin.confirm')} keyHint="Ctrl ↵" disabled={disabled} onPress={onPress} />;
+  return (
+    <Button
+      variant="primary"
+      size="large"
+      label={t('pin.confirm')}
+      keyHint="Ctrl ↵"
+      disabled={disabled}
+      onPress={onPress}
+    />
+  );
 }

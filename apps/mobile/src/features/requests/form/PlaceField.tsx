@@ -6,9 +6,9 @@ import { AddressField } from '@/features/addresses';
 import { useJobs } from '@/sync';
 import { Banner, Button, Column, Row } from '@/ui';
 import { recentPlaces } from './recent-places';
-import type { RequestControl, Stop } from './values';
+import type { Doubt, RequestControl, Stop } from './values';
 
-export type Pin = { lat: number | null; lng: number | null; inDoubt: boolean };
+export type Pin = { lat: number | null; lng: number | null; doubt: Doubt | null };
 
 type Props = {
   control: RequestControl;
@@ -18,10 +18,10 @@ type Props = {
 };
 
 export function PlaceField({ control, stop, onPin, onOpenMap }: Props) {
-  const { t } = useTranslation(['requests', 'common']);
+  const { t } = useTranslation(['requests', 'addresses', 'common']);
   const { field, fieldState } = useController({ control, name: `${stop}Address` });
   const { ref, value: address, onChange: setAddress } = field;
-  const [lat, lng, inDoubt] = useWatch({ control, name: [`${stop}Lat`, `${stop}Lng`, `${stop}InDoubt`] });
+  const [lat, lng, doubt] = useWatch({ control, name: [`${stop}Lat`, `${stop}Lng`, `${stop}Doubt`] });
   const { submitCount } = useFormState({ control });
   const lacksPin = submitCount > 0 && address !== '' && lat === null;
   const recent = recentPlaces(useJobs().data ?? [], stop);
@@ -29,7 +29,7 @@ export function PlaceField({ control, stop, onPin, onOpenMap }: Props) {
   function type(text: string) {
     // Adding a floor or a landmark may leave the pin right; any other change makes it another place.
     const keepsPin = lat !== null && text.startsWith(address);
-    onPin(keepsPin ? { lat, lng, inDoubt: true } : { lat: null, lng: null, inDoubt: false });
+    onPin(keepsPin ? { lat, lng, doubt: 'retyped' } : { lat: null, lng: null, doubt: null });
     setAddress(text);
   }
 
@@ -44,16 +44,18 @@ export function PlaceField({ control, stop, onPin, onOpenMap }: Props) {
         error={fieldState.error?.message ?? (lacksPin ? t('pin.missing') : undefined)}
         onChangeText={type}
         onPick={({ label, precision, ...point }) => {
-          onPin({ ...point, inDoubt: precision !== undefined && needsPinConfirmation(precision) });
+          onPin({ ...point, doubt: precision && needsPinConfirmation(precision) ? precision : null });
           setAddress(label);
         }}
         onNotFound={onOpenMap}
       />
-      {inDoubt ? (
+      {doubt ? (
         <Banner
           tone="warning"
           icon={MapPin}
-          message={t('pin.inDoubt')}
+          message={t('pin.needsConfirming', {
+            doubt: t(doubt === 'retyped' ? 'pin.retyped' : `addresses:precision.${doubt}`),
+          })}
           action={<Button label={t('pin.check')} tabIndex={-1} onPress={onOpenMap} />}
         />
       ) : (

@@ -22,7 +22,12 @@ type Props<Output> = RequestFormOptions<Output> & {
   partyField?: (control: RequestControl) => ReactNode;
 };
 
-export function RequestForm<Output extends RequestDetails>({ submitLabel, editing, partyField, ...options }: Props<Output>) {
+export function RequestForm<Output extends RequestDetails>({
+  submitLabel,
+  editing,
+  partyField,
+  ...options
+}: Props<Output>) {
   const { t } = useTranslation(['requests', 'job', 'common']);
   const styles = useStyles();
   const { isDesk, isPhone } = useLayout();
@@ -43,9 +48,21 @@ export function RequestForm<Output extends RequestDetails>({ submitLabel, editin
               action={<Button label={t('draft.discard')} onPress={request.startAfresh} />}
             />
           )}
-          <TextField control={control} name="clientName" kind="name" label={t('job:field.clientName')} autoFocus={isDesk} />
+          <TextField
+            control={control}
+            name="clientName"
+            kind="name"
+            label={t('job:field.clientName')}
+            autoFocus={isDesk}
+          />
           <Pair gap="lg" align={isPhone ? 'stretch' : 'flex-start'}>
-            <TextField control={control} name="clientPhone" kind="phone" label={t('job:field.clientPhone')} grow={!isPhone} />
+            <TextField
+              control={control}
+              name="clientPhone"
+              kind="phone"
+              label={t('job:field.clientPhone')}
+              grow={!isPhone}
+            />
             <TextField
               control={control}
               name="caseRef"
@@ -97,5 +114,10 @@ const useStyles = makeStyles(({ colors, gutter, space }) => ({
   alone: { flex: 1, minWidth: 0 },
   besideMap: { width: 580, borderRightWidth: 1, borderColor: colors.rule },
   fields: { gap: space.lg, padding: gutter },
-  footer: { paddingHorizontal: gutter, paddingVertical: space.md, borderTopWidth: 1, borderColor: colors.rule },
+  footer: {
+    paddingHorizontal: gutter,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+  },
 }));

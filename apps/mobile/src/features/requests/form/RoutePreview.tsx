@@ -24,7 +24,10 @@ export function RoutePreview({ control }: { control: RequestControl }) {
       accessibilityLabel={t('map')}
       markers={markers}
       lines={markers.length > 1 ? [{ kind: 'straight', color: colors.border, points: markers }] : []}
-      frame={{ key: markers.map(({ lat, lng }) => [lat, lng]).join(), points: markers.length > 0 ? markers : homeArea }}
+      frame={{
+        key: markers.map(({ lat, lng }) => [lat, lng]).join(),
+        points: markers.length > 0 ? markers : homeArea,
+      }}
     />
   );
 }

@@ -7,7 +7,10 @@ import { useInstant } from '@/features/job/use-instant';
 import { Chip, ChoiceField, DateTimeField, Field, Row, TextField } from '@/ui';
 import type { RequestControl } from './values';
 
-const PASSENGER_COUNTS = Array.from({ length: MAX_SEATS }, (_, index) => ({ value: index + 1, label: `${index + 1}` }));
+const PASSENGER_COUNTS = Array.from({ length: MAX_SEATS }, (_, index) => ({
+  value: index + 1,
+  label: `${index + 1}`,
+}));
 
 /** Everything that has a usual answer already filled in. */
 export function TripFields({ control, isNew }: { control: RequestControl; isNew: boolean }) {
@@ -35,13 +38,41 @@ export function TripFields({ control, isNew }: { control: RequestControl; isNew:
           hint={isNew && scheduledAt !== null && scheduledAt < now ? t('when.past') : undefined}
         />
       )}
-      <ChoiceField control={control} name="passengers" label={t('job:field.passengers')} options={PASSENGER_COUNTS} />
+      <ChoiceField
+        control={control}
+        name="passengers"
+        label={t('job:field.passengers')}
+        options={PASSENGER_COUNTS}
+      />
       <NeedsField control={control} />
       <Row gap="md" align="flex-start">
-        <TextField control={control} name="capEur" label={t('job:field.capEur')} kind="decimal" unit="€" optional grow />
-        <TextField control={control} name="capKm" label={t('job:field.capKm')} kind="decimal" unit="km" optional grow />
+        <TextField
+          control={control}
+          name="capEur"
+          label={t('job:field.capEur')}
+          kind="decimal"
+          unit="€"
+          optional
+          grow
+        />
+        <TextField
+          control={control}
+          name="capKm"
+          label={t('job:field.capKm')}
+          kind="decimal"
+          unit="km"
+          optional
+          grow
+        />
       </Row>
-      <TextField control={control} name="notes" label={t('job:field.notes')} hint={t('notesHint')} multiline optional />
+      <TextField
+        control={control}
+        name="notes"
+        label={t('job:field.notes')}
+        hint={t('notesHint')}
+        multiline
+        optional
+      />
     </>
   );
 }
@@ -49,12 +80,19 @@ export function TripFields({ control, isNew }: { control: RequestControl; isNew:
 function NeedsField({ control }: { control: RequestControl }) {
   const { t } = useTranslation('job');
   const { value: needs, onChange } = useController({ control, name: 'needs' }).field;
-  const toggle = (tapped: Need) => onChange(Need.options.filter((need) => needs.includes(need) !== (need === tapped)));
+  const toggle = (tapped: Need) =>
+    onChange(Need.options.filter((need) => needs.includes(need) !== (need === tapped)));
   return (
     <Field label={t('field.needs')} optional>
       <Row wrap role="group" aria-label={t('field.needs')}>
         {Need.options.map((need) => (
-          <Chip key={need} icon={NEED_ICONS[need]} label={t(`need.${need}`)} selected={needs.includes(need)} onPress={() => toggle(need)} />
+          <Chip
+            key={need}
+            icon={NEED_ICONS[need]}
+            label={t(`need.${need}`)}
+            selected={needs.includes(need)}
+            onPress={() => toggle(need)}
+          />
         ))}
       </Row>
     </Field>

@@ -17,7 +17,12 @@ export type RequestFormOptions<Output> = {
   save: (details: Output) => Promise<() => void>;
 };
 
-export function useRequestForm<Output extends RequestDetails>({ schema, initial, draft, save }: RequestFormOptions<Output>) {
+export function useRequestForm<Output extends RequestDetails>({
+  schema,
+  initial,
+  draft,
+  save,
+}: RequestFormOptions<Output>) {
   const form = useZodForm(schema, draft.query.data ?? initial);
   const [hasDraft, setHasDraft] = useState(Boolean(draft.query.data));
   const [pinning, setPinning] = useState<{ stop: Stop; thenSave: boolean } | null>(null);
@@ -29,14 +34,14 @@ export function useRequestForm<Output extends RequestDetails>({ schema, initial,
     return () => changes.unsubscribe();
   }, [form]);
 
-  function setPin(stop: Stop, { lat, lng, inDoubt }: Pin) {
+  function setPin(stop: Stop, { lat, lng, doubt }: Pin) {
     form.setValue(`${stop}Lat`, lat);
     form.setValue(`${stop}Lng`, lng);
-    form.setValue(`${stop}InDoubt`, inDoubt);
+    form.setValue(`${stop}Doubt`, doubt);
   }
 
   const submit = form.handleSubmit(async (details) => {
-    const doubtful = STOPS.find((stop) => form.getValues(`${stop}InDoubt`));
+    const doubtful = STOPS.find((stop) => form.getValues(`${stop}Doubt`));
     if (doubtful) return setPinning({ stop: doubtful, thenSave: true });
     try {
       const leave = await save(details);
@@ -55,7 +60,7 @@ export function useRequestForm<Output extends RequestDetails>({ schema, initial,
     openMap: (stop: Stop) => setPinning({ stop, thenSave: false }),
     closeMap: () => setPinning(null),
     confirmPin(stop: Stop, point: Point) {
-      setPin(stop, { ...point, inDoubt: false });
+      setPin(stop, { ...point, doubt: null });
       setPinning(null);
       if (pinning?.thenSave) void submit();
     },

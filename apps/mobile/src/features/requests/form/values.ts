@@ -1,9 +1,14 @@
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
+import { Precision } from '@taxi/domain/addresses/suggestion';
 import type { Point } from '@taxi/domain/common/geo';
 import { Need, NewRequest, PhoneInJob, RequestDetails } from '@taxi/domain/jobs/inputs';
 import type { Job } from '@taxi/domain/jobs/model';
 import { optionalDecimal } from '@/features/job/optional-decimal';
+
+/** Why a pin has to be confirmed. */
+const Doubt = z.enum([...Precision.options, 'retyped']);
+export type Doubt = z.infer<typeof Doubt>;
 
 /** The form as typed, which is also what a draft stores. */
 export const RequestValues = z.object({
@@ -15,11 +20,11 @@ export const RequestValues = z.object({
   pickupAddress: z.string(),
   pickupLat: z.number().nullable(),
   pickupLng: z.number().nullable(),
-  pickupInDoubt: z.boolean(),
+  pickupDoubt: Doubt.nullable(),
   destAddress: z.string(),
   destLat: z.number().nullable(),
   destLng: z.number().nullable(),
-  destInDoubt: z.boolean(),
+  destDoubt: Doubt.nullable(),
   isForLater: z.boolean(),
   scheduledAt: z.string().nullable(),
   passengers: z.number(),
@@ -45,11 +50,11 @@ export const BLANK_REQUEST: RequestValues = {
   pickupAddress: '',
   pickupLat: null,
   pickupLng: null,
-  pickupInDoubt: false,
+  pickupDoubt: null,
   destAddress: '',
   destLat: null,
   destLng: null,
-  destInDoubt: false,
+  destDoubt: null,
   isForLater: false,
   scheduledAt: null,
   passengers: 1,
@@ -68,7 +73,11 @@ export const valuesOf = (job: Job): RequestValues =>
     capKm: job.capKm?.toString() ?? '',
   });
 
-export const copyOf = (job: Job): RequestValues => ({ ...valuesOf(job), isForLater: false, scheduledAt: null });
+export const copyOf = (job: Job): RequestValues => ({
+  ...valuesOf(job),
+  isForLater: false,
+  scheduledAt: null,
+});
 
 export const returnTripOf = (job: Job): RequestValues => ({
   ...copyOf(job),
@@ -99,7 +108,10 @@ export const REQUEST_SCHEMAS = {
   phoneIn: fromForm(
     // Whoever phones for a taxi is usually its passenger too.
     z.preprocess(
-      (values: RequestValues) => ({ ...values, customerName: values.customerName.trim() || values.clientName }),
+      (values: RequestValues) => ({
+        ...values,
+        customerName: values.customerName.trim() || values.clientName,
+      }),
       PhonedIn,
     ),
   ),

@@ -1,6 +1,7 @@
 import type { Point } from '@taxi/domain/common/geo';
 import { Map as MapLibre, ScaleControl, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
+import './controls.css';
 import { boundsOf, STREET_SPAN } from '../bounds';
 import { glide } from '../glide';
 import type { MapPalette } from '../palette';
@@ -13,7 +14,7 @@ setWorkerUrl(`${process.env.EXPO_BASE_URL}/maplibre-gl-worker.mjs`);
 const STYLE_TIMEOUT_MS = 4000;
 const GLIDE_MS = 900;
 const TAP_RADIUS_PX = 14;
-/** The outline has no streets, so a close view of it would be blank. */
+/** The outline has few streets, so a close view of it would be blank. */
 const OUTLINE_SPAN = 0.06;
 
 type Options = {
@@ -23,9 +24,11 @@ type Options = {
   points: readonly Point[];
   embedded: boolean;
   locale: Record<string, string>;
+  outlineCredit: string;
   onTap: (point: Point, markerId?: string) => void;
   /** Not even the outline could be fetched. */
   onFailure: () => void;
+  onDrawn: () => void;
 };
 
 export type MapEngine = ReturnType<typeof createMapEngine>;
@@ -52,6 +55,7 @@ export function createMapEngine({ container, styleUrl, palette, points, embedded
   let framed = points;
   let glideId = 0;
   let onOutline = false;
+  let isRevealed = false;
   let removed = false;
 
   const source = (id: string) => map.getSource<GeoJSONSource>(id);
@@ -60,7 +64,12 @@ export function createMapEngine({ container, styleUrl, palette, points, embedded
 
   function fit(animate: boolean) {
     const { west, south, east, north } = boundsOf(framed, onOutline ? OUTLINE_SPAN : STREET_SPAN);
-    const padding = Math.min(72, container.clientWidth / 5, container.clientHeight / 5);
+    // Room for the markers' labels, which are wide, and for the buttons on the right.
+    const [across, down] = [
+      Math.min(96, container.clientWidth / 4),
+      Math.min(72, container.clientHeight / 4),
+    ];
+    const padding = { left: across * 0.75, right: across, top: down * 0.75, bottom: down };
     map.fitBounds([west, south, east, north], { padding, animate, duration: 350, linear: true });
   }
 
@@ -69,9 +78,14 @@ export function createMapEngine({ container, styleUrl, palette, points, embedded
     onOutline = true;
     fit(false);
     const { outlineStyle } = await import('./outline-style');
-    if (!removed) map.setStyle(outlineStyle(palette), { diff: false });
+    if (!removed) map.setStyle(outlineStyle(palette, options.outlineCredit), { diff: false });
   }
   const fallBack = () => void showOutline().catch(options.onFailure);
+
+  function reveal() {
+    isRevealed = true;
+    options.onDrawn();
+  }
 
   const styleTimer = setTimeout(fallBack, STYLE_TIMEOUT_MS);
   let tilesArrived = false;
@@ -82,11 +96,10 @@ export function createMapEngine({ container, styleUrl, palette, points, embedded
     addOverlay(map, palette);
     void drawMarkers();
     void drawLines();
+    // Until its land arrives the outline is all sea, so it stays hidden. Tiles can show as they come.
+    if (onOutline) void map.once('idle', reveal);
+    else reveal();
   });
-  // Tests and screenshots wait for this; it also tells assistive technology that the map is still coming.
-  container.ariaBusy = 'true';
-  map.on('idle', () => source(MARKERS) && (container.ariaBusy = 'false'));
-
   map.on('click', ({ lngLat, point: { x, y } }) => {
     const [hit] = map.getLayer(MARKERS)
       ? map.queryRenderedFeatures(
@@ -111,7 +124,7 @@ export function createMapEngine({ container, styleUrl, palette, points, embedded
   return {
     async showMarkers(markers: readonly MapMarker[], selectedId?: string) {
       const [from, started, thisGlide] = [drawn, performance.now(), ++glideId];
-      const moved = glide(from, markers, 0).some((marker, index) => marker !== markers[index]);
+      const moved = isRevealed && glide(from, markers, 0).some((marker, index) => marker !== markers[index]);
       const duration = moved && !matchMedia('(prefers-reduced-motion: reduce)').matches ? GLIDE_MS : 0;
       selected = selectedId;
       // Each frame waits for the worker to take the last, so a slow machine draws fewer and builds no backlog.

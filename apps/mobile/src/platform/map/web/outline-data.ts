@@ -4,6 +4,7 @@ import type { Feature, FeatureCollection, MultiPolygon, Point, Polygon } from 'g
 import { feature, mesh } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 import worldJson from 'world-atlas/countries-50m.json';
+import { MADRID_AVENUES, MADRID_MOTORWAYS, MADRID_PARKS, type Sketch } from './madrid-sketch';
 
 type Named = { name: string };
 type Atlas<Layer extends string> = Topology<Record<Layer, GeometryCollection<Named>>>;
@@ -39,7 +40,22 @@ const landmarks: FeatureCollection<Point, Named> = {
   })),
 };
 
+function sketches(all: Sketch[], type: 'LineString' | 'Polygon'): FeatureCollection {
+  const features = all.map(({ name, points }): Feature => {
+    const path = points.map(([lat, lng]) => [lng, lat]);
+    const geometry =
+      type === 'Polygon'
+        ? { type, coordinates: [[...path, ...path.slice(0, 1)]] }
+        : { type, coordinates: path };
+    return { type: 'Feature', properties: { name }, geometry };
+  });
+  return { type: 'FeatureCollection', features };
+}
+
 export const outlineData = {
+  motorways: sketches(MADRID_MOTORWAYS, 'LineString'),
+  avenues: sketches(MADRID_AVENUES, 'LineString'),
+  parks: sketches(MADRID_PARKS, 'Polygon'),
   landmarks,
   neighbours: feature(world, {
     type: 'GeometryCollection',

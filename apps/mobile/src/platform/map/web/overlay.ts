@@ -13,9 +13,18 @@ const EMPTY: FeatureCollection = { type: 'FeatureCollection', features: [] };
 
 export const markerFeatures = (markers: readonly MapMarker[], selectedId?: string): FeatureCollection => ({
   type: 'FeatureCollection',
-  features: markers.map(({ id, kind, color, label, stale = false, lat, lng }) => ({
+  features: markers.map(({ id, kind, color, label, caption, stale = false, lat, lng }) => ({
     type: 'Feature',
-    properties: { id, kind, color, label, stale, letter: PIN_LETTER[kind], selected: id === selectedId },
+    properties: {
+      id,
+      kind,
+      color,
+      label,
+      caption: caption ? `\n${caption}` : '',
+      stale,
+      letter: PIN_LETTER[kind],
+      selected: id === selectedId,
+    },
     geometry: { type: 'Point', coordinates: [lng, lat] },
   })),
 });
@@ -61,7 +70,7 @@ export function addOverlay(map: MapLibre, palette: MapPalette) {
     source: MARKERS,
     paint: {
       'circle-color': ['get', 'color'],
-      'circle-radius': ['case', isPerson, 8, 12],
+      'circle-radius': ['case', isPerson, 9, 12],
       'circle-opacity': ['case', ['get', 'stale'], 0.4, 1],
       'circle-stroke-color': palette.markerEdge,
       'circle-stroke-width': 2.5,
@@ -72,10 +81,10 @@ export function addOverlay(map: MapLibre, palette: MapPalette) {
     type: 'symbol',
     source: MARKERS,
     layout: {
-      'text-field': ['get', 'label'],
+      'text-field': ['format', ['get', 'label'], {}, ['get', 'caption'], { 'font-scale': 0.85 }],
       'text-font': FONT,
       'text-size': 12,
-      'text-max-width': 14,
+      'text-max-width': 9,
       'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
       'text-radial-offset': ['case', isPerson, 1.1, 1.45],
       'symbol-sort-key': ['case', ['get', 'selected'], 0, 1],
@@ -87,7 +96,12 @@ export function addOverlay(map: MapLibre, palette: MapPalette) {
     type: 'symbol',
     source: MARKERS,
     filter: ['!', isPerson],
-    layout: { 'text-field': ['get', 'letter'], 'text-font': FONT, 'text-size': 13, 'text-allow-overlap': true },
+    layout: {
+      'text-field': ['get', 'letter'],
+      'text-font': FONT,
+      'text-size': 13,
+      'text-allow-overlap': true,
+    },
     paint: { 'text-color': palette.markerEdge },
   });
 }
