@@ -33,7 +33,7 @@ export function readingsOf({ db, clock, http }: Context, isDatabaseUp: () => Pro
     },
     {
       name: 'taxi_tasks_waiting',
-      help: 'Mails, pushes, webhooks and timers still to do.',
+      help: 'Pushes, webhooks and timers still to do.',
       read: () => countTasks('infinity'),
     },
     {

@@ -14,7 +14,10 @@ export function addRequestLog(http: FastifyInstance): void {
     const { statusCode: status } = reply;
     const level = route === '/health' && status === 200 ? 'debug' : 'info';
     const ms = Math.round(reply.elapsedTime * 10) / 10;
-    request.log[level]({ method: request.method, route, status, ms, ip: request.ip }, 'request');
+    request.log[level](
+      { method: request.method, route, status, ms, ip: request.ip, caller: request.caller?.id },
+      'request',
+    );
     done();
   });
 }
