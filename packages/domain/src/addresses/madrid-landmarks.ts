@@ -12,7 +12,7 @@ const LANDMARKS: Landmark[] = [
   ['station', 'Méndez Álvaro', 40.3955, -3.6779],
   ['station', 'Delicias', 40.4004, -3.6927],
   ['station', 'Pirámides', 40.4023, -3.7112],
-  ['station', 'Aluche', 40.3857, -3.7607],
+  ['metro', 'Aluche', 40.3857, -3.7607],
   ['station', 'Villaverde Alto', 40.3413, -3.712],
   ['station', 'Vicálvaro', 40.4013, -3.5958],
   ['station', 'Pitis', 40.4951, -3.7259],
@@ -43,7 +43,7 @@ const LANDMARKS: Landmark[] = [
   ['metro', 'Gregorio Marañón', 40.4382, -3.6915],
   ['metro', 'Diego de León', 40.4347, -3.675],
   ['hospital', 'Hospital Universitario La Paz', 40.481, -3.6872],
-  ['hospital', 'Hospital Universitario 12 de Octubre', 40.376, -3.6985],
+
   [
     'hospital',
     'Hospital General Universitario Gregorio Marañón',

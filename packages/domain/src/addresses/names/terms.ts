@@ -22,7 +22,7 @@ export const GUESS_COST = {
   beginningAsHeard: 0.3,
   slip: 0.4,
   slipAsHeard: 0.5,
-  slipInBeginning: 0.7,
+  slipInBeginning: 0.55,
 };
 
 const MIN_LETTERS_FOR_LOOSE_SLIP = 5;
@@ -38,7 +38,12 @@ export function toTerms(
   const firstWord = tokens.findIndex(({ kind }) => kind === 'word');
   return tokens.map((token, at) => {
     const isLast = at === tokens.length - 1;
-    const term = toTerm(token, vocabulary, isUnfinished && isLast);
+    // A lone `calle` is the street type, not the start of `Callejón`.
+    const term = toTerm(
+      token,
+      vocabulary,
+      isUnfinished && isLast && (at > 0 || !STREET_TYPES.has(token.text)),
+    );
     const mayHaveSlip =
       token.kind === 'word' && term.role !== 'type' && token.text.length >= minLettersForSlip;
     if (tolerance === 'withSlips' && mayHaveSlip) guessSlips(term, vocabulary, isUnfinished && isLast);
@@ -76,6 +81,9 @@ function guessSlips(term: Term, vocabulary: Vocabulary, isUnfinished: boolean): 
   const slips = slipsOf(text);
   for (const slip of slips) guess(term, vocabulary.spelled(slip), GUESS_COST.slip);
 
+  // What is no known word and no slip of one may be an abbreviation without its full stop: `fdez`.
+  if (term.guesses.size === 0) term.shorthand = 'contraction';
+
   const sound = soundOfWord(text);
   if (isUnknown && sound.length >= MIN_LETTERS_FOR_LOOSE_SLIP) {
     for (const slip of sound === text ? slips : slipsOf(sound)) {
@@ -89,8 +97,6 @@ function guessSlips(term: Term, vocabulary: Vocabulary, isUnfinished: boolean): 
       if (fits) guess(term, word, GUESS_COST.slipInBeginning);
     }
   }
-  // What is no known word and no slip of one may be an abbreviation without its full stop: `fdez`.
-  if (term.guesses.size === 0) term.shorthand = 'contraction';
 }
 
 /** The fewer letters are left to type, the likelier the word. */

@@ -1,0 +1,134 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { temporaryFolder } from '../../../../test/temporary-folder';
+import { AddressBook } from './address-book';
+import { parseNumber } from './cells';
+import { readInto } from './read-into';
+
+async function read(content: string | Buffer) {
+  const path = join(temporaryFolder(), 'file.csv');
+  writeFileSync(path, content);
+  const book = new AddressBook();
+  const summary = await readInto(book, path, () => undefined);
+  return { summary, entries: [...book.changedEntries()] };
+}
+
+const CLEAN = 'LON,LAT,NUMBER,STREET,CITY,POSTCODE\n2.17,41.38,5,Calle de la Peña,Barcelona,08001\n';
+const PEÑA = {
+  kind: 'street',
+  name: 'Calle de la Peña',
+  town: 'Barcelona',
+  lat: 41.38,
+  lng: 2.17,
+  marks: { numbers: [5], lats: [41.38], lngs: [2.17], postcodes: [8001] },
+};
+
+describe('a file gives the same doors however it was saved', () => {
+  const semicolons = CLEAN.replaceAll(',', ';').replaceAll('.', ',');
+  const feature = {
+    type: 'Feature',
+    properties: { number: '5', street: 'Calle de la Peña', city: 'Barcelona', postcode: '08001' },
+    geometry: { type: 'Point', coordinates: [2.17, 41.38] },
+  };
+  test.each([
+    ['clean', CLEAN],
+    ['with a BOM and CRLF', `\ufeff${CLEAN.replaceAll('\n', '\r\n')}`],
+    ['in Latin-1', Buffer.from(CLEAN, 'latin1')],
+    ['in UTF-16 with tabs', Buffer.from(`\ufeff${CLEAN.replaceAll(',', '\t')}`, 'utf16le')],
+    ['with semicolons and decimal commas', semicolons],
+    ['with a title and empty rows', `Callejero "2027"\n\n${semicolons.replace('\n', '\n;;;;;\n')}\n`],
+    ['in capitals', CLEAN.toUpperCase()],
+    ['with decomposed accents', CLEAN.normalize('NFD')],
+    ['with accents once misread', CLEAN.replace('ñ', 'Ã±')],
+    ['through a spreadsheet', CLEAN.replace(',5,', ',5.0,').replace('08001', '8001')],
+    ['as GeoJSON', JSON.stringify({ type: 'FeatureCollection', features: [feature] })],
+  ])('%s', async (_, content) => expect((await read(content)).entries).toEqual([PEÑA]));
+});
+
+test("the city's style: an inverted name, UTM and no town", async () => {
+  const { entries } = await read(
+    'gis_x;gis_y;calle;numero_finca\n440.291,3;4.474.254,6;FUENTES, CALLE, DE LAS;2\n',
+  );
+  expect(entries).toMatchObject([
+    {
+      name: 'Calle de las Fuentes',
+      town: 'Madrid',
+      lat: expect.closeTo(40.4168, 4),
+      lng: expect.closeTo(-3.7038, 4),
+    },
+  ]);
+});
+
+test.each([
+  [
+    'Calle 28 de Febrero 3, 08001 Barcelona, Spain',
+    { name: 'Calle 28 de Febrero', town: 'Barcelona', marks: { numbers: [3] } },
+  ],
+  [
+    'Calle de Goya, 48 B, 2º, 28001, Madrid',
+    { name: 'Calle de Goya', town: 'Madrid', marks: { numbers: [48], letters: ['b'] } },
+  ],
+  ['Plaza 2 de Mayo, Getafe', { kind: 'street', name: 'Plaza 2 de Mayo', town: 'Getafe' }],
+  ['Hotel Central, Calle Mayor 3, 28013 Madrid', { kind: 'place', name: 'Hotel Central', town: 'Madrid' }],
+  ['A-6 km 47,5', { kind: 'road', name: 'A-6', marks: { numbers: [47.5] } }],
+])('the label "%s" is taken apart', async (label, entry) => {
+  const record = JSON.stringify({ id: 'a', label, lat: 40.4, lng: -3.7 });
+  expect((await read(`${record}\n${record}\n`)).entries).toMatchObject([entry]);
+});
+
+test('namesakes in two villages of one municipality stay two streets', async () => {
+  const rows = ['38.0,-1.1,1', '38.0,-1.1001,3', '37.9,-1.2,1', '37.9,-1.2001,5'].map(
+    (row) => `${row},Calle Mayor,Murcia`,
+  );
+  const { entries } = await read(['lat,lon,number,street,city', ...rows].join('\n'));
+  expect(entries.map(({ marks }) => marks?.numbers)).toEqual([
+    [1, 3],
+    [1, 5],
+  ]);
+});
+
+test('skipped rows are counted by reason, with where to look', async () => {
+  const rows = [
+    '2.17,41.38,5,Calle de la Peña,Barcelona,',
+    ',,7,Calle Sola,,',
+    '41.38,2.17,7,Calle Sola,,',
+    '2.1,41.3,abc,Calle Sola,,',
+    '2,1,41,3,7,Calle Sola,Barcelona,08001',
+  ];
+  expect((await read(CLEAN + rows.join('\n'))).summary.split('\n')).toEqual([
+    'file.csv: 1 rows taken (1 new, 0 updated, 0 already there), 5 skipped',
+    '  1 × repeats an earlier row (first at row 3)',
+    '  1 × no position (first at row 4)',
+    '  1 × latitude and longitude are swapped (first at row 5)',
+    '  1 × the door number is not valid (first at row 6)',
+    '  1 × more cells than the header has (first at row 7)',
+  ]);
+});
+
+test.each([
+  ['', 'it is empty'],
+  ['name,price\nA,1\n', 'its columns are not recognised'],
+  ['PK\x03\x04\0\0', 'it is not text'],
+  ['road,km,lat,lng\nA-6,x,40,-3\n', 'no usable row; 1 × the kilometre is not valid (first at row 2)'],
+  [`${CLEAN}2.1,41.3,7,"Calle Cortada`, 'Quote Not Closed'],
+  ['{"label":"a"}\n{"label":', 'line 2 is not valid JSON'],
+])('a file that cannot be read says why: %j', async (content, cause) => {
+  await expect(read(content)).rejects.toThrow(cause);
+});
+
+test('a coordinate reads the same in Spanish and English notation', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({ min: -5e8, max: 5e8 }),
+      fc.constantFrom('es', 'en'),
+      fc.boolean(),
+      (hundredths, locale, useGrouping) => {
+        const text = (hundredths / 100).toLocaleString(locale, { minimumFractionDigits: 2, useGrouping });
+        expect(parseNumber(text)).toBe(hundredths / 100);
+      },
+    ),
+    { seed: 4 },
+  );
+});

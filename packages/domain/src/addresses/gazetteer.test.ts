@@ -1,0 +1,187 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import type { AddressEntry } from './entry';
+import { Gazetteer } from './gazetteer';
+import { starterEntries } from './starter';
+import { MAX_SUGGESTIONS, needsPinConfirmation, Suggestion } from './suggestion';
+
+const TOWNS = {
+  Madrid: { lat: 40.42, lng: -3.7, postcode: 28001 },
+  Getafe: { lat: 40.3, lng: -3.73, postcode: 28901 },
+  Sevilla: { lat: 37.39, lng: -5.98, postcode: 41001 },
+  Huelva: { lat: 37.26, lng: -6.94, postcode: 21001 },
+};
+
+function street(name: string, town: keyof typeof TOWNS, numbers: number[]): AddressEntry {
+  const { lat, lng, postcode } = TOWNS[town];
+  const marks = { numbers, lats: numbers.map(() => lat), lngs: numbers.map((number) => lng + number / 1e4) };
+  return { kind: 'street', name, town, lat, lng, postcode, marks };
+}
+
+const gazetteer = new Gazetteer();
+for (const entry of [
+  ...starterEntries(),
+  street('Calle Ejemplo', 'Madrid', [1, 5, 9]),
+  street('Plaza Ejemplo', 'Madrid', [2]),
+  street('Calle de Goya', 'Madrid', [46, 48]),
+  street('Calle 28 de Febrero', 'Madrid', [3, 28]),
+  street('Avenida del General Villalobos', 'Madrid', [7]),
+  street('Calle de Hermenegildo Jiménez', 'Madrid', [4]),
+  street('Calle de Alfonso XII', 'Madrid', [30]),
+  street("Calle de O'Donnell", 'Madrid', [10]),
+  street('Calle Entre Arroyos', 'Madrid', [6]),
+  street('Calle de la Cuesta', 'Madrid', [5]),
+  street('Calle Madrid', 'Getafe', [20]),
+  street('Calle del Naranjo', 'Sevilla', [1, 7]),
+  street('Calle del Naranjo', 'Huelva', [3]),
+  street('Calle del Naranjo', 'Getafe', [3]),
+]) {
+  gazetteer.add(entry);
+}
+const first = (query: string, area?: { lat: number; lng: number }) => gazetteer.search(query, area)[0];
+
+describe('a listed door comes first', () => {
+  const spellings = {
+    'Calle Ejemplo 5, 28001 Madrid': [
+      'Calle Ejemplo 5',
+      'C/ Ejemplo 5, 6ª planta',
+      'ejemplo 5 madrid',
+      'CL EJEMPLO, Nº 5',
+      'c/ejemplo nº5-7',
+      '5 Ejemplo',
+      '5, calle Ejemplo, Madrid',
+      'Madrid, Ejemplo 5',
+      'Calle Ejemplo 5, 28001 Madrid, Spain',
+      'Ejemplo 5 3º B, C.P. 28001',
+      'Ejemplo 5 (frente al metro Goya)',
+      'Ejemplo 5 esquina Goya 48',
+      'Ejemplo, 5 L-1 C-9',
+      'Hotel Central, calle Ejemplo 5',
+      'Carrer Ejemplo 5',
+      'Clale Ejemplo 5',
+      'Calle Ejmeplo 5',
+      'calle egemplo 5',
+    ],
+    'Calle de Goya 48, 28001 Madrid': ['de Goya, 48', 'golla 48', 'goya 48 ma'],
+    'Calle 28 de Febrero 3, 28001 Madrid': [
+      'Calle 28 de Febrero 3',
+      '28 de febrero 3',
+      '3 Calle 28 de Febrero',
+    ],
+    'Avenida del General Villalobos 7, 28001 Madrid': [
+      'Avda. Gral. Villalobos 7',
+      'Avnda General Villalobos 7',
+      'abenida jeneral biyalovos 7',
+      'villalobos 7',
+      'General Villa lobos 7',
+    ],
+    'Calle de Hermenegildo Jiménez 4, 28001 Madrid': ['ermenejildo gimenez 4', 'Hermenegildo Jmnez 4'],
+    'Calle de Alfonso XII 30, 28001 Madrid': ['alfonso 12 30', 'Alfonso doce, 30'],
+    "Calle de O'Donnell 10, 28001 Madrid": ['odonnell 10', 'O Donnell 10'],
+    'Calle Entre Arroyos 6, 28001 Madrid': ['Calle Entre Arroyos 6', 'entre arroyos 6'],
+    'Calle de la Cuesta 5, 28001 Madrid': ['calle de la cuesta 5', 'cuesta 5'],
+    'Calle Madrid 20, 28901 Getafe': ['calle madrid 20 getafe', 'Madrid 20, Getafe (Madrid)'],
+    'Plaza Ejemplo 2, 28001 Madrid': ['Pza. Ejemplo 2', 'ejemplo 2'],
+  };
+  const cases = Object.entries(spellings).flatMap(([label, queries]) =>
+    queries.map((query) => [query, label]),
+  );
+  test.each(cases)('%s', (query, label) => {
+    expect(first(query)).toMatchObject({ label, precision: 'door' });
+  });
+});
+
+test.each(['hermen', 'Calle de Hermenegildo Ji', 'calle ermeneji', 'calle hermneegil'])(
+  'suggests while "%s" is being typed',
+  (query) => expect(first(query)?.label).toBe('Calle de Hermenegildo Jiménez, 28001 Madrid'),
+);
+
+describe('among equal names', () => {
+  test("the organisation's own area wins, even with the door unlisted there", () => {
+    expect(first('naranjo 3', TOWNS.Sevilla)?.label).toBe('Calle del Naranjo 3, 41001 Sevilla');
+    expect(first('naranjo 3', TOWNS.Huelva)?.label).toBe('Calle del Naranjo 3, 21001 Huelva');
+  });
+
+  test('then a town near that area, and with no area the larger town', () => {
+    expect(first('naranjo 3', TOWNS.Madrid)?.label).toBe('Calle del Naranjo 3, 28901 Getafe');
+    expect(first('naranjo 3')?.label).toBe('Calle del Naranjo 3, 41001 Sevilla');
+  });
+
+  test('a typed town or postcode outweighs both', () => {
+    expect(first('naranjo 3 huelva', TOWNS.Sevilla)?.label).toBe('Calle del Naranjo 3, 21001 Huelva');
+    expect(first('naranjo 3, 21001', TOWNS.Sevilla)?.label).toBe('Calle del Naranjo 3, 21001 Huelva');
+  });
+});
+
+test.each([
+  ['Calle Ejemplo 7', 'Calle Ejemplo 7, 28001 Madrid', 'interpolated'],
+  ['Calle Ejemplo 900', 'Calle Ejemplo 900, 28001 Madrid', 'street'],
+  ['Calle Ejemplo s/n', 'Calle Ejemplo, 28001 Madrid', 'street'],
+  ['Calle Ejemplo 5, Sevilla', 'Sevilla', 'town'],
+  ['Calle Ejemplo 5, Getafe (Madrid)', 'Getafe, Madrid', 'town'],
+  ['toledo', 'Toledo', 'town'],
+  ['las rozas', 'Las Rozas de Madrid, Madrid', 'town'],
+  ['alicante', 'Alacant/Alicante', 'town'],
+  ['aeropuerto de barajas', 'Aeropuerto Adolfo Suárez Madrid–Barajas, Madrid', 'place'],
+  ['Sevilla airport', 'Aeropuerto Sevilla, Sevilla', 'place'],
+  ['estación de atocha', 'Estación Madrid-Puerta de Atocha-Almudena Grandes, Madrid', 'approximate'],
+  ['hospital la paz', 'Hospital Universitario La Paz, Madrid', 'approximate'],
+  ['metro sol', 'Metro Sol, Madrid', 'approximate'],
+])('"%s" is less exact than a door, and says so', (query, label, precision) => {
+  const found = first(query)!;
+  expect(found).toMatchObject({ label, precision });
+  expect(needsPinConfirmation(found.precision)).toBe(true);
+});
+
+test("`the airport` is the one in the organisation's area", () => {
+  expect(first('aeropuerto', TOWNS.Sevilla)?.label).toBe('Aeropuerto Sevilla, Sevilla');
+});
+
+test('a map link that only searches for an address finds the address', () => {
+  expect(first('https://www.google.com/maps?q=Calle+Ejemplo+5')?.label).toBe('Calle Ejemplo 5, 28001 Madrid');
+});
+
+test.each([
+  '',
+  ' ',
+  '???',
+  '5',
+  'calle',
+  'asdfgh',
+  'qwerty 123',
+  'zzzz 5',
+  'Calle Xqzw 5',
+  'hola que tal',
+  'lorem ipsum dolor',
+  'constructor',
+])('nonsense finds nothing: "%s"', (query) => expect(gazetteer.search(query)).toEqual([]));
+
+test('any text gives a few well-formed suggestions, none twice', () => {
+  const word = fc.constantFrom(
+    'calle',
+    'de',
+    'goya',
+    '48',
+    'madrid',
+    'km',
+    'A-6',
+    '3º',
+    ',',
+    '(',
+    's/n',
+    '28001',
+    'nº',
+    'b',
+  );
+  const query = fc.oneof(
+    fc.string({ unit: 'binary', maxLength: 60 }),
+    fc.array(word, { maxLength: 40 }).map((words) => words.join(' ')),
+  );
+  fc.assert(
+    fc.property(query, (text) => {
+      const found = Suggestion.array().max(MAX_SUGGESTIONS).parse(gazetteer.search(text));
+      expect(new Set(found.map(({ id }) => id)).size).toBe(found.length);
+    }),
+    { seed: 4, numRuns: 300 },
+  );
+});

@@ -1,0 +1,59 @@
+import { expect, test } from 'vitest';
+import { Gazetteer } from '../gazetteer';
+import { MAX_GAP_KM } from './roads';
+
+/** Roads that run due north, a hundredth of a degree to the kilometre. */
+const latAt = (km: number) => 37 + km / 120;
+const gazetteer = new Gazetteer();
+const addRoad = (name: string, numbers: number[], lats = numbers.map(latAt)) =>
+  gazetteer.add({
+    kind: 'road',
+    name,
+    town: '',
+    lat: 37,
+    lng: -3,
+    marks: { numbers, lats, lngs: numbers.map(() => -3) },
+  });
+addRoad('A-6', [40, 50, 50 + MAX_GAP_KM + 20]);
+addRoad('M-30', [10, 14]);
+addRoad('N-2', [10, 14]);
+addRoad('A-1', [10, 20]);
+addRoad('AP-9', [10, 14]);
+addRoad('A-4', [10, 12, 14], [latAt(10), 43, latAt(14)]);
+gazetteer.add({ kind: 'street', name: 'Autovía A-6', town: 'Madrid', lat: 40.4, lng: -3.7 });
+
+test.each([
+  ['A6 pk 47,5', 'A-6', 47.5],
+  ['AUTOVIA A-6 KM. 47,500', 'A-6', 47.5],
+  ['a 6, p.k. 47+500, sentido Madrid', 'A-6', 47.5],
+  ['E-70/A-6 km 41', 'A-6', 41],
+  ['kilómetro 47.5 de la A-6', 'A-6', 47.5],
+  ['M-30 km 12', 'M-30', 12],
+  ['m30 12', 'M-30', 12],
+  ['M-30, 12 km', 'M-30', 12],
+  ['N-II km 12', 'N-2', 12],
+  ['carretera nacional 2 km 12', 'N-2', 12],
+  ['M-30 km 15', 'M-30', 15],
+  ['A-9 km 12', 'AP-9', 12],
+])('%s', (query, road, km) => {
+  expect(gazetteer.search(query)).toEqual([
+    {
+      id: `road/${road}/${km}`,
+      label: `${road} km ${km}`,
+      lat: expect.closeTo(latAt(km), 5),
+      lng: -3,
+      precision: 'kilometre',
+    },
+  ]);
+});
+
+test('a point that cannot lie on the road is stepped over', () => {
+  expect(gazetteer.search('A-4 km 11')[0]?.lat).toBeCloseTo(latAt(11), 5);
+});
+
+test.each([
+  ['across a long gap', 'A-6 km 70'],
+  ['far past the last point', 'M-30 km 30'],
+  ['on an unknown road', 'A-99 km 12'],
+  ["on a region's road that ends like a known one", 'EX-A1 km 16'],
+])('a kilometre is refused %s', (_, query) => expect(gazetteer.search(query)).toEqual([]));
