@@ -1,0 +1,93 @@
+import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import { routeSheetsApi } from '@taxi/domain/api/route-sheets';
+import readWorkbook from 'read-excel-file/node';
+import { pdfPages, ride, setTariff } from '../apps/server/test/billing';
+import { expect, PHONE, test } from './support';
+
+const press = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).last().click();
+const line = (page: Page, text: RegExp) => page.getByRole('button', { name: text });
+
+test('a job goes from tariff to approved statement', async ({ team, open }) => {
+  const provider = await open(team.dispatcher, '/tariffs');
+  await press(provider, 'New tariff');
+  await provider.getByRole('radio', { name: 'Ruta Asistencia' }).click();
+  await provider.getByLabel('Starting charge').fill('45,505');
+  await provider.getByLabel('Day rate', { exact: true }).fill('1,60');
+  await press(provider, 'Save');
+  await expect(provider.getByRole('alert').filter({ hasText: '2 decimals' })).toBeVisible();
+  await provider.getByLabel('Starting charge').fill('2,55');
+  await expect(provider.getByText('€98.55')).toBeVisible();
+  await press(provider, 'Save');
+  await expect(provider.getByText('In force')).toBeVisible();
+
+  const company = await open(team.operator, '/tariffs');
+  await expect(company.getByText('€1.60/km').first()).toBeVisible();
+  await company.getByRole('link', { name: 'Statements' }).click();
+  await expect(company.getByText(/^Nothing billed in/)).toBeVisible();
+
+  const job = await team.job('passenger_on_board');
+  const driver = await open(team.driver, `/jobs/${job.id}/completion`, PHONE);
+  await driver.getByLabel('Distance').fill('60');
+  await driver.getByLabel('Tolls', { exact: true }).fill('19,99');
+  await expect(driver.getByLabel('Fare', { exact: true })).toHaveValue('98.55');
+  await press(driver, 'Complete job');
+
+  await line(company, /EXP-1001.*€118\.54/).click();
+  await press(company, 'Dispute');
+  await press(company, 'Too many kilometres');
+  await press(company, 'Dispute');
+
+  await provider.getByRole('link', { name: 'Statements' }).click();
+  await line(provider, /EXP-1001.*Disputed/).click();
+  await press(provider, 'Settle the dispute');
+  await provider.getByLabel('Change in the fare').fill('8,55');
+  await provider.getByLabel('Reason', { exact: true }).fill('Detour not charged');
+  await press(provider, 'Save');
+
+  await expect(line(company, /Detour not charged.*-€8\.55/)).toBeVisible();
+  await press(company, 'Approve all');
+  await press(company, 'Approve');
+  await expect(
+    provider.getByRole('radio', { name: /Ruta Asistencia.*All reviewed.*€109\.99/ }),
+  ).toBeVisible();
+
+  await press(provider, 'Close the month');
+  await press(provider, 'Close the month');
+  await expect(company.getByText('Closed', { exact: true })).toBeVisible();
+
+  await press(company, 'Download');
+  const [download] = await Promise.all([company.waitForEvent('download'), press(company, /^Excel workbook/)]);
+  expect(download.suggestedFilename()).toMatch(/^statement-\d{4}-\d\d-Taxis-Norte-Ruta-Asistencia\.xlsx$/);
+  const [lines] = await readWorkbook(await readFile(await download.path()));
+  expect(lines!.data.map((row) => row[21])).toEqual(['Total', 118.54, -8.55, 109.99]);
+
+  await provider.getByRole('link', { name: 'Overview' }).click();
+  await expect(provider.getByRole('img', { name: /^Revenue by day\. The highest is €90\.00/ })).toBeVisible();
+  await provider.getByRole('radio', { name: 'By driver' }).click();
+  await expect(provider.getByRole('button', { name: /^Marta Ruiz\. Completed jobs: 1/ })).toBeVisible();
+});
+
+test('a route sheet prints on one page, and the longest notes are neither cut nor followed by a blank page', async ({
+  team,
+  browser,
+}) => {
+  await setTariff(team.dispatcher);
+  const page = await browser.newPage();
+  const words = (count: number, word: string) =>
+    Array.from({ length: count }, (_, index) => `${word}${index}`).join(' ');
+
+  for (const [count, pageCount] of [
+    [100, 1],
+    [480, 2],
+  ] as const) {
+    const { id } = await ride(team, { notes: words(count, 'road') }, { notes: words(count, 'case') });
+    await page.setContent(await (await team.driver.send(routeSheetsApi.ofJob, { params: { id } })).text());
+    const pages = await pdfPages(await page.pdf({ preferCSSPageSize: true }));
+    expect(pages).toHaveLength(pageCount);
+    expect(pages.join(' ').match(/(road|case)\d+/g)).toHaveLength(2 * count);
+    expect(pages.at(-1)).toContain(`road${count - 1}`);
+  }
+  await page.close();
+});
