@@ -1,12 +1,15 @@
 import type { LookupAddress } from 'node:dns';
-import { lookup } from 'node:dns/promises';
+
 import { isIP } from 'node:net';
+import { setTimeout } from 'node:timers/promises';
 import { fieldError } from '@taxi/domain/common/field-errors';
 import { badFields } from '@taxi/domain/common/refusals';
 import { z } from 'zod';
 import { isPublicAddress } from './public-address';
+import { REAL_RESOLVERS } from './resolvers';
 
-export type Resolver = (hostname: string) => Promise<LookupAddress[]>;
+/** How long someone saving an address waits for its name to resolve. */
+const SAVE_WAIT_MS = 3000;
 
 export type DestinationRefusal = 'private_host' | 'https_required' | 'credentials_in_url';
 
@@ -40,7 +43,7 @@ export const allowedHostsSetting = z
 export class DestinationGuard {
   constructor(
     private readonly allowedHosts: readonly string[],
-    private readonly resolve: Resolver = (hostname) => lookup(hostname, { all: true }),
+    private readonly resolvers = REAL_RESOLVERS,
   ) {}
 
   /** Refuses what can be told from the URL alone. An IP address is never resolved, so it is judged here. */
@@ -56,10 +59,10 @@ export class DestinationGuard {
   }
 
   /** The addresses to connect to. One private address among them refuses the whole name. */
-  async addressesOf(hostname: string): Promise<LookupAddress[]> {
-    const addresses = await this.resolve(hostname);
-    const allowed = this.allowedHosts.includes(hostname.replace(/\.$/, ''));
-    if (allowed || addresses.every(({ address }) => isPublicAddress(address))) return addresses;
+  async addressesOf(hostname: string, resolve = this.resolvers.dns): Promise<LookupAddress[]> {
+    if (this.allowedHosts.includes(hostname.replace(/\.$/, ''))) return this.resolvers.system(hostname);
+    const addresses = await resolve(hostname);
+    if (addresses.every(({ address }) => isPublicAddress(address))) return addresses;
     throw new RefusedDestination('private_host');
   }
 
@@ -67,7 +70,11 @@ export class DestinationGuard {
   async refusalOf(url: URL): Promise<DestinationRefusal | null> {
     try {
       this.checkUrl(url);
-      if (!isIP(hostOf(url))) await this.addressesOf(url.hostname);
+      if (isIP(hostOf(url))) return null;
+      await Promise.race([
+        this.addressesOf(url.hostname, this.resolvers.system),
+        setTimeout(SAVE_WAIT_MS, null, { ref: false }),
+      ]);
       return null;
     } catch (error) {
       return error instanceof RefusedDestination ? error.refusal : null;

@@ -1,14 +1,14 @@
 import { isIP } from 'node:net';
 import fc from 'fast-check';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { startReceiver } from '../../test/outside/loopback';
 import { allowedHostsSetting, DestinationGuard } from './destination-guard';
 import { GuardedClient } from './guarded-client';
 
-const resolvingTo =
-  (...addresses: string[]) =>
-  async () =>
-    addresses.map((address) => ({ address, family: isIP(address) }));
+function resolvingTo(...addresses: string[]) {
+  const resolve = vi.fn(async () => addresses.map((address) => ({ address, family: isIP(address) })));
+  return { system: resolve, dns: resolve };
+}
 
 // The guard alone opens no socket, so these tests reach nothing.
 describe('the guard', () => {
@@ -107,10 +107,10 @@ describe('the client', () => {
 
   test('connects to the address that it checked, with no second look-up', async () => {
     const { port, received } = await startReceiver();
-    const asked = [];
-    const client = clientWith(['claims.example'], (name) => (asked.push(name), resolvingTo('127.0.0.1')()));
+    const resolvers = resolvingTo('127.0.0.1');
+    const client = clientWith(['claims.example'], resolvers);
     expect((await client.post(`http://claims.example:${port}/`, {}, 'news')).statusCode).toBe(204);
-    expect(asked).toEqual(['claims.example']);
+    expect(resolvers.system.mock.calls).toEqual([['claims.example']]);
     expect(received[0].headers.host).toBe(`claims.example:${port}`);
   });
 

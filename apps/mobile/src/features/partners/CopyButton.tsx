@@ -1,15 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
-import { useTranslation } from 'react-i18next';
-import { copyText } from '@/platform/clipboard';
-import { Button, toast } from '@/ui';
+import { Button, copyAndSay } from '@/ui';
 
-export function CopyButton({ text, label }: { text: string; label: string }) {
-  const { t } = useTranslation(['partners', 'common']);
-
-  async function copy() {
-    if (await copyText(text)) toast.success(t('common:copied'));
-    else toast.error(t('copyFailed'));
-  }
-
-  return <Button variant="primary" icon={Copy} label={label} onPress={copy} />;
-}
+export const CopyButton = ({ text, label }: { text: string; label: string }) => (
+  <Button variant="primary" icon={Copy} label={label} onPress={() => copyAndSay(text)} />
+);

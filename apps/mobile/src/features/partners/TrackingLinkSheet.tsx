@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { trackingApi } from '@taxi/domain/api/tracking';
 
 import type { Job } from '@taxi/domain/jobs/model';
@@ -6,17 +5,14 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '@/i18n/use-language';
+import { LANGUAGES, useLanguage } from '@/i18n/use-language';
 import { openLink } from '@/platform/links';
 import { api } from '@/sync';
-import { Button, ChipGroup, Field, Input, Row, Sheet, Text, toast, toastError } from '@/ui';
+import { Button, ChipGroup, ConfirmButton, Field, Input, Row, Sheet, Text, toast } from '@/ui';
 import { CopyButton } from './CopyButton';
 import { smsLink, whatsAppLink } from './message-links';
 
-const LANGUAGES = [
-  { value: 'es', label: 'Español' },
-  { value: 'en', label: 'English' },
-] as const;
+const SHARE_THE_ROW = { flexGrow: 1 };
 
 interface TrackingLinkSheetProps {
   job: Job;
@@ -27,14 +23,12 @@ interface TrackingLinkSheetProps {
 export function TrackingLinkSheet({ job, url, onClose }: TrackingLinkSheetProps) {
   const { t } = useTranslation('partners');
   const [language, setLanguage] = useState(useLanguage());
-  const revoke = useMutation({
-    mutationFn: () => api(trackingApi.revokeLinks, { params: { id: job.id } }),
-    onSuccess() {
-      toast.success(t('tracking.revoked'));
-      onClose();
-    },
-    onError: toastError,
-  });
+
+  async function revoke() {
+    await api(trackingApi.revokeLinks, { params: { id: job.id } });
+    toast.success(t('tracking.revoked'));
+    onClose();
+  }
 
   async function send(linkTo: typeof smsLink) {
     const message = t('tracking.message', { url, lng: language });
@@ -47,11 +41,12 @@ export function TrackingLinkSheet({ job, url, onClose }: TrackingLinkSheetProps)
       onClose={onClose}
       footer={
         <>
-          <Button
-            variant="danger"
+          <ConfirmButton
+            variant="ghost"
             label={t('tracking.revoke')}
-            loading={revoke.isPending}
-            onPress={() => revoke.mutate()}
+            question={t('tracking.revokeQuestion')}
+            consequence={t('tracking.revokeMessage')}
+            onConfirm={revoke}
           />
           <CopyButton text={url} label={t('tracking.copy')} />
         </>
@@ -68,8 +63,18 @@ export function TrackingLinkSheet({ job, url, onClose }: TrackingLinkSheetProps)
         />
       </Field>
       <Row wrap>
-        <Button icon={MessageSquareText} label={t('tracking.sms')} onPress={() => send(smsLink)} />
-        <Button icon={MessageCircle} label={t('tracking.whatsApp')} onPress={() => send(whatsAppLink)} />
+        <Button
+          style={SHARE_THE_ROW}
+          icon={MessageSquareText}
+          label={t('tracking.sms')}
+          onPress={() => send(smsLink)}
+        />
+        <Button
+          style={SHARE_THE_ROW}
+          icon={MessageCircle}
+          label={t('tracking.whatsApp')}
+          onPress={() => send(whatsAppLink)}
+        />
       </Row>
     </Sheet>
   );

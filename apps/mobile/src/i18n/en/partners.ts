@@ -7,12 +7,13 @@ export const partners = {
   escalation: {
     title: 'When a provider does not answer',
     description:
-      'Its dispatchers get a reminder, and then your operators get an alert. Bookings for later wait ten times as long.',
+      'Its dispatchers get a reminder, and then your operators get an alert. Bookings for later wait up to ten times as long.',
     autoForward: 'Pass requests on automatically',
     autoForwardHint: 'A rejected or unanswered request goes to the next provider of the list.',
     order: 'Order of providers',
     orderHint: 'Providers are tried from the top. None of them learns of the others.',
-    waits: 'Reminder at {{remind}} min · operators at {{escalate}} min',
+    waits: 'Alerts at {{remind}} and {{escalate}} min',
+    waitsButton: 'Waits',
     skipped: 'Never gets passed-on requests',
     moveUp: 'Move {{name}} up',
     moveDown: 'Move {{name}} down',
@@ -90,7 +91,9 @@ export const partners = {
     whatsApp: 'Send by WhatsApp',
     noApp: 'This device has no app for that. Copy the link instead.',
     revoke: 'Revoke the links',
+    revokeQuestion: 'Revoke the links?',
+    revokeMessage:
+      'Every link that your company has shared for this ride stops working. You can make a new one.',
     revoked: 'The links no longer work',
   },
-  copyFailed: 'It could not be copied. Select it and copy it by hand.',
 } as const;

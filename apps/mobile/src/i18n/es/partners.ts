@@ -10,12 +10,13 @@ export const partners: Translation<typeof english> = {
   escalation: {
     title: 'Si un proveedor no responde',
     description:
-      'Sus coordinadores reciben un recordatorio y, después, tus operadores un aviso. Las reservas anticipadas esperan diez veces más.',
+      'Sus coordinadores reciben un recordatorio y, después, tus operadores un aviso. Las reservas anticipadas esperan hasta diez veces más.',
     autoForward: 'Derivar solicitudes automáticamente',
     autoForwardHint: 'Una solicitud rechazada o sin respuesta pasa al siguiente proveedor de la lista.',
     order: 'Orden de los proveedores',
     orderHint: 'Se prueban de arriba abajo. Ninguno sabe de los demás.',
-    waits: 'Recordatorio: {{remind}} min · operadores: {{escalate}} min',
+    waits: 'Avisos a los {{remind}} y {{escalate}} min',
+    waitsButton: 'Plazos',
     skipped: 'No recibe solicitudes derivadas',
     moveUp: 'Subir a {{name}}',
     moveDown: 'Bajar a {{name}}',
@@ -97,7 +98,9 @@ export const partners: Translation<typeof english> = {
     whatsApp: 'Enviar por WhatsApp',
     noApp: 'Este dispositivo no tiene una aplicación para eso. Copia el enlace.',
     revoke: 'Revocar los enlaces',
+    revokeQuestion: '¿Revocar los enlaces?',
+    revokeMessage:
+      'Dejarán de funcionar todos los enlaces que tu empresa haya compartido para este viaje. Podrás crear otro.',
     revoked: 'Los enlaces ya no funcionan',
   },
-  copyFailed: 'No se ha podido copiar. Selecciónalo y cópialo a mano.',
 };

@@ -1,9 +1,10 @@
 import { ECDH } from 'node:crypto';
 import { pushApi, type PushDevice } from '@taxi/domain/api/notifications';
 import { fieldError } from '@taxi/domain/common/field-errors';
-import { badFields } from '@taxi/domain/common/refusals';
+import { badFields, enforce } from '@taxi/domain/common/refusals';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/database';
+import type { Tables } from '../../db/tables';
 import type { PushGateway } from './gateway';
 
 function checkBrowserKey(p256dh: string): void {
@@ -16,11 +17,30 @@ function checkBrowserKey(p256dh: string): void {
 
 const tokenOf = (device: PushDevice) => (device.platform === 'web' ? device.endpoint : device.token);
 
-async function forgetDeviceOf({ sql }: Transaction, sessionId: string): Promise<void> {
-  await sql.deleteFrom('pushTokens').where('sessionId', '=', sessionId).execute();
+/** A session has one device, and a device the session that registered it last. */
+async function store({ sql }: Transaction, row: Tables['pushTokens']): Promise<void> {
+  const { sessionId, token } = row;
+  const session = await sql
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', sessionId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  enforce(session ? null : 'unauthenticated');
+  await sql
+    .insertInto('pushTokens')
+    .values(row)
+    .onConflict((conflict) => conflict.column('token').doUpdateSet(row))
+    .execute();
+  // A locked one is being taken over by another session, and waiting for it could deadlock.
+  const earlier = sql
+    .selectFrom('pushTokens')
+    .select('token')
+    .where('sessionId', '=', sessionId)
+    .where('token', '<>', token);
+  await sql.deleteFrom('pushTokens').where('token', 'in', earlier.forUpdate().skipLocked()).execute();
 }
 
-/** A session has one device, and a device the session that registered it last. */
 export function registerDevices({ api, db }: Context, gateway: PushGateway): void {
   api.handle(pushApi.webKey, async () => ({ publicKey: (await gateway.vapid()).publicKey }));
 
@@ -29,17 +49,12 @@ export function registerDevices({ api, db }: Context, gateway: PushGateway): voi
       checkBrowserKey(device.keys.p256dh);
       await gateway.guard.enforce('endpoint', device.endpoint);
     }
-    const holder = { sessionId: caller.credentialId, memberId: actor.id, device, updatedAt: now };
-    await db.transaction(async (tx) => {
-      await forgetDeviceOf(tx, holder.sessionId);
-      await tx.sql
-        .insertInto('pushTokens')
-        .values({ token: tokenOf(device), ...holder })
-        .onConflict((conflict) => conflict.column('token').doUpdateSet(holder))
-        .execute();
-    });
+    const holder = { sessionId: caller.credentialId, memberId: actor.id };
+    await db.transaction((tx) => store(tx, { token: tokenOf(device), device, ...holder, updatedAt: now }));
     return { deliverable: gateway.canReach(device) };
   });
 
-  api.write(pushApi.unregister, ({ tx, caller }) => forgetDeviceOf(tx, caller.credentialId));
+  api.write(pushApi.unregister, async ({ tx, caller }) => {
+    await tx.sql.deleteFrom('pushTokens').where('sessionId', '=', caller.credentialId).execute();
+  });
 }

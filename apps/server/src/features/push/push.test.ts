@@ -178,6 +178,22 @@ describe('a device', () => {
     expect(shared.shown[0].data.kind).toBe('assigned');
   });
 
+  test('can be fought over by sessions, which end with one each at most', async () => {
+    const { operator, dispatcher, driver } = await buildWorld(server);
+    const register = (who, index) =>
+      who.call(pushApi.register, { body: { platform: 'android', token: `swap${index % 4}` } });
+    await Promise.all(
+      Array.from({ length: 90 }, (_, index) => register([operator, dispatcher, driver][index % 3], index)),
+    );
+    const held = await server.context.db.sql
+      .selectFrom('pushTokens')
+      .select('sessionId')
+      .where('token', 'like', 'swap%')
+      .execute();
+    expect(held.length).toBeGreaterThan(0);
+    expect(new Set(held.map(({ sessionId }) => sessionId)).size).toBe(held.length);
+  });
+
   test('is refused at a private host or with a broken key, and told when it cannot be reached', async () => {
     const { driver } = await buildWorld(server);
     const { subscription } = await startBrowserPush('');

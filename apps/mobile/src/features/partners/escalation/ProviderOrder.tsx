@@ -4,7 +4,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, IconButton, ListRow, Row, Text } from '@/ui';
+import { Button, Column, IconButton, ListRow, Row, Text, useLayout } from '@/ui';
 import { WaitsSheet } from './WaitsSheet';
 
 interface ProviderOrderProps {
@@ -14,6 +14,7 @@ interface ProviderOrderProps {
 
 export function ProviderOrder({ providers, onChange }: ProviderOrderProps) {
   const { t } = useTranslation('partners');
+  const WaitsButton = useLayout().isWide ? Button : IconButton;
   const [editing, setEditing] = useState<LinkedProvider>();
 
   function move(provider: LinkedProvider, place: number) {
@@ -44,9 +45,10 @@ export function ProviderOrder({ providers, onChange }: ProviderOrderProps) {
             subtitle={provider.takesForwarded ? waits : `${waits}\n${t('escalation.skipped')}`}
             trailing={
               <Row gap="xxs">
-                <IconButton
+                <WaitsButton
                   icon={Timer}
-                  label={t('escalation.edit', { name })}
+                  label={t('escalation.waitsButton')}
+                  aria-label={t('escalation.edit', { name })}
                   onPress={() => setEditing(provider)}
                 />
                 <IconButton

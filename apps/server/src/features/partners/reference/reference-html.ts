@@ -62,6 +62,10 @@ const errors = () => html`
   </table>
 `;
 
+/** The generator adds an `Input` twin of each named schema, which no route uses. */
+const namedSchemas = ({ components }: OpenApiDocument) =>
+  Object.entries(components?.schemas ?? {}).filter(([name]) => !name.endsWith('Input'));
+
 interface Chapter {
   id: string;
   title: string;
@@ -77,7 +81,7 @@ export function referenceHtml(document: OpenApiDocument, publicUrl: string): str
     ],
     Routes: routeGroups(document).map(([group, content]) => ({ id: group, title: `/${group}`, content })),
     Shapes: [
-      ...Object.entries(document.components?.schemas ?? {}).map(([name, schema]) => ({
+      ...namedSchemas(document).map(([name, schema]) => ({
         id: `schema-${name}`,
         title: name,
         content: schemaHtml(schema),
