@@ -28,9 +28,9 @@ export function OfflineBar() {
 
 function Line({ tone, icon, text }: { tone: 'warning' | 'danger'; icon: IconSource; text: string }) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const fill = { backgroundColor: useTheme().colors[`${tone}Fill`] };
   return (
-    <Touchable href="/not-sent" style={[styles.line, { backgroundColor: colors[`${tone}Fill`] }]}>
+    <Touchable href="/not-sent" style={[styles.line, fill]} activeStyle={fill}>
       <Icon as={icon} color={tone} />
       <Text variant="smallStrong" color={tone} style={styles.text}>
         {text}

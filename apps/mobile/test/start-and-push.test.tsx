@@ -1,0 +1,131 @@
+import { afterEach, expect, jest, test } from '@jest/globals';
+import { alertsApi } from '@taxi/domain/api/jobs';
+import { locationApi } from '@taxi/domain/api/location';
+import { cleanup, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { enqueuePing, now } from '@/sync';
+import { session, signedIn } from '@/sync/device';
+import { disk } from './device/disk';
+import { keychain, secrets } from './device/keychain';
+import { setAirplaneMode } from './device/network';
+import { deliverPush, pushService, renewPushToken, tapNotification, tray } from './device/notifications';
+import { world } from './outside';
+import { find, launch, sees, tap } from './phone';
+
+jest.mock('expo-application', () => ({
+  getIosPushNotificationServiceEnvironmentAsync: async () => 'development',
+}));
+
+afterEach(() => {
+  keychain.isLocked = false;
+  pushService.isAllowed = true;
+  jest.restoreAllMocks();
+});
+
+/** Ends the app as the system does: what was stored stays, and what was in memory goes. */
+async function kill() {
+  await cleanup();
+  const stored = new Map(disk);
+  await signedIn.getState().account?.close();
+  stored.forEach((value, key) => disk.set(key, value));
+  signedIn.setState({ account: null });
+  session.state.setState(session.state.getInitialState());
+}
+
+test('a tap on a notification opens its job from a cold start, and only once', async () => {
+  const team = await world.team();
+  const job = await team.job('assigned');
+  await launch(team.driver);
+  await kill();
+
+  tapNotification({ content: { data: { alertId: 'tapped', jobId: job.id } }, trigger: { type: 'push' } });
+  await launch(null);
+  expect(await screen.findByTestId('job-details')).toHaveTextContent(/Carmen Vidal/);
+  await tap('Back');
+  await sees('My jobs');
+
+  await kill();
+  await launch(null);
+  await find('button', 'Go to pickup');
+  expect(screen.queryByTestId('job-details')).toBeNull();
+});
+
+test('the app starts with no connection, on its session, its jobs and its queue', async () => {
+  const team = await world.team();
+  await team.job('assigned');
+  await launch(team.driver);
+  await waitFor(() => expect([...disk.values()].join()).toContain('Carmen Vidal'));
+  setAirplaneMode(true);
+  await tap('Go to pickup');
+  await sees('Offline – 1 action pending');
+
+  await kill();
+  await launch(null);
+  await find('button', 'Arrived at pickup');
+  await sees('Offline – 1 action pending');
+});
+
+test('a background task on a locked phone keeps its ping and signs nobody out', async () => {
+  const team = await world.team();
+  const { id } = await team.job('en_route');
+  await launch(team.driver);
+  await kill();
+
+  keychain.isLocked = true;
+  await enqueuePing({ jobId: id, lat: 40.42, lng: -3.7, at: now() });
+  const trace = () => team.dispatcher.api(locationApi.trace, { params: { id } });
+  expect((await trace()).points).toEqual([]);
+
+  keychain.isLocked = false;
+  await launch(null);
+  await find('button', 'Arrived at pickup');
+  await waitFor(async () => expect((await trace()).points).toMatchObject([{ lat: 40.42 }]));
+});
+
+test('a token that outlived a reinstall is cleared', async () => {
+  await launch((await world.team()).driver);
+  await kill();
+  disk.clear();
+
+  await launch(null);
+  expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
+  expect(secrets.size).toBe(0);
+});
+
+test("the device's token goes to the server at launch, and again when it changes", async () => {
+  const requests = jest.spyOn(globalThis, 'fetch');
+  const registered = () =>
+    requests.mock.calls
+      .filter(([url]) => String(url).endsWith('/push/device'))
+      .map(([, init]) => JSON.parse(String(init?.body)));
+  const device =
+    Platform.OS === 'ios' ? { platform: 'ios', environment: 'sandbox' } : { platform: 'android' };
+  pushService.token = 'ab12';
+  await launch((await world.team()).driver);
+  await waitFor(() => expect(registered()).toContainEqual({ ...device, token: 'ab12' }));
+
+  renewPushToken('cd34');
+  await waitFor(() => expect(registered()).toContainEqual({ ...device, token: 'cd34' }));
+});
+
+test('an alert that comes by socket and by push shows once', async () => {
+  const team = await world.team();
+  await launch(team.driver);
+  await waitFor(() => expect(disk.has(`alerts-since:${team.driver.id}`)).toBe(true));
+  const job = await team.job('assigned');
+  await waitFor(() => expect(tray).toHaveLength(1));
+
+  const [alert] = (await team.driver.api(alertsApi.list)).items;
+  await deliverPush({ title: 'Again', data: { alertId: alert!.id, jobId: job.id } });
+  await deliverPush({ title: 'By push alone', data: { alertId: 'another', jobId: job.id } });
+  await waitFor(() =>
+    expect(tray.map(({ content }) => content.title)).toEqual(['Job assigned to you', 'By push alone']),
+  );
+});
+
+test('with notifications blocked, the Inbox warns and leads to the settings', async () => {
+  pushService.isAllowed = false;
+  await launch((await world.team()).dispatcher);
+  await sees(/Notifications are off/);
+  expect(await find('button', 'Open settings')).toBeEnabled();
+});
