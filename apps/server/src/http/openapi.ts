@@ -2,6 +2,7 @@ import swagger from '@fastify/swagger';
 import { Me } from '@taxi/domain/api/auth';
 import { type Endpoint, NoContent, Problem } from '@taxi/domain/api/endpoint';
 import { Completion, Job, JobDetail, JobEvent } from '@taxi/domain/jobs/model';
+import type { Permission } from '@taxi/domain/orgs/access';
 import { Invite, Member, Organisation, ProviderLink, Vehicle } from '@taxi/domain/orgs/model';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import { createJsonSchemaTransform, createJsonSchemaTransformObject } from 'fastify-type-provider-zod';
@@ -9,13 +10,44 @@ import { z } from 'zod';
 import { version } from '../../../../package.json';
 import { IDEMPOTENCY_KEY_HEADER, IdempotencyKey } from './idempotency';
 
-const NAMED = { Job, JobDetail, JobEvent, Completion, Organisation, Member, Invite, Vehicle, ProviderLink, Me, Problem };
+const NAMED = {
+  Job,
+  JobDetail,
+  JobEvent,
+  Completion,
+  Organisation,
+  Member,
+  Invite,
+  Vehicle,
+  ProviderLink,
+  Me,
+  Problem,
+};
+
+const WHO_MAY: Record<Permission, string> = {
+  public: 'anyone',
+  person: 'anyone signed in',
+  actor: 'members and API keys, as far as the job allows',
+  member: 'members',
+  office: 'operators, API keys and dispatchers',
+  officeMember: 'operators and dispatchers',
+  operator: 'operators and API keys',
+  dispatcher: 'dispatchers',
+  driver: 'drivers',
+  providerMember: 'dispatchers and drivers',
+  admin: 'admins',
+  assistanceAdmin: 'admins of an assistance company',
+  providerAdmin: 'admins of a provider',
+};
 
 const WriteHeaders = z.object({
-  [IDEMPOTENCY_KEY_HEADER]: IdempotencyKey.optional().describe('A repeat gives the first outcome and changes nothing.'),
+  [IDEMPOTENCY_KEY_HEADER]: IdempotencyKey.optional().describe(
+    'A repeat gives the first outcome and changes nothing.',
+  ),
 });
 
-export const successStatus = (endpoint: Endpoint): number => (endpoint.response === NoContent ? 204 : (endpoint.status ?? 200));
+export const successStatus = (endpoint: Endpoint): number =>
+  endpoint.response === NoContent ? 204 : (endpoint.status ?? 200);
 
 /** `PATCH /jobs/:id/completion` becomes `patchJobsIdCompletion`. */
 const operationId = ({ method, path }: Endpoint) =>
@@ -32,7 +64,7 @@ export function routeSchema(endpoint: Endpoint): FastifySchema {
   return {
     operationId: operationId(endpoint),
     summary: endpoint.summary,
-    description: `Permission: ${permission}.`,
+    description: `For ${WHO_MAY[permission]}.`,
     tags: endpoint.path.split('/').slice(1, 2),
     security: permission === 'public' ? [] : [{ bearer: [] }],
     ...(params && { params }),
@@ -59,13 +91,17 @@ export async function registerOpenApi(http: FastifyInstance): Promise<void> {
     },
     transform: (route) =>
       toJsonSchema(
-        route.route.method === 'GET' || !route.schema ? route : { ...route, schema: { ...route.schema, headers: WriteHeaders } },
+        route.route.method === 'GET' || !route.schema
+          ? route
+          : { ...route, schema: { ...route.schema, headers: WriteHeaders } },
       ),
     transformObject: createJsonSchemaTransformObject({ schemaRegistry }),
   });
 
   let document: string | undefined;
-  http.get('/openapi.json', { schema: { summary: 'This document', tags: ['system'], security: [] } }, (_request, reply) =>
-    reply.type('application/json').send((document ??= JSON.stringify(http.swagger()))),
+  http.get(
+    '/openapi.json',
+    { schema: { summary: 'This document', tags: ['system'], security: [] } },
+    (_request, reply) => reply.type('application/json').send((document ??= JSON.stringify(http.swagger()))),
   );
 }
