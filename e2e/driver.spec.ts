@@ -6,7 +6,7 @@ import { DriverStep } from '@taxi/domain/jobs/status';
 import { expect, PHONE, test } from './support';
 import { readJob, reaches } from './support/job-on-server';
 import { button } from './support/jobs';
-import { driveTo, northOfPickup, PICKUP, WITH_GPS } from './support/taxi';
+import { driveTo, fixArrives, moveTo, northOfPickup, PICKUP, WITH_GPS } from './support/taxi';
 
 const tap = (page: Page, name: string) => button(page, name).click();
 
@@ -77,14 +77,13 @@ test('the position is sent during a ride only, unless the driver chooses otherwi
   const lastPosition = async () => (await team.dispatcher.api(locationApi.drivers)).items[0]!.position;
   const job = await team.job('assigned');
   const page = await open(team.driver, '/', { ...PHONE, ...WITH_GPS });
-  await expect(page.getByRole('button', { name: 'Go to pickup' })).toBeVisible();
-  await driveTo(page, PICKUP, 31);
+  await fixArrives(page, PICKUP);
   expect(await lastPosition()).toBeNull();
 
   await tap(page, 'Go to pickup');
   expect((await reaches(team, job, 'en_route')).events.at(-1)).toMatchObject(PICKUP);
-  await driveTo(page, northOfPickup(100), 5);
-  await driveTo(page, northOfPickup(100), 31);
+  await expect.poll(lastPosition).toMatchObject({ ...PICKUP, jobId: job.id });
+  await driveTo(page, northOfPickup(100), 35);
   await expect.poll(lastPosition).toMatchObject({ ...northOfPickup(100), jobId: job.id });
 
   const { version } = await readJob(team, job);
@@ -95,7 +94,7 @@ test('the position is sent during a ride only, unless the driver chooses otherwi
   await expect(page.getByText('No jobs right now')).toBeVisible();
   const pings: unknown[] = [];
   page.on('request', (request) => request.url().endsWith('/pings') && pings.push(request.postDataJSON()));
-  await driveTo(page, northOfPickup(900), 31);
+  await moveTo(page, northOfPickup(900), 35);
   await tap(page, 'Send my position once');
   await expect.poll(lastPosition).toMatchObject({ ...northOfPickup(900), jobId: null });
   expect(pings).toHaveLength(1);

@@ -34,31 +34,41 @@ export const setFlatTariff = ({ dispatcher }: Team) =>
 
 const geolocationOf = ({ lat, lng }: Point) => ({ latitude: lat, longitude: lng, accuracy: 5 });
 
-/** Window options for a phone at the pickup, whose fixes are dated by a clock that the test can move. */
+/** Window options for a phone at the pickup, with a clock that the test can move. */
 export const WITH_GPS = {
   permissions: ['geolocation'],
   geolocation: geolocationOf(PICKUP),
   async prepare(page: Page) {
     await page.clock.install();
-    await page.addInitScript(() =>
-      Object.defineProperty(GeolocationPosition.prototype, 'timestamp', { get: () => Date.now() }),
-    );
+    // The browser's own geolocation, noting on the page each latitude that it has handed to the app.
+    await page.addInitScript(() => {
+      const { geolocation } = navigator;
+      for (const name of ['watchPosition', 'getCurrentPosition'] as const) {
+        const original = geolocation[name].bind(geolocation);
+        geolocation[name] = (onFix, ...rest) =>
+          original(
+            (position) => {
+              onFix(position);
+              document.documentElement.dataset.lat = String(position.coords.latitude);
+            },
+            ...rest,
+          ) as number;
+      }
+    });
   },
 };
 
-/** Lets that many seconds pass, and then has the browser report the new position. */
-export async function driveTo(page: Page, point: Point, seconds: number) {
-  await page.clock.fastForward(seconds * 1000);
+export const fixArrives = (page: Page, { lat }: Point) =>
+  page.locator(`html[data-lat="${lat}"]`).waitFor({ state: 'attached' });
+
+/** Puts the phone somewhere else, that many seconds later. */
+export async function moveTo(page: Page, point: Point, seconds: number) {
+  await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + seconds * 1000);
   await page.context().setGeolocation(geolocationOf(point));
-  await page.evaluate(
-    (lat) =>
-      new Promise<void>((resolve) => {
-        const id = navigator.geolocation.watchPosition(({ coords }) => {
-          if (coords.latitude !== lat) return;
-          navigator.geolocation.clearWatch(id);
-          resolve();
-        });
-      }),
-    point.lat,
-  );
+}
+
+/** Moves the phone while the app is following it. */
+export async function driveTo(page: Page, point: Point, seconds: number) {
+  await moveTo(page, point, seconds);
+  await fixArrives(page, point);
 }

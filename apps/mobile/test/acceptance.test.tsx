@@ -31,7 +31,7 @@ test('1. New provider', async () => {
   await tap('Add vehicle');
   await type('Plate', '1234-ABC');
   await type('Model', 'Toyota Corolla');
-  await type('Seats', '4');
+  await tap('4', 'radio');
   await tap('Save');
   await waitFor(() => expect(screen.queryByLabelText('Plate')).toBeNull());
   await sees('No jobs yet');
@@ -60,7 +60,7 @@ test('3. Reject needs a reason', async () => {
   await launch(team.dispatcher);
   await tap('Reject');
   await tap('Reject job');
-  await sees(/required|fill/i);
+  await sees('Fill this in.');
   expect((await readJob(team, job)).status).toBe('received');
 
   await type('Reason', 'No car free tonight');
@@ -118,7 +118,7 @@ test('7. Completion validation', async () => {
   await type('Distance', '-5');
   await type('Fare', '45,50');
   await tap('Complete job');
-  await sees(/at least 0/);
+  await sees(/Enter 0 or more/);
   expect(screen.getByLabelText('Distance')).toHaveProp('aria-invalid', true);
   expect((await readJob(team, job)).status).toBe('passenger_on_board');
 

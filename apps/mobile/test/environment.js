@@ -8,6 +8,12 @@ const tsx = require('tsx/cjs/api');
 module.exports = class extends TestEnvironment {
   async setup() {
     await super.setup();
+    // Like a phone's, the app's timers never run out, and must not keep Jest alive.
+    for (const name of ['setTimeout', 'setInterval']) {
+      const start = this.global[name];
+      this.global[name] = (...args) => start(...args).unref();
+    }
+
     const { startMailbox } = tsx.require('../../server/test/mailbox', __filename);
     const { startServer } = tsx.require('../../../e2e/support/server', __filename);
     const { createWorld } = tsx.require('../../../e2e/support/world', __filename);

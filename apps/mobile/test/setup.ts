@@ -1,7 +1,8 @@
 import { afterEach, beforeEach, jest } from '@jest/globals';
 import '@shopify/flash-list/jestSetup';
 import { cleanup, configure } from '@testing-library/react-native';
-import 'react-native-gesture-handler/jestSetup';
+// It puts the mocks that reanimated, worklets and gesture-handler ship in their place.
+import 'expo-router/testing-library';
 import { AppState, Dimensions } from 'react-native';
 import { resetGps } from './device/gps';
 import { phoneFetch, PhoneSocket, setAirplaneMode } from './device/network';

@@ -14,6 +14,9 @@ let endWatch: (() => void) | undefined;
 // Safari and Firefox go on answering "prompt" after a choice that holds for this visit only.
 let answerThisVisit: LocationAccess = 'undecided';
 
+// A browser gives a standing device's position the time when it last moved, however recently it checked.
+const datedNow = ({ coords }: GeolocationPosition) => ({ coords, timestamp: Date.now() });
+
 const askPosition = () =>
   new Promise<GeolocationPosition>((resolve, reject) =>
     navigator.geolocation.getCurrentPosition(resolve, reject, {
@@ -34,7 +37,7 @@ function watch() {
     (position) => {
       clearTimeout(renewal);
       renewal = setTimeout(watch, SILENCE_LIMIT_MS);
-      receive?.([toFix(position)]);
+      receive?.([toFix(datedNow(position))]);
     },
     null,
     { enableHighAccuracy: true },
@@ -59,7 +62,7 @@ export const locator: Locator = {
     return answerThisVisit;
   },
 
-  currentFix: () => fixInTime(askPosition()),
+  currentFix: () => fixInTime(askPosition().then(datedNow)),
 
   deliverFixesTo(receiver) {
     receive = receiver;

@@ -1,7 +1,7 @@
 import { locator } from '@/platform/location';
 import { storage } from '@/platform/storage';
 import { correctedTime, enqueuePing } from '@/sync';
-import { currentAccount } from '@/sync/device';
+import { currentAccount, session } from '@/sync/device';
 import { createRecorder } from './recorder';
 
 export const recorder = createRecorder({
@@ -13,6 +13,11 @@ export const recorder = createRecorder({
 
 locator.deliverFixesTo(async (fixes) => {
   // With no screen, this is also what restores the session and the clock's correction.
-  if (await currentAccount()) await recorder.receive(fixes);
-  else await locator.stopTracking();
+  await currentAccount();
+  await recorder.receive(fixes);
+});
+
+// Tracking outlives the screens, so its end on a sign-out or a deactivation cannot be left to them.
+session.state.subscribe(({ me }) => {
+  if (!me?.member?.drives) void recorder.follow(null).then(locator.stopTracking);
 });

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { locator } from '@/platform/location';
-import { currentMe, useMember } from '@/sync';
+import { useMember } from '@/sync';
 import { useNow } from '@/ui';
 import { useDriverPreferences } from '../preferences';
 import { useInForeground } from '../use-in-foreground';
@@ -54,12 +54,4 @@ export function useTracking(jobs: Job[]) {
     void apply(() => isCurrent);
     return () => void (isCurrent = false);
   }, [planKey, access, inForeground]);
-
-  // Android also unmounts the screens of an app that is left running in the background.
-  useEffect(
-    () => () => {
-      if (!currentMe()?.member?.drives) void recorder.follow(null).then(locator.stopTracking);
-    },
-    [],
-  );
 }
