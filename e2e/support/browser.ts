@@ -4,7 +4,7 @@ import { findChromium } from '../../scripts/find-programs.mjs';
 export const launchOptions: LaunchOptions = {
   executablePath: findChromium(),
   // No name resolves, so nothing that a page asks for can leave this machine.
-  args: ['--lang=en-GB', '--no-proxy-server', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
+  args: ['--no-proxy-server', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
 };
 
 export const PHONE = { viewport: { width: 360, height: 740 }, hasTouch: true, isMobile: true };

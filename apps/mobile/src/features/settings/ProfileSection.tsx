@@ -19,7 +19,7 @@ export function ProfileSection() {
       <ListRow
         leading={<Avatar name={displayName} />}
         title={displayName}
-        subtitle={[email, phone].filter(Boolean).join(' · ')}
+        subtitle={[email, phone].filter(Boolean).join('\n')}
         onPress={() => setEditing(true)}
       />
       {isEditing && <ProfileSheet onClose={() => setEditing(false)} />}

@@ -45,13 +45,14 @@ function MemberRow({ member, onPress }: { member: Member; onPress: () => void })
     t(`common:role.${member.role}`),
     member.role === 'dispatcher' && member.drives && t('common:role.driver'),
     member.isAdmin && t('members.admin'),
-    member.phone.replaceAll(' ', '\u00a0'),
   ];
   return (
     <ListRow
       leading={<Avatar name={member.displayName} />}
       title={member.displayName}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={[facts.filter(Boolean).join(' · '), member.phone]
+        .filter(Boolean)
+        .join(isPhone ? '\n' : ' · ')}
       onPress={onPress}
       trailing={
         <Stack gap="xs" align={isPhone ? 'flex-end' : 'center'}>

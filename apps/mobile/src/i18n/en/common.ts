@@ -20,8 +20,8 @@ export const common = {
   saved: 'Saved',
   pickup: 'Pickup',
   destination: 'Destination',
-  passengers_one: '{{count}} passenger',
-  passengers_other: '{{count}} passengers',
+  passengers_one: '{{count}}\u00a0passenger',
+  passengers_other: '{{count}}\u00a0passengers',
   seats_one: '{{count}} seat',
   seats_other: '{{count}} seats',
   discard: {

@@ -23,8 +23,8 @@ export const common: Translation<typeof english> = {
   saved: 'Guardado',
   pickup: 'Recogida',
   destination: 'Destino',
-  passengers_one: '{{count}} pasajero',
-  passengers_other: '{{count}} pasajeros',
+  passengers_one: '{{count}}\u00a0pasajero',
+  passengers_other: '{{count}}\u00a0pasajeros',
   seats_one: '{{count}} plaza',
   seats_other: '{{count}} plazas',
   discard: {
