@@ -2,11 +2,11 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { i18n } from '@/i18n';
-import { installForOffline } from '@/platform/offline-install';
+import { installForOffline, protectStorage } from '@/platform/offline-install';
 import { toast } from '@/ui';
 import { scopeOf } from './account';
 import { queryClient } from './cache/query-client';
-import { restoreFromDevice, session, signedIn } from './device';
+import { currentMe, restoreFromDevice, session, signedIn } from './device';
 import { stayCurrent } from './live/stay-current';
 
 const offerUpdate = (reload: () => void) =>
@@ -25,6 +25,7 @@ export function SyncProvider({ children }: { children: ReactNode }) {
   useEffect(() => {
     if (!account || !isReady) return;
     installForOffline(offerUpdate);
+    if (currentMe()?.member?.drives) protectStorage();
     return stayCurrent(account);
   }, [account, isReady]);
 

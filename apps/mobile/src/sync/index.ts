@@ -9,7 +9,7 @@ export { useJob, useJobs, type ShownJobDetail } from './jobs/hooks';
 export { allPages, useLinks, useMembers, useVehicles } from './lists';
 export { usePositions, useTrace } from './live/positions';
 export { catchUp, POLL_INTERVAL_MS } from './live/stay-current';
-export { isPending, targetOf, type QueuedAction, type TypedCompletion } from './queue/action';
+export { isPending, type QueuedAction, type TypedCompletion } from './queue/action';
 export { dismissParked, enqueuePing, queueCompletion, queueNoShow, queueStep } from './queue/commands';
 export {
   useHasPending,

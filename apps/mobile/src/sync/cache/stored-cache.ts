@@ -1,7 +1,13 @@
-import { SECOND } from '@taxi/domain/common/time';
+import { DAY, SECOND } from '@taxi/domain/common/time';
 import { Job } from '@taxi/domain/jobs/model';
 import { isFinal } from '@taxi/domain/jobs/status';
-import { dehydrate, hydrate, type DehydratedState, type QueryClient } from '@tanstack/react-query';
+import {
+  dehydrate,
+  hydrate,
+  type DehydratedState,
+  type Query,
+  type QueryClient,
+} from '@tanstack/react-query';
 import { z } from 'zod';
 import type { DeviceStorage } from '@/platform/storage/types';
 import type { JobStore } from '../jobs/job-store';
@@ -30,8 +36,11 @@ function jobsWorthKeeping(jobStore: JobStore) {
 }
 
 function queriesWorthKeeping(queryClient: QueryClient): DehydratedState {
+  // Without an age limit, the timeline of every job ever opened would pass from one start to the next.
+  const isInUse = (query: Query) => query.isActive() || Date.now() - query.state.dataUpdatedAt < DAY;
   const { queries } = dehydrate(queryClient, {
-    shouldDehydrateQuery: ({ meta, state }) => meta?.keptOffline === true && state.data !== undefined,
+    shouldDehydrateQuery: (query) =>
+      query.meta?.keptOffline === true && query.state.data !== undefined && isInUse(query),
   });
   // A refetch that failed offline leaves the last good data, which is what the next start needs.
   const good = { status: 'success', error: null, fetchFailureReason: null, isInvalidated: true } as const;
