@@ -31,7 +31,7 @@ export const inbox = {
   search: {
     title: 'Search',
     label: 'Search jobs',
-    placeholder: 'Case, client, phone, plate or address',
+    placeholder: 'Case, client, phone, plate, street',
     filters: 'Filters',
     from: 'From',
     to: 'To',

@@ -34,7 +34,7 @@ export const inbox: Translation<typeof english> = {
   search: {
     title: 'Buscar',
     label: 'Buscar servicios',
-    placeholder: 'Expediente, cliente, teléfono, matrícula o dirección',
+    placeholder: 'Expediente, cliente, teléfono, matrícula, calle',
     filters: 'Filtros',
     from: 'Desde',
     to: 'Hasta',

@@ -10,7 +10,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { systemApi } from '@taxi/domain/api/system';
 import type { Point } from '@taxi/domain/common/geo';
 import { api } from '@/sync';
-import { Column, useTheme } from '@/ui';
+import { Column, useLayout, useTheme } from '@/ui';
 import { MapButtons } from './MapButtons';
 import { MarkerList } from './MarkerList';
 import { mapPalettes } from './palette';
@@ -31,6 +31,7 @@ export function MapView(props: MapProps) {
   const { markers, lines, frame, selectedId, onSelect, onPlace, embedded = false } = props;
   const { t } = useTranslation('map');
   const palette = mapPalettes[useTheme().scheme];
+  const { isPhone } = useLayout();
   const styleUrl = useStyleUrl();
   const container = useRef<HTMLDivElement>(null);
   const [engine, setEngine] = useState<MapEngine>();
@@ -96,7 +97,7 @@ export function MapView(props: MapProps) {
     { icon: Minus, label: t('zoomOut'), onPress: () => engine?.zoomBy(-1) },
   ];
   const mapButtons = [
-    ...(embedded ? [] : zoomButtons),
+    ...(embedded || (isPhone && !onPlace) ? [] : zoomButtons),
     { icon: Scan, label: t('showAll'), onPress: showAll },
     { icon: List, label: t('showList'), onPress: () => setShowsList(true) },
   ];

@@ -67,7 +67,7 @@ export function OtherCommands({ job }: { job: Job }) {
             job={job}
             withShortcut
             variant={command === 'cancel' || command === 'requestCancel' ? 'danger' : 'secondary'}
-            style={styles.half}
+            style={[styles.half, styles.snug]}
           />
         ))}
       </Row>
@@ -75,4 +75,7 @@ export function OtherCommands({ job }: { job: Job }) {
   );
 }
 
-const useStyles = makeStyles(() => ({ half: { flexGrow: 1, flexBasis: '40%', minWidth: 150 } }));
+const useStyles = makeStyles(({ size, space }) => ({
+  half: { flexGrow: 1, flexBasis: size === 'tablet' ? '30%' : '40%', minWidth: 150 },
+  snug: { paddingHorizontal: space.xs },
+}));

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '@taxi/domain/jobs/model';
@@ -7,7 +7,7 @@ import type { useJobs } from '@/sync';
 import { LoadingState, QueryView, useLayout, useShortcut } from '@/ui';
 import { JobRow } from './JobRow';
 
-const selectJob = (jobId?: string) => router.setParams({ job: jobId });
+const selectJob = (jobId: string) => router.setParams({ job: jobId });
 const visitJob = (jobId: string) => router.push(`/jobs/${jobId}`);
 
 type Props = {
@@ -26,9 +26,11 @@ export function JobList({ jobs, empty, followsResults }: Props) {
   const isStale = followsResults && jobs.data?.every(({ id }) => id !== selectedId);
   const wantedId = selectedId && !isStale ? selectedId : jobs.data?.[0]?.id;
   const mustSelect = useIsFocused() && isDesk && wantedId !== selectedId;
+  // The screen's own navigator, because the router ignores parameters set while the app is still opening.
+  const navigation = useNavigation<{ setParams(params: { job?: string }): void }>();
   useEffect(() => {
-    if (mustSelect) selectJob(wantedId);
-  }, [mustSelect, wantedId]);
+    if (mustSelect) navigation.setParams({ job: wantedId });
+  }, [navigation, mustSelect, wantedId]);
 
   return (
     <QueryView query={jobs}>

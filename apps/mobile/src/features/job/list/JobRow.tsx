@@ -24,7 +24,6 @@ type Props = {
 };
 
 export const JobRow = memo(function JobRow({ job, isSelected, isLeading, onOpen }: Props) {
-  const { t } = useTranslation(['job', 'common']);
   const styles = useStyles();
   const format = useFormat();
   const member = useMember();
@@ -34,7 +33,7 @@ export const JobRow = memo(function JobRow({ job, isSelected, isLeading, onOpen 
   const parties =
     member.role === 'operator'
       ? [job.clientName, job.caseRef, job.providerName]
-      : [job.customerName, job.caseRef, t('common:passengers', { count: job.passengers })];
+      : [job.customerName, job.caseRef];
 
   return (
     <Column testID={`job-${job.id}`} style={[styles.row, isSelected && styles.selected]}>
@@ -78,7 +77,7 @@ export const JobRow = memo(function JobRow({ job, isSelected, isLeading, onOpen 
 });
 
 function Marks({ job, urgency, now }: { job: Job; urgency: Urgency | null; now: Instant }) {
-  const { t } = useTranslation('job');
+  const { t } = useTranslation(['job', 'common']);
   const format = useFormat();
   const { stranded, pencilledName } = useCrewNotes(job);
   const isUnsent = useHasPending(job.id);
@@ -98,6 +97,7 @@ function Marks({ job, urgency, now }: { job: Job; urgency: Urgency | null; now: 
       {isUnsent && <Badge tone="warning" label={t('timeline.pending')} />}
       {job.nextJobId && <Badge label={t('forward.sentOn')} />}
       {pencilledName && <Badge icon={Pencil} label={pencilledName} />}
+      {isOpen && job.driverId === null && <Badge label={t('common:passengers', { count: job.passengers })} />}
       {isOpen && <NeedBadges needs={job.needs} />}
       {job.status === 'received' && <CapBadges job={job} />}
       {job.vehiclePlate && <Plate plate={job.vehiclePlate} />}

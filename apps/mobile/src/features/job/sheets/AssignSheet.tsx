@@ -7,7 +7,7 @@ import { isBooking } from '@taxi/domain/jobs/attention';
 import type { Job } from '@taxi/domain/jobs/model';
 import { useFormat } from '@/i18n/use-format';
 import { api } from '@/sync';
-import { Badge, Button, Column, OptionRow, QueryView, Row, Sheet, toast, useLayout } from '@/ui';
+import { Badge, Button, Column, OptionRow, Plate, QueryView, Row, Sheet, Text, toast, useLayout } from '@/ui';
 import { useJobSummary } from '../use-job-summary';
 import { useJobWrite } from '../use-job-write';
 import { ArrivalChips, inMinutes } from './ArrivalChips';
@@ -36,6 +36,8 @@ export function AssignSheet({ job, onClose }: JobSheetProps) {
   const driver = eligible?.find(({ id }) => id === chosenDriverId) ?? eligible?.[0];
   const vehicleId = chosenVehicleId ?? driver?.vehicleId;
 
+  const vehicle = options.data?.vehicles.find(({ id }) => id === vehicleId);
+
   async function assign() {
     if (!driver || !vehicleId) return;
     const promisedAt = minutes === null ? undefined : inMinutes(minutes);
@@ -52,6 +54,13 @@ export function AssignSheet({ job, onClose }: JobSheetProps) {
       onClose={onClose}
       footer={
         <>
+          {/* On a phone the chosen car is below the fold. */}
+          {vehicle && !isWide && (
+            <Row justify="space-between">
+              <Text color="textMuted">{vehicle.model}</Text>
+              <Plate plate={vehicle.plate} />
+            </Row>
+          )}
           {job.status === 'accepted' && isBooking(job) && (
             <Button size="large" label={t('action.pencil')} onPress={() => openJobSheet('pencil', job)} />
           )}

@@ -78,7 +78,9 @@ export function createMapEngine({ container, styleUrl, palette, points, embedded
     onOutline = true;
     fit(false);
     const { outlineStyle } = await import('./outline-style');
-    if (!removed) map.setStyle(outlineStyle(palette, options.outlineCredit), { diff: false });
+    if (removed) return;
+    map.on('error', () => isRevealed || options.onFailure());
+    map.setStyle(outlineStyle(palette, options.outlineCredit), { diff: false });
   }
   const fallBack = () => void showOutline().catch(options.onFailure);
 

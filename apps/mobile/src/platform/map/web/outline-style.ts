@@ -21,7 +21,7 @@ const area = (source: Source, color: string): LayerSpecification => ({
 });
 
 const line = (source: Source, color: string, width: ExpressionSpecification): LayerSpecification => ({
-  id: `${source} ${color}`,
+  id: source,
   type: 'line',
   source,
   layout: { 'line-join': 'round', 'line-cap': 'round' },
@@ -51,9 +51,9 @@ export function outlineStyle(palette: MapPalette, attribution: string): StyleSpe
       area('parks', palette.park),
       { ...line('townBorders', palette.townBorder, byZoom(7, 0.3, 12, 1.2)), minzoom: 7 },
       line('provinceBorders', palette.provinceBorder, byZoom(4, 0.6, 12, 2)),
-      { ...line('avenues', palette.roadEdge, byZoom(9, 0.5, 14, 7)), minzoom: 9 },
+      { ...line('avenues', palette.roadEdge, byZoom(9, 0.5, 14, 7)), id: 'avenue edges', minzoom: 9 },
       { ...line('avenues', palette.avenue, byZoom(10, 0, 14, 5)), minzoom: 10 },
-      { ...line('motorways', palette.roadEdge, byZoom(7.5, 1, 14, 10)), ...sketched },
+      { ...line('motorways', palette.roadEdge, byZoom(7.5, 1, 14, 10)), id: 'motorway edges', ...sketched },
       { ...line('motorways', palette.motorway, byZoom(8, 0, 14, 8)), ...sketched },
       {
         id: 'landmarks',
