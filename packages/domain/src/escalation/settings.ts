@@ -40,7 +40,6 @@ export const EscalationSettings = z.object({
     .refine(hasNoRepeats, because('invalid'))
     .describe('The linked providers, in the order in which they are tried.'),
 });
-export type EscalationSettings = z.infer<typeof EscalationSettings>;
 
 const LinkedProvider = ProviderEscalation.extend({ providerName: z.string() });
 export type LinkedProvider = z.infer<typeof LinkedProvider>;
@@ -50,8 +49,7 @@ export const CompanyEscalation = EscalationSettings.extend({ providers: z.array(
 export type CompanyEscalation = z.infer<typeof CompanyEscalation>;
 
 /** Where a request goes by itself, if anywhere: the first provider of the list that has not had it. */
-export function nextProviderId(job: Job, { autoForward, providers }: EscalationSettings): string | null {
-  if (!autoForward) return null;
+export function nextProviderId(job: Job, providers: ProviderEscalation[]): string | null {
   const tried = new Set([job.providerOrgId, ...job.triedProviderIds]);
   return (
     providers.find((next) => next.takesForwarded && !tried.has(next.providerOrgId))?.providerOrgId ?? null

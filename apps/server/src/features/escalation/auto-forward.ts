@@ -7,16 +7,16 @@ import { systemActor } from '@taxi/domain/orgs/access';
 import type { Context } from '../../context';
 
 import { forwarding } from '../jobs/ordering';
-import { loadEscalation } from './settings';
+import { forwardsAutomatically, loadProviders } from './settings';
 
 /** Sends a request down its company's list, if the company wants that and someone is left to try. */
 export async function forwardAutomatically(context: Context, job: JobRecord) {
   const { db, jobs, clock } = context;
-  if (!job.assistanceOrgId) return undefined;
+  if (!job.assistanceOrgId || !(await forwardsAutomatically(db, job.assistanceOrgId))) return undefined;
   const act = { actor: systemActor(job.assistanceOrgId), now: clock.now() };
   if (!mayDo(act.actor, job, 'forward', act.now)) return undefined;
 
-  const providerOrgId = nextProviderId(job, await loadEscalation(db, job.assistanceOrgId));
+  const providerOrgId = nextProviderId(job, await loadProviders(db, job.assistanceOrgId));
   if (!providerOrgId) return undefined;
   try {
     await db.transaction(async (tx) =>

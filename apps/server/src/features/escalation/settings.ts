@@ -1,29 +1,31 @@
 import { escalationApi } from '@taxi/domain/api/escalation';
 import { enforce } from '@taxi/domain/common/refusals';
-import { type CompanyEscalation, DEFAULT_WAITS, type Waits } from '@taxi/domain/escalation/settings';
+import { DEFAULT_WAITS, type LinkedProvider, type Waits } from '@taxi/domain/escalation/settings';
 import type { Job } from '@taxi/domain/jobs/model';
 import type { Context } from '../../context';
 import { bulkWrite } from '../../db/bulk-write';
 import type { Executor } from '../../db/database';
 
-export async function loadWaits({ sql }: Executor, { assistanceOrgId, providerOrgId }: Job): Promise<Waits> {
-  const waits = await sql
-    .selectFrom('linkEscalations')
-    .select(['remindAfterMin', 'escalateAfterMin'])
-    .where('assistanceOrgId', '=', assistanceOrgId)
-    .where('providerOrgId', '=', providerOrgId)
-    .executeTakeFirst();
+export async function loadWaits(executor: Executor, { assistanceOrgId, providerOrgId }: Job): Promise<Waits> {
+  const [waits] = await executor.prepared<Waits>(
+    `select remind_after_min as "remindAfterMin", escalate_after_min as "escalateAfterMin"
+     from link_escalations where assistance_org_id = $1 and provider_org_id = $2`,
+    [assistanceOrgId, providerOrgId],
+  );
   return waits ?? DEFAULT_WAITS;
 }
 
-/** Providers that the company has not placed come last, by name. */
-export async function loadEscalation({ sql }: Executor, orgId: string): Promise<CompanyEscalation> {
-  const company = await sql
-    .selectFrom('companyEscalations')
-    .select('autoForward')
-    .where('assistanceOrgId', '=', orgId)
-    .executeTakeFirst();
-  const providers = await sql
+export async function forwardsAutomatically(executor: Executor, orgId: string): Promise<boolean> {
+  const rows = await executor.prepared(
+    'select from company_escalations where assistance_org_id = $1 and auto_forward',
+    [orgId],
+  );
+  return rows.length > 0;
+}
+
+/** In the company's order. Those that it has not placed come last, by name. */
+export function loadProviders({ sql }: Executor, orgId: string): Promise<LinkedProvider[]> {
+  return sql
     .selectFrom('providerLinks as link')
     .innerJoin('organisations as provider', 'provider.id', 'link.providerOrgId')
     .leftJoin('linkEscalations as own', (join) =>
@@ -31,23 +33,25 @@ export async function loadEscalation({ sql }: Executor, orgId: string): Promise<
         .onRef('own.assistanceOrgId', '=', 'link.assistanceOrgId')
         .onRef('own.providerOrgId', '=', 'link.providerOrgId'),
     )
-    .select(({ fn, lit }) => [
+    .select((row) => [
       'link.providerOrgId',
       'provider.name as providerName',
-      fn.coalesce('remindAfterMin', lit(DEFAULT_WAITS.remindAfterMin)).as('remindAfterMin'),
-      fn.coalesce('escalateAfterMin', lit(DEFAULT_WAITS.escalateAfterMin)).as('escalateAfterMin'),
-      fn.coalesce('takesForwarded', lit(true)).as('takesForwarded'),
+      row.fn.coalesce('remindAfterMin', row.lit(DEFAULT_WAITS.remindAfterMin)).as('remindAfterMin'),
+      row.fn.coalesce('escalateAfterMin', row.lit(DEFAULT_WAITS.escalateAfterMin)).as('escalateAfterMin'),
+      row.fn.coalesce('takesForwarded', row.lit(true)).as('takesForwarded'),
     ])
     .where('link.assistanceOrgId', '=', orgId)
     .where('link.active', '=', true)
     .orderBy('place')
     .orderBy('provider.name')
     .execute();
-  return { autoForward: company?.autoForward ?? false, providers };
 }
 
 export function registerSettings({ api, db }: Context): void {
-  api.handle(escalationApi.get, ({ actor }) => loadEscalation(db, actor.orgId));
+  api.handle(escalationApi.get, async ({ actor }) => ({
+    autoForward: await forwardsAutomatically(db, actor.orgId),
+    providers: await loadProviders(db, actor.orgId),
+  }));
 
   api.write(escalationApi.save, async ({ tx, actor, body: { autoForward, providers } }) => {
     const assistanceOrgId = actor.orgId;
@@ -58,15 +62,13 @@ export function registerSettings({ api, db }: Context): void {
       .onConflict((conflict) => conflict.column('assistanceOrgId').doUpdateSet({ autoForward }))
       .execute();
 
-    const linked = new Set(
-      (await loadEscalation(tx, assistanceOrgId)).providers.map((link) => link.providerOrgId),
-    );
+    const linked = new Set((await loadProviders(tx, assistanceOrgId)).map((link) => link.providerOrgId));
     enforce(providers.every(({ providerOrgId }) => linked.has(providerOrgId)) ? null : 'not_linked');
 
     await tx.sql.deleteFrom('linkEscalations').where('assistanceOrgId', '=', assistanceOrgId).execute();
     await bulkWrite(tx, [
       { linkEscalations: providers.map((provider, place) => ({ ...provider, assistanceOrgId, place })) },
     ]);
-    return loadEscalation(tx, assistanceOrgId);
+    return { autoForward, providers: await loadProviders(tx, assistanceOrgId) };
   });
 }

@@ -1,70 +1,71 @@
-import { addMs, HOUR, msBetween } from '@taxi/domain/common/time';
-import { alertText } from '@taxi/domain/jobs/alerts';
+import type { PushDevice } from '@taxi/domain/api/notifications';
+import type { Language } from '@taxi/domain/common/fields';
+import { addMs, HOUR } from '@taxi/domain/common/time';
+import { type Alert, alertText } from '@taxi/domain/jobs/alerts';
 import type { Context } from '../../context';
-import type { Executor } from '../../db/database';
+import { createBatcher } from '../../db/batcher';
+import { bulkWrite } from '../../db/bulk-write';
 import type { PushGateway } from './gateway';
 
 /** An alert older than this would wake someone for nothing. */
 const PUSH_LIFE_MS = HOUR;
 
-/** Joins an alert to the devices of the active members in its audience. */
-const devicesFor = ({ sql }: Executor, alertId: string) =>
-  sql
-    .selectFrom('alerts')
-    .innerJoin('members', (join) =>
-      join
-        .onRef('members.orgId', '=', 'alerts.orgId')
-        .on('members.active', '=', true)
-        .on((row) =>
-          row.or([
-            row('members.role', '=', row.ref('alerts.role')),
-            row('members.id', '=', row.ref('alerts.memberId')),
-          ]),
-        )
-        .onRef('members.id', 'is distinct from', 'alerts.exceptMemberId'),
-    )
-    .innerJoin('pushTokens', 'pushTokens.memberId', 'members.id')
-    .where('alerts.id', '=', alertId);
+const ALERTS_WITH_DEVICES = `alerts
+  join members on members.org_id = alerts.org_id and members.active
+    and (members.role = alerts.role or members.id = alerts.member_id)
+    and members.id is distinct from alerts.except_member_id
+  join push_tokens on push_tokens.member_id = members.id`;
+
+const FIND_PUSHES = `select alerts.id as "alertId", session_id as "sessionId", device
+  from ${ALERTS_WITH_DEVICES} where alerts.id = any($1::uuid[])`;
+
+// Asked again at each attempt, since the member or the device may have gone meanwhile.
+const LOAD_PUSH = `select alerts.id, kind, job_id as "jobId", scheduled_at as "scheduledAt",
+    pickup_address as "pickupAddress", alerts.created_at as "createdAt", token, device, language, time_zone as "timeZone"
+  from ${ALERTS_WITH_DEVICES}
+  join users on users.id = members.user_id
+  join organisations on organisations.id = alerts.org_id
+  where alerts.id = $1 and session_id = $2`;
+
+interface PushIds {
+  alertId: string;
+  sessionId: string;
+}
+
+type Push = Alert & { token: string; device: PushDevice; language: Language; timeZone: string };
 
 /** One task commits with each alert, and makes one for each device, so that each is retried by itself. */
 export function registerDelivery({ db, tasks, alerts, clock, log }: Context, gateway: PushGateway): void {
-  const toDevice = tasks.define<{ alertId: string; sessionId: string }>(
-    'push.device',
-    async (ids, { attempt }) => {
-      const target = await devicesFor(db, ids.alertId)
-        .where('sessionId', '=', ids.sessionId)
-        .innerJoin('users', 'users.id', 'members.userId')
-        .innerJoin('organisations', 'organisations.id', 'alerts.orgId')
-        .selectAll('alerts')
-        .select(['token', 'device', 'language', 'timeZone'])
-        .executeTakeFirst();
-      if (!target) return undefined;
+  const toDevice = tasks.define<PushIds>('push.device', async ({ alertId, sessionId }, { attempt }) => {
+    const [push] = await db.prepared<Push>(LOAD_PUSH, [alertId, sessionId]);
+    if (!push) return undefined;
+    const expiresAt = addMs(push.createdAt, PUSH_LIFE_MS);
+    if (clock.now() >= expiresAt) return undefined;
 
-      const { token, device, language, timeZone, ...alert } = target;
-      const expiresAt = addMs(alert.createdAt, PUSH_LIFE_MS);
-      if (msBetween(clock.now(), expiresAt) <= 0) return undefined;
+    const { token, device, language, timeZone, jobId, kind } = push;
+    const message = {
+      ...alertText(push, language, timeZone),
+      data: { alertId, jobId, kind },
+      expiresAt: new Date(expiresAt),
+    };
+    const result = await gateway.send(device, message, attempt);
+    if (result.outcome === 'token_invalid')
+      await db.sql.deleteFrom('pushTokens').where('token', '=', token).execute();
+    if ('reason' in result)
+      log.warn({ platform: device.platform, attempt, ...result }, 'a push was not delivered');
+    return result.outcome === 'retry' ? { retryAfterMs: Math.min(result.afterMs, PUSH_LIFE_MS) } : undefined;
+  });
 
-      const data = { alertId: alert.id, jobId: alert.jobId, kind: alert.kind };
-      const message = { ...alertText(alert, language, timeZone), data, expiresAt: new Date(expiresAt) };
-      const result = await gateway.send(device, message, attempt);
-      if (result.outcome === 'token_invalid')
-        await db.sql.deleteFrom('pushTokens').where('token', '=', token).execute();
-      if ('reason' in result)
-        log.warn({ platform: device.platform, attempt, ...result }, 'a push was not delivered');
-      return result.outcome === 'retry'
-        ? { retryAfterMs: Math.min(result.afterMs, PUSH_LIFE_MS) }
-        : undefined;
-    },
-  );
-
-  const toAudience = tasks.define<{ alertId: string }>('push.alert', async ({ alertId }) => {
-    const devices = await devicesFor(db, alertId).select(['sessionId', 'device']).execute();
-    const pushes = devices
+  const fanOut = createBatcher(async (alertIds: string[]) => {
+    const pushes = await db.prepared<PushIds & Pick<Push, 'device'>>(FIND_PUSHES, [alertIds]);
+    const rows = pushes
       .filter(({ device }) => gateway.canReach(device))
-      .map(({ sessionId }) => toDevice({ alertId, sessionId }, { lane: `push ${sessionId}` }));
-    if (pushes.length > 0) await db.transaction((tx) => tasks.enqueue(tx, ...pushes));
+      .map(({ alertId, sessionId }) => toDevice({ alertId, sessionId }, { lane: `push ${sessionId}` }));
+    await bulkWrite(db, [{ tasks: rows }]);
+    tasks.wakeFor(rows);
     return undefined;
   });
 
+  const toAudience = tasks.define<{ alertId: string }>('push.alert', ({ alertId }) => fanOut(alertId));
   alerts.addDelivery(({ id }) => [toAudience({ alertId: id })]);
 }

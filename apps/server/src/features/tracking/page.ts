@@ -35,6 +35,6 @@ export function registerPage({ http, config }: Context): void {
     preCompressed: true,
     decorateReply: false,
     // The map's worker fetches the tiles, and obeys the policy of its own file.
-    setHeaders: withPolicy,
+    setHeaders: (reply) => void withPolicy(reply),
   });
 }
