@@ -2,8 +2,14 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { routeSheetsApi } from '@taxi/domain/api/route-sheets';
 import readWorkbook from 'read-excel-file/node';
+import { tsImport } from 'tsx/esm/api';
 import { pdfPages, ride, setTariff } from '../apps/server/test/billing';
+import { webAppFolder } from '../apps/server/src/paths';
+import { addWebApp } from '../apps/server/src/serving/web-app';
+import { buildWorld } from '../apps/server/test/builders';
+import type * as TestServer from '../apps/server/test/server';
 import { expect, PHONE, test } from './support';
+import { newWindow } from './support/browser';
 
 const press = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).last().click();
@@ -53,6 +59,10 @@ test('a job goes from tariff to approved statement', async ({ team, open }) => {
     provider.getByRole('radio', { name: /Ruta Asistencia.*All reviewed.*€109\.99/ }),
   ).toBeVisible();
 
+  await provider.getByRole('radio', { name: /^Ruta Asistencia/ }).click();
+  await expect(provider).toHaveURL(new RegExp(`with=${team.operator.orgId}`));
+  await provider.getByRole('radio', { name: /^All companies/ }).click();
+  await expect(provider).toHaveURL(/\?month=[\d-]+$/);
   await press(provider, 'Close the month');
   await press(provider, 'Close the month');
   await expect(company.getByText('Closed', { exact: true })).toBeVisible();
@@ -90,4 +100,34 @@ test('a route sheet prints on one page, and the longest notes are neither cut no
     expect(pages.at(-1)).toContain(`road${count - 1}`);
   }
   await page.close();
+});
+
+test('a drop-off at 23:30 UTC on 31 January shows in February for Madrid and in January for the Canaries', async ({
+  browser,
+}) => {
+  // This needs a server whose clock can be set. Playwright's own loader cannot import its JSON files.
+  const { startTestServer }: typeof TestServer = await tsImport(
+    '../apps/server/test/server.ts',
+    import.meta.url,
+  );
+  const server = await startTestServer({
+    beforeListening: ({ http }) => addWebApp(http, webAppFolder, null),
+  });
+  server.clock.set('2027-01-31T23:28:00Z');
+  for (const [timeZone, month, shown, toOtherMonth] of [
+    ['Europe/Madrid', '2027-02', /^1 Feb 00:30/, 'Previous month'],
+    ['Atlantic/Canary', '2027-01', /^31 Jan 23:30/, 'Next month'],
+  ] as const) {
+    const world = await buildWorld(server, { timeZone });
+    await ride(world, { dropoffAt: '2027-01-31T23:30:00Z' });
+    // The reader's own time zone has no say.
+    const window = await newWindow(browser, server.url, world.operator.token, { timezoneId: 'Asia/Tokyo' });
+    const page = await window.newPage();
+    await page.goto(`/app/statements?month=${month}`);
+    await expect(line(page, shown)).toBeVisible();
+    await press(page, toOtherMonth);
+    await expect(page.getByText(/^Nothing billed in/)).toBeVisible();
+    await window.close();
+  }
+  await server.close();
 });

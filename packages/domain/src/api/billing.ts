@@ -69,7 +69,7 @@ export const tariffsApi = {
   remove: endpoint({
     method: 'DELETE',
     path: '/tariffs/:id',
-    summary: 'Delete a tariff; jobs keep the one that they were made with',
+    summary: 'Delete a tariff; jobs that have a driver keep their copy',
     permission: 'providerAdmin',
     params: ById,
     response: NoContent,

@@ -11,12 +11,12 @@ import { isFinal } from '@taxi/domain/jobs/status';
 import { isPermitted } from '@taxi/domain/orgs/access';
 import { DEFAULT_TIME_ZONE } from '@taxi/domain/orgs/model';
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { allPages, api, KEPT_OFFLINE, now, onServerMessage, queryClient, useMe } from '@/sync';
 
 /** The server's `billing` topic refetches everything under this key. */
 const BILLING = 'billing';
-const GATHER_CHANGES_MS = 3 * SECOND;
+const REFRESH_PAUSE = { leastMs: 3 * SECOND, msPerJob: 10 };
 /** A national company's month takes longer than the usual ten seconds to arrive. */
 export const SLOW_ANSWER_MS = MINUTE;
 
@@ -25,15 +25,17 @@ const refresh = () => queryClient.invalidateQueries({ queryKey: [BILLING] });
 export const useTariffs = () =>
   useQuery({ queryKey: [BILLING, 'tariffs'], queryFn: () => allPages(tariffsApi.list), meta: KEPT_OFFLINE });
 
-export const useStatementSummary = (month: string) =>
+export const useStatementSummary = (month: string, enabled: boolean) =>
   useQuery({
+    enabled,
     queryKey: [BILLING, 'summary', month],
     queryFn: ({ signal }) =>
       api(statementsApi.summary, { query: { month } }, { signal, timeoutMs: SLOW_ANSWER_MS }),
   });
 
-export const useStatement = (query: StatementScope) =>
+export const useStatement = (query: StatementScope, enabled = true) =>
   useQuery({
+    enabled,
     queryKey: [BILLING, 'statement', query],
     queryFn: ({ signal }) => api(statementsApi.get, { query }, { signal, timeoutMs: SLOW_ANSWER_MS }),
     gcTime: MINUTE,
@@ -50,8 +52,9 @@ export const useOverview = (query: OverviewQuery) =>
 export const useBillingChange = <Input, Answer>(write: (input: Input) => Promise<Answer>) =>
   useMutation({ mutationFn: write, onSettled: () => void refresh() });
 
-/** Keeps the figures current as jobs end, with one refetch for a burst of them. */
-export function useRefreshAsJobsEnd() {
+/** Keeps the figures current as jobs end, and the more jobs they cover, the less often. */
+export function useRefreshAsJobsEnd(jobs = 0) {
+  const pauseMs = useEffectEvent(() => REFRESH_PAUSE.leastMs + jobs * REFRESH_PAUSE.msPerJob);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const stopListening = onServerMessage((message) => {
@@ -59,7 +62,7 @@ export function useRefreshAsJobsEnd() {
       timer ??= setTimeout(() => {
         timer = undefined;
         void refresh();
-      }, GATHER_CHANGES_MS);
+      }, pauseMs());
     });
     return () => {
       stopListening();

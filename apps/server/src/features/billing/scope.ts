@@ -7,6 +7,8 @@ import { sql } from 'kysely';
 export interface Scope {
   actor: Pick<Actor, 'orgId' | 'role'>;
   counterpart?: string;
+  /** Told how many jobs are about to be read, and may refuse. */
+  admit?: (jobs: number) => void;
 }
 
 export const partyColumns = (actor: Scope['actor']) =>

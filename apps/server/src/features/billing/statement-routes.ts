@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import {
   EXPORT_TYPES,
   type ExportFormat,
@@ -11,11 +12,13 @@ import type { Statement } from '@taxi/domain/billing/statement';
 import type { Language } from '@taxi/domain/common/fields';
 import { found, Refusal } from '@taxi/domain/common/refusals';
 import type { Actor } from '@taxi/domain/orgs/access';
+import type { FastifyReply } from 'fastify';
 import type { Context } from '../../context';
 import { bulkWrite } from '../../db/bulk-write';
 import type { Call } from '../../http/api';
 import { languageOf, sendFile } from '../route-sheet/files';
 import { sheetJobs } from '../route-sheet/queries';
+import { createAllowance } from './allowance';
 import { announce } from './announce';
 import { closeMonth } from './closing';
 import { statementCsv } from './exports/csv';
@@ -27,8 +30,21 @@ import { saveReviews, type Verdict } from './reviews';
 import { readStatement, requireRevision, withoutLines } from './statements';
 
 export function registerStatementRoutes({ api, db, bus, idempotently, organisations }: Context): void {
-  const read = (actor: Actor, scope: StatementScope) =>
-    readStatement(db, { actor, counterpart: scope.with }, scope.month);
+  const take = createAllowance();
+
+  function read(
+    { actor, reply }: { actor: Actor; reply: FastifyReply },
+    scope: StatementScope,
+  ): Promise<Statement> {
+    // A caller who hangs up does not stop the reading, so the jobs are held until both have ended.
+    const admit = (jobs: number) => {
+      const giveBack = take(jobs);
+      void Promise.allSettled([reading, finished(reply.raw)]).then(giveBack);
+    };
+    const reading = readStatement(db, { actor, counterpart: scope.with, admit }, scope.month);
+    return reading;
+  }
+
   const announceTo = (orgId: string, { accounts }: Pick<Statement, 'accounts'>) =>
     announce(bus, [
       orgId,
@@ -46,7 +62,7 @@ export function registerStatementRoutes({ api, db, bus, idempotently, organisati
 
   api.handle(statementsApi.get, async (call) => {
     const { format, month, sheets } = call.query;
-    const statement = await read(call.actor, call.query);
+    const statement = await read(call, call.query);
     if (format === 'json') return Readable.from(statementJson(statement), { objectMode: false });
 
     const language = await languageOf(db, call);
@@ -60,7 +76,7 @@ export function registerStatementRoutes({ api, db, bus, idempotently, organisati
     return sendFile(call.reply, file, exported(statement, format, language, sheets === 'true'));
   });
 
-  api.handle(statementsApi.summary, async ({ actor, query }) => withoutLines(await read(actor, query)));
+  api.handle(statementsApi.summary, async (call) => withoutLines(await read(call, call.query)));
 
   /** The month is read before the transaction, which would otherwise hold the embedded database for that long. */
   function reviewAll(
@@ -70,7 +86,7 @@ export function registerStatementRoutes({ api, db, bus, idempotently, organisati
     const { request, caller, actor, body, now } = call;
     return idempotently<number, { lines: number }>(request, caller.id, {
       async run(receipt) {
-        const statement = await read(actor, body);
+        const statement = await read(call, body);
         requireRevision(statement.revision, body.revision);
         const pending = statement.lines.filter((line) => line.review === 'pending');
         const lines = await db.transaction(async (tx) => {
@@ -100,7 +116,7 @@ export function registerStatementRoutes({ api, db, bus, idempotently, organisati
     const { timeZone } = found(await organisations.get(actor.orgId));
     if (body.month > monthAt(now, timeZone)) throw new Refusal('month_in_future');
     await closeMonth(db, { ...body, providerOrgId: actor.orgId, now });
-    const summary = withoutLines(await read(actor, body));
+    const summary = withoutLines(await readStatement(db, { actor }, body.month));
     announceTo(actor.orgId, summary);
     return summary;
   });

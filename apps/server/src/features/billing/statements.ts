@@ -40,6 +40,7 @@ export async function forEachEntry(
     const detail = `At most ${MAX_STATEMENT_LINES} jobs are read at once: choose one organisation, or an earlier month.`;
     throw new Refusal('too_large', { detail });
   }
+  scope.admit?.(jobIds.length);
   for await (const batch of inBatches(jobIds)) {
     for (const ledger of await loadLedgers(executor, batch)) {
       for (const entry of entriesOf(ledger)) {

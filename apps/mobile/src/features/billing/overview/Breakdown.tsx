@@ -1,6 +1,7 @@
 import type { Overview } from '@taxi/domain/billing/overview';
 import { View } from 'react-native';
 import { Column, makeStyles, Row, Text, Touchable, useLayout } from '@/ui';
+import { FactGrid } from '../FactGrid';
 import type { Measure } from './use-measures';
 
 export type Group = Overview['groups'][number];
@@ -15,7 +16,7 @@ interface BreakdownProps {
 /** Each company, provider or driver with its figures, over a bar for its part of the revenue. */
 export function Breakdown({ groups, measures, chooser }: BreakdownProps) {
   const styles = useStyles();
-  const { isDesk } = useLayout();
+  const { isDesk, isWide } = useLayout();
   const highest = Math.max(1, ...groups.map((group) => group.revenueEur));
   const figureOf = (group: Group, { key, format }: Measure) => {
     const value = group[key];
@@ -43,15 +44,16 @@ export function Breakdown({ groups, measures, chooser }: BreakdownProps) {
           onPress={chooser(group)}
           style={styles.row}
         >
-          <Column grow gap="xs">
+          <Column grow gap={isDesk ? 'xs' : 'sm'}>
             <Text variant="bodyStrong" numberOfLines={1}>
               {group.name}
             </Text>
             <View style={[styles.bar, { width: `${Math.max(0, (100 * group.revenueEur) / highest)}%` }]} />
             {!isDesk && (
-              <Text variant="small" color="textMuted">
-                {inWords(group)}
-              </Text>
+              <FactGrid
+                columns={isWide ? measures.length : 2}
+                facts={measures.map((measure) => [measure.title, figureOf(group, measure)])}
+              />
             )}
           </Column>
           {isDesk &&

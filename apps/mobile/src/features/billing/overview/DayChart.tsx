@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
-import { Column, makeStyles, Row, Text, useTheme } from '@/ui';
+import { Column, makeStyles, Row, Section, Text, useTheme } from '@/ui';
 import { useCalendar } from '../use-calendar';
 
 const HEIGHT = 112;
@@ -52,54 +52,50 @@ export function DayChart({ title, total, hint, days, format }: DayChartProps) {
   );
 
   return (
-    <Column gap="xxs" style={styles.chart}>
-      <Text variant="heading" level={2}>
-        {title}
-      </Text>
-      <Text variant="display">{shown === null ? '—' : format(shown)}</Text>
-      <Row justify="space-between" align="flex-end">
-        <Text variant="small" color="textMuted" numberOfLines={1} style={styles.hint}>
-          {pointed ? calendar.day(pointed.day) : hint}
-        </Text>
-        <Text variant="small" color="textMuted">
-          {peak && format(highest)}
-        </Text>
-      </Row>
-      <View
-        role="img"
-        aria-label={description}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        onPointerMove={({ nativeEvent }) => setPointedAt(nativeEvent.offsetX)}
-        onPointerLeave={() => setPointedAt(null)}
-        onTouchMove={({ nativeEvent }) => setPointedAt(nativeEvent.locationX)}
-        onTouchEnd={() => setPointedAt(null)}
-        style={styles.plot}
-      >
-        <Svg width={width} height={HEIGHT} style={styles.drawing}>
-          {[0.5, HEIGHT / 2].map((y) => (
-            <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={colors.rule} />
-          ))}
-          <Path d={bars.join('')} fill={colors.text} />
-          {pointed && <Path d={bars[days.indexOf(pointed)]} fill={colors.accent} stroke={colors.onAccent} />}
-        </Svg>
-      </View>
-      <Row aria-hidden justify="space-between">
-        {axisLabel(days[0])}
-        {axisLabel(days.at(-1))}
-      </Row>
-    </Column>
+    <View style={styles.chart}>
+      <Section title={title}>
+        <Column gap="xxs">
+          <Text variant="display">{shown === null ? '—' : format(shown)}</Text>
+          <Row justify="space-between" align="flex-end">
+            <Text variant="small" color="textMuted" numberOfLines={1} style={styles.hint}>
+              {pointed ? calendar.day(pointed.day) : hint}
+            </Text>
+            <Text variant="small" color="textMuted">
+              {peak && t('overview.highest', { value: format(highest) })}
+            </Text>
+          </Row>
+          <View
+            role="img"
+            aria-label={description}
+            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+            onPointerMove={({ nativeEvent }) => setPointedAt(nativeEvent.offsetX)}
+            onPointerLeave={() => setPointedAt(null)}
+            onTouchMove={({ nativeEvent }) => setPointedAt(nativeEvent.locationX)}
+            onTouchEnd={() => setPointedAt(null)}
+            style={styles.plot}
+          >
+            <Svg width={width} height={HEIGHT} style={styles.drawing}>
+              {[0.5, HEIGHT / 2].map((y) => (
+                <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={colors.rule} />
+              ))}
+              <Path d={bars.join('')} fill={colors.text} />
+              {pointed && (
+                <Path d={bars[days.indexOf(pointed)]} fill={colors.accent} stroke={colors.onAccent} />
+              )}
+            </Svg>
+          </View>
+          <Row aria-hidden justify="space-between">
+            {axisLabel(days[0])}
+            {axisLabel(days.at(-1))}
+          </Row>
+        </Column>
+      </Section>
+    </View>
   );
 }
 
-const useStyles = makeStyles(({ colors, scheme, space }) => ({
-  chart: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 280,
-    paddingTop: space.md,
-    borderTopWidth: 2,
-    borderColor: scheme === 'light' ? colors.text : colors.border,
-  },
+const useStyles = makeStyles(({ colors }) => ({
+  chart: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
   hint: { flexShrink: 1 },
   plot: { height: HEIGHT + 1, borderBottomWidth: 1, borderColor: colors.border },
   drawing: { position: 'absolute', pointerEvents: 'none' },

@@ -29,7 +29,7 @@ export function OverviewScreen() {
   const from = addMs(today, (1 - PERIOD_DAYS[period]) * DAY).slice(0, 10);
   const query = useOverview({ from, to: today, by, with: focus?.with, driverId: focus?.driverId });
   const measures = useMeasures(query.data?.totals ?? NO_FIGURES);
-  useRefreshAsJobsEnd();
+  useRefreshAsJobsEnd(query.data?.totals.jobs);
 
   function chooser({ id, name }: Group) {
     if (by === 'organisation') return () => setFocus({ name, with: id ?? PHONE_IN });

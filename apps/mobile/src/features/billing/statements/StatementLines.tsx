@@ -26,9 +26,10 @@ interface StatementLinesProps {
   statement: Statement;
   /** Scrolls away with the totals. */
   header: ReactNode;
+  action: ReactNode;
 }
 
-export function StatementLines({ scope, statement, header }: StatementLinesProps) {
+export function StatementLines({ scope, statement, header, action }: StatementLinesProps) {
   const { t } = useTranslation('billing');
   const styles = useStyles();
   const { isDesk } = useLayout();
@@ -66,6 +67,7 @@ export function StatementLines({ scope, statement, header }: StatementLinesProps
               <Row wrap gap="lg" align="flex-end" justify="space-between">
                 <Totals totals={statement.totals} />
                 {mayReview && <ReviewAll scope={scope} statement={statement} />}
+                {action}
               </Row>
             </Column>
             <TabStrip tabs={tabs} value={filter} onChange={setFilter} />

@@ -69,12 +69,19 @@ export function StatementsScreen() {
   const scope = StatementScope.safeParse({ month: thisMonth, ...useLocalSearchParams() }).data ?? {
     month: thisMonth,
   };
-  const summaryQuery = useStatementSummary(scope.month);
   const statementQuery = useStatement(scope);
+  const isNarrowed = scope.with !== undefined;
+  const narrowedSummary = useStatementSummary(scope.month, isNarrowed);
+  // The whole statement is its own summary, and either stands in while the other loads.
+  const wholeStatement = useStatement({ month: scope.month }, !isNarrowed);
+  const [current, standIn] = isNarrowed
+    ? [narrowedSummary, wholeStatement]
+    : [wholeStatement, narrowedSummary];
+  const summaryQuery = { ...current, data: current.data ?? standIn.data };
   const mayClose = useMay(statementsApi.close);
   const mayReview = useMay(statementsApi.approveAll);
   const [isDownloading, setDownloading] = useState(false);
-  useRefreshAsJobsEnd();
+  useRefreshAsJobsEnd(summaryQuery.data?.totals.jobs);
 
   const whole = summaryQuery.data;
   const hasLines = whole !== undefined && whole.accounts.length > 0;
@@ -116,6 +123,7 @@ export function StatementsScreen() {
                 scope={scope}
                 statement={statement}
                 header={!isDesk && picker}
+                action={!isDesk && closeButton}
               />
             )}
           </QueryView>
@@ -130,7 +138,6 @@ export function StatementsScreen() {
       title={t('statements.title')}
       actions={actions}
       toolbar={<MonthSwitch month={scope.month} closed={statementQuery.data?.closed} />}
-      footer={!isDesk && closeButton}
     >
       <QueryView query={summaryQuery}>{content}</QueryView>
       {isDownloading && <DownloadSheet scope={scope} onClose={() => setDownloading(false)} />}

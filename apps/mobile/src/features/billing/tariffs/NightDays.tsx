@@ -1,11 +1,10 @@
 import { Day, MAX_HOLIDAYS, type NewTariff } from '@taxi/domain/billing/tariff';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Chip, DateTimeInput, Field, Row } from '@/ui';
+import { Button, Chip, DateTimeField, Field, Row } from '@/ui';
 import { useCalendar } from '../use-calendar';
-import type { TariffValues } from './tariff-form';
+import { type TariffValues, withHoliday } from './tariff-form';
 
 interface Props {
   control: Control<TariffValues, unknown, NewTariff>;
@@ -35,23 +34,27 @@ export function WeekendDays({ control }: Props) {
   );
 }
 
-const byDayOfYear = (a: string, b: string) => a.slice(-5).localeCompare(b.slice(-5));
-
 export function Holidays({ control }: Props) {
   const { t } = useTranslation('billing');
   const calendar = useCalendar();
   const { value: holidays, onChange } = useController({ control, name: 'holidays' }).field;
-  const [day, setDay] = useState<string | null>(null);
+  const { value: day, onChange: setDay } = useController({ control, name: 'pickedHoliday' }).field;
   const chosen = holidays.length < MAX_HOLIDAYS ? Day.safeParse(day).data : undefined;
 
   function add(holiday: string) {
-    onChange([...new Set([...holidays, holiday])].sort(byDayOfYear));
+    onChange(withHoliday(holidays, holiday));
     setDay(null);
   }
 
   return (
     <>
-      <DateTimeInput mode="date" optional label={t('tariffs.holiday')} value={day} onChange={setDay} />
+      <DateTimeField
+        mode="date"
+        optional
+        label={t('tariffs.holiday')}
+        control={control}
+        name="pickedHoliday"
+      />
       {chosen && (
         <Row wrap>
           <Button label={t('tariffs.addYearly')} onPress={() => add(chosen.slice(-5))} />

@@ -46,12 +46,12 @@ export function TariffHistory({ group, today, actions }: TariffHistoryProps) {
   );
   return (
     <Section title={group.title} description={group.description} action={newPrices}>
-      {shown.map((tariff) => {
+      {shown.map((tariff, index) => {
         const from = t('tariffs.from', { date: calendar.day(tariff.startsOn) });
         const name = `${group.title} · ${from}`;
         return (
           <Column key={tariff.id} gap="md">
-            <Divider />
+            {index > 0 && <Divider />}
             <Row>
               <Row grow wrap>
                 <Text variant="bodyStrong">{from}</Text>

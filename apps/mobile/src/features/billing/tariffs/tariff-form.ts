@@ -1,10 +1,13 @@
-import { NewTariff, type TariffTerms } from '@taxi/domain/billing/tariff';
+import { Day, NewTariff, type TariffTerms } from '@taxi/domain/billing/tariff';
 import { usualVatPercent } from '@taxi/domain/billing/vat';
 import type { Language } from '@taxi/domain/common/fields';
 import type { z } from 'zod';
 import { typedNumber } from '../typed-number';
 
 const { shape } = NewTariff;
+
+export const withHoliday = (holidays: string[], holiday: string) =>
+  [...new Set([...holidays, holiday])].sort((a, b) => a.slice(-5).localeCompare(b.slice(-5)));
 
 export const TariffForm = NewTariff.extend({
   assistanceOrgId: shape.assistanceOrgId.unwrap(),
@@ -16,7 +19,13 @@ export const TariffForm = NewTariff.extend({
   freeWaitingMin: typedNumber(shape.freeWaitingMin, 0),
   noShowFeeEur: typedNumber(shape.noShowFeeEur, 0),
   vatPercent: typedNumber(shape.vatPercent),
-}).transform((tariff): NewTariff => ({ ...tariff, nightRateEur: tariff.nightRateEur ?? tariff.dayRateEur }));
+  /** A day that was picked but not yet added is saved too. */
+  pickedHoliday: Day.nullable(),
+}).transform(({ pickedHoliday, ...tariff }): NewTariff => ({
+  ...tariff,
+  nightRateEur: tariff.nightRateEur ?? tariff.dayRateEur,
+  holidays: pickedHoliday ? withHoliday(tariff.holidays, pickedHoliday) : tariff.holidays,
+}));
 
 export type TariffValues = z.input<typeof TariffForm>;
 
@@ -41,6 +50,7 @@ export function valuesOf(tariff: NewTariff, language: Language): TariffValues {
   const price = (value: number) => (value === 0 ? '' : typed(value.toFixed(4).replace(/0{1,2}$/, '')));
   return {
     ...tariff,
+    pickedHoliday: null,
     startEur: price(tariff.startEur),
     minimumEur: price(tariff.minimumEur),
     dayRateEur: price(tariff.dayRateEur),
