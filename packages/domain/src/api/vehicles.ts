@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { because, text } from '../common/fields';
+import { because, optionalText, text } from '../common/fields';
 import { MAX_SEATS, plateKey, Vehicle } from '../orgs/model';
 import { ById, endpoint, pageOf, PageQuery } from './endpoint';
 
 const VehicleDetails = z.object({
   plate: text(20).refine((plate) => plateKey(plate) !== '', because('required')),
-  model: text(120),
+  model: optionalText(120).optional(),
   seats: z.int().min(1).max(MAX_SEATS),
   active: z.boolean().optional(),
 });

@@ -22,7 +22,14 @@ export function registerFleet({ api, db, bus }: Context): void {
     tellEveryone(tx, orgId);
     return tx.sql
       .insertInto('vehicles')
-      .values({ ...body, id: newId(), orgId, plateKey: plateKey(body.plate), active: body.active ?? true })
+      .values({
+        model: '',
+        ...body,
+        id: newId(),
+        orgId,
+        plateKey: plateKey(body.plate),
+        active: body.active ?? true,
+      })
       .returning(VEHICLE_FIELDS)
       .executeTakeFirstOrThrow()
       .catch(refuseTakenPlate);
