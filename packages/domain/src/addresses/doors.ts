@@ -1,7 +1,12 @@
 import { distanceKm, type Point } from '../common/geo';
 import type { Marks } from './entry';
 import { between, firstAtOrAfter, markAt, roundDegrees } from './marks';
-import type { Door } from './readings';
+
+export interface Door {
+  number: number;
+  /** `b` or `bis`; blank for most doors. */
+  letter: string;
+}
 
 export interface DoorPosition extends Point {
   precision: 'door' | 'interpolated' | 'street';

@@ -62,7 +62,13 @@ describe('a listed door comes first', () => {
       'Calle Ejmeplo 5',
       'calle egemplo 5',
     ],
-    'Calle de Goya 48, 28001 Madrid': ['de Goya, 48', 'golla 48', 'goya 48 ma'],
+    'Calle de Goya 48, 28001 Madrid': [
+      'de Goya, 48',
+      'Calle dw Goya 48',
+      'Callede Goya 48',
+      'golla 48',
+      'goya 48 ma',
+    ],
     'Calle 28 de Febrero 3, 28001 Madrid': [
       'Calle 28 de Febrero 3',
       '28 de febrero 3',
@@ -120,6 +126,9 @@ test.each([
   ['Calle Ejemplo 5, Sevilla', 'Sevilla', 'town'],
   ['Calle Ejemplo 5, Getafe (Madrid)', 'Getafe, Madrid', 'town'],
   ['toledo', 'Toledo', 'town'],
+  ['Alberite, La Rioja', 'Alberite, La Rioja', 'town'],
+  ['Garai, Bizkaia', 'Garai, Bizkaia', 'town'],
+  ['chamartin', 'Estación Madrid-Chamartín-Clara Campoamor, Madrid', 'approximate'],
   ['las rozas', 'Las Rozas de Madrid, Madrid', 'town'],
   ['alicante', 'Alacant/Alicante', 'town'],
   ['aeropuerto de barajas', 'Aeropuerto Adolfo Suárez Madrid–Barajas, Madrid', 'place'],
@@ -152,6 +161,7 @@ test.each([
   'zzzz 5',
   'Calle Xqzw 5',
   'hola que tal',
+  'no se donde estoy',
   'lorem ipsum dolor',
   'constructor',
 ])('nonsense finds nothing: "%s"', (query) => expect(gazetteer.search(query)).toEqual([]));

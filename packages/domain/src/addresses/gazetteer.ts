@@ -7,14 +7,14 @@ import { toTerms, type Tolerance } from './names/terms';
 import { Vocabulary } from './names/vocabulary';
 import { isLink, parseCoordinates, parseMapLink } from './pasted';
 import { rank, type Match } from './ranking';
-import { isExact, readingsOf } from './readings';
+import { readingsOf } from './readings/readings';
 import { parseRoadQuery } from './roads/road-query';
 import { Roads } from './roads/roads';
 import type { Site } from './site-cost';
 import { MAX_QUERY_LENGTH, type Suggestion } from './suggestion';
 import { toQuery, type Query } from './text/query';
-import { wordsOf } from './text/tokens';
-import { Towns } from './towns';
+import { keyOf, wordsOf } from './text/tokens';
+import { isExact, Towns } from './towns';
 
 /** Up to these costs no correction could do better, so slips are not looked for. */
 const GOOD_DOOR_COST = 0.42;
@@ -28,7 +28,7 @@ const MAX_ADDRESS_LENGTH = 300;
 /** Words that callers use for a kind of place, whatever its own name says. */
 const KIND_HINTS: Partial<Record<AddressEntry['kind'], string[]>> = {
   station: ['tren', 'renfe', 'cercanias', 'ave'],
-  metro: ['estacion'],
+
   hospital: ['hospital', 'clinica', 'urgencias'],
 };
 
@@ -51,7 +51,8 @@ export class Gazetteer {
   add(entry: AddressEntry): void {
     if (entry.kind === 'road') return this.roads.add(entry);
     const id = entryId(entry);
-    const fresh = { id, name: fullName(entry), entry, town: this.towns.register(entry) };
+    const isNamedAfterTown = entry.kind === 'station' && keyOf(entry.name) === keyOf(entry.town);
+    const fresh = { id, name: fullName(entry), entry, town: this.towns.register(entry), isNamedAfterTown };
     const site = Object.assign(this.sites.get(id) ?? fresh, fresh);
     this.sites.set(id, site);
     if (entry.kind === 'town') this.townSites.set(entry, site);
@@ -82,7 +83,12 @@ export class Gazetteer {
 
   private searchNames(text: string, area: Point | undefined): Suggestion[] {
     const query = toQuery(text);
-    const surroundings = { area, home: area && this.towns.around(area), postcode: query.postcode };
+    const surroundings = {
+      area,
+      home: area && this.towns.around(area),
+      postcode: query.postcode,
+      province: query.lastPart,
+    };
     const matches = this.match(query, 'asTyped');
     const asTyped = rank(matches, surroundings);
     const hasNumber = query.tokens.some(({ kind }) => kind === 'number');

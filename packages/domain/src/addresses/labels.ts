@@ -1,6 +1,6 @@
-import type { DoorPosition } from './doors';
+import type { Door, DoorPosition } from './doors';
 import type { AddressEntry, PlaceKind } from './entry';
-import type { Door } from './readings';
+
 import type { Precision, Suggestion } from './suggestion';
 import { fold } from './text/spelling';
 import { wordsOf } from './text/tokens';

@@ -2,7 +2,7 @@ import { distanceKm } from '../common/geo';
 import { locateDoor } from './doors';
 import { doorSuggestion, entrySuggestion } from './labels';
 import { append } from './names/vocabulary';
-import type { Reading } from './readings';
+import type { Reading } from './readings/readings';
 import { fitCost, whereCost, type Site, type Surroundings } from './site-cost';
 import { MAX_SUGGESTIONS, type Precision, type Suggestion } from './suggestion';
 import type { Town } from './towns';
@@ -37,13 +37,13 @@ function cheapestFirst(matches: readonly Match[]): Match[] {
 }
 
 /** With no area to go by, the largest town among the best matches stands in for it. */
-function largestTown(matches: readonly Match[]): Town | undefined {
+function largestTown(matches: readonly Match[], surroundings: Surroundings): Town | undefined {
   let largest: Town | undefined;
   let limit = Infinity;
   for (const { sites, reading, cost } of matches) {
     if (cost > limit) break;
     for (const site of sites) {
-      if (site.town.population > (largest?.population ?? -1) && fitCost(site, reading) < 0.5)
+      if (site.town.population > (largest?.population ?? -1) && fitCost(site, reading, surroundings) < 0.5)
         largest = site.town;
     }
     if (largest) limit = Math.min(limit, cost + EQUAL_NAMES_COST);
@@ -58,7 +58,7 @@ function shortlist(matches: readonly Match[], surroundings: Surroundings): Candi
   for (const { sites, reading, cost: nameCost } of matches) {
     if (nameCost >= limit) break;
     for (const site of sites) {
-      let cost = nameCost + fitCost(site, reading);
+      let cost = nameCost + fitCost(site, reading, surroundings);
       if (cost < limit) cost += whereCost(site, reading, surroundings);
       if (cost >= limit) continue;
       best.splice(best.findLastIndex((other) => other.cost <= cost) + 1, 0, { site, reading, cost });
@@ -84,7 +84,10 @@ export function rank(
 ): { suggestions: Suggestion[]; cost: number } {
   const seen = new Set<Site>();
   const ordered = cheapestFirst(matches);
-  const resolved = shortlist(ordered, { ...surroundings, home: surroundings.home ?? largestTown(ordered) })
+  const resolved = shortlist(ordered, {
+    ...surroundings,
+    home: surroundings.home ?? largestTown(ordered, surroundings),
+  })
     .map((candidate) => ({ site: candidate.site, ...resolve(candidate) }))
     .sort((a, b) => a.cost - b.cost);
   const suggestions: Suggestion[] = [];

@@ -1,7 +1,8 @@
 import { distanceKm, type Point } from '../common/geo';
 import type { AddressEntry } from './entry';
-import { isExact, type Reading } from './readings';
-import type { Town } from './towns';
+import type { Reading } from './readings/readings';
+import { keyOf } from './text/tokens';
+import { isExact, type Town } from './towns';
 
 /** An entry as the index holds it. */
 export interface Site {
@@ -9,12 +10,16 @@ export interface Site {
   name: string;
   entry: AddressEntry;
   town: Town;
+  /** Such as the station of Cartagena, which says where it is. */
+  isNamedAfterTown: boolean;
 }
 
 export interface Surroundings {
   area?: Point;
   home?: Town;
   postcode?: number;
+  /** The key of a province that the query may name. */
+  province?: string;
 }
 
 const OTHER_TOWN_COST = 0.22;
@@ -38,12 +43,16 @@ const DISTRICT_COST = 0.06;
 const DOOR_ON_A_PLACE_COST = 0.6;
 
 /** How well the kind of an entry, and its town, fit what was asked. Infinity rules it out. */
-export function fitCost({ entry, town }: Site, { name, door, towns }: Reading): number {
+export function fitCost(
+  { entry, town }: Site,
+  { name, door, towns }: Reading,
+  { province }: Surroundings,
+): number {
   const asksForStreet = !!door || name[0]?.role === 'type';
   let cost = entry.kind === 'street' && asksForStreet ? 0 : KIND_COST[entry.kind];
   if (entry.kind === 'town' && entry.name !== entry.town) cost += DISTRICT_COST;
   if (door && entry.kind !== 'street') cost += entry.kind === 'town' ? Infinity : DOOR_ON_A_PLACE_COST;
-  if (towns.length === 0) return cost;
+  if (towns.length === 0 || isIn(province, entry)) return cost;
   const mention = towns.find((candidate) => candidate.town === town);
   if (mention) return cost + mention.cost / 2;
   // A half-typed or misspelled town is weak evidence against a street elsewhere.
@@ -52,9 +61,14 @@ export function fitCost({ entry, town }: Site, { name, door, towns }: Reading): 
   const isNeighbour = towns.some((candidate) => kmIfNear(candidate.town, entry) < NEIGHBOURHOOD_KM);
   const inProvince =
     entry.province && towns.some((candidate) => candidate.entry?.province === entry.province);
-  if (!asksForStreet && entry.kind !== 'street' && (isNeighbour || inProvince)) return cost + 0.15;
+  const namesAPlace = !asksForStreet && entry.kind !== 'street' && name.some(({ role }) => role === 'plain');
+  if (namesAPlace && (isNeighbour || inProvince)) return inProvince ? cost : cost + 0.15;
   // A namesake street nearby stays on the list, but below the town that was asked for.
   return isNeighbour ? cost + WRONG_TOWN_COST : Infinity;
+}
+
+function isIn(province: string | undefined, entry: AddressEntry): boolean {
+  return !!province && !!entry.province && keyOf(entry.province) === province;
 }
 
 /** Spares the trigonometry for the thousands of namesakes that are plainly far away. */
@@ -69,10 +83,11 @@ function smallness(population: number): number {
 
 /** A postcode that was typed, else the organisation's own town, then those around it, then the rest by size. */
 export function whereCost(
-  { entry, town }: Site,
+  { entry, town, isNamedAfterTown }: Site,
   reading: Reading,
-  { area, home, postcode }: Surroundings,
+  { area, home, postcode, province }: Surroundings,
 ): number {
+  if (isIn(province, entry)) return 0;
   if (postcode !== undefined && (entry.postcode === postcode || entry.marks?.postcodes?.includes(postcode)))
     return 0;
   const unpinned = postcode === undefined ? 0 : OTHER_POSTCODE_COST;
@@ -81,10 +96,14 @@ export function whereCost(
   // Whoever names a town or an airport knows that it may be far away.
   if (entry.kind === 'town' || entry.kind === 'airport') {
     const population = entry.population ?? Math.max(town.population, 1e6);
-    return unpinned + 0.02 * Math.min(1, remoteness) + 0.14 * smallness(population) ** 2;
+    return (
+      unpinned +
+      (entry.kind === 'town' ? 0.05 : 0.02) * Math.min(1, remoteness) +
+      0.07 * smallness(population) ** 2
+    );
   }
   // Between equally good guesses, the long street is the likelier.
   const obscurity = entry.kind === 'street' ? 0.2 / (20 + (entry.marks?.numbers.length ?? 0)) : 0;
-  const isExpected = town === home || reading.towns.length > 0;
+  const isExpected = town === home || reading.towns.length > 0 || isNamedAfterTown;
   return unpinned + obscurity + (isExpected ? 0.001 * remoteness : OTHER_TOWN_COST + 0.1 * remoteness);
 }

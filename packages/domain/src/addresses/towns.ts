@@ -18,6 +18,11 @@ export interface TownMention {
   cost: number;
 }
 
+/** Typed out in full, with no slip. */
+export function isExact({ cost }: TownMention): boolean {
+  return cost < 0.1;
+}
+
 /** Dearer readings than this are a coincidence of words, not a town. */
 const MAX_MENTION_COST = 0.75;
 const SAME_TOWN_KM = 40;
@@ -60,6 +65,11 @@ export class Towns {
   }
 
   mentionedBy(terms: readonly Term[]): TownMention[] {
+    const canBeTown =
+      terms.at(-1)?.role !== 'particle' &&
+      terms.every(({ token }) => token.kind === 'word') &&
+      terms.some(({ token, role }) => token.typed.length > 2 && role !== 'type');
+    if (!canBeTown) return [];
     // A town's name is cut short at its end: `Alcalá` is Alcalá de Henares, and `Henares` is not.
     const opens = (word: Word | undefined) => !word || terms.some((term) => term.guesses.has(word));
     const matches = this.names

@@ -9,7 +9,7 @@ export const MAX_NAME_WORDS = 30;
 const EXTRA_COST: Record<WordRole, number> = {
   particle: 0.004,
   type: 0.45,
-  descriptor: 0.5,
+  descriptor: 0.4,
   title: 0.6,
   plain: 0.9,
 };

@@ -34,7 +34,8 @@ export function toTerms(
   tolerance: Tolerance,
 ): Term[] {
   // Most short words are one slip from some name, so they are corrected only in what looks like an address.
-  const minLettersForSlip = tokens.some(({ kind }) => kind === 'number') ? 3 : 4;
+  const hasNumber = tokens.some(({ kind }) => kind === 'number');
+  const minLettersForSlip = hasNumber ? 3 : 4;
   const firstWord = tokens.findIndex(({ kind }) => kind === 'word');
   return tokens.map((token, at) => {
     const isLast = at === tokens.length - 1;
@@ -47,8 +48,18 @@ export function toTerms(
     const mayHaveSlip =
       token.kind === 'word' && term.role !== 'type' && token.text.length >= minLettersForSlip;
     if (tolerance === 'withSlips' && mayHaveSlip) guessSlips(term, vocabulary, isUnfinished && isLast);
+    if (tolerance === 'withSlips' && hasNumber && tokens.length > 2 && isMistypedParticle(term))
+      term.role = 'particle';
     return at === firstWord && !isLast ? asStreetType(term, vocabulary) : term;
   });
+}
+
+/** `Calle dw Goya`: a slip in a word that hardly matters. */
+function isMistypedParticle({ token, guesses }: Term): boolean {
+  const isUnknown = token.kind === 'word' && ![...guesses.values()].includes(0);
+  return (
+    isUnknown && token.text.length <= 4 && slipsOf(token.text).some((slip) => /^(del?|l[ao]s?)$/.test(slip))
+  );
 }
 
 function guess({ guesses }: Term, word: Word | undefined, cost: number): void {

@@ -90,6 +90,9 @@ export const ASIDES = setOf(`
 export const UNITS = setOf(`
   piso planta local bloque escalera esc nave oficina dcha izda izq apto km kilometro pk sentido`);
 
+/** Parts of a floor that are also words of street names. */
+export const FLOOR_WORDS = setOf('bajo puerta derecha izquierda atico');
+
 export const NUMBER_SIGNS = setOf('n no num nro numero portal');
 
 export const COUNTRY_NAMES = setOf('espana spain espanya es');

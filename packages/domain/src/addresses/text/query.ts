@@ -1,9 +1,11 @@
 import { ASIDES, NUMBER_SIGNS, UNITS } from './lexicon';
-import { tokenise, type Token } from './tokens';
+import { keyOfWords, tokenise, type Token } from './tokens';
 
 export interface Query {
   tokens: Token[];
   postcode?: number;
+  /** The key of what follows the last comma, which may be a province. */
+  lastPart?: string;
   /** It ends in a word, which may not be typed out yet. */
   isUnfinished: boolean;
 }
@@ -37,5 +39,7 @@ export function toQuery(text: string): Query {
     if (at >= resumeAt && !announcesNumber)
       query.tokens.push(breaks ? { ...token, part: token.part + breaks } : token);
   }
+  const lastPart = query.tokens.filter(({ part }) => part > 0 && part === query.tokens.at(-1)?.part);
+  if (lastPart.length > 0) query.lastPart = keyOfWords(lastPart.map((token) => token.text));
   return query;
 }

@@ -42,6 +42,10 @@ export function tokenise(text: string): Token[] {
   return tokens;
 }
 
+export function keyOfWords(words: readonly string[]): string {
+  return words.filter((word, at) => at === words.length - 1 || !PARTICLES.has(word)).join('-');
+}
+
 const REMEMBERED_NAMES = 500;
 const recentNames = new Map<string, { words: readonly string[]; key: string }>();
 
@@ -52,7 +56,7 @@ function analyse(name: string): { words: readonly string[]; key: string } {
     const words = tokenise(name).map((token) => token.text);
     known = {
       words,
-      key: words.filter((word, at) => at === words.length - 1 || !PARTICLES.has(word)).join('-'),
+      key: keyOfWords(words),
     };
     if (recentNames.size >= REMEMBERED_NAMES) recentNames.clear();
     recentNames.set(name, known);

@@ -1,5 +1,5 @@
 import type { AddressEntry, PlaceKind } from '@taxi/domain/addresses/entry';
-import type { Door } from '@taxi/domain/addresses/readings';
+import type { Door } from '@taxi/domain/addresses/doors';
 import { parseRoadQuery, roadCode } from '@taxi/domain/addresses/roads/road-query';
 import { COUNTRY_NAMES, STREET_TYPES } from '@taxi/domain/addresses/text/lexicon';
 import { fold } from '@taxi/domain/addresses/text/spelling';
@@ -22,6 +22,9 @@ const MAX_KM = 2000;
 const DOOR = String.raw`(?:n[º°] ?)?\d{1,4}(?:[ -]?(?:bis|[a-z])|-\d+)?`;
 const DOOR_ALONE = new RegExp(`^${DOOR}$`, 'i');
 const STREET_AND_DOOR = new RegExp(`^(.+?) (${DOOR})$`, 'i');
+
+/** Official lists write `Escorial, El` or `Escorial (El)`. */
+const TOWN_WITH_ARTICLE_LAST = /^(.+?)(?:, | \()(el|l?[ao]s?|les|els)\)?$/i;
 
 const PLACE_KINDS: [RegExp, PlaceKind][] = [
   [/aeropuerto/, 'airport'],
@@ -123,7 +126,7 @@ export function toAddressRow({ header, cells }: SourceRow): AddressRow | string 
   if (isTooLong) return `a cell is over ${MAX_TEXT_LENGTH} characters`;
   if (typeof description === 'string') return description;
   if (!/[a-z\d]/i.test(fold(description.name))) return 'the name has no Latin letters to search by';
-  const town = description.town ?? cell('town');
+  const town = (description.town ?? cell('town')).replace(TOWN_WITH_ARTICLE_LAST, '$2 $1');
   return Object.assign(description, position, {
     town: description.kind === 'road' ? '' : withCapitals(town) || municipalityAt(position),
   });

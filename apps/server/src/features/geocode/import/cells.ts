@@ -1,6 +1,6 @@
 import { isUtf8 } from 'node:buffer';
 import { PARTICLES } from '@taxi/domain/addresses/text/lexicon';
-import type { Door } from '@taxi/domain/addresses/readings';
+import type { Door } from '@taxi/domain/addresses/doors';
 import { windows1252fromString } from '@exodus/bytes/single-byte.js';
 
 const BLANK = /^(null|none|n\/a|na|nan|-+)$/i;

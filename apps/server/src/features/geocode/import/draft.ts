@@ -1,6 +1,6 @@
 import type { AddressEntry } from '@taxi/domain/addresses/entry';
 import { markAt } from '@taxi/domain/addresses/marks';
-import type { Door } from '@taxi/domain/addresses/readings';
+import type { Door } from '@taxi/domain/addresses/doors';
 import { distanceKm, type Point } from '@taxi/domain/common/geo';
 import type { AddressRow } from './address-row';
 import { MarkColumns } from './mark-columns';

@@ -1,6 +1,6 @@
 import type { Marks } from '@taxi/domain/addresses/entry';
 import { markAt } from '@taxi/domain/addresses/marks';
-import type { Door } from '@taxi/domain/addresses/readings';
+import type { Door } from '@taxi/domain/addresses/doors';
 import type { Point } from '@taxi/domain/common/geo';
 
 export interface Mark extends Door, Point {

@@ -78,6 +78,10 @@ test.each([
   expect((await read(`${record}\n${record}\n`)).entries).toMatchObject([entry]);
 });
 
+test.each(['"Escorial, El"', 'ESCORIAL (EL)'])('the town %s is El Escorial', async (town) => {
+  expect((await read(`name,city,lat,lng\nLonja,${town},40.58,-4.12`)).entries[0]?.town).toBe('El Escorial');
+});
+
 test('namesakes in two villages of one municipality stay two streets', async () => {
   const rows = ['38.0,-1.1,1', '38.0,-1.1001,3', '37.9,-1.2,1', '37.9,-1.2001,5'].map(
     (row) => `${row},Calle Mayor,Murcia`,

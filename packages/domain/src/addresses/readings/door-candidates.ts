@@ -1,0 +1,36 @@
+import type { Door } from '../doors';
+import type { Term } from '../names/terms';
+import { UNITS } from '../text/lexicon';
+import { isAside } from './parts';
+
+/** A number that may be the door, and the terms that it takes up. */
+export interface DoorCandidate {
+  /** Missing for `0`, which offices write for "no number". */
+  door?: Door;
+  start: number;
+  end: number;
+}
+
+const MAX_CANDIDATES = 3;
+
+export function doorCandidates(terms: readonly Term[]): DoorCandidate[] {
+  const candidates: DoorCandidate[] = [];
+  for (const [at, term] of terms.entries()) {
+    const previous = terms[at - 1]?.token;
+    const opensAside = isAside(term) && term.token.part !== previous?.part;
+    if ((opensAside && candidates.length > 0) || candidates.length === MAX_CANDIDATES) break;
+    const isFloor = UNITS.has(previous?.text ?? '');
+    if (term.token.kind === 'number' && !isFloor && !term.token.inBrackets)
+      candidates.push(doorAt(terms, at));
+  }
+  return candidates;
+}
+
+/** `5`, `5 B` or `5 bis`; but in `5 C/ Goya` the letter is the street type. */
+function doorAt(terms: readonly Term[], start: number): DoorCandidate {
+  const [own, next] = [terms[start]?.token, terms[start + 1]?.token];
+  const number = Number(own?.text);
+  const follower = next?.part === own?.part ? (next?.typed ?? '') : '';
+  const letter = /^([a-h]|bis)$/.test(follower) && (start > 0 || follower !== 'c') ? follower : '';
+  return { door: number > 0 ? { number, letter } : undefined, start, end: start + (letter ? 2 : 1) };
+}

@@ -1,0 +1,114 @@
+import type { Door } from '../doors';
+import type { Term } from '../names/terms';
+import { LEADING_ABBREVIATIONS } from '../text/lexicon';
+import { isExact, type TownMention, type Towns } from '../towns';
+import { readContext, UNEXPLAINED_WORD_COST } from './context';
+import { doorCandidates, type DoorCandidate } from './door-candidates';
+import { endOfPart, isAside, withoutCountry } from './parts';
+
+/** One way to understand a query. `Calle 28 de Febrero 3` has three, and the data decides among them. */
+export interface Reading {
+  name: readonly Term[];
+  door?: Door;
+  /** The towns that the rest of the query may mean. */
+  towns: TownMention[];
+  /** Grows with the words that this reading leaves unexplained. */
+  cost: number;
+}
+
+/** A query cut into a name and the rest, before any town is looked for. */
+interface Cut {
+  name: readonly Term[];
+  rest: readonly Term[];
+  door?: Door;
+  cost: number;
+  /** No door marks the name's end, so a town may follow it unannounced. */
+  isOpenEnded?: boolean;
+}
+
+const MAX_TOWN_WORDS = 6;
+const UNUSUAL_ORDER_COST = 0.02;
+const TOWN_FIRST_COST = 0.15;
+const SKIPPED_START_COST = 0.35;
+
+export function readingsOf(terms: readonly Term[], towns: Towns): Reading[] {
+  const doors = doorCandidates(terms);
+  const firstPartEnd = endOfPart(terms, 0);
+  const cuts: Cut[] = [
+    { name: terms.slice(0, firstPartEnd), rest: terms.slice(firstPartEnd), cost: 0, isOpenEnded: true },
+    ...(doors.length > 0
+      ? doors.flatMap((door, index) => cutsAround(terms, door, index === 0))
+      : cutsAcrossParts(terms)),
+  ];
+  return cuts
+    .filter(({ name }) => name.some(({ token }) => token.kind === 'word'))
+    .flatMap((cut) => withTowns(cut, towns));
+}
+
+function cutsAround(
+  terms: readonly Term[],
+  { door, start, end }: DoorCandidate,
+  isFirstNumber: boolean,
+): Cut[] {
+  const before = terms.slice(0, start);
+  const after = terms.slice(end);
+  const cuts: Cut[] = [{ name: before, rest: after, door, cost: 0 }];
+
+  // `48 Calle de Goya, 6ª`: the name runs to the end of its part, or to the floor.
+  if (before.every((term) => term.role === 'type')) {
+    const floor = after.findIndex((term, at) => at > 0 && term.token.kind === 'ordinal');
+    const nameEnd = Math.min(endOfPart(after, 0), floor < 0 ? Infinity : floor);
+    const name = [...before, ...after.slice(0, nameEnd)];
+    cuts.push({ name, rest: after.slice(nameEnd), door, cost: UNUSUAL_ORDER_COST, isOpenEnded: true });
+  }
+  // `Hotel Ritz, Calle de Goya 5`: the address starts at the last comma or street type.
+  const addressStart = before.findLastIndex((term, at) => startsAddress(term, before[at - 1]));
+  if (addressStart > 0 && !before.slice(addressStart).some(isAside)) {
+    cuts.push({ name: before.slice(addressStart), rest: after, door, cost: SKIPPED_START_COST });
+  }
+  // `Calle de Goya, Madrid, 5`.
+  const nameEnd = endOfPart(terms, 0);
+  if (nameEnd < start && isFirstNumber && !before.some(isAside)) {
+    const rest = [...before.slice(nameEnd), ...after];
+    cuts.push({ name: before.slice(0, nameEnd), rest, door, cost: UNUSUAL_ORDER_COST });
+  }
+  return cuts;
+}
+
+/** With no door, a name may have commas and brackets of its own, or come second: `Bar Pepe, Plaza Mayor`. */
+function cutsAcrossParts(terms: readonly Term[]): Cut[] {
+  const second = endOfPart(terms, 0);
+  if (second === terms.length) return [];
+  const third = endOfPart(terms, second);
+  const rest = terms.slice(third);
+  const cuts: Cut[] = [{ name: terms.slice(0, third), rest, cost: UNUSUAL_ORDER_COST }];
+  if (rest.length > 0) cuts.push({ name: terms, rest: [], cost: UNUSUAL_ORDER_COST, isOpenEnded: true });
+  if (!isAside(terms[second])) {
+    cuts.push({ name: terms.slice(second, third), rest, cost: 2 * SKIPPED_START_COST, isOpenEnded: true });
+  }
+  return cuts;
+}
+
+function startsAddress(term: Term, previous: Term | undefined): boolean {
+  if (!previous) return true;
+  const isType = term.role === 'type' || LEADING_ABBREVIATIONS.has(term.token.text);
+  return !isAside(term) && (term.token.part !== previous.token.part || (isType && previous.role === 'plain'));
+}
+
+/** Reads the name as it stands, and with a town at either end of it. */
+function withTowns({ name, rest, door, cost: cutCost, isOpenEnded }: Cut, towns: Towns): Reading[] {
+  const context = readContext(rest, towns);
+  const cost = cutCost + context.cost;
+  const readings: Reading[] = [{ name, door, towns: context.towns, cost }];
+  const inner = withoutCountry(name);
+  for (let length = 1; length < inner.length && length <= MAX_TOWN_WORDS; length++) {
+    const last = isOpenEnded ? towns.mentionedBy(inner.slice(-length)) : [];
+    if (last.length > 0) {
+      readings.push({ name: inner.slice(0, -length), door, towns: last, cost: cost + UNEXPLAINED_WORD_COST });
+    }
+    const first = context.towns.length > 0 ? [] : towns.mentionedBy(inner.slice(0, length)).filter(isExact);
+    if (first.length > 0)
+      readings.push({ name: inner.slice(length), door, towns: first, cost: cost + TOWN_FIRST_COST });
+  }
+  return readings;
+}
