@@ -77,7 +77,7 @@ test('the fare follows the tariff until it is typed, the cap warns, and the pass
   await tap(page, 'Complete job');
   const { completion, signature } = await reaches(team, job, 'completed');
   expect(completion).toMatchObject({ distanceKm: 61, fareEur: 90 });
-  expect(signature).toMatch(/^M 7\d 14\d .* L 4[56]\d 3\d$/);
+  expect(signature).toMatch(/^M 90 160 .*L 510 40$/);
 });
 
 test('a completion that the server refuses reopens with what was typed', async ({ open, team }) => {

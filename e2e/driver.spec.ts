@@ -134,5 +134,5 @@ test('a driver sees needs and pencilled bookings, navigates, and reports a no-sh
     .toMatchObject({ type: 'no_show', reason: 'No answer on the phone' });
 
   await page.goto('/app/settings');
-  await expect(page.getByRole('switch', { name: 'On duty' })).toBeDisabled();
+  await expect(page.getByRole('switch', { name: /^On duty/ })).toBeDisabled();
 });

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { wallClock } from '@taxi/domain/common/time';
+import { pdfPages } from '../apps/server/test/billing';
 import { expect, PHONE, test } from './support';
 
 /** Stands in for the system's dialog in every frame, and keeps the document that asked for it. */
@@ -11,13 +12,13 @@ function printDialog() {
       await page.exposeFunction('printed', (html: string) => documents.push(html));
       await page.addInitScript('window.print = () => top.printed(document.documentElement.outerHTML)');
     },
-    /** The one document printed, opened in a tab, and the number of sheets of paper that it takes. */
+    /** The one document printed, opened in a tab, and the text on each sheet of paper. */
     async preview(page: Page) {
       await expect.poll(() => documents.length).toBe(1);
       const tab = await page.context().newPage();
       await tab.setContent(`<!doctype html>${documents[0]}`);
       const pdf = await tab.pdf({ preferCSSPageSize: true });
-      return { body: tab.locator('body'), pages: pdf.toString('latin1').match(/\/Type \/Page\b/g)?.length };
+      return { body: tab.locator('body'), pages: await pdfPages(pdf) };
     },
   };
 }
@@ -46,7 +47,7 @@ test('Check 10, route sheet: one tap prints the plate, the times and the fare, n
     await expect(body).toContainText(text);
   }
   await expect(body).not.toContainText('Inbox');
-  expect(pages).toBe(1);
+  expect(pages).toHaveLength(1);
 
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Share PDF' }).click();
@@ -65,7 +66,8 @@ test('a driver prints offline, and long notes are not cut and make no blank page
 
   const { body, pages } = await dialog.preview(page);
   await expect(body).toContainText(notes);
-  expect(pages).toBe(1);
+  expect(pages.join(' ').match(/green/g)).toHaveLength(84);
+  expect(pages.at(-1)).toContain('The last words.');
 });
 
 test("a dispatcher prints a day's sheets at once, a page each", async ({ open, team }) => {
@@ -80,5 +82,5 @@ test("a dispatcher prints a day's sheets at once, a page each", async ({ open, t
   const { body, pages } = await dialog.preview(page);
   await expect(body).toContainText('EXP-1');
   await expect(body).toContainText('EXP-2');
-  expect(pages).toBe(2);
+  expect(pages).toHaveLength(2);
 });

@@ -41,5 +41,8 @@ function project(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(project),
+  globalSetup: '<rootDir>/test/start-server.js',
+  globalTeardown: '<rootDir>/test/stop-server.js',
+  maxWorkers: 2,
   testTimeout: 120_000,
 };

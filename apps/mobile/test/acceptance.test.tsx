@@ -4,6 +4,7 @@ import { vehiclesApi } from '@taxi/domain/api/vehicles';
 import { wallClock } from '@taxi/domain/common/time';
 import { DriverStep } from '@taxi/domain/jobs/status';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { readJob, reaches } from '../../../e2e/support/job-on-server';
 import { gps, isTracking } from './device/gps';
 import { setAirplaneMode } from './device/network';
@@ -15,7 +16,7 @@ import { find, goTo, launch, sees, tap, type } from './phone';
 const clockTime = (at: string) => wallClock(at, 'Europe/Madrid').time;
 
 test('1. New provider', async () => {
-  const email = 'new-provider@example.com';
+  const email = `new-provider-${Platform.OS}@example.com`;
   await launch(null);
   await type('Server address', serverUrl);
   await tap('Connect');

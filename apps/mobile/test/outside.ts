@@ -4,7 +4,7 @@ import type { World } from '../../../e2e/support/world';
 
 declare const outside: {
   serverUrl: string;
-  mailbox: Mailbox;
+  mailbox: Pick<Mailbox, 'nextCode'>;
   world: World;
   fetch: typeof fetch;
   WebSocket: typeof WebSocket;

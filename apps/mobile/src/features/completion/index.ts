@@ -1,2 +1,2 @@
-export { SignaturePad } from './SignaturePad';
+export { Signature } from './Signature';
 export { useRouteSheet } from './use-route-sheet';

@@ -1,27 +1,35 @@
-import { NewCompletion } from '@taxi/domain/jobs/inputs';
+import { NewCompletion, SIGNATURE_BOX } from '@taxi/domain/jobs/inputs';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { extendStroke, inSignatureBox, startStroke } from './signature-path';
+import { addInk, fittedPath, type InkPoint } from './signature-path';
 
-test('a stroke on a narrow pad is scaled to the box, without its tremor', () => {
-  const at = (x: number, y: number) => inSignatureBox({ x, y }, 300);
-  const path = [at(10.4, 20), at(50, 60), at(400, -5)].reduce(extendStroke, startStroke('', at(10, 20)));
-  expect(path).toBe('M 20 40 L 20 40 L 100 120 L 600 0');
+const signed = (touches: InkPoint[]) => fittedPath(touches.reduce(addInk, []));
+
+test('a tall stroke is shrunk into the box in proportion, without its tremor', () => {
+  const touches = [
+    { x: 20, y: 0, startsStroke: true },
+    { x: 21, y: 0 },
+    { x: 220, y: 376 },
+  ];
+  expect(signed(touches)).toBe('M 250 6 L 250 6 L 350 194');
 });
 
-test('no scribble, however long or far outside the pad, makes a signature that the server refuses', () => {
+test('a lone touch is a dot, and no touch is no signature', () => {
+  expect(signed([{ x: 7, y: 9, startsStroke: true }])).toBe('M 300 100 L 300 100');
+  expect(signed([])).toBe('');
+});
+
+test('any scribble, however long or far off the pad, fits the box and is taken by the server', () => {
   const coordinate = fc.double({ min: -500, max: 1500, noNaN: true });
-  const touches = fc.array(fc.record({ x: coordinate, y: coordinate, lifts: fc.boolean() }), {
-    maxLength: 3000,
-    size: 'max',
-  });
+  const touch = fc.record({ x: coordinate, y: coordinate, startsStroke: fc.boolean() });
   fc.assert(
-    fc.property(touches, fc.integer({ min: 200, max: 900 }), (scribble, padWidth) => {
-      const path = scribble.reduce(
-        (drawn, touch) => (touch.lifts ? startStroke : extendStroke)(drawn, inSignatureBox(touch, padWidth)),
-        '',
-      );
+    fc.property(fc.array(touch, { maxLength: 3000, size: 'max' }), (touches) => {
+      const path = signed(touches);
       expect(NewCompletion.shape.signature.safeParse(path).success).toBe(true);
+      const outside = [...path.matchAll(/[ML] (\S+) (\S+)/g)].filter(
+        ([, x, y]) => Math.min(+x!, +y!) < 0 || +x! > SIGNATURE_BOX.width || +y! > SIGNATURE_BOX.height,
+      );
+      expect(outside).toEqual([]);
     }),
     { seed: 6, numRuns: 20 },
   );

@@ -1,33 +1,48 @@
 import { SIGNATURE_BOX } from '@taxi/domain/jobs/inputs';
 
 /** Closer points add bytes and no shape. */
-const LEAST_STEP = 3;
+const LEAST_STEP = 2;
+const MAX_POINTS = Math.floor(SIGNATURE_BOX.maxLength / 'L 600 200 '.length);
+const MARGIN = 6;
+/** A small mark is not blown up to fill the box. */
+const MAX_ZOOM = 2;
 
-export interface Touch {
+/** A point of the finger's trail, in the pad's own pixels. */
+export interface InkPoint {
   x: number;
   y: number;
+  startsStroke?: boolean;
 }
 
-const within = (value: number, most: number) => Math.round(Math.min(Math.max(value, 0), most));
-
-/** From a touch on a pad of any width to the signature's own box. */
-export function inSignatureBox({ x, y }: Touch, padWidth: number): Touch {
-  const scale = SIGNATURE_BOX.width / padWidth;
-  return { x: within(x * scale, SIGNATURE_BOX.width), y: within(y * scale, SIGNATURE_BOX.height) };
+export function addInk(ink: readonly InkPoint[], point: InkPoint): readonly InkPoint[] {
+  if (ink.length > MAX_POINTS - 2) return ink;
+  // The line to its own start makes a lone touch show as a dot.
+  if (point.startsStroke) return [...ink, point, { x: point.x, y: point.y }];
+  const last = ink.at(-1);
+  return last && Math.hypot(point.x - last.x, point.y - last.y) >= LEAST_STEP ? [...ink, point] : ink;
 }
 
-function append(path: string, command: string): string {
-  const longer = path ? `${path} ${command}` : command;
-  return longer.length > SIGNATURE_BOX.maxLength ? path : longer;
+export const pathOf = (ink: readonly InkPoint[]): string =>
+  ink
+    .map(({ x, y, startsStroke }) => `${startsStroke ? 'M' : 'L'} ${Math.round(x)} ${Math.round(y)}`)
+    .join(' ');
+
+function spanOf(values: number[]) {
+  const [least, most] = [Math.min(...values), Math.max(...values)];
+  return { middle: (least + most) / 2, length: most - least };
 }
 
-/** The line to its own start makes a lone touch show as a dot. */
-export const startStroke = (path: string, { x, y }: Touch) => append(path, `M ${x} ${y} L ${x} ${y}`);
-
-export function extendStroke(path: string, { x, y }: Touch): string {
-  const [lastX = x, lastY = y] = path
-    .slice(path.lastIndexOf('L') + 2)
-    .split(' ')
-    .map(Number);
-  return !path || Math.hypot(x - lastX, y - lastY) < LEAST_STEP ? path : append(path, `L ${x} ${y}`);
+/** Centres what was drawn, on a pad of any shape, in the box that the route sheet has for it. */
+export function fittedPath(ink: readonly InkPoint[]): string {
+  const { width, height } = SIGNATURE_BOX;
+  const across = spanOf(ink.map(({ x }) => x));
+  const down = spanOf(ink.map(({ y }) => y));
+  const zoom = Math.min(MAX_ZOOM, (width - 2 * MARGIN) / across.length, (height - 2 * MARGIN) / down.length);
+  return pathOf(
+    ink.map((point) => ({
+      ...point,
+      x: width / 2 + (point.x - across.middle) * zoom,
+      y: height / 2 + (point.y - down.middle) * zoom,
+    })),
+  );
 }

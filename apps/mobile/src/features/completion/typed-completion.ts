@@ -1,28 +1,21 @@
 import { capExcess } from '@taxi/domain/billing/checks';
 import { quoteJob } from '@taxi/domain/billing/fare';
 import { because } from '@taxi/domain/common/fields';
-import { parseDecimal, toCents, toEuros } from '@taxi/domain/common/money';
+import { toCents, toEuros } from '@taxi/domain/common/money';
 import type { Instant } from '@taxi/domain/common/time';
 import { CompletionData, CompletionEdit } from '@taxi/domain/jobs/inputs';
 import type { Job } from '@taxi/domain/jobs/model';
 import { dropoffError } from '@taxi/domain/jobs/timing';
 import { z } from 'zod';
+import { typedNumber } from '@/features/billing/typed-number';
 
 const { shape } = CompletionData;
 
-const typed = (schema: z.ZodType<number, number>) =>
-  z.string().trim().min(1).transform(parseDecimal).pipe(schema);
-const typedOrZero = (schema: z.ZodType<number, number>) =>
-  z
-    .string()
-    .transform((text) => parseDecimal(text.trim() || '0'))
-    .pipe(schema);
-
 const Figures = z.object({
-  distanceKm: typed(shape.distanceKm),
-  waitingMin: typedOrZero(shape.waitingMin),
-  tollsEur: typedOrZero(shape.tollsEur),
-  fareEur: typed(shape.fareEur),
+  distanceKm: typedNumber(shape.distanceKm),
+  waitingMin: typedNumber(shape.waitingMin, 0),
+  tollsEur: typedNumber(shape.tollsEur, 0),
+  fareEur: typedNumber(shape.fareEur),
 });
 
 /** The server's rules for a completion, applied to what is typed into the form. */

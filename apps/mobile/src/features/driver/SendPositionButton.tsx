@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { locator } from '@/platform/location';
 import { useOnline } from '@/sync';
 import { Button, toast, toastError } from '@/ui';
-import { askForLocation, givesFixes } from './tracking/access';
+import { askForLocation, givesFixes, useLocationAccess } from './tracking/access';
 import { recorder } from './tracking/device';
 
 async function sendPosition(): Promise<boolean> {
-  const fix = givesFixes(await askForLocation()) ? await locator.currentFix() : null;
+  const isAllowed = givesFixes(useLocationAccess.getState()) || givesFixes(await askForLocation());
+  const fix = isAllowed ? await locator.currentFix() : null;
   if (fix) await recorder.sendOnce(fix);
   return fix !== null;
 }

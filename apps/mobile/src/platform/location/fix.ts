@@ -4,8 +4,6 @@ const FIX_TIMEOUT_MS = 8_000;
 /** What a fix of unknown accuracy counts as: enough for a marker, not for measuring. */
 const UNKNOWN_ACCURACY_M = 500;
 
-export const FRESH_FIX_MS = 30_000;
-
 interface DevicePosition {
   coords: { latitude: number; longitude: number; accuracy: number | null };
   timestamp: number;

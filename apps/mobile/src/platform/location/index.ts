@@ -1,10 +1,11 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { Linking } from 'react-native';
-import { fixInTime, FRESH_FIX_MS, toFix } from './fix';
+import { fixInTime, toFix } from './fix';
 import type { LocationAccess, Locator } from './types';
 
 const TASK = 'driver-position';
+const FRESH_FIX_MS = 30_000;
 const DENSE_INTERVAL_MS = 2_000;
 const SPARSE_INTERVAL_MS = 10_000;
 

@@ -1,5 +1,5 @@
 import { promised } from '../promised';
-import { fixInTime, FRESH_FIX_MS, toFix } from './fix';
+import { fixInTime, toFix } from './fix';
 import type { Fix, LocationAccess, Locator } from './types';
 
 const SILENCE_LIMIT_MS = 10_000;
@@ -10,6 +10,7 @@ const ACCESS: Record<PermissionState, LocationAccess> = {
 };
 
 let receive: ((fixes: Fix[]) => unknown) | undefined;
+let watchedFix: Fix | undefined;
 let endWatch: (() => void) | undefined;
 // Safari and Firefox go on answering "prompt" after a choice that holds for this visit only.
 let answerThisVisit: LocationAccess = 'undecided';
@@ -21,7 +22,6 @@ const askPosition = () =>
   new Promise<GeolocationPosition>((resolve, reject) =>
     navigator.geolocation.getCurrentPosition(resolve, reject, {
       enableHighAccuracy: true,
-      maximumAge: FRESH_FIX_MS,
       timeout: SILENCE_LIMIT_MS,
     }),
   );
@@ -37,7 +37,8 @@ function watch() {
     (position) => {
       clearTimeout(renewal);
       renewal = setTimeout(watch, SILENCE_LIMIT_MS);
-      receive?.([toFix(datedNow(position))]);
+      watchedFix = toFix(datedNow(position));
+      receive?.([watchedFix]);
     },
     null,
     { enableHighAccuracy: true },
@@ -45,6 +46,7 @@ function watch() {
   endWatch = () => {
     clearTimeout(renewal);
     navigator.geolocation.clearWatch(id);
+    watchedFix = undefined;
   };
 }
 
@@ -62,7 +64,8 @@ export const locator: Locator = {
     return answerThisVisit;
   },
 
-  currentFix: () => fixInTime(askPosition().then(datedNow)),
+  // While a watch is running, a second request is answered only when the device moves.
+  currentFix: async () => watchedFix ?? fixInTime(askPosition().then(datedNow)),
 
   deliverFixesTo(receiver) {
     receive = receiver;

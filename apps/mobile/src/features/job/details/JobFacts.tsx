@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { JobDetail } from '@taxi/domain/jobs/model';
 import { CompletionFigures } from '@/features/billing/CompletionFigures';
-import { SignaturePad } from '@/features/completion';
+import { Signature } from '@/features/completion';
 import { callPhone } from '@/platform/links';
 import { useLinks, useMember } from '@/sync';
 import { Column, Fact, Icon, makeStyles, Plate, Row, Section, Text, Touchable } from '@/ui';
@@ -45,7 +45,7 @@ export function JobFacts({ job }: { job: JobDetail }) {
       {job.completion && (
         <Section title={t('completion')}>
           <CompletionFigures job={job} />
-          {job.signature && <SignaturePad path={job.signature} />}
+          {job.signature && <Signature path={job.signature} />}
         </Section>
       )}
     </>
