@@ -100,6 +100,21 @@ test('the position is sent during a ride only, unless the driver chooses otherwi
   expect(pings).toHaveLength(1);
 });
 
+test('the screen is kept awake from setting off', async ({ open, team }) => {
+  await team.job('assigned');
+  const page = await open(team.driver, '/', {
+    ...PHONE,
+    prepare: (page) =>
+      page.addInitScript(
+        'navigator.wakeLock.request = async (type) => void (document.body.dataset.awake = type)',
+      ),
+  });
+  await expect(button(page, 'Go to pickup')).toBeVisible();
+  await expect(page.locator('body')).not.toHaveAttribute('data-awake');
+  await tap(page, 'Go to pickup');
+  await expect(page.locator('body')).toHaveAttribute('data-awake', 'screen');
+});
+
 test('a driver sees needs and pencilled bookings, navigates, and reports a no-show', async ({
   open,
   team,

@@ -1,3 +1,4 @@
+import { HOUR } from '@taxi/domain/common/time';
 import type { Job } from '@taxi/domain/jobs/model';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,9 +50,11 @@ export function useTracking(jobs: Job[]) {
   });
 
   const planKey = JSON.stringify(plan);
+  // A stored plan runs out unless it is confirmed from time to time.
+  const hour = Math.floor(tick / HOUR);
   useEffect(() => {
     let isCurrent = true;
     void apply(() => isCurrent);
     return () => void (isCurrent = false);
-  }, [planKey, access, inForeground]);
+  }, [planKey, access, inForeground, hour]);
 }
