@@ -1,4 +1,3 @@
-// @ts-check
 // The `taxi-dispatch` command from a checkout: installs and builds what is stale, then runs it in this process.
 import { buildServer, buildPages } from './build.mjs';
 import { installIfStale } from './install.mjs';

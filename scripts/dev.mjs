@@ -1,4 +1,3 @@
-// @ts-check
 // The server, restarted on every change, and Expo's development server. `npm run dev -- demo` uses the demo's data.
 import { once } from 'node:events';
 import { buildAll } from './build.mjs';

@@ -1,4 +1,3 @@
-// @ts-check
 import { existsSync, readdirSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 

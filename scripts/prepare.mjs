@@ -1,4 +1,3 @@
-// @ts-check
 // npm runs this when it packs the project or installs it from a git URL, and the package needs its builds then.
 // It also runs after every plain install in a checkout, which should build nothing.
 import { realpathSync } from 'node:fs';

@@ -1,4 +1,3 @@
-// @ts-check
 import { once } from 'node:events';
 import { buildAll } from './build.mjs';
 import { findChromium, findPostgres } from './find-programs.mjs';

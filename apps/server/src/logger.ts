@@ -34,6 +34,15 @@ export function createLogger(level: Level | 'silent', stream = standardError()):
       level,
       timestamp: pino.stdTimeFunctions.isoTime,
       formatters: { level: (label) => ({ level: label }) },
+      hooks: {
+        // Left to themselves, Pino and Fastify repeat an error's raw message as the line's own.
+        logMethod(parameters, write) {
+          const [fields, message] = parameters as unknown[];
+          const err = fields instanceof Error ? fields : (fields as { err?: unknown } | null)?.err;
+          const repeatsError = err instanceof Error && (message ?? err.message) === err.message;
+          write.apply(this, repeatsError ? [{ err }, 'failed'] : parameters);
+        },
+      },
       // A URL can hold a tracking token or a passenger's name.
       serializers: { err: describeError, req: () => undefined },
     },

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createTestDriver } from '../../test/databases';
-import { isUnavailable, withConnection, type Driver } from './driver';
+import { isUnavailable, withConnection, withTransaction, type Driver } from './driver';
 import { migrate } from './migrate';
 import { migrations } from './migrations';
 
@@ -31,6 +31,25 @@ test('dates stay text, and amounts and counts are numbers', async () => {
 
 test('a wrong query is not mistaken for an outage', async () => {
   expect(await query('select 1 / 0').catch(isUnavailable)).toBe(false);
+});
+
+test('a refused transaction leaves its session for the next caller, and nothing else', async () => {
+  const [before] = await query('select pg_backend_pid()');
+  const refused = withTransaction(driver, async (connection) => {
+    await connection.query('create table refused ()');
+    throw new Error('Refused');
+  });
+  await expect(refused).rejects.toThrow('Refused');
+  expect(await query("select pg_backend_pid(), to_regclass('refused')")).toEqual([
+    { ...before, to_regclass: null },
+  ]);
+});
+
+test('a transaction that swallowed an error is not reported as committed', async () => {
+  const careless = withTransaction(driver, (connection) =>
+    connection.query('select 1 / 0').catch(() => 'ignored'),
+  );
+  await expect(careless).rejects.toThrow(/rolled back/);
 });
 
 test('a failed migration leaves nothing behind', async () => {

@@ -52,7 +52,7 @@ export async function withConnection<T>(driver: Driver, work: (connection: Conne
   }
 }
 
-/** A transaction in plain SQL, for work that does not depend on the schema: migrations and backups. */
+/** `mode` is what follows `begin`, such as an isolation level. */
 export async function withTransaction<T>(
   driver: Driver,
   work: (connection: Connection) => Promise<T>,
@@ -62,11 +62,20 @@ export async function withTransaction<T>(
   try {
     await connection.query(`begin ${mode}`);
     const result = await work(connection);
-    await connection.query('commit');
+    const { command } = await connection.query('commit');
+    // After an error that `work` swallowed, PostgreSQL answers a commit by rolling back, without complaint.
+    if (command !== 'COMMIT')
+      throw new Error('The transaction was rolled back, because a statement in it failed.');
     connection.release();
     return result;
   } catch (error) {
-    connection.release(true);
+    const isReusable =
+      !isUnavailable(error) &&
+      (await connection.query('rollback').then(
+        () => true,
+        () => false,
+      ));
+    connection.release(!isReusable);
     throw error;
   }
 }

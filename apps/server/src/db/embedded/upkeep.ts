@@ -11,8 +11,8 @@ export async function runUpkeep(driver: Driver): Promise<void> {
     await connection.query('select pg_stat_force_next_flush()');
     return connection.query<{ name: string }>(
       `select relid::regclass::text as name
-       from pg_stat_user_tables join pg_class on pg_class.oid = relid
-       where greatest(n_dead_tup, n_mod_since_analyze) > 50 + 0.1 * reltuples`,
+       from pg_stat_all_tables join pg_class on pg_class.oid = relid
+       where relkind = 'r' and greatest(n_dead_tup, n_mod_since_analyze) > 50 + 0.1 * reltuples`,
     );
   });
   for (const statement of [...rows.map(({ name }) => `vacuum (analyze) ${name}`), 'checkpoint']) {

@@ -69,9 +69,7 @@ async function* jobBatches(db: Database, admin: Actor): AsyncGenerator<JobDetail
       events: timelineAsSeenBy(admin, job, timelines.get(job.id) ?? []),
       signature: signatures.get(job.id) ?? null,
     }));
-    page = own.where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('createdAt', 'id'), '>', tuple(last.createdAt, last.id)),
-    );
+    page = own.where((row) => row(row.refTuple('createdAt', 'id'), '>', row.tuple(last.createdAt, last.id)));
   }
 }
 
