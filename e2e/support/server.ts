@@ -1,15 +1,18 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import { eventually, freePort } from '../../apps/server/test/waiting';
 
 const MAIN = fileURLToPath(new URL('../../apps/server/src/main.ts', import.meta.url));
 
 export interface RunningServer {
   url: string;
+  /** Runs another command, such as `import-addresses`, with this server's settings. */
+  run(...args: string[]): Promise<unknown>;
   stop(): Promise<void>;
 }
 
@@ -21,16 +24,17 @@ export async function startServer(
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const folder = await mkdtemp(join(tmpdir(), 'taxi-e2e-'));
+  // Only these settings: a developer's own DATABASE_URL or SMTP_URL must never be reached by a test.
+  const settings = {
+    PORT: String(port),
+    DATA_DIR: join(folder, 'data'),
+    MAP_STYLE_URL: 'none',
+    LOG_LEVEL: 'error',
+    ...env,
+  };
   const child = spawn(process.execPath, ['--import', 'tsx', MAIN, command], {
     stdio: ['ignore', 'ignore', 'inherit'],
-    // Only these settings: a developer's own DATABASE_URL or SMTP_URL must never be reached by a test.
-    env: {
-      PORT: String(port),
-      DATA_DIR: join(folder, 'data'),
-      MAP_STYLE_URL: 'none',
-      LOG_LEVEL: 'error',
-      ...env,
-    },
+    env: settings,
   });
   const exited = once(child, 'exit');
 
@@ -43,6 +47,8 @@ export async function startServer(
 
   return {
     url,
+    run: (...args) =>
+      promisify(execFile)(process.execPath, ['--import', 'tsx', MAIN, ...args], { env: settings }),
     async stop() {
       child.kill();
       await exited;

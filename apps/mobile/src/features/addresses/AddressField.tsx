@@ -4,7 +4,8 @@ import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { useId, useRef, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInputKeyPressEvent } from 'react-native';
-import { Button, Column, Input, makeStyles, Row, Text, type InputHandle } from '@/ui';
+import { Button, Input, makeStyles, Row, Text, type InputHandle } from '@/ui';
+import { useBringToTop, type ViewHandle } from './AddressScrollView';
 import { optionId, SuggestionList, type Place } from './SuggestionList';
 import { useOfflineAddresses, useWarmGazetteer } from './use-offline-addresses';
 import { useSuggestions } from './use-suggestions';
@@ -43,6 +44,8 @@ export function AddressField({
   const listId = useId();
   const [isOpen, setOpen] = useState(false);
   const [chosen, setChosen] = useState<number>();
+  const field = useRef<ViewHandle>(null);
+  const bringToTop = useBringToTop();
   const edits = useRef(0);
   const closing = useRef<ReturnType<typeof setTimeout>>(undefined);
   const { isSearching, found, isCurrent, best } = useSuggestions(value, isOpen);
@@ -104,7 +107,7 @@ export function AddressField({
     : found?.isFromDevice && t('fromDevice');
 
   return (
-    <Column gap="xs">
+    <View ref={field} style={styles.field}>
       <Input
         {...input}
         {...combobox}
@@ -121,7 +124,10 @@ export function AddressField({
           show(true);
           onChangeText(text);
         }}
-        onFocus={() => show(isOpen || value === '')}
+        onFocus={() => {
+          show(isOpen || value === '');
+          bringToTop?.(field.current);
+        }}
         onBlur={() => (closing.current = setTimeout(() => setOpen(false), CLOSE_DELAY_MS))}
         onKeyPress={onKeyPress}
         onSubmitEditing={() => void takeHighlighted(placeByHand)}
@@ -155,11 +161,12 @@ export function AddressField({
           )}
         </View>
       )}
-    </Column>
+    </View>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
+  field: { gap: space.xs },
   panel: {
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,4 +1,5 @@
 export { AddressField } from './AddressField';
+export { AddressScrollView } from './AddressScrollView';
 export { DataCredits } from './DataCredits';
 export type { Place } from './SuggestionList';
 export { useOfflineAddresses } from './use-offline-addresses';

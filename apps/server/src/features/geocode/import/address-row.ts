@@ -114,16 +114,16 @@ const DESCRIBE: Record<Layout, (cell: Cell) => Description> = {
 /** The address in a row of any known layout, or the reason for skipping the row. */
 export function toAddressRow({ header, cells }: SourceRow): AddressRow | string {
   if (cells.slice(header.width).some((extra) => extra.trim())) return 'more cells than the header has';
-  let isTooLong = false;
+  if (Object.values(header.positions).some((at) => (cells[at]?.length ?? 0) > MAX_TEXT_LENGTH)) {
+    return `a cell is over ${MAX_TEXT_LENGTH} characters`;
+  }
   const cell: Cell = (column) => {
-    const text = cells[header.positions[column] ?? -1] ?? '';
-    isTooLong ||= text.length > MAX_TEXT_LENGTH;
-    return text && !isTooLong ? cleanCell(text) : '';
+    const at = header.positions[column];
+    return at === undefined ? '' : cleanCell(cells[at] ?? '');
   };
   const position = positionOf(cell);
   if (typeof position === 'string') return position;
   const description = DESCRIBE[header.layout](cell);
-  if (isTooLong) return `a cell is over ${MAX_TEXT_LENGTH} characters`;
   if (typeof description === 'string') return description;
   if (!/[a-z\d]/i.test(fold(description.name))) return 'the name has no Latin letters to search by';
   const town = (description.town ?? cell('town')).replace(TOWN_WITH_ARTICLE_LAST, '$2 $1');

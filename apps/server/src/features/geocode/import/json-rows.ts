@@ -54,6 +54,7 @@ function fieldsOf(record: unknown): Record<string, unknown> {
   if (!isObject(record)) return {};
   const { properties, geometry } = record;
   if (!isObject(properties)) return record;
-  const [lng, lat] = isObject(geometry) && Array.isArray(geometry.coordinates) ? geometry.coordinates : [];
+  const [lng, lat] =
+    isObject(geometry) && Array.isArray(geometry.coordinates) ? (geometry.coordinates as unknown[]) : [];
   return { ...properties, lat, lng };
 }

@@ -8,9 +8,10 @@ type Areas = GeometryCollection<{ name: string }>;
 
 /** Spain's municipalities and provinces as GeoJSON, each with its official code as its id. */
 export function readBoundaries() {
-  const topology: Topology<{ municipalities: Areas; provinces: Areas }> = createRequire(import.meta.url)(
-    'es-atlas/es/municipalities.json',
-  );
+  const topology = createRequire(import.meta.url)('es-atlas/es/municipalities.json') as Topology<{
+    municipalities: Areas;
+    provinces: Areas;
+  }>;
   return {
     municipalities: feature(topology, topology.objects.municipalities),
     provinces: feature(topology, topology.objects.provinces),
@@ -21,6 +22,6 @@ let findMunicipality: ((position: [number, number]) => { name: string } | null) 
 
 /** For files that name no town, as a city's own rarely do. Blank at sea or abroad. */
 export function municipalityAt({ lat, lng }: Point): string {
-  findMunicipality ??= whichPolygon<{ name: string }>(readBoundaries().municipalities as never);
+  findMunicipality ??= whichPolygon<{ name: string }>(readBoundaries().municipalities);
   return findMunicipality([lng, lat])?.name ?? '';
 }
