@@ -6,6 +6,7 @@ import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest'
 import { correct, ride, statementOf } from '../../../test/billing';
 import { buildWorld, complete, jobIn, type World } from '../../../test/builders';
 import { startTestServer, type TestServer } from '../../../test/server';
+import { closeMonth } from './closing';
 
 const JANUARY = '2027-01';
 const FEBRUARY = '2027-02';
@@ -90,6 +91,26 @@ describe('closing a month', () => {
     await correct(world, job, { fareEur: 81 });
     await expect(close(JANUARY, seen.revision)).rejects.toThrow('statement_changed');
     expect((await close(JANUARY, (await statementOf(world.dispatcher, JANUARY)).revision)).closed).toBe(true);
+  });
+
+  test('carries on what changes between its reading the jobs and its commit', async () => {
+    const [done, riding] = [await ride(world, { fareEur: 80 }), await jobIn(world, 'passenger_on_board')];
+    const { db } = server.context;
+    const transaction: typeof db.transaction = async (work) => {
+      await Promise.all([
+        correct(world, done, { fareEur: 70 }),
+        complete(world.driver, riding, { fareEur: 5 }),
+      ]);
+      return db.transaction(work);
+    };
+    await closeMonth(
+      { ...db, transaction },
+      { providerOrgId: world.dispatcher.orgId, month: JANUARY, now: server.clock.now() },
+    );
+    expect([await briefOf(JANUARY), await briefOf(FEBRUARY)]).toEqual([
+      ['ride 80'],
+      ['correction -10', 'ride 5'],
+    ]);
   });
 
   test.each([0, 1, 2, 3])(

@@ -12,6 +12,7 @@ import {
   foundOrganisation,
   jobIn,
   link,
+  requestDetails,
   type World,
 } from '../../../test/builders';
 import { startTestServer, type TestServer } from '../../../test/server';

@@ -106,7 +106,7 @@ export function footer(pdf: Pdf, left: string, right: string): void {
  */
 export async function* pdfBytes(
   { title, language }: { title: string; language: Language },
-  draw: (pdf: Pdf) => AsyncIterable<void>,
+  draw: (pdf: Pdf) => AsyncIterator<void>,
 ): AsyncGenerator<Buffer> {
   const pdf = new PDFDocument({
     size: 'A4',
@@ -120,7 +120,8 @@ export async function* pdfBytes(
   for (const weight of ['regular', 'bold'] as const)
     pdf.registerFont(weight, openFont(weight) as unknown as Buffer);
 
-  for await (const _piece of draw(pdf)) {
+  const pieces = draw(pdf);
+  while (!(await pieces.next()).done) {
     let finished: Buffer | string | null;
     while ((finished = pdf.read() as Buffer | null)) yield finished;
     await setImmediate();

@@ -79,7 +79,7 @@ export function TariffSheet({ tariff, editing, existing, onClose }: TariffSheetP
       {...{ control, name, unit, hint }}
       label={t(`tariffs.${name}`)}
       kind={name === 'freeWaitingMin' ? 'integer' : 'decimal'}
-      onSubmitEditing={() => void submit()}
+      onSubmitEditing={submit}
     />
   );
 
