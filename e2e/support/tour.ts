@@ -1,11 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 import type { JobStatus } from '@taxi/domain/jobs/status';
 
-export type TourRole = 'visitor' | 'newcomer' | 'operator' | 'dispatcher' | 'driver';
+export type TourRole = 'visitor' | 'newcomer' | 'founder' | 'operator' | 'dispatcher' | 'driver';
 
 export interface Stop {
   /** `{status}` stands for the id of a job in that status. */
   path: string;
+  /** What to type first, by the label of its field. */
+  fill?: Record<string, string>;
   /** Buttons and tabs to press in turn; each shows something new. A dialog is closed before the next. */
   press?: (string | RegExp)[];
 }
@@ -14,14 +16,17 @@ export interface Stop {
 export const TOUR: Record<TourRole, Record<string, Stop>> = {
   visitor: {
     'sign-in': { path: '/sign-in', press: ['Send me a code'] },
+    code: { path: '/sign-in', fill: { 'E-mail': 'visitor@example.com' }, press: ['Send me a code'] },
     'not-found': { path: '/nowhere' },
   },
   newcomer: {
     onboarding: { path: '/onboarding', press: [/^Taxi provider/, 'Back', /^I have an invite/] },
   },
+  founder: { 'first-steps': { path: '/inbox/incoming' } },
   operator: {
     requests: { path: '/requests' },
     'new-request': { path: '/requests/new', press: ['Send request'] },
+    pin: { path: '/requests/new', fill: { Pickup: 'toledo' }, press: ['Place a pin'] },
     job: { path: '/jobs/{accepted}', press: ['Passenger link', 'Cancel job'] },
     'edit-request': { path: '/jobs/{accepted}/edit' },
     statements: { path: '/statements', press: ['Download'] },
@@ -76,8 +81,11 @@ export async function takeTour(
   look: (name: string) => Promise<unknown>,
 ) {
   const dialog = page.getByRole('dialog');
-  for (const [name, { path, press = [] }] of Object.entries(TOUR[role])) {
+  for (const [name, { path, fill = {}, press = [] }] of Object.entries(TOUR[role])) {
     await page.goto(`/app${path.replace(/{(\w+)}/, (_, status: JobStatus) => jobIds[status]!)}`);
+    for (const [label, text] of Object.entries(fill)) {
+      await page.getByLabel(label, { exact: true }).and(page.locator('input')).fill(text);
+    }
     await settled(page);
     await look(`${role}-${name}`);
 

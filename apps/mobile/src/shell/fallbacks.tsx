@@ -1,8 +1,10 @@
 import type { ErrorBoundaryProps } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Signpost from 'lucide-react-native/icons/signpost';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState, ErrorState, makeStyles, useDocumentTitle } from '@/ui';
+import { errorText } from '@/i18n/error-text';
+import { Button, EmptyState, makeStyles, Row, useDocumentTitle } from '@/ui';
 
 export function NotFoundScreen() {
   const { t } = useTranslation('shell');
@@ -22,10 +24,21 @@ export function NotFoundScreen() {
 
 /** Takes the place of a screen that threw while drawing. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+  const { t } = useTranslation(['shell', 'common']);
   const styles = useStyles();
   return (
     <View role="main" style={styles.page}>
-      <ErrorState error={error} onRetry={() => void retry()} />
+      <EmptyState
+        icon={CircleAlert}
+        title={t('common:loadFailed')}
+        message={errorText(error)}
+        action={
+          <Row wrap>
+            <Button label={t('common:retry')} onPress={retry} />
+            <Button label={t('notFound.home')} href="/" />
+          </Row>
+        }
+      />
     </View>
   );
 }

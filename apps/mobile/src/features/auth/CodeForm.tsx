@@ -11,7 +11,7 @@ export function CodeForm({ email }: { email: string }) {
   const styles = useStyles();
   const language = useLanguage();
   const form = useZodForm(authApi.signIn.body, { email, code: '', language });
-  const { submit, isSubmitting } = useSubmit(
+  const { submit, isSubmitting, field } = useSubmit(
     form,
     async (body) => signIn((await api(authApi.signIn, { body })).token),
     { wrong_code: 'code', rate_limited: 'code' },
@@ -34,15 +34,13 @@ export function CodeForm({ email }: { email: string }) {
   return (
     <Column gap="lg">
       <TextField
-        control={form.control}
-        name="code"
+        {...field('code')}
         kind="code"
         label={t('code.label')}
         hint={t('code.hint')}
         autoComplete="one-time-code"
         autoFocus
         onChangeText={handleTyping}
-        onSubmitEditing={submit}
         style={styles.code}
       />
       <Button

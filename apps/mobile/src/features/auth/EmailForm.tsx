@@ -9,7 +9,7 @@ export function EmailForm({ email, onSent }: { email: string; onSent: (email: st
   const language = useLanguage();
   const { isDesk } = useLayout();
   const form = useZodForm(authApi.requestCode.body, { email });
-  const { submit, isSubmitting } = useSubmit(
+  const { submit, isSubmitting, field } = useSubmit(
     form,
     async (typed) => {
       await api(authApi.requestCode, { body: { ...typed, language } });
@@ -20,14 +20,12 @@ export function EmailForm({ email, onSent }: { email: string; onSent: (email: st
   return (
     <Column gap="lg">
       <TextField
-        control={form.control}
-        name="email"
+        {...field('email')}
         kind="email"
         label={t('email.label')}
         autoComplete="email"
         autoFocus={isDesk}
         enterKeyHint="send"
-        onSubmitEditing={submit}
       />
       <Button
         variant="primary"

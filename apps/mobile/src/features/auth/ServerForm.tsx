@@ -9,21 +9,14 @@ const ServerChoice = z.object({ address: text(300) });
 export function ServerForm({ address, onSaved }: { address: string; onSaved: () => void }) {
   const { t } = useTranslation('auth');
   const form = useZodForm(ServerChoice, { address });
-  const { submit, isSubmitting } = useSubmit(form, (typed) =>
+  const { submit, isSubmitting, field } = useSubmit(form, (typed) =>
     setServerAddress(typed.address).then(onSaved, () =>
       form.setError('address', { message: t('server.noAnswer') }),
     ),
   );
   return (
     <Column gap="lg">
-      <TextField
-        control={form.control}
-        name="address"
-        kind="url"
-        label={t('server.label')}
-        placeholder="taxi.example.com"
-        onSubmitEditing={submit}
-      />
+      <TextField {...field('address')} kind="url" label={t('server.label')} placeholder="taxi.example.com" />
       <Button
         variant="primary"
         size="large"

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 import { space, useTheme } from '@/ui';
 
 const WIDTH = 480;
@@ -12,8 +12,8 @@ export function TaxiDrawing() {
   return (
     <View aria-hidden style={{ alignSelf: 'flex-end', marginRight: space.xxxl }}>
       <Svg width={WIDTH} height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-        <Rect x={204} y={4} width={44} height={15} fill={colors.accent} />
-        <Rect x={252} y={10} width={9} height={9} fill={colors.success} />
+        <Path d="M204 4h44v15h-44z" fill={colors.accent} />
+        <Path d="M252 10h9v9h-9z" fill={colors.success} />
         <Path d="M6 146V92l10-16 76-6 58-48h136l66 50 104 14 18 22v38z" fill={colors.rule} />
         <Path d="M116 70l40-38h62v38zM226 32h56l50 38H226z" fill={colors.frame} />
         <Path d="M116 78h102v60h-62l-10-24-30-18zM226 78h110v60H226z" fill={colors.accent} />

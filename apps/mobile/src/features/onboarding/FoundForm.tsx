@@ -22,42 +22,17 @@ export function FoundForm({ type }: { type: OrganisationType }) {
   });
   const { control } = form;
   const taxId = useWatch({ control, name: 'taxId' });
-  const { submit, isSubmitting } = useSubmit(form, (body) => api(orgsApi.create, { body }).then(refreshMe));
+  const { submit, isSubmitting, field } = useSubmit(form, (body) =>
+    api(orgsApi.create, { body }).then(refreshMe),
+  );
 
   return (
     <Column gap="lg">
-      <TextField
-        control={control}
-        name="name"
-        kind="name"
-        label={t('team:company.name')}
-        autoFocus
-        onSubmitEditing={submit}
-      />
-      <TextField
-        control={control}
-        name="taxId"
-        kind="code"
-        label={t('team:company.taxId')}
-        onSubmitEditing={submit}
-      />
+      <TextField {...field('name')} kind="name" label={t('team:company.name')} autoFocus />
+      <TextField {...field('taxId')} kind="code" label={t('team:company.taxId')} />
       <TaxIdWarning taxId={taxId} />
-      <TextField
-        control={control}
-        name="phone"
-        kind="phone"
-        label={t('team:company.phone')}
-        optional
-        onSubmitEditing={submit}
-      />
-      <TextField
-        control={control}
-        name="displayName"
-        kind="name"
-        label={t('yourName')}
-        autoComplete="name"
-        onSubmitEditing={submit}
-      />
+      <TextField {...field('phone')} kind="phone" label={t('team:company.phone')} optional />
+      <TextField {...field('displayName')} kind="name" label={t('yourName')} autoComplete="name" />
       {type === 'provider' && (
         <SwitchField control={control} name="drives" label={t('iDrive')} hint={t('iDriveHint')} />
       )}

@@ -8,8 +8,7 @@ const Joining = invitesApi.accept.body.required({ displayName: true });
 export function JoinForm() {
   const { t } = useTranslation('onboarding');
   const form = useZodForm(Joining, { code: '', displayName: '', phone: '' });
-  const { control } = form;
-  const { submit, isSubmitting } = useSubmit(
+  const { submit, isSubmitting, field } = useSubmit(
     form,
     (body) => api(invitesApi.accept, { body }).then(refreshMe),
     {
@@ -18,31 +17,9 @@ export function JoinForm() {
   );
   return (
     <Column gap="lg">
-      <TextField
-        control={control}
-        name="code"
-        kind="code"
-        label={t('inviteCode')}
-        autoFocus
-        onSubmitEditing={submit}
-      />
-      <TextField
-        control={control}
-        name="displayName"
-        kind="name"
-        label={t('yourName')}
-        autoComplete="name"
-        onSubmitEditing={submit}
-      />
-      <TextField
-        control={control}
-        name="phone"
-        kind="phone"
-        label={t('yourPhone')}
-        autoComplete="tel"
-        optional
-        onSubmitEditing={submit}
-      />
+      <TextField {...field('code')} kind="code" label={t('inviteCode')} autoFocus />
+      <TextField {...field('displayName')} kind="name" label={t('yourName')} autoComplete="name" />
+      <TextField {...field('phone')} kind="phone" label={t('yourPhone')} autoComplete="tel" optional />
       <Button variant="primary" size="large" label={t('join')} loading={isSubmitting} onPress={submit} />
     </Column>
   );

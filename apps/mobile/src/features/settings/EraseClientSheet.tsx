@@ -10,7 +10,7 @@ export function EraseClientSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('settings');
   const [found, setFound] = useState<(ClientErasure & { clientPhone: string }) | null>(null);
   const form = useZodForm(privacyApi.eraseClient.body, { clientPhone: '' });
-  const { submit } = useSubmit(form, async ({ clientPhone }) => {
+  const { submit, field } = useSubmit(form, async ({ clientPhone }) => {
     const preview = await api(privacyApi.eraseClient, { body: { clientPhone, preview: true } });
     if (preview.endedJobs > 0) setFound({ ...preview, clientPhone });
     else form.setError('clientPhone', { message: t('erase.nothingFound') });
@@ -52,13 +52,11 @@ export function EraseClientSheet({ onClose }: { onClose: () => void }) {
       onClose={onClose}
     >
       <TextField
-        control={form.control}
-        name="clientPhone"
+        {...field('clientPhone')}
         kind="phone"
         label={t('erase.phone')}
         hint={t('erase.hint')}
         autoFocus
-        onSubmitEditing={submit}
       />
     </FormSheet>
   );

@@ -32,7 +32,7 @@ function ProfileSheet({ onClose }: { onClose: () => void }) {
   const { displayName, phone } = useMember();
   const form = useZodForm(authApi.updateMe.body, { displayName, phone });
   const { control } = form;
-  const { submit } = useSubmit(form, (body) => updateMe(body).then(onClose));
+  const { submit, field } = useSubmit(form, (body) => updateMe(body).then(onClose));
   return (
     <FormSheet
       control={control}
@@ -41,22 +41,13 @@ function ProfileSheet({ onClose }: { onClose: () => void }) {
       onSubmit={submit}
       onClose={onClose}
     >
+      <TextField {...field('displayName')} kind="name" label={t('onboarding:yourName')} autoComplete="name" />
       <TextField
-        control={control}
-        name="displayName"
-        kind="name"
-        label={t('onboarding:yourName')}
-        autoComplete="name"
-        onSubmitEditing={submit}
-      />
-      <TextField
-        control={control}
-        name="phone"
+        {...field('phone')}
         kind="phone"
         label={t('onboarding:yourPhone')}
         autoComplete="tel"
         optional
-        onSubmitEditing={submit}
       />
     </FormSheet>
   );

@@ -35,7 +35,9 @@ function CompanySheet({ organisation, onClose }: { organisation: Organisation; o
   const form = useZodForm(orgsApi.update.body, organisation);
   const { control } = form;
   const taxId = useWatch({ control, name: 'taxId' });
-  const { submit } = useSubmit(form, (body) => api(orgsApi.update, { body }).then(refreshMe).then(onClose));
+  const { submit, field } = useSubmit(form, (body) =>
+    api(orgsApi.update, { body }).then(refreshMe).then(onClose),
+  );
   return (
     <FormSheet
       control={control}
@@ -44,29 +46,10 @@ function CompanySheet({ organisation, onClose }: { organisation: Organisation; o
       onSubmit={submit}
       onClose={onClose}
     >
-      <TextField
-        control={control}
-        name="name"
-        kind="name"
-        label={t('company.name')}
-        onSubmitEditing={submit}
-      />
-      <TextField
-        control={control}
-        name="taxId"
-        kind="code"
-        label={t('company.taxId')}
-        onSubmitEditing={submit}
-      />
+      <TextField {...field('name')} kind="name" label={t('company.name')} />
+      <TextField {...field('taxId')} kind="code" label={t('company.taxId')} />
       <TaxIdWarning taxId={taxId ?? ''} />
-      <TextField
-        control={control}
-        name="phone"
-        kind="phone"
-        label={t('company.phone')}
-        optional
-        onSubmitEditing={submit}
-      />
+      <TextField {...field('phone')} kind="phone" label={t('company.phone')} optional />
       <ChoiceField
         control={control}
         name="timeZone"

@@ -23,7 +23,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }) {
   const [sent, setSent] = useState<Invite | null>(null);
   const form = useZodForm(invitesApi.create.body, { email: '', role: roles.at(-1)?.value });
   const { control } = form;
-  const { submit } = useSubmit(
+  const { submit, field } = useSubmit(
     form,
     async (body) => {
       setSent(await api(invitesApi.create, { body }));
@@ -53,14 +53,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }) {
       onSubmit={submit}
       onClose={onClose}
     >
-      <TextField
-        control={control}
-        name="email"
-        kind="email"
-        label={t('invite.email')}
-        autoFocus
-        onSubmitEditing={submit}
-      />
+      <TextField {...field('email')} kind="email" label={t('invite.email')} autoFocus />
       {roles.length > 1 && (
         <ChoiceField control={control} name="role" label={t('members.role')} options={roles} />
       )}

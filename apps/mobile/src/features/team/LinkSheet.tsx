@@ -11,7 +11,7 @@ export function LinkSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('team');
   const [found, setFound] = useState<{ code: string; name: string } | null>(null);
   const form = useZodForm(linksApi.preview.query, { code: '' });
-  const { submit } = useSubmit(
+  const { submit, field } = useSubmit(
     form,
     async (query) => setFound({ ...query, name: (await api(linksApi.preview, { query })).providerName }),
     { invalid_link_code: 'code' },
@@ -48,13 +48,11 @@ export function LinkSheet({ onClose }: { onClose: () => void }) {
       onClose={onClose}
     >
       <TextField
-        control={form.control}
-        name="code"
+        {...field('code')}
         kind="code"
         label={t('links.code')}
         hint={t('links.noProvidersHint')}
         autoFocus
-        onSubmitEditing={submit}
       />
     </FormSheet>
   );

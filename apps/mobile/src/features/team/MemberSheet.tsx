@@ -23,7 +23,7 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
   const form = useZodForm(membersApi.update.body, member);
   const { control } = form;
   const [role, drives] = useWatch({ control, name: ['role', 'drives'] });
-  const { submit } = useSubmit(form, async (edited) => {
+  const { submit, field } = useSubmit(form, async (edited) => {
     await api(membersApi.update, { params: { id: member.id }, body: changesTo(member, edited) });
     await Promise.all([refresh('members'), refreshMe()]);
     onClose();
@@ -42,21 +42,8 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
       onSubmit={submit}
       onClose={onClose}
     >
-      <TextField
-        control={control}
-        name="displayName"
-        kind="name"
-        label={t('members.name')}
-        onSubmitEditing={submit}
-      />
-      <TextField
-        control={control}
-        name="phone"
-        kind="phone"
-        label={t('members.phone')}
-        optional
-        onSubmitEditing={submit}
-      />
+      <TextField {...field('displayName')} kind="name" label={t('members.name')} />
+      <TextField {...field('phone')} kind="phone" label={t('members.phone')} optional />
       {roles.length > 1 && (
         <ChoiceField control={control} name="role" label={t('members.role')} options={roles} />
       )}

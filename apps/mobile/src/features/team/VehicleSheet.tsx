@@ -15,7 +15,7 @@ export function VehicleSheet({ vehicle, onClose }: { vehicle?: Vehicle; onClose:
   const { t } = useTranslation(['team', 'common']);
   const form = useZodForm(vehiclesApi.create.body, vehicle ?? { plate: '', model: '', seats: 4 });
   const { control } = form;
-  const { submit } = useSubmit(
+  const { submit, field } = useSubmit(
     form,
     async (body) => {
       await (vehicle
@@ -34,21 +34,8 @@ export function VehicleSheet({ vehicle, onClose }: { vehicle?: Vehicle; onClose:
       onSubmit={submit}
       onClose={onClose}
     >
-      <TextField
-        control={control}
-        name="plate"
-        kind="code"
-        label={t('vehicles.plate')}
-        autoFocus={!vehicle}
-        onSubmitEditing={submit}
-      />
-      <TextField
-        control={control}
-        name="model"
-        kind="name"
-        label={t('vehicles.model')}
-        onSubmitEditing={submit}
-      />
+      <TextField {...field('plate')} kind="code" label={t('vehicles.plate')} autoFocus={!vehicle} />
+      <TextField {...field('model')} kind="name" label={t('vehicles.model')} />
       <ChoiceField
         control={control}
         name="seats"

@@ -23,14 +23,7 @@ export function TextField<Values extends FieldValues, Output>(props: Bound<Value
   const { control, name, ...input } = props;
   const { ref, value, error, onChange, onBlur } = useBinding({ control, name });
   return (
-    <Input
-      ref={ref}
-      value={String(value ?? '')}
-      error={error}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      {...input}
-    />
+    <Input ref={ref} value={value ?? ''} error={error} onChangeText={onChange} onBlur={onBlur} {...input} />
   );
 }
 

@@ -55,8 +55,8 @@ export function useSubmit<Values extends FieldValues, Output>(
   const { isSubmitting } = useFormState({ control: form.control });
 
   function showFailure(error: unknown) {
-    const field = fieldOf[(error as { code: RefusalCode }).code];
-    if (field) form.setError(field, { message: errorText(error) }, { shouldFocus: true });
+    const name = fieldOf[(error as { code: RefusalCode }).code];
+    if (name) form.setError(name, { message: errorText(error) }, { shouldFocus: true });
     else showSaveError(form, error);
   }
 
@@ -64,5 +64,8 @@ export function useSubmit<Values extends FieldValues, Output>(
     if (!isSubmitting) void form.handleSubmit((values) => save(values).catch(showFailure))();
   }
 
-  return { submit, isSubmitting };
+  /** Spread on a TextField: ties it to this form, and lets Enter submit. */
+  const field = (name: FieldPath<Values>) => ({ control: form.control, name, onSubmitEditing: submit });
+
+  return { submit, isSubmitting, field };
 }
