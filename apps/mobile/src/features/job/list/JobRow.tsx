@@ -8,7 +8,18 @@ import type { Job } from '@taxi/domain/jobs/model';
 import { isFinal } from '@taxi/domain/jobs/status';
 import { useFormat } from '@/i18n/use-format';
 import { useHasPending, useMember } from '@/sync';
-import { Badge, Column, makeStyles, Plate, RouteLine, Row, StatusChip, Text, Touchable } from '@/ui';
+import {
+  Badge,
+  Column,
+  makeStyles,
+  Plate,
+  RouteLine,
+  Row,
+  StatusChip,
+  Text,
+  Touchable,
+  useLayout,
+} from '@/ui';
 import { CommandButton } from '../CommandButton';
 import { commandsFor } from '../commands';
 import { CapBadges, NeedBadges, UrgencyBadge } from '../JobMarks';
@@ -25,6 +36,7 @@ type Props = {
 
 export const JobRow = memo(function JobRow({ job, isSelected, isLeading, onOpen }: Props) {
   const styles = useStyles();
+  const { isPhone } = useLayout();
   const format = useFormat();
   const member = useMember();
   const now = useInstant();
@@ -51,7 +63,11 @@ export const JobRow = memo(function JobRow({ job, isSelected, isLeading, onOpen 
           </Text>
         </Column>
         <Column grow gap="xs">
-          <RouteLine from={job.pickupAddress} to={job.destAddress} numberOfLines={1} />
+          <RouteLine
+            from={job.pickupAddress}
+            to={job.destAddress}
+            numberOfLines={isPhone && !isFinal(job.status) ? 2 : 1}
+          />
           <Text variant="small" color="textMuted" numberOfLines={2}>
             {parties.filter(Boolean).join(' · ')}
           </Text>

@@ -13,6 +13,8 @@ setWorkerUrl(`${process.env.EXPO_BASE_URL}/maplibre-gl-worker.mjs`);
 
 const STYLE_TIMEOUT_MS = 4000;
 const GLIDE_MS = 900;
+/** In a bigger crowd someone is always moving, and laying out every label on every frame would never stop. */
+const MOST_GLIDING = 100;
 const TAP_RADIUS_PX = 14;
 /** The outline has few streets, so a close view of it would be blank. */
 const OUTLINE_SPAN = 0.06;
@@ -126,7 +128,8 @@ export function createMapEngine({ container, styleUrl, palette, points, embedded
   return {
     async showMarkers(markers: readonly MapMarker[], selectedId?: string) {
       const [from, started, thisGlide] = [drawn, performance.now(), ++glideId];
-      const moved = isRevealed && glide(from, markers, 0).some((marker, index) => marker !== markers[index]);
+      const mayGlide = isRevealed && markers.length <= MOST_GLIDING;
+      const moved = mayGlide && glide(from, markers, 0).some((marker, index) => marker !== markers[index]);
       const duration = moved && !matchMedia('(prefers-reduced-motion: reduce)').matches ? GLIDE_MS : 0;
       selected = selectedId;
       // Each frame waits for the worker to take the last, so a slow machine draws fewer and builds no backlog.
