@@ -1,5 +1,7 @@
-import { destination, pino, type DestinationStream, type Level, type Logger } from 'pino';
+import { pino, type DestinationStream, type Level, type Logger } from 'pino';
 
+const BATCH_LENGTH = 16_384;
+const FLUSH_INTERVAL_MS = 200;
 /** A reader that falls this far behind loses lines; the server does not wait for it. */
 const MAX_BUFFERED_BYTES = 16 * 1024 * 1024;
 /** SQLSTATE class 22, whose messages quote the value that was refused. */
@@ -23,9 +25,24 @@ function describeError(error: unknown): object {
   };
 }
 
+/**
+ * A write for each line would cost a fifth of a request's time, so routine lines go out in batches.
+ * Pino's own batching destination retries for ever at exit when the disk is full or nobody reads.
+ */
 function standardError(): DestinationStream {
-  // A full disk or a closed pipe under the log must not stop the server.
-  return destination({ dest: 2, sync: false, maxLength: MAX_BUFFERED_BYTES }).on('error', () => undefined);
+  let batch = '';
+  function flush() {
+    if (batch && process.stderr.writableLength < MAX_BUFFERED_BYTES) process.stderr.write(batch);
+    batch = '';
+  }
+  setInterval(flush, FLUSH_INTERVAL_MS).unref();
+  process.on('exit', flush);
+  return {
+    write(line) {
+      batch += line;
+      if (batch.length >= BATCH_LENGTH || !line.startsWith('{"level":"info"')) flush();
+    },
+  };
 }
 
 export function createLogger(level: Level | 'silent', stream = standardError()): Logger {
