@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { jobsApi } from '@taxi/domain/api/jobs';
+import { advance } from '../apps/server/test/builders';
 import { expect, PHONE, test } from './support';
 import { readJob, reaches } from './support/job-on-server';
 import { button } from './support/jobs';
@@ -122,4 +123,22 @@ test('a dispatcher corrects the figures, and a colleague’s correction is a con
   await tap(page, 'Save correction');
   await expect(page.getByText('This job was updated by someone else.')).toBeVisible();
   expect((await readJob(team, job)).completion).toMatchObject({ fareEur: 120, tollsEur: 0 });
+});
+
+test('a job cancelled beneath the open form loses nothing that was typed', async ({ open, team }) => {
+  const job = await team.job('passenger_on_board');
+  const page = await open(team.driver, `/jobs/${job.id}/completion`, PHONE);
+  await field(page, 'Distance').fill('12');
+  await field(page, 'Fare').fill('21.75');
+  await advance(team.dispatcher, job, 'cancelled', { reason: 'Duplicate request' });
+  await expect(page.getByText('This job has changed hands or ended.')).toBeVisible();
+  await tap(page, 'Complete job');
+
+  await expect
+    .poll(async () => (await readJob(team, job)).events.at(-1))
+    .toMatchObject({
+      type: 'late_report',
+      details: { report: { completion: { distanceKm: 12, fareEur: 21.75 } } },
+    });
+  expect((await readJob(team, job)).status).toBe('cancelled');
 });

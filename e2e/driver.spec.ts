@@ -56,7 +56,7 @@ test('with a GPS that never answers, a double tap is one step, sent with no coor
   const step = button(page, 'Go to pickup');
   await expect(step).toBeEnabled();
   // With time stopped, no timeout can be what lets the tap through.
-  await page.clock.pauseAt(Date.now() + 5000);
+  await page.clock.pauseAt(Date.now() + 60_000);
   await step.dblclick({ delay: 50 });
 
   const { events } = await reaches(team, job, 'en_route');

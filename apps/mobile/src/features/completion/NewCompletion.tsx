@@ -27,7 +27,7 @@ interface Props {
 
 interface Start {
   filledIn: FormValues;
-  typed?: Partial<FormValues>;
+  typed: Partial<FormValues>;
   gpsKm: number | null;
   errors?: FieldError[];
 }
@@ -41,13 +41,19 @@ export function NewCompletion({ job, stillApplies }: Props) {
     gcTime: 0,
     staleTime: 'static',
     async queryFn(): Promise<Start> {
+      const typed = await unsentDraft.read(job.id);
       if (refused) {
         const { completion, errors } = refused;
-        return { filledIn: toFormValues(completion, language), gpsKm: completion.gpsKm ?? null, errors };
+        return {
+          filledIn: toFormValues(completion, language),
+          gpsKm: completion.gpsKm ?? null,
+          errors,
+          typed,
+        };
       }
       const gpsKm = await recorder.measuredKm(job.id);
       const filledIn = toFormValues(draftCompletion(job, { now: now(), gpsKm }), language);
-      return { filledIn, gpsKm, typed: await unsentDraft.read(job.id) };
+      return { filledIn, gpsKm, typed };
     },
   });
   return <QueryView query={start}>{(data) => <Form {...{ job, stillApplies }} start={data} />}</QueryView>;
