@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+
 import type { RequestDetails } from '@taxi/domain/jobs/inputs';
 import type { Job } from '@taxi/domain/jobs/model';
+import { AddressScrollView } from '@/features/addresses';
 import { SubmitButton } from '@/features/job/sheets/SubmitButton';
 import { useMember } from '@/sync';
 import { Banner, Button, Column, Fact, makeStyles, Row, TextField, useLayout } from '@/ui';
@@ -40,7 +41,7 @@ export function RequestForm<Output extends RequestDetails>({
   return (
     <Row grow align="stretch" style={styles.columns}>
       <Column style={isDesk ? styles.besideMap : styles.alone}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+        <AddressScrollView contentContainerStyle={styles.fields}>
           {request.hasDraft && (
             <Banner
               tone="neutral"
@@ -90,7 +91,7 @@ export function RequestForm<Output extends RequestDetails>({
           )}
           {partyField?.(control)}
           <TripFields control={control} isNew={!editing} />
-        </ScrollView>
+        </AddressScrollView>
         <Column gap="sm" style={styles.footer}>
           <SubmitButton label={submitLabel} loading={isSubmitting} onPress={submit} />
         </Column>

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import type { FieldErrors } from 'react-hook-form';
 import type { z } from 'zod';
 import type { Point } from '@taxi/domain/common/geo';
 import type { RequestDetails } from '@taxi/domain/jobs/inputs';
@@ -40,7 +41,7 @@ export function useRequestForm<Output extends RequestDetails>({
     form.setValue(`${stop}Doubt`, doubt);
   }
 
-  const submit = form.handleSubmit(async (details) => {
+  async function saveIfPinsAreSure(details: Output) {
     const doubtful = STOPS.find((stop) => form.getValues(`${stop}Doubt`));
     if (doubtful) return setPinning({ stop: doubtful, thenSave: true });
     try {
@@ -50,7 +51,15 @@ export function useRequestForm<Output extends RequestDetails>({
     } catch (error) {
       if (!isConflict(error)) showSaveError(form, error);
     }
-  });
+  }
+
+  // Coordinates have no field of their own for the form to scroll to.
+  function showMissingPin(errors: FieldErrors<RequestValues>) {
+    const unpinned = STOPS.find((stop) => errors[`${stop}Lat`]);
+    if (unpinned) form.setFocus(`${unpinned}Address`);
+  }
+
+  const submit = form.handleSubmit(saveIfPinsAreSure, showMissingPin);
 
   return {
     form,

@@ -1,6 +1,7 @@
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 import { Precision } from '@taxi/domain/addresses/suggestion';
+import { Timestamp } from '@taxi/domain/common/fields';
 import type { Point } from '@taxi/domain/common/geo';
 import { Need, NewRequest, PhoneInJob, RequestDetails } from '@taxi/domain/jobs/inputs';
 import type { Job } from '@taxi/domain/jobs/model';
@@ -89,7 +90,8 @@ export const returnTripOf = (job: Job): RequestValues => ({
   destLng: job.pickupLng,
 });
 
-const typedCaps = {
+const asTyped = {
+  scheduledAt: z.string().min(1).pipe(Timestamp).nullable(),
   capEur: optionalDecimal(RequestDetails.shape.capEur),
   capKm: optionalDecimal(RequestDetails.shape.capKm),
 };
@@ -101,10 +103,10 @@ const fromForm = <Output>(schema: z.ZodType<Output>) =>
     scheduledAt: values.isForLater ? (values.scheduledAt ?? '') : null,
   })).pipe(schema);
 
-const PhonedIn = PhoneInJob.extend(typedCaps);
+const PhonedIn = PhoneInJob.extend(asTyped);
 
 export const REQUEST_SCHEMAS = {
-  request: fromForm(NewRequest.extend(typedCaps)),
+  request: fromForm(NewRequest.extend(asTyped)),
   phoneIn: fromForm(
     // Whoever phones for a taxi is usually its passenger too.
     z.preprocess(
@@ -115,7 +117,7 @@ export const REQUEST_SCHEMAS = {
       PhonedIn,
     ),
   ),
-  editRequest: fromForm(RequestDetails.extend(typedCaps)),
+  editRequest: fromForm(RequestDetails.extend(asTyped)),
   editPhoneIn: fromForm(PhonedIn.omit({ customerName: true })),
 };
 

@@ -6,15 +6,14 @@ import { boundsOf, STREET_SPAN } from '../bounds';
 import { glide } from '../glide';
 import type { MapPalette } from '../palette';
 import type { MapLine, MapMarker } from '../types';
-import { addOverlay, lineFeatures, LINES, markerFeatures, MARKERS } from './overlay';
+import { addOverlay, isCrowd, lineFeatures, LINES, markerFeatures, MARKERS } from './overlay';
 
 // metro.config.js puts it there.
 setWorkerUrl(`${process.env.EXPO_BASE_URL}/maplibre-gl-worker.mjs`);
 
 const STYLE_TIMEOUT_MS = 4000;
 const GLIDE_MS = 900;
-/** In a bigger crowd someone is always moving, and laying out every label on every frame would never stop. */
-const MOST_GLIDING = 100;
+
 const TAP_RADIUS_PX = 14;
 /** The outline has few streets, so a close view of it would be blank. */
 const OUTLINE_SPAN = 0.06;
@@ -128,7 +127,8 @@ export function createMapEngine({ container, styleUrl, palette, points, embedded
   return {
     async showMarkers(markers: readonly MapMarker[], selectedId?: string) {
       const [from, started, thisGlide] = [drawn, performance.now(), ++glideId];
-      const mayGlide = isRevealed && markers.length <= MOST_GLIDING;
+      // In a crowd someone is always moving, so the map would never stop redrawing.
+      const mayGlide = isRevealed && !isCrowd(markers);
       const moved = mayGlide && glide(from, markers, 0).some((marker, index) => marker !== markers[index]);
       const duration = moved && !matchMedia('(prefers-reduced-motion: reduce)').matches ? GLIDE_MS : 0;
       selected = selectedId;

@@ -11,6 +11,12 @@ const FONT = ['Noto Sans Bold'];
 const isPerson: ExpressionSpecification = ['==', ['get', 'kind'], 'person'];
 const EMPTY: FeatureCollection = { type: 'FeatureCollection', features: [] };
 
+const CROWD_FROM = 60;
+/** A crowd is drawn small, and named only from this close. */
+const CROWD_LABEL_ZOOM = 12;
+
+export const isCrowd = (markers: readonly MapMarker[]) => markers.length >= CROWD_FROM;
+
 export const markerFeatures = (markers: readonly MapMarker[], selectedId?: string): FeatureCollection => ({
   type: 'FeatureCollection',
   features: markers.map(({ id, kind, color, label, caption, stale = false, lat, lng }) => ({
@@ -24,6 +30,7 @@ export const markerFeatures = (markers: readonly MapMarker[], selectedId?: strin
       stale,
       letter: PIN_LETTER[kind],
       selected: id === selectedId,
+      crowded: isCrowd(markers) && id !== selectedId,
     },
     geometry: { type: 'Point', coordinates: [lng, lat] },
   })),
@@ -70,16 +77,17 @@ export function addOverlay(map: MapLibre, palette: MapPalette) {
     source: MARKERS,
     paint: {
       'circle-color': ['get', 'color'],
-      'circle-radius': ['case', isPerson, 9, 12],
+      'circle-radius': ['case', ['get', 'crowded'], 6, isPerson, 9, 12],
       'circle-opacity': ['case', ['get', 'stale'], 0.4, 1],
       'circle-stroke-color': palette.markerEdge,
-      'circle-stroke-width': 2.5,
+      'circle-stroke-width': ['case', ['get', 'crowded'], 1.5, 2.5],
     },
   });
   map.addLayer({
     id: 'marker-labels',
     type: 'symbol',
     source: MARKERS,
+    filter: ['any', ['!', ['get', 'crowded']], ['>=', ['zoom'], CROWD_LABEL_ZOOM]],
     layout: {
       'text-field': ['format', ['get', 'label'], {}, ['get', 'caption'], { 'font-scale': 0.85 }],
       'text-font': FONT,
