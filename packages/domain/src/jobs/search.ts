@@ -50,7 +50,15 @@ export function searchTerms(
   return [...new Set(terms)].filter(Boolean);
 }
 
+const SPACED_NUMBER = /^[\d\s().+-]+$/;
+const NATIONAL_DIGITS = 9;
+
 export function queryWords(query: string): string[] {
+  if (SPACED_NUMBER.test(query)) {
+    // A phone may have been saved without the country's prefix.
+    const digits = termOf(piecesOf(query));
+    return digits ? [query.includes('+') ? digits.slice(-NATIONAL_DIGITS) : digits] : [];
+  }
   const words = query.split(/\s+/).map((word) => termOf(piecesOf(word)));
   return [...new Set(words)].filter(Boolean).slice(0, MAX_QUERY_WORDS);
 }

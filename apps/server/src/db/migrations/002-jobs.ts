@@ -85,6 +85,9 @@ create index on jobs (assistance_org_id, created_at, id) where stage <> 'done';
 create index on jobs (driver_id) where stage = 'active' and driver_id is not null;
 create index on jobs (provider_org_id, closed_at, id) where stage = 'done';
 create index on jobs (assistance_org_id, closed_at, id) where stage = 'done';
+create index on jobs (driver_id, closed_at, id) where stage = 'done';
+create index on jobs (provider_org_id, scheduled_at);
+create index on jobs (assistance_org_id, scheduled_at);
 create index on jobs (pencilled_driver_id) where pencilled_driver_id is not null;
 create unique index on jobs (previous_job_id) where previous_job_id is not null;
 

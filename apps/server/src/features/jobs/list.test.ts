@@ -48,6 +48,7 @@ test.each([
   ['dispatcher', { from: inHours(2), to: inHours(6) }, ['later']],
   ['dispatcher', { q: "sean o'brien" }, ['driverless']],
   ['dispatcher', { q: '699887766' }, ['new']],
+  ['dispatcher', { q: '+34 699 887 766' }, ['new']],
   ['dispatcher', { q: world.vehicle.plate }, ['sooner', 'later', 'done']],
   ['dispatcher', { q: 'alcalá', view: 'active' }, ['driverless', 'sooner', 'later']],
   ['operator', { q: 'theirs' }, []],

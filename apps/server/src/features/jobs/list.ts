@@ -5,10 +5,11 @@ import type { JobRecord } from '@taxi/domain/jobs/model';
 import { queryWords } from '@taxi/domain/jobs/search';
 import { canSeeJob } from '@taxi/domain/jobs/visibility';
 import type { Actor } from '@taxi/domain/orgs/access';
+import { CompiledQuery } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { readCursor, writeCursor } from '../../db/paging';
-import { searchQuery } from './search';
+import { searchQuery, tellingWords } from './search';
 
 const ORDERS = {
   newest: { keys: ['created_at', 'id'], direction: 'desc', position: z.tuple([Timestamp, Id]) },
@@ -32,14 +33,21 @@ const VIEWS = {
 const rowsToRead = (limit: number) => (limit <= 50 ? 51 : 501);
 /** A common word fills its page from the first jobs in the list; only a rare one needs the index. */
 const JOBS_SCANNED_FIRST = 600;
+const ID_LENGTH = 36;
 
 function conditions(actor: Actor, filter: JobFilter & PageQuery) {
   const view = VIEWS[filter.view ?? 'all'];
   const values: unknown[] = [];
   const bind = (value: unknown) => `$${values.push(value)}`;
-  const [own, other] = actor.role === 'operator' ? ['assistance_org_id', 'provider_org_id'] : ['provider_org_id', 'assistance_org_id'];
+  const [own, other] =
+    actor.role === 'operator'
+      ? ['assistance_org_id', 'provider_org_id']
+      : ['provider_org_id', 'assistance_org_id'];
 
-  const where = [actor.role === 'driver' ? `driver_id = ${bind(actor.id)}` : `${own} = ${bind(actor.orgId)}`, view.where];
+  const where = [
+    actor.role === 'driver' ? `driver_id = ${bind(actor.id)}` : `${own} = ${bind(actor.orgId)}`,
+    view.where,
+  ];
   if (filter.driverId) where.push(`driver_id = ${bind(filter.driverId)}`);
   if (filter.with) where.push(`${other} = ${bind(filter.with)}`);
   if (filter.from) where.push(`scheduled_at >= ${bind(filter.from)}`);
@@ -62,12 +70,19 @@ export async function listJobs(
   const ordered = (limit: number) => `order by ${orderBy} limit ${limit}`;
   const page = ordered(rowsToRead(filter.limit));
 
+  // The best way through the history depends on a filter's values, so such a list is planned afresh.
+  const isFiltered = Boolean(filter.from ?? filter.to ?? filter.with ?? filter.driverId);
+
   async function versionsFrom(source: string, parameters: unknown[]) {
-    const [row] = await db.prepared<{ list: string }>(
-      `select array_to_string(array(select id::text || version::text from ${source}), ' ') as list`,
-      parameters,
-    );
-    return row?.list ? row.list.split(' ').map((entry) => ({ id: entry.slice(0, 36), version: Number(entry.slice(36)) })) : [];
+    const text = `select array_to_string(array(select id::text || version::text from ${source}), ' ') as list`;
+    const [row] = isFiltered
+      ? (await db.sql.executeQuery<{ list: string }>(CompiledQuery.raw(text, parameters))).rows
+      : await db.prepared<{ list: string }>(text, parameters);
+    const entries = row?.list ? row.list.split(' ') : [];
+    return entries.map((entry) => ({
+      id: entry.slice(0, ID_LENGTH),
+      version: Number(entry.slice(ID_LENGTH)),
+    }));
   }
 
   async function search(text: string) {
@@ -75,18 +90,31 @@ export async function listJobs(
     if (words.length === 0) return [];
     const parameters = [...values, searchQuery(actor.orgId, words)];
     const matches = `terms @@ $${parameters.length}::tsquery`;
-    const first = `(select id, version, driver_id, created_at, scheduled_at, closed_at from jobs where ${where} ${ordered(JOBS_SCANNED_FIRST)}) jobs`;
-    const early = await versionsFrom(`${first} where (select ${matches} from job_search where job_id = id) ${page}`, parameters);
+
+    const firstJobs = `select id, version, driver_id, created_at, scheduled_at, closed_at from jobs
+      where ${where} ${ordered(JOBS_SCANNED_FIRST)}`;
+    const early = await versionsFrom(
+      `(${firstJobs}) jobs where (select ${matches} from job_search where job_id = id) ${page}`,
+      parameters,
+    );
     if (early.length > filter.limit) return early;
-    const indexed = `(select job_id from job_search where ${matches} offset 0) hits, lateral (select * from jobs where id = job_id offset 0) jobs`;
-    return versionsFrom(`${indexed} where ${where} ${page}`, parameters);
+
+    // `offset 0` fixes the order of work: the index first, then only the jobs that it names.
+    const hits = `select job_id, terms from job_search where terms @@ $${parameters.length + 1}::tsquery offset 0`;
+    return versionsFrom(
+      `(${hits}) hits, lateral (select * from jobs where id = job_id offset 0) jobs where ${matches} and ${where} ${page}`,
+      [...parameters, searchQuery(actor.orgId, tellingWords(words))],
+    );
   }
 
   const listed = await (filter.q ? search(filter.q) : versionsFrom(`jobs where ${where} ${page}`, values));
   const items = await jobs.atLeast(listed.slice(0, filter.limit));
   const last = listed.length > filter.limit ? items.at(-1) : undefined;
   // A job may have been reassigned since it was listed.
-  return { items: items.filter((job) => canSeeJob(actor, job)), nextCursor: last ? writeCursor(positionOf(last, view.keys)) : null };
+  return {
+    items: items.filter((job) => canSeeJob(actor, job)),
+    nextCursor: last ? writeCursor(positionOf(last, view.keys)) : null,
+  };
 }
 
 function positionOf(job: JobRecord, keys: readonly string[]): unknown[] {

@@ -13,18 +13,25 @@ export interface JobWrite {
 }
 
 const FIXED_FIELDS: string[] = ['id', 'assistanceOrgId', 'providerOrgId', 'createdAt', 'previousJobId'];
-const COLUMNS = [...JOB_FIELDS.filter((field) => !FIXED_FIELDS.includes(field)), 'stage'].map(snakeCase).join(', ');
+const COLUMNS = [...JOB_FIELDS.filter((field) => !FIXED_FIELDS.includes(field)), 'stage']
+  .map(snakeCase)
+  .join(', ');
 
+// The last condition adds nothing, but keeps the plan on the primary key however few jobs there were at first.
 const updateJobs = (parameter: string) => `update jobs
   set (${COLUMNS}) = (select ${COLUMNS} from jsonb_populate_record(jobs, change.patch))
   from jsonb_to_recordset(${parameter}) as change (job_id uuid, from_version int, patch jsonb)
   where jobs.id = change.job_id and jobs.version = change.from_version
+    and jobs.id = any(array(select (entry ->> 'job_id')::uuid from jsonb_array_elements(${parameter}) entry))
   returning 1`;
 
 function ownRows({ before, after, patch, events, signature = null }: JobChange): Rows {
-  const rows: Rows = { jobEvents: events.map((event) => ({ ...event, id: newId(), jobId: after.id, jobVersion: after.version })) };
+  const rows: Rows = {
+    jobEvents: events.map((event) => ({ ...event, id: newId(), jobId: after.id, jobVersion: after.version })),
+  };
   if (!before) rows.jobs = [{ ...after, stage: stageOf(after.status) }];
-  if (after.completion && (!before || patch?.completion)) rows.completions = [{ ...after.completion, signature }];
+  if (after.completion && (!before || patch?.completion))
+    rows.completions = [{ ...after.completion, signature }];
   return rows;
 }
 

@@ -14,9 +14,21 @@ export function searchRows(job: Job): Rows {
 }
 
 export function indexForSearch({ before, after }: JobChange): Consequences | undefined {
-  const isUnchanged = before && SEARCHED_FIELDS.every((field) => before[field] === after[field]) && before.customerName === after.customerName;
+  const isUnchanged =
+    before &&
+    SEARCHED_FIELDS.every((field) => before[field] === after[field]) &&
+    before.customerName === after.customerName;
   return isUnchanged ? undefined : { rows: searchRows(after) };
 }
 
 /** The words hold only letters and digits, so they cannot be read as operators. */
-export const searchQuery = (orgId: string, words: string[]): string => words.map((word) => `${lexeme(orgId, word)}:*`).join(' & ');
+export const searchQuery = (orgId: string, words: string[]): string =>
+  words.map((word) => `${lexeme(orgId, word)}:*`).join(' & ');
+
+const TELLING_LENGTH = 4;
+
+/** A short word begins so many terms that looking it up costs more than checking it afterwards. */
+export function tellingWords(words: string[]): string[] {
+  const long = words.filter((word) => word.length >= TELLING_LENGTH);
+  return long.length > 0 ? long : words;
+}
