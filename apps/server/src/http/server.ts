@@ -16,6 +16,8 @@ export function createHttpServer(config: Config, log: FastifyBaseLogger): Fastif
     loggerInstance: log,
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
+    // Fastify's own passes options, which takes the logger's slow path on every request.
+    childLoggerFactory: (parent, bindings) => parent.child(bindings),
     trustProxy: config.trustProxy > 0 && ((_address, hop) => hop < config.trustProxy),
     return503OnClosing: false,
     bodyLimit: MAX_BODY_BYTES,
