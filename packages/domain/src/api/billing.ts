@@ -141,7 +141,7 @@ export const statementsApi = {
     summary: 'Freeze a month, and any open month before it, for every company',
     permission: 'providerAdmin',
     body: z.object({ month: Month, revision }),
-    response: StatementSummary,
+    response: NoContent,
   }),
 };
 

@@ -21,8 +21,10 @@ beforeEach(async () => {
   world = await buildWorld(server);
 });
 
-const close = (month: string, revision?: string) =>
-  world.dispatcher.call(statementsApi.close, { body: { month, revision } });
+async function close(month: string, revision?: string) {
+  await world.dispatcher.call(statementsApi.close, { body: { month, revision } });
+  return statementOf(world.dispatcher, month);
+}
 const brief = ({ lines }: Statement) => lines.map(({ kind, fareEur }) => `${kind} ${fareEur}`);
 const briefOf = async (month: string) => brief(await statementOf(world.operator, month));
 

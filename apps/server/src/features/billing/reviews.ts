@@ -1,7 +1,7 @@
 import type { Review, StatementLine } from '@taxi/domain/billing/statement';
 import type { Instant } from '@taxi/domain/common/time';
 import { asColumns } from '../../db/columns';
-import type { Transaction } from '../../db/database';
+import type { Executor, Transaction } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import { inBatches } from '../../runtime/batches';
 
@@ -17,7 +17,7 @@ const SAVE = `insert into statement_reviews as old
 
 /** Answers how many lines took the verdict. Without `overrule`, one that a colleague just reviewed keeps theirs. */
 export async function saveReviews(
-  tx: Transaction,
+  executor: Executor,
   lines: readonly StatementLine[],
   verdict: Verdict,
   { overrule }: { overrule: boolean },
@@ -28,7 +28,7 @@ export async function saveReviews(
       const row: Tables['statementReviews'] = { jobId, entryId: id, fareEur, tollsEur, ...verdict };
       return asColumns(row, { keepNulls: false });
     });
-    saved += (await tx.prepared(SAVE, [JSON.stringify(rows), overrule])).length;
+    saved += (await executor.prepared(SAVE, [JSON.stringify(rows), overrule])).length;
   }
   return saved;
 }

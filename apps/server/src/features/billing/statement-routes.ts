@@ -19,7 +19,7 @@ import type { Call } from '../../http/api';
 import { languageOf, sendFile } from '../route-sheet/files';
 import { sheetJobs } from '../route-sheet/queries';
 import { createAllowance } from './allowance';
-import { announce } from './announce';
+import { announce, announceToLinked } from './announce';
 import { closeMonth } from './closing';
 import { statementCsv } from './exports/csv';
 import { statementJson } from './exports/json';
@@ -44,12 +44,6 @@ export function registerStatementRoutes({ api, db, bus, idempotently, organisati
     const reading = readStatement(db, { actor, counterpart: scope.with, admit }, scope.month);
     return reading;
   }
-
-  const announceTo = (orgId: string, { accounts }: Pick<Statement, 'accounts'>) =>
-    announce(bus, [
-      orgId,
-      ...accounts.flatMap((account) => [account.providerOrgId, account.assistanceOrgId]),
-    ]);
 
   function exported(statement: Statement, format: ExportFormat, language: Language, withSheets: boolean) {
     if (format === 'csv') return statementCsv(statement, language);
@@ -78,7 +72,7 @@ export function registerStatementRoutes({ api, db, bus, idempotently, organisati
 
   api.handle(statementsApi.summary, async (call) => withoutLines(await read(call, call.query)));
 
-  /** The month is read before the transaction, which would otherwise hold the embedded database for that long. */
+  /** In batches with no transaction, which would hold the embedded database; a retry does what is left. */
   function reviewAll(
     call: Call<typeof statementsApi.approveAll>,
     verdict: Pick<Verdict, 'state' | 'reason'>,
@@ -89,17 +83,10 @@ export function registerStatementRoutes({ api, db, bus, idempotently, organisati
         const statement = await read(call, body);
         requireRevision(statement.revision, body.revision);
         const pending = statement.lines.filter((line) => line.review === 'pending');
-        const lines = await db.transaction(async (tx) => {
-          const saved = await saveReviews(
-            tx,
-            pending,
-            { ...verdict, reviewedBy: actor.id, reviewedAt: now },
-            { overrule: false },
-          );
-          if (receipt) await bulkWrite(tx, [receipt(saved)]);
-          return saved;
-        });
-        announceTo(actor.orgId, statement);
+        const signed = { ...verdict, reviewedBy: actor.id, reviewedAt: now };
+        const lines = await saveReviews(db, pending, signed, { overrule: false });
+        if (receipt) await bulkWrite(db, [receipt(lines)]);
+        announce(bus, [actor.orgId, ...statement.accounts.map((account) => account.providerOrgId)]);
         return { lines };
       },
       replay: (lines) => ({ lines }),
@@ -116,8 +103,6 @@ export function registerStatementRoutes({ api, db, bus, idempotently, organisati
     const { timeZone } = found(await organisations.get(actor.orgId));
     if (body.month > monthAt(now, timeZone)) throw new Refusal('month_in_future');
     await closeMonth(db, { ...body, providerOrgId: actor.orgId, now });
-    const summary = withoutLines(await readStatement(db, { actor }, body.month));
-    announceTo(actor.orgId, summary);
-    return summary;
+    await announceToLinked({ db, bus }, actor.orgId);
   });
 }

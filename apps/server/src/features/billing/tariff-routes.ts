@@ -6,10 +6,10 @@ import type { Instant } from '@taxi/domain/common/time';
 import type { Actor } from '@taxi/domain/orgs/access';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
-import type { Executor, Transaction } from '../../db/database';
+import type { Executor } from '../../db/database';
 import { pageById } from '../../db/paging';
 import { isLinked } from '../orgs/queries';
-import { announce } from './announce';
+import { announceToLinked } from './announce';
 import { saveTariff, tariffOf } from './tariffs';
 
 /** A company sees its own tariffs, and a linked provider's default for as long as that prices its jobs. */
@@ -30,15 +30,6 @@ function visibleTariffs(executor: Executor, { role, orgId }: Actor, now: Instant
 }
 
 export function registerTariffRoutes({ api, db, bus, clock }: Context): void {
-  async function announceToLinked(tx: Transaction, providerOrgId: string) {
-    const links = await tx.sql
-      .selectFrom('providerLinks')
-      .select('assistanceOrgId')
-      .where('providerOrgId', '=', providerOrgId)
-      .execute();
-    tx.afterCommit(() => announce(bus, [providerOrgId, ...links.map((link) => link.assistanceOrgId)]));
-  }
-
   api.handle(tariffsApi.list, async ({ actor, query, now }) => {
     const { items, nextCursor } = await pageById(visibleTariffs(db, actor, now), 'id', query);
     return { items: items.map(tariffOf), nextCursor };
@@ -50,7 +41,7 @@ export function registerTariffRoutes({ api, db, bus, clock }: Context): void {
     const tariff = await saveTariff(tx, orgId, body);
     const kept = await tx.sql.selectFrom('tariffs').select('id').where('providerOrgId', '=', orgId).execute();
     if (kept.length > MAX_TARIFFS) throw new Refusal('limit_reached');
-    await announceToLinked(tx, orgId);
+    tx.afterCommit(() => announceToLinked({ db, bus }, orgId));
     return tariff;
   });
 
@@ -59,7 +50,7 @@ export function registerTariffRoutes({ api, db, bus, clock }: Context): void {
     async ({ tx, actor: { orgId }, params: { id } }) => {
       const removal = tx.sql.deleteFrom('tariffs').where((row) => row.and({ id, providerOrgId: orgId }));
       found(await removal.returning('id').executeTakeFirst());
-      await announceToLinked(tx, orgId);
+      tx.afterCommit(() => announceToLinked({ db, bus }, orgId));
     },
     {
       isVisible: async (actor, id) =>
