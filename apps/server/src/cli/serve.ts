@@ -2,7 +2,6 @@ import type { Context } from '../context';
 import { readConfig, type Environment } from '../config';
 import { createLogger } from '../logger';
 import { claimPort } from '../serving/port';
-import { startServer } from '../serving/server';
 
 /** Shorter than the 30 s after which Compose and Kubernetes stop waiting. */
 const DRAIN_LIMIT_MS = 25_000;
@@ -22,6 +21,8 @@ export async function serveCommand(
   console.log(
     config.databaseUrl ? 'Connecting to PostgreSQL…' : `Opening the database in ${config.dataDir}…`,
   );
+  // Loaded only now, so that the other commands do not wait for the whole server's libraries.
+  const { startServer } = await import('../serving/server');
   const server = await startServer(config, logger, prepare);
   // The listeners stay, because npm passes on a Ctrl-C that the terminal has sent here too.
   const stopRequested = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
