@@ -6,7 +6,7 @@ import { realFetch, serverUrl, world } from './outside';
 import { launch, sees, tap, type } from './phone';
 
 test("the passenger's link goes to the phone's SMS app, in the chosen language", async () => {
-  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   const team = await world.team();
   const job = await team.job('assigned', { clientPhone: '600 11 22 33' });
   await launch(team.dispatcher, `/jobs/${job.id}`);
