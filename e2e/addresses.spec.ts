@@ -13,7 +13,7 @@ test('the keyboard alone picks an address, and an inexact one says so', async ({
   const page = await open(team.operator, '/requests/new');
   const pickup = pickupOf(page);
   await pickup.pressSequentially('toledo');
-  const options = page.getByRole('option');
+  const options = page.getByRole('listbox', { name: 'Suggestions' }).getByRole('option');
   await expect(options.first()).toHaveText('ToledoTown centre only');
   await pickup.press('ArrowDown');
   await expect(options.nth(1)).toHaveAttribute('aria-selected', 'true');
@@ -22,6 +22,12 @@ test('the keyboard alone picks an address, and an inexact one says so', async ({
   await expect(pickup).toHaveValue('Toledo');
   await expect(options).toHaveCount(0);
   await expect(page.getByText('the pin needs confirming')).toBeVisible();
+
+  await pickup.pressSequentially(', frente al puente');
+  await expect(options.first()).toBeVisible();
+  await pickup.press('Tab');
+  await expect(options).toHaveCount(0);
+  await expect(pickup).toHaveValue('Toledo, frente al puente');
 });
 
 test('Tab takes the match for the whole text, not for an earlier keystroke', async ({ team, open }) => {

@@ -1,9 +1,8 @@
 import type { AddressEntry } from '@taxi/domain/addresses/entry';
 import type { Gazetteer } from '@taxi/domain/addresses/gazetteer';
 import { inSlices, type Pacer } from '@taxi/domain/addresses/in-slices';
+import { loadMatcher } from './load-matcher';
 import { readManifest, readPage } from './stored-region';
-
-export const loadMatcher = () => import('./matcher-chunk');
 
 const betweenFrames: Pacer = {
   nowMs: () => performance.now(),

@@ -2,7 +2,8 @@ import { isPermitted } from '@taxi/domain/orgs/access';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useMe, useOnline } from '@/sync';
-import { deviceGazetteer, loadMatcher } from './device-gazetteer';
+import { deviceGazetteer } from './device-gazetteer';
+import { loadMatcher } from './load-matcher';
 import { refreshRegion } from './stored-region';
 
 const REFRESH_INTERVAL_MS = 60 * 60_000;

@@ -45,6 +45,7 @@ export function useSuggestions(text: string, isWanted: boolean) {
 
   return {
     isSearching,
+    isError,
     found: isSearching ? data : undefined,
     /** False while the list still shows what an earlier keystroke found. */
     isCurrent: isError || (!!data && !isPlaceholderData),

@@ -4,6 +4,7 @@ export const addresses = {
   recent: 'Recent places',
   searching: 'Searching…',
   notFound: 'No such place found.',
+  unavailable: 'Addresses cannot be searched just now.',
   shortLink: 'This link holds no position. Open it, and copy the full address from the browser.',
   fromDevice: 'From the addresses kept on this device.',
   placeByHand: 'Place a pin',

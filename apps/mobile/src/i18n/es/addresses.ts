@@ -7,6 +7,7 @@ export const addresses: Translation<typeof english> = {
   recent: 'Lugares recientes',
   searching: 'Buscando…',
   notFound: 'No se encuentra ese lugar.',
+  unavailable: 'Ahora no se pueden buscar direcciones.',
   shortLink: 'Este enlace no contiene la posición. Ábrelo y copia la dirección completa del navegador.',
   fromDevice: 'De las direcciones guardadas en este dispositivo.',
   placeByHand: 'Marcar en el mapa',

@@ -1,0 +1,92 @@
+import { useRef, useState } from 'react';
+import type { TextInputKeyPressEvent } from 'react-native';
+import type { Place } from './SuggestionList';
+import { useSuggestions } from './use-suggestions';
+
+export interface AddressListOptions {
+  value: string;
+  onChangeText: (text: string) => void;
+  onPick: (place: Place) => void;
+  /** Opens the manual pin. */
+  onNotFound?: () => void;
+  /** Offered while the field is empty. */
+  recent?: readonly Place[];
+}
+
+/** Closing at once would move whatever is being clicked below the list from under the pointer. */
+const CLOSE_DELAY_MS = 250;
+
+/** The list under an address field. Arrows move through it, Enter or Tab takes from it, and Escape closes it. */
+export function useAddressList({ value, onChangeText, onPick, onNotFound, recent = [] }: AddressListOptions) {
+  // The list belongs to one text, so it closes by itself when the form puts another in the field.
+  const [openFor, setOpenFor] = useState<string>();
+  const [chosen, setChosen] = useState<number>();
+  const isOpen = openFor === value;
+  const search = useSuggestions(value, isOpen);
+  const places: readonly Place[] = isOpen && value === '' ? recent : (search.found?.suggestions ?? []);
+  const highlighted = chosen ?? (search.isSearching ? 0 : -1);
+
+  const changes = useRef(0);
+  const settledText = useRef('');
+  const closing = useRef<ReturnType<typeof setTimeout>>(undefined);
+  /** A floor or a landmark added to an address already chosen must not be lost on leaving the field. */
+  const isAddition = () => settledText.current !== '' && value.startsWith(settledText.current);
+
+  function show(text: string | undefined) {
+    changes.current++;
+    clearTimeout(closing.current);
+    setOpenFor(text);
+    setChosen(undefined);
+  }
+
+  function pick({ label, lat, lng, precision }: Place) {
+    show(undefined);
+    onPick({ label, lat, lng, precision });
+  }
+
+  function placeByHand() {
+    show(undefined);
+    onNotFound?.();
+  }
+
+  async function takeHighlighted(ifNone?: () => void) {
+    const changesBefore = changes.current;
+    const place = chosen === undefined ? search.isSearching && (await search.best()) : places[chosen];
+    if (changes.current !== changesBefore) return;
+    if (place) pick(place);
+    else if (search.isSearching) ifNone?.();
+  }
+
+  function moveHighlight(step: 1 | -1) {
+    const from = highlighted < 0 && step < 0 ? 0 : highlighted;
+    if (places.length === 0) show(value);
+    else setChosen((from + step + places.length) % places.length);
+  }
+
+  const inputHandlers = {
+    onChangeText(text: string) {
+      if (!isOpen || !text.startsWith(settledText.current)) settledText.current = isOpen ? '' : value;
+      show(text);
+      onChangeText(text);
+    },
+    onFocus() {
+      if (value === '') show('');
+    },
+    // Suggestions for a new text stay, since on a phone putting the keyboard away is how one reads them.
+    onBlur() {
+      if (value === '' || isAddition())
+        closing.current = setTimeout(() => setOpenFor(undefined), CLOSE_DELAY_MS);
+    },
+    onKeyPress(event: TextInputKeyPressEvent) {
+      const { key, shiftKey } = event.nativeEvent as { key: string; shiftKey?: boolean };
+      if (key === 'Escape') show(undefined);
+      if (key === 'Tab' && !shiftKey && (chosen !== undefined || !isAddition())) void takeHighlighted();
+      if (key !== 'ArrowDown' && key !== 'ArrowUp') return;
+      event.preventDefault();
+      moveHighlight(key === 'ArrowDown' ? 1 : -1);
+    },
+    onSubmitEditing: () => void takeHighlighted(placeByHand),
+  };
+
+  return { search, places, highlighted, pick, placeByHand, inputHandlers };
+}
