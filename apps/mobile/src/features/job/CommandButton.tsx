@@ -16,7 +16,7 @@ import { useRouteSheet } from '@/features/completion';
 import { useMember, useOnline } from '@/sync';
 import { Button, IconButton, toast, useShortcut, type ButtonProps, type IconSource } from '@/ui';
 import type { Command } from './commands';
-import { openJobSheet } from './sheets/open-sheet';
+import { openJobSheet, type SheetKind } from './sheets/open-sheet';
 import { useJobWrite } from './use-job-write';
 
 const LOOKS: Record<Command, { icon?: IconSource; key?: string; worksOffline?: true }> = {
@@ -45,33 +45,34 @@ function useCommand(command: Command, job: Job) {
   const { write, isWriting } = useJobWrite(job);
   const routeSheet = useRouteSheet();
 
-  async function run() {
-    switch (command) {
-      case 'accept': {
-        const accepted = await write(jobsApi.advance, { toStatus: 'accepted' });
-        return accepted && openJobSheet('assign', accepted);
-      }
-      case 'take':
-        return (await write(jobsApi.take, {})) && toast.success(t('taken'));
-      case 'reassign':
-        return openJobSheet('assign', job);
-      case 'cancel':
-        return openJobSheet(role === 'dispatcher' ? 'cancel' : 'withdraw', job);
-      case 'print':
-      case 'sharePdf':
-        return routeSheet[command](job);
-      case 'edit':
-        return router.push(`/jobs/${job.id}/edit`);
-      case 'editCompletion':
-        return router.push(`/jobs/${job.id}/completion`);
-      case 'copy':
-      case 'returnTrip':
-        return router.push({ pathname: '/requests/new', params: { [command]: job.id } });
-      default:
-        return openJobSheet(command, job);
-    }
-  }
-  return { run: () => void run(), isRunning: isWriting || routeSheet.busy };
+  const sheet = (kind: SheetKind) => () => openJobSheet(kind, job);
+  const startFrom = (param: string) => () =>
+    router.push({ pathname: '/requests/new', params: { [param]: job.id } });
+  const actions: Record<Command, () => unknown> = {
+    async accept() {
+      const accepted = await write(jobsApi.advance, { toStatus: 'accepted' });
+      if (accepted) openJobSheet('assign', accepted);
+    },
+    async take() {
+      if (await write(jobsApi.take, {})) toast.success(t('taken'));
+    },
+    reject: sheet('reject'),
+    assign: sheet('assign'),
+    reassign: sheet('assign'),
+    forward: sheet('forward'),
+    pencil: sheet('pencil'),
+    promise: sheet('promise'),
+    changeVehicle: sheet('changeVehicle'),
+    requestCancel: sheet('requestCancel'),
+    cancel: sheet(role === 'dispatcher' ? 'cancel' : 'withdraw'),
+    print: () => routeSheet.print(job),
+    sharePdf: () => routeSheet.sharePdf(job),
+    edit: () => router.push(`/jobs/${job.id}/edit`),
+    editCompletion: () => router.push(`/jobs/${job.id}/completion`),
+    copy: startFrom('copy'),
+    returnTrip: startFrom('returnTrip'),
+  };
+  return { run: () => void actions[command](), isRunning: isWriting || routeSheet.busy };
 }
 
 type Props = Pick<ButtonProps, 'variant' | 'size' | 'style'> & {

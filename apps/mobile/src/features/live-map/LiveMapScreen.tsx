@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DriverOnDuty } from '@taxi/domain/api/location';
 import { searchKey } from '@/features/job/search-key';
-import { MapView } from '@/platform/map';
+import { AppMap } from '@/features/map/AppMap';
 import { usePositions } from '@/sync';
 import { Column, EmptyState, Input, makeStyles, QueryView, Row, Screen, Text, useLayout } from '@/ui';
 import { DRIVER_STATES, stateOf } from './driver-state';
@@ -55,7 +55,7 @@ function Fleet({ drivers }: { drivers: DriverOnDuty[] }) {
   return (
     <Column grow style={!isPhone && styles.sideBySide}>
       <Column grow>
-        <MapView
+        <AppMap
           accessibilityLabel={t('fleetMap')}
           markers={markers}
           frame={{ key: `${sought?.id} ${markers.length > 0}`, points: sought ? [sought] : markers }}

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import NativeMap, { Marker, Polyline, type Region } from 'react-native-maps';
 import type { Point } from '@taxi/domain/common/geo';
-import { useOnline } from '@/sync';
+
 import { Column, useTheme } from '@/ui';
 import { boundsOf, STREET_SPAN } from './bounds';
 import { MapButtons } from './MapButtons';
@@ -35,9 +35,9 @@ export function MapView({ markers, lines = [], frame, onSelect, onPlace, embedde
   const { scheme } = useTheme();
   const map = useRef<NativeMap>(null);
   // Neither platform reports failed tiles, so being offline stands for that, and the user can overrule it.
-  const isOnline = useOnline();
+
   const [chosenList, setChosenList] = useState<boolean>();
-  const showsList = chosenList ?? (!isOnline && !onPlace);
+  const showsList = chosenList ?? (!props.isOnline && !onPlace);
 
   const showAll = () => map.current?.animateToRegion(regionAround(frame.points));
   const onNewFrame = useEffectEvent(showAll);

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import Minus from 'lucide-react-native/icons/minus';
@@ -7,9 +6,7 @@ import Scan from 'lucide-react-native/icons/scan';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { systemApi } from '@taxi/domain/api/system';
 import type { Point } from '@taxi/domain/common/geo';
-import { api } from '@/sync';
 import { Column, useLayout, useTheme } from '@/ui';
 import { MapButtons } from './MapButtons';
 import { MarkerList } from './MarkerList';
@@ -17,22 +14,11 @@ import { mapPalettes } from './palette';
 import type { MapProps } from './types';
 import type { MapEngine } from './web/engine';
 
-/** Undefined until the server has answered; without an answer there are no tiles either. */
-function useStyleUrl() {
-  const { data, isPending, failureCount, isPaused } = useQuery({
-    queryKey: ['config'],
-    queryFn: () => api(systemApi.config),
-    staleTime: Infinity,
-  });
-  return isPending && failureCount === 0 && !isPaused ? undefined : (data?.mapStyleUrl ?? null);
-}
-
 export function MapView(props: MapProps) {
-  const { markers, lines, frame, selectedId, onSelect, onPlace, embedded = false } = props;
+  const { styleUrl, markers, lines, frame, selectedId, onSelect, onPlace, embedded = false } = props;
   const { t } = useTranslation('map');
   const palette = mapPalettes[useTheme().scheme];
   const { isPhone } = useLayout();
-  const styleUrl = useStyleUrl();
   const container = useRef<HTMLDivElement>(null);
   const [engine, setEngine] = useState<MapEngine>();
   const [hasFailed, setFailed] = useState(false);

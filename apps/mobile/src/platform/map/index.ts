@@ -1,3 +1,3 @@
 export { MapView } from './MapView';
-export type { MapLine, MapMarker } from './types';
+export type { MapLine, MapMarker, MapProps } from './types';
 export { MARKER_COLORS } from './palette';

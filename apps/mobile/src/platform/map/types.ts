@@ -21,6 +21,9 @@ export type MapLine = { kind: 'driven' | 'straight'; color: string; points: read
 export type MapFrame = { key: string; points: readonly Point[] };
 
 export type MapProps = {
+  /** For the web. Null is the bundled outline, and undefined is not known yet. */
+  styleUrl: string | null | undefined;
+  isOnline: boolean;
   accessibilityLabel: string;
   markers: readonly MapMarker[];
   lines?: readonly MapLine[];

@@ -3,7 +3,8 @@ import { destinationOf, pickupOf, type JobDetail } from '@taxi/domain/jobs/model
 import { isFinal, isHeld } from '@taxi/domain/jobs/status';
 import { isFresh } from '@taxi/domain/location/positions';
 import { useFormat } from '@/i18n/use-format';
-import { MapView, MARKER_COLORS, type MapLine, type MapMarker } from '@/platform/map';
+import { AppMap } from '@/features/map/AppMap';
+import { MARKER_COLORS, type MapLine, type MapMarker } from '@/platform/map';
 import { useTrace } from '@/sync';
 import { useTheme } from '@/ui';
 import { stopMarker } from '../stop-marker';
@@ -52,7 +53,7 @@ export function JobMap({ job, embedded }: { job: JobDetail; embedded?: boolean }
     lines.push({ kind: 'driven', color: MARKER_COLORS.blue, points: trace.points });
 
   return (
-    <MapView
+    <AppMap
       accessibilityLabel={t('map')}
       markers={markers}
       lines={lines}

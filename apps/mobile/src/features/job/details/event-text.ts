@@ -63,7 +63,7 @@ export function describeEvent(event: JobEvent, words: Words): { title: string; l
   const { t } = words;
   const changes = event.details?.changes?.map((change) => changeText(change, words)) ?? [];
   const typed = Object.entries(event.details?.report?.completion ?? {})
-    .filter(([, value]) => value !== undefined && value !== '')
+    .filter(([, value]) => value !== '')
     .map(([field, value]) => `${fieldText(field, t)}: ${valueText(field, value, words)}`);
   const reason = reasonText(event.reason, t);
   return {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import type { Point } from '@taxi/domain/common/geo';
 import { stopMarker } from '@/features/job/stop-marker';
-import { MapView } from '@/platform/map';
+import { AppMap } from '@/features/map/AppMap';
 import { Button, Column, Sheet, Text, useShortcut, useTheme } from '@/ui';
 import { useHomeArea } from './use-home-area';
 import { pointOf, type RequestValues, type Stop } from './values';
@@ -33,7 +33,7 @@ export function PinSheet({ stop, values, onConfirm, onClose }: Props) {
     >
       <Text color="textMuted">{t(known ? 'pin.howToMove' : 'pin.howToPlace')}</Text>
       <Column style={{ height: Math.min(440, height * 0.48) }}>
-        <MapView
+        <AppMap
           accessibilityLabel={t('pin.mapLabel')}
           markers={
             point ? [stopMarker(stop === 'pickup' ? 'pickup' : 'destination', point, address, colors)] : []

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { stopMarker } from '@/features/job/stop-marker';
-import { MapView } from '@/platform/map';
+import { AppMap } from '@/features/map/AppMap';
 import { useTheme } from '@/ui';
 import { useHomeArea } from './use-home-area';
 import type { RequestControl, Stop } from './values';
@@ -20,7 +20,7 @@ export function RoutePreview({ control }: { control: RequestControl }) {
   const homeArea = useHomeArea();
   const markers = [...useStopMarkers(control, 'pickup'), ...useStopMarkers(control, 'dest')];
   return (
-    <MapView
+    <AppMap
       accessibilityLabel={t('map')}
       markers={markers}
       lines={markers.length > 1 ? [{ kind: 'straight', color: colors.border, points: markers }] : []}

@@ -43,7 +43,10 @@ export function useRequestForm<Output extends RequestDetails>({
 
   async function saveIfPinsAreSure(details: Output) {
     const doubtful = STOPS.find((stop) => form.getValues(`${stop}Doubt`));
-    if (doubtful) return setPinning({ stop: doubtful, thenSave: true });
+    if (doubtful) {
+      setPinning({ stop: doubtful, thenSave: true });
+      return;
+    }
     try {
       const leave = await save(details);
       await draft.discard();
@@ -68,13 +71,13 @@ export function useRequestForm<Output extends RequestDetails>({
     pinnedStop: pinning?.stop,
     openMap: (stop: Stop) => setPinning({ stop, thenSave: false }),
     closeMap: () => setPinning(null),
-    confirmPin(stop: Stop, point: Point) {
+    confirmPin: (stop: Stop, point: Point) => {
       setPin(stop, { ...point, doubt: null });
       setPinning(null);
       if (pinning?.thenSave) void submit();
     },
     hasDraft,
-    startAfresh() {
+    startAfresh: () => {
       form.reset(initial);
       setHasDraft(false);
       void draft.discard();

@@ -113,7 +113,7 @@ export function createMapEngine({ container, styleUrl, palette, points, embedded
           { layers: [MARKERS] },
         )
       : [];
-    options.onTap({ lat: lngLat.lat, lng: lngLat.lng }, hit?.properties.id);
+    options.onTap({ lat: lngLat.lat, lng: lngLat.lng }, hit?.properties.id as string | undefined);
   });
   map.getCanvas().addEventListener('keydown', ({ key }) => {
     const { lat, lng } = map.getCenter();

@@ -8,7 +8,7 @@ import { MADRID_AVENUES, MADRID_MOTORWAYS, MADRID_PARKS, type Sketch } from './m
 
 type Named = { name: string };
 type Atlas<Layer extends string> = Topology<Record<Layer, GeometryCollection<Named>>>;
-type Areas = FeatureCollection<Polygon | MultiPolygon, Named>;
+type Areas = FeatureCollection<Polygon | MultiPolygon | null, Named>;
 
 const spain = spainJson as unknown as Atlas<'municipalities' | 'provinces' | 'border'>;
 const world = worldJson as unknown as Atlas<'countries'>;
