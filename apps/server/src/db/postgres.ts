@@ -1,6 +1,6 @@
 import pg from 'pg';
 import { messageOf } from '../operator-error';
-import { DatabaseUnavailable, type Driver } from './driver';
+import { DatabaseUnavailable, SESSION_SETTINGS, type Driver } from './driver';
 import { typeParsers } from './type-parsers';
 
 export const DEFAULT_POOL_SIZE = 10;
@@ -17,7 +17,7 @@ export function openPostgres(url: string, poolSize = DEFAULT_POOL_SIZE): Driver 
   const settings: pg.ClientConfig = {
     connectionString: url,
     application_name: 'taxi-dispatch',
-    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     // An instance that freezes must not keep its locks.
     idle_in_transaction_session_timeout: 60_000,
     keepAlive: true,

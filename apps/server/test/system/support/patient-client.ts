@@ -1,15 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
+import { onTestFinished } from 'vitest';
 
 const ATTEMPT_TIMEOUT_MS = 20_000;
-const GIVE_UP_MS = 120_000;
 
 /** The servers that clients use, and a count of every answer that they have given. */
 export class Network {
   readonly answers: Record<string, number> = {};
+  isInUse = true;
   private turn = 0;
 
-  constructor(readonly urls: string[]) {}
+  constructor(readonly urls: string[]) {
+    onTestFinished(() => void (this.isInUse = false));
+  }
 
   /** Like a load balancer with no memory. */
   nextUrl() {
@@ -42,8 +45,7 @@ export class PatientClient {
   async send(method: string, path: string, body?: unknown) {
     const headers: Record<string, string> = method === 'GET' ? {} : { 'idempotency-key': randomUUID() };
     if (this.token) headers.authorization = `Bearer ${this.token}`;
-    const deadline = Date.now() + GIVE_UP_MS;
-    while (Date.now() < deadline) {
+    while (this.network.isInUse) {
       const answer = await this.network.attempt(method, path, headers, body);
       if (answer && answer.status < 500) return answer;
       await setTimeout(50 + Math.random() * 150);
