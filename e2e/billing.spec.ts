@@ -1,13 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { routeSheetsApi } from '@taxi/domain/api/route-sheets';
+import type { FastifyInstance } from 'fastify';
 import readWorkbook from 'read-excel-file/node';
 import { tsImport } from 'tsx/esm/api';
 import { pdfPages, ride, setTariff } from '../apps/server/test/billing';
 import { webAppFolder } from '../apps/server/src/paths';
 import { addWebApp } from '../apps/server/src/serving/web-app';
 import { buildWorld } from '../apps/server/test/builders';
-import type * as TestServer from '../apps/server/test/server';
 import { expect, PHONE, test } from './support';
 import { newWindow } from './support/browser';
 
@@ -106,12 +106,9 @@ test('a drop-off at 23:30 UTC on 31 January shows in February for Madrid and in 
   browser,
 }) => {
   // This needs a server whose clock can be set. Playwright's own loader cannot import its JSON files.
-  const { startTestServer }: typeof TestServer = await tsImport(
-    '../apps/server/test/server.ts',
-    import.meta.url,
-  );
+  const { startTestServer } = await tsImport('../apps/server/test/server.ts', import.meta.url);
   const server = await startTestServer({
-    beforeListening: ({ http }) => addWebApp(http, webAppFolder, null),
+    beforeListening: ({ http }: { http: FastifyInstance }) => addWebApp(http, webAppFolder, null),
   });
   server.clock.set('2027-01-31T23:28:00Z');
   for (const [timeZone, month, shown, toOtherMonth] of [
