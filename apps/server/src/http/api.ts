@@ -67,7 +67,10 @@ export function createApi({ http, db, clock, callers, idempotently, rateLimit }:
   http.decorateRequest('caller', null);
 
   async function admit(request: FastifyRequest, permission: Permission, { isVisible }: RouteOptions) {
-    if (permission === 'public') return limitAddress(request.ip);
+    if (permission === 'public') {
+      limitAddress(request.ip);
+      return;
+    }
 
     const token = /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const caller = token ? await callers.identify(token) : undefined;

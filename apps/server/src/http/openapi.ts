@@ -91,7 +91,7 @@ export async function registerOpenApi(http: FastifyInstance): Promise<void> {
     },
     transform: (route) =>
       toJsonSchema(
-        route.route.method === 'GET' || !route.schema
+        route.route.method === 'GET'
           ? route
           : { ...route, schema: { ...route.schema, headers: WriteHeaders } },
       ),

@@ -61,7 +61,7 @@ export async function createBus(db: Database, background: Background, log: Fasti
     });
   }
 
-  const { openListener } = db.driver;
+  const openListener = db.driver.openListener?.bind(db.driver);
   const link =
     openListener &&
     (await openPeerLink(openListener, log, {

@@ -18,7 +18,10 @@ export interface TaskRun {
 }
 
 /** Runs at least once, and must end within 30 seconds. It is tried again if it throws or asks to be. */
-export type TaskHandler<Payload> = (payload: Payload, run: TaskRun) => Promise<{ retryAfterMs: number } | undefined>;
+export type TaskHandler<Payload> = (
+  payload: Payload,
+  run: TaskRun,
+) => Promise<{ retryAfterMs: number } | undefined>;
 
 export interface TaskOptions {
   runAt?: Instant;
@@ -46,7 +49,9 @@ export type Tasks = ReturnType<typeof createTasks>;
 export function createTasks(db: Database, clock: Clock, background: Background, log: FastifyBaseLogger) {
   const handlers = new Map<string, TaskHandler<never>>();
   const running = new Map<Promise<void>, string>();
-  const remove = createBatcher((ids: string[]) => db.prepared('delete from tasks where id = any($1::uuid[])', [ids]));
+  const remove = createBatcher((ids: string[]) =>
+    db.prepared('delete from tasks where id = any($1::uuid[])', [ids]),
+  );
   let claiming: Promise<void> | undefined;
   let mayHaveMore = false;
   let isStarted = false;
@@ -58,14 +63,23 @@ export function createTasks(db: Database, clock: Clock, background: Background, 
       return (await handler(task.payload as never, task))?.retryAfterMs;
     } catch (err) {
       log.error({ err, kind: task.kind, attempt: task.attempt }, 'a task failed');
-      return task.attempt < MAX_ATTEMPTS_AFTER_ERRORS ? Math.min(HOUR, 2 ** task.attempt * SECOND) : undefined;
+      return task.attempt < MAX_ATTEMPTS_AFTER_ERRORS
+        ? Math.min(HOUR, 2 ** task.attempt * SECOND)
+        : undefined;
     }
   }
 
   async function perform(task: TaskRow) {
     const delay = await retryDelayOf(task);
-    if (delay === undefined) return void (await remove(task.id));
-    await db.sql.updateTable('tasks').set({ runAt: addMs(clock.now(), delay) }).where('id', '=', task.id).execute();
+    if (delay === undefined) {
+      await remove(task.id);
+      return;
+    }
+    await db.sql
+      .updateTable('tasks')
+      .set({ runAt: addMs(clock.now(), delay) })
+      .where('id', '=', task.id)
+      .execute();
   }
 
   function fullLanes(): string[] {

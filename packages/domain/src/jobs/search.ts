@@ -8,7 +8,7 @@ const MIN_PHONE_DIGITS = 3;
 const fold = (text: string) => text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
 
 const piecesOf = (text: string) => fold(text).match(/\p{L}+|\p{N}+/gu) ?? [];
-const termOf = (pieces: string[]) => [...pieces.join('')].slice(0, MAX_TERM_LENGTH).join('');
+const termOf = (pieces: string[]) => Array.from(pieces.join('')).slice(0, MAX_TERM_LENGTH).join('');
 
 /** `EXP-27-0042` can be found from `exp`, `27`, `0042` and `42`. */
 function tailsOf(text: string): string[] {

@@ -37,10 +37,16 @@ export function serveSocket(
     // The second look comes from memory, so a sign-out cannot slip in between the answer and joining.
     const caller = (await callers.identify(token)) && (await callers.identify(token));
     if (socket.readyState !== socket.OPEN) return;
-    if (!caller) return socket.close(SOCKET_CLOSE.unauthenticated);
-    const { actor, tokenHash } = caller;
-    if (!actor?.id) return socket.close(SOCKET_CLOSE.forbidden);
-    if (subscribers.of(tokenHash).size >= MAX_SOCKETS_PER_TOKEN) return socket.close(SOCKET_CLOSE.tooMany);
+    const actor = caller?.actor;
+    if (!caller || !actor?.id) {
+      socket.close(caller ? SOCKET_CLOSE.forbidden : SOCKET_CLOSE.unauthenticated);
+      return;
+    }
+    const { tokenHash } = caller;
+    if (subscribers.of(tokenHash).size >= MAX_SOCKETS_PER_TOKEN) {
+      socket.close(SOCKET_CLOSE.tooMany);
+      return;
+    }
 
     clearTimeout(deadline);
     if (subscriber) subscribers.remove(subscriber);
@@ -51,7 +57,8 @@ export function serveSocket(
   }
 
   socket.on('message', (data) => {
-    if (performance.now() > window.endsAt) Object.assign(window, { messages: 0, endsAt: performance.now() + MINUTE });
+    if (performance.now() > window.endsAt)
+      Object.assign(window, { messages: 0, endsAt: performance.now() + MINUTE });
     if (++window.messages > MAX_MESSAGES_A_MINUTE) return socket.close(SOCKET_CLOSE.tooMany);
 
     const message = parse(data);
