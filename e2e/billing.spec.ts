@@ -1,12 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { routeSheetsApi } from '@taxi/domain/api/route-sheets';
-import type { FastifyInstance } from 'fastify';
 import readWorkbook from 'read-excel-file/node';
 import { tsImport } from 'tsx/esm/api';
 import { pdfPages, ride, setTariff } from '../apps/server/test/billing';
 import { webAppFolder } from '../apps/server/src/paths';
-import { addWebApp } from '../apps/server/src/serving/web-app';
 import { buildWorld } from '../apps/server/test/builders';
 import { expect, PHONE, test } from './support';
 import { newWindow } from './support/browser';
@@ -107,8 +105,9 @@ test('a drop-off at 23:30 UTC on 31 January shows in February for Madrid and in 
 }) => {
   // This needs a server whose clock can be set. Playwright's own loader cannot import its JSON files.
   const { startTestServer } = await tsImport('../apps/server/test/server.ts', import.meta.url);
+  const { addWebApp } = await tsImport('../apps/server/src/serving/web-app.ts', import.meta.url);
   const server = await startTestServer({
-    beforeListening: ({ http }: { http: FastifyInstance }) => addWebApp(http, webAppFolder, null),
+    beforeListening: ({ http }: { http: unknown }) => addWebApp(http, webAppFolder, null),
   });
   server.clock.set('2027-01-31T23:28:00Z');
   for (const [timeZone, month, shown, toOtherMonth] of [
