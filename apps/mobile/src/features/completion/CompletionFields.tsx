@@ -3,8 +3,9 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FareSum } from '@/features/billing/FareSum';
 import { useFormat } from '@/i18n/use-format';
+import { asTyped } from '@/i18n/typed-number';
 import { Banner, Button, Column, DateTimeField, Row, TextField } from '@/ui';
-import { asTyped, figuresOf } from './typed-completion';
+import { figuresOf } from './typed-completion';
 import type { CompletionForm } from './use-completion-form';
 
 interface Props {

@@ -7,7 +7,7 @@ import { CompletionData, CompletionEdit } from '@taxi/domain/jobs/inputs';
 import type { Job } from '@taxi/domain/jobs/model';
 import { dropoffError } from '@taxi/domain/jobs/timing';
 import { z } from 'zod';
-import { typedNumber } from '@/features/billing/typed-number';
+import { asTyped, typedNumber } from '@/i18n/typed-number';
 
 const { shape } = CompletionData;
 
@@ -39,13 +39,6 @@ interface Known extends Record<keyof typeof Figures.shape, number | null> {
   signedBy: string;
   notes?: string;
   signature?: string | null;
-}
-
-/** A number as its reader would type it: with their decimal mark, and no thousands separator. */
-export function asTyped(value: number | null, language: string, decimals?: number): string {
-  if (value === null) return '';
-  const text = decimals === undefined ? String(value) : value.toFixed(decimals);
-  return language === 'es' ? text.replace('.', ',') : text;
 }
 
 export const toFormValues = (known: Known, language: string): FormValues => ({

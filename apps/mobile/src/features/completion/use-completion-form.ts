@@ -1,9 +1,10 @@
 import type { Job } from '@taxi/domain/jobs/model';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { asTyped } from '@/i18n/typed-number';
 import { now } from '@/sync';
 import { useZodForm } from '@/ui';
-import { asTyped, completionFormSchema, figuresOf, type FormValues } from './typed-completion';
+import { completionFormSchema, figuresOf, type FormValues } from './typed-completion';
 
 /** The form's state. Its fare follows the tariff for as long as nobody types another. */
 export function useCompletionForm(job: Job, startValues: FormValues) {

@@ -32,7 +32,7 @@ export function EditRequestScreen({ jobId }: { jobId: string }) {
 }
 
 function EditForm({ job }: { job: Job }) {
-  const { t } = useTranslation(['requests', 'common']);
+  const { t, i18n } = useTranslation(['requests', 'common']);
   const member = useMember();
   const [opened] = useState(job);
   const draft = useDraft('edit', `${opened.id} ${opened.version}`);
@@ -55,7 +55,7 @@ function EditForm({ job }: { job: Job }) {
       {() => (
         <RequestForm
           schema={job.assistanceOrgId ? REQUEST_SCHEMAS.editRequest : REQUEST_SCHEMAS.editPhoneIn}
-          initial={valuesOf(opened)}
+          initial={valuesOf(opened, i18n.language)}
           draft={draft}
           editing={{ job, isPickupLocked: !mayDo(member, job, 'movePickup', now()) }}
           submitLabel={t('edit.save')}

@@ -36,10 +36,14 @@ export function NewRequestScreen({ copy, returnTrip }: { copy?: string; returnTr
 }
 
 function FromJob({ jobId, isReturn }: { jobId: string; isReturn: boolean }) {
+  const { language } = useTranslation().i18n;
   return (
     <QueryView query={useJob(jobId)}>
       {(job) => (
-        <NewJob initial={isReturn ? returnTripOf(job) : copyOf(job)} origin={`${jobId} ${isReturn}`} />
+        <NewJob
+          initial={isReturn ? returnTripOf(job, language) : copyOf(job, language)}
+          origin={`${jobId} ${isReturn}`}
+        />
       )}
     </QueryView>
   );

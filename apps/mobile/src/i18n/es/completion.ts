@@ -27,7 +27,7 @@ export const completion: Translation<typeof english> = {
     message: 'Pasa en {{excess}} del límite de {{cap}}. Puede que la compañía no pague la diferencia.',
   },
   changedMeanwhile:
-    'Este servicio se ha reasignado o cerrado. Lo que envíes llegará al coordinador como aviso tardío.',
+    'Este servicio se ha reasignado o cerrado. Lo que envíes llegará al coordinador como parte tardío.',
   unavailable: {
     title: 'No hay nada que rellenar',
     notBoarded: 'Un servicio se finaliza cuando el pasajero ya está a bordo.',

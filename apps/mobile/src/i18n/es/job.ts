@@ -189,7 +189,7 @@ export const job: Translation<typeof english> = {
     forward: 'Reenviada de {{from}} a {{to}}',
     erasure: 'Datos del cliente borrados',
     seen: 'Visto por el conductor',
-    late_report: 'Aviso tardío, sin aplicar: {{step}}',
+    late_report: 'Parte tardío, sin aplicar: {{step}}',
     pickup_suggestion: 'El pasajero envió su posición',
   },
   field: {

@@ -28,9 +28,9 @@ export const sync: Translation<typeof english> = {
     correct: 'Corregir',
     dismiss: 'Descartar',
     reason: {
-      cancelled: 'El servicio se canceló antes de que llegara.',
-      reassigned: 'El servicio pasó a otro conductor antes de que llegara.',
-      completed: 'Otra persona finalizó el servicio antes de que llegara.',
+      cancelled: 'El servicio se canceló antes de que esto pudiera enviarse.',
+      reassigned: 'El servicio pasó a otro conductor antes de que esto pudiera enviarse.',
+      completed: 'Otra persona finalizó el servicio antes de que esto pudiera enviarse.',
       moved_on: 'El servicio había cambiado y este paso ya no encajaba.',
       no_access: 'Ya no tenías acceso a este servicio.',
     },

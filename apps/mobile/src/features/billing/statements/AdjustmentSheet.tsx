@@ -5,10 +5,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useFormat } from '@/i18n/use-format';
+import { typedNumber } from '@/i18n/typed-number';
 import { api } from '@/sync';
 import { Banner, ChoiceField, Row, FormSheet, useSubmit, Text, TextField, toast, useZodForm } from '@/ui';
 import { useBillingChange } from '../queries';
-import { typedNumber } from '../typed-number';
 
 // A phone's decimal keypad has no minus sign, so the direction is chosen and the amounts are typed without one.
 const SIGNS = { credit: -1, debit: 1, stand: 0 };

@@ -2,7 +2,7 @@ import { Day, NewTariff, type TariffTerms } from '@taxi/domain/billing/tariff';
 import { usualVatPercent } from '@taxi/domain/billing/vat';
 import type { Language } from '@taxi/domain/common/fields';
 import type { z } from 'zod';
-import { typedNumber } from '../typed-number';
+import { asTyped, typedNumber } from '@/i18n/typed-number';
 
 const { shape } = NewTariff;
 
@@ -46,8 +46,7 @@ export const blankTerms = (timeZone: string): TariffTerms => ({
 });
 
 export function valuesOf(tariff: NewTariff, language: Language): TariffValues {
-  const typed = (text: string) => (language === 'es' ? text.replace('.', ',') : text);
-  const price = (value: number) => (value === 0 ? '' : typed(value.toFixed(4).replace(/0{1,2}$/, '')));
+  const price = (value: number) => (value === 0 ? '' : asTyped(value, language, 4).replace(/0{1,2}$/, ''));
   return {
     ...tariff,
     pickedHoliday: null,
@@ -58,6 +57,6 @@ export function valuesOf(tariff: NewTariff, language: Language): TariffValues {
     waitingRateEur: price(tariff.waitingRateEur),
     freeWaitingMin: String(tariff.freeWaitingMin || ''),
     noShowFeeEur: price(tariff.noShowFeeEur),
-    vatPercent: typed(String(tariff.vatPercent)),
+    vatPercent: asTyped(tariff.vatPercent, language),
   };
 }

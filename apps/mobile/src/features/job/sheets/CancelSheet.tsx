@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { Advance, CancelOutcome, CancelRequest } from '@taxi/domain/jobs/inputs';
+import { asTyped, typedNumber } from '@/i18n/typed-number';
 import { ChoiceField, Sheet, TextField, useZodForm } from '@/ui';
-import { optionalDecimal } from '../optional-decimal';
 import { useJobSummary } from '../use-job-summary';
 import { useJobWrite } from '../use-job-write';
 import type { JobSheetProps } from './open-sheet';
@@ -14,20 +14,20 @@ import { SubmitButton } from './SubmitButton';
 const Cancellation = z.object({
   reason: CancelRequest.shape.reason,
   outcome: CancelOutcome.nullable(),
-  chargeEur: optionalDecimal(Advance.shape.chargeEur),
+  chargeEur: typedNumber(Advance.shape.chargeEur, null),
 });
 
 const USUAL_REASONS = ['clientCancelled', 'nobodyThere', 'breakdown', 'noDrivers'] as const;
 
 /** The dispatcher's cancellation, which can put a charge on the statement. */
 export function CancelSheet({ job, onClose }: JobSheetProps) {
-  const { t } = useTranslation('job');
+  const { t, i18n } = useTranslation('job');
   const { write, isWriting } = useJobWrite(job, { onSettled: onClose });
   const isNoShow = job.noShowAt !== null && job.status === 'on_site';
   const form = useZodForm(Cancellation, {
     reason: job.cancelRequestReason ?? (isNoShow ? t('reason.nobodyThere') : ''),
     outcome: isNoShow ? 'no_show' : null,
-    chargeEur: job.tariff?.noShowFeeEur ? job.tariff.noShowFeeEur.toFixed(2) : '',
+    chargeEur: asTyped(job.tariff?.noShowFeeEur || null, i18n.language, 2),
   });
   const { control } = form;
   const outcome = useWatch({ control, name: 'outcome' });

@@ -7,14 +7,14 @@ import { changedDetails, copyOf, REQUEST_SCHEMAS, valuesOf } from './values';
 const job = completedJob({ capEur: 90.5, needs: ['pet'] });
 
 const errorsOf = (schema: keyof typeof REQUEST_SCHEMAS, typed: object) =>
-  checkFields(REQUEST_SCHEMAS[schema], { ...copyOf(job), ...typed }).errors?.map(({ field, code }) => [
+  checkFields(REQUEST_SCHEMAS[schema], { ...copyOf(job, 'es'), ...typed }).errors?.map(({ field, code }) => [
     field,
     code,
   ]);
 
 describe('the request form', () => {
   test('a copy is for now, whatever time was chosen before', () => {
-    const values = { ...copyOf(job), scheduledAt: job.scheduledAt };
+    const values = { ...copyOf(job, 'es'), scheduledAt: job.scheduledAt };
     expect(REQUEST_SCHEMAS.request.parse(values)).toMatchObject({
       scheduledAt: null,
       capEur: 90.5,
@@ -33,13 +33,17 @@ describe('the request form', () => {
   });
 
   test('a phone-in job needs no case, and its customer is the client unless one is named', () => {
-    const values = { ...copyOf(job), caseRef: '', customerName: ' ' };
+    const values = { ...copyOf(job, 'es'), caseRef: '', customerName: ' ' };
     expect(REQUEST_SCHEMAS.phoneIn.parse(values).customerName).toBe(job.clientName);
+  });
+
+  test("a cap is filled in with its reader's decimal mark", () => {
+    expect([valuesOf(job, 'es').capEur, valuesOf(job, 'en').capEur]).toEqual(['90,5', '90.5']);
   });
 
   test('an edit sends only what was changed', () => {
     const edit = (typed: object) =>
-      changedDetails(job, REQUEST_SCHEMAS.editRequest.parse({ ...valuesOf(job), ...typed }));
+      changedDetails(job, REQUEST_SCHEMAS.editRequest.parse({ ...valuesOf(job, 'es'), ...typed }));
     expect(edit({})).toEqual({});
     expect(edit({ capEur: '', needs: [] })).toEqual({ capEur: null, needs: [] });
   });

@@ -5,7 +5,7 @@ import { Timestamp } from '@taxi/domain/common/fields';
 import type { Point } from '@taxi/domain/common/geo';
 import { Need, NewRequest, PhoneInJob, RequestDetails } from '@taxi/domain/jobs/inputs';
 import type { Job } from '@taxi/domain/jobs/model';
-import { optionalDecimal } from '@/features/job/optional-decimal';
+import { asTyped, typedNumber } from '@/i18n/typed-number';
 
 /** Why a pin has to be confirmed. */
 const Doubt = z.enum([...Precision.options, 'retyped']);
@@ -65,23 +65,23 @@ export const BLANK_REQUEST: RequestValues = {
   notes: '',
 };
 
-export const valuesOf = (job: Job): RequestValues =>
+export const valuesOf = (job: Job, language: string): RequestValues =>
   RequestValues.parse({
     ...BLANK_REQUEST,
     ...job,
     isForLater: true,
-    capEur: job.capEur?.toString() ?? '',
-    capKm: job.capKm?.toString() ?? '',
+    capEur: asTyped(job.capEur, language),
+    capKm: asTyped(job.capKm, language),
   });
 
-export const copyOf = (job: Job): RequestValues => ({
-  ...valuesOf(job),
+export const copyOf = (job: Job, language: string): RequestValues => ({
+  ...valuesOf(job, language),
   isForLater: false,
   scheduledAt: null,
 });
 
-export const returnTripOf = (job: Job): RequestValues => ({
-  ...copyOf(job),
+export const returnTripOf = (job: Job, language: string): RequestValues => ({
+  ...copyOf(job, language),
   pickupAddress: job.destAddress,
   pickupLat: job.destLat,
   pickupLng: job.destLng,
@@ -90,10 +90,10 @@ export const returnTripOf = (job: Job): RequestValues => ({
   destLng: job.pickupLng,
 });
 
-const asTyped = {
+const typedFields = {
   scheduledAt: z.string().min(1).pipe(Timestamp).nullable(),
-  capEur: optionalDecimal(RequestDetails.shape.capEur),
-  capKm: optionalDecimal(RequestDetails.shape.capKm),
+  capEur: typedNumber(RequestDetails.shape.capEur, null),
+  capKm: typedNumber(RequestDetails.shape.capKm, null),
 };
 
 /** "Now" is no time at all, while "later" with no time is an empty field. */
@@ -103,10 +103,10 @@ const fromForm = <Output>(schema: z.ZodType<Output>) =>
     scheduledAt: values.isForLater ? (values.scheduledAt ?? '') : null,
   })).pipe(schema);
 
-const PhonedIn = PhoneInJob.extend(asTyped);
+const PhonedIn = PhoneInJob.extend(typedFields);
 
 export const REQUEST_SCHEMAS = {
-  request: fromForm(NewRequest.extend(asTyped)),
+  request: fromForm(NewRequest.extend(typedFields)),
   phoneIn: fromForm(
     // Whoever phones for a taxi is usually its passenger too.
     z.preprocess(
@@ -117,7 +117,7 @@ export const REQUEST_SCHEMAS = {
       PhonedIn,
     ),
   ),
-  editRequest: fromForm(RequestDetails.extend(asTyped)),
+  editRequest: fromForm(RequestDetails.extend(typedFields)),
   editPhoneIn: fromForm(PhonedIn.omit({ customerName: true })),
 };
 
