@@ -21,15 +21,16 @@ export class Network {
 
   /** One attempt; undefined when no whole answer came. */
   async attempt(method: string, path: string, headers: Record<string, string>, body?: unknown) {
+    const signal = AbortSignal.timeout(ATTEMPT_TIMEOUT_MS);
     const answer = await fetch(this.nextUrl() + path, {
       method,
       headers: { ...headers, ...(body !== undefined && { 'content-type': 'application/json' }) },
       body: JSON.stringify(body),
-      signal: AbortSignal.timeout(ATTEMPT_TIMEOUT_MS),
+      signal,
     })
       .then(async (response) => ({ status: response.status, text: await response.text() }))
       .catch(() => undefined);
-    const outcome = answer?.status ?? 'none';
+    const outcome = answer?.status ?? (signal.aborted ? 'timed out' : 'connection lost');
     this.answers[outcome] = (this.answers[outcome] ?? 0) + 1;
     return answer && { status: answer.status, body: answer.text ? JSON.parse(answer.text) : undefined };
   }
