@@ -20,13 +20,12 @@ test('Check 1, New provider: the Inbox is empty and the vehicle is listed as act
   await expect(page.getByText('No jobs yet')).toBeVisible();
   await page.getByRole('button', { name: 'Add vehicle' }).click();
   await page.getByLabel('Plate').fill('1234-ABC');
-  await page.getByLabel('Model').fill('Toyota Corolla');
   await page.getByRole('radio', { name: '4' }).click();
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('img', { name: 'Done' })).toHaveCount(1);
 
   await page.getByRole('link', { name: 'Members and vehicles' }).click();
-  await expect(page.getByRole('button', { name: '1234-ABC' })).toHaveText(/Toyota Corolla.*4 seats.*Active/);
+  await expect(page.getByRole('button', { name: '1234-ABC' })).toHaveText(/4 seats.*Active/);
 });
 
 test('a bad address and a wrong code are explained beside their fields', async ({ open, mailbox }) => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from './Badge';
 import type { Tone } from './tokens';
 
-export const STATUS_TONES = {
+const STATUS_TONES = {
   received: 'accent',
   accepted: 'warning',
   assigned: 'info',

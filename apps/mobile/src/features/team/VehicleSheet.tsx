@@ -35,7 +35,7 @@ export function VehicleSheet({ vehicle, onClose }: { vehicle?: Vehicle; onClose:
       onClose={onClose}
     >
       <TextField {...field('plate')} kind="code" label={t('vehicles.plate')} autoFocus={!vehicle} />
-      <TextField {...field('model')} kind="name" label={t('vehicles.model')} />
+      <TextField {...field('model')} kind="name" label={t('vehicles.model')} optional />
       <ChoiceField
         control={control}
         name="seats"

@@ -12,6 +12,7 @@ export function VehiclesSection() {
   const { t } = useTranslation(['team', 'common']);
   const vehicles = useVehicles();
   const [editing, setEditing] = useState<{ vehicle?: Vehicle } | null>(null);
+  const seatsOf = ({ seats }: Vehicle) => t('common:seats', { count: seats });
   return (
     <Section
       title={t('vehicles.title')}
@@ -27,8 +28,8 @@ export function VehiclesSection() {
               <ListRow
                 key={vehicle.id}
                 leading={<Plate plate={vehicle.plate} />}
-                title={vehicle.model}
-                subtitle={t('common:seats', { count: vehicle.seats })}
+                title={vehicle.model || seatsOf(vehicle)}
+                subtitle={vehicle.model && seatsOf(vehicle)}
                 trailing={
                   vehicle.active ? (
                     <Badge tone="success" label={t('active')} />

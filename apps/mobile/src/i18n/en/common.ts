@@ -1,6 +1,5 @@
 export const common = {
   appName: 'Taxi Dispatch',
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   choose: 'Choose…',

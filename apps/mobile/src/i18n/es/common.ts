@@ -3,7 +3,6 @@ import type { Translation } from '../translation';
 
 export const common: Translation<typeof english> = {
   appName: 'Taxi Dispatch',
-  add: 'Añadir',
   back: 'Volver',
   cancel: 'Cancelar',
   choose: 'Elegir…',

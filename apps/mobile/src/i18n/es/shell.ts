@@ -26,7 +26,7 @@ export const shell: Translation<typeof english> = {
     here: 'En esta pantalla',
     goTo: 'Ir a',
     newRequest: 'Nueva solicitud',
-    newJob: 'Nuevo servicio telefónico',
+    newJob: 'Servicio por teléfono',
   },
   notFound: {
     title: 'Esta página no existe',

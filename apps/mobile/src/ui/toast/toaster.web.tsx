@@ -10,13 +10,13 @@ export { toast } from 'sonner';
 export function PageToasts() {
   const { t } = useTranslation();
   const { colors, radius, type } = useTheme();
-  const { isWide } = useLayout();
+  const { isDesk } = useLayout();
   const font = { fontFamily: type.bodyStrong.fontFamily, fontSize: type.body.fontSize };
   const square = { borderRadius: radius };
   return createPortal(
     <Toaster
       theme="dark"
-      position={isWide ? 'bottom-right' : 'top-center'}
+      position={isDesk ? 'bottom-right' : 'top-center'}
       containerAriaLabel={t('notices')}
       toastOptions={{
         style: { ...font, ...square, background: colors.frame, borderColor: palettes.dark.border },
