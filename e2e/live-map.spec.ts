@@ -37,6 +37,27 @@ test('the live map draws a driver where they are, follows their state, and lists
   await expect(row).toContainText('On site');
 });
 
+test('the map takes the style that the server names', async ({ team, open, server }) => {
+  const job = await team.job();
+  const mapStyleUrl = `${server.url}/style.json`;
+  const style = {
+    version: 8,
+    sources: {
+      spot: { type: 'geojson', data: { type: 'Point', coordinates: [-3.7, 40.4] }, attribution: 'Own style' },
+    },
+    layers: [{ id: 'spot', type: 'circle', source: 'spot' }],
+  };
+  const page = await open(team.operator, `/jobs/${job.id}`, {
+    ...PHONE,
+    async prepare(page) {
+      await page.route('**/config', (route) => route.fulfill({ json: { demo: false, mapStyleUrl } }));
+      await page.route(mapStyleUrl, (route) => route.fulfill({ json: style }));
+    },
+  });
+  await drawnMap(page);
+  await expect(page.getByTestId('map')).toContainText('Own style');
+});
+
 test('a style that cannot be fetched gives way to the outline map', async ({ team, open, server }) => {
   const job = await team.job();
   const page = await open(team.operator, `/jobs/${job.id}`, {
@@ -47,7 +68,7 @@ test('a style that cannot be fetched gives way to the outline map', async ({ tea
       ),
   });
   await drawnMap(page);
-  await expect(page.getByTestId('map')).toContainText('Instituto Geográfico Nacional');
+  await expect(page.getByTestId('map')).toContainText('© IGN · Natural Earth');
 });
 
 test('a map that cannot load gives way to the address list', async ({ team, open }) => {

@@ -11,7 +11,7 @@ import { addOverlay, isCrowd, lineFeatures, LINES, markerFeatures, MARKERS } fro
 // metro.config.js puts it there.
 setWorkerUrl(`${process.env.EXPO_BASE_URL}/maplibre-gl-worker.mjs`);
 
-const STYLE_TIMEOUT_MS = 4000;
+const STYLE_TIMEOUT_MS = 8000;
 const GLIDE_MS = 900;
 
 const TAP_RADIUS_PX = 14;
