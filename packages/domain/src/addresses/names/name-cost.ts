@@ -40,7 +40,7 @@ function costAs(term: Term, word: Word): number {
 }
 
 /** How far the typed terms are from a name: 0 when they are the name, Infinity when they are another. */
-export function nameCost(terms: readonly Term[], words: readonly Word[]): number {
+export function nameCost(terms: readonly Term[], words: readonly Word[], mayStray: boolean): number {
   let cost = 0;
   let usedWords = 0;
   let lastPosition = -1;
@@ -62,7 +62,7 @@ export function nameCost(terms: readonly Term[], words: readonly Word[]): number
         term.role === 'type' && term === terms[0] && words[0]?.role === 'type'
           ? OTHER_LEADING_TYPE_COST
           : EXTRA_COST[term.role];
-      if (term.role === 'plain' && ++extra > 1) return Infinity;
+      if (term.role === 'plain' && ++extra > (mayStray ? 1 : 0)) return Infinity;
       continue;
     }
     cost += best;

@@ -53,7 +53,7 @@ export class NameIndex<Value> {
       }
     }
     for (const { words, values } of candidates) {
-      const cost = nameCost(terms, words);
+      const cost = nameCost(terms, words, mayStray);
       if (cost < Infinity) matches.push({ words, values, cost });
     }
     return matches;
