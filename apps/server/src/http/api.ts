@@ -123,7 +123,9 @@ export function createApi({ http, db, clock, callers, idempotently, rateLimit }:
     const runOnce = (call: Call<E>) => {
       const { request } = call;
       const secret = request.headers.authorization ?? JSON.stringify(request.body);
-      return idempotently<string, ResponseOf<E>>(request, request.caller?.id ?? `${request.url} ${secret}`, {
+      // An organisation's answers belong to the membership, so they do not follow a person who leaves it.
+      const owner = endpoint.permission === 'person' ? request.caller : request.caller?.actor;
+      return idempotently<string, ResponseOf<E>>(request, owner?.id ?? `${request.url} ${secret}`, {
         async run(receipt) {
           await options.before?.(call);
           return db.transaction(async (tx) => {

@@ -1,6 +1,7 @@
 import { authApi } from '@taxi/domain/api/auth';
 import { jobsApi } from '@taxi/domain/api/jobs';
-import { invitesApi } from '@taxi/domain/api/orgs';
+import { invitesApi, membersApi, orgsApi } from '@taxi/domain/api/orgs';
+import { trackingApi } from '@taxi/domain/api/tracking';
 import { DAY } from '@taxi/domain/common/time';
 import { afterAll, expect, test } from 'vitest';
 import { addMember, advance, assign, buildWorld, jobIn, requestDetails, signIn } from '../../test/builders';
@@ -50,6 +51,17 @@ test('a replay checks access again', async () => {
   const moved = await world.driver.call(jobsApi.advance, setOff(job));
   await assign({ ...world, driver: await addMember(server, world.dispatcher, 'driver') }, moved);
   expect(await world.driver.refusal(jobsApi.advance, setOff(job))).toMatchObject({ status: 404 });
+});
+
+test("someone who has moved to another organisation cannot replay the first one's answers", async () => {
+  const world = await buildWorld(server);
+  const leaver = await addMember(server, world.operator, 'operator');
+  const request = { key: 'link', params: await jobIn(world, 'received') };
+  await leaver.call(trackingApi.createLink, request);
+
+  await world.operator.call(membersApi.update, { params: leaver, body: { active: false } });
+  await leaver.call(orgsApi.create, { body: { type: 'assistance', name: 'Rival', taxId: 'B1' } });
+  expect(await leaver.refusal(trackingApi.createLink, request)).toMatchObject({ status: 404 });
 });
 
 test('a refusal is repeated too, while a corrected request may use the key', async () => {

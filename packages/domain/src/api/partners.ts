@@ -34,6 +34,7 @@ export const apiKeysApi = {
     path: '/api-keys',
     summary: 'List the keys in force',
     permission: 'assistanceAdmin',
+    query: PageQuery,
     response: pageOf(ApiKey),
   }),
   revoke: endpoint({
@@ -103,6 +104,7 @@ export const webhooksApi = {
     path: '/webhooks',
     summary: 'List your webhooks',
     permission: 'admin',
+    query: PageQuery,
     response: pageOf(Webhook),
   }),
   update: endpoint({

@@ -10,6 +10,7 @@ export const SOCKET_CLOSE = {
   malformed: 4400,
   unauthenticated: 4401,
   forbidden: 4403,
+  awayTooLong: 4410,
   tooMany: 4429,
 } as const;
 
@@ -19,7 +20,7 @@ export const ClientMessage = z.discriminatedUnion('type', [
     /** `jobs` carries `job` and `job_removed` alone; `app` carries every message. */
     channel: z.enum(['jobs', 'app']),
     token: z.string().max(200),
-    /** Also send every job that has changed since, up to a day back. */
+    /** Also send every job that has changed since. Over a day back is refused as `awayTooLong`. */
     since: Timestamp.optional(),
   }),
   z.object({ type: z.literal('ping') }),

@@ -121,6 +121,11 @@ export const LateReport = z.object({
   noShow: z.boolean().optional(),
   ...tap,
   reason: optionalText(500).nullish(),
-  completion: CompletionData.partial().optional().describe('What was typed into the completion form.'),
+  completion: CompletionData.partial()
+    .optional()
+    .describe(
+      'What was typed into the completion form. Its fields may also stand at the top, as they were sent.',
+    ),
+  ...CompletionData.partial().shape,
 });
 export type LateReport = z.infer<typeof LateReport>;

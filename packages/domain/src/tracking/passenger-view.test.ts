@@ -22,7 +22,9 @@ test('the taxi is shown during the ride alone', () => {
 
 test.each([
   ['Lucía Ortega Gil', 'Lucía'],
-  ['lucia.ortega@taxis.example', null],
+  ['lucia.ortega84', 'lucia'],
+  ['lucia-ortega', 'lucia'],
+  ['600111222', null],
   [null, null],
 ])('the driver %s is shown as %s', (driverName, shown) => {
   expect(viewOf({ driverName }).driverFirstName).toBe(shown);

@@ -53,8 +53,8 @@ function phoneToCall({ status }: Job, phones: Phones): string | null {
   return offices || (isRide(status) && phones.driver) || null;
 }
 
-/** A member who gave no name goes by their e-mail address, which is not for strangers. */
-const firstNameOf = (name: string | null) => (name && !name.includes('@') ? name.replace(/\s.*/s, '') : null);
+/** A member who gave no name goes by the start of their e-mail address, such as `lucia.ortega84`. */
+const firstNameOf = (name: string | null) => (name && /^[\p{L}\p{M}'’]+/u.exec(name)?.[0]) ?? null;
 
 export function passengerView(
   job: Job,

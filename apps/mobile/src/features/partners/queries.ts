@@ -1,6 +1,12 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { escalationApi } from '@taxi/domain/api/escalation';
-import { apiKeysApi, type WebhookDelivery, webhooksApi } from '@taxi/domain/api/partners';
+import {
+  apiKeysApi,
+  MAX_API_KEYS,
+  MAX_WEBHOOKS,
+  type WebhookDelivery,
+  webhooksApi,
+} from '@taxi/domain/api/partners';
 import type { CompanyEscalation } from '@taxi/domain/escalation/settings';
 import { api } from '@/sync';
 import { toastError } from '@/ui';
@@ -13,10 +19,18 @@ const LOG_REFRESH_MS = 5000;
 const alwaysFresh = { staleTime: 0 };
 
 export const useApiKeys = () =>
-  useQuery({ ...alwaysFresh, queryKey: [...INTEGRATIONS, 'keys'], queryFn: () => api(apiKeysApi.list) });
+  useQuery({
+    ...alwaysFresh,
+    queryKey: [...INTEGRATIONS, 'keys'],
+    queryFn: () => api(apiKeysApi.list, { query: { limit: MAX_API_KEYS } }),
+  });
 
 export const useWebhooks = () =>
-  useQuery({ ...alwaysFresh, queryKey: [...INTEGRATIONS, 'webhooks'], queryFn: () => api(webhooksApi.list) });
+  useQuery({
+    ...alwaysFresh,
+    queryKey: [...INTEGRATIONS, 'webhooks'],
+    queryFn: () => api(webhooksApi.list, { query: { limit: MAX_WEBHOOKS } }),
+  });
 
 export const useDeliveries = (id: string, state?: WebhookDelivery['state']) =>
   useInfiniteQuery({

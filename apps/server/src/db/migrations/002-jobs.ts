@@ -143,7 +143,8 @@ create table location_pings (
   lat float8 not null,
   lng float8 not null,
   accuracy_m real,
-  primary key (member_id, at)
+  -- A driver with two rides sends each fix once for each.
+  constraint location_pings_once unique nulls not distinct (member_id, at, job_id)
 );
 create index on location_pings (at) where job_id is null;
 

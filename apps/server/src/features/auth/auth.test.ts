@@ -55,6 +55,15 @@ describe('a sign-in code', () => {
     expect(await tryCode(mine)).toBe('wrong_code');
   });
 
+  test('is still sent after a stranger has asked for codes all day', async () => {
+    const email = `${unique()}@example.com`;
+    for (let count = 1; count <= 100; count++) {
+      await stranger.call(authApi.requestCode, { body: { email } });
+      if (count % 5 === 0) clock.advance(10 * MINUTE);
+    }
+    expect(await stranger.refusal(authApi.requestCode, { body: { email } })).toBeNull();
+  });
+
   test('is sent five times in ten minutes at most', async () => {
     const body = { email: `${unique()}@example.com` };
     for (let count = 0; count < 5; count++) await askForCode(body.email);

@@ -1,6 +1,6 @@
 import { authApi } from '@taxi/domain/api/auth';
 import { Refusal } from '@taxi/domain/common/refusals';
-import { addMs, DAY, type Instant, MINUTE, SECOND } from '@taxi/domain/common/time';
+import { addMs, type Instant, MINUTE, SECOND } from '@taxi/domain/common/time';
 import type { Context } from '../../context';
 import type { Executor } from '../../db/database';
 import { type Limit, spend } from '../../runtime/limits';
@@ -11,10 +11,8 @@ import { openSession } from './sessions';
 const CODE_MINUTES = 10;
 const MAX_TRIES = 5;
 
-const CODES_PER_ADDRESS: Limit[] = [
-  { name: 'codes', max: 5, perMs: 10 * MINUTE },
-  { name: 'codes a day', max: 100, perMs: DAY },
-];
+// A longer window would let a stranger lock someone out of their account for that long.
+const CODES_PER_ADDRESS: Limit = { name: 'codes', max: 5, perMs: 10 * MINUTE };
 // A whole call centre can sit behind one network address.
 const CODES_PER_CALLER: Limit = { name: 'codes by caller', max: 500, perMs: 10 * MINUTE };
 const TRIES_PER_CALLER: Limit = { name: 'tries by caller', max: 1000, perMs: 10 * MINUTE };
@@ -27,7 +25,7 @@ export function registerSignIn({ api, db, clock, config, mailer, background }: C
   };
 
   api.write(authApi.requestCode, async ({ tx, body: { email, language }, request, now }) => {
-    for (const limit of CODES_PER_ADDRESS) await spend(tx, limit, email, now);
+    await spend(tx, CODES_PER_ADDRESS, email, now);
     await spendForCaller(tx, CODES_PER_CALLER, request.ip, now);
 
     const code = newCode();
@@ -38,8 +36,14 @@ export function registerSignIn({ api, db, clock, config, mailer, background }: C
       .onConflict((conflict) => conflict.column('email').doUpdateSet(fresh))
       .execute();
 
-    const user = await tx.sql.selectFrom('users').select('language').where('email', '=', email).executeTakeFirst();
-    tx.afterCommit(() => mailer.send({ to: email, ...signInMail(language ?? user?.language ?? 'en', code, CODE_MINUTES) }));
+    const user = await tx.sql
+      .selectFrom('users')
+      .select('language')
+      .where('email', '=', email)
+      .executeTakeFirst();
+    tx.afterCommit(() =>
+      mailer.send({ to: email, ...signInMail(language ?? user?.language ?? 'en', code, CODE_MINUTES) }),
+    );
     return { expiresInSeconds: (CODE_MINUTES * MINUTE) / SECOND };
   });
 

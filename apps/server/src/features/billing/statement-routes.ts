@@ -77,8 +77,8 @@ export function registerStatementRoutes({ api, db, bus, idempotently, organisati
     call: Call<typeof statementsApi.approveAll>,
     verdict: Pick<Verdict, 'state' | 'reason'>,
   ) {
-    const { request, caller, actor, body, now } = call;
-    return idempotently<number, { lines: number }>(request, caller.id, {
+    const { request, actor, body, now } = call;
+    return idempotently<number, { lines: number }>(request, actor.id, {
       async run(receipt) {
         const statement = await read(call, body);
         requireRevision(statement.revision, body.revision);

@@ -210,6 +210,23 @@ describe('steps', () => {
     ]);
   });
 
+  test('a refused completion keeps its figures when it is reported late just as it was sent', async () => {
+    const world = await buildWorld(server);
+    const job = await jobIn(world, 'passenger_on_board');
+    await advance(world.dispatcher, job, 'cancelled', { reason: 'Wrong job' });
+    const completion = completionData(job);
+    await world.driver.call(jobsApi.lateReport, {
+      params: job,
+      body: { ...completion, version: job.version },
+    });
+    const { events } = await world.dispatcher.call(jobsApi.get, { params: job });
+    expect(events.at(-1)).toMatchObject({
+      type: 'late_report',
+      toValue: 'completed',
+      details: { report: { completion } },
+    });
+  });
+
   test('a no-show is reported by the driver and charged by the dispatcher alone', async () => {
     const world = await buildWorld(server);
     const charge = { reason: 'Nobody came', outcome: 'no_show', chargeEur: 20 };

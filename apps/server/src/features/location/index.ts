@@ -15,9 +15,16 @@ function registerErasure({ db, clock, background }: Context): void {
   background.addChore('erase old positions', async () => {
     const cutoff = addMs(clock.now(), -RIDE_POSITIONS_KEPT_MS);
     const idleCutoff = addMs(clock.now(), -IDLE_POSITIONS_KEPT_MS);
-    await db.sql.deleteFrom('locationPings').where('jobId', 'is', null).where('at', '<', idleCutoff).execute();
-    // Member by member, so that the primary key finds the old rows without reading the rest.
-    await db.prepared(`delete from location_pings where member_id = any(array(select id from members)) and at < $1`, [cutoff]);
+    await db.sql
+      .deleteFrom('locationPings')
+      .where('jobId', 'is', null)
+      .where('at', '<', idleCutoff)
+      .execute();
+    // Member by member, so that the index finds the old rows without reading the rest.
+    await db.prepared(
+      `delete from location_pings where member_id = any(array(select id from members)) and at < $1`,
+      [cutoff],
+    );
     await db.sql
       .updateTable('jobEvents')
       .set({ lat: null, lng: null })
@@ -40,11 +47,19 @@ export function registerLocation(context: Context): void {
     const { items, nextCursor } = await pageById(onDuty, 'id', query);
     const ids = items.map(({ id }) => id);
     const [positions, held] = await Promise.all([latestPositions(db, ids), heldJobs(db, ids)]);
-    const furthestJobs = new Map(held.sort((a, b) => progressOf(a) - progressOf(b)).map((job) => [job.driverId, job]));
+    const furthestJobs = new Map(
+      held.sort((a, b) => progressOf(a) - progressOf(b)).map((job) => [job.driverId, job]),
+    );
 
     const drivers = items.map(({ id, ...driver }) => {
       const job = furthestJobs.get(id);
-      return { memberId: id, ...driver, jobId: job?.id ?? null, jobStatus: job?.status ?? null, position: positions.get(id) ?? null };
+      return {
+        memberId: id,
+        ...driver,
+        jobId: job?.id ?? null,
+        jobStatus: job?.status ?? null,
+        position: positions.get(id) ?? null,
+      };
     });
     return { items: drivers, nextCursor };
   });
@@ -56,7 +71,9 @@ export function registerLocation(context: Context): void {
     const trace = await rideTrace(db, job);
     // The provider may know where its driver is now, even before the ride or between two jobs.
     const showsLatest = actor.role !== 'operator' && job.closedAt === null;
-    const position = showsLatest ? (await latestPositions(db, [job.driverId])).get(job.driverId) : trace.at(-1);
+    const position = showsLatest
+      ? (await latestPositions(db, [job.driverId])).get(job.driverId)
+      : trace.at(-1);
     return { position: position ?? null, points: trace.map(({ lat, lng, at }) => ({ lat, lng, at })) };
   });
 }

@@ -48,6 +48,25 @@ test('the newest fix is the position: late batches, repeats and impossible dates
   expect((await world.dispatcher.call(jobsApi.get, { params: job })).version).toBe(job.version);
 });
 
+test('a driver with two rides is followed on both, though each fix has one time', async () => {
+  const world = await buildWorld(server);
+  const rides = [await jobIn(world, 'passenger_on_board'), await jobIn(world, 'en_route')];
+  const socket = await subscribe(world.operator);
+  const fixesAt = (lat, at = clock.now()) => rides.map(({ id }) => ({ jobId: id, lat, lng: -3.7, at }));
+
+  await world.driver.call(locationApi.ping, { body: { pings: fixesAt(1) } });
+  clock.advance(MINUTE);
+  for (const fix of fixesAt(2)) await world.driver.call(locationApi.ping, { body: { pings: [fix] } });
+
+  await socket.flush();
+  for (const job of rides) {
+    const { points } = await world.operator.call(locationApi.trace, { params: job });
+    const live = socket.all('position').filter(({ position }) => position.jobId === job.id);
+    expect(points.map(({ lat }) => lat)).toEqual([1, 2]);
+    expect(live.map(({ position }) => position.lat)).toEqual([1, 2]);
+  }
+});
+
 test("a ping for someone else's job is not stored, and one from a former driver stays theirs", async () => {
   const [world, strangers] = [await buildWorld(server), await buildWorld(server)];
   const relief = await addMember(server, world.dispatcher, 'driver');

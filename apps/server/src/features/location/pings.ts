@@ -26,6 +26,12 @@ function watchersOf(providerOrgId: string, position: Position, job: Ride | undef
   return isFollowed ? [providerOrgId, companyId] : [providerOrgId];
 }
 
+/** The newest fix, once for each ride that it was sent for. */
+function newestByJob(positions: Position[]): Map<string | null, Position> {
+  const { at } = positions.reduce(newerPosition);
+  return new Map(positions.filter((fix) => fix.at === at).map((fix) => [fix.jobId, fix]));
+}
+
 export function registerPings({ api, db, bus, jobs }: Context): void {
   const rides = createRides({ db, bus });
   const store = createBatcher((batches: Position[][]) =>
@@ -39,7 +45,7 @@ export function registerPings({ api, db, bus, jobs }: Context): void {
   bus.on('position', ({ position }) => newestSent.set(position.memberId, position.at));
 
   function share(providerOrgId: string, position: Position, job: Ride | undefined) {
-    if (position.at <= (newestSent.get(position.memberId) ?? '')) return;
+    if (position.at < (newestSent.get(position.memberId) ?? '')) return;
     bus.publish('position', { position, orgIds: watchersOf(providerOrgId, position, job) });
   }
 
@@ -57,13 +63,10 @@ export function registerPings({ api, db, bus, jobs }: Context): void {
       }));
     if (positions.length > 0) {
       await store(positions);
-      const newest = positions.reduce(newerPosition);
-      // The job may have ended while the pings were being stored.
-      share(
-        actor.orgId,
-        newest,
-        newest.jobId ? (rides.known(newest.jobId) ?? heldJobs.get(newest.jobId)) : undefined,
-      );
+      for (const [jobId, position] of newestByJob(positions)) {
+        // The job may have ended while the pings were being stored.
+        share(actor.orgId, position, jobId ? (rides.known(jobId) ?? heldJobs.get(jobId)) : undefined);
+      }
     }
     return { accepted: positions.length, ignored: pings.length - positions.length };
   });

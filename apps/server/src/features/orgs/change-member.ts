@@ -8,7 +8,7 @@ import { type Transaction, violatedUnique } from '../../db/database';
 import { newId } from '../../runtime/secrets';
 import { findVehicle } from '../fleet/queries';
 import { heldJobs } from '../jobs/queries';
-import { selectMembers } from './queries';
+import { lockOrganisation, selectMembers, withdrawInvites } from './queries';
 
 type Dependencies = Pick<Context, 'callers' | 'organisations'>;
 
@@ -16,15 +16,10 @@ function refuseSecondMembership(error: unknown): never {
   throw violatedUnique(error) === 'members_one_active' ? new Refusal('already_member') : error;
 }
 
-async function hasAnotherAdmin({ sql }: Transaction, member: Member): Promise<boolean> {
+async function hasAnotherAdmin(tx: Transaction, member: Member): Promise<boolean> {
   // Two admins who remove each other at once take turns here.
-  await sql
-    .selectFrom('organisations')
-    .select('id')
-    .where('id', '=', member.orgId)
-    .forNoKeyUpdate()
-    .execute();
-  const other = await sql
+  await lockOrganisation(tx, member.orgId);
+  const other = await tx.sql
     .selectFrom('members')
     .select('id')
     .where((row) => row.and({ orgId: member.orgId, isAdmin: true, active: true }))
@@ -59,7 +54,9 @@ export async function changeMember(
     enforce((await findVehicle(tx, orgId, patch.defaultVehicleId))?.active ? null : 'vehicle_unavailable');
   }
 
-  const { email: _email, id: _id, orgId: _orgId, userId: _userId, ...fields } = after;
+  const { email, id: _id, orgId: _orgId, userId: _userId, ...fields } = after;
+  // An invite that is still open would let them straight back in.
+  if (before.active && !after.active) await withdrawInvites(tx, orgId, email);
   await tx.sql
     .updateTable('members')
     .set(fields)

@@ -9,7 +9,7 @@ import { type Limit, spend } from '../../runtime/limits';
 import { hashSecret, newCode, newId } from '../../runtime/secrets';
 import { inviteMail } from '../mail/messages';
 import { addMember } from './change-member';
-import { ownedIn } from './queries';
+import { ownedIn, withdrawInvites } from './queries';
 
 const INVITE_DAYS = 7;
 const INVITES_PER_ORGANISATION: Limit = { name: 'invites', max: 200, perMs: HOUR };
@@ -32,29 +32,52 @@ export function registerInvites(context: Context): void {
     await spend(tx, INVITES_PER_ADDRESS, email, now);
 
     // A new invite replaces the old one, so that a corrected role is the only one on offer.
-    await tx.sql.deleteFrom('invites').where((row) => row.and({ orgId, email })).where('usedAt', 'is', null).execute();
+    await withdrawInvites(tx, orgId, email);
     const code = newCode();
     const invite = await tx.sql
       .insertInto('invites')
-      .values({ id: newId(), codeHash: hashInvite(email, code), orgId, role, email, expiresAt: addMs(now, INVITE_DAYS * DAY) })
+      .values({
+        id: newId(),
+        codeHash: hashInvite(email, code),
+        orgId,
+        role,
+        email,
+        expiresAt: addMs(now, INVITE_DAYS * DAY),
+      })
       .returning(FIELDS)
       .executeTakeFirstOrThrow();
 
     const { language } = await findUser(tx, userId);
-    const invitation = { code, role, organisation: organisation.name, days: INVITE_DAYS, url: `${config.publicUrl}/app/` };
+    const invitation = {
+      code,
+      role,
+      organisation: organisation.name,
+      days: INVITE_DAYS,
+      url: `${config.publicUrl}/app/`,
+    };
     tx.afterCommit(() => mailer.send({ to: email, ...inviteMail(language, invitation) }));
     return { ...invite, code };
   });
 
   api.handle(invitesApi.list, ({ actor, query, now }) => {
-    const open = db.sql.selectFrom('invites').select(FIELDS).where('usedAt', 'is', null).where('expiresAt', '>', now);
+    const open = db.sql
+      .selectFrom('invites')
+      .select(FIELDS)
+      .where('usedAt', 'is', null)
+      .where('expiresAt', '>', now);
     return pageById(open.where('orgId', '=', actor.orgId), 'id', query);
   });
 
   api.write(
     invitesApi.revoke,
     async ({ tx, actor: { orgId }, params: { id } }) => {
-      found(await tx.sql.deleteFrom('invites').where((row) => row.and({ id, orgId })).returning('id').executeTakeFirst());
+      found(
+        await tx.sql
+          .deleteFrom('invites')
+          .where((row) => row.and({ id, orgId }))
+          .returning('id')
+          .executeTakeFirst(),
+      );
     },
     ownedIn(db, 'invites'),
   );
@@ -74,5 +97,7 @@ export function registerInvites(context: Context): void {
     return addMember(context, tx, { ...details, ...invite, userId });
   });
 
-  background.addChore('expire invites', () => db.sql.deleteFrom('invites').where('expiresAt', '<', clock.now()).execute());
+  background.addChore('expire invites', () =>
+    db.sql.deleteFrom('invites').where('expiresAt', '<', clock.now()).execute(),
+  );
 }

@@ -72,6 +72,18 @@ describe('invites', () => {
     expect(await accept()).toMatchObject({ code: 'invalid_invite' });
   });
 
+  test('do not let a deactivated member back in', async () => {
+    const { admin, guest, accept } = await invited();
+    await accept();
+    const { code } = await admin.call(invitesApi.create, {
+      body: { email: guest.email, role: 'dispatcher' },
+    });
+    await patchMember(admin, (await guest.call(authApi.me)).member, { active: false });
+    expect(await guest.refusal(invitesApi.accept, { body: { code } })).toMatchObject({
+      code: 'invalid_invite',
+    });
+  });
+
   test('can be revoked', async () => {
     const { admin, invite, accept } = await invited();
     await admin.call(invitesApi.revoke, { params: invite });

@@ -1,7 +1,7 @@
 import { Id } from '@taxi/domain/common/fields';
 import type { Actor } from '@taxi/domain/orgs/access';
 import { Organisation } from '@taxi/domain/orgs/model';
-import type { Database, Executor } from '../../db/database';
+import type { Database, Executor, Transaction } from '../../db/database';
 import type { Bus } from '../../runtime/bus';
 import { createSharedCache, type SharedCache } from '../../runtime/shared-cache';
 
@@ -13,6 +13,17 @@ export const createOrganisations = (dependencies: { db: Database; bus: Bus }): O
   createSharedCache(dependencies, 'organisations', ({ sql }, id) =>
     sql.selectFrom('organisations').select(ORGANISATION_FIELDS).where('id', '=', id).executeTakeFirst(),
   );
+
+/** Makes the transactions that check one of an organisation's rules take turns. */
+export const lockOrganisation = ({ sql }: Transaction, id: string) =>
+  sql.selectFrom('organisations').select('id').where('id', '=', id).forNoKeyUpdate().execute();
+
+export const withdrawInvites = ({ sql }: Transaction, orgId: string, email: string) =>
+  sql
+    .deleteFrom('invites')
+    .where((row) => row.and({ orgId, email }))
+    .where('usedAt', 'is', null)
+    .execute();
 
 export const selectMembers = ({ sql }: Executor) =>
   sql

@@ -62,6 +62,14 @@ test("revoking a key cuts its calls and its socket at once, and only its company
   expect((await world.operator.call(apiKeysApi.list)).items).toEqual([]);
 });
 
+test('keys are listed page by page', async () => {
+  const { operator } = await buildWorld(server);
+  for (const name of ['First', 'Second']) await operator.call(apiKeysApi.create, { body: { name } });
+  const first = await operator.call(apiKeysApi.list, { query: { limit: 1 } });
+  const rest = await operator.call(apiKeysApi.list, { query: { cursor: first.nextCursor } });
+  expect([first.items, rest.items]).toMatchObject([[{ name: 'First' }], [{ name: 'Second' }]]);
+});
+
 test('the limit on keys holds under a race', async () => {
   const { operator } = await buildWorld(server);
   const tries = Array.from({ length: MAX_API_KEYS + 5 }, () => operator.refusal(apiKeysApi.create, { body }));

@@ -2,6 +2,7 @@ import { ApiKey, apiKeysApi, MAX_API_KEYS } from '@taxi/domain/api/partners';
 import { found } from '@taxi/domain/common/refusals';
 import type { Context } from '../../context';
 import type { Executor } from '../../db/database';
+import { pageById } from '../../db/paging';
 import { hashSecret, newId, newToken } from '../../runtime/secrets';
 import { API_KEY_PREFIX } from '../auth/callers';
 import { ownedIn } from '../orgs/queries';
@@ -26,10 +27,7 @@ export function registerApiKeys({ api, db, callers }: Context): void {
     return { ...apiKey, key };
   });
 
-  api.handle(apiKeysApi.list, async ({ actor }) => ({
-    items: await keysInForce(db, actor.orgId).orderBy('id').execute(),
-    nextCursor: null,
-  }));
+  api.handle(apiKeysApi.list, ({ actor, query }) => pageById(keysInForce(db, actor.orgId), 'id', query));
 
   api.write(
     apiKeysApi.revoke,

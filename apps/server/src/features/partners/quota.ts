@@ -1,14 +1,15 @@
 import { enforce } from '@taxi/domain/common/refusals';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Transaction } from '../../db/database';
+import { lockOrganisation } from '../orgs/queries';
 
 /** Refuses one more of something that an organisation has `max` of. The lock makes the limit hold under races. */
 export async function enforceQuota<DB, Table extends keyof DB>(
-  { sql }: Transaction,
+  tx: Transaction,
   orgId: string,
   existing: SelectQueryBuilder<DB, Table, unknown>,
   max: number,
 ): Promise<void> {
-  await sql.selectFrom('organisations').select('id').where('id', '=', orgId).forNoKeyUpdate().execute();
+  await lockOrganisation(tx, orgId);
   enforce((await existing.execute()).length < max ? null : 'limit_reached');
 }

@@ -1,6 +1,6 @@
 import type { WebSocket } from '@fastify/websocket';
 import { ClientMessage, SOCKET_CLOSE } from '@taxi/domain/api/socket';
-import { addMs, DAY, later, MINUTE, SECOND } from '@taxi/domain/common/time';
+import { DAY, MINUTE, msBetween, SECOND } from '@taxi/domain/common/time';
 import type { Context } from '../../context';
 import type { createJobFeed } from './job-feed';
 import { frameOf, send, type Subscriber, type Subscribers } from './subscribers';
@@ -48,12 +48,14 @@ export function serveSocket(
       return;
     }
 
+    if (since && msBetween(since, clock.now()) > MAX_REPLAY_MS) return socket.close(SOCKET_CLOSE.awayTooLong);
+
     clearTimeout(deadline);
     if (subscriber) subscribers.remove(subscriber);
     subscriber = { socket, actor: { ...actor, id: actor.id }, tokenHash, channel };
     subscribers.add(subscriber);
     send(socket, SUBSCRIBED);
-    if (since) await feed.replay(subscriber, later(since, addMs(clock.now(), -MAX_REPLAY_MS)));
+    if (since) await feed.replay(subscriber, since);
   }
 
   socket.on('message', (data) => {

@@ -4,7 +4,7 @@ import { canSeeJob, type Side, sideOf } from '@taxi/domain/jobs/visibility';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import { jobJson } from '../jobs/json';
-import { frameOf, send, type Subscriber, type Subscribers } from './subscribers';
+import { frameOf, roomToSend, send, type Subscriber, type Subscribers } from './subscribers';
 
 const SWEEP_INTERVAL_MS = 5 * SECOND;
 /** A change can commit this long after the time that it carries, or on an instance whose clock lags. */
@@ -20,15 +20,23 @@ const FRAME_END = Buffer.from('}');
 const jobFrame = (side: Side, job: JobRecord) => Buffer.concat([FRAME_START, jobJson(side, job), FRAME_END]);
 
 export const watchersOf = (subscribers: Subscribers, job: JobRecord): Subscriber[] =>
-  [...new Set([...subscribers.officeOf(job.providerOrgId), ...subscribers.officeOf(job.assistanceOrgId), ...subscribers.of(job.driverId)])].filter(
-    ({ actor }) => canSeeJob(actor, job),
-  );
+  [
+    ...new Set([
+      ...subscribers.officeOf(job.providerOrgId),
+      ...subscribers.officeOf(job.assistanceOrgId),
+      ...subscribers.of(job.driverId),
+    ]),
+  ].filter(({ actor }) => canSeeJob(actor, job));
 
 /**
  * Sends each change of a job to whoever may see it. The bus brings nearly all of them; a sweep of recent
  * events finds those whose instance died before it could tell, or that came while this one was not listening.
  */
-export function createJobFeed({ db, bus, clock, jobs, background }: Context, subscribers: Subscribers, canSend: () => boolean) {
+export function createJobFeed(
+  { db, bus, clock, jobs, background }: Context,
+  subscribers: Subscribers,
+  canSend: () => boolean,
+) {
   const sentVersions = new LRUCache<string, number>({ max: 200_000 });
   let sweptUntil = clock.now();
 
@@ -46,15 +54,16 @@ export function createJobFeed({ db, bus, clock, jobs, background }: Context, sub
     for (const { socket, actor } of watchersOf(subscribers, job)) {
       send(socket, (frames[sideOf(actor)] ??= jobFrame(sideOf(actor), job)));
     }
-    const mayHaveChangedDriver = job.status === 'assigned' || sentVersion < job.version - 1;
+    const isAssignment = job.status === 'assigned' && job.statusAt >= job.updatedAt;
+    const mayHaveChangedDriver = isAssignment || sentVersion < job.version - 1;
     for (const memberId of mayHaveChangedDriver ? job.formerDriverIds : []) {
       for (const subscriber of subscribers.of(memberId)) sendRemoval(subscriber, job);
     }
   }
 
-  async function forEachJob(wanted: { id: string; version: number }[], visit: (job: JobRecord) => void) {
+  async function* loadInBatches(wanted: { id: string; version: number }[]) {
     for (let start = 0; start < wanted.length; start += LOAD_SIZE) {
-      (await jobs.atLeast(wanted.slice(start, start + LOAD_SIZE))).forEach(visit);
+      yield* await jobs.atLeast(wanted.slice(start, start + LOAD_SIZE));
     }
   }
 
@@ -62,8 +71,11 @@ export function createJobFeed({ db, bus, clock, jobs, background }: Context, sub
     if (!canSend()) return;
     const startedAt = clock.now();
     if (subscribers.all.size > 0) {
-      const changed = await db.prepared<{ id: string; version: number }>(CHANGED_SINCE, [addMs(sweptUntil, -OVERLAP_MS)]);
-      await forEachJob(changed.filter(({ id, version }) => (sentVersions.get(id) ?? 0) < version), broadcast);
+      const changed = await db.prepared<{ id: string; version: number }>(CHANGED_SINCE, [
+        addMs(sweptUntil, -OVERLAP_MS),
+      ]);
+      const unsent = changed.filter(({ id, version }) => (sentVersions.get(id) ?? 0) < version);
+      for await (const job of loadInBatches(unsent)) broadcast(job);
     }
     if (canSend()) sweptUntil = startedAt;
   }
@@ -76,12 +88,16 @@ export function createJobFeed({ db, bus, clock, jobs, background }: Context, sub
     /** Sends one subscriber what changed while it was away. */
     async replay(subscriber: Subscriber, since: Instant): Promise<void> {
       const { socket, actor } = subscriber;
-      const changed = await db.prepared<{ id: string; version: number }>(CHANGED_SINCE_FOR, [addMs(since, -OVERLAP_MS), actor.orgId]);
-      await forEachJob(changed, (job) => {
+      const changed = await db.prepared<{ id: string; version: number }>(CHANGED_SINCE_FOR, [
+        addMs(since, -OVERLAP_MS),
+        actor.orgId,
+      ]);
+      for await (const job of loadInBatches(changed)) {
+        await roomToSend(socket);
         if (!subscribers.all.has(subscriber)) return;
         if (canSeeJob(actor, job)) send(socket, jobFrame(sideOf(actor), job));
         else if (job.formerDriverIds.includes(actor.id)) sendRemoval(subscriber, job);
-      });
+      }
     },
   };
 }

@@ -19,13 +19,21 @@ export function send(socket: WebSocket, frame: Buffer): void {
   else socket.send(frame, { binary: false });
 }
 
+/** Lets a long run of messages go at the client's pace, so that it is not dropped for being behind. */
+export async function roomToSend(socket: WebSocket): Promise<void> {
+  // A ping is called back once all that was queued before it has left, or the socket has closed.
+  if (socket.bufferedAmount > MAX_BUFFERED_BYTES / 4)
+    await new Promise((resolve) => socket.ping('', false, resolve));
+}
+
 const NOBODY: ReadonlySet<Subscriber> = new Set();
 
 function createIndex() {
   const groups = new Map<string, Set<Subscriber>>();
   return {
     get: (key: string | null): ReadonlySet<Subscriber> => groups.get(key ?? '') ?? NOBODY,
-    add: (key: string, subscriber: Subscriber) => groups.set(key, (groups.get(key) ?? new Set()).add(subscriber)),
+    add: (key: string, subscriber: Subscriber) =>
+      groups.set(key, (groups.get(key) ?? new Set()).add(subscriber)),
     delete(key: string, subscriber: Subscriber) {
       const group = groups.get(key);
       if (group?.delete(subscriber) && group.size === 0) groups.delete(key);

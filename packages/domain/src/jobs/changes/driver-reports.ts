@@ -71,12 +71,13 @@ export function reportLate(act: Act, job: JobRecord, report: LateReport): JobCha
   if (actor.id === null || !onceHeld(actor.id, job))
     enforce(canSeeJob(actor, job) ? 'forbidden' : 'not_found');
 
-  const { noShow, completion } = report;
+  const { toStatus, noShow, at, lat, lng, reason, completion: nested, ...typed } = report;
+  const completion = nested ?? (Object.keys(typed).length > 0 ? typed : undefined);
   const event = eventOf(act, 'late_report', {
-    ...stepTime(report.at, job.createdAt, now),
-    ...placeOf(report),
-    toValue: report.toStatus ?? (completion ? 'completed' : null),
-    reason: report.reason || null,
+    ...stepTime(at, job.createdAt, now),
+    ...placeOf({ lat, lng }),
+    toValue: toStatus ?? (completion ? 'completed' : null),
+    reason: reason || null,
     details: { report: { noShow, completion } },
   });
   return noted(job, event);

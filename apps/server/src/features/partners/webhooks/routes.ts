@@ -47,10 +47,7 @@ export function registerWebhookRoutes(
     { before: ({ body }) => guard.enforce('url', body.url) },
   );
 
-  api.handle(webhooksApi.list, async ({ actor }) => ({
-    items: await webhooksOf(db, actor.orgId).orderBy('id').execute(),
-    nextCursor: null,
-  }));
+  api.handle(webhooksApi.list, ({ actor, query }) => pageById(webhooksOf(db, actor.orgId), 'id', query));
 
   api.write(
     webhooksApi.update,
