@@ -75,10 +75,6 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-notifications', { defaultChannel: 'jobs', icon: NOTIFICATION_ICON, color: YELLOW }],
-    [
-      'expo-audio',
-      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
-    ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/icons/splash.png', imageWidth: 160, backgroundColor: BLACK }],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],

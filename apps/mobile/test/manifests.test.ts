@@ -80,7 +80,6 @@ describe('the Android project', () => {
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_LOCATION',
       'INTERNET',
-      'MODIFY_AUDIO_SETTINGS',
       'POST_NOTIFICATIONS',
       'VIBRATE',
     ]);

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useTapGuard } from '@/features/driver/tap-guard';
 import { recorder } from '@/features/driver/tracking/device';
 import { haptics } from '@/platform/haptics';
-import { now, queueCompletion, useRefusedCompletion } from '@/sync';
+import { now, queueCompletion, useMember, useRefusedCompletion } from '@/sync';
 import { Banner, Button, QueryView, showSaveError, TextField, toast } from '@/ui';
 import { CompletionFields } from './CompletionFields';
 import { CompletionFrame, leaveCompletion } from './CompletionFrame';
@@ -35,13 +35,14 @@ interface Start {
 /** The form, filled in from a refused attempt, or else from the ride and whatever was typed before. */
 export function NewCompletion({ job, stillApplies }: Props) {
   const { language } = useTranslation().i18n;
+  const memberId = useMember().id;
   const refused = useRefusedCompletion(job.id);
   const start = useQuery({
     queryKey: ['completion-start', job.id],
     gcTime: 0,
     staleTime: 'static',
     async queryFn(): Promise<Start> {
-      const typed = await unsentDraft.read(job.id);
+      const typed = await unsentDraft(memberId, job.id).read();
       if (refused) {
         const { completion, errors } = refused;
         return {
@@ -61,6 +62,7 @@ export function NewCompletion({ job, stillApplies }: Props) {
 
 function Form({ job, stillApplies, start }: Props & { start: Start }) {
   const { t } = useTranslation('completion');
+  const memberId = useMember().id;
   const { filledIn, typed, gpsKm, errors } = start;
   const form = useCompletionForm(job, { ...filledIn, ...typed });
   const { isSubmitting } = useFormState({ control: form.control });
@@ -71,9 +73,12 @@ function Form({ job, stillApplies, start }: Props & { start: Start }) {
     () =>
       form.subscribe({
         formState: { values: true },
-        callback: ({ values }) => void unsentDraft.write(job.id, values, filledIn),
+        callback({ name, values }) {
+          // Only an edit names a field. A submit must not bring the draft back.
+          if (name) void unsentDraft(memberId, job.id).write(values, filledIn);
+        },
       }),
-    [form, job.id, filledIn],
+    [form, memberId, job.id, filledIn],
   );
 
   async function complete({ reason: _reason, signature, ...completion }: FormResult) {
@@ -90,7 +95,7 @@ function Form({ job, stillApplies, start }: Props & { start: Start }) {
     haptics.success();
     if (stillApplies) toast.success(t('completed'));
     leaveCompletion(job.id);
-    await unsentDraft.erase();
+    await unsentDraft(memberId, job.id).erase();
   }
 
   return (

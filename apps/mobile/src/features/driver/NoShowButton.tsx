@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { haptics } from '@/platform/haptics';
 import { now, queueNoShow, useMember } from '@/sync';
-import { Button, Chip, Row, Sheet, showSaveError, Text, TextField, useZodForm } from '@/ui';
+import { Button, Chip, FormSheet, Row, Text, TextField, useSubmit, useZodForm } from '@/ui';
 import { recorder } from './tracking/device';
 
 const USUAL_REASONS = ['noAnswer', 'wrongPlace', 'left'] as const;
@@ -28,29 +28,19 @@ export function NoShowButton({ job }: { job: Job }) {
 function NoShowSheet({ job, onClose }: { job: Job; onClose: () => void }) {
   const { t } = useTranslation('driver');
   const form = useZodForm(NoShowReport.pick({ reason: true }), { reason: '' });
-  const send = form.handleSubmit(({ reason }) =>
-    queueNoShow(job, reason || undefined, recorder.tapPosition()).then(
-      () => {
-        haptics.step();
-        onClose();
-      },
-      (error: unknown) => showSaveError(form, error),
-    ),
-  );
+  const { submit } = useSubmit(form, async ({ reason }) => {
+    await queueNoShow(job, reason || undefined, recorder.tapPosition());
+    haptics.step();
+    onClose();
+  });
 
   return (
-    <Sheet
+    <FormSheet
+      control={form.control}
       title={t('noShow.title')}
+      submitLabel={t('noShow.send')}
+      onSubmit={submit}
       onClose={onClose}
-      footer={
-        <Button
-          variant="primary"
-          size="large"
-          label={t('noShow.send')}
-          loading={form.formState.isSubmitting}
-          onPress={send}
-        />
-      }
     >
       <Text>{t('noShow.explanation')}</Text>
       <Row wrap>
@@ -63,6 +53,6 @@ function NoShowSheet({ job, onClose }: { job: Job; onClose: () => void }) {
         ))}
       </Row>
       <TextField control={form.control} name="reason" label={t('noShow.reason')} optional />
-    </Sheet>
+    </FormSheet>
   );
 }
