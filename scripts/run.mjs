@@ -9,6 +9,8 @@ export function progress(/** @type {string} */ message) {
   console.error(message);
 }
 
+export const QUIET_EXPO = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
 // An outer npm passes its options on, and `--global` or `--prefix` would send our own install elsewhere.
 const OUTER_NPM_OPTION = /^npm_config_(global|location|prefix|local_prefix|omit|dry_run|json|workspaces?)$/i;
 
@@ -23,7 +25,7 @@ export function startNpm(args, options = {}) {
     stdio: 'inherit',
     shell: process.platform === 'win32',
     ...options,
-    env: { ...Object.fromEntries(inherited), EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...options.env },
+    env: { ...Object.fromEntries(inherited), ...QUIET_EXPO, ...options.env },
   });
 }
 
