@@ -66,7 +66,11 @@ export function createApi({ http, db, clock, callers, idempotently, rateLimit }:
   const limitAddress = perMinuteLimiter(rateLimit && Math.max(rateLimit, MIN_REQUESTS_PER_ADDRESS));
   http.decorateRequest('caller', null);
 
-  async function admit(request: FastifyRequest, permission: Permission, { isVisible }: RouteOptions) {
+  async function admit(
+    request: FastifyRequest,
+    { permission, params }: Endpoint,
+    { isVisible }: RouteOptions,
+  ) {
     if (permission === 'public') {
       limitAddress(request.ip);
       return;
@@ -83,9 +87,12 @@ export function createApi({ http, db, clock, callers, idempotently, rateLimit }:
     if (isPermitted(caller, permission)) return;
 
     const { id } = request.params as { id?: string };
-    const isHidden =
-      id !== undefined && (!caller.actor || (isVisible && !(await isVisible(caller.actor, id))));
-    throw new Refusal(isHidden ? 'not_found' : 'forbidden');
+    if (id === undefined) throw new Refusal('forbidden');
+    const maySee =
+      caller.actor &&
+      params?.safeParse(request.params).success &&
+      (await isVisible?.(caller.actor, id)) !== false;
+    throw new Refusal(maySee ? 'forbidden' : 'not_found');
   }
 
   /** A read, or a write that looks after its own atomicity and repeats. */
@@ -101,7 +108,7 @@ export function createApi({ http, db, clock, callers, idempotently, rateLimit }:
       url: endpoint.path,
       schema: routeSchema(endpoint),
       // Before the body is read, so that strangers cannot make the server parse anything.
-      onRequest: (request) => admit(request, endpoint.permission, options),
+      onRequest: (request) => admit(request, endpoint, options),
       async handler(request, reply) {
         const { params, query, body, caller } = request;
         reply.code(status).type('application/json; charset=utf-8');

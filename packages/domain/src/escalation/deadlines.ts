@@ -1,11 +1,10 @@
-import { addMs, type Instant, later, MINUTE, toInstant } from '../common/time';
+import { addMs, type Instant, later, MINUTE } from '../common/time';
 import type { AlertKind } from '../jobs/alerts';
-import { DUE_SOON_MS, isBooking } from '../jobs/attention';
+import { dueSoonAt, unansweredAt } from '../jobs/attention';
 import type { Job } from '../jobs/model';
+import { isBeforeArrival } from '../jobs/status';
 import type { Waits } from './settings';
 
-/** How many times longer a booking may go unanswered than a call for now. */
-const BOOKING_PATIENCE = 10;
 /** A dispatcher who has only just accepted a job needs no reminder to assign it. */
 const TIME_TO_ASSIGN_MS = 5 * MINUTE;
 const TIME_TO_SEE_MS = 2 * MINUTE;
@@ -16,17 +15,6 @@ export interface Deadline {
   at: Instant;
   /** What set it. Each occasion alerts once; a new promise or assignment is a new occasion. */
   occasion: Instant;
-}
-
-const dueSoonAt = (job: Job) => addMs(job.scheduledAt, -DUE_SOON_MS);
-
-function unansweredAt(job: Job, minutes: number): Instant {
-  const wait = minutes * MINUTE;
-  if (!isBooking(job)) return addMs(job.createdAt, wait);
-  // A booking that has come close is as urgent as a call for now.
-  return toInstant(
-    Math.min(Date.parse(job.createdAt) + wait * BOOKING_PATIENCE, Date.parse(dueSoonAt(job)) + wait),
-  );
 }
 
 /** The deadlines that stand for a job as it is now. */
@@ -47,7 +35,7 @@ export function deadlinesOf(job: Job, waits: Waits): Deadline[] {
   if (status === 'assigned' && assignedAt) {
     deadlines.push({ kind: 'unseen', at: addMs(assignedAt, TIME_TO_SEE_MS), occasion: assignedAt });
   }
-  if (promisedAt && (status === 'accepted' || status === 'assigned' || status === 'en_route')) {
+  if (promisedAt && isBeforeArrival(status)) {
     deadlines.push({ kind: 'promise_passed', at: promisedAt, occasion: promisedAt });
   }
   return deadlines;

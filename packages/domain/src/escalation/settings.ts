@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { because, Id } from '../common/fields';
-import { MINUTE } from '../common/time';
-import { UNANSWERED_AFTER_MS } from '../jobs/attention';
+import { UNANSWERED_AFTER_MIN } from '../jobs/attention';
 import type { Job } from '../jobs/model';
 
 export const MIN_WAIT_MIN = 1;
@@ -19,7 +18,7 @@ export const Waits = z.object({
 });
 export type Waits = z.infer<typeof Waits>;
 
-export const DEFAULT_WAITS: Waits = { remindAfterMin: UNANSWERED_AFTER_MS / MINUTE, escalateAfterMin: 5 };
+export const DEFAULT_WAITS: Waits = { remindAfterMin: UNANSWERED_AFTER_MIN, escalateAfterMin: 5 };
 
 export const ProviderEscalation = Waits.extend({
   providerOrgId: Id,

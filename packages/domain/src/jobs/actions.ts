@@ -2,7 +2,7 @@ import type { RefusalCode } from '../common/refusals';
 import { HOUR, type Instant, msBetween } from '../common/time';
 import type { Actor } from '../orgs/access';
 import type { Job } from './model';
-import { isFinal, isHeld, isRide, type JobStatus } from './status';
+import { isBeforeArrival, isFinal, isHeld, isRide, type JobStatus } from './status';
 import { canSeeJob } from './visibility';
 
 export const COMPLETION_EDIT_WINDOW_MS = 72 * HOUR;
@@ -17,7 +17,8 @@ const whenIn =
     statuses.includes(job.status);
 const whileOpen: Condition = (job) => !isFinal(job.status);
 const whileHeld: Condition = (job) => isHeld(job.status);
-const untilArrival = whenIn('accepted', 'assigned', 'en_route');
+const untilArrival: Condition = (job) => isBeforeArrival(job.status);
+const acceptedUntilArrival: Condition = (job) => job.status !== 'received' && untilArrival(job);
 const driverOrOnBehalf = (when: Condition) => ({ driver: when, dispatcher: when });
 
 /** Who may do what to a job, and when. Whatever is not listed is forbidden. */
@@ -27,7 +28,7 @@ const RULES = {
   assign: { dispatcher: whenIn('accepted', 'assigned', 'en_route', 'on_site') },
   take: { dispatcher: whenIn('received', 'accepted') },
   pencil: { dispatcher: whenIn('accepted') },
-  promise: { dispatcher: untilArrival },
+  promise: { dispatcher: acceptedUntilArrival },
   en_route: driverOrOnBehalf(whenIn('assigned')),
   on_site: driverOrOnBehalf(whenIn('en_route')),
   passenger_on_board: driverOrOnBehalf(whenIn('on_site')),
@@ -41,7 +42,7 @@ const RULES = {
   requestCancel: { operator: (job) => isRide(job.status) },
   declineCancel: { dispatcher: (job) => whileOpen(job) && job.cancelRequestReason !== null },
   edit: { operator: whileOpen, dispatcher: whileOpen },
-  movePickup: { operator: (job) => job.status === 'received' || untilArrival(job), dispatcher: untilArrival },
+  movePickup: { operator: untilArrival, dispatcher: acceptedUntilArrival },
   forward: { operator: whenIn('received', 'rejected') },
   shareTracking: { operator: whileOpen, dispatcher: whileOpen },
 } as const satisfies Record<string, Partial<Record<Part, Condition>>>;

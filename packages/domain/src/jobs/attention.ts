@@ -1,18 +1,31 @@
-import { type Instant, MINUTE, msBetween } from '../common/time';
+import { addMs, type Instant, MINUTE, msBetween, toInstant } from '../common/time';
 import type { Member, Vehicle } from '../orgs/model';
 import type { Job } from './model';
 import { isFinal, isHeld } from './status';
 
-export const UNANSWERED_AFTER_MS = 2 * MINUTE;
+export const UNANSWERED_AFTER_MIN = 2;
 /** A job wanted further ahead than this when it is ordered is a booking, not a call for now. */
 export const BOOKING_NOTICE_MS = 60 * MINUTE;
 export const DUE_SOON_MS = 30 * MINUTE;
-const BOOKING_UNANSWERED_AFTER_MS = 15 * MINUTE;
+/** How many times longer a booking may go unanswered than a call for now. */
+const BOOKING_PATIENCE = 10;
 /** How long a pickup "now" may take before it is late, when no time was promised. */
 const UNPROMISED_ARRIVAL_MS = 30 * MINUTE;
 
 export const isBooking = (job: Pick<Job, 'createdAt' | 'scheduledAt'>): boolean =>
   msBetween(job.createdAt, job.scheduledAt) > BOOKING_NOTICE_MS;
+
+export const dueSoonAt = (job: Job): Instant => addMs(job.scheduledAt, -DUE_SOON_MS);
+
+/** When a request has waited too long, given the minutes that a call for now may wait. */
+export function unansweredAt(job: Job, minutes: number): Instant {
+  const wait = minutes * MINUTE;
+  if (!isBooking(job)) return addMs(job.createdAt, wait);
+  // A booking that has come close is as urgent as a call for now.
+  return toInstant(
+    Math.min(Date.parse(job.createdAt) + wait * BOOKING_PATIENCE, Date.parse(dueSoonAt(job)) + wait),
+  );
+}
 
 export type Urgency = 'cancel_requested' | 'no_show' | 'unanswered' | 'late' | 'due_without_driver';
 
@@ -22,14 +35,10 @@ export function urgencyOf(job: Job, now: Instant): Urgency | null {
   if (job.cancelRequestReason !== null) return 'cancel_requested';
   if (job.noShowAt !== null && job.status === 'on_site') return 'no_show';
 
-  const dueIn = msBetween(now, job.scheduledAt);
-  if (job.status === 'received') {
-    const patience =
-      isBooking(job) && dueIn > DUE_SOON_MS ? BOOKING_UNANSWERED_AFTER_MS : UNANSWERED_AFTER_MS;
-    return msBetween(job.createdAt, now) >= patience ? 'unanswered' : null;
-  }
+  if (job.status === 'received') return now >= unansweredAt(job, UNANSWERED_AFTER_MIN) ? 'unanswered' : null;
   if (job.onSiteAt !== null) return null;
 
+  const dueIn = msBetween(now, job.scheduledAt);
   const isLate = job.promisedAt
     ? now > job.promisedAt
     : -dueIn > (isBooking(job) ? 0 : UNPROMISED_ARRIVAL_MS);

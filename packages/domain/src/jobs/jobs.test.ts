@@ -165,8 +165,8 @@ describe('what needs attention', () => {
   test.each([
     [{}, 1, null],
     [{}, 2, 'unanswered'],
-    [{ scheduledAt: tomorrow }, 5, null],
-    [{ scheduledAt: tomorrow }, 15, 'unanswered'],
+    [{ scheduledAt: tomorrow }, 19, null],
+    [{ scheduledAt: tomorrow }, 20, 'unanswered'],
     [{ status: 'accepted', scheduledAt: tomorrow }, 60, null],
     [{ status: 'accepted', scheduledAt: tomorrow }, 23.6 * 60, 'due_without_driver'],
     [{ status: 'en_route', driverId: 'ana', promisedAt: minutes(15) }, 15, null],

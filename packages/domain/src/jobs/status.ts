@@ -27,6 +27,10 @@ export const isRide = (status: JobStatus): status is DriverStep =>
 /** The statuses that count towards a driver's limit. */
 export const isHeld = (status: JobStatus): boolean => status === 'assigned' || isRide(status);
 
+/** Until the driver is at the pickup, it can still move and an arrival time still matters. */
+export const isBeforeArrival = (status: JobStatus): boolean =>
+  status === 'received' || status === 'accepted' || status === 'assigned' || status === 'en_route';
+
 export const isFinal = (status: JobStatus): boolean =>
   status === 'completed' || status === 'rejected' || status === 'cancelled';
 

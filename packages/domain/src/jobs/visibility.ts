@@ -10,6 +10,12 @@ export type Side = 'assistance' | 'provider';
 export const sideOf = ({ role }: Pick<Actor, 'role'>): Side =>
   role === 'operator' ? 'assistance' : 'provider';
 
+/** The fields that name this actor's organisation and the other one, on a job or on anything else that both share. */
+export const partyFields = (actor: Pick<Actor, 'role'>) =>
+  sideOf(actor) === 'assistance'
+    ? ({ own: 'assistanceOrgId', other: 'providerOrgId' } as const)
+    : ({ own: 'providerOrgId', other: 'assistanceOrgId' } as const);
+
 export function canSeeJob(viewer: Viewer, job: Parties): boolean {
   switch (viewer.role) {
     case 'operator':

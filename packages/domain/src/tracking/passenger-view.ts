@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { Timestamp } from '../common/fields';
 import { addMs, DAY, type Instant, later, MINUTE } from '../common/time';
 import { destinationOf, type Job, pickupOf } from '../jobs/model';
-import { isHeld, isRide, JobStatus } from '../jobs/status';
+import { isBeforeArrival, isHeld, isRide, JobStatus } from '../jobs/status';
 import type { Position } from '../location/positions';
 
 const LINK_LIFE_AFTER_RIDE_MS = 30 * MINUTE;
@@ -35,10 +35,6 @@ export const linkExpiry = (job: Job): Instant =>
   job.closedAt
     ? addMs(job.closedAt, LINK_LIFE_AFTER_RIDE_MS)
     : addMs(later(job.scheduledAt, job.statusAt), LINK_LIFE_WHEN_IDLE_MS);
-
-/** Once the driver is there, the pickup no longer moves. */
-export const canSendPosition = ({ status }: Job): boolean =>
-  status === 'received' || status === 'accepted' || status === 'assigned' || status === 'en_route';
 
 interface Phones {
   provider: string;
@@ -75,7 +71,7 @@ export function passengerView(
     driverFirstName: hasTaxi ? firstNameOf(job.driverName) : null,
     position: isDuringRide ? { lat: fix.lat, lng: fix.lng, at: fix.at } : null,
     phone: phoneToCall(job, phones),
-    canSendPosition: canSendPosition(job),
+    canSendPosition: isBeforeArrival(job.status),
     now,
   };
 }

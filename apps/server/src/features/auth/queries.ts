@@ -1,5 +1,5 @@
 import type { Instant } from '@taxi/domain/common/time';
-import type { Actor } from '@taxi/domain/orgs/access';
+import { type Actor, systemActor } from '@taxi/domain/orgs/access';
 import type { Member } from '@taxi/domain/orgs/model';
 import { anyOf } from '../../db/columns';
 import type { Executor } from '../../db/database';
@@ -31,15 +31,7 @@ export async function loadCredentials(
     .where('revokedAt', 'is', null)
     .execute();
   for (const { tokenHash, id, orgId, name, lastUsedAt } of keys) {
-    const apiKey: Actor = {
-      id,
-      orgId,
-      userId: null,
-      role: 'operator',
-      isAdmin: false,
-      drives: false,
-      displayName: name,
-    };
+    const apiKey = { ...systemActor(orgId), id, displayName: name };
     credentials.set(tokenHash, { id, lastUsedAt, apiKey });
   }
   return credentials;

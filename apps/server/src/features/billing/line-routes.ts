@@ -1,5 +1,5 @@
 import { statementsApi } from '@taxi/domain/api/billing';
-import { adjustmentOf, adjustmentRefusal, type Amounts, EntryId, jobIdOf } from '@taxi/domain/billing/ledger';
+import { adjustmentOf, adjustmentRefusal, type Amounts, jobIdOf } from '@taxi/domain/billing/ledger';
 import { hasSameAmounts } from '@taxi/domain/billing/statement';
 import { enforce, found, Refusal } from '@taxi/domain/common/refusals';
 import { canSeeJob } from '@taxi/domain/jobs/visibility';
@@ -25,8 +25,7 @@ async function findEntry(executor: Executor, actor: Actor, id: string) {
 
 export function registerLineRoutes({ api, db, bus }: Context): void {
   const visibility = {
-    isVisible: async (actor: Actor, id: string) =>
-      EntryId.safeParse(id).success && Boolean(await findEntry(db, actor, id)),
+    isVisible: async (actor: Actor, id: string) => Boolean(await findEntry(db, actor, id)),
   };
 
   async function review(

@@ -8,11 +8,12 @@ import {
 } from '@taxi/domain/billing/overview';
 import { addMs, DAY } from '@taxi/domain/common/time';
 import { Refusal } from '@taxi/domain/common/refusals';
+import { partyFields } from '@taxi/domain/jobs/visibility';
 import type { Actor } from '@taxi/domain/orgs/access';
 import { sql } from 'kysely';
 import type { Executor } from '../../db/database';
 import { BILLED_AT, IS_BILLED } from './ledger-queries';
-import { inScope, partyColumns } from './scope';
+import { inScope } from './scope';
 
 type Row = Figures & {
   level: 'total' | 'day' | 'group';
@@ -27,7 +28,7 @@ const secondsUntil = (column: string) =>
 /** Answers count on the day of the request and money on the day of the drop-off, by the provider's clock. */
 function selectFigures(actor: Actor, { from, to, by, driverId, with: counterpart }: OverviewQuery) {
   const [start, end] = [addMs(from, -DAY), addMs(to, 2 * DAY)];
-  const group = sql.id('jobs', by === 'driver' ? 'driver_id' : partyColumns(actor).other);
+  const group = sql.id('jobs', by === 'driver' ? 'driver_id' : partyFields(actor).other);
   const name = by === 'driver' ? sql`display_name from members` : sql`name from organisations`;
   const isChosen = sql`${inScope('jobs', { actor, counterpart })} ${driverId ? sql`and jobs.driver_id = ${driverId}` : sql``}`;
   return sql<Row>`

@@ -1,5 +1,5 @@
 import { PHONE_IN } from '@taxi/domain/billing/statement';
-import { sideOf } from '@taxi/domain/jobs/visibility';
+import { partyFields } from '@taxi/domain/jobs/visibility';
 import type { Actor } from '@taxi/domain/orgs/access';
 import { sql } from 'kysely';
 
@@ -11,14 +11,9 @@ export interface Scope {
   admit?: (jobs: number) => void;
 }
 
-export const partyColumns = (actor: Scope['actor']) =>
-  sideOf(actor) === 'provider'
-    ? { own: 'provider_org_id', other: 'assistance_org_id' }
-    : { own: 'assistance_org_id', other: 'provider_org_id' };
-
 /** The condition on a table that has both parties' ids. */
 export function inScope(table: string, { actor, counterpart }: Scope) {
-  const { own, other } = partyColumns(actor);
+  const { own, other } = partyFields(actor);
   const isOwn = sql<boolean>`${sql.id(table, own)} = ${actor.orgId}`;
   if (counterpart === undefined) return isOwn;
   const matches = counterpart === PHONE_IN ? sql`is null` : sql`= ${counterpart}`;

@@ -1,6 +1,5 @@
 import { tariffsApi } from '@taxi/domain/api/billing';
 import { MAX_TARIFFS } from '@taxi/domain/billing/tariff';
-import { Id } from '@taxi/domain/common/fields';
 import { found, Refusal } from '@taxi/domain/common/refusals';
 import type { Instant } from '@taxi/domain/common/time';
 import type { Actor } from '@taxi/domain/orgs/access';
@@ -54,7 +53,6 @@ export function registerTariffRoutes({ api, db, bus, clock }: Context): void {
     },
     {
       isVisible: async (actor, id) =>
-        Id.safeParse(id).success &&
         Boolean(await visibleTariffs(db, actor, clock.now()).where('id', '=', id).executeTakeFirst()),
     },
   );

@@ -1,8 +1,8 @@
 import { linksApi } from '@taxi/domain/api/orgs';
-import { Id } from '@taxi/domain/common/fields';
 import { found, Refusal } from '@taxi/domain/common/refusals';
 import { HOUR } from '@taxi/domain/common/time';
 import type { Act } from '@taxi/domain/jobs/changes/change';
+import { partyFields } from '@taxi/domain/jobs/visibility';
 import type { Actor } from '@taxi/domain/orgs/access';
 import type { Context } from '../../context';
 import type { Executor, Transaction } from '../../db/database';
@@ -11,11 +11,6 @@ import { type Limit, spend } from '../../runtime/limits';
 import { newCode } from '../../runtime/secrets';
 
 const CODE_TRIES: Limit = { name: 'link codes', max: 200, perMs: HOUR };
-
-const columnsOf = ({ role }: Actor) =>
-  role === 'operator'
-    ? ({ own: 'assistanceOrgId', other: 'providerOrgId' } as const)
-    : ({ own: 'providerOrgId', other: 'assistanceOrgId' } as const);
 
 export const selectLinks = ({ sql }: Executor, actor: Actor) =>
   sql
@@ -31,10 +26,10 @@ export const selectLinks = ({ sql }: Executor, actor: Actor) =>
       'provider.phone as providerPhone',
       'active',
     ])
-    .where(columnsOf(actor).own, '=', actor.orgId);
+    .where(partyFields(actor).own, '=', actor.orgId);
 
 const findLink = (executor: Executor, actor: Actor, otherOrgId: string) =>
-  selectLinks(executor, actor).where(columnsOf(actor).other, '=', otherOrgId).executeTakeFirst();
+  selectLinks(executor, actor).where(partyFields(actor).other, '=', otherOrgId).executeTakeFirst();
 
 async function findProvider({ sql }: Executor, code: string) {
   const provider = await sql
@@ -93,7 +88,7 @@ export function registerLinks({ api, db, bus }: Context): void {
   );
 
   api.handle(linksApi.list, ({ actor, query }) =>
-    pageById(selectLinks(db, actor), columnsOf(actor).other, query),
+    pageById(selectLinks(db, actor), partyFields(actor).other, query),
   );
 
   api.write(
@@ -102,6 +97,6 @@ export function registerLinks({ api, db, bus }: Context): void {
       const link = found(await findLink(tx, actor, params.id));
       await setLink(tx, link.assistanceOrgId, link.providerOrgId, false);
     },
-    { isVisible: async (actor, id) => Id.safeParse(id).success && Boolean(await findLink(db, actor, id)) },
+    { isVisible: async (actor, id) => Boolean(await findLink(db, actor, id)) },
   );
 }

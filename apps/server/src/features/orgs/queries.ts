@@ -1,4 +1,3 @@
-import { Id } from '@taxi/domain/common/fields';
 import type { Actor } from '@taxi/domain/orgs/access';
 import { Organisation } from '@taxi/domain/orgs/model';
 import type { Database, Executor, Transaction } from '../../db/database';
@@ -59,7 +58,6 @@ export const ownedIn = (
   table: 'members' | 'vehicles' | 'invites' | 'apiKeys' | 'webhooks',
 ) => ({
   isVisible: async ({ orgId }: Actor, id: string) =>
-    Id.safeParse(id).success &&
     Boolean(
       await sql
         .selectFrom(table)

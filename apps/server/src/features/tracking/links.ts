@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import { trackingApi } from '@taxi/domain/api/tracking';
-import { Id } from '@taxi/domain/common/fields';
 import { enforce, found } from '@taxi/domain/common/refusals';
 import { addMs, DAY, type Instant } from '@taxi/domain/common/time';
 import { actionRefusal } from '@taxi/domain/jobs/actions';
@@ -46,7 +45,7 @@ const DELETE_ENDED = `delete from tracking_links link using jobs
 export function registerLinks({ api, db, jobs, config, clock, background }: Context): void {
   const onJob = {
     async isVisible(actor: Actor, id: string) {
-      const job = Id.safeParse(id).success && (await jobs.load(id));
+      const job = await jobs.load(id);
       return Boolean(job && canSeeJob(actor, job));
     },
   };

@@ -2,8 +2,8 @@ import { trackingApi } from '@taxi/domain/api/tracking';
 import { enforce } from '@taxi/domain/common/refusals';
 import { MINUTE } from '@taxi/domain/common/time';
 import { suggestPickup } from '@taxi/domain/jobs/changes/edit';
-import { isRide } from '@taxi/domain/jobs/status';
-import { canSendPosition, passengerView } from '@taxi/domain/tracking/passenger-view';
+import { isBeforeArrival, isRide } from '@taxi/domain/jobs/status';
+import { passengerView } from '@taxi/domain/tracking/passenger-view';
 import type { Context } from '../../context';
 import { spend } from '../../runtime/limits';
 import { rideTrace } from '../location/queries';
@@ -35,7 +35,7 @@ export function registerPassenger({ api, db, jobs, organisations }: Context): vo
 
   api.write(trackingApi.sendPosition, async ({ tx, params, body, now }) => {
     const job = await trackedJob(tx, params.token, now);
-    enforce(canSendPosition(job) ? null : 'pickup_locked');
+    enforce(isBeforeArrival(job.status) ? null : 'pickup_locked');
     await spend(tx, POSITIONS_PER_JOB, job.id, now);
     await jobs.commitIn(tx, [suggestPickup(now, job, body)]);
   });
