@@ -165,7 +165,7 @@ export const billing: Translation<typeof english> = {
   overview: {
     title: 'Resumen',
     period: { week: '7 días', month: '30 días', quarter: '90 días', year: '12 meses' },
-    jobs: 'Completados',
+    jobs: 'Finalizados',
     revenue: 'Ingresos',
     spend: 'Gasto',
     accept: 'Tiempo de aceptación',
@@ -187,6 +187,6 @@ export const billing: Translation<typeof english> = {
     chart: '{{title}} por día. El máximo es {{value}}, el {{day}}.',
     emptyChart: '{{title}} por día. Nada en este periodo.',
     emptyTitle: 'Nada en este periodo',
-    emptyMessage: 'Los gráficos se irán llenando a medida que se respondan y completen servicios.',
+    emptyMessage: 'Los gráficos se irán llenando a medida que se respondan y finalicen servicios.',
   },
 };

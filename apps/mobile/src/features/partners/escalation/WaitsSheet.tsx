@@ -1,13 +1,12 @@
 import { type LinkedProvider, Waits } from '@taxi/domain/escalation/settings';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { typedNumber } from '@/i18n/typed-number';
 import { FormSheet, SwitchField, TextField, useZodForm } from '@/ui';
 
-const typedMinutes = z.string().trim().min(1).transform(Number);
-
 const WaitsForm = z.object({
-  remindAfterMin: typedMinutes.pipe(Waits.shape.remindAfterMin),
-  escalateAfterMin: typedMinutes.pipe(Waits.shape.escalateAfterMin),
+  remindAfterMin: typedNumber(Waits.shape.remindAfterMin),
+  escalateAfterMin: typedNumber(Waits.shape.escalateAfterMin),
   takesForwarded: z.boolean(),
 });
 
