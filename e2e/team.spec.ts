@@ -44,6 +44,8 @@ test('a repeated plate is refused beside its field, and typed text is not droppe
     'You already have a vehicle with that plate.',
   );
 
+  await page.mouse.click(180, 5);
+  await expect(page.getByRole('dialog')).toHaveAccessibleName('Add vehicle');
   await page.keyboard.press('Escape');
   await page.getByRole('button', { name: 'Cancel' }).click();
   await expect(page.getByLabel('Model')).toHaveValue('Seat León');

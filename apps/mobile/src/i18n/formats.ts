@@ -1,10 +1,9 @@
+import { DAY, MINUTE, wallClock } from '@taxi/domain/common/time';
 import type { TFunction } from 'i18next';
 
 /** An ISO string, epoch milliseconds or a Date. */
 type Moment = string | number | Date;
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 const NEARBY_DAYS = new Map<number, 'yesterday' | 'today' | 'tomorrow'>([
   [-1, 'yesterday'],
   [0, 'today'],
@@ -12,8 +11,8 @@ const NEARBY_DAYS = new Map<number, 'yesterday' | 'today' | 'tomorrow'>([
 ]);
 
 export function createFormats(locale: string, timeZone: string, t: TFunction) {
-  function dates(options: Intl.DateTimeFormatOptions, inLocale = locale) {
-    const formatter = new Intl.DateTimeFormat(inLocale, { timeZone, ...options });
+  function dates(options: Intl.DateTimeFormatOptions) {
+    const formatter = new Intl.DateTimeFormat(locale, { timeZone, ...options });
     return (moment: Moment) => formatter.format(new Date(moment));
   }
   function numbers(options: Intl.NumberFormatOptions) {
@@ -30,18 +29,9 @@ export function createFormats(locale: string, timeZone: string, t: TFunction) {
   const number = numbers({ maximumFractionDigits: 2 });
   const tenths = numbers({ maximumFractionDigits: 1 });
 
-  const calendar = new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    year: 'numeric',
-    month: 'numeric',
-    day: 'numeric',
-  });
   /** Counts calendar days rather than 24-hour spans, which the clock change would upset. */
-  function dayNumber(moment: Moment) {
-    const parts = calendar.formatToParts(new Date(moment));
-    const part = (type: string) => Number(parts.find((candidate) => candidate.type === type)?.value);
-    return Date.UTC(part('year'), part('month') - 1, part('day')) / DAY_MS;
-  }
+  const dayNumber = (moment: Moment) =>
+    Date.parse(wallClock(new Date(moment).toISOString(), timeZone).date) / DAY;
 
   /** "Today", "Tomorrow", "Yesterday", "Mon 4 Jan", or with the year when it is another one. */
   function day(moment: Moment, now: Moment) {
@@ -74,7 +64,7 @@ export function createFormats(locale: string, timeZone: string, t: TFunction) {
     when: (moment: Moment, now: Moment) =>
       isToday(moment, now) ? time(moment) : `${day(moment, now)} ${time(moment)}`,
     ago(moment: Moment, now: Moment) {
-      const minutes = Math.floor((new Date(now).getTime() - new Date(moment).getTime()) / MINUTE_MS);
+      const minutes = Math.floor((new Date(now).getTime() - new Date(moment).getTime()) / MINUTE);
       return minutes < 1 ? t('time.justNow') : t('time.ago', { duration: duration(minutes) });
     },
     /** Takes YYYY-MM. */

@@ -1,3 +1,4 @@
+import { MINUTE } from '@taxi/domain/common/time';
 import type { FieldProps } from './Field';
 
 export interface DateTimeInputProps extends FieldProps {
@@ -9,11 +10,9 @@ export interface DateTimeInputProps extends FieldProps {
 
 export type DateTimeMode = 'datetime' | 'date' | 'time';
 
-const MINUTE_MS = 60_000;
-
 /** YYYY-MM-DDTHH:MM as the device's clock shows that moment. */
 export function wallClock(moment: Date) {
-  return new Date(moment.getTime() - moment.getTimezoneOffset() * MINUTE_MS).toISOString().slice(0, 16);
+  return new Date(moment.getTime() - moment.getTimezoneOffset() * MINUTE).toISOString().slice(0, 16);
 }
 
 export function valueOf(moment: Date, mode: DateTimeMode) {

@@ -7,6 +7,7 @@ import type { PanelProps } from './types';
 export function DialogPanel({
   header,
   footer,
+  dismissible,
   onClose,
   docked,
   wide,
@@ -20,7 +21,7 @@ export function DialogPanel({
       <View
         style={StyleSheet.absoluteFill}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
+        onResponderRelease={dismissible ? onClose : undefined}
       />
       <View
         style={[styles.panel, docked ? { paddingBottom: bottom } : [styles.floating, wide && styles.wide]]}

@@ -16,7 +16,7 @@ interface SheetProps {
   /** Children are mounted only while it is open, so a form inside starts afresh. */
   open?: boolean;
   onClose: () => void;
-  /** False keeps it from being swiped away: for a map, or when `onClose` may leave it open. */
+  /** False keeps a swipe or a stray tap beside it from closing it, for when that would lose something. */
   dismissible?: boolean;
   /** A dialog with room for two columns or a map. */
   wide?: boolean;
