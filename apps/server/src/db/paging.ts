@@ -1,11 +1,15 @@
 import type { Page, PageQuery } from '@taxi/domain/api/endpoint';
 import { fieldError } from '@taxi/domain/common/field-errors';
-import { Id } from '@taxi/domain/common/fields';
+import { Id, Timestamp } from '@taxi/domain/common/fields';
 import { badFields } from '@taxi/domain/common/refusals';
 import { type SelectQueryBuilder, sql } from 'kysely';
-import type { z } from 'zod';
+import { z } from 'zod';
 
-export const writeCursor = (position: unknown): string => Buffer.from(JSON.stringify(position)).toString('base64url');
+/** The position in a list that is ordered by a time. */
+export const TimeAndId = z.tuple([Timestamp, Id]);
+
+export const writeCursor = (position: unknown): string =>
+  Buffer.from(JSON.stringify(position)).toString('base64url');
 
 export function readCursor<Position>(schema: z.ZodType<Position>, cursor: string): Position {
   try {

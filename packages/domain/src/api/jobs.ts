@@ -75,8 +75,9 @@ export const jobsApi = {
   bookings: endpoint({
     method: 'GET',
     path: '/me/bookings',
-    summary: 'The times of the bookings pencilled in for you',
+    summary: 'The times of the bookings pencilled in for you, soonest first',
     permission: 'driver',
+    query: PageQuery,
     response: pageOf(z.object({ jobId: Id, scheduledAt: Timestamp })),
   }),
 

@@ -1,19 +1,16 @@
 import { alertsApi } from '@taxi/domain/api/jobs';
-import { Id, Timestamp } from '@taxi/domain/common/fields';
 import { addMs, DAY } from '@taxi/domain/common/time';
 import { Alert } from '@taxi/domain/jobs/alerts';
-import { z } from 'zod';
 import type { Context } from '../../context';
-import { pageFrom, readCursor } from '../../db/paging';
+import { pageFrom, readCursor, TimeAndId } from '../../db/paging';
 
 const LISTED_MS = DAY;
 /** Longer than they are listed, since a push is retried from its alert. */
 const KEPT_MS = 2 * DAY;
-const Cursor = z.tuple([Timestamp, Id]);
 
 export function registerAlerts({ api, db, clock, background }: Context): void {
   api.handle(alertsApi.list, async ({ actor, query: { limit, cursor }, now }) => {
-    const position = cursor ? readCursor(Cursor, cursor) : null;
+    const position = cursor ? readCursor(TimeAndId, cursor) : null;
     const newest = db.sql
       .selectFrom('alerts')
       .select(Alert.keyof().options)

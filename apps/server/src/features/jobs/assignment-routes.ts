@@ -14,25 +14,44 @@ import { heldJobs, visibleTo } from './queries';
 
 /** The lock makes assignments to one driver take turns, so that each counts the ones before it. */
 const lockDriver = (tx: Transaction, job: JobRecord, id: string) =>
-  selectMembers(tx).where('id', '=', id).where('orgId', '=', job.providerOrgId).forNoKeyUpdate().executeTakeFirst();
+  selectMembers(tx)
+    .where('id', '=', id)
+    .where('orgId', '=', job.providerOrgId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
 
 async function crewFor(tx: Transaction, job: JobRecord, driverId: string) {
   const driver = await lockDriver(tx, job, driverId);
   const otherJobs = (await heldJobs(tx, [driverId])).filter(({ id }) => id !== job.id).length;
-  return { driver, otherJobs, tariff: await tariffFor(tx, job.providerOrgId, job.assistanceOrgId, job.scheduledAt) };
+  return {
+    driver,
+    otherJobs,
+    tariff: await tariffFor(tx, job.providerOrgId, job.assistanceOrgId, job.scheduledAt),
+  };
 }
 
 export function registerAssignmentRoutes(context: Context): void {
-  const { api, db, bus, jobs } = context;
+  const { api, db, jobs } = context;
   const route = jobChangeRoutes(context);
 
   route.transacted(jobsApi.assign, async (call, job, tx) => {
     const crew = await crewFor(tx, job, call.body.driverId);
-    return assignJob(call, job, { ...crew, vehicle: await findVehicle(tx, job.providerOrgId, call.body.vehicleId) }, call.body);
+    return assignJob(
+      call,
+      job,
+      { ...crew, vehicle: await findVehicle(tx, job.providerOrgId, call.body.vehicleId) },
+      call.body,
+    );
   });
 
   route.transacted(jobsApi.take, async (call, job, tx) =>
-    takeJob(call, job, await crewFor(tx, job, call.actor.id), await activeVehicles(tx, job.providerOrgId), call.body),
+    takeJob(
+      call,
+      job,
+      await crewFor(tx, job, call.actor.id),
+      await activeVehicles(tx, job.providerOrgId),
+      call.body,
+    ),
   );
 
   route.transacted(jobsApi.changeVehicle, async (call, job, tx) =>
@@ -59,7 +78,8 @@ export function registerAssignmentRoutes(context: Context): void {
       activeVehicles(db, actor.orgId),
     ]);
     const otherJobs = new Map<string, number>();
-    for (const { id, driverId } of held) if (id !== job.id) otherJobs.set(driverId, (otherJobs.get(driverId) ?? 0) + 1);
+    for (const { id, driverId } of held)
+      if (id !== job.id) otherJobs.set(driverId, (otherJobs.get(driverId) ?? 0) + 1);
 
     const candidates = drivers.map((driver) => ({
       driver,
@@ -67,21 +87,5 @@ export function registerAssignmentRoutes(context: Context): void {
       position: positions.get(driver.id) ?? null,
     }));
     return assignOptions(job, candidates, vehicles, now);
-  });
-
-  api.handle(jobsApi.bookings, async ({ actor }) => {
-    const items = await db.sql
-      .selectFrom('jobs')
-      .select(['id as jobId', 'scheduledAt'])
-      .where('pencilledDriverId', '=', actor.id)
-      .orderBy('scheduledAt')
-      .execute();
-    return { items, nextCursor: null };
-  });
-
-  jobs.addEffect(({ before, after }) => {
-    if (!before?.pencilledDriverId && !after.pencilledDriverId) return undefined;
-    const memberIds = [...new Set([before?.pencilledDriverId, after.pencilledDriverId])].filter((id) => typeof id === 'string');
-    return { afterCommit: () => bus.publish('changed', { topic: 'bookings', memberIds }) };
   });
 }

@@ -2,6 +2,7 @@ import { jobsApi } from '@taxi/domain/api/jobs';
 import { sideOf } from '@taxi/domain/jobs/visibility';
 import type { Context } from '../../context';
 import { registerAssignmentRoutes } from './assignment-routes';
+import { registerBookings } from './bookings';
 import { jobPageJson } from './json';
 import { listJobs } from './list';
 import { loadJobDetail } from './queries';
@@ -21,5 +22,6 @@ export function registerJobs(context: Context): void {
 
   registerRequestRoutes(context);
   registerAssignmentRoutes(context);
+  registerBookings(context);
   registerRideRoutes(context);
 }

@@ -142,6 +142,19 @@ describe('assigning', () => {
       reason: 'Flat tyre',
     });
   });
+
+  test("a driver's bookings are listed soonest first, page by page", async () => {
+    const world = await buildWorld(server);
+    const times = [3, 1, 2].map((hours) => addMs(clock.now(), hours * HOUR));
+    for (const scheduledAt of times) {
+      const job = await jobIn(world, 'accepted', { scheduledAt });
+      await send(world.dispatcher, jobsApi.pencil, job, { driverId: world.driver.id });
+    }
+    const first = await world.driver.call(jobsApi.bookings, { query: { limit: 2 } });
+    const rest = await world.driver.call(jobsApi.bookings, { query: { cursor: first.nextCursor } });
+    expect([...first.items, ...rest.items].map(({ scheduledAt }) => scheduledAt)).toEqual(times.sort());
+    expect([first.items.length, rest.nextCursor]).toEqual([2, null]);
+  });
 });
 
 describe('steps', () => {

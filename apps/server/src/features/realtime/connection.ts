@@ -48,7 +48,10 @@ export function serveSocket(
       return;
     }
 
-    if (since && msBetween(since, clock.now()) > MAX_REPLAY_MS) return socket.close(SOCKET_CLOSE.awayTooLong);
+    if (since && msBetween(since, clock.now()) > MAX_REPLAY_MS) {
+      socket.close(SOCKET_CLOSE.awayTooLong);
+      return;
+    }
 
     clearTimeout(deadline);
     if (subscriber) subscribers.remove(subscriber);

@@ -1,3 +1,4 @@
+import { MAX_PAGE_SIZE } from '@taxi/domain/api/endpoint';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,7 @@ export function Bookings() {
   const now = useNow();
   const { data } = useQuery({
     queryKey: ['bookings'],
-    queryFn: () => api(jobsApi.bookings),
+    queryFn: () => api(jobsApi.bookings, { query: { limit: MAX_PAGE_SIZE } }),
     meta: KEPT_OFFLINE,
   });
   if (!data?.items.length) return null;
