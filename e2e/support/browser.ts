@@ -8,7 +8,6 @@ export const launchOptions: LaunchOptions = {
 };
 
 export const PHONE = { viewport: { width: 360, height: 740 }, hasTouch: true, isMobile: true };
-export const TABLET = { viewport: { width: 768, height: 1024 }, hasTouch: true };
 export const DESK = { viewport: { width: 1440, height: 900 } };
 
 /** Where the web app keeps its session. */

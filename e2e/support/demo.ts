@@ -5,7 +5,6 @@ import { createClient, type Client } from '../../apps/server/test/client';
 const DEMO_ROLES = {
   operator: ({ role }) => role === 'operator',
   dispatcher: ({ role, drives }) => role === 'dispatcher' && !drives,
-  ownerDriver: ({ role, drives }) => role === 'dispatcher' && drives,
   driver: ({ role }) => role === 'driver',
 } satisfies Record<string, (person: DemoPerson) => boolean>;
 

@@ -12,7 +12,7 @@ import { createWorld, type Team, type World } from './world';
 
 export { expect };
 export { expectAccessible } from './accessibility';
-export { DESK, PHONE, TABLET } from './browser';
+export { DESK, PHONE } from './browser';
 export { newEmail, type Person, type Team } from './world';
 
 interface WindowOptions extends BrowserContextOptions {
