@@ -23,11 +23,13 @@ declare module 'fastify' {
 /** What a permission proves about the caller. */
 type Identity<P extends Permission> = P extends 'public'
   ? unknown
-  : P extends 'person'
-    ? { caller: Caller & { userId: string }; actor: Member | null }
-    : P extends 'actor' | 'office' | 'operator'
-      ? { caller: Caller; actor: Actor & { id: string } }
-      : { caller: Caller & { userId: string }; actor: Member };
+  : P extends 'signedIn'
+    ? { caller: Caller; actor: Actor | null }
+    : P extends 'person'
+      ? { caller: Caller & { userId: string }; actor: Member | null }
+      : P extends 'actor' | 'office' | 'operator'
+        ? { caller: Caller; actor: Actor & { id: string } }
+        : { caller: Caller & { userId: string }; actor: Member };
 
 export type Call<E extends Endpoint> = ParsedRequestOf<E> &
   Identity<E['permission']> & { now: Instant; request: FastifyRequest; reply: FastifyReply };

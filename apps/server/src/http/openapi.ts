@@ -26,6 +26,7 @@ const NAMED = {
 
 const WHO_MAY: Record<Permission, string> = {
   public: 'anyone',
+  signedIn: 'anyone signed in, and API keys',
   person: 'anyone signed in',
   actor: 'members and API keys, as far as the job allows',
   member: 'members',

@@ -15,7 +15,7 @@ export const geocodeApi = {
     method: 'GET',
     path: '/geocode',
     summary: 'Suggest places for an address, a road and kilometre, coordinates or a map link',
-    permission: 'actor',
+    permission: 'signedIn',
     query: z.object({ q: z.string().max(MAX_QUERY_LENGTH) }),
     response: z.array(Suggestion),
   }),

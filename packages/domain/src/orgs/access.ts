@@ -24,6 +24,8 @@ const hasRole = ({ actor }: Principal, role: Role) => actor?.role === role;
 
 const PERMISSIONS = {
   public: () => true,
+  /** Any valid session or API key. */
+  signedIn: ({ actor, userId }) => actor !== null || userId !== null,
   /** A signed-in person, with or without an organisation. */
   person: ({ userId }) => userId !== null,
   /** Anyone acting for an organisation, API keys included. */

@@ -23,7 +23,7 @@ export function registerGeocode({ api, db, organisations, background }: Context)
 
   api.handle(geocodeApi.search, async ({ query, actor }) => {
     await index.readyToSearch();
-    return index.gazetteer.search(query.q, await areaOf(actor.orgId));
+    return index.gazetteer.search(query.q, actor ? await areaOf(actor.orgId) : undefined);
   });
 
   api.handle(geocodeApi.credits, () => listCredits(db));

@@ -3,11 +3,12 @@ import type { JobFilter } from '@taxi/domain/api/jobs';
 import { Id, Timestamp } from '@taxi/domain/common/fields';
 import type { JobRecord } from '@taxi/domain/jobs/model';
 import { queryWords } from '@taxi/domain/jobs/search';
-import { canSeeJob } from '@taxi/domain/jobs/visibility';
+import { canSeeJob, partyFields } from '@taxi/domain/jobs/visibility';
 import type { Actor } from '@taxi/domain/orgs/access';
 import { CompiledQuery } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../context';
+import { snakeCase } from '../../db/columns';
 import { readCursor, writeCursor } from '../../db/paging';
 import { searchQuery, tellingWords } from './search';
 
@@ -39,17 +40,14 @@ function conditions(actor: Actor, filter: JobFilter & PageQuery) {
   const view = VIEWS[filter.view ?? 'all'];
   const values: unknown[] = [];
   const bind = (value: unknown) => `$${values.push(value)}`;
-  const [own, other] =
-    actor.role === 'operator'
-      ? ['assistance_org_id', 'provider_org_id']
-      : ['provider_org_id', 'assistance_org_id'];
+  const { own, other } = partyFields(actor);
 
   const where = [
-    actor.role === 'driver' ? `driver_id = ${bind(actor.id)}` : `${own} = ${bind(actor.orgId)}`,
+    actor.role === 'driver' ? `driver_id = ${bind(actor.id)}` : `${snakeCase(own)} = ${bind(actor.orgId)}`,
     view.where,
   ];
   if (filter.driverId) where.push(`driver_id = ${bind(filter.driverId)}`);
-  if (filter.with) where.push(`${other} = ${bind(filter.with)}`);
+  if (filter.with) where.push(`${snakeCase(other)} = ${bind(filter.with)}`);
   if (filter.from) where.push(`scheduled_at >= ${bind(filter.from)}`);
   if (filter.to) where.push(`scheduled_at < ${bind(filter.to)}`);
   if (filter.cursor) {
