@@ -136,6 +136,27 @@ test('reject with a reason in 3 taps', async ({ team, open }) => {
     .toMatchObject({ status: 'rejected', rejectReason: 'Too far away' });
 });
 
+test('a cancellation keeps a typed reason, and ignores a charge that is no longer shown', async ({
+  team,
+  open,
+}) => {
+  const job = await team.job('accepted');
+  const page = await open(team.dispatcher, `/jobs/${job.id}`, PHONE);
+  await button(page, 'Cancel job').click();
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Road closed');
+  await button(page, 'Close').click();
+  await button(page, 'Cancel').click();
+
+  await page.getByRole('radio', { name: 'No-show' }).click();
+  await page.getByRole('textbox', { name: 'Charge' }).fill('ten');
+  await page.getByRole('radio', { name: 'Nothing to charge' }).click();
+  await button(page.getByRole('dialog'), 'Cancel job').click();
+
+  await expect
+    .poll(() => readJob(team, job))
+    .toMatchObject({ cancelReason: 'Road closed', cancelChargeEur: null });
+});
+
 test('a desk works the Inbox from the keyboard, and a new job never takes the selection', async ({
   team,
   open,

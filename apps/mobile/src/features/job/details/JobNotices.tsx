@@ -39,7 +39,7 @@ export function JobNotices({ job }: { job: JobDetail }) {
           message={job.cancelRequestReason}
           action={
             may('declineCancel') && (
-              <Row wrap>
+              <Row wrap justify="flex-end" style={{ maxWidth: '100%' }}>
                 <Button
                   label={t('requestCancel.decline')}
                   loading={isWriting}

@@ -25,7 +25,7 @@ export function AssignSheet({ job, onClose }: JobSheetProps) {
     queryKey: ['assign-options', job.id, job.version],
     queryFn: () => api(jobsApi.assignOptions, { params: { id: job.id } }),
     // The ranking must not shift under the dispatcher's finger, nor be remembered for next time.
-    staleTime: Infinity,
+    staleTime: 'static',
     gcTime: 0,
   });
   const [chosenDriverId, chooseDriver] = useState<string>();

@@ -1,14 +1,13 @@
-import { useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { Advance, CancelOutcome, CancelRequest } from '@taxi/domain/jobs/inputs';
 import { asTyped, typedNumber } from '@/i18n/typed-number';
-import { ChoiceField, Sheet, TextField, useZodForm } from '@/ui';
-import { useJobSummary } from '../use-job-summary';
+import { ChoiceField, TextField, useZodForm } from '@/ui';
 import { useJobWrite } from '../use-job-write';
 import type { JobSheetProps } from './open-sheet';
-import { ReasonField } from './ReasonField';
+import { ReasonedSheet } from './ReasonedSheet';
 import { SubmitButton } from './SubmitButton';
 
 const Cancellation = z.object({
@@ -17,6 +16,12 @@ const Cancellation = z.object({
   chargeEur: typedNumber(Advance.shape.chargeEur, null),
 });
 
+/** Without an outcome the charge is hidden, so whatever it holds must neither be sent nor stop the form. */
+const ShownCancellation = z.preprocess(
+  (values: z.input<typeof Cancellation>) => (values.outcome ? values : { ...values, chargeEur: '' }),
+  Cancellation,
+);
+
 const USUAL_REASONS = ['clientCancelled', 'nobodyThere', 'breakdown', 'noDrivers'] as const;
 
 /** The dispatcher's cancellation, which can put a charge on the statement. */
@@ -24,52 +29,53 @@ export function CancelSheet({ job, onClose }: JobSheetProps) {
   const { t, i18n } = useTranslation('job');
   const { write, isWriting } = useJobWrite(job, { onSettled: onClose });
   const isNoShow = job.noShowAt !== null && job.status === 'on_site';
-  const form = useZodForm(Cancellation, {
+  const form = useZodForm(ShownCancellation, {
     reason: job.cancelRequestReason ?? (isNoShow ? t('reason.nobodyThere') : ''),
     outcome: isNoShow ? 'no_show' : null,
     chargeEur: asTyped(job.tariff?.noShowFeeEur || null, i18n.language, 2),
   });
   const { control } = form;
   const outcome = useWatch({ control, name: 'outcome' });
-  const submit = form.handleSubmit(({ chargeEur, ...cancellation }) =>
-    write(jobsApi.advance, { toStatus: 'cancelled', ...cancellation, chargeEur: outcome && chargeEur }),
+  const submit = form.handleSubmit((cancellation) =>
+    write(jobsApi.advance, { toStatus: 'cancelled', ...cancellation }),
   );
-  const { isDirty } = useFormState({ control });
   return (
-    <Sheet
-      dismissible={!isDirty}
+    <ReasonedSheet
+      job={job}
+
       title={t('cancel.title')}
-      subtitle={useJobSummary(job)}
       onClose={onClose}
       footer={
         <SubmitButton variant="danger" label={t('cancel.confirm')} loading={isWriting} onPress={submit} />
       }
-    >
-      <ReasonField
-        control={control}
-        name="reason"
-        usual={USUAL_REASONS.map((reason) => t(`reason.${reason}`))}
-      />
-      <ChoiceField
-        control={control}
-        name="outcome"
-        label={t('cancel.outcome')}
-        options={[null, ...CancelOutcome.options].map((value) => ({
-          value,
-          label: t(`outcome.${value ?? 'none'}`),
-        }))}
-      />
-      {outcome && (
-        <TextField
-          control={control}
-          name="chargeEur"
-          kind="decimal"
-          unit="€"
-          optional
-          label={t('cancel.charge')}
-          hint={t('cancel.chargeHint')}
-        />
-      )}
-    </Sheet>
+      control={control}
+      name="reason"
+      usual={USUAL_REASONS.map((reason) => t(`reason.${reason}`))}
+
+      below={
+        <>
+          <ChoiceField
+            control={control}
+            name="outcome"
+            label={t('cancel.outcome')}
+            options={[null, ...CancelOutcome.options].map((value) => ({
+              value,
+              label: t(`outcome.${value ?? 'none'}`),
+            }))}
+          />
+          {outcome && (
+            <TextField
+              control={control}
+              name="chargeEur"
+              kind="decimal"
+              unit="€"
+              optional
+              label={t('cancel.charge')}
+              hint={t('cancel.chargeHint')}
+            />
+          )}
+        </>
+      }
+    />
   );
 }

@@ -1,14 +1,13 @@
-import { useController, useFormState } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { vehicleChangeRefusal } from '@taxi/domain/jobs/assignment';
 import { VehicleChange } from '@taxi/domain/jobs/inputs';
 import { useVehicles } from '@/sync';
-import { QueryView, Sheet, useZodForm } from '@/ui';
-import { useJobSummary } from '../use-job-summary';
+import { QueryView, useZodForm } from '@/ui';
 import { useJobWrite } from '../use-job-write';
 import type { JobSheetProps } from './open-sheet';
-import { ReasonField } from './ReasonField';
+import { ReasonedSheet } from './ReasonedSheet';
 import { SubmitButton } from './SubmitButton';
 import { VehicleOptions } from './VehicleOptions';
 
@@ -21,12 +20,11 @@ export function ChangeVehicleSheet({ job, onClose }: JobSheetProps) {
   const { write, isWriting } = useJobWrite(job, { onSettled: onClose });
   const form = useZodForm(Choice, { vehicleId: '', reason: '' });
   const { field: vehicle } = useController({ control: form.control, name: 'vehicleId' });
-  const { isDirty } = useFormState({ control: form.control });
   return (
-    <Sheet
-      dismissible={!isDirty}
+    <ReasonedSheet
+      job={job}
+
       title={t('action.changeVehicle')}
-      subtitle={useJobSummary(job)}
       onClose={onClose}
       footer={
         <SubmitButton
@@ -36,21 +34,20 @@ export function ChangeVehicleSheet({ job, onClose }: JobSheetProps) {
           onPress={form.handleSubmit((choice) => write(jobsApi.changeVehicle, choice))}
         />
       }
-    >
-      <QueryView query={vehicles}>
-        {(fleet) => (
-          <VehicleOptions
-            vehicles={fleet.map((one) => ({ ...one, refusal: vehicleChangeRefusal(one, job) }))}
-            value={vehicle.value}
-            onChange={vehicle.onChange}
-          />
-        )}
-      </QueryView>
-      <ReasonField
-        control={form.control}
-        name="reason"
-        usual={USUAL_REASONS.map((reason) => t(`reason.${reason}`))}
-      />
-    </Sheet>
+      control={form.control}
+      name="reason"
+      usual={USUAL_REASONS.map((reason) => t(`reason.${reason}`))}
+      above={
+        <QueryView query={vehicles}>
+          {(fleet) => (
+            <VehicleOptions
+              vehicles={fleet.map((one) => ({ ...one, refusal: vehicleChangeRefusal(one, job) }))}
+              value={vehicle.value}
+              onChange={vehicle.onChange}
+            />
+          )}
+        </QueryView>
+      }
+    />
   );
 }

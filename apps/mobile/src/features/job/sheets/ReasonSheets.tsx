@@ -1,12 +1,10 @@
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { CancelRequest } from '@taxi/domain/jobs/inputs';
-import { Sheet, Text, useZodForm } from '@/ui';
-import { useJobSummary } from '../use-job-summary';
+import { Text, useZodForm } from '@/ui';
 import { useJobWrite } from '../use-job-write';
 import type { JobSheetProps } from './open-sheet';
-import { ReasonField } from './ReasonField';
+import { ReasonedSheet } from './ReasonedSheet';
 import { SubmitButton } from './SubmitButton';
 
 const Reasoned = CancelRequest.pick({ reason: true });
@@ -33,23 +31,19 @@ function ReasonSheet({
       : write(jobsApi.advance, { toStatus: ending === 'reject' ? 'rejected' : 'cancelled', reason }),
   );
   const usual = ending === 'reject' ? PROVIDER_REASONS : COMPANY_REASONS;
-  const { isDirty } = useFormState({ control: form.control });
   return (
-    <Sheet
-      dismissible={!isDirty}
+    <ReasonedSheet
+      job={job}
+
       title={t(`${ending}.title`)}
-      subtitle={useJobSummary(job)}
       onClose={onClose}
       footer={
         <SubmitButton variant="danger" label={t(`${ending}.confirm`)} loading={isWriting} onPress={submit} />
       }
-    >
-      {ending === 'requestCancel' && <Text color="textMuted">{t('requestCancel.explanation')}</Text>}
-      <ReasonField
-        control={form.control}
-        name="reason"
-        usual={usual.map((reason) => t(`reason.${reason}`))}
-      />
-    </Sheet>
+      control={form.control}
+      name="reason"
+      usual={usual.map((reason) => t(`reason.${reason}`))}
+      above={ending === 'requestCancel' && <Text color="textMuted">{t('requestCancel.explanation')}</Text>}
+    />
   );
 }
