@@ -1,6 +1,9 @@
 import { distanceKm, type Point } from '../common/geo';
 import type { Marks } from './entry';
-import { between, firstAtOrAfter, markAt, roundDegrees } from './marks';
+import { between, firstAtOrAfter, markAt } from './marks';
+import { alongStreet } from './street-curve';
+import { SQUARE_TYPES } from './text/lexicon';
+import { wordsOf } from './text/tokens';
 
 export interface Door {
   number: number;
@@ -21,20 +24,20 @@ const MAX_NUMBERS_FROM_LISTED = 20;
 /** Further than this past the last listed number, the street has probably ended. */
 const MAX_NUMBERS_PAST_END = 60;
 
-const FITTED_DOORS_EACH_WAY = 10;
-/** The two sides of a street often count at different paces. */
-const OTHER_SIDE_WEIGHT = 0.05;
-/** Keeps two adjacent doors from setting the direction of a whole street. */
-const SLOPE_DAMPING = 15;
+const STRAY_KM = 0.2;
+/** Neighbours further apart than this may have a bend or a whole estate between them. */
+const MAX_NUMBERS_AROUND_STRAY = 30;
 
 /** Where a door is: as listed, or among the listed doors on its side of the street. */
-export function locateDoor(marks: Marks, { number, letter }: Door): DoorPosition {
+export function locateDoor(marks: Marks, { number, letter }: Door, streetName: string): DoorPosition {
   const { numbers, letters } = marks;
   const first = firstAtOrAfter(numbers, number);
   if (numbers[first] === number) {
     let index = first;
     while (numbers[index] === number && (letters?.[index] ?? '') !== letter) index++;
     if (numbers[index] !== number) index = first;
+    const corrected = correctionOfStray(marks, index, number);
+    if (corrected) return { ...corrected, precision: 'interpolated', index };
     return { ...markAt(marks, index), precision: 'door', index };
   }
 
@@ -45,13 +48,19 @@ export function locateDoor(marks: Marks, { number, letter }: Door): DoorPosition
   if (distanceKm(markAt(marks, below), markAt(marks, above)) <= STRAIGHT_STRETCH_KM) {
     return { ...between(marks, below, above, number), precision: 'interpolated', index };
   }
-  const isPastEnd = (first === 0 || first === numbers.length) && gapTo(index) > MAX_NUMBERS_PAST_END;
-  const position = isPastEnd ? markAt(marks, index) : fitAmongNeighbours(marks, first, number);
+  const isOutside = first === 0 || first === numbers.length;
+  const isPastEnd = isOutside && (gapTo(index) > MAX_NUMBERS_PAST_END || isSquare(streetName));
+  const position = isPastEnd ? markAt(marks, index) : alongStreet(marks, first, number);
   return {
     ...position,
     precision: gapTo(index) <= MAX_NUMBERS_FROM_LISTED ? 'interpolated' : 'street',
     index,
   };
+}
+
+/** A square's numbers go round it, so carrying on past the last one would leave it. */
+function isSquare(streetName: string): boolean {
+  return SQUARE_TYPES.has(wordsOf(streetName)[0] ?? '');
 }
 
 /** The nearest index in one direction whose number is odd or even like `number`; out of range if none is. */
@@ -61,23 +70,16 @@ function nextOnSide(numbers: readonly number[], number: number, from: number, st
   return index;
 }
 
-/** A weighted least-squares line through the doors around `number`, which follows bends and rides out stray points. */
-function fitAmongNeighbours(marks: Marks, at: number, number: number): Point {
-  const start = Math.max(0, at - FITTED_DOORS_EACH_WAY);
-  const doors = marks.numbers.slice(start, at + FITTED_DOORS_EACH_WAY).map((listed, offset) => {
-    const sideWeight = (listed - number) % 2 === 0 ? 1 : OTHER_SIDE_WEIGHT;
-    const weight = sideWeight / (3 + Math.abs(listed - number)) ** 1.5;
-    return { listed, weight, point: markAt(marks, start + offset) };
-  });
-  const totalWeight = doors.reduce((sum, door) => sum + door.weight, 0);
-  const mean = (value: (door: (typeof doors)[number]) => number) =>
-    doors.reduce((sum, door) => sum + door.weight * value(door), 0) / totalWeight;
-  const centre = mean((door) => door.listed);
-  const spread = mean((door) => (door.listed - centre) ** 2) + SLOPE_DAMPING;
-  const fit = (axis: keyof Point) => {
-    const middle = mean((door) => door.point[axis]);
-    const slope = mean((door) => (door.listed - centre) * (door.point[axis] - middle)) / spread;
-    return roundDegrees(middle + slope * (number - centre));
-  };
-  return { lat: fit('lat'), lng: fit('lng') };
+/** Where a listed door belongs, if its neighbours agree with each other and it lies far from both. */
+function correctionOfStray(marks: Marks, index: number, number: number): Point | undefined {
+  // A record imported with its own id is the organisation's word on where it is.
+  if (marks.ids?.[index]) return undefined;
+  const { numbers } = marks;
+  const below = nextOnSide(numbers, number, firstAtOrAfter(numbers, number) - 1, -1);
+  const above = nextOnSide(numbers, number, firstAtOrAfter(numbers, number + 1), 1);
+  if ((numbers[above] ?? Infinity) - (numbers[below] ?? -Infinity) > MAX_NUMBERS_AROUND_STRAY)
+    return undefined;
+  const km = (from: number, to: number) => distanceKm(markAt(marks, from), markAt(marks, to));
+  const isStray = Math.min(km(index, below), km(index, above)) > Math.max(STRAY_KM, km(below, above));
+  return isStray ? between(marks, below, above, number) : undefined;
 }

@@ -31,6 +31,9 @@ for (const entry of [
   street("Calle de O'Donnell", 'Madrid', [10]),
   street('Calle Entre Arroyos', 'Madrid', [6]),
   street('Calle de la Cuesta', 'Madrid', [5]),
+  street('Galería Ejemplo', 'Madrid', [14]),
+  street('Avenida del Almendro', 'Madrid', [3, 7]),
+  street('Calle del Almendro', 'Getafe', [3, 9]),
   street('Calle Madrid', 'Getafe', [20]),
   street('Calle del Naranjo', 'Sevilla', [1, 7]),
   street('Calle del Naranjo', 'Huelva', [3]),
@@ -87,6 +90,7 @@ describe('a listed door comes first', () => {
     'Calle Entre Arroyos 6, 28001 Madrid': ['Calle Entre Arroyos 6', 'entre arroyos 6'],
     'Calle de la Cuesta 5, 28001 Madrid': ['calle de la cuesta 5', 'cuesta 5'],
     'Calle Madrid 20, 28901 Getafe': ['calle madrid 20 getafe', 'Madrid 20, Getafe (Madrid)'],
+    'Galería Ejemplo 14, 28001 Madrid': ['ejemplo 14'],
     'Plaza Ejemplo 2, 28001 Madrid': ['Pza. Ejemplo 2', 'ejemplo 2'],
   };
   const cases = Object.entries(spellings).flatMap(([label, queries]) =>
@@ -113,6 +117,11 @@ describe('among equal names', () => {
     expect(first('naranjo 3')?.label).toBe('Calle del Naranjo 3, 41001 Sevilla');
   });
 
+  test("`calle` may be the larger town's avenue, unless the Calle lists the door", () => {
+    expect(first('calle almendro 7')?.label).toBe('Avenida del Almendro 7, 28001 Madrid');
+    expect(first('calle almendro 3')?.label).toBe('Calle del Almendro 3, 28901 Getafe');
+  });
+
   test('a typed town or postcode outweighs both', () => {
     expect(first('naranjo 3 huelva', TOWNS.Sevilla)?.label).toBe('Calle del Naranjo 3, 21001 Huelva');
     expect(first('naranjo 3, 21001', TOWNS.Sevilla)?.label).toBe('Calle del Naranjo 3, 21001 Huelva');
@@ -122,6 +131,8 @@ describe('among equal names', () => {
 test.each([
   ['Calle Ejemplo 7', 'Calle Ejemplo 7, 28001 Madrid', 'interpolated'],
   ['Calle Ejemplo 900', 'Calle Ejemplo 900, 28001 Madrid', 'street'],
+  ['Calle Ejemplo, 900', 'Calle Ejemplo 900, 28001 Madrid', 'street'],
+  ['Calle Ejemplo, 7 (antiguo mercado viejo)', 'Calle Ejemplo 7, 28001 Madrid', 'interpolated'],
   ['Calle Ejemplo s/n', 'Calle Ejemplo, 28001 Madrid', 'street'],
   ['Calle Ejemplo 5, Sevilla', 'Sevilla', 'town'],
   ['Calle Ejemplo 5, Getafe (Madrid)', 'Getafe, Madrid', 'town'],

@@ -25,6 +25,8 @@ const COST_WINDOW = 0.8;
 const MAX_COST = 2;
 const SHORTLIST = 2 * MAX_SUGGESTIONS;
 const EQUAL_NAMES_COST = 0.1;
+/** Takes in the same name with another street type. */
+const ANY_TYPE_COST = 0.25;
 const SAME_PLACE_KM = 0.5;
 const DOOR_COST: Partial<Record<Precision, number>> = { door: 0, interpolated: 0.04 };
 const UNPLACED_DOOR_COST = 0.15;
@@ -34,6 +36,12 @@ function cheapestFirst(matches: readonly Match[]): Match[] {
   const byCost = new Map<number, Match[]>();
   for (const match of matches) append(byCost, match.cost, match);
   return [...byCost].sort(([a], [b]) => a - b).flatMap(([, equals]) => equals);
+}
+
+/** Callers say `calle` for any street, so only a listed door shows that a `Calle` is the one meant. */
+function mayBeAnyType(sites: readonly Site[], { name, door }: Reading): boolean {
+  if (!door || name[0]?.token.text !== 'calle') return false;
+  return !sites.some(({ entry }) => entry.marks?.numbers.includes(door.number));
 }
 
 /** With no area to go by, the largest town among the best matches stands in for it. */
@@ -46,7 +54,8 @@ function largestTown(matches: readonly Match[], surroundings: Surroundings): Tow
       if (site.town.population > (largest?.population ?? -1) && fitCost(site, reading, surroundings) < 0.5)
         largest = site.town;
     }
-    if (largest) limit = Math.min(limit, cost + EQUAL_NAMES_COST);
+    if (largest)
+      limit = Math.min(limit, cost + (mayBeAnyType(sites, reading) ? ANY_TYPE_COST : EQUAL_NAMES_COST));
   }
   return largest;
 }
@@ -72,7 +81,7 @@ function shortlist(matches: readonly Match[], surroundings: Surroundings): Candi
 function resolve({ site: { id, name, entry }, reading: { door }, cost }: Candidate) {
   if (!door || entry.kind !== 'street') return { cost, suggestion: entrySuggestion(id, entry, name) };
   const suggestion = entry.marks
-    ? doorSuggestion(id, entry, door, locateDoor(entry.marks, door))
+    ? doorSuggestion(id, entry, door, locateDoor(entry.marks, door, name))
     : entrySuggestion(id, entry, name, door);
   return { cost: cost + (DOOR_COST[suggestion.precision] ?? UNPLACED_DOOR_COST), suggestion };
 }

@@ -30,12 +30,20 @@ const MAX_TOWN_WORDS = 6;
 const UNUSUAL_ORDER_COST = 0.02;
 const TOWN_FIRST_COST = 0.15;
 const SKIPPED_START_COST = 0.35;
+/** More than a door that cannot be placed, so that a typed number is not lost to a long remark after it. */
+const DROPPED_DOOR_COST = 0.16;
 
 export function readingsOf(terms: readonly Term[], towns: Towns): Reading[] {
   const doors = doorCandidates(terms);
   const firstPartEnd = endOfPart(terms, 0);
+  const dropsDoor = doors.some(({ door, start }) => door && start === firstPartEnd);
   const cuts: Cut[] = [
-    { name: terms.slice(0, firstPartEnd), rest: terms.slice(firstPartEnd), cost: 0, isOpenEnded: true },
+    {
+      name: terms.slice(0, firstPartEnd),
+      rest: terms.slice(firstPartEnd),
+      cost: dropsDoor ? DROPPED_DOOR_COST : 0,
+      isOpenEnded: true,
+    },
     ...(doors.length > 0
       ? doors.flatMap((door, index) => cutsAround(terms, door, index === 0))
       : cutsAcrossParts(terms)),

@@ -11,7 +11,9 @@ function meanings(spellingsByWord: Record<string, string>): Map<string, string> 
 export const STREET_TYPES = setOf(`
   calle avenida paseo plaza carretera camino glorieta travesia pasaje ronda callejon autovia autopista
   urbanizacion cuesta costanilla bulevar canada colonia vereda senda poligono plazuela carrera via rambla
-  pasadizo rotonda particular`);
+  pasadizo rotonda particular galeria`);
+
+export const SQUARE_TYPES = setOf('plaza plazuela glorieta rotonda');
 
 /** Short forms that are a street type only at the start of a name. */
 export const LEADING_ABBREVIATIONS = meanings({
