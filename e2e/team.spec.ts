@@ -1,4 +1,5 @@
 import { invitesApi, linksApi, membersApi } from '@taxi/domain/api/orgs';
+import { addVehicle } from '../apps/server/test/builders';
 import { expect, newEmail, PHONE, test } from './support';
 
 test('an admin edits a driver, and deactivating them ends their access at once', async ({ open, team }) => {
@@ -73,4 +74,15 @@ test('an invite can be revoked, the link code renewed and a link ended', async (
   await page.getByRole('button', { name: 'Unlink' }).click();
   await dialog.getByRole('button', { name: 'Unlink' }).click();
   await expect(page.getByText('Unlinked')).toBeVisible();
+});
+
+test('a large fleet is shown a page at a time, and can be searched', async ({ open, team }) => {
+  await Promise.all(Array.from({ length: 24 }, () => addVehicle(team.dispatcher)));
+  const page = await open(team.dispatcher, '/team?tab=vehicles', PHONE);
+  const rows = page.getByRole('button', { name: 'Toyota Corolla' });
+  await expect(rows).toHaveCount(20);
+  await page.getByRole('button', { name: 'Show more (5)' }).click();
+  await expect(rows).toHaveCount(25);
+  await page.getByLabel('Search by plate or model').fill('1234 abc');
+  await expect(rows).toHaveText([/1234-ABC/]);
 });

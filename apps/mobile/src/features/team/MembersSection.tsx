@@ -7,7 +7,7 @@ import { Avatar, Badge, Button, Column, ListRow, Plate, QueryView, Row, Section,
 import { InviteSheet } from './InviteSheet';
 import { MemberSheet } from './MemberSheet';
 import { OpenInvites } from './OpenInvites';
-import { activeFirst } from './queries';
+import { Roster } from './Roster';
 
 export function MembersSection() {
   const { t } = useTranslation('team');
@@ -22,9 +22,13 @@ export function MembersSection() {
       <QueryView query={members}>
         {(all) => (
           <Column>
-            {activeFirst(all).map((member) => (
-              <MemberRow key={member.id} member={member} onPress={() => setEditing(member)} />
-            ))}
+            <Roster
+              items={all}
+              searchLabel={t('members.search')}
+              searchText={({ displayName, email, phone }) => `${displayName} ${email} ${phone}`}
+            >
+              {(member) => <MemberRow key={member.id} member={member} onPress={() => setEditing(member)} />}
+            </Roster>
             <OpenInvites />
           </Column>
         )}

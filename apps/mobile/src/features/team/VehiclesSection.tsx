@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useVehicles } from '@/sync';
 import { Badge, Button, Column, EmptyState, ListRow, Plate, QueryView, Section } from '@/ui';
-import { activeFirst } from './queries';
+import { Roster } from './Roster';
 import { VehicleSheet } from './VehicleSheet';
 
 export function VehiclesSection() {
@@ -24,22 +24,28 @@ export function VehiclesSection() {
             {all.length === 0 && (
               <EmptyState icon={CarTaxiFront} title={t('vehicles.none')} message={t('vehicles.noneHint')} />
             )}
-            {activeFirst(all).map((vehicle) => (
-              <ListRow
-                key={vehicle.id}
-                leading={<Plate plate={vehicle.plate} />}
-                title={vehicle.model || seatsOf(vehicle)}
-                subtitle={vehicle.model && seatsOf(vehicle)}
-                trailing={
-                  vehicle.active ? (
-                    <Badge tone="success" label={t('active')} />
-                  ) : (
-                    <Badge label={t('inactive')} />
-                  )
-                }
-                onPress={() => setEditing({ vehicle })}
-              />
-            ))}
+            <Roster
+              items={all}
+              searchLabel={t('vehicles.search')}
+              searchText={({ plate, model }) => `${plate} ${model}`}
+            >
+              {(vehicle) => (
+                <ListRow
+                  key={vehicle.id}
+                  leading={<Plate plate={vehicle.plate} />}
+                  title={vehicle.model || seatsOf(vehicle)}
+                  subtitle={vehicle.model && seatsOf(vehicle)}
+                  trailing={
+                    vehicle.active ? (
+                      <Badge tone="success" label={t('active')} />
+                    ) : (
+                      <Badge label={t('inactive')} />
+                    )
+                  }
+                  onPress={() => setEditing({ vehicle })}
+                />
+              )}
+            </Roster>
           </Column>
         )}
       </QueryView>

@@ -3,6 +3,8 @@ export const team = {
   assistanceTitle: 'Members and links',
   active: 'Active',
   inactive: 'Deactivated',
+  noMatches: 'Nothing matches.',
+  showMore: 'Show more ({{hidden}})',
   tab: {
     members: 'Members',
     vehicles: 'Vehicles',
@@ -10,6 +12,7 @@ export const team = {
     company: 'Company',
   },
   members: {
+    search: 'Search by name, e-mail or phone',
     title: 'Members',
     name: 'Name',
     phone: 'Phone',
@@ -35,6 +38,7 @@ export const team = {
     revoked: 'Invite revoked',
   },
   vehicles: {
+    search: 'Search by plate or model',
     title: 'Vehicles',
     add: 'Add vehicle',
     edit: 'Edit vehicle',

@@ -6,6 +6,8 @@ export const team: Translation<typeof english> = {
   assistanceTitle: 'Equipo y vínculos',
   active: 'De alta',
   inactive: 'De baja',
+  noMatches: 'No hay coincidencias.',
+  showMore: 'Ver más ({{hidden}})',
   tab: {
     members: 'Equipo',
     vehicles: 'Vehículos',
@@ -13,6 +15,7 @@ export const team: Translation<typeof english> = {
     company: 'Empresa',
   },
   members: {
+    search: 'Buscar por nombre, correo o teléfono',
     title: 'Equipo',
     name: 'Nombre',
     phone: 'Teléfono',
@@ -38,6 +41,7 @@ export const team: Translation<typeof english> = {
     revoked: 'Invitación anulada',
   },
   vehicles: {
+    search: 'Buscar por matrícula o modelo',
     title: 'Vehículos',
     add: 'Añadir vehículo',
     edit: 'Editar vehículo',
