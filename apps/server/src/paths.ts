@@ -5,6 +5,3 @@ const fromServerFolder = (path: string) => fileURLToPath(new URL(`../${path}`, i
 
 export const webAppFolder = fromServerFolder('../mobile/dist/web');
 export const passengerPageFolder = fromServerFolder('../passenger/dist');
-
-/** A file that the server reads at run time, from apps/server/assets. */
-export const assetPath = (name: string) => fromServerFolder(`assets/${name}`);

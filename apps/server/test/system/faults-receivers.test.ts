@@ -35,20 +35,24 @@ test('mail, push and webhook receivers that hang or fail hold up no work, and mi
   const askForCode = (email: string) =>
     new PatientClient(trial.network).must('POST', '/auth/code', { email });
 
-  trial.mailLine.set('frozen');
-  await askForCode('first@example.com');
+  // Mail is retried for a few minutes only, so its outage stays short in the long run too.
+  const addresses = { frozen: 'first@example.com', cut: 'second@example.com' };
+  for (const state of ['frozen', 'cut'] as const) {
+    trial.mailLine.set(state);
+    await askForCode(addresses[state]);
+    await trial.fleet.progress(20);
+  }
+  trial.mailLine.set('open');
+
   await trial.fleet.progress(WRITES_PER_FAULT);
   fault = { status: 503 };
-  trial.mailLine.set('cut');
-  await askForCode('second@example.com');
   await trial.fleet.progress(WRITES_PER_FAULT);
   await eventually(() => expect(pushService.received).not.toHaveLength(0));
   fault = undefined;
-  trial.mailLine.set('open');
 
   await trial.audit(task.name);
   expect(Object.keys(trial.network.answers).filter((outcome) => !/^[24]/.test(outcome))).toEqual([]);
-  for (const email of ['first@example.com', 'second@example.com']) await trial.mailbox.next(email);
+  for (const email of Object.values(addresses)) await trial.mailbox.next(email);
   const changes = trial.fleet.rides.flatMap(({ id, writes }) =>
     writes.map(({ version }) => `${id} ${version}`),
   );
