@@ -1,4 +1,5 @@
 import { expect, test, vi } from 'vitest';
+import { eraseDrafts } from '@/sync/session/drafts';
 import { toFormValues } from './typed-completion';
 import { unsentDraft } from './unsent-draft';
 
@@ -19,4 +20,12 @@ test('a draft comes back only to the person who typed it, on that job, whoever u
 
   expect(await unsentDraft('marta', 'another job').read()).toEqual({});
   expect(await unsentDraft('marta', 'job').read()).toEqual({ fareEur: '90' });
+});
+
+test("signing out erases that person's drafts and nobody else's", async () => {
+  for (const member of ['marta', 'iker'])
+    await unsentDraft(member, 'job').write({ ...filledIn, fareEur: '90' }, filledIn);
+  await eraseDrafts('marta');
+  expect(await unsentDraft('marta', 'job').read()).toEqual({});
+  expect(await unsentDraft('iker', 'job').read()).toEqual({ fareEur: '90' });
 });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { storage } from '@/platform/storage';
 import { parseJson } from '@/sync/parse-json';
+import { draftKey } from '@/sync/session/drafts';
 import type { FormValues } from './typed-completion';
 
 const Draft = z.object({
@@ -11,7 +12,7 @@ const Draft = z.object({
 
 /** What a member typed and has not sent, kept through a wrong tap on Back or a restart. One job's at a time. */
 export function unsentDraft(memberId: string, jobId: string) {
-  const key = `completion-draft.${memberId}`;
+  const key = draftKey(memberId, 'completion');
   return {
     async read(): Promise<Partial<FormValues>> {
       const draft = parseJson(Draft, await storage.getItem(key));

@@ -8,6 +8,7 @@ export const storage: DeviceStorage = {
   getItem: (key) => promised(() => store.getItemSync(key)),
   setItem: (key, value) => promised(() => store.setItemSync(key, value)),
   removeItem: (key) => promised(() => void store.removeItemSync(key)),
+  keys: () => promised(() => store.getAllKeysSync()),
   updateItem: (key, change) => promised(() => store.setItemSync(key, change)),
   onChangeElsewhere: () => () => {},
   inOneTab: (_name, work) => work(),

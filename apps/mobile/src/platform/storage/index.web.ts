@@ -1,4 +1,4 @@
-import { createStore, del, get, set, update } from 'idb-keyval';
+import { createStore, del, get, keys, set, update } from 'idb-keyval';
 import type { DeviceStorage } from './types';
 
 // IndexedDB, because localStorage has no transactions: two tabs would overwrite each other's taps.
@@ -9,6 +9,7 @@ export const storage: DeviceStorage = {
   getItem: async (key) => (await get<string>(key, store)) ?? null,
   setItem: (key, value) => set(key, value, store).then(() => changes.postMessage(key)),
   removeItem: (key) => del(key, store).then(() => changes.postMessage(key)),
+  keys: () => keys<string>(store),
   updateItem: (key, change) =>
     update<string>(key, (stored) => change(stored ?? null), store).then(() => changes.postMessage(key)),
   onChangeElsewhere(key, listener) {

@@ -19,6 +19,7 @@ export function createMemoryDevice(items = new Map<string, string>()) {
           items.delete(key);
           announce(key);
         }),
+      keys: () => promised(() => [...items.keys()]),
       updateItem: (key, change) =>
         promised(() => {
           items.set(key, change(items.get(key) ?? null));

@@ -3,6 +3,7 @@ export interface DeviceStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
+  keys(): Promise<string[]>;
   /** Reads and writes in one step, so that no other writer can come between. */
   updateItem(key: string, change: (stored: string | null) => string): Promise<void>;
   /** Hears the writes of other tabs. Returns the function that stops listening. */

@@ -3,6 +3,7 @@ import type { RequestOf } from '@taxi/domain/api/endpoint';
 import { systemApi } from '@taxi/domain/api/system';
 import { SECOND } from '@taxi/domain/common/time';
 import { api, clientWith, currentAccount, session } from '../device';
+import { eraseDrafts } from './drafts';
 import { saveServerAddress } from './server-address';
 import { addressFromTyped } from './typed-address';
 
@@ -11,12 +12,14 @@ const SIGN_OUT_TIMEOUT_MS = 3 * SECOND;
 /** Pass `erase` once the account has been deleted: nobody will be back to send what is queued. */
 export async function signOut({ erase = false } = {}) {
   const account = await currentAccount();
+  const member = session.state.getState().me?.member;
   // With no connection the token is only forgotten, and the server's session lapses unused.
   if (!erase)
     await clientWith({ onTokenRefused: undefined })
       .api(authApi.signOut, undefined, { timeoutMs: SIGN_OUT_TIMEOUT_MS, idempotencyKey: null })
       .catch(() => {});
   await session.signOut();
+  if (member) await eraseDrafts(member.id);
   if (erase) await Promise.all([account?.actions.erase(), account?.pings.erase()]);
 }
 

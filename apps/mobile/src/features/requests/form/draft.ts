@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { storage } from '@/platform/storage';
 import { useMember } from '@/sync';
 import { parseJson } from '@/sync/parse-json';
+import { draftKey } from '@/sync/session/drafts';
 import { RequestValues } from './values';
 
 const StoredDraft = z.object({ origin: z.string(), values: RequestValues });
@@ -12,7 +13,7 @@ const StoredDraft = z.object({ origin: z.string(), values: RequestValues });
  * and a draft comes back only to a form with the same `origin`.
  */
 export function useDraft(slot: string, origin: string) {
-  const key = `request-draft.${useMember().id}.${slot}`;
+  const key = draftKey(useMember().id, `request.${slot}`);
   const query = useQuery({
     queryKey: ['draft', key, origin],
     queryFn: async () => {
