@@ -12,11 +12,13 @@ const projects = [
     name: 'unit',
     include: ['{packages/*,apps/mobile,apps/passenger}/{src,test,service-worker}/**/*.test.ts'],
   },
-  { name: 'embedded', include: serverTests, exclude: onlyOn('postgres') },
+  // Each file has a server and a database of its own, so files can share the loaded modules.
+  { name: 'embedded', include: serverTests, exclude: onlyOn('postgres'), isolate: false },
   {
     name: 'postgres',
     include: serverTests,
     exclude: onlyOn('embedded'),
+    isolate: false,
     globalSetup: 'apps/server/test/postgres-setup.ts',
   },
   // Real processes of the built command.

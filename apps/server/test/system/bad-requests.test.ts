@@ -3,6 +3,7 @@ import { ClientMessage } from '@taxi/domain/api/socket';
 import { expect, test } from 'vitest';
 import WebSocket from 'ws';
 import { z } from 'zod';
+import { signIn } from '../builders';
 import { isLongRun } from './faults/trial';
 import { Dice } from './fuzz/dice';
 import { badRequest, routesOf, sendRaw, type Route } from './fuzz/requests';
@@ -70,6 +71,9 @@ test.for(DATABASE_KINDS)(`${REQUESTS} bad requests give no 5xx and no crash (%s)
 
   for (const route of routes.toSorted((a, b) => lateness(a) - lateness(b))) {
     let callers = world.callers;
+    // The routes before it may have deleted every account.
+    if (nameOf(route) === LAST.at(-1))
+      callers = [(await signIn({ url: server.url, mailbox })).token, ...callers];
     const admitted = new Set<string>();
     for (let round = 0; round < ROUNDS_PER_ROUTE; round++) {
       if (/^\/(jobs\/{|tracking|pings)/.test(route.path))
