@@ -283,7 +283,10 @@ test('a late report reaches the timeline with what the driver typed', async ({ t
   const completion = { distanceKm: 41.5, fareEur: 63 };
   await team.driver.api(jobsApi.lateReport, { params: { id: job.id }, body: { completion } });
 
-  const report = page.getByRole('listitem').filter({ hasText: 'Late report' });
+  const report = page
+    .getByRole('list', { name: 'Timeline' })
+    .getByRole('listitem')
+    .filter({ hasText: 'Late report' });
   await expect(report).toContainText('Distance: 41.5 km');
   await expect(report).toContainText('Fare: €63.00');
 });
