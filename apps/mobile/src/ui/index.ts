@@ -22,6 +22,7 @@ export { Fact, Section } from './Section';
 export { ConfirmButton } from './sheet/ConfirmButton';
 export { ConfirmSheet } from './sheet/ConfirmSheet';
 export { FormSheet } from './sheet/FormSheet';
+export { GuardedSheet } from './sheet/GuardedSheet';
 export { Sheet } from './sheet/Sheet';
 export { KeyCap } from './shortcuts/KeyCap';
 export { useShortcut } from './shortcuts/use-shortcut';
