@@ -7,6 +7,7 @@ import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import UserCheck from 'lucide-react-native/icons/user-check';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { haptics } from '@/platform/haptics';
 import { now, queueStep, useMember } from '@/sync';
@@ -30,6 +31,7 @@ export function NextStepButton({ job }: { job: Job }) {
   const { t } = useTranslation(['driver', 'common']);
   const member = useMember();
   const { isResting, guard } = useTapGuard();
+  const [tapped, setTapped] = useState<{ job: Job; toStatus: DriverStep }>();
   const isMine = job.driverId === member.id;
   usePositionReady(isMine && job.status === 'assigned');
   useReportSeen(isMine ? [job] : []);
@@ -38,21 +40,27 @@ export function NextStepButton({ job }: { job: Job }) {
   if (!step || !mayDo(member, job, step === 'completed' ? 'complete' : step, now())) return null;
 
   function take(toStatus: DriverStep) {
+    setTapped({ job, toStatus });
     if (isMine) noteDrivenHere(job.id);
     queueStep(job, toStatus, recorder.tapPosition()).catch((error: unknown) => {
+      setTapped(undefined);
       haptics.refusal();
       toastError(error);
     });
   }
 
+  // The button answers in the tap's own frame; the rest of the screen follows once the tap is stored.
+  const shown = (isResting && tapped?.job === job && nextStep(tapped.toStatus)) || step;
   const onBehalf =
-    step === 'completed' ? t('completeOnBehalf') : t('stepOnBehalf', { status: t(`common:status.${step}`) });
+    shown === 'completed'
+      ? t('completeOnBehalf')
+      : t('stepOnBehalf', { status: t(`common:status.${shown}`) });
   return (
     <Button
       variant={isMine ? 'primary' : 'secondary'}
       size={isMine ? 'huge' : 'regular'}
-      icon={ICONS[step]}
-      label={isMine ? t(`step.${step}`) : onBehalf}
+      icon={ICONS[shown]}
+      label={isMine ? t(`step.${shown}`) : onBehalf}
       disabled={isResting}
       onPress={guard(() => {
         haptics.step();
