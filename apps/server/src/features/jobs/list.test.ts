@@ -1,8 +1,10 @@
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { addMs, HOUR } from '@taxi/domain/common/time';
+import { createJob } from '@taxi/domain/jobs/changes/create';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../../../test/server';
-import { buildWorld, foundOrganisation, jobIn, link } from '../../../test/builders';
+import { phoneInOrder } from './ordering';
+import { buildWorld, foundOrganisation, jobIn, link, requestDetails } from '../../../test/builders';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -57,4 +59,25 @@ test.each([
   ['dispatcher', { q: "'); drop table jobs; --" }, []],
 ])('the %s lists %j', async (role, query, expected) => {
   expect(await listed({ operator, dispatcher, driver }[role], query)).toEqual(expected);
+});
+
+test('a search pages through every match in a long list, whether the word is common, scarce or rare', async () => {
+  const busy = await foundOrganisation(server, 'provider');
+  const { context, clock } = server;
+  const spacings = { common: 5, scarce: 20, rare: 500 };
+  const numbers = Array.from({ length: 1500 }, (_, index) => index + 1);
+  const order = await phoneInOrder(context, context.db, 'Hotel Sol', busy.orgId, clock.now());
+  await Promise.all(
+    numbers.map((number) => {
+      const words = Object.keys(spacings).filter((word) => number % spacings[word] === 0);
+      const details = requestDetails({ caseRef: String(number), clientName: `Client ${words.join(' ')}` });
+      const act = { actor: busy.member, now: addMs(inHours(-1), 1000 * number) };
+      return context.jobs.commit(createJob(act, { ...order, id: crypto.randomUUID() }, details));
+    }),
+  );
+
+  for (const [q, spacing] of Object.entries(spacings)) {
+    const expected = numbers.filter((number) => number % spacing === 0).reverse();
+    expect(await listed(busy, { q, limit: 50 })).toEqual(expected.map(String));
+  }
 });

@@ -32,8 +32,11 @@ const VIEWS = {
 
 /** Two sizes of page keep the statements few and their plans reusable. */
 const rowsToRead = (limit: number) => (limit <= 50 ? 51 : 501);
-/** A common word fills its page from the first jobs in the list; only a rare one needs the index. */
-const JOBS_SCANNED_FIRST = 600;
+// A common word fills its page by walking down the list, however long the history, where the index would
+// name every match in it. A sample of the first jobs tells common from rare.
+const SAMPLED_JOBS = 600;
+const COMMON_HITS = 6;
+const MAX_WALKED_JOBS = 12_000;
 const ID_LENGTH = 36;
 
 function conditions(actor: Actor, filter: JobFilter & PageQuery) {
@@ -89,12 +92,16 @@ export async function listJobs(
     const parameters = [...values, searchQuery(actor.orgId, words)];
     const matches = `terms @@ $${parameters.length}::tsquery`;
 
-    const firstJobs = `select id, version, driver_id, created_at, scheduled_at, closed_at from jobs
-      where ${where} ${ordered(JOBS_SCANNED_FIRST)}`;
-    const early = await versionsFrom(
-      `(${firstJobs}) jobs where (select ${matches} from job_search where job_id = id) ${page}`,
-      parameters,
-    );
+    const walk = (count: number) => {
+      const firstJobs = `select id, version, driver_id, created_at, scheduled_at, closed_at from jobs
+        where ${where} ${ordered(count)}`;
+      return versionsFrom(
+        `(${firstJobs}) jobs where (select ${matches} from job_search where job_id = id) ${page}`,
+        parameters,
+      );
+    };
+    let early = await walk(SAMPLED_JOBS);
+    if (early.length >= COMMON_HITS && early.length <= filter.limit) early = await walk(MAX_WALKED_JOBS);
     if (early.length > filter.limit) return early;
 
     // `offset 0` fixes the order of work: the index first, then only the jobs that it names.
