@@ -1,6 +1,7 @@
 import type { Instant } from '@taxi/domain/common/time';
 
-const problem = (status: number, code: string) => () => Response.json({ title: code, status, code }, { status });
+const problem = (status: number, code: string) => () =>
+  Response.json({ title: code, status, code }, { status });
 
 /** Answers that come instead of the server's, which never sees the request. */
 const STAND_INS = {
@@ -10,7 +11,11 @@ const STAND_INS = {
   rate_limited: problem(429, 'rate_limited'),
 };
 
-export const FAULTS = ['dropped', 'answer_lost', ...(Object.keys(STAND_INS) as (keyof typeof STAND_INS)[])] as const;
+export const FAULTS = [
+  'dropped',
+  'answer_lost',
+  ...(Object.keys(STAND_INS) as (keyof typeof STAND_INS)[]),
+] as const;
 export type Fault = (typeof FAULTS)[number];
 
 /** Says what goes wrong with one request, if anything. It may take its time, or change the world first. */
@@ -20,7 +25,12 @@ export const clear: Weather = () => undefined;
 export const noCoverage: Weather = () => 'dropped';
 
 /** Real HTTP to the real server, through whatever the weather does to it. */
-export async function fetchThrough(weather: Weather, serverNow: () => Instant, url: string, init: RequestInit) {
+export async function fetchThrough(
+  weather: Weather,
+  serverNow: () => Instant,
+  url: string,
+  init: RequestInit,
+) {
   const fault = await weather(`${init.method} ${new URL(url).pathname}`);
   if (fault === 'dropped') throw new TypeError('Network request failed');
   if (fault && fault !== 'answer_lost') return STAND_INS[fault]();

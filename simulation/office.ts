@@ -2,7 +2,17 @@ import { jobsApi } from '@taxi/domain/api/jobs';
 import { isFinal, nextStep } from '@taxi/domain/jobs/status';
 import type { Job } from '@taxi/domain/jobs/model';
 import type { Vehicle } from '@taxi/domain/orgs/model';
-import { addMember, addVehicle, advance, assign, buildWorld, complete, type Site, type Staff, type World } from '../apps/server/test/builders';
+import {
+  addMember,
+  addVehicle,
+  advance,
+  assign,
+  buildWorld,
+  complete,
+  type Site,
+  type Staff,
+  type World,
+} from '../apps/server/test/builders';
 
 export interface Fleet extends World {
   colleague: Staff;
@@ -11,7 +21,10 @@ export interface Fleet extends World {
 
 export async function buildFleet(site: Site): Promise<Fleet> {
   const world = await buildWorld(site);
-  const [colleague, spareVehicle] = await Promise.all([addMember(site, world.dispatcher, 'driver'), addVehicle(world.dispatcher)]);
+  const [colleague, spareVehicle] = await Promise.all([
+    addMember(site, world.dispatcher, 'driver'),
+    addVehicle(world.dispatcher),
+  ]);
   return { ...world, colleague, spareVehicle };
 }
 
@@ -47,12 +60,16 @@ export const MEDDLINGS: Meddling[] = [
     make: ({ operator }, { id, version }) =>
       operator.call(jobsApi.edit, { params: { id }, body: { notes: `Note ${version}`, version } }),
   },
-  { appliesTo: isBeforeBoarding, make: ({ dispatcher }, job) => advance(dispatcher, job, nextStep(job.status)!) },
+  {
+    appliesTo: isBeforeBoarding,
+    make: ({ dispatcher }, job) => advance(dispatcher, job, nextStep(job.status)!),
+  },
   { appliesTo: isOpen, takesJobAway: true, make: cancel },
   {
     appliesTo: isBeforeBoarding,
     takesJobAway: true,
-    make: (fleet, job) => assign({ ...fleet, driver: job.driverId === fleet.driver.id ? fleet.colleague : fleet.driver }, job),
+    make: (fleet, job) =>
+      assign({ ...fleet, driver: job.driverId === fleet.driver.id ? fleet.colleague : fleet.driver }, job),
   },
   { appliesTo: isBeforeBoarding, takesJobAway: true, make: assign },
   {

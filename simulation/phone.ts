@@ -34,7 +34,8 @@ export function createPhone(server: TestServer, driver: Staff, device = createMe
       const tab = device.open();
       const storage: typeof tab = {
         ...tab,
-        updateItem: (key, change) => (isKilled ? Promise.reject(new Error('Killed')) : tab.updateItem(key, change)),
+        updateItem: (key, change) =>
+          isKilled ? Promise.reject(new Error('Killed')) : tab.updateItem(key, change),
       };
       const clock = createClock(storage, () => Date.parse(server.clock.now()) + phone.clockOffMs);
       const { api } = createApiClient({

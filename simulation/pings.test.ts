@@ -19,7 +19,13 @@ async function ride() {
   const app = await phone.launch();
   onTestFinished(app.kill);
   server.clock.advance(2 * DAY);
-  const fix = (index: number) => ({ jobId: job.id, lat: 40 + index / 1e4, lng: -3.7, accuracyM: 8, at: addMs(job.statusAt, SECOND + index * PING_INTERVAL_MS) });
+  const fix = (index: number) => ({
+    jobId: job.id,
+    lat: 40 + index / 1e4,
+    lng: -3.7,
+    accuracyM: 8,
+    at: addMs(job.statusAt, SECOND + index * PING_INTERVAL_MS),
+  });
   const trace = () => world.dispatcher.call(locationApi.trace, { params: { id: job.id } });
   return { phone, app, fix, trace, key: pingsKey(world.driver.member.userId) };
 }
@@ -61,7 +67,10 @@ test('an impossible fix does not cost the others their batch', async () => {
 
 test('a full store drops its oldest ping, and goes out in batches that the server takes', async () => {
   const { phone, app, fix, trace, key } = await ride();
-  phone.device.items.set(key, Array.from({ length: MAX_STORED_PINGS }, (_, index) => JSON.stringify(fix(index))).join('\n'));
+  phone.device.items.set(
+    key,
+    Array.from({ length: MAX_STORED_PINGS }, (_, index) => JSON.stringify(fix(index))).join('\n'),
+  );
   await app.pings.add(fix(MAX_STORED_PINGS));
 
   const { points, position } = await trace();

@@ -58,7 +58,8 @@ async function stepsOf(job: Job) {
   return steps.slice(steps.findIndex(([status]) => status === 'assigned') + 1);
 }
 
-const lateReportsOn = async (job: Job) => (await currentJob(fleet, job)).events.filter(({ type }) => type === 'late_report');
+const lateReportsOn = async (job: Job) =>
+  (await currentJob(fleet, job)).events.filter(({ type }) => type === 'late_report');
 
 test('a tap on a cancelled job is parked and explained, and the next, on another job, is applied', async () => {
   const [cancelled, other] = [await jobIn(fleet, 'assigned'), await jobIn(fleet, 'assigned')];
@@ -68,7 +69,9 @@ test('a tap on a cancelled job is parked and explained, and the next, on another
   await cancel(fleet, cancelled);
   await reconnect(app);
 
-  expect(app.seen.actions).toMatchObject([{ job: { id: cancelled.id }, state: { is: 'parked', reason: 'cancelled', report: 'sent' } }]);
+  expect(app.seen.actions).toMatchObject([
+    { job: { id: cancelled.id }, state: { is: 'parked', reason: 'cancelled', report: 'sent' } },
+  ]);
   expect(app.shown(cancelled.id)?.status).toBe('cancelled');
   expect(await lateReportsOn(cancelled)).toMatchObject([{ toValue: 'en_route', at: parkedAt }]);
   expect(await stepsOf(other)).toEqual([['en_route', appliedAt]]);
@@ -104,21 +107,30 @@ test('the vehicle changes while three taps and a completion are queued: all four
   const job = await jobIn(fleet, 'assigned');
   const app = await launchAndLoseCoverage();
   const expected = [];
-  for (const step of ['en_route', 'on_site', 'passenger_on_board'] as const) expected.push([step, await tap(app, job, step)]);
+  for (const step of ['en_route', 'on_site', 'passenger_on_board'] as const)
+    expected.push([step, await tap(app, job, step)]);
   expected.push(['completed', await tap(app, job, { fareEur: 45.5 })]);
   expect(app.shown(job.id)).toMatchObject({ status: 'completed', completion: { fareEur: 45.5 } });
   await changeVehicle(fleet, job);
   await reconnect(app);
 
   expect(await stepsOf(job)).toEqual(expected);
-  expect(await currentJob(fleet, job)).toMatchObject({ vehicleId: fleet.spareVehicle.id, completion: { fareEur: 45.5 } });
+  expect(await currentJob(fleet, job)).toMatchObject({
+    vehicleId: fleet.spareVehicle.id,
+    completion: { fareEur: 45.5 },
+  });
   expect(app.seen).toEqual({ actions: [], verdicts: ['resend', 'applied', 'applied', 'applied', 'applied'] });
 });
 
 test("steps made for the driver take the driver's earlier times, so the true drop-off is accepted", async () => {
   const job = await jobIn(fleet, 'en_route');
   const app = await launchAndLoseCoverage();
-  const expected = [['en_route', job.enRouteAt], ['on_site', await tap(app, job, 'on_site')], ['passenger_on_board', await tap(app, job, 'passenger_on_board')], ['completed', await tap(app, job, {})]];
+  const expected = [
+    ['en_route', job.enRouteAt],
+    ['on_site', await tap(app, job, 'on_site')],
+    ['passenger_on_board', await tap(app, job, 'passenger_on_board')],
+    ['completed', await tap(app, job, {})],
+  ];
   server.clock.advance(HOUR);
   await advance(fleet.dispatcher, await advance(fleet.dispatcher, job, 'on_site'), 'passenger_on_board');
   await reconnect(app);
@@ -136,9 +148,14 @@ test('what was typed for a job that went to another driver reaches the dispatche
   await reconnect(app);
 
   expect(app.shown(job.id)).toBeUndefined();
-  expect(app.seen.actions.map(({ state }) => state)).toEqual(Array(2).fill({ is: 'parked', reason: 'reassigned', report: 'sent' }));
+  expect(app.seen.actions.map(({ state }) => state)).toEqual(
+    Array(2).fill({ is: 'parked', reason: 'reassigned', report: 'sent' }),
+  );
   expect(await currentJob(fleet, job)).toMatchObject({ status: 'assigned', driverId: fleet.colleague.id });
-  expect((await lateReportsOn(job))[1]?.details?.report?.completion).toMatchObject({ fareEur: 80, notes: 'Two suitcases' });
+  expect((await lateReportsOn(job))[1]?.details?.report?.completion).toMatchObject({
+    fareEur: 80,
+    notes: 'Two suitcases',
+  });
 });
 
 test("a dispatcher's completion does not swallow the driver's own figures", async () => {
@@ -160,7 +177,12 @@ test('a refused completion keeps its data until a corrected one replaces it', as
   await app.queue.send();
 
   expect(app.seen).toMatchObject({
-    actions: [{ intent: { completion: { fareEur: 80 } }, state: { is: 'refused', errors: [{ field: 'dropoffAt', code: 'before_boarding' }] } }],
+    actions: [
+      {
+        intent: { completion: { fareEur: 80 } },
+        state: { is: 'refused', errors: [{ field: 'dropoffAt', code: 'before_boarding' }] },
+      },
+    ],
     verdicts: ['refused'],
   });
   expect(app.shown(job.id)?.status).toBe('passenger_on_board');
@@ -190,7 +212,12 @@ test('a no-show report keeps its time and its place', async () => {
   server.clock.advance(HOUR);
   await reconnect(app);
 
-  expect((await currentJob(fleet, job)).events.at(-1)).toMatchObject({ type: 'no_show', at, reason: 'Rang twice', lat: 40.4 });
+  expect((await currentJob(fleet, job)).events.at(-1)).toMatchObject({
+    type: 'no_show',
+    at,
+    reason: 'Rang twice',
+    lat: 40.4,
+  });
 });
 
 test('an impossible GPS fix costs the tap only its coordinates', async () => {
@@ -253,19 +280,31 @@ test('a deactivated driver keeps what they typed, and is told that it did not ar
   const job = await jobIn(fleet, 'passenger_on_board');
   const app = await launchAndLoseCoverage();
   await tap(app, job, { fareEur: 80 });
-  await fleet.dispatcher.call(membersApi.update, { params: { id: fleet.driver.id }, body: { active: false } });
+  await fleet.dispatcher.call(membersApi.update, {
+    params: { id: fleet.driver.id },
+    body: { active: false },
+  });
   const { token } = await signIn(server, fleet.driver.email);
   phone.token = async () => token;
   await reconnect(app);
 
-  expect(app.seen.actions).toMatchObject([{ intent: { completion: { fareEur: 80 } }, state: { is: 'parked', reason: 'no_access', report: 'refused' } }]);
+  expect(app.seen.actions).toMatchObject([
+    {
+      intent: { completion: { fareEur: 80 } },
+      state: { is: 'parked', reason: 'no_access', report: 'refused' },
+    },
+  ]);
 });
 
 test('two tabs send an action once and lose none', async () => {
   const [first, second] = [await jobIn(fleet, 'assigned'), await jobIn(fleet, 'assigned')];
   const tabs = [await launchAndLoseCoverage(), await launchAndLoseCoverage()] as const;
   const setOff = { kind: 'step', toStatus: 'en_route' } as const;
-  await Promise.all([tabs[0].queue.add(first, setOff), tabs[1].queue.add(first, setOff), tabs[1].queue.add(second, setOff)]);
+  await Promise.all([
+    tabs[0].queue.add(first, setOff),
+    tabs[1].queue.add(first, setOff),
+    tabs[1].queue.add(second, setOff),
+  ]);
   await Promise.all(tabs.map(({ queue }) => queue.send()));
   expect(tabs.map(({ seen }) => seen.actions.length)).toEqual([2, 2]);
 
@@ -297,10 +336,20 @@ test('a queue stored by version 0.1 opens, and its pending actions arrive', asyn
   const job = await jobIn(fleet, 'en_route');
   server.clock.advance(3 * HOUR);
   const stored = readFileSync(new URL('fixtures/queue-0.1.jsonl', import.meta.url), 'utf8');
-  phone.device.items.set(actionsKey(fleet.driver.member.userId), stored.replaceAll('JOB', job.id).replaceAll('DRIVER', fleet.driver.id));
+  phone.device.items.set(
+    actionsKey(fleet.driver.member.userId),
+    stored.replaceAll('JOB', job.id).replaceAll('DRIVER', fleet.driver.id),
+  );
 
   const app = await launchAndLoseCoverage();
-  expect(app.seen.actions).toEqual(stored.replaceAll('JOB', job.id).replaceAll('DRIVER', fleet.driver.id).trim().split('\n').map((line) => JSON.parse(line)));
+  expect(app.seen.actions).toEqual(
+    stored
+      .replaceAll('JOB', job.id)
+      .replaceAll('DRIVER', fleet.driver.id)
+      .trim()
+      .split('\n')
+      .map((line) => JSON.parse(line)),
+  );
   await reconnect(app);
 
   expect(await currentJob(fleet, job)).toMatchObject({

@@ -20,7 +20,17 @@ export interface Tap {
   wasCorrected?: true;
 }
 
-const CLOCK_ERRORS_MS = [0, 0, 0, 90 * SECOND, -90 * SECOND, 7 * MINUTE, -HOUR, 26 * HOUR, -20 * 365 * 24 * HOUR];
+const CLOCK_ERRORS_MS = [
+  0,
+  0,
+  0,
+  90 * SECOND,
+  -90 * SECOND,
+  7 * MINUTE,
+  -HOUR,
+  26 * HOUR,
+  -20 * 365 * 24 * HOUR,
+];
 
 /** One driver's shift of up to three jobs. It ends back in coverage, with all that can be sent, sent. */
 export async function workShift(server: TestServer, fleet: Fleet, seed: number) {
@@ -77,7 +87,12 @@ export async function workShift(server: TestServer, fleet: Fleet, seed: number) 
     if (refused) taps.find(({ at, jobId }) => at === refused.at && jobId === job.id)!.wasCorrected = true;
     // A correction is read off the dashboard's clock.
     const dropoffAt = refused ? [server.clock.now(), job.boardedAt ?? ''].sort()[1]! : app.clock.now();
-    const figures = { distanceKm: dice.between(1, 300), waitingMin: 4, tollsEur: 0, fareEur: dice.between(500, 30_000) / 100 };
+    const figures = {
+      distanceKm: dice.between(1, 300),
+      waitingMin: 4,
+      tollsEur: 0,
+      fareEur: dice.between(500, 30_000) / 100,
+    };
     await tap(job, { kind: 'completion', completion: { ...figures, dropoffAt, signedBy: 'Lucía Ortega' } });
   }
 
@@ -86,12 +101,16 @@ export async function workShift(server: TestServer, fleet: Fleet, seed: number) 
     const toStatus = job && nextStep(job.status);
     if (!job || !toStatus) return;
     if (toStatus === 'completed') await complete(job, refusedFor(job.id));
-    else if (job.status === 'on_site' && !job.noShowAt && dice.chance(0.2)) await tap(job, { kind: 'no_show' });
+    else if (job.status === 'on_site' && !job.noShowAt && dice.chance(0.2))
+      await tap(job, { kind: 'no_show' });
     else await tap(job, { kind: 'step', toStatus });
   }
 
   async function refresh() {
-    await app.refresh().then(() => (isClockKnown = !app.isKilled() || isClockKnown), () => {});
+    await app.refresh().then(
+      () => (isClockKnown = !app.isKilled() || isClockKnown),
+      () => {},
+    );
   }
 
   function setClock() {
@@ -101,7 +120,14 @@ export async function workShift(server: TestServer, fleet: Fleet, seed: number) 
 
   const changeCoverage = () => (phone.weather = dice.pick([clear, patchy, patchy, noCoverage, noCoverage]));
   const often = <Event>(times: number, event: Event) => Array<Event>(times).fill(event);
-  const events = [...often(20, pressBigButton), ...often(5, changeCoverage), ...often(6, meddle), ...often(3, refresh), ...often(2, restart), setClock];
+  const events = [
+    ...often(20, pressBigButton),
+    ...often(5, changeCoverage),
+    ...often(6, meddle),
+    ...often(3, refresh),
+    ...often(2, restart),
+    setClock,
+  ];
 
   changeCoverage();
   for (let left = jobs.length * 12; left > 0; left--) {

@@ -18,23 +18,31 @@ function stoppedClock(): TestClock {
   };
 }
 
-test(`through ${SHIFTS} shifts, every tap is applied once with its time or parked with its data`, { timeout: 60_000 + SHIFTS * 5000 }, async () => {
-  const server = await startTestServer({ clock: stoppedClock() });
-  onTestFinished(server.close);
-  const fleet = await buildFleet(server);
-  const tally: Record<string, number> = {};
+test(
+  `through ${SHIFTS} shifts, every tap is applied once with its time or parked with its data`,
+  { timeout: 60_000 + SHIFTS * 5000 },
+  async () => {
+    const server = await startTestServer({ clock: stoppedClock() });
+    onTestFinished(server.close);
+    const fleet = await buildFleet(server);
+    const tally: Record<string, number> = {};
 
-  for (let seed = FIRST_SEED; seed < FIRST_SEED + SHIFTS; seed++) {
-    try {
-      const shift = await workShift(server, fleet, seed);
-      const resends = shift.verdicts.filter((verdict) => verdict === 'resend');
-      for (const outcome of [...audit(shift, fleet.driver.id), ...resends]) tally[outcome] = (tally[outcome] ?? 0) + 1;
-    } catch (cause) {
-      throw new Error(`Repeat this shift with SEED=${seed} SHIFTS=1`, { cause });
+    for (let seed = FIRST_SEED; seed < FIRST_SEED + SHIFTS; seed++) {
+      try {
+        const shift = await workShift(server, fleet, seed);
+        const resends = shift.verdicts.filter((verdict) => verdict === 'resend');
+        for (const outcome of [...audit(shift, fleet.driver.id), ...resends])
+          tally[outcome] = (tally[outcome] ?? 0) + 1;
+      } catch (cause) {
+        throw new Error(`Repeat this shift with SEED=${seed} SHIFTS=1`, { cause });
+      }
     }
-  }
 
-  console.info(`Taps in ${SHIFTS} shifts:`, tally);
-  // A run that never met the hard cases would prove nothing.
-  if (SHIFTS >= 25) expect(Object.keys(tally)).toEqual(expect.arrayContaining(['applied', 'parked', 'made for them', 'resend']));
-});
+    console.info(`Taps in ${SHIFTS} shifts:`, tally);
+    // A run that never met the hard cases would prove nothing.
+    if (SHIFTS >= 25)
+      expect(Object.keys(tally)).toEqual(
+        expect.arrayContaining(['applied', 'parked', 'made for them', 'resend']),
+      );
+  },
+);

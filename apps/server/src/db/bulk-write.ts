@@ -17,7 +17,15 @@ const replacing = (...columns: string[]) =>
   `on conflict (job_id) do update set ${columns.map((column) => `${column} = excluded.${column}`).join(', ')}`;
 
 const ON_CONFLICT: Partial<Record<keyof Tables, string>> = {
-  completions: replacing('dropoff_at', 'distance_km', 'waiting_min', 'tolls_eur', 'fare_eur', 'signed_by', 'notes'),
+  completions: replacing(
+    'dropoff_at',
+    'distance_km',
+    'waiting_min',
+    'tolls_eur',
+    'fare_eur',
+    'signed_by',
+    'notes',
+  ),
   jobSearch: replacing('terms'),
   locationPings: 'on conflict do nothing',
 };
@@ -53,4 +61,5 @@ export async function bulkWrite(executor: Executor, rowSets: Rows[], guarded?: S
 }
 
 /** True for the error of a step that returned too few rows, or lost a deadlock over them. */
-export const isStale = (error: unknown): boolean => /^40(001|P01)$/.test((error as { code?: string }).code ?? '');
+export const isStale = (error: unknown): boolean =>
+  /^40(001|P01)$/.test((error as { code?: string }).code ?? '');

@@ -10,7 +10,14 @@ import type { Invite, Member, Organisation, Vehicle } from '@taxi/domain/orgs/mo
 export interface Tables {
   users: { id: string; email: string; language: Language; createdAt: Instant };
   signInCodes: { email: string; codeHash: string; tries: number; expiresAt: Instant };
-  sessions: { id: string; tokenHash: string; userId: string; userAgent: string; createdAt: Instant; lastUsedAt: Instant };
+  sessions: {
+    id: string;
+    tokenHash: string;
+    userId: string;
+    userAgent: string;
+    createdAt: Instant;
+    lastUsedAt: Instant;
+  };
   organisations: Organisation & { linkCode: string | null };
   providerLinks: { assistanceOrgId: string; providerOrgId: string; active: boolean };
   vehicles: Vehicle & { plateKey: string };
@@ -33,7 +40,15 @@ export interface Tables {
   locationPings: Position;
   alerts: Alert & Audience;
 
-  tasks: { id: string; kind: string; lane: string; payload: unknown; attempt: number; runAt: Instant; createdAt: Instant };
+  tasks: {
+    id: string;
+    kind: string;
+    lane: string;
+    payload: unknown;
+    attempt: number;
+    runAt: Instant;
+    createdAt: Instant;
+  };
   idempotencyKeys: { id: string; fingerprint: string; outcome: unknown; createdAt: Instant };
   rateCounters: { key: string; count: number; resetsAt: Instant };
   generatedKeys: { name: string; value: unknown };

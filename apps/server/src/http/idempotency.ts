@@ -34,7 +34,8 @@ interface Stored {
 const idFrom = (digest: string) => digest.slice(0, 32);
 const FIND = `select replace(id::text, '-', '') as id, fingerprint, outcome from idempotency_keys where id = any($1::uuid[])`;
 
-const isRuleRefusal = (error: unknown): error is Refusal => error instanceof Refusal && [409, 422].includes(error.status);
+const isRuleRefusal = (error: unknown): error is Refusal =>
+  error instanceof Refusal && [409, 422].includes(error.status);
 
 export type Idempotency = ReturnType<typeof createIdempotency>;
 
@@ -54,8 +55,15 @@ export function createIdempotency(db: Database, clock: Clock, background: Backgr
     write: IdempotentWrite<Outcome, Answer>,
   ): Promise<Answer> {
     const id = idFrom(hashSecret(scopedKey));
-    const fingerprint = idFrom(hashSecret(`${scopedKey} ${request.method} ${request.url} ${JSON.stringify(request.body)}`));
-    const row = (rowId: string, outcome: Stored['outcome']) => ({ id: rowId, fingerprint, outcome, createdAt: clock.now() });
+    const fingerprint = idFrom(
+      hashSecret(`${scopedKey} ${request.method} ${request.url} ${JSON.stringify(request.body)}`),
+    );
+    const row = (rowId: string, outcome: Stored['outcome']) => ({
+      id: rowId,
+      fingerprint,
+      outcome,
+      createdAt: clock.now(),
+    });
 
     // A refusal changed nothing, so it is filed under the fingerprint and leaves the key free for a corrected request.
     const findEarlier = async () => {
@@ -80,14 +88,22 @@ export function createIdempotency(db: Database, clock: Clock, background: Backgr
       if (twin) return replay(twin);
       if (isRuleRefusal(error)) {
         const refusal = row(fingerprint, { refused: error.code });
-        await db.sql.insertInto('idempotencyKeys').values(refusal).onConflict((conflict) => conflict.doNothing()).execute();
+        await db.sql
+          .insertInto('idempotencyKeys')
+          .values(refusal)
+          .onConflict((conflict) => conflict.doNothing())
+          .execute();
       }
       throw error;
     }
   }
 
   /** Runs a write, or repeats its first outcome when this caller has used the request's key before. */
-  return <Outcome, Answer>(request: FastifyRequest, callerId: string, write: IdempotentWrite<Outcome, Answer>): Promise<Answer> => {
+  return <Outcome, Answer>(
+    request: FastifyRequest,
+    callerId: string,
+    write: IdempotentWrite<Outcome, Answer>,
+  ): Promise<Answer> => {
     const header = request.headers[IDEMPOTENCY_KEY_HEADER];
     if (header === undefined) return write.run(undefined);
     const { value: key } = checkFields(IdempotencyKey, header);

@@ -9,7 +9,9 @@ function asRefusal(error: FastifyError): Refusal {
   const { statusCode = 500 } = error;
   if (statusCode === 413) return new Refusal('too_large');
   if (statusCode === 404) return new Refusal('not_found');
-  return statusCode < 500 ? new Refusal('invalid_request', { detail: error.message }) : new Refusal('internal_error');
+  return statusCode < 500
+    ? new Refusal('invalid_request', { detail: error.message })
+    : new Refusal('internal_error');
 }
 
 export function sendProblem(error: Error, request: FastifyRequest, reply: FastifyReply): void {

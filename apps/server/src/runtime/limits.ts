@@ -22,7 +22,11 @@ const COUNT = `insert into rate_counters as counter (key, count, resets_at) valu
 /** Counts in the database, so the limit holds over instances and restarts. */
 export async function spend(executor: Executor, limit: Limit, subject: string, now: Instant): Promise<void> {
   const key = hashSecret(`${limit.name}:${subject}`);
-  const [counter] = await executor.prepared<{ count: number; resetsAt: Instant }>(COUNT, [key, now, addMs(now, limit.perMs)]);
+  const [counter] = await executor.prepared<{ count: number; resetsAt: Instant }>(COUNT, [
+    key,
+    now,
+    addMs(now, limit.perMs),
+  ]);
   if (counter && counter.count > limit.max) throw tooMany(msBetween(now, counter.resetsAt));
 }
 

@@ -31,7 +31,9 @@ export async function sendToPeers(executor: Executor, text: string): Promise<voi
     { length: count },
     (_, index) => `${count - index - 1} ${encoded.slice(index * CHUNK_LENGTH, (index + 1) * CHUNK_LENGTH)}`,
   );
-  await executor.prepared(`select count(pg_notify('${CHANNEL}', chunk)) from unnest($1::text[]) chunk`, [chunks]);
+  await executor.prepared(`select count(pg_notify('${CHANNEL}', chunk)) from unnest($1::text[]) chunk`, [
+    chunks,
+  ]);
 }
 
 interface Listeners {
@@ -42,7 +44,11 @@ interface Listeners {
 }
 
 /** The LISTEN connection, kept alive. Resolves after the first attempt to connect. */
-export async function openPeerLink(newClient: () => pg.Client, log: FastifyBaseLogger, listeners: Listeners): Promise<PeerLink> {
+export async function openPeerLink(
+  newClient: () => pg.Client,
+  log: FastifyBaseLogger,
+  listeners: Listeners,
+): Promise<PeerLink> {
   const closing = new AbortController();
   let client: pg.Client | undefined;
   let leaseEnd = 0;
@@ -52,7 +58,9 @@ export async function openPeerLink(newClient: () => pg.Client, log: FastifyBaseL
     if (!listening) throw new Error('The LISTEN connection is down.');
     const askedAt = performance.now();
     const watchdog = setTimeout(() => listening.connection.stream.destroy(), DEAD_AFTER_MS);
-    const { rows } = await listening.query<{ peers: number }>(COUNT_PEERS).finally(() => clearTimeout(watchdog));
+    const { rows } = await listening
+      .query<{ peers: number }>(COUNT_PEERS)
+      .finally(() => clearTimeout(watchdog));
     leaseEnd = askedAt + LEASE_MS;
     const peers = rows[0]?.peers ?? 0;
     listeners.onPeers(peers);
@@ -108,7 +116,9 @@ export async function openPeerLink(newClient: () => pg.Client, log: FastifyBaseL
     stopped = (async () => {
       while (!closing.signal.aborted) {
         await listen(onReady);
-        await sleep(RECONNECT_MS * (1 + Math.random()), undefined, { signal: closing.signal }).catch(() => undefined);
+        await sleep(RECONNECT_MS * (1 + Math.random()), undefined, { signal: closing.signal }).catch(
+          () => undefined,
+        );
       }
     })();
   });

@@ -60,7 +60,10 @@ export function createSharedCache<Value extends object>(
   return {
     peek,
     async get(key, executor = db) {
-      return peek(key) ?? (executor === db && bus.isCurrent ? (loading.get(key) ?? loadAndKeep(key)) : load(executor, key));
+      return (
+        peek(key) ??
+        (executor === db && bus.isCurrent ? (loading.get(key) ?? loadAndKeep(key)) : load(executor, key))
+      );
     },
     invalidate: (tx, ...keys) => bus.announce(tx, 'invalidate', { cache: name, keys }),
   };

@@ -21,7 +21,19 @@ declare module '../../runtime/bus' {
 export type Alerts = ReturnType<typeof createAlerts>;
 
 /** An alert is a row. The socket, polling and push all deliver that same row. */
-export function createAlerts({ db, bus, clock, tasks, jobs }: { db: Database; bus: Bus; clock: Clock; tasks: Tasks; jobs: JobStore }) {
+export function createAlerts({
+  db,
+  bus,
+  clock,
+  tasks,
+  jobs,
+}: {
+  db: Database;
+  bus: Bus;
+  clock: Clock;
+  tasks: Tasks;
+  jobs: JobStore;
+}) {
   const deliveries: ((alert: AlertRow) => TaskRow[])[] = [];
 
   const alertsOf = (kind: AlertKind, job: Job, cause?: Parameters<typeof audiencesOf>[2]): AlertRow[] =>
@@ -55,7 +67,10 @@ export function createAlerts({ db, bus, clock, tasks, jobs }: { db: Database; bu
 
     /** For a timer: however often it is called with one `key`, on however many instances, it alerts once. */
     async raiseOnce(kind: AlertKind, job: Job, key: string): Promise<void> {
-      const alerts = alertsOf(kind, job).map((alert) => ({ ...alert, id: derivedId(`${kind} ${key} ${alert.orgId}`, job.id) }));
+      const alerts = alertsOf(kind, job).map((alert) => ({
+        ...alert,
+        id: derivedId(`${kind} ${key} ${alert.orgId}`, job.id),
+      }));
       const { rows, afterCommit } = raising(alerts);
       try {
         await bulkWrite(db, [rows]);

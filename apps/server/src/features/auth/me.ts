@@ -9,7 +9,11 @@ export function registerMe(context: Context): void {
   const { api, db, organisations } = context;
 
   async function describe(executor: Executor, userId: string, member: Member | null): Promise<Me> {
-    const user = await executor.sql.selectFrom('users').select(['email', 'language']).where('id', '=', userId).executeTakeFirst();
+    const user = await executor.sql
+      .selectFrom('users')
+      .select(['email', 'language'])
+      .where('id', '=', userId)
+      .executeTakeFirst();
     const organisation = member && found(await organisations.get(member.orgId, executor));
     return { userId, ...found(user), member, organisation };
   }
@@ -17,7 +21,8 @@ export function registerMe(context: Context): void {
   api.handle(authApi.me, ({ caller, actor }) => describe(db, caller.userId, actor));
 
   api.write(authApi.updateMe, async ({ tx, caller, actor, body: { language, ...patch } }) => {
-    if (language) await tx.sql.updateTable('users').set({ language }).where('id', '=', caller.userId).execute();
+    if (language)
+      await tx.sql.updateTable('users').set({ language }).where('id', '=', caller.userId).execute();
     if (Object.keys(patch).length === 0) return describe(tx, caller.userId, actor);
 
     enforce(!actor || (patch.onDuty && !actor.drives) ? 'forbidden' : null);

@@ -8,7 +8,12 @@ import { SESSION_IDLE_MS } from './callers';
 
 const MAX_USER_AGENT_LENGTH = 300;
 
-export async function openSession({ sql }: Transaction, userId: string, userAgent: string | undefined, now: Instant): Promise<string> {
+export async function openSession(
+  { sql }: Transaction,
+  userId: string,
+  userAgent: string | undefined,
+  now: Instant,
+): Promise<string> {
   const token = newToken();
   await sql
     .insertInto('sessions')
@@ -32,16 +37,27 @@ export function registerSessions({ api, db, clock, callers, background }: Contex
       .where('id', which, sessionId)
       .returning('tokenHash')
       .execute();
-    await callers.revoke(tx, ended.map(({ tokenHash }) => tokenHash));
+    await callers.revoke(
+      tx,
+      ended.map(({ tokenHash }) => tokenHash),
+    );
   }
 
   api.write(authApi.signOut, ({ tx, caller }) => endSessions(tx, caller.userId, '=', caller.credentialId));
-  api.write(authApi.signOutOthers, ({ tx, caller }) => endSessions(tx, caller.userId, '<>', caller.credentialId));
+  api.write(authApi.signOutOthers, ({ tx, caller }) =>
+    endSessions(tx, caller.userId, '<>', caller.credentialId),
+  );
 
   api.handle(authApi.sessions, ({ caller, query, now }) => {
     const sessions = db.sql
       .selectFrom('sessions')
-      .select((session) => ['id', 'userAgent', 'createdAt', 'lastUsedAt', session('id', '=', caller.credentialId).$castTo<boolean>().as('current')])
+      .select((session) => [
+        'id',
+        'userAgent',
+        'createdAt',
+        'lastUsedAt',
+        session('id', '=', caller.credentialId).$castTo<boolean>().as('current'),
+      ])
       .where('userId', '=', caller.userId)
       .where('lastUsedAt', '>', addMs(now, -SESSION_IDLE_MS));
     return pageById(sessions, 'id', query, 'desc');

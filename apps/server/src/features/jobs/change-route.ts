@@ -17,13 +17,20 @@ type JobCall<E extends Endpoint> = Call<E> & { actor: Actor & { id: string }; pa
 
 /** Three ways to add a route that changes a job and answers with it. */
 export function jobChangeRoutes({ api, db, jobs, idempotently }: Context) {
-  function custom<E extends JobEndpoint>(endpoint: E, change: (call: JobCall<E>, receipt?: RowsFor) => Promise<JobRecord>) {
+  function custom<E extends JobEndpoint>(
+    endpoint: E,
+    change: (call: JobCall<E>, receipt?: RowsFor) => Promise<JobRecord>,
+  ) {
     api.handle<Endpoint>(endpoint, async (anyCall) => {
       const call = anyCall as JobCall<E>;
       const { actor, params, request } = call;
       const loadVisible = async (id: string) => visibleTo(actor, await jobs.load(id));
       const job = await idempotently<Outcome, JobRecord>(request, actor.id, {
-        run: (receipt) => change(call, receipt && (({ id, status, version, updatedAt }) => receipt({ id, status, version, updatedAt }))),
+        run: (receipt) =>
+          change(
+            call,
+            receipt && (({ id, status, version, updatedAt }) => receipt({ id, status, version, updatedAt })),
+          ),
         replay: async (outcome) => ({ ...(await loadVisible(outcome.id)), ...outcome }),
         checkAccess: async () => params.id && loadVisible(params.id),
       });

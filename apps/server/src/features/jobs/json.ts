@@ -1,7 +1,10 @@
 import type { JobRecord } from '@taxi/domain/jobs/model';
 import { jobAsSeenBy, type Side } from '@taxi/domain/jobs/visibility';
 
-const serialised: Record<Side, WeakMap<JobRecord, Buffer>> = { assistance: new WeakMap(), provider: new WeakMap() };
+const serialised: Record<Side, WeakMap<JobRecord, Buffer>> = {
+  assistance: new WeakMap(),
+  provider: new WeakMap(),
+};
 
 /** A record never changes, so each side's JSON is made once for all the lists and sockets that show it. */
 export function jobJson(side: Side, job: JobRecord): Buffer {

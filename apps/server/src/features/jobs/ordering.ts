@@ -51,6 +51,12 @@ export async function forwarding(
   { providerOrgId, version }: { providerOrgId: string; version: number },
 ) {
   permit(act, job, 'forward', version);
-  const order = await companyOrder(dependencies, executor, act.actor.orgId, providerOrgId, later(job.scheduledAt, act.now));
+  const order = await companyOrder(
+    dependencies,
+    executor,
+    act.actor.orgId,
+    providerOrgId,
+    later(job.scheduledAt, act.now),
+  );
   return forwardJob(act, job, order, version);
 }

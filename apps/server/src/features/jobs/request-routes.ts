@@ -1,6 +1,12 @@
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { createJob } from '@taxi/domain/jobs/changes/create';
-import { acceptPickup, declineCancel, editRequest, promiseArrival, requestCancel } from '@taxi/domain/jobs/changes/edit';
+import {
+  acceptPickup,
+  declineCancel,
+  editRequest,
+  promiseArrival,
+  requestCancel,
+} from '@taxi/domain/jobs/changes/edit';
 import type { Context } from '../../context';
 import { findVehicle } from '../fleet/queries';
 import { jobChangeRoutes } from './change-route';
@@ -32,11 +38,16 @@ export function registerRequestRoutes(context: Context): void {
   });
 
   route.transacted(jobsApi.acceptPickup, async (call, job, tx) => {
-    const { lat = null, lng = null } = (await loadTimeline(tx, job)).findLast(({ type }) => type === 'pickup_suggestion') ?? {};
+    const { lat = null, lng = null } =
+      (await loadTimeline(tx, job)).findLast(({ type }) => type === 'pickup_suggestion') ?? {};
     return acceptPickup(call, job, lat === null || lng === null ? null : { lat, lng }, call.body.version);
   });
 
-  route.decided(jobsApi.promise, (call, job) => promiseArrival(call, job, call.body.promisedAt, call.body.version));
-  route.decided(jobsApi.requestCancel, (call, job) => requestCancel(call, job, call.body.reason, call.body.version));
+  route.decided(jobsApi.promise, (call, job) =>
+    promiseArrival(call, job, call.body.promisedAt, call.body.version),
+  );
+  route.decided(jobsApi.requestCancel, (call, job) =>
+    requestCancel(call, job, call.body.reason, call.body.version),
+  );
   route.decided(jobsApi.declineCancel, (call, job) => declineCancel(call, job, call.body.version));
 }

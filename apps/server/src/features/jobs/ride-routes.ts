@@ -2,7 +2,12 @@ import { jobsApi } from '@taxi/domain/api/jobs';
 import { found } from '@taxi/domain/common/refusals';
 import { advanceJob } from '@taxi/domain/jobs/changes/advance';
 import { completeJob, editCompletion } from '@taxi/domain/jobs/changes/complete';
-import { correctStepTime, markSeen, reportLate, reportNoShow } from '@taxi/domain/jobs/changes/driver-reports';
+import {
+  correctStepTime,
+  markSeen,
+  reportLate,
+  reportNoShow,
+} from '@taxi/domain/jobs/changes/driver-reports';
 import type { Context } from '../../context';
 import { jobChangeRoutes } from './change-route';
 import { loadJob, loadTimeline } from './queries';
@@ -21,7 +26,11 @@ export function registerRideRoutes(context: Context): void {
     const { change, retimed } = correctStepTime(call, job, await loadTimeline(tx, job), call.body);
     if (retimed) {
       const { id, jobId, at, claimedAt, timeFlag } = retimed;
-      await tx.sql.updateTable('jobEvents').set({ at, claimedAt, timeFlag }).where((row) => row.and({ jobId, id })).execute();
+      await tx.sql
+        .updateTable('jobEvents')
+        .set({ at, claimedAt, timeFlag })
+        .where((row) => row.and({ jobId, id }))
+        .execute();
     }
     return change;
   });
@@ -36,7 +45,12 @@ export function registerRideRoutes(context: Context): void {
   // Keyed by member like the other queued actions, so a repeat is still known after signing in again.
   api.handle(jobsApi.lateReport, async (call) => {
     await context.idempotently<null, unknown>(call.request, call.actor.id, {
-      run: (receipt) => jobs.change(call.params.id, (job) => reportLate(call, job, call.body), receipt && (() => receipt(null))),
+      run: (receipt) =>
+        jobs.change(
+          call.params.id,
+          (job) => reportLate(call, job, call.body),
+          receipt && (() => receipt(null)),
+        ),
       replay: () => null,
     });
     return { received: true as const };

@@ -8,7 +8,10 @@ const FIELDS = `member_id as "memberId", job_id as "jobId", lat, lng, accuracy_m
 const MAX_TRACE_POINTS = 6000;
 
 /** Each member's newest fix, by the time of the fix. */
-export async function latestPositions(executor: Executor, memberIds: string[]): Promise<Map<string, Position>> {
+export async function latestPositions(
+  executor: Executor,
+  memberIds: string[],
+): Promise<Map<string, Position>> {
   const positions = await executor.prepared<Position>(
     `select latest.* from unnest($1::uuid[]) member (id),
      lateral (select ${FIELDS} from location_pings where member_id = member.id order by at desc limit 1) latest`,
@@ -18,7 +21,11 @@ export async function latestPositions(executor: Executor, memberIds: string[]): 
 }
 
 /** Where the job's present driver has been on it, oldest first. Empty before they set off. */
-export async function rideTrace(executor: Executor, job: JobRecord, limit = MAX_TRACE_POINTS): Promise<Position[]> {
+export async function rideTrace(
+  executor: Executor,
+  job: JobRecord,
+  limit = MAX_TRACE_POINTS,
+): Promise<Position[]> {
   if (!job.driverId || !job.enRouteAt) return [];
   const newestFirst = await executor.prepared<Position>(
     `select ${FIELDS} from location_pings where member_id = $1 and job_id = $2 and at between $3 and $4 order by at desc limit $5`,

@@ -19,9 +19,18 @@ export interface Mailer {
 const TIMEOUT_MS = 10 * SECOND;
 const RETRY_DELAYS_MS = [2, 10, 30, 120].map((seconds) => seconds * SECOND);
 
-const printed = ({ to, subject, text }: Mail) => `\nMail to ${to} (set SMTP_URL to send it)\nSubject: ${subject}\n\n${text}\n\n`;
+const printed = ({ to, subject, text }: Mail) =>
+  `\nMail to ${to} (set SMTP_URL to send it)\nSubject: ${subject}\n\n${text}\n\n`;
 
-export function createMailer({ config, log, background }: { config: Config; log: FastifyBaseLogger; background: Background }): Mailer {
+export function createMailer({
+  config,
+  log,
+  background,
+}: {
+  config: Config;
+  log: FastifyBaseLogger;
+  background: Background;
+}): Mailer {
   if (!config.smtpUrl) return { send: (mail) => void process.stdout.write(printed(mail)) };
 
   const transport = createTransport({

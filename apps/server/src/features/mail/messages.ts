@@ -30,7 +30,10 @@ interface Invitation {
   url: string;
 }
 
-export const inviteMail = (language: Language, { code, organisation, role, days, url }: Invitation): Content =>
+export const inviteMail = (
+  language: Language,
+  { code, organisation, role, days, url }: Invitation,
+): Content =>
   ({
     en: {
       subject: `${code} is your invite to ${organisation}`,

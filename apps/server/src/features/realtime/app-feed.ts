@@ -13,7 +13,8 @@ declare module '../../runtime/bus' {
 
 export function sendToApps(audience: Iterable<Subscriber>, message: ServerMessage): void {
   let frame: Buffer | undefined;
-  for (const { socket, channel } of audience) if (channel === 'app') send(socket, (frame ??= frameOf(message)));
+  for (const { socket, channel } of audience)
+    if (channel === 'app') send(socket, (frame ??= frameOf(message)));
 }
 
 /** Everything but jobs, for the sockets of our own app. */
@@ -31,13 +32,18 @@ export function registerAppFeed(bus: Bus, subscribers: Subscribers, canSend: () 
 
   on('alert', ({ orgId, role, memberId, exceptMemberId, ...alert }) => {
     const candidates = new Set([...subscribers.officeOf(orgId), ...subscribers.of(memberId)]);
-    const audience = [...candidates].filter(({ actor }) => isInAudience(actor, { orgId, role, memberId, exceptMemberId }));
+    const audience = [...candidates].filter(({ actor }) =>
+      isInAudience(actor, { orgId, role, memberId, exceptMemberId }),
+    );
     sendToApps(audience, { type: 'alert', alert });
   });
 
   on('changed', ({ topic, orgIds = [], withDrivers, memberIds = [] }) => {
     const audience = [
-      ...orgIds.flatMap((id) => [...subscribers.officeOf(id), ...(withDrivers ? subscribers.driversOf(id) : [])]),
+      ...orgIds.flatMap((id) => [
+        ...subscribers.officeOf(id),
+        ...(withDrivers ? subscribers.driversOf(id) : []),
+      ]),
       ...memberIds.flatMap((id) => [...subscribers.of(id)]),
     ];
     sendToApps(new Set(audience), { type: 'changed', topic });

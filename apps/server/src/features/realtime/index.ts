@@ -48,7 +48,10 @@ export async function registerRealtime(context: Context): Promise<void> {
   bus.on('accessLost', (keys) => {
     for (const key of keys) {
       for (const subscriber of subscribers.of(key)) {
-        subscribers.expel(subscriber, key === subscriber.tokenHash ? SOCKET_CLOSE.unauthenticated : SOCKET_CLOSE.forbidden);
+        subscribers.expel(
+          subscriber,
+          key === subscriber.tokenHash ? SOCKET_CLOSE.unauthenticated : SOCKET_CLOSE.forbidden,
+        );
       }
     }
   });
