@@ -96,12 +96,12 @@ test('a completion that the server refuses reopens with what was typed', async (
   await expect(page.getByText('No jobs right now')).toBeVisible();
   await page.context().setOffline(false);
 
-  await expect(page.getByLabel('Drop-off time')).toHaveAccessibleDescription(/5 minutes/);
+  await expect(field(page, 'Drop-off time')).toHaveAccessibleDescription(/5 minutes/);
   await expect(field(page, 'Fare')).toHaveValue('21.75');
   expect((await readJob(team, job)).status).toBe('passenger_on_board');
 });
 
-test('a dispatcher corrects the figures, and a colleague’s correction is a conflict', async ({
+test('a dispatcher corrects the figures, and loses nothing to Back or to a colleague’s correction', async ({
   open,
   team,
 }) => {
@@ -116,6 +116,9 @@ test('a dispatcher corrects the figures, and a colleague’s correction is a con
 
   await tap(page, 'Correct figures');
   await field(page, 'Fare').fill('110');
+  await tap(page, 'Back');
+  await tap(page, 'Correct figures');
+  await expect(field(page, 'Fare')).toHaveValue('110');
   await team.dispatcher.api(jobsApi.editCompletion, {
     params: { id: job.id },
     body: { tollsEur: 0, version },
@@ -123,6 +126,13 @@ test('a dispatcher corrects the figures, and a colleague’s correction is a con
   await tap(page, 'Save correction');
   await expect(page.getByText('This job was updated by someone else.')).toBeVisible();
   expect((await readJob(team, job)).completion).toMatchObject({ fareEur: 120, tollsEur: 0 });
+
+  await expect(field(page, 'Tolls')).toHaveValue('');
+  await expect(field(page, 'Fare')).toHaveValue('110');
+  await tap(page, 'Save correction');
+  await expect
+    .poll(async () => (await readJob(team, job)).completion)
+    .toMatchObject({ fareEur: 110, tollsEur: 0 });
 });
 
 test('a job cancelled beneath the open form loses nothing that was typed', async ({ open, team }) => {

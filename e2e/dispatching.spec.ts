@@ -4,6 +4,7 @@ import { locationApi } from '@taxi/domain/api/location';
 import { membersApi } from '@taxi/domain/api/orgs';
 import { addVehicle, advance } from '../apps/server/test/builders';
 import { expect, PHONE, test } from './support';
+import { pressBrowserBack } from './support/browser-back';
 import { button, jobRow, readJob } from './support/jobs';
 
 const inHours = (hours: number) => new Date(Date.now() + hours * 3_600_000).toISOString();
@@ -89,6 +90,26 @@ test('check 12: concurrent edit', async ({ team, world, open }) => {
   await expect(second.getByText('This job was updated by someone else.')).toBeVisible();
   await expect(second.getByRole('dialog')).toBeHidden();
   expect((await readJob(team, job)).events.filter(({ type }) => type === 'assignment')).toHaveLength(1);
+});
+
+test('a typed reason outlives Back, and a conflict that leaves the job open', async ({ team, open }) => {
+  const job = await team.job('assigned');
+  const page = await open(team.dispatcher, '/inbox/active', PHONE);
+  await jobRow(page, job).click();
+  await button(page, 'Cancel job').click();
+  const sheet = page.getByRole('dialog', { name: 'Cancel the job' });
+  await sheet.getByLabel('Reason', { exact: true }).fill('Snow on the pass');
+
+  await pressBrowserBack(page);
+  await button(page.getByRole('dialog', { name: 'Discard your changes?' }), 'Cancel').click();
+
+  await advance(team.driver, job, 'en_route');
+  await button(sheet, 'Cancel job').click();
+  await expect(page.getByText('This job was updated by someone else.')).toBeVisible();
+  await expect(button(sheet, 'Cancel job')).not.toHaveAttribute('aria-busy', 'true');
+  await button(sheet, 'Cancel job').click();
+  await expect(page.getByText('Snow on the pass')).toBeVisible();
+  expect((await readJob(team, job)).status).toBe('cancelled');
 });
 
 test('incoming job to assigned in 2 taps, with the nearest driver chosen', async ({ team, world, open }) => {

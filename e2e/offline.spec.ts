@@ -185,7 +185,7 @@ test('a completion that the server refuses reopens with its data', async ({ team
   await button(page, 'Complete job').click();
 
   await expect(page.getByText('The completion was not accepted.')).toBeVisible();
-  await expect(page.getByLabel('Drop-off time')).toHaveAttribute('aria-invalid', 'true');
+  await expect(page.getByLabel('Drop-off time', { exact: true })).toHaveAttribute('aria-invalid', 'true');
   await expect(page.getByLabel('Fare')).toHaveValue('128.40');
   await button(page, 'Complete job').click();
   await expect.poll(async () => (await onServer(team, job)).completion?.fareEur).toBe(128.4);

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { authApi } from '@taxi/domain/api/auth';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { distanceKm } from '@taxi/domain/common/geo';
 import { destinationOf, pickupOf } from '@taxi/domain/jobs/model';
@@ -94,7 +95,7 @@ test('a draft outlives a reload, warns of an open case, and is gone once sent', 
   await expect(field(page, 'Destination')).toHaveValue(earlier.destAddress);
 
   await page.reload();
-  await expect(page.getByText('This is the draft that you left unsent.')).toBeVisible();
+  await expect(page.getByText('What you typed and did not send is still here.')).toBeVisible();
   await button(page, 'Send request').click();
   expect(await newestJob(team, 2)).toMatchObject({
     clientName: 'Inés Roca',
@@ -123,16 +124,23 @@ test('the return trip swaps the two places', async ({ team, open }) => {
   });
 });
 
-test('an edit that meets a conflict keeps its text, and undoes nobody else’s change', async ({
+test('an edit keeps its text through a reload and a conflict, and undoes nobody else’s change', async ({
   team,
   open,
 }) => {
   const job = await team.job('accepted');
   const page = await open(team.operator, `/jobs/${job.id}/edit`, PHONE);
   await field(page, 'Notes').fill('Ring the side door');
+  const { version } = await team.operator.api(jobsApi.edit, {
+    params: { id: job.id },
+    body: { version: job.version, capKm: 80 },
+  });
+  await page.reload();
+  await expect(field(page, 'Notes')).toHaveValue('Ring the side door');
+  await expect(field(page, 'Distance cap')).toHaveValue('80');
   await team.operator.api(jobsApi.edit, {
     params: { id: job.id },
-    body: { version: job.version, passengers: 4 },
+    body: { version, passengers: 4 },
   });
 
   await button(page, 'Save changes').click();
@@ -141,7 +149,23 @@ test('an edit that meets a conflict keeps its text, and undoes nobody else’s c
   await button(page, 'Save changes').click();
 
   await expect(page.getByText('Notes: — → Ring the side door')).toBeVisible();
-  expect(await readJob(team, job)).toMatchObject({ notes: 'Ring the side door', passengers: 4 });
+  expect(await readJob(team, job)).toMatchObject({ notes: 'Ring the side door', passengers: 4, capKm: 80 });
+});
+
+test('a time is typed and shown in the app’s language, whatever the browser’s', async ({ team, open }) => {
+  await team.operator.api(authApi.updateMe, { body: { language: 'es' } });
+  const job = await team.job('accepted');
+  const page = await open(team.operator, `/jobs/${job.id}/edit`, { ...PHONE, locale: 'en-US' });
+  const [day, time] = [field(page, 'Día: Hora de recogida'), field(page, 'Hora de recogida')];
+  await day.fill('3/7/99');
+  await time.fill('2530');
+  await button(page, 'Guardar cambios').click();
+  await expect(day).toHaveValue('3 jul 2099');
+  await expect(time).toHaveAccessibleDescription('Escribe una hora, como 18:30.');
+
+  await time.fill('1830');
+  await button(page, 'Guardar cambios').click();
+  await expect.poll(async () => (await readJob(team, job)).scheduledAt).toBe('2099-07-03T16:30:00.000Z');
 });
 
 test('a phone-in job goes straight to the Assign sheet', async ({ team, open }) => {
@@ -181,8 +205,12 @@ test('search finds a job by plate, keeps its words in the URL, and filters by da
 
   await field(page, 'Search jobs').clear();
   await button(page, 'Filters').click();
-  await field(page, 'From').fill('2099-03-29');
-  await field(page, 'To').fill('2099-03-29');
+  await field(page, 'From').fill('29/3/2099');
+  await field(page, 'To').fill('1/4/2099');
+  await button(page, 'Calendar: To').click();
+  await button(page, '30 Mar 2099').click();
+  await expect(page).toHaveURL(/from=2099-03-29&to=2099-03-30/);
+  await field(page, 'To').fill('290399');
   await expect(jobRow(page, driven)).toBeHidden();
   await expect(jobRow(page, booked)).toBeVisible();
 });

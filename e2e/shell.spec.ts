@@ -1,4 +1,6 @@
+import { jobsApi } from '@taxi/domain/api/jobs';
 import { expect, PHONE, test } from './support';
+import { button, jobRow } from './support/jobs';
 
 test('each role starts at its home, and is led back there from a screen of another role', async ({
   open,
@@ -52,6 +54,33 @@ test('on a phone, what does not fit in the tab bar is under More', async ({ open
   await page.getByRole('navigation').getByRole('button', { name: 'More' }).click();
   await page.getByRole('button', { name: 'Settings' }).click();
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+});
+
+test('Back returns to the same place in a list, and a fresh visit to its top', async ({ open, team }) => {
+  await Promise.all(
+    Array.from({ length: 20 }, (_, index) => team.job('accepted', { caseRef: `EXP-${index}` })),
+  );
+  const { items } = await team.dispatcher.api(jobsApi.list, { query: { view: 'active' } });
+  const page = await open(team.dispatcher, '/inbox/incoming', PHONE);
+  await page.getByRole('tab', { name: 'Active' }).click();
+  const row = jobRow(page, items[14]!);
+  await jobRow(page, items[0]!).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 300);
+    await expect(row).toBeInViewport({ ratio: 1, timeout: 300 });
+  }).toPass({ intervals: [0] });
+
+  for (const goBack of [() => button(page, 'Back').click(), () => page.goBack()]) {
+    await row.getByText('EXP-').click();
+    await expect(page).toHaveTitle(/^Case EXP-/);
+    await goBack();
+    await expect(row).toBeInViewport({ ratio: 0.9 });
+  }
+
+  await page.getByRole('link', { name: 'Search' }).click();
+  await page.getByRole('link', { name: 'Inbox' }).click();
+  await page.getByRole('tab', { name: 'Active' }).click();
+  await expect(jobRow(page, items[0]!)).toBeInViewport();
 });
 
 test('an unknown address offers the way back', async ({ open, team }) => {

@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 /** An ISO string, epoch milliseconds or a Date. */
 type Moment = string | number | Date;
 
-const NEARBY_DAYS = new Map<number, 'yesterday' | 'today' | 'tomorrow'>([
+export const NEARBY_DAYS = new Map<number, 'yesterday' | 'today' | 'tomorrow'>([
   [-1, 'yesterday'],
   [0, 'today'],
   [1, 'tomorrow'],

@@ -1,10 +1,12 @@
-import { router, type Href } from 'expo-router';
+import type { Href } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { IconButton } from './Button';
 import { useDocumentTitle } from './document-title';
+import { goBack } from './go-back';
+import { useKeptScrollPlace } from './kept-place';
 import { Column, Row } from './stacks';
 import { Text } from './Text';
 import { makeStyles } from './theme';
@@ -46,12 +48,7 @@ export function Screen({
     <View style={styles.screen}>
       <Row style={[styles.header, !toolbar && styles.ruled]}>
         {back && (
-          <IconButton
-            icon={ArrowLeft}
-            label={t('back')}
-            style={styles.back}
-            onPress={() => (router.canGoBack() ? router.back() : router.replace(back))}
-          />
+          <IconButton icon={ArrowLeft} label={t('back')} style={styles.back} onPress={() => goBack(back)} />
         )}
         <Column grow>
           <Text variant="title" level={1} numberOfLines={2}>
@@ -69,13 +66,7 @@ export function Screen({
       {layout === 'fill' ? (
         <Column grow>{children}</Column>
       ) : (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, width]}
-        >
-          {children}
-        </ScrollView>
+        <Scroller style={[styles.content, width]}>{children}</Scroller>
       )}
       {footer && (
         <View style={styles.footer}>
@@ -83,6 +74,19 @@ export function Screen({
         </View>
       )}
     </View>
+  );
+}
+
+function Scroller({ style, children }: { style: StyleProp<ViewStyle>; children: ReactNode }) {
+  return (
+    <ScrollView
+      {...useKeptScrollPlace()}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={style}
+    >
+      {children}
+    </ScrollView>
   );
 }
 

@@ -13,7 +13,9 @@ export { ChoiceField, DateTimeField, SwitchField, TextField } from './form/field
 export { Input, type InputHandle, type InputProps } from './form/Input';
 export { Select } from './form/Select';
 export { showSaveError, useSubmit, useZodForm } from './form/use-zod-form';
+export { goBack } from './go-back';
 export { Icon, type IconSource } from './Icon';
+export { useKeptListPlace } from './kept-place';
 export { Plate } from './Plate';
 export { RouteLine } from './RouteLine';
 export { ListRow, OptionRow, SwitchRow } from './rows';

@@ -3,22 +3,38 @@ import { addMs } from '@taxi/domain/common/time';
 import { COMPLETION_EDIT_WINDOW_MS } from '@taxi/domain/jobs/actions';
 import type { Completion, Job } from '@taxi/domain/jobs/model';
 import { useTranslation } from 'react-i18next';
+import { DraftNotice, useDraft, useKeepDraft, type Draft } from '@/features/drafts';
 import { NeedsConnection } from '@/features/offline';
 import { useFormat } from '@/i18n/use-format';
 import { isConflict, useJobChange, useOnline } from '@/sync';
-import { Banner, Button, showSaveError, TextField, toast, useShortcut } from '@/ui';
+import { Banner, Button, QueryView, showSaveError, TextField, toast, useShortcut } from '@/ui';
 import { CompletionFields } from './CompletionFields';
 import { CompletionFrame, leaveCompletion } from './CompletionFrame';
 import { Total } from './Total';
-import { toFormValues, type FormResult } from './typed-completion';
+import { CompletionDraft, toFormValues, type FormResult, type FormValues } from './typed-completion';
 import { useCompletionForm } from './use-completion-form';
 
-/** The dispatcher's edit. `job` is the job as it was opened, so that a colleague's edit is a conflict. */
-export function CompletionCorrection({ job, completion }: { job: Job; completion: Completion }) {
+interface Props {
+  /** As it was opened, so that a colleague's edit is a conflict. */
+  job: Job;
+  completion: Completion;
+  /** Must open the form again on the job as it now stands. The draft brings back what was typed. */
+  onConflict: () => void;
+}
+
+/** The dispatcher's edit. */
+export function CompletionCorrection(props: Props) {
+  const draft = useDraft<FormValues>({ slot: 'correction', origin: props.job.id, schema: CompletionDraft });
+  return <QueryView query={draft.query}>{() => <Form {...props} draft={draft} />}</QueryView>;
+}
+
+function Form({ job, completion, onConflict, draft }: Props & { draft: Draft<FormValues> }) {
   const { t, i18n } = useTranslation('completion');
   const { dateTime } = useFormat();
   const isOnline = useOnline();
-  const form = useCompletionForm(job, toFormValues(completion, i18n.language));
+  const saved = toFormValues(completion, i18n.language);
+  const form = useCompletionForm(job, { ...saved, ...draft.query.data });
+  const keptDraft = useKeepDraft(form, draft, saved);
   const { change, isPending } = useJobChange();
 
   const save = form.handleSubmit(async ({ signature: _signature, ...edit }: FormResult) => {
@@ -27,13 +43,13 @@ export function CompletionCorrection({ job, completion }: { job: Job; completion
         params: { id: job.id },
         body: { ...edit, version: job.version },
       });
-      toast.success(t('corrected'));
     } catch (error) {
-      if (!isConflict(error)) {
-        showSaveError(form, error);
-        return;
-      }
+      if (isConflict(error)) onConflict();
+      else showSaveError(form, error);
+      return;
     }
+    await draft.erase();
+    toast.success(t('corrected'));
     leaveCompletion(job.id);
   });
   useShortcut('$mod+Enter', t('saveEdit'), () => void save(), { enabled: isOnline && !isPending });
@@ -50,6 +66,7 @@ export function CompletionCorrection({ job, completion }: { job: Job; completion
             variant="primary"
             size="large"
             label={t('saveEdit')}
+            keyHint="Ctrl ↵"
             loading={isPending}
             disabled={!isOnline}
             onPress={save}
@@ -60,6 +77,7 @@ export function CompletionCorrection({ job, completion }: { job: Job; completion
       <Banner
         message={t('editUntil', { time: dateTime(addMs(completion.enteredAt, COMPLETION_EDIT_WINDOW_MS)) })}
       />
+      <DraftNotice {...keptDraft} />
       <CompletionFields job={job} form={form} gpsKm={completion.gpsKm} />
       <TextField control={form.control} name="notes" label={t('notes')} optional multiline />
       <TextField control={form.control} name="reason" label={t('reason')} optional />

@@ -1,11 +1,9 @@
 import type { Job } from '@taxi/domain/jobs/model';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { BesideJobMap } from '@/features/driver/BesideJobMap';
-import { Column, Screen } from '@/ui';
+import { Column, goBack, Screen } from '@/ui';
 
-export const leaveCompletion = (jobId: string) =>
-  router.canGoBack() ? router.back() : router.replace(`/jobs/${jobId}`);
+export const leaveCompletion = (jobId: string) => goBack(`/jobs/${jobId}`);
 
 export function CompletionFrame(props: { job: Job; title: string; footer: ReactNode; children: ReactNode }) {
   const { job, title, footer, children } = props;

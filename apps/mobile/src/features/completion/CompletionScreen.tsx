@@ -19,7 +19,16 @@ export function CompletionScreen({ jobId }: { jobId: string }) {
   const [opened, setOpened] = useState<Job>();
   if (!opened && job && (mayComplete || mayDo(member, job, 'editCompletion', now()))) setOpened(job);
 
-  if (opened?.completion) return <CompletionCorrection job={opened} completion={opened.completion} />;
+  if (opened?.completion) {
+    return (
+      <CompletionCorrection
+        key={opened.version}
+        job={opened}
+        completion={opened.completion}
+        onConflict={() => setOpened(undefined)}
+      />
+    );
+  }
   if (opened) return <NewCompletion job={mayComplete ? job : opened} stillApplies={mayComplete} />;
   return (
     <Screen title={t('title')} back={`/jobs/${jobId}`} layout="fill">

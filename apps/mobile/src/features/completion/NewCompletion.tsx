@@ -6,17 +6,17 @@ import Check from 'lucide-react-native/icons/check';
 import { useEffect } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useDraft, useKeepDraft, type Draft } from '@/features/drafts';
 import { useTapGuard } from '@/features/driver/tap-guard';
 import { recorder } from '@/features/driver/tracking/device';
 import { haptics } from '@/platform/haptics';
-import { now, queueCompletion, useMember, useRefusedCompletion } from '@/sync';
+import { now, queueCompletion, useRefusedCompletion } from '@/sync';
 import { Banner, Button, QueryView, showSaveError, TextField, toast } from '@/ui';
 import { CompletionFields } from './CompletionFields';
 import { CompletionFrame, leaveCompletion } from './CompletionFrame';
 import { SignatureField } from './SignatureField';
 import { Total } from './Total';
-import { toFormValues, type FormResult, type FormValues } from './typed-completion';
-import { unsentDraft } from './unsent-draft';
+import { CompletionDraft, toFormValues, type FormResult, type FormValues } from './typed-completion';
 import { useCompletionForm } from './use-completion-form';
 
 interface Props {
@@ -27,7 +27,6 @@ interface Props {
 
 interface Start {
   filledIn: FormValues;
-  typed: Partial<FormValues>;
   gpsKm: number | null;
   errors?: FieldError[];
 }
@@ -35,51 +34,46 @@ interface Start {
 /** The form, filled in from a refused attempt, or else from the ride and whatever was typed before. */
 export function NewCompletion({ job, stillApplies }: Props) {
   const { language } = useTranslation().i18n;
-  const memberId = useMember().id;
+  const draft = useDraft<FormValues>({ slot: 'completion', origin: job.id, schema: CompletionDraft });
   const refused = useRefusedCompletion(job.id);
   const start = useQuery({
     queryKey: ['completion-start', job.id],
     gcTime: 0,
     staleTime: 'static',
     async queryFn(): Promise<Start> {
-      const typed = await unsentDraft(memberId, job.id).read();
       if (refused) {
         const { completion, errors } = refused;
         return {
           filledIn: toFormValues(completion, language),
           gpsKm: completion.gpsKm ?? null,
           errors,
-          typed,
         };
       }
       const gpsKm = await recorder.measuredKm(job.id);
       const filledIn = toFormValues(draftCompletion(job, { now: now(), gpsKm }), language);
-      return { filledIn, gpsKm, typed };
+      return { filledIn, gpsKm };
     },
   });
-  return <QueryView query={start}>{(data) => <Form {...{ job, stillApplies }} start={data} />}</QueryView>;
+  return (
+    <QueryView query={draft.query}>
+      {() => (
+        <QueryView query={start}>
+          {(data) => <Form {...{ job, stillApplies, draft }} start={data} />}
+        </QueryView>
+      )}
+    </QueryView>
+  );
 }
 
-function Form({ job, stillApplies, start }: Props & { start: Start }) {
+function Form({ job, stillApplies, start, draft }: Props & { start: Start; draft: Draft<FormValues> }) {
   const { t } = useTranslation('completion');
-  const memberId = useMember().id;
-  const { filledIn, typed, gpsKm, errors } = start;
-  const form = useCompletionForm(job, { ...filledIn, ...typed });
+  const { filledIn, gpsKm, errors } = start;
+  const form = useCompletionForm(job, { ...filledIn, ...draft.query.data });
+  useKeepDraft(form, draft, filledIn);
   const { isSubmitting } = useFormState({ control: form.control });
   const { isResting, guard } = useTapGuard();
 
   useEffect(() => errors && showSaveError(form, { errors }), [form, errors]);
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback({ name, values }) {
-          // Only an edit names a field. A submit must not bring the draft back.
-          if (name) void unsentDraft(memberId, job.id).write(values, filledIn);
-        },
-      }),
-    [form, memberId, job.id, filledIn],
-  );
 
   async function complete({ reason: _reason, signature, ...completion }: FormResult) {
     try {
@@ -95,7 +89,7 @@ function Form({ job, stillApplies, start }: Props & { start: Start }) {
     haptics.success();
     if (stillApplies) toast.success(t('completed'));
     leaveCompletion(job.id);
-    await unsentDraft(memberId, job.id).erase();
+    await draft.erase();
   }
 
   return (

@@ -34,6 +34,9 @@ export const completionFormSchema = (job: Pick<Job, 'boardedAt'>, now: () => Ins
 export type FormValues = z.input<ReturnType<typeof completionFormSchema>>;
 export type FormResult = z.output<ReturnType<typeof completionFormSchema>>;
 
+/** Every field is text, but for a cleared time, which is null. */
+export const CompletionDraft = z.record(z.string(), z.string().catch(''));
+
 interface Known extends Record<keyof typeof Figures.shape, number | null> {
   dropoffAt: Instant;
   signedBy: string;

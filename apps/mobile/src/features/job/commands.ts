@@ -27,7 +27,7 @@ const COMMANDS = [
 ] as const;
 export type Command = (typeof COMMANDS)[number];
 
-function isOffered(command: Command, actor: Actor, job: Job, now: Instant): boolean {
+export function isOffered(command: Command, actor: Actor, job: Job, now: Instant): boolean {
   const may = (action: JobAction) => mayDo(actor, job, action, now);
   switch (command) {
     case 'assign':

@@ -6,11 +6,15 @@ import { toastError } from '@/ui';
 
 type JobWrite = Endpoint & { body: z.ZodType; response: typeof Job };
 
-/**
- * Changes the job at the version given, and tells the user of any failure. `onSettled` runs when there is
- * nothing left to retry: the change was made, or someone else changed the job first.
- */
-export function useJobWrite({ id, version }: Job, { onSettled }: { onSettled?: () => void } = {}) {
+interface Outcomes {
+  /** There is nothing left to retry: the change was made, or someone else changed the job first. */
+  onSettled?: () => void;
+  /** Takes the place of `onSettled` in the second case. */
+  onConflict?: () => void;
+}
+
+/** Changes the job at the version given, and tells the user of any failure. */
+export function useJobWrite({ id, version }: Job, { onSettled, onConflict = onSettled }: Outcomes = {}) {
   const { change, isPending } = useJobChange();
 
   async function write<E extends JobWrite>(endpoint: E, body: Omit<z.input<E['body']>, 'version'>) {
@@ -21,7 +25,7 @@ export function useJobWrite({ id, version }: Job, { onSettled }: { onSettled?: (
       onSettled?.();
       return job;
     } catch (error) {
-      if (isConflict(error)) onSettled?.();
+      if (isConflict(error)) onConflict?.();
       else toastError(error);
       return null;
     }

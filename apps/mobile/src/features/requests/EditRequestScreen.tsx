@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,11 +5,11 @@ import { jobsApi } from '@taxi/domain/api/jobs';
 import { mayDo } from '@taxi/domain/jobs/actions';
 import type { RequestDetails } from '@taxi/domain/jobs/inputs';
 import type { Job } from '@taxi/domain/jobs/model';
+import { useDraft } from '@/features/drafts';
 import { changeJob, isConflict, now, useJob, useMember } from '@/sync';
-import { EmptyState, QueryView, Screen, toast } from '@/ui';
-import { useDraft } from './form/draft';
+import { EmptyState, goBack, QueryView, Screen, toast } from '@/ui';
 import { RequestForm } from './form/RequestForm';
-import { changedDetails, REQUEST_SCHEMAS, valuesOf } from './form/values';
+import { changedDetails, REQUEST_SCHEMAS, RequestDraft, valuesOf, type RequestValues } from './form/values';
 
 export function EditRequestScreen({ jobId }: { jobId: string }) {
   const { t } = useTranslation('requests');
@@ -35,7 +34,7 @@ function EditForm({ job }: { job: Job }) {
   const { t, i18n } = useTranslation(['requests', 'common']);
   const member = useMember();
   const [opened] = useState(job);
-  const draft = useDraft('edit', `${opened.id} ${opened.version}`);
+  const draft = useDraft<RequestValues>({ slot: 'edit', origin: job.id, schema: RequestDraft });
   // After a conflict the user has been told, so saving again goes onto the job as it then stood.
   const [version, setVersion] = useState<number | null>(opened.version);
   if (version === null) setVersion(job.version);
@@ -47,7 +46,7 @@ function EditForm({ job }: { job: Job }) {
       throw error;
     });
     toast.success(t('common:saved'));
-    return () => (router.canGoBack() ? router.back() : router.replace(`/jobs/${job.id}`));
+    return () => goBack(`/jobs/${job.id}`);
   }
 
   return (

@@ -4,13 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { jobsApi } from '@taxi/domain/api/jobs';
+import { useDraft, type Draft } from '@/features/drafts';
 import { openJobSheet } from '@/features/job/sheets/open-sheet';
 import { storage } from '@/platform/storage';
 import { changeJob, useJob, useLinks, useMember } from '@/sync';
 import { Button, ChoiceField, EmptyState, QueryView, Screen, TextField, toast } from '@/ui';
-import { useDraft, type Draft } from './form/draft';
 import { RequestForm } from './form/RequestForm';
-import { BLANK_REQUEST, copyOf, REQUEST_SCHEMAS, returnTripOf, type RequestValues } from './form/values';
+import {
+  BLANK_REQUEST,
+  copyOf,
+  REQUEST_SCHEMAS,
+  RequestDraft,
+  returnTripOf,
+  type RequestValues,
+} from './form/values';
 
 const useLastProvider = create<{ id: string | null }>()(
   persist((): { id: string | null } => ({ id: null }), {
@@ -50,12 +57,16 @@ function FromJob({ jobId, isReturn }: { jobId: string; isReturn: boolean }) {
 }
 
 function NewJob({ initial, origin }: { initial: RequestValues; origin?: string }) {
-  const draft = useDraft(origin ? 'copy' : 'new', origin ?? '');
+  const draft = useDraft<RequestValues>({
+    slot: origin ? 'copy' : 'request',
+    origin: origin ?? '',
+    schema: RequestDraft,
+  });
   const Form = useMember().role === 'dispatcher' ? PhoneInForm : ProviderRequestForm;
   return <QueryView query={draft.query}>{() => <Form initial={initial} draft={draft} />}</QueryView>;
 }
 
-type FormProps = { initial: RequestValues; draft: Draft };
+type FormProps = { initial: RequestValues; draft: Draft<RequestValues> };
 
 function ProviderRequestForm({ initial, draft }: FormProps) {
   const { t } = useTranslation(['requests', 'job']);

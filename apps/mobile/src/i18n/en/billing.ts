@@ -69,8 +69,6 @@ export const billing = {
   },
   statements: {
     title: 'Statements',
-    previousMonth: 'Previous month',
-    nextMonth: 'Next month',
     open: 'Open',
     closed: 'Closed',
     allCompanies: 'All companies',

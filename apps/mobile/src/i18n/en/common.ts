@@ -23,6 +23,16 @@ export const common = {
   passengers_other: '{{count}}\u00a0passengers',
   seats_one: '{{count}} seat',
   seats_other: '{{count}} seats',
+  calendar: {
+    open: 'Calendar: {{label}}',
+    dayOf: 'Day: {{label}}',
+    dayPattern: 'dd/mm/yyyy',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    unreadableDay: 'Enter a day, like 31/12/2027.',
+    unreadableTime: 'Enter a time, like 18:30.',
+  },
+  draft: { restored: 'What you typed and did not send is still here.', discard: 'Discard draft' },
   discard: {
     title: 'Discard your changes?',
     message: 'What you typed has not been saved.',

@@ -30,10 +30,6 @@ export const requests = {
     later: 'Later',
     past: 'This time has already passed.',
   },
-  draft: {
-    restored: 'This is the draft that you left unsent.',
-    discard: 'Discard draft',
-  },
   duplicate: {
     title: 'This case already has an open job',
     open: 'Open it',

@@ -73,8 +73,6 @@ export const billing: Translation<typeof english> = {
   },
   statements: {
     title: 'Liquidaciones',
-    previousMonth: 'Mes anterior',
-    nextMonth: 'Mes siguiente',
     open: 'Abierto',
     closed: 'Cerrado',
     allCompanies: 'Todas las compañías',

@@ -26,6 +26,16 @@ export const common: Translation<typeof english> = {
   passengers_other: '{{count}}\u00a0pasajeros',
   seats_one: '{{count}} plaza',
   seats_other: '{{count}} plazas',
+  calendar: {
+    open: 'Calendario: {{label}}',
+    dayOf: 'Día: {{label}}',
+    dayPattern: 'dd/mm/aaaa',
+    previousMonth: 'Mes anterior',
+    nextMonth: 'Mes siguiente',
+    unreadableDay: 'Escribe una fecha, como 31/12/2027.',
+    unreadableTime: 'Escribe una hora, como 18:30.',
+  },
+  draft: { restored: 'Aquí sigue lo que escribiste y no llegaste a enviar.', discard: 'Descartar borrador' },
   discard: {
     title: '¿Descartar los cambios?',
     message: 'Lo que has escrito no se ha guardado.',

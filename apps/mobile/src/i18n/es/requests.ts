@@ -33,10 +33,6 @@ export const requests: Translation<typeof english> = {
     later: 'Más tarde',
     past: 'Esa hora ya ha pasado.',
   },
-  draft: {
-    restored: 'Este es el borrador que dejaste sin enviar.',
-    discard: 'Descartar borrador',
-  },
   duplicate: {
     title: 'Este expediente ya tiene un servicio abierto',
     open: 'Abrirlo',

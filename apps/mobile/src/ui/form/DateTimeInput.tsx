@@ -14,7 +14,13 @@ import { momentOf, valueOf, type DateTimeInputProps } from './date-time-value';
 import { Field } from './Field';
 
 /** The system's picker: wheels under the field on iOS, dialogs on Android. */
-export function DateTimeInput({ mode = 'datetime', value, onChange, ...field }: DateTimeInputProps) {
+export function DateTimeInput({
+  mode = 'datetime',
+  value,
+  onChange,
+  ref: _ref,
+  ...field
+}: DateTimeInputProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const control = useControlStyles();

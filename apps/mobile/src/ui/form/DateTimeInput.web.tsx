@@ -1,38 +1,108 @@
-import { useId } from 'react';
-import { unstable_createElement as createElement } from 'react-native-web';
-import { useControlStyles } from './control-styles';
-import { wallClock, type DateTimeInputProps } from './date-time-value';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useId, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { readTime } from '@/i18n/typed-date';
+import { useCalendar } from '@/i18n/use-calendar';
+import { IconButton } from '../Button';
+import { Sheet } from '../sheet/Sheet';
+import { Column, Row } from '../stacks';
+import { makeStyles } from '../theme';
+import { partsOf, valueOf, valueOfParts, type DateTimeInputProps, type Parts } from './date-time-value';
 import { Field } from './Field';
+import { Input } from './Input';
+import { MonthGrid } from './MonthGrid';
+import { useTypedValue } from './use-typed-value';
 
-/** The browser's own picker, which can also be typed into. */
-export function DateTimeInput({ mode = 'datetime', value, onChange, ...field }: DateTimeInputProps) {
-  const control = useControlStyles();
+/** Typed, with a calendar beside it. The browser's own fields would follow its language and clock, not ours. */
+export function DateTimeInput({ mode = 'datetime', value, onChange, ref, ...field }: DateTimeInputProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const calendar = useCalendar();
   const noteId = useId();
-  const isInstant = mode === 'datetime';
+  const [today] = useState(() => valueOf(new Date(), 'date'));
+  const [showsCalendar, setShowsCalendar] = useState(false);
 
-  function handleChange({ target }: { target: HTMLInputElement }) {
-    if (!target.value) onChange(null);
-    else onChange(isInstant ? new Date(target.value).toISOString() : target.value);
+  // An instant is null until it has both its parts, and the one that it has must stay in view.
+  const [unfinished, setUnfinished] = useState<Parts>({ day: today, time: null });
+  const parts = !value && mode === 'datetime' ? unfinished : partsOf(value, mode);
+  function change(part: Partial<Parts>) {
+    const changed = { ...parts, ...part };
+    setUnfinished(changed);
+    onChange(valueOfParts(changed, mode));
   }
 
+  const day = useTypedValue({
+    value: parts.day,
+    onChange: (chosen) => change({ day: chosen }),
+    read: (typed) => calendar.read(typed, today),
+    write: calendar.day,
+  });
+  const time = useTypedValue({
+    value: parts.time,
+    onChange: (chosen) => change({ time: chosen }),
+    read: readTime,
+  });
+
+  const error = day.isUnreadable
+    ? t('calendar.unreadableDay')
+    : time.isUnreadable
+      ? t('calendar.unreadableTime')
+      : field.error;
+  const box = { hideLabel: true, error, 'aria-describedby': error || field.hint ? noteId : undefined };
   return (
-    <Field {...field} noteId={noteId}>
-      {createElement('input', {
-        type: isInstant ? 'datetime-local' : mode,
-        // Without a limit, browsers take years of six digits and never move on to the hour.
-        max: { datetime: '9999-12-31T23:59', date: '9999-12-31', time: undefined }[mode],
-        value: value && isInstant ? wallClock(new Date(value)) : (value ?? ''),
-        onChange: handleChange,
-        'aria-label': field.label,
-        'aria-invalid': !!field.error,
-        'aria-describedby': field.error || field.hint ? noteId : undefined,
-        style: [
-          control.box,
-          control.text,
-          { borderStyle: 'solid', boxSizing: 'border-box', width: '100%' },
-          !!field.error && control.invalid,
-        ],
-      })}
+    <Field {...field} error={error} noteId={noteId}>
+      <Row>
+        {mode !== 'time' && (
+          <Column style={styles.day}>
+            <Input
+              {...box}
+              {...day.input}
+              ref={mode === 'date' ? ref : undefined}
+              label={mode === 'date' ? field.label : t('calendar.dayOf', { label: field.label })}
+              placeholder={t('calendar.dayPattern')}
+              style={styles.beforeButton}
+            />
+            {/* Not a stop for the Tab key: whoever is on the keyboard types the day. */}
+            <IconButton
+              icon={CalendarDays}
+              label={t('calendar.open', { label: field.label })}
+              tabIndex={-1}
+              style={styles.button}
+              activeStyle={styles.pressed}
+              onPress={() => setShowsCalendar(true)}
+            />
+          </Column>
+        )}
+        {mode !== 'date' && (
+          <Column grow>
+            <Input
+              {...box}
+              {...time.input}
+              ref={ref}
+              kind="integer"
+              label={field.label}
+              placeholder="hh:mm"
+            />
+          </Column>
+        )}
+      </Row>
+      <Sheet width="narrow" open={showsCalendar} title={field.label} onClose={() => setShowsCalendar(false)}>
+        <MonthGrid
+          value={parts.day}
+          today={today}
+          onChoose={(chosen) => {
+            day.choose(chosen);
+            setShowsCalendar(false);
+          }}
+        />
+      </Sheet>
     </Field>
   );
 }
+
+const useStyles = makeStyles(({ controlHeight }) => ({
+  day: { flex: 1.5, minWidth: 0 },
+  beforeButton: { paddingRight: controlHeight },
+  button: { position: 'absolute', right: 0 },
+  pressed: { opacity: 0.6 },
+}));

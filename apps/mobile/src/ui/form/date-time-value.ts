@@ -1,11 +1,15 @@
 import { MINUTE } from '@taxi/domain/common/time';
+import type { Ref } from 'react';
 import type { FieldProps } from './Field';
+import type { InputHandle } from './Input';
 
 export interface DateTimeInputProps extends FieldProps {
   /** `datetime` holds an ISO instant, shown on the device's clock. `date` holds YYYY-MM-DD and `time` HH:MM. */
   mode?: DateTimeMode;
   value: string | null | undefined;
   onChange: (value: string | null) => void;
+  /** Where a form puts the cursor when the value is refused. A phone's picker has none. */
+  ref?: Ref<InputHandle>;
 }
 
 export type DateTimeMode = 'datetime' | 'date' | 'time';
@@ -23,4 +27,19 @@ export function valueOf(moment: Date, mode: DateTimeMode) {
 export function momentOf(value: string, mode: DateTimeMode) {
   if (mode === 'datetime') return new Date(value);
   return new Date(mode === 'date' ? `${value}T12:00` : `2000-01-01T${value}`);
+}
+
+/** A value as its two typed fields hold it: YYYY-MM-DD and HH:MM. */
+export type Parts = Record<'day' | 'time', string | null>;
+
+export function partsOf(value: string | null | undefined, mode: DateTimeMode): Parts {
+  const moment = value ? momentOf(value, mode) : null;
+  // A day from a URL may be anything.
+  if (!moment || Number.isNaN(moment.getTime())) return { day: null, time: null };
+  return { day: valueOf(moment, 'date'), time: valueOf(moment, 'time') };
+}
+
+export function valueOfParts({ day, time }: Parts, mode: DateTimeMode) {
+  if (mode !== 'datetime') return mode === 'date' ? day : time;
+  return day && time && new Date(`${day}T${time}`).toISOString();
 }

@@ -31,8 +31,8 @@ export function DateTimeField<Values extends FieldValues, Output>(
   props: Bound<Values, Output> & FieldProps & { mode?: DateTimeMode },
 ) {
   const { control, name, ...input } = props;
-  const { value, error, onChange } = useBinding({ control, name });
-  return <DateTimeInput value={value} error={error} onChange={onChange} {...input} />;
+  const { ref, value, error, onChange } = useBinding({ control, name });
+  return <DateTimeInput ref={ref} value={value} error={error} onChange={onChange} {...input} />;
 }
 
 const MOST_CHIPS = 8;

@@ -10,7 +10,7 @@ export function DialogPanel({
   dismissible,
   onClose,
   docked,
-  wide,
+  width,
   children,
 }: PanelProps & { docked?: boolean }) {
   const styles = useStyles();
@@ -24,7 +24,7 @@ export function DialogPanel({
         onResponderRelease={dismissible ? onClose : undefined}
       />
       <View
-        style={[styles.panel, docked ? { paddingBottom: bottom } : [styles.floating, wide && styles.wide]]}
+        style={[styles.panel, docked ? { paddingBottom: bottom } : [styles.floating, width && styles[width]]]}
       >
         {header}
         <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
@@ -45,5 +45,6 @@ const useStyles = makeStyles(({ colors, radius }) => ({
     borderTopColor: colors.accent,
   },
   wide: { width: '94%', maxWidth: 820 },
+  narrow: { maxWidth: 400 },
   floating: { maxWidth: 560, borderRadius: radius, borderWidth: 1, borderColor: colors.rule },
 }));

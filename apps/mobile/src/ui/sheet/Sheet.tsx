@@ -10,7 +10,9 @@ import { Text } from '../Text';
 import { makeStyles, useLayout } from '../theme';
 import { SheetToasts } from '../toast/toaster';
 import { BottomPanel } from './BottomPanel';
+import { ClosesOnBack } from './ClosesOnBack';
 import { DialogPanel } from './DialogPanel';
+import type { PanelProps } from './types';
 
 interface SheetProps {
   /** Children are mounted only while it is open, so a form inside starts afresh. */
@@ -18,8 +20,8 @@ interface SheetProps {
   onClose: () => void;
   /** False keeps a swipe or a stray tap beside it from closing it, for when that would lose something. */
   dismissible?: boolean;
-  /** A dialog with room for two columns or a map. */
-  wide?: boolean;
+  /** `wide` has room for two columns or a map, and `narrow` for a calendar. A phone's sheet is as wide as the phone. */
+  width?: PanelProps['width'];
   title: string;
   subtitle?: string;
   /** The buttons, main one last. They stay in view while the content scrolls. */
@@ -27,11 +29,11 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet on a phone, a dialog in a wide window. Escape and Android's back button close it. */
+/** A bottom sheet on a phone, a dialog in a wide window. Escape and Back close it. */
 export function Sheet({
   open = true,
   dismissible = true,
-  wide,
+  width,
   onClose,
   title,
   subtitle,
@@ -72,7 +74,7 @@ export function Sheet({
           <Panel
             onClose={onClose}
             dismissible={dismissible}
-            wide={wide}
+            width={width}
             header={header}
             footer={footer && <Column style={[styles.footer, isWide && styles.wideFooter]}>{footer}</Column>}
           >
@@ -81,6 +83,7 @@ export function Sheet({
             </Column>
           </Panel>
           <SheetToasts />
+          <ClosesOnBack onClose={onClose} />
         </Layer>
       </GestureRoot>
     </Modal>

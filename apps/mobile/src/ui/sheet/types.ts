@@ -4,7 +4,7 @@ export interface PanelProps {
   header: ReactNode;
   footer?: ReactNode;
   dismissible: boolean;
-  wide?: boolean;
+  width?: 'narrow' | 'wide';
   onClose: () => void;
   children: ReactNode;
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 import { Column, makeStyles, Row, Section, Text, useTheme } from '@/ui';
-import { useCalendar } from '../use-calendar';
+import { useCalendar } from '@/i18n/use-calendar';
 
 const HEIGHT = 112;
 const WIDEST_BAR = 28;

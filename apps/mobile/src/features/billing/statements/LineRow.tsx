@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { Column, makeStyles, Row, Text, Touchable, useLayout } from '@/ui';
 import { WarningBadge } from '../DeclaredFigures';
-import { useCalendar } from '../use-calendar';
+import { useCalendar } from '@/i18n/use-calendar';
 import { KindBadges, ReviewBadge } from './LineBadges';
 
 export function LineHeadings() {

@@ -9,7 +9,7 @@ import { Banner, Button, Fact, RouteLine, Row, Sheet, toast, toastError } from '
 import { DeclaredFigures, WarningBadge } from '../DeclaredFigures';
 import { FactGrid } from '../FactGrid';
 import { useBillingChange, useMay } from '../queries';
-import { useCalendar } from '../use-calendar';
+import { useCalendar } from '@/i18n/use-calendar';
 import { AdjustmentSheet } from './AdjustmentSheet';
 import { DisputeSheet } from './DisputeSheet';
 import { KindBadges, ReviewBadge } from './LineBadges';

@@ -2,11 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import { type StatementScope, statementsApi } from '@taxi/domain/api/billing';
 import type { Statement, StatementLine } from '@taxi/domain/billing/statement';
 import { sideOf } from '@taxi/domain/jobs/visibility';
+import { router, useLocalSearchParams } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '@/sync';
-import { Column, EmptyState, makeStyles, Row, TabStrip, useLayout } from '@/ui';
+import { Column, EmptyState, makeStyles, Row, TabStrip, useKeptListPlace, useLayout } from '@/ui';
 import { useMay } from '../queries';
 import { LineHeadings, LineRow } from './LineRow';
 import { LineSheet } from './LineSheet';
@@ -19,7 +20,7 @@ const FILTERS = {
   disputed: (line) => line.review === 'disputed',
   marked: (line) => line.warnings.length > 0,
 } satisfies Record<string, (line: StatementLine) => boolean>;
-type Filter = keyof typeof FILTERS;
+const FILTER_NAMES = Object.keys(FILTERS) as (keyof typeof FILTERS)[];
 
 interface StatementLinesProps {
   scope: StatementScope;
@@ -35,11 +36,13 @@ export function StatementLines({ scope, statement, header, action }: StatementLi
   const { isDesk } = useLayout();
   const mayReview = useMay(statementsApi.approveAll);
   const counterpartName = sideOf(useMember()) === 'provider' ? 'customerName' : 'providerName';
-  const [filter, setFilter] = useState<Filter>('all');
+  const place = useKeptListPlace<StatementLine>();
+  const { show } = useLocalSearchParams<{ show?: string }>();
+  const filter = FILTER_NAMES.find((name) => name === show) ?? 'all';
   const [opened, setOpened] = useState<StatementLine | null>(null);
   const { month, lines, accounts } = statement;
 
-  const tabs = (Object.keys(FILTERS) as Filter[]).map((value) => ({
+  const tabs = FILTER_NAMES.map((value) => ({
     value,
     label: t(`statements.filter.${value}`),
     count: lines.filter(FILTERS[value]).length,
@@ -49,6 +52,7 @@ export function StatementLines({ scope, statement, header, action }: StatementLi
   return (
     <>
       <FlashList
+        {...place}
         data={lines.filter(FILTERS[filter])}
         keyExtractor={(line) => line.id}
         maintainVisibleContentPosition={{ disabled: true }}
@@ -70,7 +74,7 @@ export function StatementLines({ scope, statement, header, action }: StatementLi
                 {action}
               </Row>
             </Column>
-            <TabStrip tabs={tabs} value={filter} onChange={setFilter} />
+            <TabStrip tabs={tabs} value={filter} onChange={(name) => router.setParams({ show: name })} />
             {isDesk && <LineHeadings />}
           </>
         }

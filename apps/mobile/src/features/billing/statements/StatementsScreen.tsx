@@ -39,17 +39,17 @@ import { StatementLines } from './StatementLines';
 const show = (scope: StatementScope) => router.setParams({ month: scope.month, with: scope.with });
 
 function MonthSwitch({ month, closed }: { month: string; closed: boolean | undefined }) {
-  const { t } = useTranslation('billing');
+  const { t } = useTranslation(['billing', 'common']);
   const styles = useStyles();
   const name = useFormat().month(month);
   const step = (months: number) => () => show({ month: addMonths(month, months) });
   return (
     <Row gap="xs" style={styles.months}>
-      <IconButton icon={ChevronLeft} label={t('statements.previousMonth')} onPress={step(-1)} />
+      <IconButton icon={ChevronLeft} label={t('common:calendar.previousMonth')} onPress={step(-1)} />
       <Text variant="heading" level={2} align="center" style={styles.month}>
         {name.charAt(0).toUpperCase() + name.slice(1)}
       </Text>
-      <IconButton icon={ChevronRight} label={t('statements.nextMonth')} onPress={step(1)} />
+      <IconButton icon={ChevronRight} label={t('common:calendar.nextMonth')} onPress={step(1)} />
       {closed !== undefined && (
         <Badge
           tone={closed ? 'success' : 'neutral'}

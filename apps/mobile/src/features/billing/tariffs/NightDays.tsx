@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Chip, DateTimeField, Field, Row } from '@/ui';
-import { useCalendar } from '../use-calendar';
+import { useCalendar } from '@/i18n/use-calendar';
 import { type TariffValues, withHoliday } from './tariff-form';
 
 interface Props {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { useLayout } from '@/ui';
 import { FactGrid } from '../FactGrid';
-import { useCalendar } from '../use-calendar';
+import { useCalendar } from '@/i18n/use-calendar';
 import { useLanguage } from '@/i18n/use-language';
 
 export function TariffFacts({ terms }: { terms: TariffTerms }) {

@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, Column, Divider, IconButton, Row, Section, Text } from '@/ui';
-import { useCalendar } from '../use-calendar';
+import { useCalendar } from '@/i18n/use-calendar';
 import { TariffFacts } from './TariffFacts';
 import type { TariffDraft } from './TariffSheet';
 

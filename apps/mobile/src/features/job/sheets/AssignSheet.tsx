@@ -48,7 +48,7 @@ export function AssignSheet({ job, onClose }: JobSheetProps) {
 
   return (
     <Sheet
-      wide
+      width="wide"
       title={t(job.driverId ? 'assign.reassignTitle' : 'assign.title')}
       subtitle={useJobSummary(job)}
       onClose={onClose}

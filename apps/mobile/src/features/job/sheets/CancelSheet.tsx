@@ -5,10 +5,10 @@ import { jobsApi } from '@taxi/domain/api/jobs';
 import { Advance, CancelOutcome, CancelRequest } from '@taxi/domain/jobs/inputs';
 import { asTyped, typedNumber } from '@/i18n/typed-number';
 import { ChoiceField, TextField, useZodForm } from '@/ui';
-import { useJobWrite } from '../use-job-write';
 import type { JobSheetProps } from './open-sheet';
 import { ReasonedSheet } from './ReasonedSheet';
 import { SubmitButton } from './SubmitButton';
+import { useReasonedWrite } from './use-reasoned-write';
 
 const Cancellation = z.object({
   reason: CancelRequest.shape.reason,
@@ -27,7 +27,7 @@ const USUAL_REASONS = ['clientCancelled', 'nobodyThere', 'breakdown', 'noDrivers
 /** The dispatcher's cancellation, which can put a charge on the statement. */
 export function CancelSheet({ job, onClose }: JobSheetProps) {
   const { t, i18n } = useTranslation('job');
-  const { write, isWriting } = useJobWrite(job, { onSettled: onClose });
+  const { write, isWriting } = useReasonedWrite({ job, onClose }, 'cancel');
   const isNoShow = job.noShowAt !== null && job.status === 'on_site';
   const form = useZodForm(ShownCancellation, {
     reason: job.cancelRequestReason ?? (isNoShow ? t('reason.nobodyThere') : ''),
@@ -42,7 +42,6 @@ export function CancelSheet({ job, onClose }: JobSheetProps) {
   return (
     <ReasonedSheet
       job={job}
-
       title={t('cancel.title')}
       onClose={onClose}
       footer={
@@ -51,7 +50,6 @@ export function CancelSheet({ job, onClose }: JobSheetProps) {
       control={control}
       name="reason"
       usual={USUAL_REASONS.map((reason) => t(`reason.${reason}`))}
-
       below={
         <>
           <ChoiceField

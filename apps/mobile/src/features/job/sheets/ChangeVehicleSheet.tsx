@@ -5,10 +5,10 @@ import { vehicleChangeRefusal } from '@taxi/domain/jobs/assignment';
 import { VehicleChange } from '@taxi/domain/jobs/inputs';
 import { useVehicles } from '@/sync';
 import { QueryView, useZodForm } from '@/ui';
-import { useJobWrite } from '../use-job-write';
 import type { JobSheetProps } from './open-sheet';
 import { ReasonedSheet } from './ReasonedSheet';
 import { SubmitButton } from './SubmitButton';
+import { useReasonedWrite } from './use-reasoned-write';
 import { VehicleOptions } from './VehicleOptions';
 
 const Choice = VehicleChange.omit({ version: true });
@@ -17,13 +17,12 @@ const USUAL_REASONS = ['breakdown', 'moreRoom', 'refuelling', 'shiftChange'] as 
 export function ChangeVehicleSheet({ job, onClose }: JobSheetProps) {
   const { t } = useTranslation('job');
   const vehicles = useVehicles();
-  const { write, isWriting } = useJobWrite(job, { onSettled: onClose });
+  const { write, isWriting } = useReasonedWrite({ job, onClose }, 'changeVehicle');
   const form = useZodForm(Choice, { vehicleId: '', reason: '' });
   const { field: vehicle } = useController({ control: form.control, name: 'vehicleId' });
   return (
     <ReasonedSheet
       job={job}
-
       title={t('action.changeVehicle')}
       onClose={onClose}
       footer={

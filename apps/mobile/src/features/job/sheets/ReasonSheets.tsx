@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { CancelRequest } from '@taxi/domain/jobs/inputs';
 import { Text, useZodForm } from '@/ui';
-import { useJobWrite } from '../use-job-write';
 import type { JobSheetProps } from './open-sheet';
 import { ReasonedSheet } from './ReasonedSheet';
 import { SubmitButton } from './SubmitButton';
+import { useReasonedWrite } from './use-reasoned-write';
 
 const Reasoned = CancelRequest.pick({ reason: true });
 
@@ -23,7 +23,7 @@ function ReasonSheet({
   ending,
 }: JobSheetProps & { ending: 'reject' | 'cancel' | 'requestCancel' }) {
   const { t } = useTranslation('job');
-  const { write, isWriting } = useJobWrite(job, { onSettled: onClose });
+  const { write, isWriting } = useReasonedWrite({ job, onClose }, ending);
   const form = useZodForm(Reasoned, { reason: '' });
   const submit = form.handleSubmit(({ reason }) =>
     ending === 'requestCancel'
@@ -34,7 +34,6 @@ function ReasonSheet({
   return (
     <ReasonedSheet
       job={job}
-
       title={t(`${ending}.title`)}
       onClose={onClose}
       footer={

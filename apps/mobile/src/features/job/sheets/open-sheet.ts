@@ -20,3 +20,5 @@ export const useOpenSheet = create<{ sheet: { kind: SheetKind; job: Job } | null
 
 export const openJobSheet = (kind: SheetKind, job: Job) => useOpenSheet.setState({ sheet: { kind, job } });
 export const closeJobSheet = () => useOpenSheet.setState({ sheet: null });
+export const refreshJobSheet = (job: Job) =>
+  useOpenSheet.setState(({ sheet }) => ({ sheet: sheet?.job.id === job.id ? { ...sheet, job } : sheet }));

@@ -24,7 +24,7 @@ export function PinSheet({ stop, values, onConfirm, onClose }: Props) {
 
   return (
     <Sheet
-      wide
+      width="wide"
       dismissible={false}
       title={t(`pin.title.${stop}`)}
       subtitle={address}

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-
 import type { RequestDetails } from '@taxi/domain/jobs/inputs';
 import type { Job } from '@taxi/domain/jobs/model';
 import { AddressScrollView } from '@/features/addresses';
+import { DraftNotice } from '@/features/drafts';
 import { SubmitButton } from '@/features/job/sheets/SubmitButton';
 import { useMember } from '@/sync';
-import { Banner, Button, Column, Fact, makeStyles, Row, TextField, useLayout } from '@/ui';
+import { Column, Fact, makeStyles, Row, TextField, useLayout } from '@/ui';
 import { DuplicateCaseWarning } from './DuplicateCaseWarning';
 import { PinSheet } from './PinSheet';
 import { PlaceField } from './PlaceField';
@@ -42,13 +42,7 @@ export function RequestForm<Output extends RequestDetails>({
     <Row grow align="stretch" style={styles.columns}>
       <Column style={isDesk ? styles.besideMap : styles.alone}>
         <AddressScrollView contentContainerStyle={styles.fields}>
-          {request.hasDraft && (
-            <Banner
-              tone="neutral"
-              message={t('draft.restored')}
-              action={<Button label={t('draft.discard')} onPress={request.startAfresh} />}
-            />
-          )}
+          <DraftNotice {...request.keptDraft} />
           <TextField
             control={control}
             name="clientName"

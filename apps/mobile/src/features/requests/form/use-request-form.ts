@@ -1,11 +1,11 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import type { z } from 'zod';
 import type { Point } from '@taxi/domain/common/geo';
 import type { RequestDetails } from '@taxi/domain/jobs/inputs';
+import { useKeepDraft, type Draft } from '@/features/drafts';
 import { isConflict } from '@/sync';
-import { showSaveError, toastError, useZodForm } from '@/ui';
-import type { Draft } from './draft';
+import { showSaveError, useZodForm } from '@/ui';
 import type { Pin } from './PlaceField';
 import { STOPS, type RequestValues, type Stop } from './values';
 
@@ -13,7 +13,7 @@ export type RequestFormOptions<Output> = {
   schema: z.ZodType<Output, RequestValues>;
   /** What the form holds when there is no draft. */
   initial: RequestValues;
-  draft: Draft;
+  draft: Draft<RequestValues>;
   /** Throws when the server refuses. Resolves to the function that leaves the screen. */
   save: (details: Output) => Promise<() => void>;
 };
@@ -24,16 +24,9 @@ export function useRequestForm<Output extends RequestDetails>({
   draft,
   save,
 }: RequestFormOptions<Output>) {
-  const form = useZodForm(schema, draft.query.data ?? initial);
-  const [hasDraft, setHasDraft] = useState(Boolean(draft.query.data));
+  const form = useZodForm(schema, { ...initial, ...draft.query.data });
+  const keptDraft = useKeepDraft(form, draft, initial);
   const [pinning, setPinning] = useState<{ stop: Stop; thenSave: boolean } | null>(null);
-
-  // Only the user's own changes have a `name`: submitting and resetting must not bring the draft back.
-  const keepDraft = useEffectEvent(() => void draft.save(form.getValues()).catch(toastError));
-  useEffect(() => {
-    const changes = form.watch((_values, { name }) => name && keepDraft());
-    return () => changes.unsubscribe();
-  }, [form]);
 
   function setPin(stop: Stop, { lat, lng, doubt }: Pin) {
     form.setValue(`${stop}Lat`, lat);
@@ -49,7 +42,7 @@ export function useRequestForm<Output extends RequestDetails>({
     }
     try {
       const leave = await save(details);
-      await draft.discard();
+      await draft.erase();
       leave();
     } catch (error) {
       if (!isConflict(error)) showSaveError(form, error);
@@ -76,11 +69,6 @@ export function useRequestForm<Output extends RequestDetails>({
       setPinning(null);
       if (pinning?.thenSave) void submit();
     },
-    hasDraft,
-    startAfresh: () => {
-      form.reset(initial);
-      setHasDraft(false);
-      void draft.discard();
-    },
+    keptDraft,
   };
 }

@@ -36,6 +36,8 @@ export const RequestValues = z.object({
 });
 export type RequestValues = z.infer<typeof RequestValues>;
 
+export const RequestDraft = RequestValues.partial();
+
 export type RequestControl = Control<RequestValues, unknown, RequestDetails>;
 
 /** The prefix of a place's fields. */

@@ -1,0 +1,2 @@
+export { DraftNotice } from './DraftNotice';
+export { useDraft, useKeepDraft, type Draft } from './use-draft';

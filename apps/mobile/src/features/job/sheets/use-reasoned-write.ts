@@ -1,0 +1,16 @@
+import { now, useMember } from '@/sync';
+import { jobStore } from '@/sync/jobs/app-jobs';
+import { isOffered, type Command } from '../commands';
+import { useJobWrite } from '../use-job-write';
+import { refreshJobSheet, type JobSheetProps } from './open-sheet';
+
+/** After a conflict the sheet stays open with its reason, on the job as it now stands, if `command` still applies. */
+export function useReasonedWrite({ job, onClose }: JobSheetProps, command: Command) {
+  const member = useMember();
+  function onConflict() {
+    const latest = jobStore.state.getState().jobs.get(job.id);
+    if (latest && isOffered(command, member, latest, now())) refreshJobSheet(latest);
+    else onClose();
+  }
+  return useJobWrite(job, { onSettled: onClose, onConflict });
+}

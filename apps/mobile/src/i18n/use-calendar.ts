@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { createCalendar, type Calendar } from './calendar';
+import { i18n } from './index';
+import { formatsFor } from './use-format';
+
+const calendarsByLanguage = new Map<string, Calendar>();
+
+function calendarFor(language: string) {
+  const calendar =
+    calendarsByLanguage.get(language) ??
+    createCalendar(formatsFor(language).locale, i18n.getFixedT(language));
+  calendarsByLanguage.set(language, calendar);
+  return calendar;
+}
+
+export const useCalendar = () => calendarFor(useTranslation().i18n.language);
