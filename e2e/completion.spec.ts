@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { advance } from '../apps/server/test/builders';
 import { expect, PHONE, test } from './support';
+import { untilStored } from './support/coverage';
 import { readJob, reaches } from './support/job-on-server';
 import { button } from './support/jobs';
 import { driveTo, northOfPickup, setFlatTariff, WITH_GPS } from './support/taxi';
@@ -25,6 +26,7 @@ test('Check 7, completion validation: -5 km is a field error, and valid data com
 
   await field(page, 'Distance').fill('31.2');
   await field(page, 'Fare').fill('19,99');
+  await untilStored(page, '19,99');
   await page.reload();
   await expect(field(page, 'Fare')).toHaveValue('19,99');
   await tap(page, 'Complete job');

@@ -97,7 +97,7 @@ test('the position is sent during a ride only, unless the driver chooses otherwi
   await moveTo(page, northOfPickup(900), 35);
   await tap(page, 'Send my position once');
   await expect.poll(lastPosition).toMatchObject({ ...northOfPickup(900), jobId: null });
-  expect(pings).toHaveLength(1);
+  await expect.poll(() => pings).toHaveLength(1);
 });
 
 test('the screen is kept awake from setting off', async ({ open, team }) => {

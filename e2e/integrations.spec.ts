@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { createClient } from '../apps/server/test/client';
-import { freePort } from '../apps/server/test/waiting';
 import { expect, expectAccessible, PHONE, test } from './support';
 
 test('an admin makes an API key, sees it once, and revokes it', async ({ team, open, server }) => {
@@ -24,11 +24,11 @@ test('an admin makes an API key, sees it once, and revokes it', async ({ team, o
 
 test('an admin adds a webhook, finds a failure in its log, and resends it', async ({ team, open }) => {
   let status = 500;
-  const port = await freePort();
   const receiver = createServer((_request, response) =>
     response.writeHead(status, { 'retry-after': '3600' }).end(),
   );
-  await once(receiver.listen(port, '127.0.0.1').unref(), 'listening');
+  await once(receiver.listen(0, '127.0.0.1').unref(), 'listening');
+  const { port } = receiver.address() as AddressInfo;
 
   const page = await open(team.dispatcher, '/integrations', PHONE);
   await page.getByRole('button', { name: 'New webhook' }).click();

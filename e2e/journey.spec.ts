@@ -24,7 +24,12 @@ test('an operator, a dispatcher and a driver sign up, link up and complete a job
   open,
   mailbox,
 }) => {
-  const [operator, dispatcher, driver] = await Promise.all([open(null), open(null), open(null, '/', PHONE)]);
+  const animated = { reducedMotion: 'no-preference' } as const;
+  const [operator, dispatcher, driver] = await Promise.all([
+    open(null, '/', animated),
+    open(null, '/', animated),
+    open(null, '/', { ...PHONE, ...animated }),
+  ]);
   const driverEmail = newEmail();
   let reloads = 0;
   for (const page of [operator, dispatcher, driver]) page.on('load', () => reloads++);

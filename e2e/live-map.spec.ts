@@ -13,7 +13,7 @@ test('the live map draws a driver where they are, follows their state, and lists
       body: { pings: [{ lat, lng: -3.7, at: new Date(Date.now() - secondsAgo * 1000).toISOString() }] },
     });
   await ping(40.42, 310);
-  const page = await open(team.dispatcher, '/map', { reducedMotion: 'reduce' });
+  const page = await open(team.dispatcher, '/map');
   const row = page.getByTestId(`driver-${team.driver.id}`);
   await expect(row).toContainText(/Free · \d min ago/);
   await expect(page.getByRole('heading', { name: 'No position: 1' })).toBeVisible();

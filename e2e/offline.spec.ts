@@ -56,7 +56,7 @@ test('a whole ride with no server, across a restart, arrives by itself', async (
 
   line.set('open');
   await expect
-    .poll(async () => (await onServer(team, job)).completion, { timeout: 60_000 })
+    .poll(async () => (await onServer(team, job)).completion)
     .toMatchObject({ distanceKm: 92.4, fareEur: 128.4 });
   await expect(page.getByText(/actions? pending/)).toHaveCount(0);
 });
@@ -138,7 +138,7 @@ test('two tabs send each action once, and lose none', async ({ team, open }) => 
     await expect(tab.getByText(/actions? pending|Not sent yet/)).toHaveCount(0);
     await expect(button(tab, 'Passenger on board')).toBeVisible();
   }
-  expect(answered).toEqual([200, 200]);
+  await expect.poll(() => answered).toEqual([200, 200]);
   expect((await onServer(team, job)).status).toBe('on_site');
 });
 

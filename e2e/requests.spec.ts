@@ -4,6 +4,7 @@ import { jobsApi } from '@taxi/domain/api/jobs';
 import { distanceKm } from '@taxi/domain/common/geo';
 import { destinationOf, pickupOf } from '@taxi/domain/jobs/model';
 import { expect, PHONE, test, type Team } from './support';
+import { storedText } from './support/coverage';
 import { button, drawnMap, jobRow, readJob } from './support/jobs';
 
 const field = (page: Page, name: string) =>
@@ -93,6 +94,7 @@ test('a draft outlives a reload, warns of an open case, and is gone once sent', 
   await field(page, 'Destination').click();
   await page.getByRole('option', { name: earlier.destAddress.split(',')[0] }).click();
   await expect(field(page, 'Destination')).toHaveValue(earlier.destAddress);
+  await expect.poll(() => storedText(page, 'draft.')).toContain(earlier.destAddress);
 
   await page.reload();
   await expect(page.getByText('What you typed and did not send is still here.')).toBeVisible();
@@ -199,6 +201,7 @@ test('search finds a job by plate, keeps its words in the URL, and filters by da
 
   await field(page, 'Search jobs').fill('1234-abc');
   await expect(jobRow(page, booked)).toBeHidden();
+  await expect(page).toHaveURL(/1234-abc/);
   await page.reload();
   await expect(jobRow(page, driven)).toBeVisible();
   await expect(jobRow(page, booked)).toBeHidden();

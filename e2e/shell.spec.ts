@@ -40,6 +40,7 @@ test('a row of choices is one stop for the Tab key, and the arrows move within i
 }) => {
   const page = await open(team.dispatcher, '/team');
   await page.getByRole('button', { name: 'Add vehicle' }).click();
+  await expect(page.getByLabel('Plate')).toBeFocused();
   await page.getByLabel('Model').press('Tab');
   await page.keyboard.press('ArrowRight');
   await expect(page.getByRole('radio', { name: '5', checked: true })).toBeFocused();

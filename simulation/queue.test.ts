@@ -99,7 +99,7 @@ test('Wi-Fi without internet: pending 1, then sent with no word from netinfo', a
   expect(app.seen.actions).toMatchObject([{ state: { is: 'pending' } }]);
   phone.weather = clear;
 
-  await expect.poll(() => app.seen.actions, { timeout: 50_000 }).toEqual([]);
+  await expect.poll(() => app.seen.actions).toEqual([]);
   expect(await stepsOf(job)).toEqual([['en_route', at]]);
 });
 

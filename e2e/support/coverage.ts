@@ -28,10 +28,10 @@ export async function openOnLine(
 export const untilInstalled = (page: Page) =>
   expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
 
-/** All that the app keeps on the device. */
-export const storedText = (page: Page) =>
+/** All that the app keeps on the device, or only under keys that start so. */
+export const storedText = (page: Page, keyPrefix = '') =>
   page.evaluate(
-    () =>
+    (prefix) =>
       new Promise<string>((resolve) => {
         const opening = indexedDB.open('taxi-dispatch');
         // Opening first would create the database empty, behind the app's back.
@@ -39,10 +39,12 @@ export const storedText = (page: Page) =>
         opening.onerror = () => resolve('');
         opening.onsuccess = () => {
           const store = opening.result.transaction('storage').objectStore('storage');
-          const [keys, values] = [store.getAllKeys(), store.getAll()];
+          const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+          const [keys, values] = [store.getAllKeys(range), store.getAll(range)];
           values.onsuccess = () => resolve([keys.result, values.result].join());
         };
       }),
+    keyPrefix,
   );
 
 export const untilStored = (page: Page, text: string) => expect.poll(() => storedText(page)).toContain(text);

@@ -62,7 +62,11 @@ export const test = base.extend<{ team: Team; open: Open }, WorkerFixtures>({
     const faults: string[] = [];
 
     await use(async (who, path = '/', { prepare, ...options } = {}) => {
-      const window = await newWindow(browser, server.url, who?.token, options);
+      // What is still fading in or gliding cannot be clicked or have its contrast measured reliably.
+      const window = await newWindow(browser, server.url, who?.token, {
+        reducedMotion: 'reduce',
+        ...options,
+      });
       windows.push(window);
       const page = await window.newPage();
       page.on('pageerror', (error) => faults.push(error.stack ?? error.message));

@@ -13,4 +13,4 @@ export const reaches = (team: Team, job: { id: string }, status: JobStatus) =>
     const current = await readJob(team, job);
     if (current.status !== status) throw new Error(`The job is ${current.status}, not ${status}.`);
     return current;
-  }, 30_000);
+  });

@@ -11,6 +11,6 @@ export const jobRow = (page: Page, job: { id: string }) =>
 /** The map's canvas, once its style and markers are drawn. */
 export async function drawnMap(within: Page | Locator) {
   const canvas = within.getByTestId('map').locator('[aria-busy=false] canvas');
-  await expect(canvas).toBeVisible({ timeout: 60_000 });
+  await expect(canvas).toBeVisible();
   return canvas;
 }

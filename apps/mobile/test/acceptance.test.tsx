@@ -11,7 +11,7 @@ import { setAirplaneMode } from './device/network';
 import { tapNotification, tray } from './device/notifications';
 import { printDialogs } from './device/printer';
 import { mailbox, serverUrl, world } from './outside';
-import { find, goTo, launch, sees, tap, type } from './phone';
+import { find, goTo, inFront, jobDetails, launch, listensForAlerts, sees, shows, tap, type } from './phone';
 
 const clockTime = (at: string) => wallClock(at, 'Europe/Madrid').time;
 
@@ -38,21 +38,22 @@ test('1. New provider', async () => {
   await sees('No jobs yet');
 
   await goTo('/team?tab=vehicles');
-  expect(await find('button', /1234-ABC/)).toHaveTextContent(/4 seats.*Active/);
+  await shows(() => inFront('button', /1234-ABC/), /4 seats.*Active/);
 });
 
 test('2. Request arrives', async () => {
   const team = await world.team();
   await launch(team.dispatcher);
   await sees('No incoming jobs');
+  await listensForAlerts(team.dispatcher);
 
   const job = await team.job();
   await waitFor(() => expect(tray).toHaveLength(1), { timeout: 10_000 });
   expect(tray[0]!.content).toMatchObject({ title: 'New job', data: { jobId: job.id } });
-  expect(await screen.findByTestId(`job-${job.id}`)).toHaveTextContent(/Calle de Alcalá 12/);
+  await shows(() => screen.getByTestId(`job-${job.id}`), /Calle de Alcalá 12/);
 
   await act(() => tapNotification(tray[0]!));
-  expect(await screen.findByTestId('job-details')).toHaveTextContent(/Received/);
+  await shows(jobDetails, /Received/);
 });
 
 test('3. Reject needs a reason', async () => {
@@ -69,7 +70,7 @@ test('3. Reject needs a reason', async () => {
   await reaches(team, job, 'rejected');
 
   await launch(team.operator, `/jobs/${job.id}`);
-  expect(await screen.findByTestId('job-details')).toHaveTextContent(/Rejected.*No car free tonight/);
+  await shows(jobDetails, /Rejected.*No car free tonight/);
 });
 
 test('4. Seat check', async () => {
@@ -77,9 +78,9 @@ test('4. Seat check', async () => {
   const job = await team.job('accepted', { passengers: 6 });
   await launch(team.dispatcher, `/jobs/${job.id}`);
   await tap('Assign');
-  const car = await find('radio', /1234-ABC/);
-  expect(car).toBeDisabled();
-  expect(car).toHaveTextContent(/Not enough seats/);
+  const car = () => inFront('radio', /1234-ABC/);
+  await shows(car, /Not enough seats/);
+  expect(car()).toBeDisabled();
 });
 
 test('5. Driver job limit', async () => {
@@ -88,9 +89,9 @@ test('5. Driver job limit', async () => {
   const job = await team.job('accepted');
   await launch(team.dispatcher, `/jobs/${job.id}`);
   await tap('Assign');
-  const driver = await find('radio', /Marta Ruiz/);
-  expect(driver).toBeDisabled();
-  expect(driver).toHaveTextContent(/At the job limit/);
+  const driver = () => inFront('radio', /Marta Ruiz/);
+  await shows(driver, /At the job limit/);
+  expect(driver()).toBeDisabled();
 });
 
 test('6. Status flow', async () => {
@@ -103,11 +104,9 @@ test('6. Status flow', async () => {
   expect(steps.map(({ toValue }) => toValue)).toEqual(DriverStep.options);
 
   await tap('Details', 'link');
-  const timeline = await screen.findByLabelText('Timeline');
+  const timeline = () => screen.getByLabelText('Timeline');
   for (const [index, label] of ['En route', 'On site', 'Passenger on board'].entries()) {
-    await waitFor(() =>
-      expect(timeline).toHaveTextContent(clockTime(steps[index]!.at) + label, { exact: false }),
-    );
+    await shows(timeline, clockTime(steps[index]!.at) + label);
   }
 });
 
@@ -143,7 +142,7 @@ test('8. Vehicle change', async () => {
   await waitFor(() => expect(screen.queryByLabelText('Reason')).toBeNull());
 
   await tap('Details', 'link');
-  expect(await within(await screen.findByTestId('job-details')).findByText('5678-DEF')).toBeOnTheScreen();
+  await waitFor(() => expect(within(jobDetails()).getByText('5678-DEF')).toBeOnTheScreen());
   expect((await readJob(team, job)).events.at(-1)).toMatchObject({
     type: 'vehicle_change',
     fromValue: '1234-ABC',

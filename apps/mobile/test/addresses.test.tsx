@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { setAirplaneMode } from './device/network';
 import { world } from './outside';
 import { launch, sees, tap, type } from './phone';
@@ -13,6 +13,8 @@ test('a phone suggests places with no connection, and says when one is inexact',
   await type('Pickup', 'ospital la paz');
   await sees('From the addresses kept on this device.');
   await tap(/Hospital Universitario La Paz.*Approximate position/, 'option');
-  expect(screen.getByLabelText('Pickup')).toHaveDisplayValue('Hospital Universitario La Paz, Madrid');
+  await waitFor(() =>
+    expect(screen.getByLabelText('Pickup')).toHaveDisplayValue('Hospital Universitario La Paz, Madrid'),
+  );
   await sees(/the pin needs confirming/);
 });

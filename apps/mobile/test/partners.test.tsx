@@ -15,6 +15,7 @@ test("the passenger's link goes to the phone's SMS app, in the chosen language",
   await tap('Español', 'radio');
   await tap('Send by SMS');
 
+  await waitFor(() => expect(openURL).toHaveBeenCalled());
   const sms = decodeURIComponent(openURL.mock.lastCall![0]);
   expect(sms).toMatch(/^sms:\+34600112233\?&body=Sigue tu taxi aquí: http/);
   const view = await realFetch(`${serverUrl}/tracking/${sms.split('/').at(-1)}`);
@@ -37,5 +38,5 @@ test("an admin changes a provider's waits and makes an API key", async () => {
   await tap('New key');
   await type('Name', 'Claims system');
   await tap('Create key');
-  expect(await screen.findByDisplayValue(/^tdk_/)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByDisplayValue(/^tdk_/)).toBeOnTheScreen());
 });

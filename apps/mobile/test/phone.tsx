@@ -4,9 +4,12 @@ import { ExpoRoot, router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import '@/features/driver/tracking/device';
 import { setServerAddress, signIn } from '@/sync';
+import { disk } from './device/disk';
 import { serverUrl } from './outside';
 
 const routes = getMockContext('src/app');
+// Loading a screen's code blocks the thread, for long on a cold cache, so it is done before any wait is timed.
+routes.keys().forEach(routes);
 const user = userEvent.setup();
 
 type Name = string | RegExp;
@@ -22,17 +25,33 @@ export async function launch(person: { token: string } | null, path = '/') {
 }
 
 /** Of several alike, the last is the one in front, as in a sheet. */
-export const find = async (role: string, name: Name) => (await screen.findAllByRole(role, { name })).at(-1)!;
+export const inFront = (role: string, name: Name) => screen.getAllByRole(role, { name }).at(-1)!;
+
+export const find = (role: string, name: Name) => waitFor(() => inFront(role, name));
 
 export async function tap(name: Name, role = 'button') {
-  await waitFor(async () => expect(await find(role, name)).toBeEnabled());
-  await user.press(await find(role, name));
+  const target = await waitFor(() => {
+    const candidate = inFront(role, name);
+    expect(candidate).toBeEnabled();
+    return candidate;
+  });
+  await user.press(target);
 }
 
 export async function type(label: string, text: string) {
   await user.paste(await screen.findByLabelText(label), text);
 }
 
-export const sees = async (text: Name) => expect((await screen.findAllByText(text)).at(-1)).toBeOnTheScreen();
+export const sees = (text: Name) => waitFor(() => expect(screen.getAllByText(text).at(-1)).toBeOnTheScreen());
+
+/** A part of the screen can be there before its data is, so it is looked up again until it has the text. */
+export const shows = (part: () => ReturnType<typeof inFront>, text: Name) =>
+  waitFor(() => expect(part()).toHaveTextContent(text, { exact: false }));
+
+export const jobDetails = () => screen.getByTestId('job-details');
+
+/** Alerts from before a device's first look at them count as history, and never show. */
+export const listensForAlerts = (member: { id: string }) =>
+  waitFor(() => expect(disk.has(`alerts-since:${member.id}`)).toBe(true));
 
 export const goTo = (path: string) => act(() => router.navigate(path));

@@ -10,7 +10,7 @@ import { keychain, secrets } from './device/keychain';
 import { setAirplaneMode } from './device/network';
 import { deliverPush, pushService, renewPushToken, tapNotification, tray } from './device/notifications';
 import { world } from './outside';
-import { find, launch, sees, tap } from './phone';
+import { find, inFront, jobDetails, launch, listensForAlerts, sees, shows, tap } from './phone';
 
 jest.mock('expo-application', () => ({
   getIosPushNotificationServiceEnvironmentAsync: async () => 'development',
@@ -40,7 +40,7 @@ test('a tap on a notification opens its job from a cold start, and only once', a
 
   tapNotification({ content: { data: { alertId: 'tapped', jobId: job.id } }, trigger: { type: 'push' } });
   await launch(null);
-  expect(await screen.findByTestId('job-details')).toHaveTextContent(/Carmen Vidal/);
+  await shows(jobDetails, /Carmen Vidal/);
   await tap('Back');
   await sees('My jobs');
 
@@ -88,8 +88,8 @@ test('a token that outlived a reinstall is cleared', async () => {
   disk.clear();
 
   await launch(null);
-  expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
-  expect(secrets.size).toBe(0);
+  await screen.findByLabelText('E-mail');
+  await waitFor(() => expect(secrets.size).toBe(0));
 });
 
 test("the device's token goes to the server at launch, and again when it changes", async () => {
@@ -111,7 +111,7 @@ test("the device's token goes to the server at launch, and again when it changes
 test('an alert that comes by socket and by push shows once', async () => {
   const team = await world.team();
   await launch(team.driver);
-  await waitFor(() => expect(disk.has(`alerts-since:${team.driver.id}`)).toBe(true));
+  await listensForAlerts(team.driver);
   const job = await team.job('assigned');
   await waitFor(() => expect(tray).toHaveLength(1));
 
@@ -127,5 +127,5 @@ test('with notifications blocked, the Inbox warns and leads to the settings', as
   pushService.isAllowed = false;
   await launch((await world.team()).dispatcher);
   await sees(/Notifications are off/);
-  expect(await find('button', 'Open settings')).toBeEnabled();
+  await waitFor(() => expect(inFront('button', 'Open settings')).toBeEnabled());
 });

@@ -9,7 +9,7 @@ module.exports = async function startServerAndMailbox() {
 
   const mailbox = await startMailbox();
   const server = await startServer('serve', { SMTP_URL: mailbox.url, RATE_LIMIT: '0' });
-  const codes = createServer(async (request, response) => {
+  const codes = createServer({ keepAliveTimeout: 0 }, async (request, response) => {
     response.end(await mailbox.nextCode(decodeURIComponent(request.url.slice(1))));
   });
   await once(codes.listen(0, '127.0.0.1').unref(), 'listening');

@@ -77,7 +77,7 @@ test("the guide's example orders one taxi with two calls, and verifies a webhook
     body: JSON.stringify({ type: 'job.completed', data: { job } }),
   });
   expect(unsigned.status).toBe(400);
-}, 180_000);
+});
 
 test('the reference shows every route, and neither runs nor loads anything', async () => {
   const page = await (await fetch(`${server.url}/docs`)).text();

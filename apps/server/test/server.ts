@@ -49,6 +49,12 @@ export async function startTestServer({
     clock,
     context: app.context,
     stranger: createClient(url),
+    /** Moves the clock and runs what comes due. Running tasks end first, since the jump would end their leases. */
+    async passTime(ms: number) {
+      await app.context.tasks.settle();
+      clock.advance(ms);
+      await app.context.tasks.settle();
+    },
     async close() {
       app.http.server.closeAllConnections();
       await app.close();

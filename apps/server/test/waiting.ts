@@ -1,5 +1,6 @@
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
+import { createServer } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
 
 /** Repeats `attempt` until it stops throwing. */
@@ -15,10 +16,16 @@ export async function eventually<T>(attempt: () => T | Promise<T>, timeoutMs = 6
   }
 }
 
-export async function freePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
+/**
+ * A port for a process that opens it some seconds later, or again after a restart. It lies below the range
+ * that systems hand out by themselves, from which any other socket could be given it meanwhile.
+ */
+export function freePort(): Promise<number> {
+  return eventually(async () => {
+    const port = randomInt(11_000, 32_768);
+    const server = createServer().listen(port, '127.0.0.1');
+    await once(server, 'listening');
+    await once(server.close(), 'close');
+    return port;
+  });
 }

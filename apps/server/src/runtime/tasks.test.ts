@@ -8,10 +8,7 @@ afterAll(() => server.close());
 const { db, tasks } = server.context;
 
 const enqueue = (...rows) => db.transaction((tx) => tasks.enqueue(tx, ...rows));
-async function after(ms) {
-  server.clock.advance(ms);
-  await tasks.settle();
-}
+const after = server.passTime;
 
 test('a task runs when it is due, again when it fails or asks to, and never if its transaction fails', async () => {
   const attempts = [];

@@ -29,7 +29,8 @@ export async function startReceiver(
   answer: (request: Received) => Answer | 'hang' = () => ({ status: 204 }),
 ) {
   const received: Received[] = [];
-  const server = createServer(async (request, response) => {
+  // Closing idle connections could cross with a sender's next request, which a test would count as a failure.
+  const server = createServer({ keepAliveTimeout: 0 }, async (request, response) => {
     const { method = '', url: path = '', headers } = request;
     const entry = { method, path, headers, body: await buffer(request) };
     received.push(entry);

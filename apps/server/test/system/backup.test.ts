@@ -60,9 +60,7 @@ test('addresses imported beside a running server reach its search', async () => 
   writeFileSync(file, 'street,number,city,lat,lon\nCalle del Zahorí Dormido,7,Toledo,39.86,-4.02\n');
   expect(await runCommand(['import-addresses', file], settings)).toMatchObject({ exitCode: 0 });
   await expect
-    .poll(async () => (await operator.must('GET', '/geocode?q=zahori dormido 7'))[0]?.label, {
-      timeout: 60_000,
-    })
+    .poll(async () => (await operator.must('GET', '/geocode?q=zahori dormido 7'))[0]?.label)
     .toMatch(/Zahorí Dormido/);
   await fleet.stop();
 });

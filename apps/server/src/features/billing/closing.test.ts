@@ -1,31 +1,19 @@
 import { statementsApi } from '@taxi/domain/api/billing';
 import { sumOf } from '@taxi/domain/billing/ledger';
-import { type Statement } from '@taxi/domain/billing/statement';
 import { DAY, HOUR } from '@taxi/domain/common/time';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { correct, ride, statementOf } from '../../../test/billing';
-import { buildWorld, complete, jobIn, type World } from '../../../test/builders';
-import { startTestServer, type TestServer } from '../../../test/server';
+import { complete, jobIn, type World } from '../../../test/builders';
+import { brief, FEBRUARY, JANUARY, MARCH, startAtEndOfJanuary } from '../../../test/billing-world';
 import { closeMonth } from './closing';
 
-const JANUARY = '2027-01';
-const FEBRUARY = '2027-02';
-const MARCH = '2027-03';
-
-let server: TestServer;
 let world: World;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
-beforeEach(async () => {
-  server.clock.set('2027-01-31T10:00:00Z');
-  world = await buildWorld(server);
-});
+const server = await startAtEndOfJanuary((newWorld) => (world = newWorld));
 
 async function close(month: string, revision?: string) {
   await world.dispatcher.call(statementsApi.close, { body: { month, revision } });
   return statementOf(world.dispatcher, month);
 }
-const brief = ({ lines }: Statement) => lines.map(({ kind, fareEur }) => `${kind} ${fareEur}`);
 const briefOf = async (month: string) => brief(await statementOf(world.operator, month));
 
 describe('closing a month', () => {

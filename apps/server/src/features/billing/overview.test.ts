@@ -1,17 +1,11 @@
 import { overviewApi, statementsApi } from '@taxi/domain/api/billing';
 import { MINUTE } from '@taxi/domain/common/time';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { advance, assign, buildWorld, complete, jobIn, type World } from '../../../test/builders';
-import { startTestServer, type TestServer } from '../../../test/server';
+import { expect, test } from 'vitest';
+import { advance, assign, complete, jobIn, type World } from '../../../test/builders';
+import { startAtEndOfJanuary } from '../../../test/billing-world';
 
-let server: TestServer;
 let world: World;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
-beforeEach(async () => {
-  server.clock.set('2027-01-31T10:00:00Z');
-  world = await buildWorld(server);
-});
+const server = await startAtEndOfJanuary((newWorld) => (world = newWorld));
 
 test('the overview gives jobs, revenue, response times and rejections by day, company and driver', async () => {
   const { dispatcher, operator, driver } = world;

@@ -1,21 +1,12 @@
 import { statementsApi } from '@taxi/domain/api/billing';
 import { DAY } from '@taxi/domain/common/time';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { correct, ride, statementOf } from '../../../test/billing';
-import { buildWorld, type World } from '../../../test/builders';
-import { startTestServer, type TestServer } from '../../../test/server';
+import { type World } from '../../../test/builders';
+import { FEBRUARY, JANUARY, startAtEndOfJanuary } from '../../../test/billing-world';
 
-const JANUARY = '2027-01';
-const FEBRUARY = '2027-02';
-
-let server: TestServer;
 let world: World;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
-beforeEach(async () => {
-  server.clock.set('2027-01-31T10:00:00Z');
-  world = await buildWorld(server);
-});
+const server = await startAtEndOfJanuary((newWorld) => (world = newWorld));
 
 const close = (month: string, revision?: string) =>
   world.dispatcher.call(statementsApi.close, { body: { month, revision } });

@@ -1,8 +1,8 @@
 import { overviewApi, statementsApi } from '@taxi/domain/api/billing';
 import { jobsApi } from '@taxi/domain/api/jobs';
-import { PHONE_IN, type Statement } from '@taxi/domain/billing/statement';
+import { PHONE_IN } from '@taxi/domain/billing/statement';
 import readWorkbook from 'read-excel-file/node';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { bytesOf, pdfPages, ride, setTariff, statementOf } from '../../../test/billing';
 import {
   advance,
@@ -15,21 +15,11 @@ import {
   requestDetails,
   type World,
 } from '../../../test/builders';
-import { startTestServer, type TestServer } from '../../../test/server';
+import { brief, FEBRUARY, JANUARY, startAtEndOfJanuary } from '../../../test/billing-world';
 
-const JANUARY = '2027-01';
-const FEBRUARY = '2027-02';
-
-let server: TestServer;
 let world: World;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
-beforeEach(async () => {
-  server.clock.set('2027-01-31T10:00:00Z');
-  world = await buildWorld(server);
-});
+const server = await startAtEndOfJanuary((newWorld) => (world = newWorld));
 
-const brief = ({ lines }: Statement) => lines.map(({ kind, fareEur }) => `${kind} ${fareEur}`);
 const briefOf = async (month: string) => brief(await statementOf(world.operator, month));
 
 describe('a statement', () => {

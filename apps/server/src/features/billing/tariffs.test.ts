@@ -1,18 +1,12 @@
 import { tariffsApi } from '@taxi/domain/api/billing';
 import { jobsApi } from '@taxi/domain/api/jobs';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { setTariff } from '../../../test/billing';
-import { buildWorld, foundOrganisation, jobIn, link, type World } from '../../../test/builders';
-import { startTestServer, type TestServer } from '../../../test/server';
+import { foundOrganisation, jobIn, link, type World } from '../../../test/builders';
+import { startAtEndOfJanuary } from '../../../test/billing-world';
 
-let server: TestServer;
 let world: World;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
-beforeEach(async () => {
-  server.clock.set('2027-01-31T10:00:00Z');
-  world = await buildWorld(server);
-});
+const server = await startAtEndOfJanuary((newWorld) => (world = newWorld));
 
 describe('tariffs', () => {
   test('a job keeps the tariff of its company and its day', async () => {

@@ -21,10 +21,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-async function wait(minutes) {
-  server.clock.advance(minutes * MINUTE);
-  await server.context.tasks.settle();
-}
+const wait = (minutes) => server.passTime(minutes * MINUTE);
 const inMinutes = (minutes) => addMs(server.clock.now(), minutes * MINUTE);
 
 /** The alerts that a person has had, oldest first, leaving out the announcement of each job. */
@@ -206,7 +203,8 @@ describe('automatic forwarding', () => {
         params: job,
         body: { toStatus: 'accepted', version: 1 },
       });
-    const [refusals] = await Promise.all([Promise.all(jobs.map(accept)), wait(5.1)]);
+    server.clock.advance(5.1 * MINUTE);
+    const [refusals] = await Promise.all([Promise.all(jobs.map(accept)), server.context.tasks.settle()]);
     await wait(0.1);
 
     const live = await company.live();

@@ -19,12 +19,7 @@ afterAll(() => server.close());
 
 const settle = () => server.context.tasks.settle();
 
-/** Settles first, since a jump of the clock would end the lease of a task that is running. */
-async function after(ms) {
-  await settle();
-  server.clock.advance(ms);
-  await settle();
-}
+const after = (ms) => server.passTime(ms);
 
 async function browserOf(person) {
   await settle();

@@ -1,7 +1,7 @@
 import { expect, onTestFinished } from 'vitest';
 import { completionData } from '../../builders';
 import { startRelay } from '../../tcp-relay';
-import { eventually, freePort } from '../../waiting';
+import { eventually } from '../../waiting';
 import { Network } from '../support/patient-client';
 import { startServer, type Settings } from '../support/command';
 import { setUpCompanies, type Companies } from '../support/companies';
@@ -21,17 +21,8 @@ export async function startTrial(
   const mailbox = await mailboxForTest();
   const mailLine = await startRelay(mailbox.url);
   onTestFinished(mailLine.close);
-  const start = (port: number | string) =>
-    startServer({
-      SMTP_URL: mailLine.url,
-      RATE_LIMIT: '0',
-      LOG_LEVEL: 'warn',
-      ...settings,
-      PORT: String(port),
-    });
-  const servers = await Promise.all(
-    Array.from({ length: instanceCount }, async () => start(await freePort())),
-  );
+  const allSettings = { SMTP_URL: mailLine.url, RATE_LIMIT: '0', LOG_LEVEL: 'warn', ...settings };
+  const servers = await Promise.all(Array.from({ length: instanceCount }, () => startServer(allSettings)));
   const network = new Network(servers.map(({ url }) => url));
   const companies = await setUpCompanies(network, mailbox, DRIVERS);
   const { operator, dispatcher, drivers } = companies;
@@ -77,7 +68,7 @@ export async function startTrial(
     async restart(index: number, signal: NodeJS.Signals) {
       const server = servers[index]!;
       const { exitCode } = await server.signal(signal);
-      servers[index] = await start(new URL(server.url).port);
+      servers[index] = await startServer({ ...allSettings, PORT: new URL(server.url).port });
       return exitCode;
     },
 
@@ -90,7 +81,7 @@ export async function startTrial(
       for (const ride of fleet.rides) await auditRide(ride);
       for (const { client, versions } of screens) {
         const truth = new Map((await client.listAll('/jobs')).map(({ id, version }) => [id, version]));
-        await eventually(() => expect(versions).toEqual(truth), 30_000);
+        await eventually(() => expect(versions).toEqual(truth));
       }
       expect(
         Object.keys(network.answers).filter((status) => status.startsWith('5') && status !== '503'),

@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { onTestFinished } from 'vitest';
+import { freePort } from '../../waiting';
 
 export type Settings = Record<string, string>;
 
@@ -33,7 +34,7 @@ export const runCommand = (...parameters: Parameters<typeof spawnCommand>) =>
 export type RunningServer = Awaited<ReturnType<typeof startServer>>;
 
 export async function startServer(settings: Settings, subcommand = 'serve', command = BUILT_COMMAND) {
-  const server = spawnCommand([subcommand], settings, command);
+  const server = spawnCommand([subcommand], { PORT: String(await freePort()), ...settings }, command);
   const url = await new Promise<string>((resolve, reject) => {
     server.child.stdout.on('data', () => {
       const [, address] = READY.exec(server.output.stdout) ?? [];

@@ -15,10 +15,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-async function after(ms) {
-  server.clock.advance(ms);
-  await server.context.tasks.settle();
-}
+const after = (ms) => server.passTime(ms);
 
 async function receiverFor(admin, answer) {
   const { url, received } = await startReceiver(answer);
