@@ -12,8 +12,10 @@ const marksOf = (numbers: number[]) => ({
   lats: numbers.map((number) => truePosition(number).lat),
   lngs: numbers.map((number) => truePosition(number).lng),
 });
-const locateIn = (marks: Marks, number: number, letter = '', name = 'Calle Ejemplo') =>
-  locateDoor(marks, { number, letter }, name);
+const locateIn = (marks: Marks, number: number, letter = '', isSquare = false) => {
+  const { point, precision } = locateDoor(marks, { number, letter }, isSquare);
+  return { ...point, precision };
+};
 const locate = (numbers: number[], number: number) => locateIn(marksOf(numbers), number);
 
 test('an unlisted door lies between its neighbours on its own side', () => {
@@ -31,7 +33,7 @@ test('a number far past the end is only the street, at its last door', () => {
 });
 
 test('a number past the last of a square stays on the square', () => {
-  expect(locateIn(marksOf([2, 4, 6]), 20, '', 'Plaça Ejemplo')).toMatchObject(truePosition(6));
+  expect(locateIn(marksOf([2, 4, 6]), 20, '', true)).toMatchObject(truePosition(6));
 });
 
 test('across a long gap, a door follows the bend that the other side shows', () => {

@@ -2,8 +2,6 @@ import { distanceKm, type Point } from '../common/geo';
 import type { Marks } from './entry';
 import { between, firstAtOrAfter, markAt } from './marks';
 import { alongStreet } from './street-curve';
-import { SQUARE_TYPES } from './text/lexicon';
-import { wordsOf } from './text/tokens';
 
 export interface Door {
   number: number;
@@ -11,7 +9,8 @@ export interface Door {
   letter: string;
 }
 
-export interface DoorPosition extends Point {
+export interface DoorPosition {
+  point: Point;
   precision: 'door' | 'interpolated' | 'street';
   /** The listed door itself, or the nearest one. */
   index: number;
@@ -28,8 +27,11 @@ const STRAY_KM = 0.2;
 /** Neighbours further apart than this may have a bend or a whole estate between them. */
 const MAX_NUMBERS_AROUND_STRAY = 30;
 
-/** Where a door is: as listed, or among the listed doors on its side of the street. */
-export function locateDoor(marks: Marks, { number, letter }: Door, streetName: string): DoorPosition {
+/**
+ * Where a door is: as listed, or among the listed doors on its side of the street. A square's numbers go
+ * round it, so carrying on past the last one would leave it.
+ */
+export function locateDoor(marks: Marks, { number, letter }: Door, isSquare: boolean): DoorPosition {
   const { numbers, letters } = marks;
   const first = firstAtOrAfter(numbers, number);
   if (numbers[first] === number) {
@@ -37,36 +39,31 @@ export function locateDoor(marks: Marks, { number, letter }: Door, streetName: s
     while (numbers[index] === number && (letters?.[index] ?? '') !== letter) index++;
     if (numbers[index] !== number) index = first;
     const corrected = correctionOfStray(marks, index, number);
-    if (corrected) return { ...corrected, precision: 'interpolated', index };
-    return { ...markAt(marks, index), precision: 'door', index };
+    if (corrected) return { point: corrected, precision: 'interpolated', index };
+    return { point: markAt(marks, index), precision: 'door', index };
   }
 
   const below = nextOnSide(numbers, number, first - 1, -1);
   const above = nextOnSide(numbers, number, first, 1);
   const gapTo = (index: number) => Math.abs((numbers[index] ?? Infinity) - number);
-  const index = gapTo(first - 1) <= gapTo(first) ? first - 1 : first;
-  if (distanceKm(markAt(marks, below), markAt(marks, above)) <= STRAIGHT_STRETCH_KM) {
-    return { ...between(marks, below, above, number), precision: 'interpolated', index };
+  const index = first > 0 && gapTo(first - 1) <= gapTo(first) ? first - 1 : first;
+  const isEnclosed = below >= 0 && above < numbers.length;
+  if (isEnclosed && distanceKm(markAt(marks, below), markAt(marks, above)) <= STRAIGHT_STRETCH_KM) {
+    return { point: between(marks, below, above, number), precision: 'interpolated', index };
   }
   const isOutside = first === 0 || first === numbers.length;
-  const isPastEnd = isOutside && (gapTo(index) > MAX_NUMBERS_PAST_END || isSquare(streetName));
-  const position = isPastEnd ? markAt(marks, index) : alongStreet(marks, first, number);
+  const isPastEnd = isOutside && (gapTo(index) > MAX_NUMBERS_PAST_END || isSquare);
   return {
-    ...position,
+    point: isPastEnd ? markAt(marks, index) : alongStreet(marks, first, number),
     precision: gapTo(index) <= MAX_NUMBERS_FROM_LISTED ? 'interpolated' : 'street',
     index,
   };
 }
 
-/** A square's numbers go round it, so carrying on past the last one would leave it. */
-function isSquare(streetName: string): boolean {
-  return SQUARE_TYPES.has(wordsOf(streetName)[0] ?? '');
-}
-
 /** The nearest index in one direction whose number is odd or even like `number`; out of range if none is. */
 function nextOnSide(numbers: readonly number[], number: number, from: number, step: number): number {
   let index = from;
-  while (((numbers[index] ?? number) - number) % 2 !== 0) index += step;
+  while (index >= 0 && ((numbers[index] ?? number) - number) % 2 !== 0) index += step;
   return index;
 }
 
@@ -77,9 +74,11 @@ function correctionOfStray(marks: Marks, index: number, number: number): Point |
   const { numbers } = marks;
   const below = nextOnSide(numbers, number, firstAtOrAfter(numbers, number) - 1, -1);
   const above = nextOnSide(numbers, number, firstAtOrAfter(numbers, number + 1), 1);
-  if ((numbers[above] ?? Infinity) - (numbers[below] ?? -Infinity) > MAX_NUMBERS_AROUND_STRAY)
+  if (below < 0 || (numbers[above] ?? Infinity) - (numbers[below] ?? 0) > MAX_NUMBERS_AROUND_STRAY)
     return undefined;
   const km = (from: number, to: number) => distanceKm(markAt(marks, from), markAt(marks, to));
-  const isStray = Math.min(km(index, below), km(index, above)) > Math.max(STRAY_KM, km(below, above));
+  const isStray =
+    km(index, below) > STRAY_KM &&
+    Math.min(km(index, below), km(index, above)) > Math.max(STRAY_KM, km(below, above));
   return isStray ? between(marks, below, above, number) : undefined;
 }

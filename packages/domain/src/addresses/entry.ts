@@ -46,3 +46,37 @@ export function entryId(entry: AddressEntry): string {
   const suffix = entry.province ? keyOf(entry.province) : entry.namesake;
   return suffix ? `${entryKey(entry)}~${suffix}` : entryKey(entry);
 }
+
+/** A copy with every field, in one order. Engines read objects of one shape several times faster. */
+export function inOneShape(entry: AddressEntry): AddressEntry {
+  const {
+    kind,
+    name,
+    town,
+    lat,
+    lng,
+    namesake,
+    aliases,
+    postcode,
+    province,
+    population,
+    approximate,
+    record,
+    marks,
+  } = entry;
+  return {
+    kind,
+    name,
+    town,
+    lat,
+    lng,
+    namesake,
+    aliases,
+    postcode,
+    province,
+    population,
+    approximate,
+    record,
+    marks,
+  };
+}

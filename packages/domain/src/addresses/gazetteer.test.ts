@@ -35,6 +35,8 @@ for (const entry of [
   street('Avenida del Almendro', 'Madrid', [3, 7]),
   street('Calle del Almendro', 'Getafe', [3, 9]),
   street('Calle Madrid', 'Getafe', [20]),
+  street('Avenida del Doctor García Tapia', 'Madrid', [8]),
+  street('Calle del Doctor', 'Getafe', [2]),
   street('Calle del Naranjo', 'Sevilla', [1, 7]),
   street('Calle del Naranjo', 'Huelva', [3]),
   street('Calle del Naranjo', 'Getafe', [3]),
@@ -105,6 +107,10 @@ test.each(['hermen', 'Calle de Hermenegildo Ji', 'calle ermeneji', 'calle hermne
   'suggests while "%s" is being typed',
   (query) => expect(first(query)?.label).toBe('Calle de Hermenegildo Jiménez, 28001 Madrid'),
 );
+
+test('the word after a title is part of the name, even if a town begins like it', () => {
+  expect(first('Avenida Doctor Gar', TOWNS.Getafe)?.label).toMatch(/^Avenida del Doctor García Tapia/);
+});
 
 describe('among equal names', () => {
   test("the organisation's own area wins, even with the door unlisted there", () => {

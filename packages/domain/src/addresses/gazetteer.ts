@@ -1,5 +1,5 @@
 import type { Point } from '../common/geo';
-import { entryId, type AddressEntry } from './entry';
+import { entryId, inOneShape, type AddressEntry } from './entry';
 import { fullName } from './labels';
 import { NameIndex } from './names/name-index';
 import { respacings } from './names/respacing';
@@ -7,11 +7,12 @@ import { toTerms, type Tolerance } from './names/terms';
 import { Vocabulary } from './names/vocabulary';
 import { isLink, parseCoordinates, parseMapLink } from './pasted';
 import { rank, type Match } from './ranking';
-import { readingsOf } from './readings/readings';
+import { readingsOf, type Reading } from './readings/readings';
 import { parseRoadQuery } from './roads/road-query';
 import { Roads } from './roads/roads';
 import type { Site } from './site-cost';
 import { MAX_QUERY_LENGTH, type Suggestion } from './suggestion';
+import { SQUARE_TYPES } from './text/lexicon';
 import { toQuery, type Query } from './text/query';
 import { keyOf, wordsOf } from './text/tokens';
 import { isExact, Towns } from './towns';
@@ -23,6 +24,7 @@ const GOOD_NAME_COST = 0.55;
 const MAX_TEXT_COST = 1.1;
 const RESPACING_COST = 0.15;
 const TOWN_ALONE_COST = 1.2;
+const TOWN_ALONE: Reading = { name: [], door: undefined, towns: [], cost: 0 };
 const MAX_ADDRESS_LENGTH = 300;
 
 /** Words that callers use for a kind of place, whatever its own name says. */
@@ -52,7 +54,9 @@ export class Gazetteer {
     if (entry.kind === 'road') return this.roads.add(entry);
     const id = entryId(entry);
     const isNamedAfterTown = entry.kind === 'station' && keyOf(entry.name) === keyOf(entry.town);
-    const fresh = { id, name: fullName(entry), entry, town: this.towns.register(entry), isNamedAfterTown };
+    const isSquare = SQUARE_TYPES.has(wordsOf(entry.name)[0] ?? '');
+    const town = this.towns.register(entry);
+    const fresh = { id, name: fullName(entry), entry: inOneShape(entry), town, isNamedAfterTown, isSquare };
     const site = Object.assign(this.sites.get(id) ?? fresh, fresh);
     this.sites.set(id, site);
     if (entry.kind === 'town') this.townSites.set(entry, site);
@@ -110,12 +114,11 @@ export class Gazetteer {
       }
       // An unknown street in a known town still gets the pin to the town.
       if (reading.door ?? (reading.name[0]?.role === 'type' || query.tokens.at(-1)?.part)) {
-        const sites = reading.towns
-          .filter(isExact)
-          .flatMap(({ entry }) => (entry && this.townSites.get(entry)) ?? []);
-        const townAlone = { name: [], towns: [], cost: 0 };
-        if (sites.length > 0)
-          matches.push({ sites, reading: townAlone, cost: TOWN_ALONE_COST + reading.cost });
+        for (const mention of reading.towns) {
+          const site = isExact(mention) && mention.entry && this.townSites.get(mention.entry);
+          if (site)
+            matches.push({ sites: [site], reading: TOWN_ALONE, cost: TOWN_ALONE_COST + reading.cost });
+        }
       }
     }
     return matches;

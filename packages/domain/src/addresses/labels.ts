@@ -57,7 +57,7 @@ export function doorSuggestion(
   door: Door,
   position: DoorPosition,
 ): Suggestion {
-  const { lat, lng, precision, index } = position;
+  const { point, precision, index } = position;
   const { ids, labels, postcodes } = entry.marks ?? {};
   const isListed = precision === 'door';
   return {
@@ -65,8 +65,8 @@ export function doorSuggestion(
     label:
       (isListed && labels?.[index]) ||
       withTown(`${entry.name} ${formatDoor(door)}`, entry.town, postcodes?.[index] || entry.postcode),
-    lat,
-    lng,
+    lat: point.lat,
+    lng: point.lng,
     precision,
   };
 }

@@ -24,6 +24,9 @@ const COORDINATES = new RegExp(
   String.raw`^[([]?(?:LAT[A-Z]*[:= ]+)?${ANGLE}[ ,;/]+(?:L(?:ON|NG)[A-Z]*[:= ]+)?${ANGLE}[)\]]?$`,
 );
 
+/** Most addresses are spared the full pattern. */
+const TWO_ANGLES = /\d\s*[.,°º].*\d\s*[.,°º]/s;
+
 export function isLink(text: string): boolean {
   return LINK.test(text);
 }
@@ -53,6 +56,7 @@ function unescape(link: string): string {
 
 /** Decimal degrees with a point or a comma, or degrees, minutes and seconds. */
 export function parseCoordinates(text: string): Point | undefined {
+  if (!TWO_ANGLES.test(text)) return undefined;
   const match = COORDINATES.exec(text.toUpperCase().replace(/\s+/g, ' ').replaceAll('−', '-').trim());
   if (!match) return undefined;
   const first = toDegrees(match.slice(1, 6));

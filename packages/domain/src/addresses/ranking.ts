@@ -1,7 +1,6 @@
 import { distanceKm } from '../common/geo';
 import { locateDoor } from './doors';
 import { doorSuggestion, entrySuggestion } from './labels';
-import { append } from './names/vocabulary';
 import type { Reading } from './readings/readings';
 import { fitCost, whereCost, type Site, type Surroundings } from './site-cost';
 import { MAX_SUGGESTIONS, type Precision, type Suggestion } from './suggestion';
@@ -31,12 +30,7 @@ const SAME_PLACE_KM = 0.5;
 const DOOR_COST: Partial<Record<Precision, number>> = { door: 0, interpolated: 0.04 };
 const UNPLACED_DOOR_COST = 0.15;
 
-/** A few letters can begin thousands of names; grouping them by cost is far quicker than sorting them. */
-function cheapestFirst(matches: readonly Match[]): Match[] {
-  const byCost = new Map<number, Match[]>();
-  for (const match of matches) append(byCost, match.cost, match);
-  return [...byCost].sort(([a], [b]) => a - b).flatMap(([, equals]) => equals);
-}
+const byCost = (a: { cost: number }, b: { cost: number }) => a.cost - b.cost;
 
 /** Callers say `calle` for any street, so only a listed door shows that a `Calle` is the one meant. */
 function mayBeAnyType(sites: readonly Site[], { name, door }: Reading): boolean {
@@ -78,12 +72,13 @@ function shortlist(matches: readonly Match[], surroundings: Surroundings): Candi
   return best.filter(({ cost }) => cost <= limit);
 }
 
-function resolve({ site: { id, name, entry }, reading: { door }, cost }: Candidate) {
-  if (!door || entry.kind !== 'street') return { cost, suggestion: entrySuggestion(id, entry, name) };
+function resolve({ site, reading: { door }, cost }: Candidate) {
+  const { id, name, entry, isSquare } = site;
+  if (!door || entry.kind !== 'street') return { site, cost, suggestion: entrySuggestion(id, entry, name) };
   const suggestion = entry.marks
-    ? doorSuggestion(id, entry, door, locateDoor(entry.marks, door, name))
+    ? doorSuggestion(id, entry, door, locateDoor(entry.marks, door, isSquare))
     : entrySuggestion(id, entry, name, door);
-  return { cost: cost + (DOOR_COST[suggestion.precision] ?? UNPLACED_DOOR_COST), suggestion };
+  return { site, cost: cost + (DOOR_COST[suggestion.precision] ?? UNPLACED_DOOR_COST), suggestion };
 }
 
 /** The suggestions, and the whole cost of the first. */
@@ -91,20 +86,16 @@ export function rank(
   matches: readonly Match[],
   surroundings: Surroundings,
 ): { suggestions: Suggestion[]; cost: number } {
-  const seen = new Set<Site>();
-  const ordered = cheapestFirst(matches);
-  const resolved = shortlist(ordered, {
-    ...surroundings,
-    home: surroundings.home ?? largestTown(ordered, surroundings),
-  })
-    .map((candidate) => ({ site: candidate.site, ...resolve(candidate) }))
-    .sort((a, b) => a.cost - b.cost);
+  const ordered = [...matches].sort(byCost);
+  const { area, postcode, province, home = largestTown(ordered, surroundings) } = surroundings;
+  const resolved = shortlist(ordered, { area, home, postcode, province }).map(resolve).sort(byCost);
   const suggestions: Suggestion[] = [];
-  for (const { site, suggestion } of resolved) {
+  resolved.forEach(({ site, suggestion }, at) => {
     const repeats = (other: Suggestion) =>
       other.label === suggestion.label && distanceKm(other, suggestion) < SAME_PLACE_KM;
-    if (!seen.has(site) && !suggestions.some(repeats)) suggestions.push(suggestion);
-    seen.add(site);
-  }
-  return { suggestions: suggestions.slice(0, MAX_SUGGESTIONS), cost: resolved[0]?.cost ?? Infinity };
+    const isFirstOfSite = resolved.findIndex((other) => other.site === site) === at;
+    if (suggestions.length < MAX_SUGGESTIONS && isFirstOfSite && !suggestions.some(repeats))
+      suggestions.push(suggestion);
+  });
+  return { suggestions, cost: resolved[0]?.cost ?? Infinity };
 }

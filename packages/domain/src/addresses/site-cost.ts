@@ -12,6 +12,7 @@ export interface Site {
   town: Town;
   /** Such as the station of Cartagena, which says where it is. */
   isNamedAfterTown: boolean;
+  isSquare: boolean;
 }
 
 export interface Surroundings {

@@ -1,6 +1,6 @@
 import type { Point } from '../common/geo';
 import type { Marks } from './entry';
-import { markAt, roundDegrees } from './marks';
+import { roundDegrees } from './marks';
 
 const DOORS_OF_EACH_SIDE = 5;
 const SEARCHED_DOORS_EACH_WAY = 25;
@@ -19,31 +19,41 @@ const SURVEY_VARIANCE = 7;
  * from it as it counts at its own pace. So the other side lends its bends, and the door's own its offset.
  */
 export function alongStreet(marks: Marks, at: number, number: number): Point {
-  const doors = nearestOfEachSide(marks, at, number);
-  const weights = solve(
-    doors.map((door) => [
-      ...doors.map((other) => covariance(door.number, other.number) + (door === other ? SURVEY_VARIANCE : 0)),
-      covariance(door.number, number),
-    ]),
+  const doors = nearestOfEachSide(marks.numbers, at, number);
+  const weights = weightsOf(
+    doors.map((index) => marks.numbers[index] ?? NaN),
+    number,
   );
-  const blend = (axis: keyof Point) => {
-    const origin = doors[0]?.point[axis] ?? NaN;
+  const blend = (degrees: readonly number[]) => {
+    const origin = degrees[doors[0] ?? 0] ?? NaN;
     return roundDegrees(
-      doors.reduce((sum, { point }, row) => sum + (weights[row] ?? 0) * (point[axis] - origin), origin),
+      doors.reduce(
+        (sum, index, row) => sum + (weights[row] ?? 0) * ((degrees[index] ?? NaN) - origin),
+        origin,
+      ),
     );
   };
-  return { lat: blend('lat'), lng: blend('lng') };
+  return { lat: blend(marks.lats), lng: blend(marks.lngs) };
 }
 
-function nearestOfEachSide(marks: Marks, at: number, number: number): { number: number; point: Point }[] {
-  const start = Math.max(0, at - SEARCHED_DOORS_EACH_WAY);
-  const around = marks.numbers
-    .slice(start, at + SEARCHED_DOORS_EACH_WAY)
-    .map((listed, offset) => ({ listed, index: start + offset }))
-    .sort((a, b) => Math.abs(a.listed - number) - Math.abs(b.listed - number));
-  return [0, 1]
-    .flatMap((side) => around.filter(({ listed }) => listed % 2 === side).slice(0, DOORS_OF_EACH_SIDE))
-    .map(({ listed, index }) => ({ number: listed, point: markAt(marks, index) }));
+/** The indexes of the doors, found by walking outwards from `at`. */
+function nearestOfEachSide(numbers: readonly number[], at: number, number: number): number[] {
+  const doors: number[] = [];
+  const [start, end] = [
+    Math.max(0, at - SEARCHED_DOORS_EACH_WAY),
+    Math.min(numbers.length, at + SEARCHED_DOORS_EACH_WAY),
+  ];
+  let [below, above, odd] = [at - 1, at, 0];
+  while ((below >= start || above < end) && doors.length < 2 * DOORS_OF_EACH_SIDE) {
+    const goesDown =
+      above === end || (below >= start && number - (numbers[below] ?? 0) <= (numbers[above] ?? 0) - number);
+    const index = goesDown ? below-- : above++;
+    const isOdd = (numbers[index] ?? 0) % 2 === 1;
+    if ((isOdd ? odd : doors.length - odd) === DOORS_OF_EACH_SIDE) continue;
+    doors.push(index);
+    if (isOdd) odd++;
+  }
+  return doors;
 }
 
 /** How much the positions of two door numbers say about each other. */
@@ -54,14 +64,28 @@ function covariance(a: number, b: number): number {
   return isSameSide ? course + SIDE_DRIFT_VARIANCE * Math.min(a, b) + SIDE_PACE_VARIANCE * a * b : course;
 }
 
-/** Gauss-Jordan elimination of rows that end in their right-hand side. Covariances need no pivoting. */
-function solve(rows: number[][]): number[] {
-  for (const [column, pivot] of rows.entries()) {
-    for (const row of rows) {
-      if (row === pivot) continue;
-      const share = (row[column] ?? 0) / (pivot[column] ?? 1);
-      for (let at = column; at < row.length; at++) row[at] = (row[at] ?? 0) - share * (pivot[at] ?? 0);
+/** The share of each listed door in the position of `wanted`, by Gaussian elimination of their covariances. */
+function weightsOf(listed: readonly number[], wanted: number): number[] {
+  const weights = listed.map((number) => covariance(number, wanted));
+  // The matrix is symmetric, so each row is kept from its diagonal on, and needs no pivoting.
+  const rows = listed.map((number, row) =>
+    listed.map((other, column) =>
+      column < row ? 0 : covariance(number, other) + (column === row ? SURVEY_VARIANCE : 0),
+    ),
+  );
+  rows.forEach((pivot, column) => {
+    for (let below = column + 1; below < rows.length; below++) {
+      const row = rows[below] ?? [];
+      const share = (pivot[below] ?? 0) / (pivot[column] ?? 1);
+      for (let at = below; at < row.length; at++) row[at] = (row[at] ?? 0) - share * (pivot[at] ?? 0);
+      weights[below] = (weights[below] ?? 0) - share * (weights[column] ?? 0);
     }
+  });
+  for (let column = rows.length - 1; column >= 0; column--) {
+    const row = rows[column] ?? [];
+    let rest = weights[column] ?? 0;
+    for (let at = column + 1; at < row.length; at++) rest -= (row[at] ?? 0) * (weights[at] ?? 0);
+    weights[column] = rest / (row[column] ?? 1);
   }
-  return rows.map((row, column) => (row.at(-1) ?? 0) / (row[column] ?? 1));
+  return weights;
 }

@@ -75,10 +75,12 @@ export class Towns {
     const matches = this.names
       .search(terms, false)
       .filter(({ words }) => opens(words.find((word) => word.role === 'plain')));
-    const least = Math.min(MAX_MENTION_COST, ...matches.map((match) => match.cost + 0.1));
-    return matches
-      .filter((match) => match.cost <= least)
-      .flatMap(({ values, cost }) => values.map((value) => ({ ...value, cost })));
+    const least = matches.reduce((limit, { cost }) => Math.min(limit, cost + 0.1), MAX_MENTION_COST);
+    const mentions: TownMention[] = [];
+    for (const { values, cost } of matches) {
+      if (cost <= least) for (const { town, entry } of values) mentions.push({ town, entry, cost });
+    }
+    return mentions;
   }
 
   /** The town with the nearest centre or district. Each organisation asks for the same point every time. */

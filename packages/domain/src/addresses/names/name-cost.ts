@@ -5,6 +5,12 @@ import type { Word, WordRole } from './vocabulary';
 /** Names are compared through a bit mask of their words. */
 export const MAX_NAME_WORDS = 30;
 
+export interface Spelling {
+  words: readonly Word[];
+  /** The bits of all its words. */
+  bits: number;
+}
+
 /** A typed word that the name lacks. */
 const EXTRA_COST: Record<WordRole, number> = {
   particle: 0.004,
@@ -31,7 +37,7 @@ const OUT_OF_ORDER_COST = 0.1;
 const SHORTHAND_COST = GUESS_COST.beginning + 0.05;
 
 function costAs(term: Term, word: Word): number {
-  const guessed = term.guesses.get(word);
+  const guessed = term.bits & word.bit ? term.guesses.get(word) : undefined;
   if (guessed !== undefined) return guessed;
   if (!term.shorthand || word.role === 'particle') return Infinity;
   const { typed } = term.token;
@@ -40,7 +46,12 @@ function costAs(term: Term, word: Word): number {
 }
 
 /** How far the typed terms are from a name: 0 when they are the name, Infinity when they are another. */
-export function nameCost(terms: readonly Term[], words: readonly Word[], mayStray: boolean): number {
+export function nameCost(terms: readonly Term[], { words, bits }: Spelling, mayStray: boolean): number {
+  // Most names are ruled out here, without a look at their words.
+  let missing = 0;
+  for (const term of terms) if (!(term.bits & bits) && term.role === 'plain' && !term.shorthand) missing++;
+  if (missing > (mayStray ? 1 : 0)) return Infinity;
+
   let cost = 0;
   let usedWords = 0;
   let lastPosition = -1;
@@ -49,14 +60,15 @@ export function nameCost(terms: readonly Term[], words: readonly Word[], mayStra
   for (const term of terms) {
     let best = Infinity;
     let position = -1;
+    let role: WordRole | undefined;
     for (let at = 0; at < words.length && best > 0; at++) {
       const word = words[at];
       const wordCost = !word || usedWords & (1 << at) ? Infinity : costAs(term, word);
       if (wordCost >= best) continue;
       best = wordCost;
       position = at;
+      role = word?.role;
     }
-    const role = words[position]?.role;
     if (!role) {
       cost +=
         term.role === 'type' && term === terms[0] && words[0]?.role === 'type'

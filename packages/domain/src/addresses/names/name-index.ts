@@ -1,9 +1,8 @@
-import { MAX_NAME_WORDS, nameCost } from './name-cost';
+import { MAX_NAME_WORDS, nameCost, type Spelling } from './name-cost';
 import type { Term } from './terms';
 import { append, type Vocabulary, type Word, type WordRole } from './vocabulary';
 
-interface Name<Value> {
-  words: Word[];
+interface Name<Value> extends Spelling {
   /** Everything so called: a Calle Mayor is compared once for all the towns that have one. */
   values: Value[];
 }
@@ -32,7 +31,7 @@ export class NameIndex<Value> {
       return;
     }
     const words = texts.slice(0, MAX_NAME_WORDS).map((text) => this.vocabulary.intern(text));
-    const name = { words, values: [value] };
+    const name = { words, bits: words.reduce((bits, word) => bits | word.bit, 0), values: [value] };
     this.names.set(key, name);
     // `Calle de Goya` is not filed under `calle` or `de`, but `Calle de la Ronda` has nothing better.
     const telling = words.filter((word) => word.role !== 'type' && word.role !== 'particle');
@@ -43,18 +42,17 @@ export class NameIndex<Value> {
   /** With `allowStrayWord`, one typed word may be missing from the name. */
   search(terms: readonly Term[], allowStrayWord: boolean): NameMatch<Value>[] {
     const matches: NameMatch<Value>[] = [];
-    const candidates = new Set<Name<Value>>();
     // Every match has the rarest word, or the second rarest if the first is the stray one.
     const mayStray =
       allowStrayWord && terms.filter(({ role }) => role === 'plain' || role === 'title').length > 2;
     for (const term of this.rarestTerms(terms).slice(0, mayStray ? 2 : 1)) {
       for (const word of term.guesses.keys()) {
-        for (const name of this.namesByWord.get(word) ?? []) candidates.add(name);
+        for (const name of this.namesByWord.get(word) ?? []) {
+          const cost = nameCost(terms, name, mayStray);
+          const isNew = cost < Infinity && !(mayStray && matches.some(({ words }) => words === name.words));
+          if (isNew) matches.push({ words: name.words, values: name.values, cost });
+        }
       }
-    }
-    for (const { words, values } of candidates) {
-      const cost = nameCost(terms, words, mayStray);
-      if (cost < Infinity) matches.push({ words, values, cost });
     }
     return matches;
   }

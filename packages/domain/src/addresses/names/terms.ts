@@ -9,6 +9,8 @@ export interface Term {
   token: Token;
   role: WordRole;
   guesses: Map<Word, number>;
+  /** The bits of all its guesses. */
+  bits: number;
   /** Too short or too irregular to look up, so it is compared with each candidate's words instead. */
   shorthand?: 'beginning' | 'contraction';
 }
@@ -50,7 +52,8 @@ export function toTerms(
     if (tolerance === 'withSlips' && mayHaveSlip) guessSlips(term, vocabulary, isUnfinished && isLast);
     if (tolerance === 'withSlips' && hasNumber && tokens.length > 2 && isMistypedParticle(term))
       term.role = 'particle';
-    return at === firstWord && !isLast ? asStreetType(term, vocabulary) : term;
+    if (at === firstWord && !isLast) guessStreetTypes(term, vocabulary);
+    return term;
   });
 }
 
@@ -62,20 +65,25 @@ function isMistypedParticle({ token, guesses }: Term): boolean {
   );
 }
 
-function guess({ guesses }: Term, word: Word | undefined, cost: number): void {
-  if (word && cost < (guesses.get(word) ?? Infinity)) guesses.set(word, cost);
+function guess(term: Term, word: Word | undefined, cost: number): void {
+  if (!word || (term.bits & word.bit && cost >= (term.guesses.get(word) ?? Infinity))) return;
+  term.guesses.set(word, cost);
+  term.bits |= word.bit;
 }
 
 function toTerm(token: Token, vocabulary: Vocabulary, isUnfinished: boolean): Term {
   const { text, typed } = token;
-  const term: Term = { token, role: roleOf(text), guesses: new Map(), shorthand: undefined };
-  const sound = soundOfWord(text);
-  guess(term, vocabulary.spelled(text), 0);
-  guess(term, vocabulary.spelled(typed), 0);
-  for (const word of vocabulary.sounding(sound)) guess(term, word, GUESS_COST.sameSound);
+  const known = vocabulary.spelled(text);
+  const role = known?.role ?? roleOf(text);
+  const term: Term = { token, role, guesses: new Map(), bits: 0, shorthand: undefined };
+  const sound = known?.sound ?? soundOfWord(text);
+  guess(term, known, 0);
+  if (typed !== text) guess(term, vocabulary.spelled(typed), 0);
+  for (const word of known?.homophones ?? vocabulary.sounding(sound)) guess(term, word, GUESS_COST.sameSound);
   if (token.kind !== 'word') return term;
 
-  guess(term, vocabulary.spelled(LEADING_ABBREVIATIONS.get(text) ?? ''), GUESS_COST.abbreviation);
+  const writtenOut = LEADING_ABBREVIATIONS.get(text);
+  if (writtenOut) guess(term, vocabulary.spelled(writtenOut), GUESS_COST.abbreviation);
   if (isUnfinished && typed.length >= STEM_LENGTH) {
     for (const word of vocabulary.beginning(typed)) guess(term, word, beginningCost(typed, word));
     for (const word of vocabulary.beginningLike(sound)) guess(term, word, GUESS_COST.beginningAsHeard);
@@ -116,14 +124,12 @@ function beginningCost(typed: string, word: Word): number {
 }
 
 /** Reads a first word that no table lists, such as `Avnda`, `Trv.` or `Abenida`, as the street types it could be. */
-function asStreetType(term: Term, vocabulary: Vocabulary): Term {
+function guessStreetTypes(term: Term, vocabulary: Vocabulary): void {
   const { text, dotted } = term.token;
-  if (term.role !== 'plain' || (vocabulary.spelled(text) && !dotted)) return term;
+  if (term.role !== 'plain' || (vocabulary.spelled(text) && !dotted)) return;
   const types = [...STREET_TYPES]
     .map((type) => vocabulary.intern(type))
     .filter((type) => term.guesses.has(type) || isContraction(text, type.text));
-  if (types.length === 0) return term;
-  const guesses = new Map(term.guesses);
-  for (const type of types) guesses.set(type, GUESS_COST.abbreviation);
-  return { ...term, role: 'type', guesses };
+  for (const type of types) guess(term, type, GUESS_COST.abbreviation);
+  if (types.length > 0) term.role = 'type';
 }

@@ -7,10 +7,15 @@ export interface Word {
   text: string;
   sound: string;
   role: WordRole;
+  /** Every word with its sound, itself included. */
+  homophones: readonly Word[];
+  /** One of 30 bits. Sets of words whose bits do not overlap share no word, which is quick to see. */
+  bit: number;
 }
 
 /** Fewer letters than this begin too many words to suggest anything. */
 export const STEM_LENGTH = 3;
+const WORD_BITS = 30;
 
 export function roleOf(text: string): WordRole {
   if (PARTICLES.has(text)) return 'particle';
@@ -44,9 +49,12 @@ export class Vocabulary {
   intern(text: string): Word {
     const known = this.byText.get(text);
     if (known) return known;
-    const word = { text, sound: soundOfWord(text), role: roleOf(text) };
+    const sound = soundOfWord(text);
+    const homophones = this.bySound.get(sound) ?? [];
+    const word = { text, sound, role: roleOf(text), homophones, bit: 1 << (this.byText.size % WORD_BITS) };
+    homophones.push(word);
     this.byText.set(text, word);
-    append(this.bySound, word.sound, word);
+    this.bySound.set(sound, homophones);
     append(this.byTextStem, text.slice(0, STEM_LENGTH), word);
     append(this.bySoundStem, word.sound.slice(0, STEM_LENGTH), word);
     return word;

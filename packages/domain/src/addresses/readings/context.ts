@@ -18,10 +18,8 @@ export function readContext(rest: readonly Term[], towns: Towns): { towns: TownM
     if (!opening || ASIDES.has(opening.text) || COUNTRY_NAMES.has(opening.text)) continue;
     const mentions = townsEnding(part, towns);
     const doubt = found.length === 0 && opening.inBrackets ? BRACKETED_TOWN_COST : 0;
-    found = narrowerOf(
-      found,
-      mentions.map((mention) => ({ ...mention, cost: mention.cost + doubt })),
-    );
+    for (const mention of mentions) mention.cost += doubt;
+    found = narrowerOf(found, mentions);
     if (mentions.length === 0) unexplained += part.filter((term) => term.role !== 'particle').length;
   }
   return { towns: found, cost: Math.min(MAX_UNEXPLAINED_COST, unexplained * UNEXPLAINED_WORD_COST) };

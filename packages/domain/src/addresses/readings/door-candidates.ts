@@ -1,6 +1,7 @@
 import type { Door } from '../doors';
 import type { Term } from '../names/terms';
 import { UNITS } from '../text/lexicon';
+import type { Token } from '../text/tokens';
 import { isAside } from './parts';
 
 /** A number that may be the door, and the terms that it takes up. */
@@ -15,13 +16,14 @@ const MAX_CANDIDATES = 3;
 
 export function doorCandidates(terms: readonly Term[]): DoorCandidate[] {
   const candidates: DoorCandidate[] = [];
+  let previous: Token | undefined;
   for (const [at, term] of terms.entries()) {
-    const previous = terms[at - 1]?.token;
     const opensAside = isAside(term) && term.token.part !== previous?.part;
     if ((opensAside && candidates.length > 0) || candidates.length === MAX_CANDIDATES) break;
     const isFloor = UNITS.has(previous?.text ?? '');
     if (term.token.kind === 'number' && !isFloor && !term.token.inBrackets)
       candidates.push(doorAt(terms, at));
+    previous = term.token;
   }
   return candidates;
 }

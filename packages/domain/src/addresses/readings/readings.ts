@@ -42,15 +42,16 @@ export function readingsOf(terms: readonly Term[], towns: Towns): Reading[] {
       name: terms.slice(0, firstPartEnd),
       rest: terms.slice(firstPartEnd),
       cost: dropsDoor ? DROPPED_DOOR_COST : 0,
-      isOpenEnded: true,
+      isOpenEnded: !dropsDoor,
     },
-    ...(doors.length > 0
-      ? doors.flatMap((door, index) => cutsAround(terms, door, index === 0))
-      : cutsAcrossParts(terms)),
   ];
-  return cuts
-    .filter(({ name }) => name.some(({ token }) => token.kind === 'word'))
-    .flatMap((cut) => withTowns(cut, towns));
+  if (doors.length === 0) cuts.push(...cutsAcrossParts(terms));
+  for (const door of doors) cuts.push(...cutsAround(terms, door, door === doors[0]));
+  const readings: Reading[] = [];
+  for (const cut of cuts) {
+    if (cut.name.some(({ token }) => token.kind === 'word')) readings.push(...withTowns(cut, towns));
+  }
+  return readings;
 }
 
 function cutsAround(
@@ -70,7 +71,7 @@ function cutsAround(
     cuts.push({ name, rest: after.slice(nameEnd), door, cost: UNUSUAL_ORDER_COST, isOpenEnded: true });
   }
   // `Hotel Ritz, Calle de Goya 5`: the address starts at the last comma or street type.
-  const addressStart = before.findLastIndex((term, at) => startsAddress(term, before[at - 1]));
+  const addressStart = before.findLastIndex((term, at) => at > 0 && startsAddress(term, before[at - 1]));
   if (addressStart > 0 && !before.slice(addressStart).some(isAside)) {
     cuts.push({ name: before.slice(addressStart), rest: after, door, cost: SKIPPED_START_COST });
   }
@@ -98,9 +99,10 @@ function cutsAcrossParts(terms: readonly Term[]): Cut[] {
 }
 
 function startsAddress(term: Term, previous: Term | undefined): boolean {
-  if (!previous) return true;
   const isType = term.role === 'type' || LEADING_ABBREVIATIONS.has(term.token.text);
-  return !isAside(term) && (term.token.part !== previous.token.part || (isType && previous.role === 'plain'));
+  return (
+    !isAside(term) && (term.token.part !== previous?.token.part || (isType && previous.role === 'plain'))
+  );
 }
 
 /** Reads the name as it stands, and with a town at either end of it. */
@@ -109,12 +111,18 @@ function withTowns({ name, rest, door, cost: cutCost, isOpenEnded }: Cut, towns:
   const cost = cutCost + context.cost;
   const readings: Reading[] = [{ name, door, towns: context.towns, cost }];
   const inner = withoutCountry(name);
-  for (let length = 1; length < inner.length && length <= MAX_TOWN_WORDS; length++) {
-    const last = isOpenEnded ? towns.mentionedBy(inner.slice(-length)) : [];
-    if (last.length > 0) {
+  const longest = Math.min(inner.length - 1, MAX_TOWN_WORDS);
+  const mayEndInTown = isOpenEnded && inner.at(-1)?.token.kind === 'word';
+  for (let length = 1; mayEndInTown && length <= longest; length++) {
+    // A title belongs with the word after it: `Calle San Andrés` is no `Calle San` in Andrés.
+    if (inner.at(-length - 1)?.role === 'title') continue;
+    const last = towns.mentionedBy(inner.slice(-length));
+    if (last.length > 0)
       readings.push({ name: inner.slice(0, -length), door, towns: last, cost: cost + UNEXPLAINED_WORD_COST });
-    }
-    const first = context.towns.length > 0 ? [] : towns.mentionedBy(inner.slice(0, length)).filter(isExact);
+  }
+  const mayStartWithTown = context.towns.length === 0 && inner[0]?.role !== 'type';
+  for (let length = 1; mayStartWithTown && length <= longest; length++) {
+    const first = towns.mentionedBy(inner.slice(0, length)).filter(isExact);
     if (first.length > 0)
       readings.push({ name: inner.slice(length), door, towns: first, cost: cost + TOWN_FIRST_COST });
   }

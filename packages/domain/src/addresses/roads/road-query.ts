@@ -21,7 +21,7 @@ const CODE_THEN_NUMBER = new RegExp(
 
 function plain(text: string): string {
   return fold(text)
-    .replace(/\s+/g, ' ')
+    .replace(/\s{2,}|[^\S ]/g, ' ')
     .replace(/\bnacional (?=\d|[iv]+\b)/, 'n-');
 }
 

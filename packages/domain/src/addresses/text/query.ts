@@ -11,13 +11,15 @@ export interface Query {
 }
 
 const MAX_TOKENS = 32;
+const TWO_WORD_FILLERS = new Map(Object.entries({ s: 'n', sin: 'numero', c: 'p', codigo: 'postal' }));
 
 /** How many tokens from `at` say that there is no door (`s/n`) or that a postcode follows (`C.P.`). */
 function fillerLength(tokens: readonly Token[], at: number): number {
-  const [first = '', second = ''] = [tokens[at]?.typed, tokens[at + 1]?.typed];
+  const first = tokens[at]?.typed ?? '';
   if (at === 0) return 0;
   if (first === 'sn' || first === 'cp') return 1;
-  return /^(s n|sin numero|c p|codigo postal)$/.test(`${first} ${second}`) ? 2 : 0;
+  const second = TWO_WORD_FILLERS.get(first);
+  return second && second === tokens[at + 1]?.typed ? 2 : 0;
 }
 
 /** Takes out the postcode and the words that only announce a number. Asides and floors start a new part. */

@@ -23,10 +23,10 @@ export function tokenise(text: string): Token[] {
   const tokens: Token[] = [];
   let part = 0;
   let inBrackets = false;
-  for (const [, word, dot, digits, ordinalSign, divider] of fold(text)
-    .replace(LOST_LETTER, 'n')
-    .matchAll(PIECES)) {
-    const startsPart = tokens.at(-1)?.part !== part;
+  const plain = fold(text).replace(LOST_LETTER, 'n');
+  // `matchAll` would compile the pattern afresh for each text.
+  for (let piece = PIECES.exec(plain); piece; piece = PIECES.exec(plain)) {
+    const { 1: word, 2: dot, 3: digits, 4: ordinalSign, 5: divider } = piece;
     if (word) {
       const short = dot === 'º' || dot === '°' ? `${word}o` : word;
       const meaning = SYNONYMS.get(word) ?? (tokens.length ? word : LEADING_ABBREVIATIONS.get(short));
@@ -35,7 +35,7 @@ export function tokenise(text: string): Token[] {
       const kind = ordinalSign ? 'ordinal' : 'number';
       tokens.push({ text: String(Number(digits)), typed: digits, kind, part, inBrackets, dotted: false });
     } else {
-      if (!startsPart) part++;
+      if (tokens.at(-1)?.part === part) part++;
       if (divider === '(' || divider === ')') inBrackets = divider === '(';
     }
   }
