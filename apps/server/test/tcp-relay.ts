@@ -7,6 +7,7 @@ export async function startRelay(targetUrl: string) {
   const targetPort = Number(url.port);
   const sockets = new Set<Socket>();
   let state: 'open' | 'frozen' | 'cut' = 'open';
+  let greetingDelayMs = 0;
 
   function forward(from: Socket, to: Socket) {
     sockets.add(from);
@@ -19,6 +20,9 @@ export async function startRelay(targetUrl: string) {
     const target = connect(targetPort, '127.0.0.1');
     forward(client, target);
     forward(target, client);
+    if (greetingDelayMs === 0) return;
+    target.pause();
+    setTimeout(() => target.resume(), greetingDelayMs).unref();
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
   url.port = String((server.address() as AddressInfo).port);
@@ -30,6 +34,8 @@ export async function startRelay(targetUrl: string) {
   return {
     url: url.href,
     set,
+    /** As an overloaded server does: new connections are accepted at once, and answered this much later. */
+    delayGreetings: (ms: number) => void (greetingDelayMs = ms),
     close() {
       set('cut');
       server.close();

@@ -29,3 +29,6 @@ export function freePort(): Promise<number> {
     return port;
   });
 }
+
+/** As a long query on the embedded database does, or a machine with no core to spare. */
+export const blockThread = (ms: number) => Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, ms);

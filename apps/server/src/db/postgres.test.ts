@@ -2,10 +2,11 @@ import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { createTestDatabaseUrl } from '../../test/databases';
 import { createDatabase, runSql } from '../../test/postgres-cluster';
 import { startRelay } from '../../test/tcp-relay';
-import { eventually } from '../../test/waiting';
+import { blockThread, eventually } from '../../test/waiting';
 import { isUnavailable, withConnection, type Driver } from './driver';
 import { migrate } from './migrate';
 import { openPostgres } from './postgres';
+import { probe } from './postgres-probe';
 
 describe('PostgreSQL', () => {
   let url: string;
@@ -37,8 +38,21 @@ describe('PostgreSQL', () => {
     },
   );
 
-  test('a long statement on a healthy server is left to finish', async () => {
-    expect((await query('select pg_sleep(1.6)')).rowCount).toBe(1);
+  test('a long statement is left to finish on a server that is slow to greet', async () => {
+    relay.delayGreetings(2500);
+    expect((await query('select pg_sleep(4)')).rowCount).toBe(1);
+  });
+
+  test('a server is not blamed for the time that this process was held up', async () => {
+    const verdict = probe({ connectionString: relay.url }, () => 0);
+    blockThread(2500);
+    expect(await verdict).toBeUndefined();
+  });
+
+  test('a server that greets nobody new is there while it answers the others', async () => {
+    relay.set('frozen');
+    let bytesHeard = 0;
+    expect(await probe({ connectionString: relay.url }, () => bytesHeard++)).toBeUndefined();
   });
 
   test('a connection that is ended while it is held fails only its own work', async () => {

@@ -1,11 +1,10 @@
 import pg from 'pg';
-import { messageOf } from '../operator-error';
-import { DatabaseUnavailable, SESSION_SETTINGS, type Driver } from './driver';
+import { type DatabaseUnavailable, SESSION_SETTINGS, type Driver } from './driver';
+import { probe, socketOf, unavailable } from './postgres-probe';
 import { typeParsers } from './type-parsers';
 
 export const DEFAULT_POOL_SIZE = 10;
-const CONNECT_TIMEOUT_MS = 2_000;
-const POOL_WAIT_MS = 10_000;
+const CONNECTION_WAIT_MS = 10_000;
 const WATCH_INTERVAL_MS = 500;
 
 /**
@@ -22,20 +21,16 @@ export function openPostgres(url: string, poolSize = DEFAULT_POOL_SIZE): Driver 
     idle_in_transaction_session_timeout: 60_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    connectionTimeoutMillis: CONNECTION_WAIT_MS,
     types: typeParsers,
   };
-  const pool = new pg.Pool({
-    ...settings,
-    max: poolSize,
-    connectionTimeoutMillis: POOL_WAIT_MS,
-    idleTimeoutMillis: 300_000,
-  });
+  const pool = new pg.Pool({ ...settings, max: poolSize, idleTimeoutMillis: 300_000 });
   const clients = new Set<pg.PoolClient>();
   // The failed query reports these errors; without listeners they would end the process.
   pool.on('error', ignore);
   pool.on('connect', (client) => clients.add(client.on('error', ignore)));
   pool.on('remove', (client) => clients.delete(client));
+  const bytesHeard = () => [...clients].reduce((sum, client) => sum + socketOf(client).bytesRead, 0);
 
   /** Callers that wait for a connection or hold one, with the round of the watch in which they began. */
   const users = new Set<{ since: number; fail: (error: Error) => void }>();
@@ -49,11 +44,11 @@ export function openPostgres(url: string, poolSize = DEFAULT_POOL_SIZE): Driver 
     const stalled = oldest !== undefined && round - oldest.since >= 2;
     if (probing || !(stalled || outage)) return;
     probing = true;
-    outage = await probe(settings);
+    outage = await probe(settings, bytesHeard);
     probing = false;
     if (!outage) return;
     for (const user of users) user.fail(outage);
-    for (const client of clients) client.connection.stream.destroy();
+    for (const client of clients) socketOf(client).destroy();
   }
   const timer = setInterval(() => void watch(), WATCH_INTERVAL_MS).unref();
 
@@ -88,23 +83,6 @@ export function openPostgres(url: string, poolSize = DEFAULT_POOL_SIZE): Driver 
       clearInterval(timer);
     },
   };
-}
-
-async function probe(settings: pg.ClientConfig): Promise<DatabaseUnavailable | undefined> {
-  const client = new pg.Client(settings).on('error', ignore);
-  try {
-    await client.connect();
-    return undefined;
-  } catch (error) {
-    // Even a refusal, such as "too many connections", shows that the server is running.
-    return error instanceof pg.DatabaseError ? undefined : unavailable(error);
-  } finally {
-    void client.end();
-  }
-}
-
-function unavailable(cause: unknown) {
-  return new DatabaseUnavailable(`PostgreSQL cannot be used: ${messageOf(cause)}.`, { cause });
 }
 
 function ignore() {
