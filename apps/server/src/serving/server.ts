@@ -8,6 +8,7 @@ import type { Context } from '../context';
 import { openMigratedDriver } from '../db/open';
 import { webAppFolder } from '../paths';
 import { addHealth, databaseCheck } from './health';
+import { readBeforeClosingIdleConnections } from './idle-connections';
 import { addMetrics, readingsOf } from './metrics';
 import { hangUpOnRefusedUploads } from './refused-uploads';
 import { addRequestLog } from './request-log';
@@ -33,6 +34,7 @@ export async function startServer(
   addSecurityHeaders(http, config.publicUrl);
   if (config.corsOrigin) await allowOrigin(http, config.corsOrigin);
   hangUpOnRefusedUploads(http);
+  readBeforeClosingIdleConnections(http.server);
   addRequestLog(http);
   addHealth(http, async () => !stopping && (await isDatabaseUp()));
   addWebApp(http, webAppFolder, config.mapStyleUrl);
