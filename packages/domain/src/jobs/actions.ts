@@ -8,8 +8,10 @@ import { canSeeJob } from './visibility';
 export const COMPLETION_EDIT_WINDOW_MS = 72 * HOUR;
 
 /** The parts that one actor can play in one job. An owner-driver plays two. */
-type Part = 'operator' | 'dispatcher' | 'driver';
+const PARTS = ['operator', 'dispatcher', 'driver'] as const;
+type Part = (typeof PARTS)[number];
 type Condition = (job: Job) => boolean;
+type Rule = Partial<Record<Part, Condition>>;
 
 const whenIn =
   (...statuses: JobStatus[]): Condition =>
@@ -45,7 +47,7 @@ const RULES = {
   movePickup: { operator: untilArrival, dispatcher: acceptedUntilArrival },
   forward: { operator: whenIn('received', 'rejected') },
   shareTracking: { operator: whileOpen, dispatcher: whileOpen },
-} as const satisfies Record<string, Partial<Record<Part, Condition>>>;
+} as const satisfies Record<string, Rule>;
 
 export type JobAction = keyof typeof RULES;
 
@@ -61,11 +63,10 @@ function playsPart(actor: Actor, job: Job, part: Part, action: JobAction): boole
 export function actionRefusal(actor: Actor, job: Job, action: JobAction, now: Instant): RefusalCode | null {
   if (!canSeeJob(actor, job)) return 'not_found';
 
-  const conditions = (Object.entries(RULES[action]) as [Part, Condition][]).filter(([part]) =>
-    playsPart(actor, job, part, action),
-  );
-  if (conditions.length === 0) return 'forbidden';
-  if (!conditions.some(([, holds]) => holds(job))) {
+  const rule: Rule = RULES[action];
+  const parts = PARTS.filter((part) => part in rule && playsPart(actor, job, part, action));
+  if (parts.length === 0) return 'forbidden';
+  if (!parts.some((part) => rule[part]?.(job))) {
     return action === 'movePickup' && !isFinal(job.status) ? 'pickup_locked' : 'illegal_transition';
   }
 
