@@ -11,7 +11,7 @@ import type { Caller, Callers } from '../features/auth/callers';
 import type { Clock } from '../runtime/clock';
 import { perMinuteLimiter } from '../runtime/limits';
 import { seal, unseal } from '../runtime/secrets';
-import type { Idempotency } from './idempotency';
+import { type Idempotency, IDEMPOTENCY_KEY_HEADER } from './idempotency';
 import { routeSchema, successStatus } from './openapi';
 
 declare module 'fastify' {
@@ -45,6 +45,10 @@ interface RouteOptions {
 interface WriteOptions<E extends Endpoint> extends RouteOptions {
   /** Runs before the transaction: for a check that is slow, or that must count even when the write fails. */
   before?: (call: Call<E>) => Promise<void>;
+  /** The answer is something that the database must not hold, so only the session that asked can have it again. */
+  isConfidential?: boolean;
+  /** Throws if the first answer may no longer be given again. */
+  checkReplay?: (answer: ResponseOf<E>, call: Call<E>) => Promise<void>;
 }
 
 interface Dependencies {
@@ -58,6 +62,7 @@ interface Dependencies {
 
 /** Many people can share one address, so callers with no session get at least this many requests a minute. */
 const MIN_REQUESTS_PER_ADDRESS = 1200;
+const SHOWN_ONCE = 'This was done, and its answer is repeated only to the session that asked for it.';
 
 export type Api = ReturnType<typeof createApi>;
 
@@ -121,8 +126,8 @@ export function createApi({ http, db, clock, callers, idempotently, rateLimit }:
   }
 
   /**
-   * A write in one transaction. Its answer may hold secrets or people's details, so for an Idempotency-Key
-   * it is kept sealed under the caller's own token, which the server does not keep.
+   * A write in one transaction. Its answer may hold people's details, so for an Idempotency-Key it is kept
+   * sealed under what a repeat brings again and the server does not keep: the key and the request.
    */
   function write<E extends Endpoint>(
     endpoint: E,
@@ -131,10 +136,12 @@ export function createApi({ http, db, clock, callers, idempotently, rateLimit }:
   ): void {
     const runOnce = (call: Call<E>) => {
       const { request } = call;
-      const secret = request.headers.authorization ?? JSON.stringify(request.body);
+      const asked = `${request.url} ${JSON.stringify(request.body)}`;
+      const { authorization, [IDEMPOTENCY_KEY_HEADER]: key } = request.headers;
+      const secret = JSON.stringify([key, asked, options.isConfidential && authorization]);
       // An organisation's answers belong to the membership, so they do not follow a person who leaves it.
       const owner = endpoint.permission === 'person' ? request.caller : request.caller?.actor;
-      return idempotently<string, ResponseOf<E>>(request, owner?.id ?? `${request.url} ${secret}`, {
+      return idempotently<string, ResponseOf<E>>(request, owner?.id ?? asked, {
         async run(receipt) {
           await options.before?.(call);
           return db.transaction(async (tx) => {
@@ -143,10 +150,12 @@ export function createApi({ http, db, clock, callers, idempotently, rateLimit }:
             return answer;
           });
         },
-        replay(sealed) {
+        async replay(sealed) {
           const opened = unseal(sealed, secret);
-          if (opened === null) throw new Refusal('idempotency_key_reused');
-          return (JSON.parse(opened) as { answer: ResponseOf<E> }).answer;
+          if (opened === null) throw new Refusal('idempotency_key_reused', { detail: SHOWN_ONCE });
+          const { answer } = JSON.parse(opened) as { answer: ResponseOf<E> };
+          await options.checkReplay?.(answer, call);
+          return answer;
         },
       });
     };

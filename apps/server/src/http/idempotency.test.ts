@@ -1,7 +1,9 @@
 import { authApi } from '@taxi/domain/api/auth';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { invitesApi, membersApi, orgsApi } from '@taxi/domain/api/orgs';
+import { apiKeysApi } from '@taxi/domain/api/partners';
 import { trackingApi } from '@taxi/domain/api/tracking';
+import { vehiclesApi } from '@taxi/domain/api/vehicles';
 import { DAY } from '@taxi/domain/common/time';
 import { afterAll, expect, test } from 'vitest';
 import { addMember, advance, assign, buildWorld, jobIn, requestDetails, signIn } from '../../test/builders';
@@ -43,6 +45,22 @@ test('a repeated tap gives the first outcome and one event, even after the job h
       ({ toValue }) => toValue === 'en_route',
     ),
   ).toHaveLength(1);
+});
+
+test('any other write can be repeated from a new session, which is not shown a secret of the old one', async () => {
+  const { operator, dispatcher } = await buildWorld(server);
+  const vehicle = { key: 'car', body: { plate: '1234-ABC', model: 'Seat León', seats: 4 } };
+  const first = await dispatcher.call(vehiclesApi.create, vehicle);
+  expect(await (await signIn(server, dispatcher.email)).call(vehiclesApi.create, vehicle)).toEqual(first);
+
+  const apiKey = { key: 'key', body: { name: 'Claims' } };
+  const made = await operator.call(apiKeysApi.create, apiKey);
+  expect(await operator.call(apiKeysApi.create, apiKey)).toEqual(made);
+  expect(await (await signIn(server, operator.email)).refusal(apiKeysApi.create, apiKey)).toMatchObject({
+    code: 'idempotency_key_reused',
+    detail: expect.stringContaining('This was done'),
+  });
+  expect((await operator.call(apiKeysApi.list)).items).toHaveLength(1);
 });
 
 test('a replay checks access again', async () => {

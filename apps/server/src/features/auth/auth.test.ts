@@ -1,6 +1,7 @@
 import { authApi } from '@taxi/domain/api/auth';
 import { DAY, MINUTE } from '@taxi/domain/common/time';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
+import { createClient } from '../../../test/client';
 import { startTestServer } from '../../../test/server';
 import { foundOrganisation, signIn, unique } from '../../../test/builders';
 import { subscribe } from '../../../test/socket';
@@ -37,6 +38,27 @@ describe('a sign-in code', () => {
       code: ` ${code.slice(0, 4)} ${code.slice(4)}`.toLowerCase(),
     };
     expect((await Promise.all([tryCode(typed), tryCode(typed)])).sort()).toEqual(['signed in', 'wrong_code']);
+  });
+
+  test('whose answer was lost gives the same session to a repeat with its key, and to nobody else', async () => {
+    const request = { key: crypto.randomUUID(), body: await askForCode() };
+    const [first, twin] = await Promise.all([1, 2].map(() => stranger.call(authApi.signIn, request)));
+    expect([twin, await stranger.call(authApi.signIn, request)]).toEqual([first, first]);
+    expect((await createClient(server.url, first.token).call(authApi.sessions)).items).toHaveLength(1);
+    expect(await stranger.refusal(authApi.signIn, { ...request, key: 'another' })).toMatchObject({
+      code: 'wrong_code',
+    });
+    const stored = await server.context.db.sql.selectFrom('idempotencyKeys').selectAll().execute();
+    expect(JSON.stringify(stored)).not.toContain(first.token);
+  });
+
+  test.each([
+    ['its session has ended', ({ token }) => createClient(server.url, token).call(authApi.signOut)],
+    ['ten minutes', () => clock.advance(10 * MINUTE)],
+  ])('cannot be repeated with its key after %s', async (_name, afterwards) => {
+    const request = { key: crypto.randomUUID(), body: await askForCode() };
+    await afterwards(await stranger.call(authApi.signIn, request));
+    expect(await stranger.refusal(authApi.signIn, request)).toMatchObject({ code: 'wrong_code' });
   });
 
   test.each([

@@ -1,8 +1,9 @@
 import { authApi } from '@taxi/domain/api/auth';
-import { Refusal } from '@taxi/domain/common/refusals';
+import { enforce } from '@taxi/domain/common/refusals';
 import { addMs, type Instant, MINUTE, SECOND } from '@taxi/domain/common/time';
 import type { Context } from '../../context';
 import type { Executor } from '../../db/database';
+import type { Call } from '../../http/api';
 import { type Limit, spend } from '../../runtime/limits';
 import { hashSecret, newCode, newId } from '../../runtime/secrets';
 import { signInMail } from '../mail/messages';
@@ -47,33 +48,50 @@ export function registerSignIn({ api, db, clock, config, mailer, background }: C
     return { expiresInSeconds: (CODE_MINUTES * MINUTE) / SECOND };
   });
 
-  api.handle(authApi.signIn, async ({ body: { email, code, language = 'en' }, request, now }) => {
+  /** Outside the transaction, because a wrong try must be counted although it is refused. */
+  async function countTry({ body: { email, code }, request, now }: Call<typeof authApi.signIn>) {
     await spendForCaller(db, TRIES_PER_CALLER, request.ip, now);
+    const stored = await db.sql
+      .updateTable('signInCodes')
+      .set((row) => ({ tries: row('tries', '+', 1) }))
+      .where('email', '=', email)
+      .where('tries', '<', MAX_TRIES)
+      .where('expiresAt', '>', now)
+      .returning('codeHash')
+      .executeTakeFirst();
+    enforce(stored?.codeHash === hashCode(email, code) ? null : 'wrong_code');
+  }
 
-    // A wrong try must be committed, so the refusal is thrown only after the transaction.
-    const token = await db.transaction(async (tx) => {
-      const stored = await tx.sql
-        .updateTable('signInCodes')
-        .set((row) => ({ tries: row('tries', '+', 1) }))
-        .where('email', '=', email)
-        .where('tries', '<', MAX_TRIES)
-        .where('expiresAt', '>', now)
-        .returning('codeHash')
+  /** A lost answer can be asked for again for as long as a code lasts, unless its session has ended. */
+  async function requireFreshSession({ token }: { token: string }, { now }: { now: Instant }) {
+    const session = await db.sql
+      .selectFrom('sessions')
+      .select('id')
+      .where('tokenHash', '=', hashSecret(token))
+      .where('createdAt', '>', addMs(now, -CODE_MINUTES * MINUTE))
+      .executeTakeFirst();
+    enforce(session ? null : 'wrong_code');
+  }
+
+  api.write(
+    authApi.signIn,
+    async ({ tx, body: { email, code, language = 'en' }, request, now }) => {
+      const used = await tx.sql
+        .deleteFrom('signInCodes')
+        .where((row) => row.and({ email, codeHash: hashCode(email, code) }))
+        .returning('email')
         .executeTakeFirst();
-      if (stored?.codeHash !== hashCode(email, code)) return null;
-
-      await tx.sql.deleteFrom('signInCodes').where('email', '=', email).execute();
+      enforce(used ? null : 'wrong_code');
       const user = await tx.sql
         .insertInto('users')
         .values({ id: newId(), email, language, createdAt: now })
         .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
         .returning('id')
         .executeTakeFirstOrThrow();
-      return openSession(tx, user.id, request.headers['user-agent'], now);
-    });
-    if (!token) throw new Refusal('wrong_code');
-    return { token };
-  });
+      return { token: await openSession(tx, user.id, request.headers['user-agent'], now) };
+    },
+    { before: countTry, checkReplay: requireFreshSession },
+  );
 
   background.addChore('expire sign-in codes and counters', async () => {
     await db.sql.deleteFrom('signInCodes').where('expiresAt', '<', clock.now()).execute();

@@ -16,16 +16,20 @@ const keysInForce = ({ sql }: Executor, orgId: string) =>
     .where('revokedAt', 'is', null);
 
 export function registerApiKeys({ api, db, callers }: Context): void {
-  api.write(apiKeysApi.create, async ({ tx, actor: { orgId }, body: { name }, now }) => {
-    await enforceQuota(tx, orgId, keysInForce(tx, orgId), MAX_API_KEYS);
-    const key = API_KEY_PREFIX + newToken();
-    const apiKey = { id: newId(), name, createdAt: now, lastUsedAt: null };
-    await tx.sql
-      .insertInto('apiKeys')
-      .values({ ...apiKey, orgId, tokenHash: hashSecret(key) })
-      .execute();
-    return { ...apiKey, key };
-  });
+  api.write(
+    apiKeysApi.create,
+    async ({ tx, actor: { orgId }, body: { name }, now }) => {
+      await enforceQuota(tx, orgId, keysInForce(tx, orgId), MAX_API_KEYS);
+      const key = API_KEY_PREFIX + newToken();
+      const apiKey = { id: newId(), name, createdAt: now, lastUsedAt: null };
+      await tx.sql
+        .insertInto('apiKeys')
+        .values({ ...apiKey, orgId, tokenHash: hashSecret(key) })
+        .execute();
+      return { ...apiKey, key };
+    },
+    { isConfidential: true },
+  );
 
   api.handle(apiKeysApi.list, ({ actor, query }) => pageById(keysInForce(db, actor.orgId), 'id', query));
 

@@ -54,23 +54,27 @@ async function eraseCopies(tx: Transaction, jobs: JobRecord[]) {
 }
 
 export function registerClientErasure({ api, jobs }: Context): void {
-  api.write(privacyApi.eraseClient, async ({ tx, actor, body, now }) => {
-    const found = await findClientsJobs(tx, actor, body.clientPhone);
-    const ended = found.filter(({ status }) => isFinal(status));
-    if (!body.preview && ended.length > 0) {
-      // Their bodies hold the job as it was. The erasure itself is delivered like any other change.
-      for (const { id } of ended)
-        await tx.sql.deleteFrom('webhookDeliveries').where('jobId', '=', id).execute();
-      await jobs.commitIn(
-        tx,
-        ended.map((job) => eraseClient({ actor, now }, job)),
-      );
-      await eraseCopies(tx, ended);
-    }
-    return {
-      clientNames: [...new Set(ended.map(({ clientName }) => clientName))].sort(),
-      endedJobs: ended.length,
-      openJobs: found.length - ended.length,
-    };
-  });
+  api.write(
+    privacyApi.eraseClient,
+    async ({ tx, actor, body, now }) => {
+      const found = await findClientsJobs(tx, actor, body.clientPhone);
+      const ended = found.filter(({ status }) => isFinal(status));
+      if (!body.preview && ended.length > 0) {
+        // Their bodies hold the job as it was. The erasure itself is delivered like any other change.
+        for (const { id } of ended)
+          await tx.sql.deleteFrom('webhookDeliveries').where('jobId', '=', id).execute();
+        await jobs.commitIn(
+          tx,
+          ended.map((job) => eraseClient({ actor, now }, job)),
+        );
+        await eraseCopies(tx, ended);
+      }
+      return {
+        clientNames: [...new Set(ended.map(({ clientName }) => clientName))].sort(),
+        endedJobs: ended.length,
+        openJobs: found.length - ended.length,
+      };
+    },
+    { isConfidential: true },
+  );
 }

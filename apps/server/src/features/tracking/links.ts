@@ -62,7 +62,7 @@ export function registerLinks({ api, db, jobs, config, clock, background }: Cont
       await tx.sql.insertInto('trackingLinks').values(link).execute();
       return { token, url: `${config.publicUrl}/t/${token}` };
     },
-    onJob,
+    { ...onJob, isConfidential: true },
   );
 
   api.write(
