@@ -60,6 +60,7 @@ describe('a listed door comes first', () => {
       'Ejemplo 5 3º B, C.P. 28001',
       'Ejemplo 5 (frente al metro Goya)',
       'Ejemplo 5 esquina Goya 48',
+      'CL EJEMPLO, 5 C/V TOLEDO, 3',
       'Ejemplo, 5 L-1 C-9',
       'Hotel Central, calle Ejemplo 5',
       'Carrer Ejemplo 5',
@@ -131,6 +132,8 @@ describe('among equal names', () => {
   test('a typed town or postcode outweighs both', () => {
     expect(first('naranjo 3 huelva', TOWNS.Sevilla)?.label).toBe('Calle del Naranjo 3, 21001 Huelva');
     expect(first('naranjo 3, 21001', TOWNS.Sevilla)?.label).toBe('Calle del Naranjo 3, 21001 Huelva');
+    expect(first('naranjo 70, 21001')?.label).toBe('Calle del Naranjo 70, 21001 Huelva');
+    expect(first('naranjo 7, 21001')?.label).toBe('Calle del Naranjo 7, 21001 Huelva');
   });
 });
 
@@ -152,6 +155,8 @@ test.each([
   ['Sevilla airport', 'Aeropuerto Sevilla, Sevilla', 'place'],
   ['estación de atocha', 'Estación Madrid-Puerta de Atocha-Almudena Grandes, Madrid', 'approximate'],
   ['hospital la paz', 'Hospital Universitario La Paz, Madrid', 'approximate'],
+  ['barajas t1', 'Metro Aeropuerto T1-T2-T3, Madrid', 'approximate'],
+  ['terminal 4 del aeropuerto', 'Metro Aeropuerto T-4, Madrid', 'approximate'],
   ['metro sol', 'Metro Sol, Madrid', 'approximate'],
 ])('"%s" is less exact than a door, and says so', (query, label, precision) => {
   const found = first(query)!;

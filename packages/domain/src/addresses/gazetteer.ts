@@ -1,4 +1,5 @@
 import type { Point } from '../common/geo';
+import { findCorner, splitCorner } from './corners';
 import { entryId, inOneShape, type AddressEntry } from './entry';
 import { fullName } from './labels';
 import { NameIndex } from './names/name-index';
@@ -10,8 +11,8 @@ import { rank, type Match } from './ranking';
 import { readingsOf, type Reading } from './readings/readings';
 import { parseRoadQuery } from './roads/road-query';
 import { Roads } from './roads/roads';
-import type { Site } from './site-cost';
-import { MAX_QUERY_LENGTH, type Suggestion } from './suggestion';
+import type { Site, Surroundings } from './site-cost';
+import { MAX_QUERY_LENGTH, MAX_SUGGESTIONS, type Suggestion } from './suggestion';
 import { SQUARE_TYPES } from './text/lexicon';
 import { toQuery, type Query } from './text/query';
 import { keyOf, wordsOf } from './text/tokens';
@@ -30,7 +31,6 @@ const MAX_ADDRESS_LENGTH = 300;
 /** Words that callers use for a kind of place, whatever its own name says. */
 const KIND_HINTS: Partial<Record<AddressEntry['kind'], string[]>> = {
   station: ['tren', 'renfe', 'cercanias', 'ave'],
-
   hospital: ['hospital', 'clinica', 'urgencias'],
 };
 
@@ -79,20 +79,29 @@ export class Gazetteer {
     const road = parseRoadQuery(typed);
     const onRoad = road && this.roads.locate(road);
     if (onRoad) return [onRoad];
-    const suggestions = this.searchNames(typed, area);
+    const suggestions = this.searchNames(toQuery(typed), area);
+    const precision = suggestions[0]?.precision;
+    const hasDoor = precision === 'door' || precision === 'interpolated';
     // A kilometre that cannot be placed is refused: some other point of that road would only mislead.
-    const isRefused = road?.codes.some((code) => road.saysKm || this.roads.has(code));
-    return isRefused ? suggestions.filter(({ precision }) => precision === 'door') : suggestions;
+    const namesRoad = road?.codes.some((code) => road.saysKm || this.roads.has(code));
+    if (namesRoad ? precision !== 'door' : road?.saysKm && !hasDoor) return [];
+    const corner = hasDoor ? undefined : this.searchCorner(typed, area);
+    return corner ? [corner, ...suggestions.slice(0, MAX_SUGGESTIONS - 1)] : suggestions;
   }
 
-  private searchNames(text: string, area: Point | undefined): Suggestion[] {
-    const query = toQuery(text);
-    const surroundings = {
-      area,
-      home: area && this.towns.around(area),
-      postcode: query.postcode,
-      province: query.lastPart,
-    };
+  private surroundingsOf({ postcode, lastPart }: Query, area: Point | undefined): Surroundings {
+    return { area, home: area && this.towns.around(area), postcode, province: lastPart };
+  }
+
+  private searchCorner(text: string, area: Point | undefined): Suggestion | undefined {
+    const [first, second] = splitCorner(text)?.map(toQuery) ?? [];
+    if (!first || !second) return undefined;
+    const matchesOf = (street: Query) => this.match(street, 'withSlips');
+    return findCorner(matchesOf(first), matchesOf(second), this.surroundingsOf(second, area));
+  }
+
+  private searchNames(query: Query, area: Point | undefined): Suggestion[] {
+    const surroundings = this.surroundingsOf(query, area);
     const matches = this.match(query, 'asTyped');
     const asTyped = rank(matches, surroundings);
     const hasNumber = query.tokens.some(({ kind }) => kind === 'number');

@@ -1,6 +1,7 @@
+import type { Point } from '../common/geo';
 import type { Door, DoorPosition } from './doors';
 import type { AddressEntry, PlaceKind } from './entry';
-
+import type { Site } from './site-cost';
 import type { Precision, Suggestion } from './suggestion';
 import { fold } from './text/spelling';
 import { wordsOf } from './text/tokens';
@@ -69,4 +70,15 @@ export function doorSuggestion(
     lng: point.lng,
     precision,
   };
+}
+
+export function cornerSuggestion(
+  first: Site,
+  door: Door | undefined,
+  second: Site,
+  { lat, lng }: Point,
+): Suggestion {
+  const address = door ? `${first.name} ${formatDoor(door)}` : first.name;
+  const label = withTown(`${address} con ${second.name}`, first.entry.town, undefined);
+  return { id: `${first.id}+${second.id}`, label, lat, lng, precision: 'corner' };
 }

@@ -2,6 +2,12 @@ import type { AddressEntry } from './entry';
 
 type Landmark = [kind: AddressEntry['kind'], name: string, lat: number, lng: number, ...aliases: string[]];
 
+const barajasTerminal = (number: number) =>
+  [`T${number}`, `Terminal ${number}`].flatMap((terminal) => [
+    `Aeropuerto de Barajas ${terminal}`,
+    `${terminal} del Aeropuerto de Barajas`,
+  ]);
+
 // Positions from a model's general knowledge, not from a survey. A test holds each within 300 m of open data.
 const LANDMARKS: Landmark[] = [
   ['station', 'Madrid-Puerta de Atocha-Almudena Grandes', 40.4058, -3.69, 'Atocha', 'Puerta de Atocha'],
@@ -9,7 +15,7 @@ const LANDMARKS: Landmark[] = [
   ['station', 'Príncipe Pío', 40.4211, -3.7203],
   ['station', 'Nuevos Ministerios', 40.4466, -3.6923],
   ['station', 'Recoletos', 40.4233, -3.6909],
-  ['station', 'Méndez Álvaro', 40.3955, -3.6779],
+  ['station', 'Méndez Álvaro', 40.3955, -3.6779, 'Estación Sur de Autobuses'],
   ['station', 'Delicias', 40.4004, -3.6927],
   ['station', 'Pirámides', 40.4023, -3.7112],
   ['metro', 'Aluche', 40.3857, -3.7607],
@@ -42,8 +48,10 @@ const LANDMARKS: Landmark[] = [
   ['metro', 'Puente de Vallecas', 40.3982, -3.6691],
   ['metro', 'Gregorio Marañón', 40.4382, -3.6915],
   ['metro', 'Diego de León', 40.4347, -3.675],
+  ['metro', 'Feria de Madrid', 40.464, -3.616, 'IFEMA'],
+  ['metro', 'Aeropuerto T1-T2-T3', 40.469, -3.57, ...[1, 2, 3].flatMap(barajasTerminal)],
+  ['metro', 'Aeropuerto T-4', 40.492, -3.593, ...barajasTerminal(4)],
   ['hospital', 'Hospital Universitario La Paz', 40.481, -3.6872],
-
   [
     'hospital',
     'Hospital General Universitario Gregorio Marañón',

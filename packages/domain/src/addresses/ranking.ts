@@ -72,6 +72,13 @@ function shortlist(matches: readonly Match[], surroundings: Surroundings): Candi
   return best.filter(({ cost }) => cost <= limit);
 }
 
+/** The likeliest sites, best first, before any door is looked up. */
+export function candidatesOf(matches: readonly Match[], surroundings: Surroundings): Candidate[] {
+  const ordered = [...matches].sort(byCost);
+  const { area, postcode, province, home = largestTown(ordered, surroundings) } = surroundings;
+  return shortlist(ordered, { area, home, postcode, province });
+}
+
 function resolve({ site, reading: { door }, cost }: Candidate) {
   const { id, name, entry, isSquare } = site;
   if (!door || entry.kind !== 'street') return { site, cost, suggestion: entrySuggestion(id, entry, name) };
@@ -86,9 +93,7 @@ export function rank(
   matches: readonly Match[],
   surroundings: Surroundings,
 ): { suggestions: Suggestion[]; cost: number } {
-  const ordered = [...matches].sort(byCost);
-  const { area, postcode, province, home = largestTown(ordered, surroundings) } = surroundings;
-  const resolved = shortlist(ordered, { area, home, postcode, province }).map(resolve).sort(byCost);
+  const resolved = candidatesOf(matches, surroundings).map(resolve).sort(byCost);
   const suggestions: Suggestion[] = [];
   resolved.forEach(({ site, suggestion }, at) => {
     const repeats = (other: Suggestion) =>

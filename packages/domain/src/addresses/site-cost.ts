@@ -24,7 +24,9 @@ export interface Surroundings {
 }
 
 const OTHER_TOWN_COST = 0.22;
-const OTHER_POSTCODE_COST = 0.05;
+/** People often give the postcode next door, but seldom one from across the province. */
+const NEARBY_POSTCODE_COST = 0.05;
+const DISTANT_POSTCODE_COST = 0.25;
 const WRONG_TOWN_COST = 1.3;
 const NEIGHBOURHOOD_KM = 50;
 const KM_PER_DEGREE_OF_LATITUDE = 111;
@@ -41,6 +43,8 @@ const KIND_COST: Record<AddressEntry['kind'], number> = {
   street: 0.15,
 };
 const DISTRICT_COST = 0.06;
+/** Enough that an imported station comes before the starter one under a shorter name. */
+const APPROXIMATE_COST = 0.005;
 const DOOR_ON_A_PLACE_COST = 0.6;
 
 /** How well the kind of an entry, and its town, fit what was asked. Infinity rules it out. */
@@ -52,6 +56,7 @@ export function fitCost(
   const asksForStreet = !!door || name[0]?.role === 'type';
   let cost = entry.kind === 'street' && asksForStreet ? 0 : KIND_COST[entry.kind];
   if (entry.kind === 'town' && entry.name !== entry.town) cost += DISTRICT_COST;
+  if (entry.approximate) cost += APPROXIMATE_COST;
   if (door && entry.kind !== 'street') cost += entry.kind === 'town' ? Infinity : DOOR_ON_A_PLACE_COST;
   if (towns.length === 0 || isIn(province, entry)) return cost;
   const mention = towns.find((candidate) => candidate.town === town);
@@ -82,6 +87,13 @@ function smallness(population: number): number {
   return Math.max(0, 1 - Math.log10(population + 1) / 6.6);
 }
 
+/** A town's postcodes share their first three digits. */
+function otherPostcodeCost(typed: number, { postcode = typed }: AddressEntry): number {
+  return Math.floor(typed / 100) === Math.floor(postcode / 100)
+    ? NEARBY_POSTCODE_COST
+    : DISTANT_POSTCODE_COST;
+}
+
 /** A postcode that was typed, else the organisation's own town, then those around it, then the rest by size. */
 export function whereCost(
   { entry, town, isNamedAfterTown }: Site,
@@ -91,7 +103,7 @@ export function whereCost(
   if (isIn(province, entry)) return 0;
   if (postcode !== undefined && (entry.postcode === postcode || entry.marks?.postcodes?.includes(postcode)))
     return 0;
-  const unpinned = postcode === undefined ? 0 : OTHER_POSTCODE_COST;
+  const unpinned = postcode === undefined ? 0 : otherPostcodeCost(postcode, entry);
   const km = area ? kmIfNear(area, entry) : Infinity;
   const remoteness = km < NEIGHBOURHOOD_KM ? km / NEIGHBOURHOOD_KM : 1 + smallness(town.population);
   // Whoever names a town or an airport knows that it may be far away.

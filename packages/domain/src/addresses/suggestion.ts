@@ -4,6 +4,7 @@ export const Precision = z.enum([
   'door',
   'coordinates',
   'interpolated',
+  'corner',
   'kilometre',
   'place',
   'approximate',

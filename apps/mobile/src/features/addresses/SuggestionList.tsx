@@ -22,6 +22,7 @@ const ICONS: Record<Precision, IconSource> = {
   door: MapPin,
   coordinates: Crosshair,
   interpolated: MapPin,
+  corner: Signpost,
   kilometre: Milestone,
   place: Landmark,
   approximate: Landmark,

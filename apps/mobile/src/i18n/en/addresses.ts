@@ -12,6 +12,7 @@ export const addresses = {
     door: 'Exact door',
     coordinates: 'Exact position',
     interpolated: 'Estimated from nearby doors',
+    corner: 'Where the two streets meet',
     kilometre: 'Estimated along the road',
     place: 'The place, not its entrance',
     approximate: 'Approximate position',

@@ -15,6 +15,7 @@ export const addresses: Translation<typeof english> = {
     door: 'Portal exacto',
     coordinates: 'Posición exacta',
     interpolated: 'Estimado por los portales cercanos',
+    corner: 'En el cruce de las dos calles',
     kilometre: 'Estimado sobre la carretera',
     place: 'El lugar, no su entrada',
     approximate: 'Posición aproximada',

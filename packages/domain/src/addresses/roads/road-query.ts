@@ -19,6 +19,25 @@ const CODE_THEN_NUMBER = new RegExp(
   String.raw`^(?:(?:autovia|autopista|carretera|ctra|cr|au|la)[ .]{1,2})?(${CODE})[ ,]{1,3}${KM_VALUE}`,
 );
 
+/** Motorway exits are numbered by their kilometre. */
+const EXIT = /\bsalida (?:n\S{0,5} )?(\d{1,4})\b/;
+
+/** The motorways out of Madrid, which callers name by where they go. */
+const RADIALS = new Map(
+  Object.entries({
+    'A-1': ['burgos', 'norte'],
+    'A-2': ['barcelona', 'zaragoza', 'nordeste'],
+    'A-3': ['valencia', 'este'],
+    'A-4': ['andalucia', 'sur'],
+    'A-5': ['extremadura', 'suroeste'],
+    'A-6': ['coruna', 'noroeste'],
+    'A-42': ['toledo'],
+  }).flatMap(([code, names]) => names.map((name): [string, string] => [name, code])),
+);
+/** Other cities have roads of these names too, so the text may name no other town. */
+const NAMED_ROAD =
+  /^\W*(?:de )?(?:la )?(?:carretera|ctra|crta|autovia|autopista)\W+(?:del? )?(?:l?a )?([a-z]+)\W*(?:madrid|(?:sentido|direccion) .*)?$/;
+
 function plain(text: string): string {
   return fold(text)
     .replace(/\s{2,}|[^\S ]/g, ' ')
@@ -38,10 +57,13 @@ export function roadCode(name: string): string | undefined {
 
 export function parseRoadQuery(query: string): RoadQuery | undefined {
   const text = plain(query);
-  const stated = KM_AFTER_WORD.exec(text) ?? KM_BEFORE_WORD.exec(text);
+  const kilometre = KM_AFTER_WORD.exec(text) ?? KM_BEFORE_WORD.exec(text);
+  const stated = kilometre ?? EXIT.exec(text);
   if (stated) {
-    const codes = codesIn(text.replace(stated[0], ' , '));
-    return { codes, km: Number(`${stated[1]}.${stated[2] ?? 0}`), saysKm: true };
+    const rest = text.replace(stated[0], ' , ');
+    const radial = RADIALS.get(NAMED_ROAD.exec(rest)?.[1] ?? '');
+    const km = Number(`${stated[1]}.${stated[2] ?? 0}`);
+    return { codes: radial ? [radial] : codesIn(rest), km, saysKm: !!kilometre };
   }
   const bare = CODE_THEN_NUMBER.exec(text);
   if (!bare?.[1]) return undefined;

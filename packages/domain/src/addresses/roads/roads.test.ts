@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { Gazetteer } from '../gazetteer';
 import { MAX_GAP_KM } from './roads';
 
-/** Roads that run due north, a hundredth of a degree to the kilometre. */
+/** Roads that run due north, a degree to 120 kilometres. */
 const latAt = (km: number) => 37 + km / 120;
 const gazetteer = new Gazetteer();
 const addRoad = (name: string, numbers: number[], lats = numbers.map(latAt)) =>
@@ -21,6 +21,7 @@ addRoad('A-1', [10, 20]);
 addRoad('AP-9', [10, 14]);
 addRoad('A-4', [10, 12, 14], [latAt(10), 43, latAt(14)]);
 gazetteer.add({ kind: 'street', name: 'Autovía A-6', town: 'Madrid', lat: 40.4, lng: -3.7 });
+gazetteer.add({ kind: 'street', name: 'Calle de Ejemplo', town: 'Madrid', lat: 40.4, lng: -3.7 });
 
 test.each([
   ['A6 pk 47,5', 'A-6', 47.5],
@@ -35,6 +36,11 @@ test.each([
   ['carretera nacional 2 km 12', 'N-2', 12],
   ['M-30 km 15', 'M-30', 15],
   ['A-9 km 12', 'AP-9', 12],
+  ['N-VI km 45', 'A-6', 45],
+  ['M30 salida 12', 'M-30', 12],
+  ['salida nº 42 de la A-6', 'A-6', 42],
+  ['km 45 de la carretera de La Coruña', 'A-6', 45],
+  ['Ctra. de Burgos, km 12, sentido Madrid', 'A-1', 12],
 ])('%s', (query, road, km) => {
   expect(gazetteer.search(query)).toEqual([
     {
@@ -55,5 +61,7 @@ test.each([
   ['across a long gap', 'A-6 km 70'],
   ['far past the last point', 'M-30 km 30'],
   ['on an unknown road', 'A-99 km 12'],
+  ['on a road named like a street', 'Carretera de Ejemplo km 12'],
+  ["on another city's road to the same place", 'Carretera de Burgos km 12, Logroño'],
   ["on a region's road that ends like a known one", 'EX-A1 km 16'],
 ])('a kilometre is refused %s', (_, query) => expect(gazetteer.search(query)).toEqual([]));

@@ -23,7 +23,7 @@ export class Roads {
   }
 
   locate({ codes, km }: RoadQuery): Suggestion | undefined {
-    for (const code of [...codes, ...codes.map(tollTwin)]) {
+    for (const code of [...codes, ...codes.map(twinOf)]) {
       const marks = this.marksByCode.get(code);
       const position = marks && locateKilometre(marks, km);
       if (position) {
@@ -34,9 +34,12 @@ export class Roads {
   }
 }
 
-/** The toll stretches of a motorway are signed `AP` and carry on its kilometres, and callers say either. */
-function tollTwin(code: string): string {
-  return code.startsWith('AP-') ? code.replace('AP-', 'A-') : code.replace(/^A-/, 'AP-');
+/**
+ * The toll stretches of a motorway are signed `AP` and carry on its kilometres, and callers say either.
+ * The six motorways out of Madrid took over the count of the national roads, whose names live on.
+ */
+function twinOf(code: string): string {
+  return code.startsWith('A-') ? code.replace('A-', 'AP-') : code.replace(/^(AP-|N-(?=[1-6]$))/, 'A-');
 }
 
 function locateKilometre(marks: Marks, km: number): Point | undefined {

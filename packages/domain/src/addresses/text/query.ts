@@ -11,6 +11,8 @@ export interface Query {
 }
 
 const MAX_TOKENS = 32;
+/** _Con vuelta a_, which would otherwise read as a `calle`. */
+const CORNER_SIGN = /(?<=.)\bc\/v\b/i;
 const TWO_WORD_FILLERS = new Map(Object.entries({ s: 'n', sin: 'numero', c: 'p', codigo: 'postal' }));
 
 /** How many tokens from `at` say that there is no door (`s/n`) or that a postcode follows (`C.P.`). */
@@ -24,7 +26,7 @@ function fillerLength(tokens: readonly Token[], at: number): number {
 
 /** Takes out the postcode and the words that only announce a number. Asides and floors start a new part. */
 export function toQuery(text: string): Query {
-  const all = tokenise(text).slice(0, MAX_TOKENS);
+  const all = tokenise(text.replace(CORNER_SIGN, ' esquina ')).slice(0, MAX_TOKENS);
   const query: Query = { tokens: [], isUnfinished: /[a-zà-ÿ]\s*$/i.test(text) };
   let breaks = 0;
   let resumeAt = 0;
