@@ -1,4 +1,5 @@
 import type { Socket } from 'node:net';
+import type { Duplex } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { messageOf } from '../operator-error';
@@ -12,7 +13,7 @@ const BEATS_TO_ACCEPT = 4;
 const BEATS_TO_GREET = 12;
 
 export const socketOf = (client: pg.Client) =>
-  client.connection.stream as Pick<Socket, 'connecting' | 'bytesRead' | 'destroy'>;
+  client.connection.stream as Duplex & Pick<Socket, 'connecting' | 'bytesRead'>;
 
 export const unavailable = (cause: unknown) =>
   new DatabaseUnavailable(`PostgreSQL cannot be used: ${messageOf(cause)}.`, { cause });
