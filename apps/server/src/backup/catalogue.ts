@@ -39,3 +39,14 @@ export async function listForeignKeys(connection: Connection) {
   );
   return rows;
 }
+
+/** The same for each index that is not a constraint's own. */
+export async function listIndexes(connection: Connection) {
+  const { rows } = await connection.query<{ drop: string; add: string }>(
+    `select format('drop index %s', indexrelid::regclass) as drop, pg_get_indexdef(indexrelid) as add
+     from pg_index join pg_class on pg_class.oid = indexrelid
+     where relnamespace = current_schema()::regnamespace
+       and not exists (select from pg_constraint where conindid = indexrelid)`,
+  );
+  return rows;
+}

@@ -2,7 +2,7 @@ import pg from 'pg';
 import { withTransaction, type Connection, type Driver } from '../db/driver';
 import { appliedMigrations, applyMigrations, lockSchema, type Migration } from '../db/migrate';
 import { OperatorError } from '../operator-error';
-import { listForeignKeys, listTables, type Table } from './catalogue';
+import { listForeignKeys, listIndexes, listTables, type Table } from './catalogue';
 import { readEntries, type Header, type RowBatch } from './format';
 
 const USE_ANOTHER = 'restore into a new DATA_DIR or an empty PostgreSQL database';
@@ -45,14 +45,17 @@ async function refuseDatabaseInUse(connection: Connection, header: Header) {
   }
 }
 
-/** Tables refer to each other in circles, so foreign keys come off for the load. Putting them back checks them. */
+/**
+ * Tables refer to each other in circles, so foreign keys come off for the load. Putting them back checks them.
+ * Indexes come off too, since building one whole is far quicker than adding to it row by row.
+ */
 async function load(connection: Connection, file: string) {
   const tables = await listTables(connection);
   const names = tables.map(({ name }) => pg.escapeIdentifier(name));
-  const foreignKeys = await listForeignKeys(connection);
+  const setAside = [...(await listIndexes(connection)), ...(await listForeignKeys(connection))];
   const run = (statements: string[]) => connection.query(statements.join(';'));
 
-  await run(foreignKeys.map(({ drop }) => drop));
+  await run(setAside.map(({ drop }) => drop));
   await run(names.map((name) => `alter table ${name} disable trigger user; truncate ${name}`));
   let rows = 0;
   for await (const entry of readEntries(file)) {
@@ -62,7 +65,7 @@ async function load(connection: Connection, file: string) {
     if (entry.kind === 'end') rows = entry.rows;
   }
   await run(names.map((name) => `alter table ${name} enable trigger user`));
-  await run(foreignKeys.map(({ add }) => add));
+  await run(setAside.map(({ add }) => add));
   return rows;
 }
 
