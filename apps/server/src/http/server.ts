@@ -5,7 +5,7 @@ import { SECOND } from '@taxi/domain/common/time';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import type { z } from 'zod';
 import type { Config } from '../config';
-import { sendProblem } from './problems';
+import { refuseUnreadable, sendProblem } from './problems';
 
 export const MAX_BODY_BYTES = 512 * 1024;
 const MAX_FIELD_ERRORS = 30;
@@ -44,6 +44,7 @@ export function createHttpServer(config: Config, log: FastifyBaseLogger): Fastif
   // Answers are typed by their schemas and checked against them in the tests, so they are not parsed again here.
   http.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
 
+  http.server.prependListener('clientError', refuseUnreadable);
   http.setErrorHandler(sendProblem);
   http.setNotFoundHandler((request, reply) => sendProblem(new Refusal('not_found'), request, reply));
   return http;

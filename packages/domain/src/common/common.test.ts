@@ -52,6 +52,25 @@ describe('fields', () => {
     'soon',
   ])('%s is not a time', (value) => expect(errorOf(Timestamp, value)).toBe('invalid'));
 
+  test.each([
+    '2027-01-06T09:00Z',
+    '2027-01-06T10:00+01:00',
+    '2027-01-06T10:00:00+0100',
+    '2027-01-06T05:30:00.000123-0330',
+  ])('%s is nine in UTC', (value) => expect(Timestamp.parse(value)).toBe('2027-01-06T09:00:00.000Z'));
+
+  test.each([
+    [
+      Timestamp,
+      '2027-01-06T10:00:00',
+      'field must be a time with its offset, such as 2027-01-31T10:30:00+01:00',
+    ],
+    [z.enum(['en', 'es']), 'fr', 'field must be one of: en, es'],
+    [text(10).optional(), null, 'field must not be null'],
+  ])("a program's mistake %# is named", (schema, field, message) =>
+    expect(checkFields(z.object({ field: schema }), { field }).errors).toMatchObject([{ message }]),
+  );
+
   test('spelling that makes no difference is ironed out', () => {
     expect(Timestamp.parse('2027-01-06T10:00:00+01:00')).toBe('2027-01-06T09:00:00.000Z');
     expect(Email.parse('  Ana@Example.COM ')).toBe('ana@example.com');

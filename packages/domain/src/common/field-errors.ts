@@ -55,6 +55,20 @@ function classify(issue: z.core.$ZodIssue): [FieldErrorCode, number?] {
   }
 }
 
+/** Says more than the code does, for the mistakes that only a program makes. */
+function explain(issue: z.core.$ZodIssue): string | undefined {
+  if (issue.code === 'invalid_value') return `must be one of: ${issue.values.map(String).join(', ')}`;
+  if (issue.code === 'invalid_format' && issue.format === 'date-time')
+    return 'must be a time with its offset, such as 2027-01-31T10:30:00+01:00';
+  return issue.input === null ? 'must not be null' : undefined;
+}
+
+function errorOf(field: string, issue: z.core.$ZodIssue): FieldError {
+  const error = fieldError(field, ...classify(issue));
+  const explanation = explain(issue);
+  return explanation ? { ...error, message: `${field} ${explanation}` } : error;
+}
+
 export type Checked<T> = { value: T; errors?: undefined } | { value?: undefined; errors: FieldError[] };
 
 /** Parses input for forms and routes alike, giving the first error of each bad field. */
@@ -67,7 +81,7 @@ export function checkFields<S extends z.ZodType>(schema: S, input: unknown): Che
   const errors = new Map<string, FieldError>();
   for (const issue of issues) {
     const field = issue.path.map(String).join('.') || 'body';
-    if (!errors.has(field)) errors.set(field, fieldError(field, ...classify(issue)));
+    if (!errors.has(field)) errors.set(field, errorOf(field, issue));
   }
   return { errors: [...errors.values()] };
 }

@@ -20,8 +20,14 @@ export const text = (maxLength: number) => optionalText(maxLength).min(1);
 
 export const Id = z.guid().toLowerCase();
 
-export const Timestamp = z.iso
-  .datetime({ offset: true, abort: true })
+// Wider than zod's own: Java leaves out seconds that are zero, and `strftime` the colon of the offset.
+const HOURS = '(?:[01]\\d|2[0-3])';
+const ISO_TIME = new RegExp(
+  `${z.regexes.date.source.slice(0, -1)}T${HOURS}:[0-5]\\d(?::[0-5]\\d(?:\\.\\d+)?)?(?:Z|[+-]${HOURS}:?[0-5]\\d)$`,
+);
+
+export const Timestamp = z
+  .stringFormat('date-time', ISO_TIME, { abort: true })
   .refine((value) => value >= '1969' && value < '2200', because('invalid'))
   .overwrite(toInstant);
 

@@ -1,5 +1,6 @@
 import websocket, { type WebSocket } from '@fastify/websocket';
 import { SOCKET_CLOSE, SOCKET_PATH } from '@taxi/domain/api/socket';
+import { Refusal } from '@taxi/domain/common/refusals';
 import { SECOND } from '@taxi/domain/common/time';
 import type { Context } from '../../context';
 import { registerAppFeed, sendToApps } from './app-feed';
@@ -68,10 +69,20 @@ export async function registerRealtime(context: Context): Promise<void> {
     },
   });
 
-  http.get(SOCKET_PATH, { websocket: true }, (socket: WebSocket, request) => {
-    if (http.websocketServer.clients.size > MAX_SOCKETS) return socket.close(SOCKET_CLOSE.tooMany);
-    // TCP finds the phones that vanished without a word, at no cost to this process.
-    request.socket.setKeepAlive(true, PROBE_INTERVAL_S * SECOND);
-    serveSocket(context, subscribers, jobFeed, socket);
+  http.route({
+    method: 'GET',
+    url: SOCKET_PATH,
+    handler() {
+      throw new Refusal('invalid_request', { detail: 'Open this address as a WebSocket.' });
+    },
+    wsHandler(socket: WebSocket, request) {
+      if (http.websocketServer.clients.size > MAX_SOCKETS) {
+        socket.close(SOCKET_CLOSE.tooMany);
+        return;
+      }
+      // TCP finds the phones that vanished without a word, at no cost to this process.
+      request.socket.setKeepAlive(true, PROBE_INTERVAL_S * SECOND);
+      serveSocket(context, subscribers, jobFeed, socket);
+    },
   });
 }
