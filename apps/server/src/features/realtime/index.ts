@@ -72,6 +72,7 @@ export async function registerRealtime(context: Context): Promise<void> {
   http.route({
     method: 'GET',
     url: SOCKET_PATH,
+    schema: { hide: true },
     handler() {
       throw new Refusal('invalid_request', { detail: 'Open this address as a WebSocket.' });
     },
