@@ -1,6 +1,7 @@
 const { copyFileSync } = require('node:fs');
 const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const tsx = require('tsx/cjs/api');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('woff2');
@@ -16,5 +17,8 @@ config.resolver.resolveRequest = (context, moduleName, platform) => {
 // Metro cannot bundle MapLibre's worker, which imports by URL, so it is served as it comes.
 const MAP_WORKER = 'maplibre-gl-worker.mjs';
 copyFileSync(require.resolve(`maplibre-gl/dist/${MAP_WORKER}`), join(__dirname, 'public', MAP_WORKER));
+
+const { writeOutline } = tsx.require('./web-build/write-outline.ts', __filename);
+writeOutline(join(__dirname, 'public', 'outline'));
 
 module.exports = config;

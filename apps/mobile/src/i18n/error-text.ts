@@ -1,6 +1,6 @@
 import { errors } from './en/errors';
 import { i18n } from './index';
-import { formatsFor } from './use-format';
+import { currentFormats } from './use-format';
 
 const isKeyOf = <Catalogue extends object>(catalogue: Catalogue, key: unknown): key is keyof Catalogue =>
   typeof key === 'string' && Object.hasOwn(catalogue, key);
@@ -14,5 +14,5 @@ export function errorText(error: unknown) {
 /** Words for a field's error code and the limit that it mentions. Any other text is taken as translated. */
 export function fieldErrorText(code = 'invalid', limit = 0) {
   if (!isKeyOf(errors.field, code)) return code;
-  return i18n.t(`errors:field.${code}`, { limit: formatsFor(i18n.language).number(limit) });
+  return i18n.t(`errors:field.${code}`, { limit: currentFormats().number(limit) });
 }

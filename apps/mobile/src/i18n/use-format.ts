@@ -1,10 +1,19 @@
-import { useTranslation } from 'react-i18next';
-import { getLocales, getTimeZone } from 'react-native-localize';
+import { getLocales } from 'react-native-localize';
+import { useStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
+import { getTimeZone } from '@/platform/time-zone';
 import { createFormats, type Formats } from './formats';
 import { i18n } from './index';
 
+const readSettings = () => ({ language: i18n.language, timeZone: getTimeZone() });
+const settings = createStore(readSettings);
+
+/** Takes up a change of language or of the device's time zone. */
+export const refreshFormats = () => settings.setState(readSettings());
+i18n.on('languageChanged', refreshFormats);
+
 // Building Intl formatters is slow, and every row of a list asks for them.
-const formatsByLanguage = new Map<string, Formats>();
+const built = new Map<string, Formats>();
 
 /** The device's own variety of the language, such as es-MX, or else the European one. */
 function localeFor(language: string) {
@@ -12,15 +21,13 @@ function localeFor(language: string) {
   return regional?.languageTag ?? (language === 'es' ? 'es-ES' : 'en-GB');
 }
 
-export function formatsFor(language: string) {
-  const formats =
-    formatsByLanguage.get(language) ??
-    createFormats(localeFor(language), getTimeZone(), i18n.getFixedT(language));
-  formatsByLanguage.set(language, formats);
+export function currentFormats() {
+  const { language, timeZone } = settings.getState();
+  const key = `${language} ${timeZone}`;
+  const formats = built.get(key) ?? createFormats(localeFor(language), timeZone, i18n.getFixedT(language));
+  built.set(key, formats);
   return formats;
 }
 
 /** Dates, numbers and euros in the user's language and the device's time zone. */
-export function useFormat() {
-  return formatsFor(useTranslation().i18n.language);
-}
+export const useFormat = () => useStore(settings, currentFormats);

@@ -9,12 +9,14 @@ import { PageToasts } from '@/ui/toast/toaster';
 import { livery } from '@/ui/tokens';
 import { useAppLanguage } from './use-app-language';
 import { useAppScheme } from './use-app-scheme';
+import { useDeviceTimeZone } from './use-device-time-zone';
 
 export function AppProviders({ children }: { children: ReactNode }) {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   const { status } = useSession();
   const scheme = useAppScheme();
   useAppLanguage();
+  useDeviceTimeZone();
 
   const isReady = (fontsLoaded || fontError !== null) && status !== 'loading';
   return (

@@ -1,5 +1,5 @@
 import { clock, session } from './device';
-import { catchUps, serverMessages } from './live/messages';
+import { catchUps, ownChanges, serverMessages } from './live/messages';
 
 export { KEPT_OFFLINE, queryClient } from './cache/query-client';
 export { api, apiFile, currentMe } from './device';
@@ -16,6 +16,7 @@ export {
   useIsQueueStalled,
   useQueuedActions,
   useRefusedCompletion,
+  useUnsentCompletions,
   useUnsentCount,
 } from './queue/hooks';
 export type { TimelineEvent } from './queue/overlay';
@@ -27,3 +28,4 @@ export const { signIn } = session;
 export const { now, correct: correctedTime } = clock;
 export const onServerMessage = serverMessages.listen;
 export const onCatchUp = catchUps.listen;
+export const onOwnChange = ownChanges.listen;

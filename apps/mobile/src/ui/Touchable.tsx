@@ -8,7 +8,7 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
-import { useTheme } from './theme';
+import { makeStyles } from './theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   ref?: Ref<React.ComponentRef<typeof View>>;
@@ -24,10 +24,11 @@ const ROLES_TICKED_WITH_SPACE = new Set(['checkbox', 'radio', 'switch', 'tab']);
 
 /** The base of everything that can be pressed. */
 export function Touchable({ href, role = 'button', style, activeStyle, onPress, ...props }: TouchableProps) {
-  const { colors } = useTheme();
+  const styles = useStyles();
   const [isHovered, setHovered] = useState(false);
   const [isPressed, setPressed] = useState(false);
   const isActive = (isHovered || isPressed) && !props.disabled;
+  const layers = [style, isActive && (activeStyle ?? styles.active), isPressed && styles.pressed];
 
   const pressable = (
     <Pressable
@@ -44,11 +45,8 @@ export function Touchable({ href, role = 'button', style, activeStyle, onPress, 
         onPress?.();
       }}
       {...props}
-      style={StyleSheet.flatten([
-        style,
-        isActive && (activeStyle ?? { backgroundColor: colors.hover }),
-        isPressed && { opacity: 0.85 },
-      ])}
+      // A link merges its child's style as one object.
+      style={href ? StyleSheet.flatten(layers) : layers}
     />
   );
   return href ? (
@@ -59,3 +57,8 @@ export function Touchable({ href, role = 'button', style, activeStyle, onPress, 
     pressable
   );
 }
+
+const useStyles = makeStyles(({ colors }) => ({
+  active: { backgroundColor: colors.hover },
+  pressed: { opacity: 0.85 },
+}));

@@ -1,21 +1,34 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { styleForEach } from './style-for-each';
 import { useLayout, useTheme } from './theme';
 import { space, type Space } from './tokens';
 
+const gaps = styleForEach(Object.keys(space) as Space[], (step) => ({ gap: space[step] }));
+const alignments = styleForEach(
+  ['flex-start', 'center', 'flex-end', 'stretch', 'baseline'],
+  (alignItems) => ({ alignItems }),
+);
+const justifications = styleForEach(['center', 'flex-end', 'space-between'], (justifyContent) => ({
+  justifyContent,
+}));
+const styles = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+});
+
 interface StackProps extends ViewProps {
   gap?: Space;
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  align?: keyof typeof alignments;
+  justify?: keyof typeof justifications;
   /** Takes the room that is left, and lets long text inside wrap or shorten. */
   grow?: boolean;
 }
 
-const growing = { flex: 1, minWidth: 0 };
-
 export function Column({ gap, align, justify, grow, style, ...props }: StackProps) {
-  const layout = { gap: gap && space[gap], alignItems: align, justifyContent: justify };
-  return <View {...props} style={[layout, grow && growing, style]} />;
+  const layout = [gap && gaps[gap], align && alignments[align], justify && justifications[justify]];
+  return <View {...props} style={[layout, grow && styles.grow, style]} />;
 }
 
 export function Row({
@@ -25,8 +38,7 @@ export function Row({
   style,
   ...props
 }: StackProps & { wrap?: boolean }) {
-  const direction = { flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' } as const;
-  return <Column {...props} gap={gap} align={align} style={[direction, style]} />;
+  return <Column {...props} gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} />;
 }
 
 export function Divider() {

@@ -1,24 +1,20 @@
 import { MINUTE, msBetween } from '@taxi/domain/common/time';
 import { alertText } from '@taxi/domain/jobs/alerts';
 import { DEFAULT_TIME_ZONE } from '@taxi/domain/orgs/model';
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState, Platform } from 'react-native';
 import { i18n } from '@/i18n';
 import { onConnectionHint } from '@/platform/network';
 import { notifications } from '@/platform/push';
 import { storage } from '@/platform/storage';
-import { api, currentMe, now, onCatchUp, onServerMessage, useMember } from '@/sync';
-import { toast } from '@/ui';
+import { api, currentMe, now, onCatchUp, onOwnChange, onServerMessage, useMember } from '@/sync';
 import { startAlertCentre } from './alert-centre';
+import { dismissAlertToast, openJob, showAlertToast } from './alert-toast';
 import { localChannel, platformChannel } from './channels';
 import { askPermission, permission, refreshPermission } from './permission';
 
 /** By then the lists tell an office more than an old alert would. A driver is told however late. */
 const OFFICE_NEWS_MS = 15 * MINUTE;
-const TOAST_DURATION_MS = 15_000;
-
-const openJob = (jobId: string) => router.navigate(`/jobs/${jobId}`);
 
 function startAlerts(memberId: string) {
   const centre = startAlertCentre({
@@ -40,19 +36,14 @@ function startAlerts(memberId: string) {
     notifications,
     storage,
     isInFront: () => AppState.currentState !== 'background',
-    showInApp: ({ title, body, data }) =>
-      toast.info(title, {
-        id: data.alertId,
-        description: body,
-        duration: TOAST_DURATION_MS,
-        action: { label: i18n.t('alerts:open'), onClick: () => openJob(data.jobId) },
-      }),
+    showInApp: showAlertToast,
     openJob,
   });
 
   const register = () => void centre.register();
   const stoppers = [
     centre.stop,
+    onOwnChange(dismissAlertToast),
     onCatchUp(register),
     permission.subscribe(register),
     // The user may be coming back from the system's settings.

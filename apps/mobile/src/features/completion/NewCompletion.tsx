@@ -7,7 +7,7 @@ import { useEffect } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDraft, useKeepDraft, type Draft } from '@/features/drafts';
-import { useTapGuard } from '@/features/driver/tap-guard';
+import { guarded, useIsResting } from '@/features/driver/tap-guard';
 import { recorder } from '@/features/driver/tracking/device';
 import { haptics } from '@/platform/haptics';
 import { now, queueCompletion, useRefusedCompletion } from '@/sync';
@@ -71,17 +71,14 @@ function Form({ job, stillApplies, start, draft }: Props & { start: Start; draft
   const form = useCompletionForm(job, { ...filledIn, ...draft.query.data });
   useKeepDraft(form, draft, filledIn);
   const { isSubmitting } = useFormState({ control: form.control });
-  const { isResting, guard } = useTapGuard();
+  const isResting = useIsResting();
 
   useEffect(() => errors && showSaveError(form, { errors }), [form, errors]);
 
   async function complete({ reason: _reason, signature, ...completion }: FormResult) {
+    const declared = { ...completion, gpsKm, signature: signature || null };
     try {
-      await queueCompletion(
-        job,
-        { ...completion, gpsKm, signature: signature || null },
-        recorder.tapPosition(),
-      );
+      await queueCompletion(job, declared, recorder.tapPosition());
     } catch (error) {
       showSaveError(form, error);
       return;
@@ -106,7 +103,7 @@ function Form({ job, stillApplies, start, draft }: Props & { start: Start; draft
             label={t('submit')}
             loading={isSubmitting}
             disabled={isResting}
-            onPress={guard(() => void form.handleSubmit(complete, haptics.refusal)())}
+            onPress={guarded(() => void form.handleSubmit(complete, haptics.refusal)())}
           />
         </>
       }

@@ -1,5 +1,6 @@
 import type { Job } from '@taxi/domain/jobs/model';
 import { isRide } from '@taxi/domain/jobs/status';
+import { useDeferredValue } from 'react';
 import { KeepAwake } from '@/platform/keep-awake';
 import { useMember } from '@/sync';
 import { useTracking } from './tracking/use-tracking';
@@ -11,7 +12,8 @@ export function DriverRuntime() {
 }
 
 function OnceJobsAreKnown() {
-  const { data: jobs } = useMyJobs();
+  // The device's work waits until the tap that calls for it is on screen.
+  const jobs = useDeferredValue(useMyJobs().data);
   return jobs ? <Driving jobs={jobs} /> : null;
 }
 

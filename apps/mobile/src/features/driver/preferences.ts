@@ -1,3 +1,4 @@
+import { MAX_JOBS_PER_DRIVER } from '@taxi/domain/jobs/assignment';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { NavigationApp } from '@/platform/links';
@@ -17,3 +18,9 @@ export const useDriverPreferences = create<DriverPreferences>()(
     storage: createJSONStorage(() => storage),
   }),
 );
+
+export function noteDrivenHere(jobId: string) {
+  const { drivenHere } = useDriverPreferences.getState();
+  if (drivenHere.includes(jobId)) return;
+  useDriverPreferences.setState({ drivenHere: [jobId, ...drivenHere].slice(0, MAX_JOBS_PER_DRIVER) });
+}

@@ -1,18 +1,28 @@
-import { create } from 'zustand';
+import { useSyncExternalStore } from 'react';
 
 const REST_MS = 1000;
 
 // One guard for the whole app: a second tap would land on the next step, or on the next screen's button.
-const useResting = create(() => false);
+let isResting = false;
+const listeners = new Set<() => void>();
 
-/** `guard` wraps a handler so that for a moment after it has run, no guarded handler does. */
-export function useTapGuard() {
-  const isResting = useResting();
-  const guard = (handler: () => void) => () => {
-    if (useResting.getState()) return;
-    useResting.setState(true);
-    setTimeout(() => useResting.setState(false), REST_MS);
-    handler();
-  };
-  return { isResting, guard };
+function onRestEnded(listener: () => void) {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
 }
+
+function endRest() {
+  isResting = false;
+  for (const listener of listeners) listener();
+}
+
+/** Wraps a handler so that for a moment after it has run, no guarded handler does. */
+export const guarded = (handler: () => void) => () => {
+  if (isResting) return;
+  isResting = true;
+  setTimeout(endRest, REST_MS);
+  handler();
+};
+
+/** The start of a rest causes no redraw of its own: it shows with the outcome of the tap. */
+export const useIsResting = () => useSyncExternalStore(onRestEnded, () => isResting);

@@ -5,12 +5,16 @@ import { useIsFocused } from 'expo-router';
 import { api } from '@/sync';
 import { useInForeground } from './use-in-foreground';
 
+/** So that the screen is not redrawn for them. */
+const ignoreResults = () => null;
+
 /** Tells the server that these assignments have been before the driver's eyes, so nobody is alerted. */
 export function useReportSeen(jobs: readonly Job[]) {
   const isFocused = useIsFocused();
   const inForeground = useInForeground();
   // As queries, they are sent once for each assignment and tried again when the connection returns.
   useQueries({
+    combine: ignoreResults,
     queries: jobs
       .filter(({ status }) => status === 'assigned')
       .map(({ id, assignedAt }) => ({

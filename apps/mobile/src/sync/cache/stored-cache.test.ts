@@ -64,3 +64,15 @@ test('once closed it is erased, and a late save does not write it back', async (
 test('a damaged cache is an empty one', async () => {
   expect((await start(createMemoryDevice(new Map([['cache:user', '{"scope":']])))).keys()).toEqual([]);
 });
+
+test('a later save stores what has changed, beside what has not', async () => {
+  const { device, cache, fetch } = await start();
+  await fetch('members', () => ['everyone'], KEPT_OFFLINE);
+  await fetch('vehicles', () => ['taxi'], KEPT_OFFLINE);
+  await cache.save();
+  await fetch('vehicles', () => ['taxi', 'van'], KEPT_OFFLINE);
+  await cache.save();
+  const { queryClient } = await start(device);
+  expect(queryClient.getQueryData(['members'])).toEqual(['everyone']);
+  expect(queryClient.getQueryData(['vehicles'])).toEqual(['taxi', 'van']);
+});

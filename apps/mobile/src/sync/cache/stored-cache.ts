@@ -2,7 +2,7 @@ import { DAY, SECOND } from '@taxi/domain/common/time';
 import { Job } from '@taxi/domain/jobs/model';
 import { isFinal } from '@taxi/domain/jobs/status';
 import {
-  dehydrate,
+  dehydrateQuery,
   hydrate,
   type DehydratedState,
   type Query,
@@ -16,7 +16,11 @@ import { parseJson } from '../parse-json';
 const SAVE_INTERVAL_MS = SECOND;
 const ENDED_JOBS_KEPT = 100;
 
-const Snapshot = z.object({ scope: z.string(), jobs: z.array(Job), queries: z.custom<DehydratedState>() });
+const Snapshot = z.object({
+  scope: z.string(),
+  jobs: z.array(Job),
+  queries: z.array(z.custom<DehydratedState['queries'][number]>()),
+});
 
 interface Dependencies {
   storage: DeviceStorage;
@@ -35,28 +39,47 @@ function jobsWorthKeeping(jobStore: JobStore) {
   return [...jobs.filter((job) => !isFinal(job.status)), ...ended.slice(0, ENDED_JOBS_KEPT)];
 }
 
-function queriesWorthKeeping(queryClient: QueryClient): DehydratedState {
+function queriesWorthKeeping(queryClient: QueryClient) {
   // Without an age limit, the timeline of every job ever opened would pass from one start to the next.
   const isInUse = (query: Query) => query.isActive() || Date.now() - query.state.dataUpdatedAt < DAY;
-  const { queries } = dehydrate(queryClient, {
-    shouldDehydrateQuery: (query) =>
-      query.meta?.keptOffline === true && query.state.data !== undefined && isInUse(query),
-  });
+  return queryClient
+    .getQueryCache()
+    .getAll()
+    .filter((query) => query.meta?.keptOffline === true && query.state.data !== undefined && isInUse(query));
+}
+
+function withLastGoodData(query: Query) {
+  const stored = dehydrateQuery(query);
   // A refetch that failed offline leaves the last good data, which is what the next start needs.
-  const good = { status: 'success', error: null, fetchFailureReason: null, isInvalidated: true } as const;
-  return {
-    mutations: [],
-    queries: queries.map((query) => ({ ...query, state: { ...query.state, ...good } })),
-  };
+  const good = { status: 'success', error: null, fetchFailureReason: null, isInvalidated: true };
+  return { ...stored, state: { ...stored.state, ...good } };
+}
+
+// Neither a job nor a query's state is changed in place, so a save encodes only what is new since the last.
+const encoded = new WeakMap<object, string>();
+
+function encodeOnce(source: object, contents = () => source) {
+  const text = encoded.get(source) ?? JSON.stringify(contents());
+  encoded.set(source, text);
+  return text;
+}
+
+function encodeSnapshot({ scope, jobStore, queryClient }: Dependencies) {
+  const jobs = jobsWorthKeeping(jobStore).map((job) => encodeOnce(job));
+  const queries = queriesWorthKeeping(queryClient).map((query) =>
+    encodeOnce(query.state, () => withLastGoodData(query)),
+  );
+  return `{"scope":${JSON.stringify(scope)},"jobs":[${jobs.join()}],"queries":[${queries.join()}]}`;
 }
 
 /** Fills the caches from the device, and from then on stores them as they change. */
-export async function openStoredCache({ storage, queryClient, jobStore, userId, scope }: Dependencies) {
+export async function openStoredCache(dependencies: Dependencies) {
+  const { storage, queryClient, jobStore, userId, scope } = dependencies;
   const key = `cache:${userId}`;
   const snapshot = parseJson(Snapshot, await storage.getItem(key));
   if (snapshot?.scope === scope) {
     jobStore.reset(snapshot.jobs);
-    hydrate(queryClient, snapshot.queries);
+    hydrate(queryClient, { queries: snapshot.queries });
   }
 
   let isOpen = true;
@@ -68,9 +91,8 @@ export async function openStoredCache({ storage, queryClient, jobStore, userId, 
     clearTimeout(timer);
     timer = undefined;
     if (!isOpen) return;
-    const contents = { scope, jobs: jobsWorthKeeping(jobStore), queries: queriesWorthKeeping(queryClient) };
     // A full disk costs the next offline start its data, but must not hold up the queue.
-    await storage.setItem(key, JSON.stringify(contents)).catch(console.warn);
+    await storage.setItem(key, encodeSnapshot(dependencies)).catch(console.warn);
   }
 
   function saveSoon() {

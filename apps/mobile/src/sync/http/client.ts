@@ -112,7 +112,7 @@ export function createApiClient(dependencies: ClientDependencies) {
     const url = address() + pathOf(endpoint, request);
     const body = request.body === undefined ? undefined : JSON.stringify(request.body);
     const bearer = endpoint.permission === 'public' ? null : await token();
-    const needsKey = bearer !== null && method !== 'GET' && options.idempotencyKey === undefined;
+    const needsKey = method !== 'GET' && options.idempotencyKey === undefined;
     const key = needsKey ? keyFor(`${method} ${url} ${body}`) : options.idempotencyKey;
     const headers = {
       ...(bearer && { authorization: `Bearer ${bearer}` }),

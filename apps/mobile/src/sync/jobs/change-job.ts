@@ -5,6 +5,7 @@ import { toastError } from '@/ui';
 import { refetchAfterChange } from '../cache/query-client';
 import { api } from '../device';
 import { isConflict } from '../http/api-error';
+import { ownChanges } from '../live/messages';
 import { jobKeys, jobStore } from './app-jobs';
 
 type JobEndpoint = Endpoint & { response: typeof Job };
@@ -15,6 +16,7 @@ export async function changeJob<E extends JobEndpoint>(endpoint: E, request: Req
   try {
     const job = await call(endpoint, request);
     jobStore.hear(job);
+    ownChanges.emit(job.id);
     return job;
   } catch (error) {
     if (isConflict(error)) {

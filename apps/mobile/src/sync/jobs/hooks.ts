@@ -4,7 +4,7 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { useQueuedActions } from '../queue/hooks';
+import { usePendingOn } from '../queue/hooks';
 import { withPendingActions, type TimelineEvent } from '../queue/overlay';
 import { useMember } from '../session/hooks';
 import { jobStore } from './app-jobs';
@@ -22,7 +22,6 @@ export function useJobs(filter: JobFilter = {}) {
     placeholderData: isNarrowed(filter) ? keepPreviousData : undefined,
   });
   const member = useMember();
-  const actions = useQueuedActions();
 
   const serverJobs = useStore(
     jobStore.state,
@@ -32,6 +31,7 @@ export function useJobs(filter: JobFilter = {}) {
       return ids && [...new Set(ids)].flatMap((id) => jobs.get(id) ?? []);
     }),
   );
+  const actions = usePendingOn(serverJobs);
   const data: Job[] | undefined = useMemo(() => {
     const jobs = serverJobs?.map((job) => withPendingActions(job, actions, member).job);
     // A pending completion takes its job off the open lists.
@@ -44,10 +44,6 @@ export function useJobs(filter: JobFilter = {}) {
     data,
     error: query.error,
     refetch: query.refetch,
-    /** A getter, so that only a screen that shows it is redrawn for it. */
-    get isFetching() {
-      return query.isFetching;
-    },
     hasMore,
     loadMore: () => void (hasMore && list.fetchNextPage({ cancelRefetch: false })),
   };
@@ -60,7 +56,7 @@ export function useJob(id: string) {
   const { data: timeline, error, refetch } = useQuery(timelineQuery(id));
   const serverJob = useStore(jobStore.state, ({ jobs }) => jobs.get(id));
   const member = useMember();
-  const actions = useQueuedActions();
+  const actions = usePendingOn([{ id }]);
 
   const data = useMemo((): ShownJobDetail | undefined => {
     if (!serverJob) return undefined;

@@ -15,3 +15,6 @@ export const serverMessages = createSignal<[ServerMessage]>();
 
 /** Messages may have been missed: the connection is back, or it is time to poll. */
 export const catchUps = createSignal<[]>();
+
+/** The user has just acted on this job. */
+export const ownChanges = createSignal<[jobId: string]>();

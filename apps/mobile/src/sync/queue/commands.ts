@@ -4,6 +4,7 @@ import type { DriverStep } from '@taxi/domain/jobs/status';
 import type { Ping } from '@taxi/domain/location/positions';
 import { currentAccount, currentMe } from '../device';
 import { ApiError } from '../http/api-error';
+import { ownChanges } from '../live/messages';
 import type { Intent, TypedCompletion } from './action';
 
 async function queue(job: Job, intent: Intent, place?: Point | null) {
@@ -11,6 +12,7 @@ async function queue(job: Job, intent: Intent, place?: Point | null) {
   if (!account) throw new ApiError('unauthenticated', { status: 401 });
   // A step taken on a driver's behalf says nothing of where the taxi is.
   await account.actions.add(job, intent, job.driverId === currentMe()?.member?.id ? place : null);
+  ownChanges.emit(job.id);
 }
 
 export const queueStep = (job: Job, toStatus: DriverStep, place?: Point | null) =>

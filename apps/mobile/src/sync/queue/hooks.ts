@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { Account } from '../account';
 import { signedIn } from '../device';
 import { useLastPresent } from '../session/hooks';
@@ -13,6 +14,25 @@ function useUnsent<Selected>(select: (unsent: ReturnType<Account['unsent']['getS
 }
 
 export const useQueuedActions = () => useUnsent(({ actions }) => actions);
+
+/** Only what is pending on these jobs, so that a tap redraws no other list. */
+export const usePendingOn = (jobs: readonly { id: string }[] = []) =>
+  useUnsent(
+    useShallow(({ actions }) =>
+      actions.filter((action) => isPending(action) && jobs.some(({ id }) => id === action.job.id)),
+    ),
+  );
+
+/** The jobs with a completion that has yet to be sent, the latest first. */
+export const useUnsentCompletions = () =>
+  useUnsent(
+    useShallow(({ actions }) =>
+      actions
+        .filter((action) => action.intent.kind === 'completion' && isPending(action))
+        .map(({ job }) => job.id)
+        .reverse(),
+    ),
+  );
 
 /** The last attempt to send failed, and another is due. */
 export const useIsQueueStalled = () => useUnsent(({ isStalled }) => isStalled);

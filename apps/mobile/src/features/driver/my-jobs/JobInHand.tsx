@@ -2,6 +2,7 @@ import { waitingMinutes } from '@taxi/domain/billing/completion-draft';
 import type { Job } from '@taxi/domain/jobs/model';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Timer from 'lucide-react-native/icons/timer';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CommandButton } from '@/features/job/CommandButton';
 import { CapBadges, NeedBadges } from '@/features/job/JobMarks';
@@ -11,12 +12,15 @@ import { Badge, Banner, Column, Fact, makeStyles, Plate, Row, StatusChip, Text, 
 import { ContactButtons } from '../ContactButtons';
 import { NoShowButton } from '../NoShowButton';
 import { ScheduledTime } from './ScheduledTime';
+import { StepsTaken } from './StepsTaken';
 
 /** The job that the big button acts on, with where to drive now in the largest type. */
 export function JobInHand({ job }: { job: Job }) {
   const { t } = useTranslation(['driver', 'common']);
   const styles = useStyles();
   const { time } = useFormat();
+  // These buttons look the same at every step, so a tap's frame does not wait for them.
+  const jobOfButtons = useDeferredValue(job);
   const isOnBoard = job.status === 'passenger_on_board';
 
   return (
@@ -27,6 +31,7 @@ export function JobInHand({ job }: { job: Job }) {
           <Progress job={job} />
         </Row>
       </Row>
+      <StepsTaken status={job.status} />
 
       {job.cancelRequestReason !== null && <Banner tone="warning" message={t('cancelRequested')} />}
       {job.noShowAt && job.status === 'on_site' && (
@@ -48,13 +53,13 @@ export function JobInHand({ job }: { job: Job }) {
         <NeedBadges needs={job.needs} />
         <CapBadges job={job} />
       </Row>
-      <ContactButtons job={job} />
+      <ContactButtons job={jobOfButtons} />
       {!!job.notes && <Fact label={t('notes')}>{job.notes}</Fact>}
       <NoShowButton job={job} />
 
       <Row wrap justify="space-between">
         {job.vehiclePlate && <Plate plate={job.vehiclePlate} />}
-        <CommandButton command="changeVehicle" job={job} variant="ghost" />
+        <CommandButton command="changeVehicle" job={jobOfButtons} variant="ghost" />
       </Row>
     </Column>
   );

@@ -35,7 +35,7 @@ export function MyJobsScreen() {
       <Screen
         title={t('title')}
         subtitle={jobs.length > 1 ? t('jobCount', { count: jobs.length }) : undefined}
-        actions={inHand && <Button label={t('details')} href={`/jobs/${inHand.id}`} />}
+        actions={inHand && <DetailsButton jobId={inHand.id} />}
         footer={inHand && <NextStep job={inHand} isOneOfSeveral={jobs.length > 1} />}
       >
         <Column gap="md">
@@ -70,6 +70,11 @@ export function MyJobsScreen() {
       </Screen>
     </BesideJobMap>
   );
+}
+
+function DetailsButton({ jobId }: { jobId: string }) {
+  const { t } = useTranslation('driver');
+  return <Button label={t('details')} href={`/jobs/${jobId}`} />;
 }
 
 function NextStep({ job, isOneOfSeveral }: { job: Job; isOneOfSeveral: boolean }) {

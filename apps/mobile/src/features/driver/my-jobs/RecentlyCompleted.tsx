@@ -4,7 +4,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import { useTranslation } from 'react-i18next';
 import { useRouteSheet } from '@/features/completion';
 import { useFormat } from '@/i18n/use-format';
-import { isPending, useJob, useJobs, useMember, useQueuedActions } from '@/sync';
+import { useJob, useJobs, useMember, useUnsentCompletions } from '@/sync';
 import { Column, IconButton, makeStyles, Row, Section, Text, Touchable, useNow } from '@/ui';
 import { ScheduledTime } from './ScheduledTime';
 
@@ -15,16 +15,13 @@ export function RecentlyCompleted() {
   const now = useNow();
   const { data: done = [] } = useJobs({ view: 'done', driverId: member.id });
   const sent = done.filter((job) => job.status === 'completed' && now - Date.parse(job.statusAt) < DAY);
-  const unsentIds = useQueuedActions()
-    .filter((action) => action.intent.kind === 'completion' && isPending(action))
-    .map(({ job }) => job.id)
-    .filter((id) => !sent.some((job) => job.id === id));
+  const unsentIds = useUnsentCompletions().filter((id) => !sent.some((job) => job.id === id));
   if (sent.length + unsentIds.length === 0) return null;
 
   return (
     <Section title={t('completed.title')}>
       <Column>
-        {unsentIds.reverse().map((id) => (
+        {unsentIds.map((id) => (
           <UnsentRide key={id} id={id} />
         ))}
         {sent.map((job) => (

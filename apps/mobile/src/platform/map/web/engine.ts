@@ -1,4 +1,5 @@
 import type { Point } from '@taxi/domain/common/geo';
+import type { FeatureCollection } from 'geojson';
 import { Map as MapLibre, ScaleControl, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import './controls.css';
@@ -6,10 +7,12 @@ import { boundsOf, STREET_SPAN } from '../bounds';
 import { glide } from '../glide';
 import type { MapPalette } from '../palette';
 import type { MapLine, MapMarker } from '../types';
+import { outlineStyle } from './outline-style';
 import { addOverlay, isCrowd, lineFeatures, LINES, markerFeatures, MARKERS } from './overlay';
 
-// metro.config.js puts it there.
-setWorkerUrl(`${process.env.EXPO_BASE_URL}/maplibre-gl-worker.mjs`);
+// metro.config.js puts the worker and the outline there.
+const PUBLIC_URL = `${location.origin}${process.env.EXPO_BASE_URL}`;
+setWorkerUrl(`${PUBLIC_URL}/maplibre-gl-worker.mjs`);
 
 const STYLE_TIMEOUT_MS = 8000;
 const GLIDE_MS = 900;
@@ -18,14 +21,20 @@ const TAP_RADIUS_PX = 14;
 /** The outline has few streets, so a close view of it would be blank. */
 const OUTLINE_SPAN = 0.06;
 
-type Options = {
-  container: HTMLElement;
+/** What a map keeps for life. */
+export type MapLook = {
   styleUrl: string | null;
   palette: MapPalette;
-  points: readonly Point[];
-  embedded: boolean;
   locale: Record<string, string>;
   outlineCredit: string;
+};
+
+/** The place on a screen where a map is shown. */
+export type MapHost = {
+  element: HTMLElement;
+  title: string;
+  points: readonly Point[];
+  embedded: boolean;
   onTap: (point: Point, markerId?: string) => void;
   /** Not even the outline could be fetched. */
   onFailure: () => void;
@@ -35,11 +44,12 @@ type Options = {
 export type MapEngine = ReturnType<typeof createMapEngine>;
 
 /** A MapLibre map on the configured style, or on the bundled outline when that style or its tiles fail. */
-export function createMapEngine({ container, styleUrl, palette, points, embedded, ...options }: Options) {
+export function createMapEngine({ styleUrl, palette, locale, outlineCredit }: MapLook) {
+  const container = document.createElement('div');
+  container.style.cssText = 'position: absolute; inset: 0';
   const map = new MapLibre({
     container,
-    locale: options.locale,
-    cooperativeGestures: embedded,
+    locale,
     attributionControl: { compact: false },
     dragRotate: false,
     touchPitch: false,
@@ -53,15 +63,26 @@ export function createMapEngine({ container, styleUrl, palette, points, embedded
   let drawn: readonly MapMarker[] = [];
   let selected: string | undefined;
   let drawnLines: readonly MapLine[] = [];
-  let framed = points;
+  let framed: readonly Point[] = [];
+  let host: MapHost | undefined;
   let glideId = 0;
   let onOutline = false;
   let isRevealed = false;
-  let removed = false;
+  let hasFailed = false;
 
-  const source = (id: string) => map.getSource<GeoJSONSource>(id);
-  const drawMarkers = () => source(MARKERS)?.setData(markerFeatures(drawn, selected));
-  const drawLines = () => source(LINES)?.setData(lineFeatures(drawnLines));
+  const heldBy = new WeakMap<GeoJSONSource, string>();
+
+  /** Even the same data would have MapLibre lay out and draw the whole map again. */
+  function draw(sourceId: string, features: FeatureCollection) {
+    const source = map.getSource<GeoJSONSource>(sourceId);
+    const text = JSON.stringify(features);
+    if (!source || heldBy.get(source) === text) return;
+    heldBy.set(source, text);
+    return source.setData(features);
+  }
+  const drawMarkers = () => draw(MARKERS, markerFeatures(drawn, selected));
+  const drawLines = () => draw(LINES, lineFeatures(drawnLines));
+  const drawOverlay = () => void Promise.all([drawMarkers(), drawLines()]);
 
   function fit(animate: boolean) {
     const { west, south, east, north } = boundsOf(framed, onOutline ? OUTLINE_SPAN : STREET_SPAN);
@@ -74,20 +95,21 @@ export function createMapEngine({ container, styleUrl, palette, points, embedded
     map.fitBounds([west, south, east, north], { padding, animate, duration: 350, linear: true });
   }
 
-  async function showOutline() {
+  function fallBack() {
     if (onOutline) return;
     onOutline = true;
     fit(false);
-    const { outlineStyle } = await import('./outline-style');
-    if (removed) return;
-    map.on('error', () => isRevealed || options.onFailure());
-    map.setStyle(outlineStyle(palette, options.outlineCredit), { diff: false });
+    map.on('error', () => {
+      hasFailed = true;
+      if (!isRevealed) host?.onFailure();
+    });
+    map.setStyle(outlineStyle(palette, outlineCredit, `${PUBLIC_URL}/outline`), { diff: false });
   }
-  const fallBack = () => void showOutline().catch(options.onFailure);
 
   function reveal() {
+    if (!host || isRevealed) return;
     isRevealed = true;
-    options.onDrawn();
+    host.onDrawn();
   }
 
   const styleTimer = setTimeout(fallBack, STYLE_TIMEOUT_MS);
@@ -97,12 +119,11 @@ export function createMapEngine({ container, styleUrl, palette, points, embedded
   map.on('style.load', () => {
     clearTimeout(styleTimer);
     addOverlay(map, palette);
-    void drawMarkers();
-    void drawLines();
-    // Until its land arrives the outline is all sea, so it stays hidden. Tiles can show as they come.
-    if (onOutline) void map.once('idle', reveal);
-    else reveal();
+    drawOverlay();
+    // Tiles can show as they come, but until its land arrives the outline is all sea.
+    if (!onOutline) reveal();
   });
+  map.on('idle', () => map.getLayer(MARKERS) && reveal());
   map.on('click', ({ lngLat, point: { x, y } }) => {
     const [hit] = map.getLayer(MARKERS)
       ? map.queryRenderedFeatures(
@@ -113,18 +134,37 @@ export function createMapEngine({ container, styleUrl, palette, points, embedded
           { layers: [MARKERS] },
         )
       : [];
-    options.onTap({ lat: lngLat.lat, lng: lngLat.lng }, hit?.properties.id as string | undefined);
+    host?.onTap({ lat: lngLat.lat, lng: lngLat.lng }, hit?.properties.id as string | undefined);
   });
   map.getCanvas().addEventListener('keydown', ({ key }) => {
     const { lat, lng } = map.getCenter();
-    if (key === 'Enter') options.onTap({ lat, lng });
+    if (key === 'Enter') host?.onTap({ lat, lng });
   });
 
-  fit(false);
   if (styleUrl) map.setStyle(styleUrl);
   else fallBack();
 
   return {
+    attach(next: MapHost) {
+      host = next;
+      framed = next.points;
+      next.element.append(container);
+      map.getCanvas().setAttribute('aria-label', next.title);
+      map.cooperativeGestures[next.embedded ? 'enable' : 'disable']();
+      map.resize();
+      fit(false);
+      if (!onOutline && map.getLayer(MARKERS)) reveal();
+    },
+    detach() {
+      host = undefined;
+      isRevealed = false;
+      glideId++;
+      [drawn, drawnLines] = [[], []];
+      drawOverlay();
+      container.remove();
+    },
+    /** False after any failure, so that the next map tries afresh. */
+    isSound: () => !hasFailed && onOutline === (styleUrl === null),
     async showMarkers(markers: readonly MapMarker[], selectedId?: string) {
       const [from, started, thisGlide] = [drawn, performance.now(), ++glideId];
       // In a crowd someone is always moving, so the map would never stop redrawing.
@@ -151,8 +191,6 @@ export function createMapEngine({ container, styleUrl, palette, points, embedded
     },
     zoomBy: (levels: number) => void map.zoomTo(map.getZoom() + levels, { duration: 200 }),
     remove() {
-      removed = true;
-      glideId++;
       clearTimeout(styleTimer);
       map.remove();
     },

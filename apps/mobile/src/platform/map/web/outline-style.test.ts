@@ -5,7 +5,7 @@ import { outlineData } from './outline-data';
 import { outlineStyle } from './outline-style';
 
 test.each(['light', 'dark'] as const)('the %s outline is a valid MapLibre style', (scheme) => {
-  expect(validateStyleMin(outlineStyle(mapPalettes[scheme], 'Credit'))).toEqual([]);
+  expect(validateStyleMin(outlineStyle(mapPalettes[scheme], 'Credit', '/outline'))).toEqual([]);
 });
 
 test('a town is labelled inside its own area, in the Canaries too', () => {

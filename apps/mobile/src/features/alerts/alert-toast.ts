@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import { i18n } from '@/i18n';
+import type { PushMessage } from '@/platform/push/message';
+import { toast } from '@/ui';
+
+const DURATION_MS = 15_000;
+
+const announcedJobs = new Set<string>();
+
+export const openJob = (jobId: string) => router.navigate(`/jobs/${jobId}`);
+
+/** A job's latest news replaces its earlier. */
+export function showAlertToast({ title, body, data: { jobId } }: PushMessage) {
+  announcedJobs.add(jobId);
+  toast.info(title, {
+    id: jobId,
+    description: body,
+    duration: DURATION_MS,
+    action: { label: i18n.t('alerts:open'), onClick: () => openJob(jobId) },
+  });
+}
+
+export function dismissAlertToast(jobId: string) {
+  if (announcedJobs.delete(jobId)) toast.dismiss(jobId);
+}
