@@ -5,6 +5,8 @@ import { windows1252fromString } from '@exodus/bytes/single-byte.js';
 
 const BLANK = /^(null|none|n\/a|na|nan|-+)$/i;
 const ALREADY_CLEAN = /^[!-~áéíóúñ]+( [!-~áéíóúñ]+)*$/;
+/** Only these are made plain, since NFKC would also turn `1º` into `1o`. */
+const FULL_WIDTH = /[\uff01-\uff5e]+/g;
 const UTF8_READ_AS_LATIN = /^[ -~\xa0-\xffŒœŠšŸŽžƒˆ˜–—‘’‚“”„†‡•…‰‹›€™\x80-\x9f]*$/;
 
 /** One line of text with single spaces, and blank for the words that stand for nothing. */
@@ -12,6 +14,7 @@ export function cleanCell(cell: string): string {
   const text = ALREADY_CLEAN.test(cell)
     ? cell
     : repairAccents(cell.normalize())
+        .replace(FULL_WIDTH, (letters) => letters.normalize('NFKC'))
         .replace(/[\s\p{C}]+/gu, ' ')
         .trim();
   return BLANK.test(text) ? '' : text;
@@ -33,7 +36,9 @@ export function parseNumber(cell: string): number {
   const text = cell
     .normalize('NFKC')
     .replace(/[ '’°]/g, '')
-    .replace(/[−–]/, '-');
+    .replace(/[−–]/, '-')
+    // A spreadsheet's accounting formats for a negative number.
+    .replace(/^\((.+)\)$|^(.+)-$/, '-$1$2');
   const separators = text.match(/[.,]/g) ?? [];
   const hasDecimals = separators.length === 1 || separators.at(-1) !== separators[0];
   const plain = hasDecimals

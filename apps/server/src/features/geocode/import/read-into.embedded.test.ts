@@ -78,9 +78,12 @@ test.each([
   expect((await read(`${record}\n${record}\n`)).entries).toMatchObject([entry]);
 });
 
-test.each(['"Escorial, El"', 'ESCORIAL (EL)'])('the town %s is El Escorial', async (town) => {
-  expect((await read(`name,city,lat,lng\nLonja,${town},40.58,-4.12`)).entries[0]?.town).toBe('El Escorial');
-});
+test.each(['"Escorial, El"', 'ESCORIAL (EL)', 'Ｅｌ Ｅｓｃｏｒｉａｌ'])(
+  'the town %s is El Escorial',
+  async (town) => {
+    expect((await read(`name,city,lat,lng\nLonja,${town},40.58,-4.12`)).entries[0]?.town).toBe('El Escorial');
+  },
+);
 
 test('namesakes in two villages of one municipality stay two streets', async () => {
   const rows = ['38.0,-1.1,1', '38.0,-1.1001,3', '37.9,-1.2,1', '37.9,-1.2001,5'].map(
@@ -135,4 +138,8 @@ test('a coordinate reads the same in Spanish and English notation', () => {
     ),
     { seed: 4 },
   );
+});
+
+test.each(['-3,7', '−3.7', '(3.7)', '3,7-'])('%s is west of Greenwich', (text) => {
+  expect(parseNumber(text)).toBe(-3.7);
 });
