@@ -1,4 +1,5 @@
 import { pino, type DestinationStream, type Level, type Logger } from 'pino';
+import { systemClock } from './runtime/clock';
 
 const BATCH_LENGTH = 16_384;
 const FLUSH_INTERVAL_MS = 200;
@@ -49,7 +50,7 @@ export function createLogger(level: Level | 'silent', stream = standardError()):
   return pino(
     {
       level,
-      timestamp: pino.stdTimeFunctions.isoTime,
+      timestamp: () => `,"time":"${systemClock.now()}"`,
       formatters: { level: (label) => ({ level: label }) },
       hooks: {
         // Left to themselves, Pino and Fastify repeat an error's raw message as the line's own.

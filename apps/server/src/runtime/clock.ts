@@ -4,4 +4,13 @@ export interface Clock {
   now(): Instant;
 }
 
-export const systemClock: Clock = { now: () => toInstant(Date.now()) };
+let latest = { ms: NaN, instant: '' };
+
+export const systemClock: Clock = {
+  // A busy server asks many times a millisecond, and writing the time out is slow.
+  now() {
+    const ms = Date.now();
+    if (ms !== latest.ms) latest = { ms, instant: toInstant(ms) };
+    return latest.instant;
+  },
+};
