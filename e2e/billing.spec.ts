@@ -50,7 +50,7 @@ test('a job goes from tariff to approved statement', async ({ team, open }) => {
 
   await line(company, /EXP-1001.*€118\.54/).click();
   await press(company, 'Dispute');
-  await press(company, 'Too many kilometres');
+  await company.getByRole('radio', { name: 'Too many kilometres' }).click();
   await press(company, 'Dispute');
 
   await provider.getByRole('link', { name: 'Statements' }).click();

@@ -180,8 +180,10 @@ test('a cancellation keeps a typed reason, and ignores a charge that is no longe
 
 test('a desk works the Inbox from the keyboard, and a new job never takes the selection', async ({
   team,
+  world,
   open,
 }) => {
+  await world.join(team.dispatcher, 'driver', 'Raúl Vega');
   const older = await team.job('received', { caseRef: 'EXP-OLDER' });
   await team.job('received', { caseRef: 'EXP-NEWER' });
   const page = await open(team.dispatcher, '/inbox/incoming');
@@ -189,17 +191,27 @@ test('a desk works the Inbox from the keyboard, and a new job never takes the se
   await expect(details).toContainText('EXP-NEWER');
   await expect(page).toHaveTitle(/^\(2\) Inbox/);
 
-  await page.keyboard.press('j');
+  await page.keyboard.press('ArrowDown');
   await expect(details).toContainText('EXP-OLDER');
   await team.job();
   await expect(page).toHaveTitle(/^\(3\) Inbox/);
   await page.keyboard.press('a');
-  await expect(button(page, 'Assign to Marta Ruiz')).toBeEnabled();
+  await expect(page.getByRole('radio', { name: 'Marta Ruiz' })).toBeFocused();
+  await page.keyboard.press('ArrowDown');
+  await expect(button(page, 'Assign to Raúl Vega')).toBeEnabled();
   await page.keyboard.press('Control+Enter');
 
   await expect(details.getByTestId('status')).toContainText('Assigned');
-  expect((await readJob(team, older)).status).toBe('assigned');
+  expect(await readJob(team, older)).toMatchObject({ status: 'assigned', driverName: 'Raúl Vega' });
   await expect(page).toHaveTitle(/^\(2\) Inbox/);
+
+  await page.keyboard.press('j');
+  await expect(details.getByTestId('status')).toContainText('Received');
+  await page.keyboard.press('r');
+  await expect(page.getByRole('radio', { name: 'No driver available' })).toBeFocused();
+  await page.keyboard.press('Space');
+  await page.keyboard.press('Control+Enter');
+  await expect(details.getByTestId('status')).toContainText('Rejected');
 });
 
 test('a new job rings until someone sees it', async ({ team, open }) => {

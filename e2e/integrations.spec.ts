@@ -7,7 +7,6 @@ import { expect, expectAccessible, PHONE, test } from './support';
 
 test('an admin makes an API key, sees it once, and revokes it', async ({ team, open, server }) => {
   const page = await open(team.operator, '/integrations');
-  await page.getByRole('tab', { name: 'API keys' }).click();
   await page.getByRole('button', { name: 'New key' }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Claims system');
   await page.keyboard.press('Enter');

@@ -126,18 +126,21 @@ test('the return trip swaps the two places', async ({ team, open }) => {
   });
 });
 
-test('an edit keeps its text through a reload and a conflict, and undoes nobody else’s change', async ({
+test('an edit keeps its text through Back and a conflict, and undoes nobody else’s change', async ({
   team,
   open,
 }) => {
   const job = await team.job('accepted');
-  const page = await open(team.operator, `/jobs/${job.id}/edit`, PHONE);
+  const page = await open(team.operator, `/jobs/${job.id}`, PHONE);
+  await button(page, 'Edit').click();
   await field(page, 'Notes').fill('Ring the side door');
   const { version } = await team.operator.api(jobsApi.edit, {
     params: { id: job.id },
     body: { version: job.version, capKm: 80 },
   });
-  await page.reload();
+  await button(page, 'Back').click();
+  await expect(page.getByText('Cap 80 km')).toBeVisible();
+  await button(page, 'Edit').click();
   await expect(field(page, 'Notes')).toHaveValue('Ring the side door');
   await expect(field(page, 'Distance cap')).toHaveValue('80');
   await team.operator.api(jobsApi.edit, {

@@ -31,7 +31,9 @@ export const TOUR: Record<TourRole, Record<string, Stop>> = {
     'edit-request': { path: '/jobs/{accepted}/edit' },
     statements: { path: '/statements', press: ['Download'] },
     team: { path: '/team?tab=links', press: ['Link a provider'] },
-    integrations: { path: '/integrations', press: ['API keys', 'New key', 'Webhooks', 'New webhook'] },
+    integrations: { path: '/integrations', press: [/^Change the waits/] },
+    keys: { path: '/integrations?tab=keys', press: ['New key'] },
+    webhooks: { path: '/integrations?tab=webhooks', press: ['New webhook'] },
   },
   dispatcher: {
     incoming: { path: '/inbox/incoming', press: ['Reject'] },

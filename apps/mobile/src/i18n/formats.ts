@@ -25,7 +25,8 @@ export function createFormats(locale: string, timeZone: string, t: TFunction) {
   const date = dates({ day: 'numeric', month: 'short', year: 'numeric' });
   const weekday = dates({ weekday: 'short', day: 'numeric', month: 'short' });
   const year = dates({ year: 'numeric' });
-  const month = dates({ month: 'long', year: 'numeric', timeZone: 'UTC' });
+  const monthOf = dates({ month: 'long', year: 'numeric', timeZone: 'UTC' });
+  const month = (yearAndMonth: string) => monthOf(`${yearAndMonth}-01T00:00:00Z`);
   const number = numbers({ maximumFractionDigits: 2 });
   const tenths = numbers({ maximumFractionDigits: 1 });
 
@@ -68,7 +69,9 @@ export function createFormats(locale: string, timeZone: string, t: TFunction) {
       return minutes < 1 ? t('time.justNow') : t('time.ago', { duration: duration(minutes) });
     },
     /** Takes YYYY-MM. */
-    month: (yearAndMonth: string) => month(`${yearAndMonth}-01T00:00:00Z`),
+    month,
+    /** With the capital that Spanish gives a month only at the start of a line. */
+    monthTitle: (yearAndMonth: string) => month(yearAndMonth).replace(/^./, (first) => first.toUpperCase()),
     euros: numbers({ style: 'currency', currency: 'EUR' }),
     /** Takes a share between 0 and 1. */
     percent: numbers({ style: 'percent' }),

@@ -9,7 +9,8 @@ export interface DayWords {
   nearby: Map<string, number>;
 }
 
-const Day = z.iso.date().refine((day) => day >= '1970' && day < '2199');
+/** A year that is still being typed, such as 0020, is no day yet. */
+export const Day = z.iso.date().refine((day) => day >= '1970' && day < '2199');
 const Time = z.iso.time({ precision: -1 });
 
 const twoDigits = (figure: string) => figure.padStart(2, '0');

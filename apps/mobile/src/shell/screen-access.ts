@@ -26,4 +26,5 @@ const HOMES = { operator: '/requests', dispatcher: '/inbox/incoming', driver: '/
 export const homeOf = (member: Member) => HOMES[member.role];
 
 /** A screen opened from a list. On a phone it has a back button, and takes the tab bar's room too. */
-export const isDetail = (path: string) => /^\/(jobs\/|requests\/new|not-sent)/.test(path);
+export const isDetail = (path: string) =>
+  /^\/(jobs\/|requests\/new|integrations\/webhooks|not-sent)/.test(path);

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Icon, type IconSource } from './Icon';
 import { KeyCap } from './shortcuts/KeyCap';
@@ -8,12 +9,17 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 type Variant = 'primary' | 'secondary' | 'ghost' | 'danger';
 
+/** What a group of buttons, such as a sheet's footer, sets for all of them. */
+export const ButtonDefaults = createContext<Pick<ButtonProps, 'size' | 'style'>>({});
+
 export interface ButtonProps extends Omit<TouchableProps, 'children' | 'activeStyle'> {
   label: string;
   /** Keep `primary`, the yellow one, for the main action. */
   variant?: Variant;
   /** `huge` is the driver's next step. */
   size?: 'regular' | 'large' | 'huge';
+  /** One of a list of actions: it has no outline, and its words start at the edge. */
+  listed?: boolean;
   icon?: IconSource;
   /** Shows a spinner and ignores presses, while keeping the keyboard's focus. */
   loading?: boolean;
@@ -31,10 +37,12 @@ const TEXT_VARIANTS = { regular: 'bodyStrong', large: 'heading', huge: 'title' }
 const ICON_SIZES = { regular: 16, large: 20, huge: 28 };
 
 export function Button(props: ButtonProps) {
+  const defaults = use(ButtonDefaults);
   const {
     label,
     variant = 'secondary',
-    size = 'regular',
+    size = defaults.size ?? 'regular',
+    listed,
     icon,
     loading,
     keyHint,
@@ -50,18 +58,30 @@ export function Button(props: ButtonProps) {
       {...touchable}
       aria-busy={loading}
       onPress={loading ? undefined : props.onPress}
-      style={[styles.button, styles[size], styles[props.disabled ? 'disabled' : variant], style]}
-      activeStyle={variant === 'primary' ? styles.primaryActive : undefined}
+      style={[
+        styles.button,
+        styles[size],
+        styles[props.disabled ? 'disabled' : variant],
+        listed && styles.listed,
+        defaults.style,
+        style,
+      ]}
+      activeStyle={listed ? styles.listedActive : variant === 'primary' ? styles.primaryActive : undefined}
     >
       {loading ? (
         <ActivityIndicator aria-hidden size="small" color={colors[color]} />
       ) : (
         icon && <Icon as={icon} color={color} size={ICON_SIZES[size]} />
       )}
-      <Text variant={TEXT_VARIANTS[size]} color={color} align="center" style={styles.label}>
+      <Text
+        variant={TEXT_VARIANTS[size]}
+        color={color}
+        align={listed ? 'left' : 'center'}
+        style={styles.label}
+      >
         {label}
       </Text>
-      {keyHint && isDesk && <KeyCap label={keyHint} color={color} />}
+      {keyHint && isDesk && <KeyCap label={keyHint} color={listed ? 'textMuted' : color} />}
     </Touchable>
   );
 }
@@ -101,6 +121,13 @@ const useStyles = makeStyles(({ colors, controlHeight, radius, space, scheme }) 
   ghost: { borderColor: 'transparent' },
   danger: { backgroundColor: colors.surface, borderColor: colors.danger },
   disabled: { backgroundColor: colors.sunken, borderColor: colors.rule },
+  listed: {
+    justifyContent: 'flex-start',
+    paddingHorizontal: space.sm,
+    borderWidth: 0,
+    backgroundColor: 'transparent',
+  },
+  listedActive: { backgroundColor: colors.surface },
   iconButton: {
     width: controlHeight,
     height: controlHeight,

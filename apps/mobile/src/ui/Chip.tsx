@@ -1,12 +1,11 @@
-import { useRef, type ComponentRef } from 'react';
-import type { View } from 'react-native';
 import { Icon, type IconSource } from './Icon';
 import { Row } from './stacks';
 import { Text } from './Text';
 import { makeStyles } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useRadioGroup, type RadioGroupProps } from './use-radio-group';
 
-interface ChipProps extends Pick<TouchableProps, 'ref' | 'tabIndex'> {
+interface ChipProps extends Pick<TouchableProps, 'ref' | 'tabIndex' | 'style'> {
   label: string;
   onPress: () => void;
   /** Leave it out for a chip that acts at once and holds no state. */
@@ -17,7 +16,16 @@ interface ChipProps extends Pick<TouchableProps, 'ref' | 'tabIndex'> {
   disabled?: boolean;
 }
 
-export function Chip({ label, onPress, selected, role = 'checkbox', icon, disabled, ...focus }: ChipProps) {
+export function Chip({
+  label,
+  onPress,
+  selected,
+  role = 'checkbox',
+  icon,
+  disabled,
+  style,
+  ...focus
+}: ChipProps) {
   const styles = useStyles();
   const color = selected ? 'surface' : disabled ? 'textMuted' : 'text';
   return (
@@ -27,11 +35,11 @@ export function Chip({ label, onPress, selected, role = 'checkbox', icon, disabl
       aria-checked={selected}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.chip, disabled && styles.disabled, selected && styles.selected]}
+      style={[styles.chip, disabled && styles.disabled, selected && styles.selected, style]}
       activeStyle={selected ? styles.selected : undefined}
     >
       {icon && <Icon as={icon} size={16} color={color} />}
-      <Text variant="smallStrong" color={color} style={styles.label}>
+      <Text variant="smallStrong" color={color} align="center" style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -45,55 +53,25 @@ export interface Option<Value> {
   disabled?: boolean;
 }
 
-export interface ChipGroupProps<Value> {
-  /** The group's name for screen readers. */
-  label: string;
-  options: readonly Option<Value>[];
-  value: Value | null | undefined;
-  onChange: (value: Value) => void;
+export interface ChipGroupProps<Value> extends RadioGroupProps<Value, Option<Value>> {
+  /** By default chips flow like words. A `bar` joins a scale such as 1 to 8, and a `grid` has two even columns. */
+  layout?: 'bar' | 'grid';
 }
 
-const ARROW_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 };
-
-/** One choice among a few. It is a single stop for the Tab key, and the arrows move within it. */
-export function ChipGroup<Value>({ label, options, value, onChange }: ChipGroupProps<Value>) {
-  const chips = useRef(new Map<Value, ComponentRef<typeof View> | null>());
-  const choosable = options.filter(({ disabled }) => !disabled).map((option) => option.value);
-  const tabStop = Math.max(
-    0,
-    choosable.findIndex((option) => option === value),
-  );
-
+/** One choice among a few. */
+export function ChipGroup<Value>({ layout, ...props }: ChipGroupProps<Value>) {
+  const styles = useStyles();
+  const { group, radio } = useRadioGroup(props);
   return (
-    <Row
-      wrap
-      role="radiogroup"
-      aria-label={label}
-      onKeyDown={(event) => {
-        const step = ARROW_STEPS[event.nativeEvent.key];
-        if (!step) return;
-        event.preventDefault();
-        const next = choosable.at((tabStop + step) % choosable.length) as Value;
-        onChange(next);
-        chips.current.get(next)?.focus();
-      }}
-    >
-      {options.map(({ value: option, ...chip }) => (
-        <Chip
-          key={String(option)}
-          {...chip}
-          ref={(view) => void chips.current.set(option, view)}
-          role="radio"
-          tabIndex={option === choosable[tabStop] ? 0 : -1}
-          selected={option === value}
-          onPress={() => onChange(option)}
-        />
+    <Row {...group} wrap={layout !== 'bar'} align="stretch" style={layout === 'bar' && styles.joined}>
+      {props.options.map(({ value, ...chip }) => (
+        <Chip key={String(value)} {...chip} {...radio(value)} role="radio" style={layout && styles[layout]} />
       ))}
     </Row>
   );
 }
 
-const useStyles = makeStyles(({ colors, controlHeight, radius, space }) => ({
+const useStyles = makeStyles(({ colors, controlHeight, radius, size, space }) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -106,6 +84,13 @@ const useStyles = makeStyles(({ colors, controlHeight, radius, space }) => ({
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius,
+  },
+  grid: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: space.sm, paddingVertical: space.xs },
+  joined: { gap: 0, paddingLeft: 1 },
+  bar: {
+    marginLeft: -1,
+    borderRadius: 0,
+    ...(size === 'phone' && { flex: 1, minWidth: 0, paddingHorizontal: 0 }),
   },
   label: { flexShrink: 1 },
   selected: { backgroundColor: colors.text, borderColor: colors.text },

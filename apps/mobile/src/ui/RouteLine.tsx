@@ -9,33 +9,37 @@ interface RouteLineProps {
   to: string;
   /** Shortens each address to this many lines; by default they wrap in full. */
   numberOfLines?: number;
+  /** Keeps a phone's larger type at a desk, on a screen that is about this one route. */
+  large?: boolean;
 }
 
 /** The pickup above the destination: a hollow square joined to a full one. */
-export function RouteLine({ from, to, numberOfLines }: RouteLineProps) {
+export function RouteLine({ from, to, numberOfLines, large }: RouteLineProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { space } = useTheme();
+  const track = [styles.track, large && styles.largeTrack];
+  const address = [styles.address, large && styles.largeAddress];
   return (
     <Column>
       <Row align="stretch">
-        <View role="img" aria-label={t('pickup')} style={styles.track}>
+        <View role="img" aria-label={t('pickup')} style={track}>
           <View style={styles.stop} />
           <View style={styles.line} />
         </View>
         <Text
           variant="bodyStrong"
           numberOfLines={numberOfLines}
-          style={[styles.address, { marginBottom: space.xxs }]}
+          style={[address, { marginBottom: space.xxs }]}
         >
           {from}
         </Text>
       </Row>
       <Row align="stretch">
-        <View role="img" aria-label={t('destination')} style={styles.track}>
+        <View role="img" aria-label={t('destination')} style={track}>
           <View style={[styles.stop, styles.lastStop]} />
         </View>
-        <Text numberOfLines={numberOfLines} style={styles.address}>
+        <Text numberOfLines={numberOfLines} style={address}>
           {to}
         </Text>
       </Row>
@@ -45,7 +49,7 @@ export function RouteLine({ from, to, numberOfLines }: RouteLineProps) {
 
 const STOP_SIZE = 9;
 
-const useStyles = makeStyles(({ colors, type }) => {
+const useStyles = makeStyles(({ colors, size, type }) => {
   const toMiddleOfFirstLine = Math.round((Number(type.body.lineHeight) - STOP_SIZE) / 2);
   return {
     track: { alignItems: 'center', paddingTop: toMiddleOfFirstLine },
@@ -53,5 +57,7 @@ const useStyles = makeStyles(({ colors, type }) => {
     lastStop: { backgroundColor: colors.text },
     line: { flex: 1, width: 1, marginBottom: -toMiddleOfFirstLine, backgroundColor: colors.text },
     address: { flex: 1 },
+    largeTrack: { marginTop: size === 'desk' ? 1 : 0 },
+    largeAddress: { fontSize: 16, lineHeight: 23 },
   };
 });

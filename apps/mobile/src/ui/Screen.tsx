@@ -2,14 +2,14 @@ import type { Href } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { IconButton } from './Button';
 import { useDocumentTitle } from './document-title';
 import { goBack } from './go-back';
-import { useKeptScrollPlace } from './kept-place';
+import { useShortcut } from './shortcuts/use-shortcut';
 import { Column, Row } from './stacks';
 import { Text } from './Text';
-import { makeStyles } from './theme';
+import { makeStyles, useLayout } from './theme';
 
 interface ScreenProps {
   title: string;
@@ -27,7 +27,7 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-const CONTENT_WIDTHS = { form: 720, page: 1160, fill: undefined };
+const CONTENT_WIDTHS = { form: 720, page: 1360, fill: undefined };
 
 /** The frame of every signed-in screen. The shell around it looks after safe areas and the keyboard. */
 export function Screen({
@@ -43,7 +43,9 @@ export function Screen({
   const { t } = useTranslation();
   const styles = useStyles();
   const width = { maxWidth: CONTENT_WIDTHS[layout] };
+  const { isPhone } = useLayout();
   useDocumentTitle(title);
+  useShortcut('Escape', t('back'), () => back && goBack(back), { enabled: !!back });
   return (
     <View style={styles.screen}>
       <Row style={[styles.header, !toolbar && styles.ruled]}>
@@ -51,7 +53,7 @@ export function Screen({
           <IconButton icon={ArrowLeft} label={t('back')} style={styles.back} onPress={() => goBack(back)} />
         )}
         <Column grow>
-          <Text variant="title" level={1} numberOfLines={2}>
+          <Text variant={isPhone && (back || subtitle) ? 'figure' : 'title'} level={1} numberOfLines={2}>
             {title}
           </Text>
           {!!subtitle && (
@@ -66,7 +68,13 @@ export function Screen({
       {layout === 'fill' ? (
         <Column grow>{children}</Column>
       ) : (
-        <Scroller style={[styles.content, width]}>{children}</Scroller>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, width]}
+        >
+          {children}
+        </ScrollView>
       )}
       {footer && (
         <View style={styles.footer}>
@@ -77,22 +85,9 @@ export function Screen({
   );
 }
 
-function Scroller({ style, children }: { style: StyleProp<ViewStyle>; children: ReactNode }) {
-  return (
-    <ScrollView
-      {...useKeptScrollPlace()}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={style}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 const useStyles = makeStyles(({ colors, gutter, space }) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
-  header: { minHeight: 60, paddingHorizontal: gutter, paddingVertical: space.sm },
+  header: { minHeight: 60, paddingHorizontal: gutter, paddingVertical: 6 },
   ruled: { borderBottomWidth: 1, borderColor: colors.rule },
   back: { marginLeft: -space.md },
   content: { flexGrow: 1, gap: space.xl, padding: gutter, paddingBottom: space.xxl },

@@ -16,19 +16,19 @@ export function Section({ title, description, action, children }: SectionProps) 
   const styles = useStyles();
   return (
     <Column gap="md">
-      <Row wrap align="flex-end" style={styles.head}>
-        <Column gap="xxs" style={styles.heading}>
-          <Text variant="heading" level={2}>
+      <Column gap="sm">
+        <Row wrap justify="space-between" style={styles.head}>
+          <Text variant="heading" level={2} style={styles.title}>
             {title}
           </Text>
-          {description && (
-            <Text variant="small" color="textMuted">
-              {description}
-            </Text>
-          )}
-        </Column>
-        {action}
-      </Row>
+          {action}
+        </Row>
+        {description && (
+          <Text variant="small" color="textMuted">
+            {description}
+          </Text>
+        )}
+      </Column>
       {children}
     </Column>
   );
@@ -50,11 +50,11 @@ export function Fact({ label, children }: { label: string; children: ReactNode }
 const useStyles = makeStyles(({ colors, controlHeight, space, scheme, size }) => ({
   head: {
     // The same with a button or without, so that sections side by side line up.
-    minHeight: size === 'desk' ? controlHeight + space.md : undefined,
-    alignContent: 'flex-end',
+    minHeight: size === 'desk' ? controlHeight + space.sm + 2 : undefined,
+    alignContent: 'center',
     paddingBottom: space.sm,
     borderBottomWidth: 2,
     borderColor: scheme === 'light' ? colors.text : colors.border,
   },
-  heading: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
 }));

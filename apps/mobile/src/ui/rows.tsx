@@ -6,7 +6,8 @@ import { Icon } from './Icon';
 import { Column } from './stacks';
 import { Text } from './Text';
 import { makeStyles } from './theme';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
+import { useRadioGroup, type RadioGroupProps } from './use-radio-group';
 
 interface RowContent {
   title: string;
@@ -52,18 +53,45 @@ export function ListRow({ onPress, href, ...content }: RowContent & { onPress?: 
   );
 }
 
-interface OptionRowProps extends RowContent {
-  selected: boolean;
-  onPress: () => void;
+export interface OptionContent extends RowContent {
   /** Say why in `subtitle` or `trailing`. */
   disabled?: boolean;
 }
 
-/** One of several choices; put them in a view with `role="radiogroup"`. */
-export function OptionRow({ selected, onPress, disabled, ...content }: OptionRowProps) {
+interface OptionRowsProps<Value> extends RadioGroupProps<Value, OptionContent & { value: Value }> {
+  /** Follows a press, but not the arrows, which only pass through the options. */
+  onPressed?: () => void;
+}
+
+/** One choice among several, each on a ruled line. */
+export function OptionRows<Value>({ onPressed, ...props }: OptionRowsProps<Value>) {
+  const { group, radio } = useRadioGroup(props);
+  return (
+    <View {...group}>
+      {props.options.map(({ value, ...content }) => (
+        <OptionRow
+          key={String(value)}
+          {...content}
+          {...radio(value)}
+          onPress={() => {
+            props.onChange(value);
+            onPressed?.();
+          }}
+        />
+      ))}
+    </View>
+  );
+}
+
+type OptionRowProps = OptionContent &
+  Pick<TouchableProps, 'ref' | 'tabIndex' | 'onPress'> & { selected: boolean };
+
+function OptionRow({ ref, tabIndex, selected, onPress, disabled, ...content }: OptionRowProps) {
   const styles = useStyles();
   return (
     <Touchable
+      ref={ref}
+      tabIndex={tabIndex}
       role="radio"
       aria-checked={selected}
       disabled={disabled}

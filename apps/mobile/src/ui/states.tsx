@@ -63,18 +63,14 @@ export function LoadingState({ rows = 4 }: { rows?: number }) {
   return (
     <View role="progressbar" aria-label={t('loading')} style={styles.loading}>
       {Array.from({ length: rows }, (_, index) => (
-        <Row
-          key={index}
-          gap="lg"
-          align="flex-start"
-          style={[styles.ghostRow, { opacity: 1 - index / (rows + 1) }]}
-        >
-          <View style={[styles.bone, { width: 48, height: 20 }]} />
-          <Column grow gap="sm">
-            <View style={[styles.bone, { width: '70%' }]} />
-            <View style={[styles.bone, { width: '45%' }]} />
-          </Column>
-        </Row>
+        <Column key={index} gap="sm" style={[styles.ghostRow, { opacity: 1 - index / (rows + 1) }]}>
+          <Row justify="space-between">
+            <View style={[styles.bone, { width: 56, height: 20 }]} />
+            <View style={[styles.bone, { width: 72, height: 20 }]} />
+          </Row>
+          <View style={[styles.bone, { width: '70%' }]} />
+          <View style={[styles.bone, { width: '45%' }]} />
+        </Column>
       ))}
     </View>
   );

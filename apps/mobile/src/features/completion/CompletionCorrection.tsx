@@ -4,10 +4,10 @@ import { COMPLETION_EDIT_WINDOW_MS } from '@taxi/domain/jobs/actions';
 import type { Completion, Job } from '@taxi/domain/jobs/model';
 import { useTranslation } from 'react-i18next';
 import { DraftNotice, useDraft, useKeepDraft, type Draft } from '@/features/drafts';
-import { NeedsConnection } from '@/features/offline';
+import { SubmitButton } from '@/features/job/sheets/SubmitButton';
 import { useFormat } from '@/i18n/use-format';
-import { isConflict, useJobChange, useOnline } from '@/sync';
-import { Banner, Button, QueryView, showSaveError, TextField, toast, useShortcut } from '@/ui';
+import { isConflict, useJobChange } from '@/sync';
+import { Banner, QueryView, showSaveError, TextField, toast } from '@/ui';
 import { CompletionFields } from './CompletionFields';
 import { CompletionFrame, leaveCompletion } from './CompletionFrame';
 import { Total } from './Total';
@@ -31,7 +31,6 @@ export function CompletionCorrection(props: Props) {
 function Form({ job, completion, onConflict, draft }: Props & { draft: Draft<FormValues> }) {
   const { t, i18n } = useTranslation('completion');
   const { dateTime } = useFormat();
-  const isOnline = useOnline();
   const saved = toFormValues(completion, i18n.language);
   const form = useCompletionForm(job, { ...saved, ...draft.query.data });
   const keptDraft = useKeepDraft(form, draft, saved);
@@ -52,7 +51,6 @@ function Form({ job, completion, onConflict, draft }: Props & { draft: Draft<For
     toast.success(t('corrected'));
     leaveCompletion(job.id);
   });
-  useShortcut('$mod+Enter', t('saveEdit'), () => void save(), { enabled: isOnline && !isPending });
 
   return (
     <CompletionFrame
@@ -60,17 +58,8 @@ function Form({ job, completion, onConflict, draft }: Props & { draft: Draft<For
       title={t('editTitle')}
       footer={
         <>
-          <NeedsConnection />
           <Total job={job} form={form} />
-          <Button
-            variant="primary"
-            size="large"
-            label={t('saveEdit')}
-            keyHint="Ctrl ↵"
-            loading={isPending}
-            disabled={!isOnline}
-            onPress={save}
-          />
+          <SubmitButton size="large" label={t('saveEdit')} loading={isPending} onPress={save} />
         </>
       }
     >

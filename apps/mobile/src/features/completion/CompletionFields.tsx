@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FareSum } from '@/features/billing/FareSum';
 import { useFormat } from '@/i18n/use-format';
 import { asTyped } from '@/i18n/typed-number';
-import { Banner, Button, Column, DateTimeField, Row, TextField } from '@/ui';
+import { Banner, Button, Column, DateTimeField, Row, TextField, useLayout } from '@/ui';
 import { figuresOf } from './typed-completion';
 import type { CompletionForm } from './use-completion-form';
 
@@ -17,6 +17,7 @@ interface Props {
 export function CompletionFields({ job, form, gpsKm }: Props & { gpsKm: number | null }) {
   const { t } = useTranslation('completion');
   const { number } = useFormat();
+  const { isDesk } = useLayout();
   const field = (name: 'distanceKm' | 'waitingMin' | 'fareEur' | 'tollsEur') =>
     ({ control: form.control, name, label: t(name), grow: true, selectTextOnFocus: true }) as const;
 
@@ -25,6 +26,7 @@ export function CompletionFields({ job, form, gpsKm }: Props & { gpsKm: number |
       <Row gap="md" align="flex-start">
         <TextField
           {...field('distanceKm')}
+          autoFocus={isDesk}
           kind="decimal"
           unit="km"
           hint={gpsKm === null ? t('notMeasured') : t('measured', { km: `${number(gpsKm)} km` })}

@@ -11,7 +11,7 @@ import { guarded, useIsResting } from '@/features/driver/tap-guard';
 import { recorder } from '@/features/driver/tracking/device';
 import { haptics } from '@/platform/haptics';
 import { now, queueCompletion, useRefusedCompletion } from '@/sync';
-import { Banner, Button, QueryView, showSaveError, TextField, toast } from '@/ui';
+import { Banner, MainButton, QueryView, showSaveError, TextField, toast } from '@/ui';
 import { CompletionFields } from './CompletionFields';
 import { CompletionFrame, leaveCompletion } from './CompletionFrame';
 import { SignatureField } from './SignatureField';
@@ -96,8 +96,7 @@ function Form({ job, stillApplies, start, draft }: Props & { start: Start; draft
       footer={
         <>
           <Total job={job} form={form} />
-          <Button
-            variant="primary"
+          <MainButton
             size="huge"
             icon={Check}
             label={t('submit')}

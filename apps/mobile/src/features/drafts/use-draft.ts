@@ -7,15 +7,15 @@ import { storedDraft, type DraftPlace } from './stored-draft';
 
 /** Reads a form's draft, once. Mount the form when `query` has its data. */
 export function useDraft<Values extends object>(place: DraftPlace<Values>) {
-  const { read, write, erase } = storedDraft(useMember().id, place);
+  const draft = storedDraft(useMember().id, place);
   const query = useQuery({
     queryKey: ['draft', useId(), place.slot, place.origin],
-    queryFn: read,
+    queryFn: () => draft.read(),
     networkMode: 'always',
     staleTime: 'static',
     gcTime: 0,
   });
-  return { query, write, erase };
+  return { ...draft, query };
 }
 
 export type Draft<Values extends object> = ReturnType<typeof useDraft<Values>>;

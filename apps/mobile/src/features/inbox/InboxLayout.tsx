@@ -29,7 +29,12 @@ export function InboxLayout() {
       actions={
         <>
           <HeaderButton icon={Printer} label={t('printDay.title')} onPress={() => setPrinting(true)} />
-          <HeaderButton icon={PhoneIncoming} label={t('phoneIn')} href="/requests/new" />
+          <HeaderButton
+            icon={PhoneIncoming}
+            label={t('phoneIn')}
+            href="/requests/new"
+            {...(isWide && { keyHint: 'N' })}
+          />
         </>
       }
     >

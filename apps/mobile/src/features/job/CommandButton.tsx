@@ -75,7 +75,7 @@ function useCommand(command: Command, job: Job) {
   return { run: () => void actions[command](), isRunning: isWriting || routeSheet.busy };
 }
 
-type Props = Pick<ButtonProps, 'variant' | 'size' | 'style'> & {
+type Props = Pick<ButtonProps, 'variant' | 'size' | 'listed' | 'style'> & {
   command: Command;
   job: Job;
   /** Only the open job answers the keyboard, not every row. */
@@ -99,7 +99,7 @@ export function CommandButton({ command, job, withShortcut, iconOnly, ...button 
       {...button}
       label={label}
       icon={icon}
-      keyHint={button.size === 'large' ? shortcut?.toUpperCase() : undefined}
+      keyHint={shortcut?.toUpperCase()}
       disabled={!isEnabled}
       loading={isRunning}
       onPress={run}

@@ -3,28 +3,35 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import { useTranslation } from 'react-i18next';
 import { openLink } from '@/platform/links';
 import { useMe, useServerAddress } from '@/sync';
-import { Button, IconButton, Screen, TabStrip, useLayout } from '@/ui';
+import { Button, Columns, IconButton, Screen, TabStrip, useLayout } from '@/ui';
 import { ApiKeys } from './api-keys/ApiKeys';
 import { EscalationSettings } from './escalation/EscalationSettings';
 import { Webhooks } from './webhooks/Webhooks';
 
-const TABS = ['escalation', 'keys', 'webhooks'] as const;
+const SECTIONS = { escalation: EscalationSettings, keys: ApiKeys, webhooks: Webhooks };
+const TABS = Object.keys(SECTIONS) as (keyof typeof SECTIONS)[];
 
+/** At a desk everything shows at once. Elsewhere each part is a tab. */
 export function IntegrationsScreen({ tab }: { tab?: string }) {
   const { t } = useTranslation('partners');
   const { address } = useServerAddress();
   const isCompany = useMe().organisation?.type === 'assistance';
-  const ReferenceButton = useLayout().isWide ? Button : IconButton;
+  const { isWide, isDesk } = useLayout();
+  const showsAll = isCompany && isDesk;
+  const ReferenceButton = isWide ? Button : IconButton;
   const current = isCompany ? (TABS.find((name) => name === tab) ?? 'escalation') : 'webhooks';
+  const CurrentSection = SECTIONS[current];
 
   return (
     <Screen
+      layout="page"
       title={t('title')}
       actions={
         <ReferenceButton icon={BookOpen} label={t('reference')} onPress={() => openLink(`${address}/docs`)} />
       }
       toolbar={
-        isCompany && (
+        isCompany &&
+        !showsAll && (
           <TabStrip
             tabs={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
             value={current}
@@ -33,9 +40,19 @@ export function IntegrationsScreen({ tab }: { tab?: string }) {
         )
       }
     >
-      {current === 'escalation' && <EscalationSettings />}
-      {current === 'keys' && <ApiKeys />}
-      {current === 'webhooks' && <Webhooks />}
+      {showsAll ? (
+        <Columns
+          first={<EscalationSettings />}
+          second={
+            <>
+              <ApiKeys />
+              <Webhooks />
+            </>
+          }
+        />
+      ) : (
+        <CurrentSection />
+      )}
     </Screen>
   );
 }

@@ -126,14 +126,14 @@ function Filters(params: SearchParams) {
   );
 }
 
-const useStyles = makeStyles(({ colors, gutter, space }) => ({
+const useStyles = makeStyles(({ colors, gutter, size, space }) => ({
   toolbar: {
     paddingHorizontal: gutter,
     paddingBottom: space.md,
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
-  query: { flexGrow: 6, flexShrink: 1, flexBasis: 300 },
-  filter: { flexGrow: 1, flexBasis: 140 },
+  query: { flexGrow: 6, flexShrink: 1, flexBasis: size === 'desk' ? 300 : '100%' },
+  filter: { flexGrow: 1, flexBasis: 150 },
   party: { flexGrow: 2, flexBasis: 200 },
 }));

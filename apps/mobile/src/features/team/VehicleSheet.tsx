@@ -41,6 +41,7 @@ export function VehicleSheet({ vehicle, onClose }: { vehicle?: Vehicle; onClose:
         name="seats"
         label={t('vehicles.seats')}
         hint={t('vehicles.seatsHint')}
+        layout="bar"
         options={SEAT_OPTIONS}
       />
       {vehicle && (

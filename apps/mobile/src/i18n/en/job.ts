@@ -10,9 +10,14 @@ export const job = {
   vehicle: 'Vehicle',
   completion: 'Completion',
   call: 'Call {{name}}, {{phone}}',
+  ordered: 'ordered {{ago}}',
   cap: 'Cap {{amount}}',
   taken: 'The job is yours',
   needsConnection: 'This needs a connection.',
+  distanceTo: {
+    pickup: '{{distance}} from the pickup, in a straight line',
+    destination: '{{distance}} from the destination, in a straight line',
+  },
   action: {
     take: 'Accept and take it',
     takeAccepted: 'Take it',
@@ -40,7 +45,7 @@ export const job = {
     luggage: 'Luggage',
   },
   urgency: {
-    cancel_requested: 'Cancellation asked',
+    cancel_requested: 'Asked to cancel',
     no_show: 'No-show',
     unanswered: 'Unanswered',
     late: 'Late',
@@ -86,7 +91,7 @@ export const job = {
   promise: {
     title: 'Promise an arrival time',
     arrivesIn: 'Arrives in',
-    exactTime: 'Or at this time',
+    exactTime: 'Exact time',
     confirm: 'Promise this time',
     withdraw: 'Withdraw',
     by: 'Arrives by {{time}}',
@@ -179,7 +184,7 @@ export const job = {
     promiseWithdrawn: 'Arrival time withdrawn',
     pencil: 'Pencilled in for {{to}}',
     pencilRubbedOut: 'No longer pencilled in',
-    cancel_request: 'Cancellation asked',
+    cancel_request: 'Cancellation requested',
     cancel_request_declined: 'Cancellation declined',
     no_show: 'No-show reported',
     step_time: 'Time taken from the driver’s own tap',

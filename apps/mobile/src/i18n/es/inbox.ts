@@ -34,7 +34,7 @@ export const inbox: Translation<typeof english> = {
   search: {
     title: 'Buscar',
     label: 'Buscar servicios',
-    placeholder: 'Expediente, cliente, teléfono, matrícula, calle',
+    placeholder: 'Expediente, cliente, matrícula…',
     filters: 'Filtros',
     from: 'Desde',
     to: 'Hasta',

@@ -13,9 +13,14 @@ export const job: Translation<typeof english> = {
   vehicle: 'Vehículo',
   completion: 'Cierre',
   call: 'Llamar a {{name}}, {{phone}}',
+  ordered: 'pedido {{ago}}',
   cap: 'Límite {{amount}}',
   taken: 'El servicio es tuyo',
   needsConnection: 'Hace falta conexión.',
+  distanceTo: {
+    pickup: 'A {{distance}} de la recogida, en línea recta',
+    destination: 'A {{distance}} del destino, en línea recta',
+  },
   action: {
     take: 'Aceptar y hacerlo yo',
     takeAccepted: 'Hacerlo yo',
@@ -87,9 +92,9 @@ export const job: Translation<typeof english> = {
     rubOut: 'Quitar',
   },
   promise: {
-    title: 'Indicar la hora de llegada',
+    title: 'Hora de llegada',
     arrivesIn: 'Llega en',
-    exactTime: 'O a esta hora',
+    exactTime: 'Hora exacta',
     confirm: 'Indicar esta hora',
     withdraw: 'Retirar',
     by: 'Llegada prevista: {{time}}',

@@ -58,7 +58,7 @@ export function MonthGrid({ value, today, onChoose }: MonthGridProps) {
       <Row justify="space-between">
         <IconButton icon={ChevronLeft} label={t('calendar.previousMonth')} onPress={turn(-1)} />
         <Text variant="heading" aria-live="polite">
-          {format.month(month)}
+          {format.monthTitle(month)}
         </Text>
         <IconButton icon={ChevronRight} label={t('calendar.nextMonth')} onPress={turn(31)} />
       </Row>

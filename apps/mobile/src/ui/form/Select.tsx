@@ -1,10 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { ChipGroupProps } from '../Chip';
 import { Icon } from '../Icon';
-import { OptionRow } from '../rows';
+import { OptionRows } from '../rows';
 import { Sheet } from '../sheet/Sheet';
 import { Row } from '../stacks';
 import { Text } from '../Text';
@@ -33,21 +32,15 @@ export function Select<Value>({ options, value, onChange, ...field }: FieldProps
           <Icon as={ChevronDown} color="textMuted" />
         </Row>
       </Touchable>
-      <Sheet open={isOpen} title={field.label} onClose={() => setOpen(false)}>
-        <View role="radiogroup" aria-label={field.label}>
-          {options.map((option) => (
-            <OptionRow
-              key={String(option.value)}
-              title={option.label}
-              selected={option === chosen}
-              disabled={option.disabled}
-              onPress={() => {
-                onChange(option.value);
-                setOpen(false);
-              }}
-            />
-          ))}
-        </View>
+      <Sheet width="narrow" open={isOpen} title={field.label} onClose={() => setOpen(false)}>
+        <OptionRows
+          autoFocus
+          label={field.label}
+          options={options.map(({ label, ...option }) => ({ ...option, title: label }))}
+          value={value}
+          onChange={onChange}
+          onPressed={() => setOpen(false)}
+        />
       </Sheet>
     </Field>
   );

@@ -1,6 +1,6 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { fieldErrorText } from '@/i18n/error-text';
-import { ChipGroup, type Option } from '../Chip';
+import { ChipGroup, type ChipGroupProps } from '../Chip';
 import { SwitchRow } from '../rows';
 import type { DateTimeMode } from './date-time-value';
 import { DateTimeInput } from './DateTimeInput';
@@ -39,15 +39,15 @@ const MOST_CHIPS = 8;
 
 /** Chips while the options are few, a list in a sheet when they are many. */
 export function ChoiceField<Values extends FieldValues, Output>(
-  props: Bound<Values, Output> & FieldProps & { options: readonly Option<unknown>[] },
+  props: Bound<Values, Output> & FieldProps & Pick<ChipGroupProps<unknown>, 'options' | 'layout'>,
 ) {
-  const { control, name, options, ...field } = props;
+  const { control, name, options, layout, ...field } = props;
   const { value, error, onChange } = useBinding({ control, name });
   const choice = { options, value, onChange };
   if (options.length > MOST_CHIPS) return <Select error={error} {...field} {...choice} />;
   return (
     <Field error={error} {...field}>
-      <ChipGroup label={field.label} {...choice} />
+      <ChipGroup label={field.label} layout={layout} {...choice} />
     </Field>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
+import { MainButton } from '../MainButton';
 import { Text } from '../Text';
 import { Sheet } from './Sheet';
 
@@ -30,7 +31,7 @@ export function ConfirmSheet({
       footer={
         <>
           <Button variant="ghost" label={t('cancel')} onPress={sheet.onClose} />
-          <Button
+          <MainButton
             variant={destructive ? 'danger' : 'primary'}
             label={confirmLabel}
             loading={loading}

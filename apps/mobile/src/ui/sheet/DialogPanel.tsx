@@ -34,7 +34,7 @@ export function DialogPanel({
   );
 }
 
-const useStyles = makeStyles(({ colors, radius }) => ({
+const useStyles = makeStyles(({ colors, radius, scheme }) => ({
   window: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
   dockedWindow: { justifyContent: 'flex-end' },
   panel: {
@@ -44,7 +44,12 @@ const useStyles = makeStyles(({ colors, radius }) => ({
     borderTopWidth: 4,
     borderTopColor: colors.accent,
   },
-  wide: { width: '94%', maxWidth: 820 },
+  wide: { width: '94%', maxWidth: 880 },
   narrow: { maxWidth: 400 },
-  floating: { maxWidth: 560, borderRadius: radius, borderWidth: 1, borderColor: colors.rule },
+  floating: {
+    maxWidth: 560,
+    borderRadius: radius,
+    borderWidth: 1,
+    borderColor: scheme === 'dark' ? colors.border : colors.rule,
+  },
 }));

@@ -1,16 +1,15 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
-import { Button } from '../Button';
+import { MainButton } from '../MainButton';
 import { GuardedSheet } from './GuardedSheet';
 
-interface FormSheetProps<Values extends FieldValues, Output> {
+interface FormSheetProps<Values extends FieldValues, Output> extends Pick<
+  ComponentProps<typeof GuardedSheet>,
+  'title' | 'subtitle' | 'width' | 'onClose' | 'children'
+> {
   control: Control<Values, unknown, Output>;
-  title: string;
-  subtitle?: string;
   submitLabel: string;
   onSubmit: () => void;
-  onClose: () => void;
-  children: ReactNode;
 }
 
 /** A sheet around a form, which asks before it drops what was typed. Mount it only while it is open. */
@@ -22,7 +21,7 @@ export function FormSheet<Values extends FieldValues, Output>(props: FormSheetPr
       {...sheet}
       hasTypedText={isDirty}
       onClose={onClose}
-      footer={<Button variant="primary" label={submitLabel} loading={isSubmitting} onPress={onSubmit} />}
+      footer={<MainButton label={submitLabel} loading={isSubmitting} onPress={onSubmit} />}
     >
       {children}
     </GuardedSheet>

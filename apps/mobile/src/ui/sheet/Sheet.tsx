@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
-import { IconButton } from '../Button';
+import { ButtonDefaults, IconButton } from '../Button';
 import { GestureRoot } from '../GestureRoot';
 import { Layer } from '../layers';
 import { Column, Row } from '../stacks';
@@ -10,7 +10,7 @@ import { Text } from '../Text';
 import { makeStyles, useLayout } from '../theme';
 import { SheetToasts } from '../toast/toaster';
 import { BottomPanel } from './BottomPanel';
-import { ClosesOnBack } from './ClosesOnBack';
+import { BrowserExits } from './BrowserExits';
 import { DialogPanel } from './DialogPanel';
 import type { PanelProps } from './types';
 
@@ -28,6 +28,9 @@ interface SheetProps {
   footer?: ReactNode;
   children: ReactNode;
 }
+
+const DIALOG_BUTTONS = {};
+const PHONE_BUTTONS = { size: 'large', style: { flexGrow: 1, flexShrink: 1 } } as const;
 
 /** A bottom sheet on a phone, a dialog in a wide window. Escape and Back close it. */
 export function Sheet({
@@ -49,7 +52,7 @@ export function Sheet({
   const header = (
     <Row align="flex-start" style={styles.header}>
       <Column grow style={styles.titles}>
-        <Text variant="title" level={2}>
+        <Text variant={isWide ? 'title' : 'figure'} level={2}>
           {title}
         </Text>
         {!!subtitle && (
@@ -76,32 +79,36 @@ export function Sheet({
             dismissible={dismissible}
             width={width}
             header={header}
-            footer={footer && <Column style={[styles.footer, isWide && styles.wideFooter]}>{footer}</Column>}
+            footer={
+              footer && (
+                <Row wrap justify="flex-end" style={styles.footer}>
+                  <ButtonDefaults value={isWide ? DIALOG_BUTTONS : PHONE_BUTTONS}>{footer}</ButtonDefaults>
+                </Row>
+              )
+            }
           >
             <Column gap="lg" style={styles.content}>
               {children}
             </Column>
           </Panel>
           <SheetToasts />
-          <ClosesOnBack onClose={onClose} />
+          <BrowserExits dismissible={dismissible} onClose={onClose} />
         </Layer>
       </GestureRoot>
     </Modal>
   );
 }
 
-const useStyles = makeStyles(({ colors, gutter, space }) => ({
+const useStyles = makeStyles(({ colors, gutter, size, space }) => ({
   window: { flex: 1 },
   header: { paddingLeft: gutter, paddingRight: space.sm, paddingTop: space.md, paddingBottom: space.xs },
-  titles: { paddingTop: 6 },
+  titles: { paddingTop: size === 'desk' ? space.xs : space.sm, gap: space.xxs },
   content: { paddingHorizontal: gutter, paddingTop: space.sm, paddingBottom: gutter },
   footer: {
-    gap: space.sm,
     paddingHorizontal: gutter,
     paddingVertical: space.md,
     borderTopWidth: 1,
     borderColor: colors.rule,
     backgroundColor: colors.surface,
   },
-  wideFooter: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
 }));

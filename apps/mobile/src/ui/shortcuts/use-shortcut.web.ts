@@ -5,13 +5,25 @@ import { useIsFrontLayer } from '../layers';
 import { usePreferences } from '../preferences';
 import { registerShortcut, type ShortcutOptions } from './registry';
 
-/** Plain keys belong to the field being typed in, and Enter to the control that has the focus. */
+const FIELDS = 'input, textarea, select';
+const ARROW_USERS = 'canvas, [role=radio]';
+const SCROLLERS = 'div[tabindex="0"]:not([role])';
+const SIDEWAYS_USERS = `${FIELDS}, ${ARROW_USERS}`;
+/** From a search box, up and down move through its results. */
+const UPRIGHT_USERS = `:is(${FIELDS}):not([inputmode=search]), ${ARROW_USERS}, ${SCROLLERS}`;
+
+/** The elements that have their own use for a key. Any key that is not named here belongs to the fields. */
+const KEY_USERS: Record<string, string> = {
+  Enter: `${FIELDS}, a, button, [role=radio], [role=checkbox], [role=switch], [role=tab]`,
+  Escape: '[role=combobox]',
+  ArrowUp: UPRIGHT_USERS,
+  ArrowDown: UPRIGHT_USERS,
+  ArrowLeft: SIDEWAYS_USERS,
+  ArrowRight: SIDEWAYS_USERS,
+};
+
 function isMeantForTarget({ target, key, ctrlKey, metaKey }: KeyboardEvent) {
-  if (ctrlKey || metaKey || !(target instanceof HTMLElement)) return false;
-  if (target.matches('input, textarea, select')) return true;
-  return (
-    key === 'Enter' && target.matches('a, button, [role=radio], [role=checkbox], [role=switch], [role=tab]')
-  );
+  return !ctrlKey && !metaKey && target instanceof HTMLElement && target.matches(KEY_USERS[key] ?? FIELDS);
 }
 
 /** Whether a symbol needs Shift depends on the keyboard: `/` does on a Spanish one. */

@@ -5,7 +5,7 @@ import Svg, { Line, Path } from 'react-native-svg';
 import { Column, makeStyles, Row, Section, Text, useTheme } from '@/ui';
 import { useCalendar } from '@/i18n/use-calendar';
 
-const HEIGHT = 112;
+const HEIGHT = 88;
 const WIDEST_BAR = 28;
 
 export interface DayValue {
@@ -34,7 +34,7 @@ export function DayChart({ title, total, hint, days, format }: DayChartProps) {
   const highest = Math.max(0, ...days.map(({ value }) => value ?? 0));
   const peak = days.find(({ value }) => value === highest && value > 0);
   const slot = width / days.length;
-  const barWidth = Math.min(WIDEST_BAR, slot * 0.72);
+  const barWidth = Math.min(WIDEST_BAR, slot * 0.6);
   const pointed = pointedAt === null ? undefined : days[Math.floor(pointedAt / slot)];
   const shown = pointed ? pointed.value : total;
 
@@ -78,7 +78,7 @@ export function DayChart({ title, total, hint, days, format }: DayChartProps) {
               {[0.5, HEIGHT / 2].map((y) => (
                 <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={colors.rule} />
               ))}
-              <Path d={bars.join('')} fill={colors.text} />
+              <Path d={bars.join('')} fill={colors.textMuted} />
               {pointed && (
                 <Path d={bars[days.indexOf(pointed)]} fill={colors.accent} stroke={colors.onAccent} />
               )}
@@ -94,9 +94,9 @@ export function DayChart({ title, total, hint, days, format }: DayChartProps) {
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, space }) => ({
   chart: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
   hint: { flexShrink: 1 },
-  plot: { height: HEIGHT + 1, borderBottomWidth: 1, borderColor: colors.border },
+  plot: { height: HEIGHT + 1, marginTop: space.sm, borderBottomWidth: 1, borderColor: colors.border },
   drawing: { position: 'absolute', pointerEvents: 'none' },
 }));

@@ -1,12 +1,13 @@
 import type { OverviewQuery } from '@taxi/domain/api/billing';
 import { NO_FIGURES, type Overview } from '@taxi/domain/billing/overview';
 import { PHONE_IN } from '@taxi/domain/billing/statement';
-import { addMs, DAY } from '@taxi/domain/common/time';
 import { sideOf } from '@taxi/domain/jobs/visibility';
+import { router, useLocalSearchParams } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { addDays } from '@/i18n/typed-date';
 import { useMember } from '@/sync';
 import { Button, ChipGroup, EmptyState, QueryView, Row, Screen, Section, TabStrip } from '@/ui';
 import { useOrganisationDay, useOverview, useRefreshAsJobsEnd } from '../queries';
@@ -15,7 +16,7 @@ import { DayChart } from './DayChart';
 import { useMeasures } from './use-measures';
 
 const PERIOD_DAYS = { week: 7, month: 30, quarter: 90, year: 365 };
-type Period = keyof typeof PERIOD_DAYS;
+const PERIODS = Object.keys(PERIOD_DAYS) as (keyof typeof PERIOD_DAYS)[];
 
 type Focus = { name: string } & Pick<OverviewQuery, 'with' | 'driverId'>;
 
@@ -23,10 +24,11 @@ export function OverviewScreen() {
   const { t } = useTranslation('billing');
   const isProvider = sideOf(useMember()) === 'provider';
   const { today } = useOrganisationDay();
-  const [period, setPeriod] = useState<Period>('month');
+  const asked = useLocalSearchParams<{ period?: string }>().period;
+  const period = PERIODS.find((name) => name === asked) ?? 'month';
   const [by, setBy] = useState<OverviewQuery['by']>('organisation');
   const [focus, setFocus] = useState<Focus | null>(null);
-  const from = addMs(today, (1 - PERIOD_DAYS[period]) * DAY).slice(0, 10);
+  const from = addDays(today, 1 - PERIOD_DAYS[period]);
   const query = useOverview({ from, to: today, by, with: focus?.with, driverId: focus?.driverId });
   const measures = useMeasures(query.data?.totals ?? NO_FIGURES);
   useRefreshAsJobsEnd(query.data?.totals.jobs);
@@ -84,7 +86,7 @@ export function OverviewScreen() {
     );
   }
 
-  const periods = (Object.keys(PERIOD_DAYS) as Period[]).map((value) => ({
+  const periods = PERIODS.map((value) => ({
     value,
     label: t(`overview.period.${value}`),
   }));
@@ -94,7 +96,9 @@ export function OverviewScreen() {
       title={t('overview.title')}
       subtitle={focus?.name}
       actions={focus && <Button icon={X} label={t('overview.showAll')} onPress={() => setFocus(null)} />}
-      toolbar={<TabStrip tabs={periods} value={period} onChange={setPeriod} />}
+      toolbar={
+        <TabStrip tabs={periods} value={period} onChange={(name) => router.setParams({ period: name })} />
+      }
     >
       <QueryView query={query}>{content}</QueryView>
     </Screen>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useFormat } from '@/i18n/use-format';
 import { useMember } from '@/sync';
-import { makeStyles, OptionRow, Select, Text, useLayout } from '@/ui';
+import { makeStyles, OptionRows, Select, Text, useLayout } from '@/ui';
 
 interface AccountPickerProps {
   summary: StatementSummary;
@@ -48,17 +48,18 @@ export function AccountPicker({ summary, value, onChange }: AccountPickerProps) 
 
   if (!isDesk) return <Select label={label} options={options} value={value} onChange={onChange} />;
   return (
-    <ScrollView role="radiogroup" aria-label={label} style={styles.pane}>
-      {options.map((option) => (
-        <OptionRow
-          key={option.value ?? 'all'}
-          title={option.label}
-          subtitle={option.progress}
-          trailing={<Text variant="small">{euros(option.totalEur)}</Text>}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
+    <ScrollView style={styles.pane}>
+      <OptionRows
+        label={label}
+        value={value}
+        onChange={onChange}
+        options={options.map((option) => ({
+          value: option.value,
+          title: option.label,
+          subtitle: option.progress,
+          trailing: <Text variant="small">{euros(option.totalEur)}</Text>,
+        }))}
+      />
     </ScrollView>
   );
 }

@@ -1,6 +1,7 @@
 import { Dispute } from '@taxi/domain/api/billing';
 import { useTranslation } from 'react-i18next';
-import { Chip, Row, FormSheet, useSubmit, TextField, toast, useZodForm } from '@/ui';
+import { ReasonField } from '@/features/job/sheets/ReasonField';
+import { FormSheet, toast, useSubmit, useZodForm } from '@/ui';
 import { useBillingChange } from '../queries';
 
 const USUAL_REASONS = ['distance', 'tariff', 'waiting', 'cap'] as const;
@@ -31,16 +32,12 @@ export function DisputeSheet({ count, subtitle, send, onClose }: DisputeSheetPro
       submitLabel={t('statements.dispute')}
       onSubmit={submit}
     >
-      <Row wrap>
-        {USUAL_REASONS.map((key) => t(`statements.reasons.${key}`)).map((reason) => (
-          <Chip
-            key={reason}
-            label={reason}
-            onPress={() => form.setValue('reason', reason, { shouldValidate: true })}
-          />
-        ))}
-      </Row>
-      <TextField multiline control={form.control} name="reason" label={t('statements.reason')} />
+      <ReasonField
+        autoFocus
+        control={form.control}
+        name="reason"
+        usual={USUAL_REASONS.map((key) => t(`statements.reasons.${key}`))}
+      />
     </FormSheet>
   );
 }

@@ -51,7 +51,7 @@ interface LineRowProps {
 export const LineRow = memo(function LineRow({ line, month, counterpart, onOpen }: LineRowProps) {
   const { t } = useTranslation('billing');
   const styles = useStyles();
-  const { isDesk } = useLayout();
+  const { isDesk, isPhone } = useLayout();
   const { euros, km } = useFormat();
   const calendar = useCalendar();
   const remark = line.review === 'disputed' ? line.disputeReason : line.reason;
@@ -70,25 +70,21 @@ export const LineRow = memo(function LineRow({ line, month, counterpart, onOpen 
         </Text>
       </Column>
       <Column style={styles.job}>
-        <Row justify="space-between">
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
-            {line.caseRef || line.customerName}
-            {counterpart && <Text color="textMuted">{`  ${counterpart}`}</Text>}
-          </Text>
-          {!isDesk && total}
-        </Row>
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {line.caseRef || line.customerName}
+          {counterpart && !isPhone && <Text color="textMuted">{`  ${counterpart}`}</Text>}
+        </Text>
         <Text variant="small" color="textMuted" numberOfLines={1}>
-          {remark ?? `${line.pickupAddress} → ${line.destAddress}`}
+          {remark ?? ((isPhone && counterpart) || `${line.pickupAddress} → ${line.destAddress}`)}
         </Text>
         <Row wrap gap="xs" style={styles.badges}>
-          {!isDesk && <ReviewBadge review={line.review} />}
           <KindBadges line={line} month={month} />
           {line.warnings.map((warning) => (
             <WarningBadge key={warning} warning={warning} />
           ))}
         </Row>
       </Column>
-      {isDesk && (
+      {isDesk ? (
         <>
           <Compared
             declared={line.distanceKm === null ? '' : km(line.distanceKm)}
@@ -105,6 +101,11 @@ export const LineRow = memo(function LineRow({ line, month, counterpart, onOpen 
             <ReviewBadge review={line.review} />
           </Row>
         </>
+      ) : (
+        <Column gap="xxs" align="flex-end">
+          {total}
+          <ReviewBadge review={line.review} />
+        </Column>
       )}
     </Touchable>
   );
@@ -124,7 +125,6 @@ const useStyles = makeStyles(({ colors, gutter, space }) => ({
   },
   date: { minWidth: 54 },
   job: { flex: 1, minWidth: 0 },
-  name: { flexShrink: 1 },
   badges: { paddingTop: space.xs },
   figure: { width: 108 },
   total: { width: 84 },

@@ -7,7 +7,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '@/sync';
-import { Column, EmptyState, makeStyles, Row, TabStrip, useKeptListPlace, useLayout } from '@/ui';
+import { Column, EmptyState, makeStyles, Row, TabStrip, useLayout } from '@/ui';
 import { useMay } from '../queries';
 import { LineHeadings, LineRow } from './LineRow';
 import { LineSheet } from './LineSheet';
@@ -36,7 +36,6 @@ export function StatementLines({ scope, statement, header, action }: StatementLi
   const { isDesk } = useLayout();
   const mayReview = useMay(statementsApi.approveAll);
   const counterpartName = sideOf(useMember()) === 'provider' ? 'customerName' : 'providerName';
-  const place = useKeptListPlace<StatementLine>();
   const { show } = useLocalSearchParams<{ show?: string }>();
   const filter = FILTER_NAMES.find((name) => name === show) ?? 'all';
   const [opened, setOpened] = useState<StatementLine | null>(null);
@@ -52,7 +51,6 @@ export function StatementLines({ scope, statement, header, action }: StatementLi
   return (
     <>
       <FlashList
-        {...place}
         data={lines.filter(FILTERS[filter])}
         keyExtractor={(line) => line.id}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -22,6 +22,7 @@ import {
   Screen,
   Text,
   useLayout,
+  useShortcut,
 } from '@/ui';
 import {
   useMay,
@@ -41,13 +42,15 @@ const show = (scope: StatementScope) => router.setParams({ month: scope.month, w
 function MonthSwitch({ month, closed }: { month: string; closed: boolean | undefined }) {
   const { t } = useTranslation(['billing', 'common']);
   const styles = useStyles();
-  const name = useFormat().month(month);
+  const name = useFormat().monthTitle(month);
   const step = (months: number) => () => show({ month: addMonths(month, months) });
+  useShortcut('ArrowLeft', t('common:calendar.previousMonth'), step(-1));
+  useShortcut('ArrowRight', t('common:calendar.nextMonth'), step(1));
   return (
     <Row gap="xs" style={styles.months}>
       <IconButton icon={ChevronLeft} label={t('common:calendar.previousMonth')} onPress={step(-1)} />
       <Text variant="heading" level={2} align="center" style={styles.month}>
-        {name.charAt(0).toUpperCase() + name.slice(1)}
+        {name}
       </Text>
       <IconButton icon={ChevronRight} label={t('common:calendar.nextMonth')} onPress={step(1)} />
       {closed !== undefined && (

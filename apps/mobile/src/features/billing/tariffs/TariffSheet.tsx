@@ -7,6 +7,7 @@ import { api, useLinks } from '@/sync';
 import {
   Banner,
   ChoiceField,
+  Columns,
   DateTimeField,
   Row,
   Section,
@@ -15,6 +16,7 @@ import {
   Text,
   TextField,
   toast,
+  useLayout,
   useZodForm,
 } from '@/ui';
 import { FareSum } from '../FareSum';
@@ -46,6 +48,7 @@ interface TariffSheetProps extends TariffDraft {
 
 export function TariffSheet({ tariff, editing, existing, onClose }: TariffSheetProps) {
   const { t } = useTranslation(['billing', 'common']);
+  const { isDesk } = useLayout();
   const links = useLinks().data ?? [];
   const form = useZodForm(TariffForm, valuesOf(tariff, useLanguage()));
   const { control } = form;
@@ -86,6 +89,7 @@ export function TariffSheet({ tariff, editing, existing, onClose }: TariffSheetP
   return (
     <FormSheet
       control={form.control}
+      width={isDesk ? 'wide' : undefined}
       title={t(editing ? 'tariffs.edit' : 'tariffs.add')}
       subtitle={editing ?? t('tariffs.subtitle')}
       onClose={onClose}
@@ -94,49 +98,67 @@ export function TariffSheet({ tariff, editing, existing, onClose }: TariffSheetP
     >
       {!editing && (
         <>
-          <ChoiceField
-            control={control}
-            name="assistanceOrgId"
-            label={t('tariffs.appliesTo')}
-            options={companies}
+          <Columns
+            first={
+              <ChoiceField
+                control={control}
+                name="assistanceOrgId"
+                label={t('tariffs.appliesTo')}
+                options={companies}
+              />
+            }
+            second={
+              <DateTimeField control={control} name="startsOn" mode="date" label={t('tariffs.startsOn')} />
+            }
           />
-          <DateTimeField control={control} name="startsOn" mode="date" label={t('tariffs.startsOn')} />
           {replaces && !save.isPending && <Banner tone="warning" message={t('tariffs.replaces')} />}
         </>
       )}
-      <Section title={t('tariffs.prices')}>
-        <Row gap="md" align="flex-start">
-          {amount('startEur', '€')}
-          {amount('minimumEur', '€')}
-        </Row>
-        <Row gap="md" align="flex-start">
-          {amount('dayRateEur', '€/km')}
-          {amount('nightRateEur', '€/km', t('tariffs.nightRateHint'))}
-        </Row>
-        <ChoiceField
-          control={control}
-          name="distanceBasis"
-          label={t('tariffs.distanceBasis')}
-          options={bases}
-        />
-        <Row gap="md" align="flex-start">
-          {amount('waitingRateEur', '€/h')}
-          {amount('freeWaitingMin', 'min')}
-        </Row>
-        <Row gap="md" align="flex-end">
-          {amount('noShowFeeEur', '€')}
-          {amount('vatPercent', '%')}
-        </Row>
-        <Example control={control} />
-      </Section>
-      <Section title={t('tariffs.nightTimes')} description={t('tariffs.nightTimesHint')}>
-        <Row gap="md" align="flex-start">
-          <DateTimeField grow control={control} name="nightFrom" mode="time" label={t('tariffs.nightFrom')} />
-          <DateTimeField grow control={control} name="nightTo" mode="time" label={t('tariffs.nightTo')} />
-        </Row>
-        <WeekendDays control={control} />
-        <Holidays control={control} />
-      </Section>
+      <Columns
+        first={
+          <Section title={t('tariffs.prices')}>
+            <Row gap="md" align="flex-start">
+              {amount('startEur', '€')}
+              {amount('minimumEur', '€')}
+            </Row>
+            <Row gap="md" align="flex-start">
+              {amount('dayRateEur', '€/km')}
+              {amount('nightRateEur', '€/km', t('tariffs.nightRateHint'))}
+            </Row>
+            <ChoiceField
+              control={control}
+              name="distanceBasis"
+              label={t('tariffs.distanceBasis')}
+              options={bases}
+            />
+            <Row gap="md" align="flex-start">
+              {amount('waitingRateEur', '€/h')}
+              {amount('freeWaitingMin', 'min')}
+            </Row>
+            <Row gap="md" align="flex-end">
+              {amount('noShowFeeEur', '€')}
+              {amount('vatPercent', '%')}
+            </Row>
+            <Example control={control} />
+          </Section>
+        }
+        second={
+          <Section title={t('tariffs.nightTimes')} description={t('tariffs.nightTimesHint')}>
+            <Row gap="md" align="flex-start">
+              <DateTimeField
+                grow
+                control={control}
+                name="nightFrom"
+                mode="time"
+                label={t('tariffs.nightFrom')}
+              />
+              <DateTimeField grow control={control} name="nightTo" mode="time" label={t('tariffs.nightTo')} />
+            </Row>
+            <WeekendDays control={control} />
+            <Holidays control={control} />
+          </Section>
+        }
+      />
       <Text variant="small" color="textMuted">
         {t('tariffs.keeps')}
       </Text>

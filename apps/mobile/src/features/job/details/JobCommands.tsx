@@ -3,12 +3,11 @@ import { mayDo } from '@taxi/domain/jobs/actions';
 import type { Job } from '@taxi/domain/jobs/model';
 import { isHeld } from '@taxi/domain/jobs/status';
 import { ContactButtons, LocationBanner, NextStepButton, NoShowButton } from '@/features/driver';
-
 import { TrackingLinkButton } from '@/features/partners/TrackingLinkButton';
 import { useMember } from '@/sync';
 import { Column, makeStyles, Row } from '@/ui';
 import { CommandButton } from '../CommandButton';
-import { commandsFor } from '../commands';
+import { commandsFor, type Command } from '../commands';
 import { useInstant } from '../use-instant';
 
 /** What the job is waiting for from this user, if anything. */
@@ -40,11 +39,25 @@ export function NextCommands({ job, style }: { job: Job; style?: StyleProp<ViewS
   );
 }
 
+const isEnding = (command: Command) => command === 'cancel' || command === 'requestCancel';
+
 export function OtherCommands({ job }: { job: Job }) {
   const member = useMember();
   const styles = useStyles();
   const now = useInstant();
   const { others } = commandsFor(member, job, now);
+  const sharesTracking = mayDo(member, job, 'shareTracking', now);
+  const entry = (command: Command) => (
+    <CommandButton
+      key={command}
+      command={command}
+      job={job}
+      withShortcut
+      listed
+      variant={isEnding(command) ? 'danger' : 'secondary'}
+      style={styles.entry}
+    />
+  );
   return (
     <Column gap="sm">
       {isHeld(job.status) && job.driverId === member.id && (
@@ -54,28 +67,18 @@ export function OtherCommands({ job }: { job: Job }) {
         </>
       )}
       <NoShowButton job={job} />
-      <Row wrap align="stretch">
-        {mayDo(member, job, 'shareTracking', now) && (
-          <Column style={styles.half}>
-            <TrackingLinkButton job={job} />
-          </Column>
-        )}
-        {others.map((command) => (
-          <CommandButton
-            key={command}
-            command={command}
-            job={job}
-            withShortcut
-            variant={command === 'cancel' || command === 'requestCancel' ? 'danger' : 'secondary'}
-            style={[styles.half, styles.snug]}
-          />
-        ))}
-      </Row>
+      {(others.length > 0 || sharesTracking) && (
+        <Row wrap align="stretch" style={styles.list}>
+          {others.filter((command) => !isEnding(command)).map(entry)}
+          {sharesTracking && <TrackingLinkButton job={job} style={styles.entry} />}
+          {others.filter(isEnding).map(entry)}
+        </Row>
+      )}
     </Column>
   );
 }
 
-const useStyles = makeStyles(({ size, space }) => ({
-  half: { flexGrow: 1, flexBasis: size === 'tablet' ? '30%' : '40%', minWidth: 150 },
-  snug: { paddingHorizontal: space.xs },
+const useStyles = makeStyles(({ colors, size, space }) => ({
+  list: { gap: 0, padding: space.xs, backgroundColor: colors.sunken },
+  entry: { minWidth: size === 'tablet' ? '33.3%' : '50%', maxWidth: '100%' },
 }));

@@ -87,7 +87,7 @@ function Party({ label, name, phone }: { label: string; name: string; phone?: st
 
 const useStyles = makeStyles(({ colors, size, space }) => ({
   grid: { gap: 0, rowGap: space.md, paddingTop: space.lg, borderTopWidth: 1, borderColor: colors.rule },
-  cell: { width: '50%', paddingRight: space.sm },
+  cell: { width: size === 'tablet' ? '33.3%' : '50%', paddingRight: space.sm },
   wraps: { maxWidth: '100%', flexShrink: 1 },
   phone: {
     flexDirection: 'row',

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { urgencyOf } from '@taxi/domain/jobs/attention';
 import type { Job } from '@taxi/domain/jobs/model';
-import { isFinal } from '@taxi/domain/jobs/status';
+import { isBeforeArrival } from '@taxi/domain/jobs/status';
 import { useFormat } from '@/i18n/use-format';
 import { Badge, Column, RouteLine, Row, StatusChip, Text } from '@/ui';
 import { CapBadges, NeedBadges, UrgencyBadge } from '../JobMarks';
 import { useInstant } from '../use-instant';
+import { JobProgress } from './JobProgress';
 
 export function JobHeader({ job }: { job: Job }) {
   const { t } = useTranslation(['job', 'common']);
@@ -24,12 +25,13 @@ export function JobHeader({ job }: { job: Job }) {
           <StatusChip status={job.status} />
         </Row>
       </Row>
-      <RouteLine from={job.pickupAddress} to={job.destAddress} />
+      <JobProgress job={job} />
+      <RouteLine large from={job.pickupAddress} to={job.destAddress} />
       <Row wrap gap="xs">
         <Badge label={t('common:passengers', { count: job.passengers })} />
         <NeedBadges needs={job.needs} />
         <CapBadges job={job} />
-        {job.promisedAt && !isFinal(job.status) && (
+        {job.promisedAt && isBeforeArrival(job.status) && (
           <Badge tone="info" label={t('promise.by', { time: format.when(job.promisedAt, now) })} />
         )}
       </Row>

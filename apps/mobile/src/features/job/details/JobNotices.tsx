@@ -39,13 +39,19 @@ export function JobNotices({ job }: { job: JobDetail }) {
           message={job.cancelRequestReason}
           action={
             may('declineCancel') && (
-              <Row wrap justify="flex-end" style={{ maxWidth: '100%' }}>
+              <Row wrap style={{ flexGrow: 1, flexShrink: 1 }}>
                 <Button
                   label={t('requestCancel.decline')}
                   loading={isWriting}
+                  style={{ flexGrow: 1 }}
                   onPress={() => write(jobsApi.declineCancel, {})}
                 />
-                <Button variant="danger" label={t('requestCancel.accept')} onPress={cancel} />
+                <Button
+                  variant="danger"
+                  label={t('requestCancel.accept')}
+                  style={{ flexGrow: 1 }}
+                  onPress={cancel}
+                />
               </Row>
             )
           }

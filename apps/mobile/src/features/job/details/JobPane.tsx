@@ -46,12 +46,12 @@ export function JobPane({ jobId, mapBeside }: { jobId: string; mapBeside: boolea
   );
 }
 
-const useStyles = makeStyles(({ colors, gutter, space }) => ({
+const useStyles = makeStyles(({ colors, gutter, size, space }) => ({
   columns: { gap: 0 },
   alone: { flex: 1, minWidth: 0 },
-  besideMap: { width: '52%', maxWidth: 600, borderRightWidth: 1, borderColor: colors.rule },
+  besideMap: { width: '55%', maxWidth: 600, borderRightWidth: 1, borderColor: colors.rule },
   content: { gap: space.lg, padding: gutter, paddingTop: space.lg, paddingBottom: space.xxl },
-  embeddedMap: { height: 220, borderWidth: 1, borderColor: colors.rule },
+  embeddedMap: { height: size === 'tablet' ? 300 : 220, borderWidth: 1, borderColor: colors.rule },
   footer: {
     paddingHorizontal: gutter,
     paddingVertical: space.md,

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router, useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '@taxi/domain/jobs/model';
 import type { useJobs } from '@/sync';
-import { LoadingState, QueryView, useKeptListPlace, useLayout, useShortcut } from '@/ui';
+import { LoadingState, QueryView, useLayout, useShortcut } from '@/ui';
 import { JobRow } from './JobRow';
 
 const selectJob = (jobId: string) => router.setParams({ job: jobId });
@@ -50,21 +50,23 @@ type RowsProps = { jobs: Job[]; selectedId?: string; hasMore: boolean; loadMore:
 function Rows({ jobs, selectedId, hasMore, loadMore }: RowsProps) {
   const { t } = useTranslation('inbox');
   const { isDesk } = useLayout();
-  const list = useKeptListPlace<Job>();
+  const list = useRef<FlashListRef<Job>>(null);
 
   function step(by: 1 | -1) {
     const index = Math.max(0, jobs.findIndex(({ id }) => id === selectedId) + by);
     const job = jobs[index];
     if (!job) return;
     selectJob(job.id);
-    void list.ref.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
   }
   useShortcut('j', t('nextJob'), () => step(1), { enabled: isDesk });
   useShortcut('k', t('previousJob'), () => step(-1), { enabled: isDesk });
+  useShortcut('ArrowDown', t('nextJob'), () => step(1), { enabled: isDesk });
+  useShortcut('ArrowUp', t('previousJob'), () => step(-1), { enabled: isDesk });
 
   return (
     <FlashList
-      {...list}
+      ref={list}
       testID="job-list"
       data={jobs}
       keyExtractor={({ id }) => id}

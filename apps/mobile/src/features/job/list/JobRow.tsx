@@ -1,30 +1,15 @@
-import Pencil from 'lucide-react-native/icons/pencil';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Instant } from '@taxi/domain/common/time';
-import { urgencyOf, type Urgency } from '@taxi/domain/jobs/attention';
+import { urgencyOf } from '@taxi/domain/jobs/attention';
 import type { Job } from '@taxi/domain/jobs/model';
 import { isFinal } from '@taxi/domain/jobs/status';
 import { useFormat } from '@/i18n/use-format';
-import { useHasPending, useMember } from '@/sync';
-import {
-  Badge,
-  Column,
-  makeStyles,
-  Plate,
-  RouteLine,
-  Row,
-  StatusChip,
-  Text,
-  Touchable,
-  useLayout,
-} from '@/ui';
+import { useMember } from '@/sync';
+import { Column, makeStyles, Plate, RouteLine, Row, StatusChip, Text, Touchable, useLayout } from '@/ui';
 import { CommandButton } from '../CommandButton';
 import { commandsFor } from '../commands';
-import { CapBadges, NeedBadges, UrgencyBadge } from '../JobMarks';
-import { useCrewNotes } from '../use-crew-notes';
 import { useInstant } from '../use-instant';
+import { RowMarks } from './RowMarks';
 
 type Props = {
   job: Job;
@@ -34,7 +19,9 @@ type Props = {
   onOpen: (jobId: string) => void;
 };
 
+/** Each fact has its own place in the row, so that the eye can run down a list for it. */
 export const JobRow = memo(function JobRow({ job, isSelected, isLeading, onOpen }: Props) {
+  const { t } = useTranslation('job');
   const styles = useStyles();
   const { isPhone } = useLayout();
   const format = useFormat();
@@ -42,10 +29,19 @@ export const JobRow = memo(function JobRow({ job, isSelected, isLeading, onOpen 
   const now = useInstant();
   const urgency = urgencyOf(job, now);
   const { next } = commandsFor(member, job, now);
+  const isPrintable = next[0] === 'print';
+  const hasCommands = next.length > 0 && !isPrintable;
+  const isOpen = !isFinal(job.status);
+  const remarks = [
+    !(isOpen && format.isToday(job.scheduledAt, now)) && format.day(job.scheduledAt, now),
+    isOpen && t('ordered', { ago: format.ago(job.createdAt, now) }),
+    job.completion && format.euros(job.completion.fareEur),
+  ];
   const parties =
     member.role === 'operator'
-      ? [job.clientName, job.caseRef, job.providerName]
-      : [job.customerName, job.caseRef];
+      ? [job.caseRef, job.clientName, job.providerName]
+      : [job.caseRef, job.customerName];
+  const marks = <RowMarks job={job} urgency={urgency} now={now} />;
 
   return (
     <Column testID={`job-${job.id}`} style={[styles.row, isSelected && styles.selected]}>
@@ -53,80 +49,74 @@ export const JobRow = memo(function JobRow({ job, isSelected, isLeading, onOpen 
       <Touchable
         aria-current={isSelected}
         onPress={() => onOpen(job.id)}
-        style={styles.summary}
+        style={[styles.summary, hasCommands && styles.aboveCommands]}
         activeStyle={isSelected ? styles.selected : undefined}
       >
-        <Column style={[styles.time, next[0] === 'print' && styles.aboveButton]}>
-          <Text variant="figure">{format.time(job.scheduledAt)}</Text>
-          <Text variant="small" color="textMuted">
-            {format.day(job.scheduledAt, now)}
-          </Text>
-        </Column>
-        <Column grow gap="xs">
-          <RouteLine
-            from={job.pickupAddress}
-            to={job.destAddress}
-            numberOfLines={isPhone && !isFinal(job.status) ? 2 : 1}
-          />
-          <Text variant="small" color="textMuted" numberOfLines={2}>
-            {parties.filter(Boolean).join(' · ')}
-          </Text>
-          <Marks job={job} urgency={urgency} now={now} />
-        </Column>
-      </Touchable>
-      {next[0] === 'print' && <CommandButton iconOnly command="print" job={job} style={styles.underTime} />}
-      {next.length > 0 && next[0] !== 'print' && (
-        <Row wrap style={styles.commands}>
-          {next.map((command, index) => (
-            <CommandButton
-              key={`${job.id} ${command}`}
-              command={command}
-              job={job}
-              variant={isLeading && index === 0 ? 'primary' : 'secondary'}
-              style={styles.sharesWidth}
+        <Row style={isPrintable && styles.besidePrint}>
+          <Row grow align="baseline">
+            <Text variant="figure">{format.time(job.scheduledAt)}</Text>
+            <Text variant="small" color="textMuted" style={styles.shrinks}>
+              {remarks.filter(Boolean).join(' · ')}
+            </Text>
+          </Row>
+          <StatusChip status={job.status} />
+        </Row>
+        <Row gap="md" align="flex-start">
+          <Column grow>
+            <RouteLine
+              from={job.pickupAddress}
+              to={job.destAddress}
+              numberOfLines={isPhone && isOpen ? 2 : 1}
             />
-          ))}
+          </Column>
+          {!isPhone && <Crew job={job} />}
+        </Row>
+        <Text variant="small" color="textMuted" numberOfLines={1}>
+          {parties.filter(Boolean).join(' · ')}
+        </Text>
+        {job.rejectReason && (
+          <Text variant="small" color="danger" numberOfLines={2}>
+            {job.rejectReason}
+          </Text>
+        )}
+        {isPhone && <Crew job={job} />}
+        {(isPhone || !hasCommands) && marks}
+      </Touchable>
+      {isPrintable && <CommandButton iconOnly command="print" job={job} style={styles.print} />}
+      {hasCommands && (
+        <Row wrap justify="flex-end" style={styles.commands}>
+          {!isPhone && <Column style={styles.besideCommands}>{marks}</Column>}
+          <Row wrap style={isPhone ? styles.grows : styles.shrinks}>
+            {next.map((command, index) => (
+              <CommandButton
+                key={`${job.id} ${command}`}
+                command={command}
+                job={job}
+                variant={isLeading && index === 0 ? 'primary' : 'secondary'}
+                style={styles.command}
+              />
+            ))}
+          </Row>
         </Row>
       )}
     </Column>
   );
 });
 
-function Marks({ job, urgency, now }: { job: Job; urgency: Urgency | null; now: Instant }) {
-  const { t } = useTranslation(['job', 'common']);
-  const format = useFormat();
-  const { stranded, pencilledName } = useCrewNotes(job);
-  const isUnsent = useHasPending(job.id);
-  const isOpen = !isFinal(job.status);
-  const remarks = [
-    job.driverName,
-    job.completion && format.euros(job.completion.fareEur),
-    job.rejectReason,
-    isOpen && job.promisedAt && !job.onSiteAt && t('promise.by', { time: format.when(job.promisedAt, now) }),
-    isOpen && format.ago(job.createdAt, now),
-  ];
+function Crew({ job: { vehiclePlate, driverName } }: { job: Job }) {
+  const styles = useStyles();
+  if (!vehiclePlate) return null;
   return (
-    <Row wrap gap="xs">
-      <StatusChip status={job.status} />
-      {urgency && <UrgencyBadge urgency={urgency} />}
-      {stranded && <Badge tone="danger" icon={TriangleAlert} label={t(`stranded.${stranded}`)} />}
-      {isUnsent && <Badge tone="warning" label={t('timeline.pending')} />}
-      {job.nextJobId && <Badge label={t('forward.sentOn')} />}
-      {pencilledName && <Badge icon={Pencil} label={pencilledName} />}
-      {isOpen && job.driverId === null && <Badge label={t('common:passengers', { count: job.passengers })} />}
-      {isOpen && <NeedBadges needs={job.needs} />}
-      {job.status === 'received' && <CapBadges job={job} />}
-      {job.vehiclePlate && <Plate plate={job.vehiclePlate} />}
-      <Text variant="small" color="textMuted" numberOfLines={2} style={{ flexShrink: 1 }}>
-        {remarks.filter(Boolean).join(' · ')}
+    <Column style={styles.crew}>
+      <Plate plate={vehiclePlate} />
+      <Text variant="small" numberOfLines={1} style={styles.driver}>
+        {driverName}
       </Text>
-    </Row>
+    </Column>
   );
 }
 
-const TIME_WIDTH = 64;
-
-const useStyles = makeStyles(({ colors, controlHeight, gutter, space }) => ({
+const useStyles = makeStyles(({ colors, controlHeight, gutter, size, space, type }) => ({
   row: { borderBottomWidth: 1, borderColor: colors.rule },
   selected: { backgroundColor: colors.selected },
   urgentEdge: {
@@ -137,22 +127,22 @@ const useStyles = makeStyles(({ colors, controlHeight, gutter, space }) => ({
     zIndex: 1,
     backgroundColor: colors.danger,
   },
-  summary: {
-    flexDirection: 'row',
-    gap: space.sm,
-    paddingLeft: gutter,
-    paddingRight: space.lg,
-    paddingVertical: space.md,
-  },
-  time: { minWidth: TIME_WIDTH },
-  aboveButton: { paddingBottom: controlHeight },
-  commands: { paddingLeft: gutter + TIME_WIDTH + space.sm, paddingRight: space.lg, paddingBottom: space.md },
-  underTime: {
+  summary: { gap: space.xs, paddingLeft: gutter, paddingRight: space.lg, paddingVertical: space.md },
+  aboveCommands: { paddingBottom: space.sm },
+  shrinks: { flexShrink: 1 },
+  grows: { flex: 1 },
+  crew:
+    size === 'phone'
+      ? { flexDirection: 'row', alignItems: 'center', gap: space.sm }
+      : { alignItems: 'flex-end', gap: space.xxs, maxWidth: '32%', paddingTop: space.xxs },
+  driver: { flexShrink: 1, maxWidth: '100%' },
+  besidePrint: { paddingRight: controlHeight - space.sm },
+  print: {
     position: 'absolute',
-    left: gutter,
-    bottom: space.sm,
-    borderWidth: 1,
-    borderColor: colors.border,
+    right: space.xs,
+    top: space.md - (controlHeight - Number(type.figure.lineHeight)) / 2,
   },
-  sharesWidth: { flexGrow: 1 },
+  commands: { paddingLeft: gutter, paddingRight: space.lg, paddingBottom: space.md },
+  besideCommands: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  command: { flexGrow: 1, flexShrink: 1, minWidth: size === 'desk' ? 80 : 120 },
 }));

@@ -15,6 +15,7 @@ export function ArrivalChips({ minutes, onChange, optional }: Props) {
   return (
     <Field label={label} optional={optional}>
       <ChipGroup
+        layout="bar"
         label={label}
         options={USUAL_MINUTES.map((value) => ({ value, label: `${value} min` }))}
         value={minutes}

@@ -7,7 +7,19 @@ import { isBooking } from '@taxi/domain/jobs/attention';
 import type { Job } from '@taxi/domain/jobs/model';
 import { useFormat } from '@/i18n/use-format';
 import { api } from '@/sync';
-import { Badge, Button, Column, OptionRow, Plate, QueryView, Row, Sheet, Text, toast, useLayout } from '@/ui';
+import {
+  Badge,
+  Button,
+  Column,
+  Plate,
+  QueryView,
+  Row,
+  Sheet,
+  Text,
+  toast,
+  useLayout,
+  type OptionContent,
+} from '@/ui';
 import { useJobSummary } from '../use-job-summary';
 import { useJobWrite } from '../use-job-write';
 import { ArrivalChips, inMinutes } from './ArrivalChips';
@@ -19,6 +31,7 @@ import { VehicleOptions } from './VehicleOptions';
 export function AssignSheet({ job, onClose }: JobSheetProps) {
   const { t } = useTranslation('job');
   const { isWide } = useLayout();
+  const describeDriver = useDriverDescription(job);
   const Pair = isWide ? Row : Column;
   const { write, isWriting } = useJobWrite(job, { onSettled: onClose });
   const options = useQuery({
@@ -56,13 +69,15 @@ export function AssignSheet({ job, onClose }: JobSheetProps) {
         <>
           {/* On a phone the chosen car is below the fold. */}
           {vehicle && !isWide && (
-            <Row justify="space-between">
-              <Text color="textMuted">{vehicle.model}</Text>
+            <Row justify="space-between" style={{ width: '100%' }}>
+              <Text color="textMuted" numberOfLines={1} style={{ flexShrink: 1 }}>
+                {vehicle.model}
+              </Text>
               <Plate plate={vehicle.plate} />
             </Row>
           )}
           {job.status === 'accepted' && isBooking(job) && (
-            <Button size="large" label={t('action.pencil')} onPress={() => openJobSheet('pencil', job)} />
+            <Button label={t('action.pencil')} onPress={() => openJobSheet('pencil', job)} />
           )}
           <SubmitButton
             label={driver ? t('assign.confirmNamed', { name: driver.displayName }) : t('action.assign')}
@@ -84,20 +99,13 @@ export function AssignSheet({ job, onClose }: JobSheetProps) {
                   selectedId={driver?.id}
                   searchText={({ displayName }) => displayName}
                   emptyMessage={t('assign.noDrivers')}
-                >
-                  {(option) => (
-                    <DriverRow
-                      key={option.id}
-                      job={job}
-                      driver={option}
-                      selected={option === driver}
-                      onPress={() => {
-                        chooseDriver(option.id);
-                        chooseVehicle(undefined);
-                      }}
-                    />
-                  )}
-                </OptionList>
+                  autoFocus
+                  describe={describeDriver}
+                  onChange={(id) => {
+                    chooseDriver(id);
+                    chooseVehicle(undefined);
+                  }}
+                />
               </Column>
               <Column grow={isWide}>
                 <VehicleOptions vehicles={vehicles} value={vehicleId} onChange={chooseVehicle} />
@@ -117,25 +125,22 @@ export function AssignSheet({ job, onClose }: JobSheetProps) {
   );
 }
 
-type DriverRowProps = { job: Job; driver: DriverOption; selected: boolean; onPress: () => void };
-
-function DriverRow({ job, driver, ...choice }: DriverRowProps) {
+function useDriverDescription(job: Job) {
   const { t } = useTranslation('job');
   const format = useFormat();
-  const { id, displayName, distanceKm, jobCount, refusal } = driver;
-  const distance = distanceKm === null ? t('assign.positionUnknown') : format.km(distanceKm);
-  const load = jobCount === 0 ? t('assign.free') : t('assign.jobs', { count: jobCount });
-  const note =
-    (refusal && t(`assign.refusal.${refusal}`)) ||
-    (id === job.pencilledDriverId && t('assign.pencilled')) ||
-    (id === job.driverId && t('assign.currentDriver'));
-  return (
-    <OptionRow
-      {...choice}
-      title={displayName}
-      subtitle={`${distance} · ${load}`}
-      disabled={refusal !== null}
-      trailing={note && <Badge label={note} tone={refusal ? 'neutral' : 'info'} />}
-    />
-  );
+  const { isDesk } = useLayout();
+  return ({ id, displayName, distanceKm, jobCount, refusal }: DriverOption): OptionContent => {
+    const distance = distanceKm === null ? t('assign.positionUnknown') : format.km(distanceKm);
+    const load = jobCount === 0 ? t('assign.free') : t('assign.jobs', { count: jobCount });
+    const note =
+      (refusal && t(`assign.refusal.${refusal}`)) ||
+      (id === job.pencilledDriverId && t('assign.pencilled')) ||
+      (id === job.driverId && t('assign.currentDriver'));
+    return {
+      title: displayName,
+      subtitle: [!isDesk && note, distance, load].filter(Boolean).join(' · '),
+      disabled: refusal !== null,
+      trailing: isDesk && note && <Badge label={note} tone={refusal ? 'neutral' : 'info'} />,
+    };
+  };
 }

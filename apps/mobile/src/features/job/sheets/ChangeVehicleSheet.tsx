@@ -40,6 +40,7 @@ export function ChangeVehicleSheet({ job, onClose }: JobSheetProps) {
         <QueryView query={vehicles}>
           {(fleet) => (
             <VehicleOptions
+              autoFocus
               vehicles={fleet.map((one) => ({ ...one, refusal: vehicleChangeRefusal(one, job) }))}
               value={vehicle.value}
               onChange={vehicle.onChange}

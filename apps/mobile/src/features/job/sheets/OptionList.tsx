@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Column, Input, Text, useLayout } from '@/ui';
+import { Banner, Button, Column, Input, OptionRows, Text, useLayout, type OptionContent } from '@/ui';
 import { shortlist } from './shortlist';
 
 const FIRST_ROWS = { phone: 4, wide: 8 };
@@ -14,7 +14,9 @@ type Props<Option> = {
   selectedId: string | null | undefined;
   searchText: (option: Option) => string;
   emptyMessage: string;
-  children: (option: Option) => ReactNode;
+  describe: (option: Option) => OptionContent;
+  onChange: (id: string) => void;
+  autoFocus?: boolean;
 };
 
 /** A radio group that stays short for a fleet of hundreds: the first few, and a search for the rest. */
@@ -42,9 +44,13 @@ export function OptionList<Option extends { id: string }>({ label, options, ...p
           onChangeText={setQuery}
         />
       )}
-      <Column role="radiogroup" aria-label={label}>
-        {shown.map(props.children)}
-      </Column>
+      <OptionRows
+        label={label}
+        options={shown.map((option) => ({ value: option.id, ...props.describe(option) }))}
+        value={props.selectedId}
+        onChange={props.onChange}
+        autoFocus={props.autoFocus}
+      />
       {hiddenCount > 0 && (
         <Button
           variant="ghost"

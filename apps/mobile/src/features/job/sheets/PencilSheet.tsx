@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { canDrive } from '@taxi/domain/jobs/assignment';
 import { useMembers } from '@/sync';
-import { Button, OptionRow, QueryView, Sheet, Text } from '@/ui';
+import { Button, QueryView, Sheet, Text } from '@/ui';
 import { useJobSummary } from '../use-job-summary';
 import { useJobWrite } from '../use-job-write';
 import type { JobSheetProps } from './open-sheet';
@@ -23,11 +23,7 @@ export function PencilSheet({ job, onClose }: JobSheetProps) {
       footer={
         <>
           {job.pencilledDriverId && (
-            <Button
-              size="large"
-              label={t('pencil.rubOut')}
-              onPress={() => write(jobsApi.pencil, { driverId: null })}
-            />
+            <Button label={t('pencil.rubOut')} onPress={() => write(jobsApi.pencil, { driverId: null })} />
           )}
           <SubmitButton
             label={t('action.pencil')}
@@ -47,17 +43,13 @@ export function PencilSheet({ job, onClose }: JobSheetProps) {
             selectedId={driverId}
             searchText={({ displayName }) => displayName}
             emptyMessage={t('assign.noDrivers')}
-          >
-            {({ id, displayName, onDuty }) => (
-              <OptionRow
-                key={id}
-                title={displayName}
-                subtitle={t(onDuty ? 'pencil.onDuty' : 'assign.refusal.driver_off_duty')}
-                selected={id === driverId}
-                onPress={() => setDriverId(id)}
-              />
-            )}
-          </OptionList>
+            autoFocus
+            onChange={setDriverId}
+            describe={({ displayName, onDuty }) => ({
+              title: displayName,
+              subtitle: t(onDuty ? 'pencil.onDuty' : 'assign.refusal.driver_off_duty'),
+            })}
+          />
         )}
       </QueryView>
     </Sheet>

@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import type { Instant } from '@taxi/domain/common/time';
+import { isBooking } from '@taxi/domain/jobs/attention';
 import { Button, DateTimeInput, Sheet } from '@/ui';
+import { useInstant } from '../use-instant';
 import { useJobSummary } from '../use-job-summary';
 import { useJobWrite } from '../use-job-write';
 import { ArrivalChips, inMinutes } from './ArrivalChips';
@@ -12,7 +14,8 @@ import { SubmitButton } from './SubmitButton';
 export function PromiseSheet({ job, onClose }: JobSheetProps) {
   const { t } = useTranslation('job');
   const { write, isWriting } = useJobWrite(job, { onSettled: onClose });
-  const [exactTime, setExactTime] = useState(job.promisedAt);
+  const isFarOff = isBooking({ createdAt: useInstant(), scheduledAt: job.scheduledAt });
+  const [exactTime, setExactTime] = useState(job.promisedAt ?? (isFarOff ? job.scheduledAt : null));
   const promise = (promisedAt: Instant | null) => write(jobsApi.promise, { promisedAt });
   return (
     <Sheet
@@ -21,9 +24,7 @@ export function PromiseSheet({ job, onClose }: JobSheetProps) {
       onClose={onClose}
       footer={
         <>
-          {job.promisedAt && (
-            <Button size="large" label={t('promise.withdraw')} onPress={() => promise(null)} />
-          )}
+          {job.promisedAt && <Button label={t('promise.withdraw')} onPress={() => promise(null)} />}
           <SubmitButton
             label={t('promise.confirm')}
             disabled={!exactTime || exactTime === job.promisedAt}
@@ -33,7 +34,7 @@ export function PromiseSheet({ job, onClose }: JobSheetProps) {
         </>
       }
     >
-      <ArrivalChips minutes={null} onChange={(minutes) => promise(inMinutes(minutes))} />
+      {!isFarOff && <ArrivalChips minutes={null} onChange={(minutes) => promise(inMinutes(minutes))} />}
       <DateTimeInput label={t('promise.exactTime')} value={exactTime} onChange={setExactTime} />
     </Sheet>
   );

@@ -7,14 +7,21 @@ type Props<Values extends FieldValues, Output> = {
   name: FieldPath<Values>;
   /** The usual reasons, each of which fills the field in one tap. */
   usual: string[];
+  autoFocus?: boolean;
 };
 
-export function ReasonField<Values extends FieldValues, Output>({ usual, ...bound }: Props<Values, Output>) {
+export function ReasonField<Values extends FieldValues, Output>({
+  usual,
+  autoFocus,
+  ...bound
+}: Props<Values, Output>) {
   const { t } = useTranslation('job');
   const { field } = useController(bound);
   return (
     <Column gap="md">
       <ChipGroup
+        layout="grid"
+        autoFocus={autoFocus}
         label={t('reason.usual')}
         options={usual.map((reason) => ({ value: reason, label: reason }))}
         value={field.value}

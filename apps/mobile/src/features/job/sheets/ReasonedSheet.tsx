@@ -30,7 +30,7 @@ export function ReasonedSheet<Values extends FieldValues, Output>(props: Props<V
       footer={footer}
     >
       {above}
-      <ReasonField control={control} name={name} usual={usual} />
+      <ReasonField control={control} name={name} usual={usual} autoFocus={!above} />
       {below}
     </GuardedSheet>
   );

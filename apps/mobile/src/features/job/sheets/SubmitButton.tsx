@@ -1,15 +1,12 @@
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '@/sync';
-import { Button, Text, useShortcut, type ButtonProps } from '@/ui';
+import { MainButton, Text } from '@/ui';
 
-type Props = Pick<ButtonProps, 'label' | 'variant' | 'loading' | 'disabled'> & { onPress: () => void };
-
-/** A sheet's main button. None of these changes is queued, so it says why it is off without a connection. */
-export function SubmitButton({ variant = 'primary', disabled, ...button }: Props) {
+/** The main button of a change that is never queued, so it says why it is off without a connection. */
+export function SubmitButton({ disabled, ...button }: ComponentProps<typeof MainButton>) {
   const { t } = useTranslation('job');
   const isOnline = useOnline();
-  const isEnabled = isOnline && !disabled;
-  useShortcut('$mod+Enter', button.label, button.onPress, { enabled: isEnabled && !button.loading });
   return (
     <>
       {!isOnline && (
@@ -17,7 +14,7 @@ export function SubmitButton({ variant = 'primary', disabled, ...button }: Props
           {t('needsConnection')}
         </Text>
       )}
-      <Button {...button} variant={variant} size="large" keyHint="Ctrl ↵" disabled={!isEnabled} />
+      <MainButton {...button} disabled={!isOnline || disabled} />
     </>
   );
 }

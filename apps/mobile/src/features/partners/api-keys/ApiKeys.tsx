@@ -47,9 +47,7 @@ export function ApiKeys() {
     <Section
       title={t('tabs.keys')}
       description={t('keys.description')}
-      action={
-        <Button variant="primary" icon={Plus} label={t('keys.create')} onPress={() => setCreating(true)} />
-      }
+      action={<Button icon={Plus} label={t('keys.create')} onPress={() => setCreating(true)} />}
     >
       <QueryView query={keys}>
         {({ items }) =>

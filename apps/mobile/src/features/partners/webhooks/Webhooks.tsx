@@ -17,14 +17,7 @@ export function Webhooks() {
     <Section
       title={t('tabs.webhooks')}
       description={t('webhooks.description')}
-      action={
-        <Button
-          variant="primary"
-          icon={Plus}
-          label={t('webhooks.create')}
-          onPress={() => setCreating(true)}
-        />
-      }
+      action={<Button icon={Plus} label={t('webhooks.create')} onPress={() => setCreating(true)} />}
     >
       <QueryView query={webhooks}>
         {({ items }) =>

@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import type { Point } from '@taxi/domain/common/geo';
 import { stopMarker } from '@/features/job/stop-marker';
 import { AppMap } from '@/features/map/AppMap';
-import { Button, Column, Sheet, Text, useShortcut, useTheme } from '@/ui';
+import { Column, MainButton, Sheet, Text, useTheme } from '@/ui';
 import { useHomeArea } from './use-home-area';
 import { pointOf, type RequestValues, type Stop } from './values';
 
@@ -29,7 +29,7 @@ export function PinSheet({ stop, values, onConfirm, onClose }: Props) {
       title={t(`pin.title.${stop}`)}
       subtitle={address}
       onClose={onClose}
-      footer={<ConfirmPin disabled={!point} onPress={confirm} />}
+      footer={<MainButton label={t('pin.confirm')} disabled={!point} onPress={confirm} />}
     >
       <Text color="textMuted">{t(known ? 'pin.howToMove' : 'pin.howToPlace')}</Text>
       <Column style={{ height: Math.min(440, height * 0.48) }}>
@@ -43,21 +43,5 @@ export function PinSheet({ stop, values, onConfirm, onClose }: Props) {
         />
       </Column>
     </Sheet>
-  );
-}
-
-// A component of its own, because a shortcut belongs to the sheet only when it is bound inside it.
-function ConfirmPin({ disabled, onPress }: { disabled: boolean; onPress: () => void }) {
-  const { t } = useTranslation('requests');
-  useShortcut('$mod+Enter', t('pin.confirm'), onPress, { enabled: !disabled });
-  return (
-    <Button
-      variant="primary"
-      size="large"
-      label={t('pin.confirm')}
-      keyHint="Ctrl ↵"
-      disabled={disabled}
-      onPress={onPress}
-    />
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { needsPinConfirmation } from '@taxi/domain/addresses/suggestion';
 import { AddressField } from '@/features/addresses';
 import { useJobs } from '@/sync';
-import { Banner, Button, Column, Row } from '@/ui';
+import { Banner, Button, Column, Icon, makeStyles, space, Text, Touchable } from '@/ui';
 import { recentPlaces } from './recent-places';
 import type { Doubt, RequestControl, Stop } from './values';
 
@@ -19,6 +19,7 @@ type Props = {
 
 export function PlaceField({ control, stop, onPin, onOpenMap }: Props) {
   const { t } = useTranslation(['requests', 'addresses', 'common']);
+  const styles = useStyles();
   const { field, fieldState } = useController({ control, name: `${stop}Address` });
   const { ref, value: address, onChange: setAddress } = field;
   const [lat, lng, doubt] = useWatch({ control, name: [`${stop}Lat`, `${stop}Lng`, `${stop}Doubt`] });
@@ -49,7 +50,7 @@ export function PlaceField({ control, stop, onPin, onOpenMap }: Props) {
         }}
         onNotFound={onOpenMap}
       />
-      {doubt ? (
+      {doubt && (
         <Banner
           tone="warning"
           icon={MapPin}
@@ -58,18 +59,29 @@ export function PlaceField({ control, stop, onPin, onOpenMap }: Props) {
           })}
           action={<Button label={t('pin.check')} tabIndex={-1} onPress={onOpenMap} />}
         />
-      ) : (
-        (lacksPin || lat !== null) && (
-          <Row>
-            <Button
-              variant={lacksPin ? 'secondary' : 'ghost'}
-              icon={MapPin}
-              label={t(lacksPin ? 'pin.place' : 'pin.move')}
-              onPress={onOpenMap}
-            />
-          </Row>
-        )
+      )}
+      {/* On the label's line and out of the Tab key's way, so that choosing a place moves nothing. */}
+      {(lacksPin || (lat !== null && !doubt)) && (
+        <Touchable tabIndex={-1} hitSlop={space.sm} onPress={onOpenMap} style={styles.movePin}>
+          <Icon as={MapPin} size={14} color="info" />
+          <Text variant="smallStrong" color="info">
+            {t(lacksPin ? 'pin.place' : 'pin.move')}
+          </Text>
+        </Touchable>
       )}
     </Column>
   );
 }
+
+const useStyles = makeStyles(() => ({
+  movePin: {
+    position: 'absolute',
+    top: -space.sm,
+    right: 0,
+    minHeight: 30,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+  },
+}));

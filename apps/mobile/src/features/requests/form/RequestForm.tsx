@@ -31,12 +31,11 @@ export function RequestForm<Output extends RequestDetails>({
 }: Props<Output>) {
   const { t } = useTranslation(['requests', 'job', 'common']);
   const styles = useStyles();
-  const { isDesk, isPhone } = useLayout();
+  const { isDesk } = useLayout();
   const { form, submit, pinnedStop, ...request } = useRequestForm(options);
   const control = form.control as RequestControl;
   const { isSubmitting } = useFormState({ control });
   const isPhonedIn = useMember().role === 'dispatcher';
-  const Pair = isPhone ? Column : Row;
 
   return (
     <Row grow align="stretch" style={styles.columns}>
@@ -50,13 +49,13 @@ export function RequestForm<Output extends RequestDetails>({
             label={t('job:field.clientName')}
             autoFocus={isDesk}
           />
-          <Pair gap="lg" align={isPhone ? 'stretch' : 'flex-start'}>
+          <Row gap="md" align="flex-start">
             <TextField
               control={control}
               name="clientPhone"
               kind="phone"
               label={t('job:field.clientPhone')}
-              grow={!isPhone}
+              grow
             />
             <TextField
               control={control}
@@ -64,9 +63,9 @@ export function RequestForm<Output extends RequestDetails>({
               kind="code"
               label={t('job:field.caseRef')}
               optional={isPhonedIn}
-              grow={!isPhone}
+              grow
             />
-          </Pair>
+          </Row>
           <DuplicateCaseWarning control={control} exceptJobId={editing?.job.id} />
           {STOPS.map((stop) =>
             stop === 'pickup' && editing?.isPickupLocked ? (
@@ -87,7 +86,7 @@ export function RequestForm<Output extends RequestDetails>({
           <TripFields control={control} isNew={!editing} />
         </AddressScrollView>
         <Column gap="sm" style={styles.footer}>
-          <SubmitButton label={submitLabel} loading={isSubmitting} onPress={submit} />
+          <SubmitButton size="large" label={submitLabel} loading={isSubmitting} onPress={submit} />
         </Column>
       </Column>
       {isDesk && <RoutePreview control={control} />}

@@ -4,7 +4,7 @@ import { Need } from '@taxi/domain/jobs/inputs';
 import { MAX_SEATS } from '@taxi/domain/orgs/model';
 import { NEED_ICONS } from '@/features/job/JobMarks';
 import { useInstant } from '@/features/job/use-instant';
-import { Chip, ChoiceField, DateTimeField, Field, Row, TextField } from '@/ui';
+import { Chip, ChoiceField, Column, DateTimeField, Field, Row, TextField, useLayout } from '@/ui';
 import type { RequestControl } from './values';
 
 const PASSENGER_COUNTS = Array.from({ length: MAX_SEATS }, (_, index) => ({
@@ -15,21 +15,33 @@ const PASSENGER_COUNTS = Array.from({ length: MAX_SEATS }, (_, index) => ({
 /** Everything that has a usual answer already filled in. */
 export function TripFields({ control, isNew }: { control: RequestControl; isNew: boolean }) {
   const { t } = useTranslation(['requests', 'job']);
+  const { isPhone } = useLayout();
+  const Pair = isPhone ? Column : Row;
   const now = useInstant();
   const [isForLater, scheduledAt] = useWatch({ control, name: ['isForLater', 'scheduledAt'] });
   return (
     <>
-      {isNew && (
+      <Pair gap={isPhone ? 'lg' : 'xl'} align="stretch">
         <ChoiceField
+          layout="bar"
           control={control}
-          name="isForLater"
-          label={t('when.label')}
-          options={[
-            { value: false, label: t('when.now') },
-            { value: true, label: t('when.later') },
-          ]}
+          name="passengers"
+          label={t('job:field.passengers')}
+          options={PASSENGER_COUNTS}
         />
-      )}
+        {isNew && (
+          <ChoiceField
+            layout="bar"
+            control={control}
+            name="isForLater"
+            label={t('when.label')}
+            options={[
+              { value: false, label: t('when.now') },
+              { value: true, label: t('when.later') },
+            ]}
+          />
+        )}
+      </Pair>
       {isForLater && (
         <DateTimeField
           control={control}
@@ -38,12 +50,6 @@ export function TripFields({ control, isNew }: { control: RequestControl; isNew:
           hint={isNew && scheduledAt !== null && scheduledAt < now ? t('when.past') : undefined}
         />
       )}
-      <ChoiceField
-        control={control}
-        name="passengers"
-        label={t('job:field.passengers')}
-        options={PASSENGER_COUNTS}
-      />
       <NeedsField control={control} />
       <Row gap="md" align="flex-start">
         <TextField

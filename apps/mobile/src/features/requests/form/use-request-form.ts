@@ -51,7 +51,7 @@ export function useRequestForm<Output extends RequestDetails>({
 
   // Coordinates have no field of their own for the form to scroll to.
   function showMissingPin(errors: FieldErrors<RequestValues>) {
-    const unpinned = STOPS.find((stop) => errors[`${stop}Lat`]);
+    const unpinned = STOPS.find((stop) => errors[`${stop}Lat`] && !errors[`${stop}Address`]);
     if (unpinned) form.setFocus(`${unpinned}Address`);
   }
 

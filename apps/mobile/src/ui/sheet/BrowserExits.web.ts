@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useIsFrontLayer } from '../layers';
+import type { PanelProps } from './types';
 
-/** The browser's Back closes the sheet in front, rather than the screen beneath it and whatever was typed. */
-export function ClosesOnBack({ onClose }: { onClose: () => void }) {
+/** Back closes the sheet in front rather than the screen beneath it, and a reload asks before it loses text. */
+export function BrowserExits({ dismissible, onClose }: Pick<PanelProps, 'dismissible' | 'onClose'>) {
   const isInFront = useIsFrontLayer();
   const onNavigate = useEffectEvent((event: NavigateEvent) => {
     if (event.navigationType !== 'traverse' || !event.userInitiated || !event.cancelable) return;
@@ -17,5 +18,12 @@ export function ClosesOnBack({ onClose }: { onClose: () => void }) {
     window.navigation.addEventListener('navigate', listener);
     return () => window.navigation.removeEventListener('navigate', listener);
   }, [isInFront]);
+
+  useEffect(() => {
+    if (dismissible) return;
+    const listener = (event: BeforeUnloadEvent) => event.preventDefault();
+    window.addEventListener('beforeunload', listener);
+    return () => window.removeEventListener('beforeunload', listener);
+  }, [dismissible]);
   return null;
 }

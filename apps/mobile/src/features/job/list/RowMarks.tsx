@@ -1,0 +1,35 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import type { Instant } from '@taxi/domain/common/time';
+import type { Urgency } from '@taxi/domain/jobs/attention';
+import type { Job } from '@taxi/domain/jobs/model';
+import { isFinal } from '@taxi/domain/jobs/status';
+import { useFormat } from '@/i18n/use-format';
+import { useHasPending } from '@/sync';
+import { Badge, Row } from '@/ui';
+import { CapBadges, NeedBadges, UrgencyBadge } from '../JobMarks';
+import { useCrewNotes } from '../use-crew-notes';
+
+/** What a row has to say beyond the usual, the most pressing first. */
+export function RowMarks({ job, urgency, now }: { job: Job; urgency: Urgency | null; now: Instant }) {
+  const { t } = useTranslation(['job', 'common']);
+  const format = useFormat();
+  const { stranded, pencilledName } = useCrewNotes(job);
+  const isUnsent = useHasPending(job.id);
+  const isOpen = !isFinal(job.status);
+  const promisedAt = isOpen && !job.onSiteAt && job.promisedAt;
+  return (
+    <Row wrap gap="xs">
+      {urgency && <UrgencyBadge urgency={urgency} />}
+      {stranded && <Badge tone="danger" icon={TriangleAlert} label={t(`stranded.${stranded}`)} />}
+      {isUnsent && <Badge tone="warning" label={t('timeline.pending')} />}
+      {job.nextJobId && <Badge label={t('forward.sentOn')} />}
+      {promisedAt && <Badge tone="info" label={t('promise.by', { time: format.when(promisedAt, now) })} />}
+      {pencilledName && <Badge icon={Pencil} label={pencilledName} />}
+      {isOpen && job.driverId === null && <Badge label={t('common:passengers', { count: job.passengers })} />}
+      {isOpen && <NeedBadges needs={job.needs} />}
+      {job.status === 'received' && <CapBadges job={job} />}
+    </Row>
+  );
+}
