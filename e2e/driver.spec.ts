@@ -141,7 +141,7 @@ test('a driver sees needs and pencilled bookings, navigates, and reports a no-sh
   );
 
   await tap(page, 'Nobody here');
-  await tap(page, 'No answer on the phone');
+  await page.getByRole('radio', { name: 'No answer on the phone' }).tap();
   await tap(page, 'Report no-show');
   await expect(page.getByText('No-show reported at')).toBeVisible();
   await expect

@@ -26,19 +26,21 @@ interface StackProps extends ViewProps {
   grow?: boolean;
 }
 
+const layoutOf = ({ gap, align, justify, grow }: StackProps) => [
+  gap && gaps[gap],
+  align && alignments[align],
+  justify && justifications[justify],
+  grow && styles.grow,
+];
+
 export function Column({ gap, align, justify, grow, style, ...props }: StackProps) {
-  const layout = [gap && gaps[gap], align && alignments[align], justify && justifications[justify]];
-  return <View {...props} style={[layout, grow && styles.grow, style]} />;
+  return <View {...props} style={[layoutOf({ gap, align, justify, grow }), style]} />;
 }
 
-export function Row({
-  gap = 'sm',
-  align = 'center',
-  wrap,
-  style,
-  ...props
-}: StackProps & { wrap?: boolean }) {
-  return <Column {...props} gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} />;
+export function Row(props: StackProps & { wrap?: boolean }) {
+  const { gap = 'sm', align = 'center', justify, grow, wrap, style, ...view } = props;
+  const layout = layoutOf({ gap, align, justify, grow });
+  return <View {...view} style={[layout, styles.row, wrap && styles.wrap, style]} />;
 }
 
 export function Divider() {

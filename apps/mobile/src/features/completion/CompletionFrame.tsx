@@ -1,6 +1,6 @@
 import type { Job } from '@taxi/domain/jobs/model';
 import type { ReactNode } from 'react';
-import { BesideJobMap } from '@/features/driver/BesideJobMap';
+import { BesideJobMap } from '@/features/driver/job-maps';
 import { Column, goBack, Screen } from '@/ui';
 
 export const leaveCompletion = (jobId: string) => goBack(`/jobs/${jobId}`);

@@ -20,8 +20,12 @@ export function SignatureField({ form }: { form: CompletionForm }) {
 
   return (
     <Field label={t('signature.label')} optional>
-      <Column gap="sm" style={styles.preview}>
-        {!!value && <Signature path={value} />}
+      <Column gap="sm">
+        {!!value && (
+          <Column style={styles.preview}>
+            <Signature path={value} />
+          </Column>
+        )}
         <Button
           icon={PenLine}
           label={t(value ? 'signature.redo' : 'signature.add')}

@@ -54,4 +54,5 @@ export function ContactButtons({ job }: { job: Job }) {
   );
 }
 
-const useStyles = makeStyles(() => ({ half: { flexGrow: 1, flexBasis: 140 } }));
+// Side by side, until large text needs a line for each.
+const useStyles = makeStyles(() => ({ half: { flexGrow: 1, minWidth: '48%' } }));

@@ -5,7 +5,7 @@ import { Banner, Button } from '@/ui';
 import { askForLocation, useLocationAccess } from './tracking/access';
 
 /** Says what is lost without the position. Nothing while the device gives it. */
-export function LocationBanner() {
+export function LocationBanner({ isBrief }: { isBrief?: boolean }) {
   const { t } = useTranslation('driver');
   const access = useLocationAccess();
   if (access === null || access === 'granted') return null;
@@ -18,12 +18,12 @@ export function LocationBanner() {
   }
 
   const { openSettings } = locator;
+  const inFull = { title, message: openSettings ? message : `${message} ${t('location.browserHelp')}` };
   return (
     <Banner
       tone="warning"
       icon={MapPinOff}
-      title={title}
-      message={openSettings ? message : `${message} ${t('location.browserHelp')}`}
+      {...(isBrief ? { message: t(`location.${access}.brief`) } : inFull)}
       action={
         openSettings && <Button label={t('location.openSettings')} onPress={() => void openSettings()} />
       }

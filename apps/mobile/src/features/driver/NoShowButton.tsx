@@ -3,10 +3,11 @@ import { NoShowReport } from '@taxi/domain/jobs/inputs';
 import type { Job } from '@taxi/domain/jobs/model';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { haptics } from '@/platform/haptics';
 import { now, queueNoShow, useMember } from '@/sync';
-import { Button, Chip, FormSheet, Row, Text, TextField, useSubmit, useZodForm } from '@/ui';
+import { Button, ChipGroup, FormSheet, Text, TextField, useSubmit, useZodForm } from '@/ui';
 import { recorder } from './tracking/device';
 
 const USUAL_REASONS = ['noAnswer', 'wrongPlace', 'left'] as const;
@@ -28,6 +29,7 @@ export function NoShowButton({ job }: { job: Job }) {
 function NoShowSheet({ job, onClose }: { job: Job; onClose: () => void }) {
   const { t } = useTranslation('driver');
   const form = useZodForm(NoShowReport.pick({ reason: true }), { reason: '' });
+  const typedReason = useWatch({ control: form.control, name: 'reason' });
   const { submit } = useSubmit(form, async ({ reason }) => {
     await queueNoShow(job, reason || undefined, recorder.tapPosition());
     haptics.step();
@@ -43,15 +45,12 @@ function NoShowSheet({ job, onClose }: { job: Job; onClose: () => void }) {
       onClose={onClose}
     >
       <Text>{t('noShow.explanation')}</Text>
-      <Row wrap>
-        {USUAL_REASONS.map((key) => (
-          <Chip
-            key={key}
-            label={t(`noShow.${key}`)}
-            onPress={() => form.setValue('reason', t(`noShow.${key}`))}
-          />
-        ))}
-      </Row>
+      <ChipGroup
+        label={t('noShow.usual')}
+        options={USUAL_REASONS.map((key) => ({ value: t(`noShow.${key}`), label: t(`noShow.${key}`) }))}
+        value={typedReason}
+        onChange={(reason) => form.setValue('reason', reason)}
+      />
       <TextField control={form.control} name="reason" label={t('noShow.reason')} optional />
     </FormSheet>
   );

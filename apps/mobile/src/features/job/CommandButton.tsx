@@ -11,10 +11,11 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { jobsApi } from '@taxi/domain/api/jobs';
+import { isBooking } from '@taxi/domain/jobs/attention';
 import type { Job } from '@taxi/domain/jobs/model';
 import { useRouteSheet } from '@/features/completion';
 import { useMember, useOnline } from '@/sync';
-import { Button, IconButton, toast, useShortcut, type ButtonProps, type IconSource } from '@/ui';
+import { Button, IconButton, toast, useLayout, useShortcut, type ButtonProps, type IconSource } from '@/ui';
 import type { Command } from './commands';
 import { openJobSheet, type SheetKind } from './sheets/open-sheet';
 import { useJobWrite } from './use-job-write';
@@ -42,6 +43,7 @@ const LOOKS: Record<Command, { icon?: IconSource; key?: string; worksOffline?: t
 function useCommand(command: Command, job: Job) {
   const { t } = useTranslation('job');
   const { role } = useMember();
+  const { isPhone } = useLayout();
   const { write, isWriting } = useJobWrite(job);
   const routeSheet = useRouteSheet();
 
@@ -54,7 +56,10 @@ function useCommand(command: Command, job: Job) {
       if (accepted) openJobSheet('assign', accepted);
     },
     async take() {
-      if (await write(jobsApi.take, {})) toast.success(t('taken'));
+      if (!(await write(jobsApi.take, {}))) return;
+      // With a phone in hand and a client waiting, the next thing to do is to set off.
+      if (isPhone && !isBooking(job)) router.navigate('/my-jobs');
+      else toast.success(t('taken'));
     },
     reject: sheet('reject'),
     assign: sheet('assign'),

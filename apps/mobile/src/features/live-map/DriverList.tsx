@@ -4,10 +4,12 @@ import Phone from 'lucide-react-native/icons/phone';
 import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DriverOnDuty } from '@taxi/domain/api/location';
+import type { Job } from '@taxi/domain/jobs/model';
 import { isFresh } from '@taxi/domain/location/positions';
 import { useInstant } from '@/features/job/use-instant';
 import { useFormat } from '@/i18n/use-format';
 import { callPhone } from '@/platform/links';
+import { useJobs } from '@/sync';
 import { Column, IconButton, makeStyles, Row, Text, Touchable } from '@/ui';
 import { stateOf } from './driver-state';
 import { StateDot } from './StateDot';
@@ -21,6 +23,7 @@ export function DriverList({ drivers, selectedId, onSelect }: Props) {
   const { t } = useTranslation('map');
   const styles = useStyles();
   const list = useRef<FlashListRef<DriverOnDuty | string>>(null);
+  const activeJobs = new Map(useJobs({ view: 'active' }).data?.map((job) => [job.id, job]));
   const byName = [...drivers].sort((a, b) => collator.compare(a.displayName, b.displayName));
   const unplaced = byName.filter(({ position }) => !position);
   const rows = [
@@ -40,6 +43,11 @@ export function DriverList({ drivers, selectedId, onSelect }: Props) {
       keyExtractor={(row) => (typeof row === 'string' ? 'heading' : row.memberId)}
       getItemType={(row) => typeof row}
       maintainVisibleContentPosition={{ disabled: true }}
+      ListEmptyComponent={
+        <Text color="textMuted" style={styles.nobody}>
+          {t('nobodyMatches')}
+        </Text>
+      }
       renderItem={({ item }) =>
         typeof item === 'string' ? (
           <Column style={styles.heading}>
@@ -51,16 +59,26 @@ export function DriverList({ drivers, selectedId, onSelect }: Props) {
             </Text>
           </Column>
         ) : (
-          <DriverRow driver={item} isSelected={item.memberId === selectedId} onSelect={onSelect} />
+          <DriverRow
+            driver={item}
+            job={item.jobId ? activeJobs.get(item.jobId) : undefined}
+            isSelected={item.memberId === selectedId}
+            onSelect={onSelect}
+          />
         )
       }
     />
   );
 }
 
-type RowProps = { driver: DriverOnDuty; isSelected: boolean; onSelect: Props['onSelect'] };
+type RowProps = {
+  driver: DriverOnDuty;
+  job: Job | undefined;
+  isSelected: boolean;
+  onSelect: Props['onSelect'];
+};
 
-const DriverRow = memo(function DriverRow({ driver, isSelected, onSelect }: RowProps) {
+const DriverRow = memo(function DriverRow({ driver, job, isSelected, onSelect }: RowProps) {
   const { t } = useTranslation(['map', 'job']);
   const styles = useStyles();
   const format = useFormat();
@@ -83,6 +101,11 @@ const DriverRow = memo(function DriverRow({ driver, isSelected, onSelect }: RowP
           <Text variant="small" color={position && !isFresh(position, now) ? 'warning' : 'textMuted'}>
             {[t(`state.${state}`), position && format.ago(position.at, now)].filter(Boolean).join(' · ')}
           </Text>
+          {job && (
+            <Text variant="small" numberOfLines={1}>
+              {job.status === 'passenger_on_board' ? job.destAddress : job.pickupAddress}
+            </Text>
+          )}
         </Column>
       </Touchable>
       {jobId && <IconButton icon={ArrowRight} label={t('openJob', { name })} href={`/jobs/${jobId}`} />}
@@ -99,6 +122,7 @@ const DriverRow = memo(function DriverRow({ driver, isSelected, onSelect }: RowP
 
 const useStyles = makeStyles(({ colors, gutter, space }) => ({
   heading: { paddingHorizontal: gutter, paddingVertical: space.sm, backgroundColor: colors.sunken },
+  nobody: { padding: gutter },
   row: { paddingRight: space.sm, borderBottomWidth: 1, borderColor: colors.rule },
   selected: { backgroundColor: colors.selected },
   summary: {

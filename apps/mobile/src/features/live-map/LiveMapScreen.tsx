@@ -6,10 +6,10 @@ import type { DriverOnDuty } from '@taxi/domain/api/location';
 import { searchKey } from '@/features/job/search-key';
 import { AppMap } from '@/features/map/AppMap';
 import { usePositions } from '@/sync';
-import { Column, EmptyState, Input, makeStyles, QueryView, Row, Screen, Text, useLayout } from '@/ui';
-import { DRIVER_STATES, stateOf } from './driver-state';
+import { Column, EmptyState, Input, makeStyles, QueryView, Screen, useLayout } from '@/ui';
+import { stateOf, type DriverState } from './driver-state';
 import { DriverList } from './DriverList';
-import { StateDot } from './StateDot';
+import { StateFilter } from './StateFilter';
 import { useDriverMarkers } from './use-driver-markers';
 
 const SEARCHABLE_FROM = 12;
@@ -39,43 +39,59 @@ export function LiveMapScreen() {
 function Fleet({ drivers }: { drivers: DriverOnDuty[] }) {
   const { t } = useTranslation('map');
   const styles = useStyles();
-  const { isPhone } = useLayout();
+  const { isDesk } = useLayout();
   const [query, setQuery] = useState('');
+  const [onlyState, setOnlyState] = useState<DriverState>();
   const [selectedId, select] = useState<string>();
   // A tap in the list flies to the driver; a tap on the map leaves the view where it is.
   const [soughtId, seek] = useState<string>();
 
   const wanted = searchKey(query);
-  const shown = wanted
-    ? drivers.filter(({ displayName }) => searchKey(displayName).includes(wanted))
-    : drivers;
+  const shown = drivers.filter(
+    (driver) =>
+      (!onlyState || stateOf(driver) === onlyState) &&
+      (!wanted || searchKey(driver.displayName).includes(wanted)),
+  );
   const markers = useDriverMarkers(shown);
   const sought = markers.find(({ id }) => id === soughtId);
+  const frame = {
+    key: JSON.stringify([sought?.id, markers.length > 0, onlyState, wanted]),
+    points: sought ? [sought] : markers,
+  };
 
   return (
-    <Column grow style={!isPhone && styles.sideBySide}>
+    <Column grow style={isDesk && styles.sideBySide}>
       <Column grow>
         <AppMap
           accessibilityLabel={t('fleetMap')}
           markers={markers}
-          frame={{ key: `${sought?.id} ${markers.length > 0}`, points: sought ? [sought] : markers }}
+          frame={frame}
           selectedId={selectedId}
           onSelect={select}
         />
       </Column>
-      <Column style={isPhone ? styles.below : styles.beside}>
-        <Column gap="sm" style={styles.legend}>
-          <Legend drivers={drivers} />
+      <Column style={isDesk ? styles.beside : styles.below}>
+        <Column gap="sm" style={styles.filters}>
+          <StateFilter
+            drivers={drivers}
+            value={onlyState}
+            onChange={(state) => {
+              setOnlyState(state);
+              seek(undefined);
+            }}
+          />
           {drivers.length >= SEARCHABLE_FROM && (
-            <Input
-              hideLabel
-              kind="search"
-              icon={Search}
-              label={t('find')}
-              placeholder={t('find')}
-              value={query}
-              onChangeText={setQuery}
-            />
+            <Column style={styles.inset}>
+              <Input
+                hideLabel
+                kind="search"
+                icon={Search}
+                label={t('find')}
+                placeholder={t('find')}
+                value={query}
+                onChangeText={setQuery}
+              />
+            </Column>
           )}
         </Column>
         <DriverList
@@ -91,29 +107,10 @@ function Fleet({ drivers }: { drivers: DriverOnDuty[] }) {
   );
 }
 
-function Legend({ drivers }: { drivers: DriverOnDuty[] }) {
-  const { t } = useTranslation('map');
-  const states = drivers.map(stateOf);
-  return (
-    <Row wrap style={{ columnGap: 12, rowGap: 2 }}>
-      {DRIVER_STATES.map((state) => (
-        <Row key={state} gap="xs">
-          <StateDot state={state} />
-          <Text variant="small">{`${t(`state.${state}`)} ${states.filter((other) => other === state).length}`}</Text>
-        </Row>
-      ))}
-    </Row>
-  );
-}
-
 const useStyles = makeStyles(({ colors, gutter, space }) => ({
   sideBySide: { flexDirection: 'row-reverse' },
-  beside: { width: 320, borderRightWidth: 1, borderColor: colors.rule },
+  beside: { width: 380, borderRightWidth: 1, borderColor: colors.rule },
   below: { flex: 1, borderTopWidth: 1, borderColor: colors.rule },
-  legend: {
-    paddingHorizontal: gutter,
-    paddingVertical: space.md,
-    borderBottomWidth: 1,
-    borderColor: colors.rule,
-  },
+  filters: { paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.rule },
+  inset: { paddingHorizontal: gutter },
 }));

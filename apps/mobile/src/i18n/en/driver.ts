@@ -50,6 +50,7 @@ export const driver = {
     title: 'Report a no-show',
     explanation: 'Your dispatcher decides whether to cancel. Stay at the pickup until they answer.',
     reason: 'What happened',
+    usual: 'Usual reasons',
     noAnswer: 'No answer on the phone',
     left: 'The client has already left',
     wrongPlace: 'Nobody at this address',
@@ -60,10 +61,12 @@ export const driver = {
   location: {
     denied: {
       title: 'Location is off',
+      brief: 'Location is off. The dispatcher cannot see you.',
       message: 'The dispatcher cannot see you, and kilometres are not measured. Your steps still count.',
     },
     approximate: {
       title: 'Location is only approximate',
+      brief: 'Location is only approximate, so kilometres are not measured.',
       message: 'Turn on precise location so that the dispatcher sees you and kilometres are measured.',
     },
     undecided: {

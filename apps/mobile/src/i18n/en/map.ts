@@ -4,6 +4,8 @@ export const map = {
   onDuty_one: '{{count}} driver on duty',
   onDuty_other: '{{count}} drivers on duty',
   find: 'Find a driver',
+  showOnly: 'Show only',
+  nobodyMatches: 'No driver on duty matches.',
   openJob: 'Open the job of {{name}}',
   withoutPosition: 'No position: {{count}}',
   whyNoPosition: 'Between jobs, drivers share their position only if they choose to.',

@@ -53,6 +53,7 @@ export const driver: Translation<typeof english> = {
     title: 'Avisar de que no hay nadie',
     explanation: 'Tu coordinador decide si se cancela. Quédate en la recogida hasta que responda.',
     reason: 'Qué ha pasado',
+    usual: 'Motivos habituales',
     noAnswer: 'No coge el teléfono',
     left: 'El cliente ya se ha ido',
     wrongPlace: 'No hay nadie en esta dirección',
@@ -61,10 +62,12 @@ export const driver: Translation<typeof english> = {
   },
   location: {
     denied: {
+      brief: 'Ubicación desactivada. El coordinador no puede verte.',
       title: 'La ubicación está desactivada',
       message: 'El coordinador no puede verte y no se miden los kilómetros. Tus pasos se guardan igual.',
     },
     approximate: {
+      brief: 'La ubicación es aproximada y no se miden los kilómetros.',
       title: 'La ubicación es solo aproximada',
       message: 'Activa la ubicación exacta para que el coordinador te vea y se midan los kilómetros.',
     },

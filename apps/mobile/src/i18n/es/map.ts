@@ -7,6 +7,8 @@ export const map: Translation<typeof english> = {
   onDuty_one: '{{count}} conductor de servicio',
   onDuty_other: '{{count}} conductores de servicio',
   find: 'Buscar un conductor',
+  showOnly: 'Ver solo',
+  nobodyMatches: 'Ningún conductor de servicio coincide.',
   openJob: 'Abrir el servicio de {{name}}',
   withoutPosition: 'Sin posición: {{count}}',
   whyNoPosition: 'Entre servicios, los conductores solo comparten su posición si quieren.',

@@ -1,92 +1,87 @@
-import type { Job } from '@taxi/domain/jobs/model';
-import { isRide } from '@taxi/domain/jobs/status';
-import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
-import { useState } from 'react';
+import FileText from 'lucide-react-native/icons/file-text';
+import { memo, useEffect, useRef, useState, type ComponentRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NotificationWarning } from '@/features/alerts';
+import { ScrollView } from 'react-native';
 import { useFormat } from '@/i18n/use-format';
-import { useMember } from '@/sync';
-import { Button, Column, EmptyState, QueryView, Screen, Text } from '@/ui';
-import { BesideJobMap } from '../BesideJobMap';
-import { DutySwitch } from '../DutySwitch';
-import { LocationBanner } from '../LocationBanner';
+import { Button, IconButton, makeStyles, Screen, Text, useLayout } from '@/ui';
+import { BesideJobMap, MapOnTablet } from '../job-maps';
 import { NextStepButton } from '../NextStepButton';
-import { SendPositionButton } from '../SendPositionButton';
 import { useMyJobs } from '../use-my-jobs';
 import { useReportSeen } from '../use-report-seen';
 import { Bookings } from './Bookings';
+import { HeldJobsContext, useHeldJobs } from './held-jobs';
 import { jobInHand } from './job-in-hand';
-import { JobInHand } from './JobInHand';
+import { JobsToDo } from './JobsToDo';
 import { RecentlyCompleted } from './RecentlyCompleted';
-import { WaitingJob } from './WaitingJob';
+
+type Scroller = ComponentRef<typeof ScrollView>;
 
 export function MyJobsScreen() {
-  const { t } = useTranslation('driver');
-  const { onDuty } = useMember();
   const query = useMyJobs();
   const jobs = query.data ?? [];
   const [chosenId, choose] = useState<string>();
   const inHand = jobInHand(jobs, chosenId);
-  const inRide = jobs.some(({ status }) => isRide(status));
   useReportSeen(jobs);
 
+  // Each step changes what matters most, and that is at the top.
+  const scroller = useRef<Scroller>(null);
+  useEffect(() => scroller.current?.scrollTo({ y: 0 }), [inHand?.id, inHand?.status, inHand?.noShowAt]);
+
   return (
-    <BesideJobMap jobId={inHand?.id}>
-      <Screen
-        title={t('title')}
-        subtitle={jobs.length > 1 ? t('jobCount', { count: jobs.length }) : undefined}
-        actions={inHand && <DetailsButton jobId={inHand.id} />}
-        footer={inHand && <NextStep job={inHand} isOneOfSeveral={jobs.length > 1} />}
-      >
-        <Column gap="md">
-          {(!inHand || !onDuty) && <DutySwitch />}
-          {inRide && <LocationBanner />}
-          <QueryView query={query}>
-            {() =>
-              inHand ? (
-                jobs.map((job) =>
-                  job === inHand ? (
-                    <JobInHand key={job.id} job={job} />
-                  ) : (
-                    <WaitingJob key={job.id} job={job} onPress={() => choose(job.id)} />
-                  ),
-                )
-              ) : (
-                <EmptyState
-                  icon={CarTaxiFront}
-                  title={t('empty.title')}
-                  message={t(onDuty ? 'empty.onDuty' : 'empty.offDuty')}
-                  action={onDuty && <SendPositionButton />}
-                />
-              )
-            }
-          </QueryView>
-          {inHand && onDuty && !inRide && <DutySwitch />}
-          {onDuty && !inRide && <LocationBanner />}
-          {onDuty && !inRide && <NotificationWarning />}
-        </Column>
-        <Bookings />
-        <RecentlyCompleted />
-      </Screen>
-    </BesideJobMap>
+    <HeldJobsContext value={{ query, inHand, choose }}>
+      <Frame inHandId={inHand?.id} count={jobs.length} scroller={scroller} />
+    </HeldJobsContext>
   );
 }
 
-function DetailsButton({ jobId }: { jobId: string }) {
-  const { t } = useTranslation('driver');
-  return <Button label={t('details')} href={`/jobs/${jobId}`} />;
-}
+type FrameProps = { inHandId: string | undefined; count: number; scroller: Ref<Scroller> };
 
-function NextStep({ job, isOneOfSeveral }: { job: Job; isOneOfSeveral: boolean }) {
+const Frame = memo(function Frame({ inHandId, count, scroller }: FrameProps) {
+  const { t } = useTranslation('driver');
+  const styles = useStyles();
+  const HeaderButton = useLayout().isWide ? Button : IconButton;
+  const hasJob = inHandId !== undefined;
+  return (
+    <BesideJobMap jobId={inHandId}>
+      <Screen
+        layout="fill"
+        title={t('title')}
+        subtitle={count > 1 ? t('jobCount', { count }) : undefined}
+        actions={hasJob && <HeaderButton icon={FileText} label={t('details')} href={`/jobs/${inHandId}`} />}
+        footer={hasJob && <NextStep isOneOfSeveral={count > 1} />}
+      >
+        <ScrollView
+          ref={scroller}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <JobsToDo />
+          {hasJob && <MapOnTablet jobId={inHandId} />}
+          <Bookings />
+          <RecentlyCompleted />
+        </ScrollView>
+      </Screen>
+    </BesideJobMap>
+  );
+});
+
+function NextStep({ isOneOfSeveral }: { isOneOfSeveral: boolean }) {
   const { time } = useFormat();
+  const { inHand } = useHeldJobs();
+  if (!inHand) return null;
   return (
     <>
       {isOneOfSeveral && (
         <Text variant="smallStrong" align="center" numberOfLines={1}>
-          {time(job.scheduledAt)} · {job.clientName}
+          {time(inHand.scheduledAt)} · {inHand.clientName}
         </Text>
       )}
-      <NextStepButton job={job} />
+      <NextStepButton job={inHand} />
     </>
   );
 }
+
+const useStyles = makeStyles(({ gutter, size, space }) => ({
+  content: { flexGrow: 1, gap: space.xl, padding: gutter, maxWidth: size === 'desk' ? 720 : undefined },
+}));

@@ -4,14 +4,14 @@ import { ListRow } from '@/ui';
 import { ScheduledTime } from './ScheduledTime';
 
 /** A job that is not the one in hand. Pressing it makes it so. */
-export function WaitingJob({ job, onPress }: { job: Job; onPress: () => void }) {
+export function WaitingJob({ job, onChoose }: { job: Job; onChoose: (jobId: string) => void }) {
   const { t } = useTranslation();
   return (
     <ListRow
       leading={<ScheduledTime at={job.scheduledAt} />}
       title={job.pickupAddress}
       subtitle={`${t(`status.${job.status}`)} · ${job.clientName}`}
-      onPress={onPress}
+      onPress={() => onChoose(job.id)}
     />
   );
 }
