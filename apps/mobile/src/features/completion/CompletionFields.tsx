@@ -29,8 +29,6 @@ export function CompletionFields({ job, form, gpsKm }: Props & { gpsKm: number |
           autoFocus={isDesk}
           kind="decimal"
           unit="km"
-          // With no GPS trace this is the one thing to type, and the fare follows from it.
-          autoFocus={form.formState.defaultValues?.distanceKm === ''}
           hint={gpsKm === null ? t('notMeasured') : t('measured', { km: `${number(gpsKm)} km` })}
         />
         <TextField {...field('waitingMin')} kind="integer" unit="min" />
