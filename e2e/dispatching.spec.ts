@@ -101,6 +101,9 @@ test('a typed reason outlives Back, and a conflict that leaves the job open', as
   await sheet.getByLabel('Reason', { exact: true }).fill('Snow on the pass');
 
   await pressBrowserBack(page);
+  await expect(page.getByText('Discard your changes?')).toBeVisible();
+  // The key that saves elsewhere must not discard here.
+  await page.keyboard.press('Control+Enter');
   await button(page.getByRole('dialog', { name: 'Discard your changes?' }), 'Cancel').click();
 
   await advance(team.driver, job, 'en_route');

@@ -36,7 +36,7 @@ export const TOUR: Record<TourRole, Record<string, Stop>> = {
     webhooks: { path: '/integrations?tab=webhooks', press: ['New webhook'] },
   },
   dispatcher: {
-    incoming: { path: '/inbox/incoming', press: ['Reject'] },
+    incoming: { path: '/inbox/incoming', press: ['Reject', 'Print a day'] },
     active: { path: '/inbox/active' },
     done: { path: '/inbox/done' },
     'job-to-assign': { path: '/jobs/{accepted}', press: ['Assign', 'Pencil in', 'Promise arrival'] },
@@ -45,7 +45,7 @@ export const TOUR: Record<TourRole, Record<string, Stop>> = {
     correction: { path: '/jobs/{completed}/completion' },
     'phone-in': { path: '/requests/new' },
     map: { path: '/map' },
-    search: { path: '/search' },
+    search: { path: '/search?to=2099-01-01', press: ['Calendar: From'] },
     overview: { path: '/overview' },
     statements: { path: '/statements' },
     tariffs: { path: '/tariffs', press: ['New tariff'] },

@@ -5,9 +5,12 @@ import { currentFormats } from './use-format';
 const isKeyOf = <Catalogue extends object>(catalogue: Catalogue, key: unknown): key is keyof Catalogue =>
   typeof key === 'string' && Object.hasOwn(catalogue, key);
 
+export const errorCode = (error: unknown) =>
+  error instanceof Object && 'code' in error ? error.code : error;
+
 /** Words for a refusal's code, or for anything thrown that carries one. */
 export function errorText(error: unknown) {
-  const code = error instanceof Object && 'code' in error ? error.code : error;
+  const code = errorCode(error);
   return i18n.t(isKeyOf(errors.refusal, code) ? `errors:refusal.${code}` : 'errors:unexpected');
 }
 

@@ -6,6 +6,7 @@ import { Text } from './Text';
 import { makeStyles, useLayout, useTheme } from './theme';
 import type { Colors } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
+import { LARGE_TYPE_GROWTH } from './typography';
 
 type Variant = 'primary' | 'secondary' | 'ghost' | 'danger';
 
@@ -78,6 +79,7 @@ export function Button(props: ButtonProps) {
         color={color}
         align={listed ? 'left' : 'center'}
         style={styles.label}
+        {...(size === 'huge' && { maxFontSizeMultiplier: LARGE_TYPE_GROWTH })}
       >
         {label}
       </Text>

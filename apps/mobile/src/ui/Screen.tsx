@@ -10,6 +10,7 @@ import { useShortcut } from './shortcuts/use-shortcut';
 import { Column, Row } from './stacks';
 import { Text } from './Text';
 import { makeStyles, useLayout } from './theme';
+import { LARGE_TYPE_GROWTH } from './typography';
 
 interface ScreenProps {
   title: string;
@@ -53,7 +54,12 @@ export function Screen({
           <IconButton icon={ArrowLeft} label={t('back')} style={styles.back} onPress={() => goBack(back)} />
         )}
         <Column grow>
-          <Text variant={isPhone && (back || subtitle) ? 'figure' : 'title'} level={1} numberOfLines={2}>
+          <Text
+            variant={isPhone && back ? 'figure' : 'title'}
+            level={1}
+            maxFontSizeMultiplier={LARGE_TYPE_GROWTH}
+            numberOfLines={2}
+          >
             {title}
           </Text>
           {!!subtitle && (

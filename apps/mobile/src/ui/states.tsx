@@ -1,8 +1,9 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { errorText } from '@/i18n/error-text';
+import { errorCode, errorText } from '@/i18n/error-text';
 import { Button } from './Button';
 import { Chequer } from './Chequer';
 import { Icon, type IconSource } from './Icon';
@@ -46,6 +47,8 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry?: () => void }) {
   const { t } = useTranslation();
+  if (errorCode(error) === 'not_found')
+    return <EmptyState icon={SearchX} title={t('notFound')} message={errorText(error)} />;
   return (
     <EmptyState
       icon={CloudAlert}

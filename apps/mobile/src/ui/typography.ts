@@ -2,6 +2,9 @@ import type { TextStyle } from 'react-native';
 import { fontStack } from './font-files';
 import { fonts } from './tokens';
 
+/** How far the system's text size may enlarge type that is large already. Other text may double. */
+export const LARGE_TYPE_GROWTH = 1.4;
+
 function face(font: string, fontSize: number, leading: number, letterSpacing = 0): TextStyle {
   return { fontFamily: fontStack(font), fontSize, lineHeight: Math.round(fontSize * leading), letterSpacing };
 }

@@ -133,7 +133,7 @@ const useStyles = makeStyles(({ colors, gutter, size, space }) => ({
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
-  query: { flexGrow: 6, flexShrink: 1, flexBasis: size === 'desk' ? 300 : '100%' },
+  query: { flexGrow: 6, flexShrink: 1, flexBasis: size === 'desk' ? 220 : '100%' },
   filter: { flexGrow: 1, flexBasis: 150 },
   party: { flexGrow: 2, flexBasis: 200 },
 }));

@@ -12,6 +12,7 @@ export const common = {
   edit: 'Edit',
   loadFailed: 'This could not be loaded',
   loading: 'Loading',
+  notFound: 'Not found',
   notices: 'Notices',
   optional: 'Optional',
   retry: 'Try again',

@@ -15,6 +15,7 @@ export const common: Translation<typeof english> = {
   edit: 'Editar',
   loadFailed: 'No se ha podido cargar',
   loading: 'Cargando',
+  notFound: 'No se ha encontrado',
   notices: 'Avisos',
   optional: 'Opcional',
   retry: 'Reintentar',

@@ -25,13 +25,15 @@ export function ConfirmSheet({
   ...sheet
 }: ConfirmSheetProps) {
   const { t } = useTranslation();
+  // Ctrl+Enter means "save" everywhere else, so habit must not discard or delete anything.
+  const Confirm = destructive ? Button : MainButton;
   return (
     <Sheet
       {...sheet}
       footer={
         <>
           <Button variant="ghost" label={t('cancel')} onPress={sheet.onClose} />
-          <MainButton
+          <Confirm
             variant={destructive ? 'danger' : 'primary'}
             label={confirmLabel}
             loading={loading}

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { api } from '@/sync';
-import { Banner, Button, Fact, RouteLine, Row, Sheet, toast, toastError } from '@/ui';
+import { Banner, Button, Fact, MainButton, RouteLine, Row, Sheet, toast, toastError } from '@/ui';
 import { DeclaredFigures, WarningBadge } from '../DeclaredFigures';
 import { FactGrid } from '../FactGrid';
 import { useBillingChange, useMay } from '../queries';
@@ -65,12 +65,7 @@ export function LineSheet({ line, month, onClose }: LineSheetProps) {
         <Button label={t('statements.dispute')} onPress={() => setStep('dispute')} />
       )}
       {mayReview && line.review !== 'approved' && line.review !== 'settled' && (
-        <Button
-          variant="primary"
-          label={t('statements.approve')}
-          loading={approve.isPending}
-          onPress={approveLine}
-        />
+        <MainButton label={t('statements.approve')} loading={approve.isPending} onPress={approveLine} />
       )}
     </>
   );

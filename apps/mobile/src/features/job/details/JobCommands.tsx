@@ -30,7 +30,7 @@ export function NextCommands({ job, style }: { job: Job; style?: StyleProp<ViewS
               withShortcut
               size="large"
               variant={index === 0 ? 'primary' : 'secondary'}
-              style={{ flexGrow: 1 }}
+              style={{ flexGrow: 1, width: next.length > 2 && index === 0 ? '100%' : undefined }}
             />
           ))}
         </Row>

@@ -52,11 +52,11 @@ export const JobRow = memo(function JobRow({ job, isSelected, isLeading, onOpen 
         style={[styles.summary, hasCommands && styles.aboveCommands]}
         activeStyle={isSelected ? styles.selected : undefined}
       >
-        <Row style={isPrintable && styles.besidePrint}>
+        <Row align="flex-start" style={isPrintable && styles.besidePrint}>
           <Row grow align="baseline">
             <Text variant="figure">{format.time(job.scheduledAt)}</Text>
             <Text variant="small" color="textMuted" style={styles.shrinks}>
-              {remarks.filter(Boolean).join(' · ')}
+              {remarks.filter(Boolean).join(isPhone && isOpen ? '\n' : ' · ')}
             </Text>
           </Row>
           <StatusChip status={job.status} />
@@ -93,7 +93,7 @@ export const JobRow = memo(function JobRow({ job, isSelected, isLeading, onOpen 
                 command={command}
                 job={job}
                 variant={isLeading && index === 0 ? 'primary' : 'secondary'}
-                style={styles.command}
+                style={[styles.command, isPhone && next.length > 2 && index === 0 && styles.ownLine]}
               />
             ))}
           </Row>
@@ -127,22 +127,37 @@ const useStyles = makeStyles(({ colors, controlHeight, gutter, size, space, type
     zIndex: 1,
     backgroundColor: colors.danger,
   },
-  summary: { gap: space.xs, paddingLeft: gutter, paddingRight: space.lg, paddingVertical: space.md },
+  summary: {
+    gap: space.xs,
+    paddingLeft: gutter,
+    paddingRight: size === 'desk' ? space.lg : gutter,
+    paddingVertical: space.md,
+  },
   aboveCommands: { paddingBottom: space.sm },
   shrinks: { flexShrink: 1 },
   grows: { flex: 1 },
   crew:
     size === 'phone'
       ? { flexDirection: 'row', alignItems: 'center', gap: space.sm }
-      : { alignItems: 'flex-end', gap: space.xxs, maxWidth: '32%', paddingTop: space.xxs },
+      : {
+          alignItems: 'flex-end',
+          gap: space.xxs,
+          maxWidth: size === 'desk' ? 108 : 140,
+          paddingTop: space.xxs,
+        },
   driver: { flexShrink: 1, maxWidth: '100%' },
   besidePrint: { paddingRight: controlHeight - space.sm },
   print: {
     position: 'absolute',
-    right: space.xs,
+    right: size === 'tablet' ? space.md : space.xs,
     top: space.md - (controlHeight - Number(type.figure.lineHeight)) / 2,
   },
-  commands: { paddingLeft: gutter, paddingRight: space.lg, paddingBottom: space.md },
-  besideCommands: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  commands: {
+    paddingLeft: gutter,
+    paddingRight: size === 'desk' ? space.lg : gutter,
+    paddingBottom: space.md,
+  },
+  ownLine: { width: '100%' },
+  besideCommands: { flexGrow: 1, flexShrink: 1 },
   command: { flexGrow: 1, flexShrink: 1, minWidth: size === 'desk' ? 80 : 120 },
 }));

@@ -31,11 +31,14 @@ export function RequestForm<Output extends RequestDetails>({
 }: Props<Output>) {
   const { t } = useTranslation(['requests', 'job', 'common']);
   const styles = useStyles();
-  const { isDesk } = useLayout();
+  const { isDesk, isPhone } = useLayout();
   const { form, submit, pinnedStop, ...request } = useRequestForm(options);
   const control = form.control as RequestControl;
   const { isSubmitting } = useFormState({ control });
   const isPhonedIn = useMember().role === 'dispatcher';
+  // Half a phone's width has no room for a label and "Optional".
+  const sharesLine = !(isPhone && isPhonedIn);
+  const Pair = sharesLine ? Row : Column;
 
   return (
     <Row grow align="stretch" style={styles.columns}>
@@ -49,13 +52,13 @@ export function RequestForm<Output extends RequestDetails>({
             label={t('job:field.clientName')}
             autoFocus={isDesk}
           />
-          <Row gap="md" align="flex-start">
+          <Pair gap="md" align="stretch">
             <TextField
               control={control}
               name="clientPhone"
               kind="phone"
               label={t('job:field.clientPhone')}
-              grow
+              grow={sharesLine}
             />
             <TextField
               control={control}
@@ -63,9 +66,9 @@ export function RequestForm<Output extends RequestDetails>({
               kind="code"
               label={t('job:field.caseRef')}
               optional={isPhonedIn}
-              grow
+              grow={sharesLine}
             />
-          </Row>
+          </Pair>
           <DuplicateCaseWarning control={control} exceptJobId={editing?.job.id} />
           {STOPS.map((stop) =>
             stop === 'pickup' && editing?.isPickupLocked ? (
