@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { orgsApi } from '@taxi/domain/api/orgs';
 import { routeSheetsApi } from '@taxi/domain/api/route-sheets';
 import readWorkbook from 'read-excel-file/node';
 import { tsImport } from 'tsx/esm/api';
@@ -9,21 +8,14 @@ import { webAppFolder } from '../apps/server/src/paths';
 import { buildWorld } from '../apps/server/test/builders';
 import { expect, PHONE, test } from './support';
 import { newWindow } from './support/browser';
+import { moveToMidday } from './support/midday';
 
 const press = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).last().click();
 const line = (page: Page, text: RegExp) => page.getByRole('button', { name: text });
 
-/** There, neither the day nor the month can end while a test runs. */
-function zoneAtMidday() {
-  const hoursBehindUtc = new Date().getUTCHours() - 12;
-  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
-}
-
 test('a job goes from tariff to approved statement', async ({ team, open }) => {
-  const timeZone = zoneAtMidday();
-  for (const admin of [team.dispatcher, team.operator])
-    await admin.api(orgsApi.update, { body: { timeZone } });
+  await moveToMidday(team);
   const provider = await open(team.dispatcher, '/tariffs');
   await press(provider, 'New tariff');
   await provider.getByRole('radio', { name: 'Ruta Asistencia' }).click();

@@ -4,7 +4,7 @@ import { jobsApi } from '@taxi/domain/api/jobs';
 import { distanceKm } from '@taxi/domain/common/geo';
 import { destinationOf, pickupOf } from '@taxi/domain/jobs/model';
 import { expect, PHONE, test, type Team } from './support';
-import { storedText } from './support/coverage';
+import { storedText, untilStored } from './support/coverage';
 import { button, drawnMap, jobRow, readJob } from './support/jobs';
 
 const field = (page: Page, name: string) =>
@@ -134,6 +134,7 @@ test('an edit keeps its text through Back and a conflict, and undoes nobody else
   const page = await open(team.operator, `/jobs/${job.id}`, PHONE);
   await button(page, 'Edit').click();
   await field(page, 'Notes').fill('Ring the side door');
+  await untilStored(page, 'Ring the side door');
   const { version } = await team.operator.api(jobsApi.edit, {
     params: { id: job.id },
     body: { version: job.version, capKm: 80 },

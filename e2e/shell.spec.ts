@@ -71,11 +71,10 @@ test('Back returns to the same tab and place in a list', async ({ open, team }) 
   const page = await open(team.dispatcher, '/inbox/incoming', PHONE);
   await page.getByRole('tab', { name: 'Active' }).click();
   const row = jobRow(page, items[14]!);
-  await jobRow(page, items[0]!).hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 300);
-    await expect(row).toBeInViewport({ ratio: 1, timeout: 300 });
-  }).toPass({ intervals: [0] });
+  // The list draws only the rows near the screen.
+  for (const job of items.slice(0, 15))
+    await jobRow(page, job).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await expect(row).toBeInViewport({ ratio: 1 });
 
   for (const goBack of [() => button(page, 'Back').click(), () => page.goBack()]) {
     await row.getByText('EXP-').click();
