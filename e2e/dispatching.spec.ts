@@ -146,6 +146,7 @@ test('an owner-driver takes an incoming job in 1 tap', async ({ team, open }) =>
   await expect
     .poll(() => readJob(team, job))
     .toMatchObject({ status: 'assigned', driverId: team.dispatcher.id });
+  await expect(button(page, 'Go to pickup')).toBeVisible();
 });
 
 test('reject with a reason in 3 taps', async ({ team, open }) => {

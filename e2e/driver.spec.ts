@@ -151,3 +151,61 @@ test('a driver sees needs and pencilled bookings, navigates, and reports a no-sh
   await page.goto('/app/settings');
   await expect(page.getByRole('switch', { name: /^On duty/ })).toBeDisabled();
 });
+
+test('a tap that cannot be stored does not show as taken', async ({ open, team }) => {
+  const job = await team.job('assigned');
+  const page = await open(team.driver, '/my-jobs', PHONE);
+  await expect(button(page, 'Go to pickup')).toBeEnabled();
+  const mendDisk = await page.evaluateHandle(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (value, key) {
+      if (!String(key).startsWith('actions:')) return put.call(this, value, key);
+      throw new DOMException('The disk is full.', 'QuotaExceededError');
+    };
+    return () => (IDBObjectStore.prototype.put = put);
+  });
+  await tap(page, 'Go to pickup');
+  await expect(page.locator('[data-sonner-toast][data-type=error]')).toBeVisible();
+  await expect(page.getByText('Assigned', { exact: true })).toBeVisible();
+
+  await mendDisk.evaluate((mend) => void mend());
+  await tap(page, 'Go to pickup');
+  await reaches(team, job, 'en_route');
+});
+
+test('a step clears the news of its job, and brings its status back into view', async ({ open, team }) => {
+  const page = await open(team.driver, '/my-jobs', {
+    ...PHONE,
+    viewport: { width: 360, height: 480 },
+    permissions: [],
+  });
+  await expect(page.getByText('No jobs right now')).toBeVisible();
+  await team.job('assigned');
+  const news = page.getByText('Job assigned to you');
+  // Under the pointer a message never times out.
+  await news.hover();
+  await button(page, 'Change vehicle').focus();
+  await expect(page.getByText('Assigned', { exact: true })).not.toBeInViewport();
+
+  await button(page, 'Go to pickup').press('Enter');
+  await expect(page.getByText('En route', { exact: true })).toBeInViewport();
+  await expect(news).toBeHidden();
+});
+
+test('times follow the device into another time zone', async ({ open, team }) => {
+  const { scheduledAt } = await team.job('assigned');
+  const timeIn = (timeZone: string) =>
+    new Date(scheduledAt).toLocaleTimeString('en-GB', { timeZone, timeStyle: 'short' });
+  const page = await open(team.driver, '/my-jobs', {
+    ...PHONE,
+    timezoneId: undefined,
+    prepare: (page) => page.clock.install(),
+  });
+  const devtools = await page.context().newCDPSession(page);
+  await expect(button(page, 'Go to pickup')).toBeVisible();
+  for (const timezoneId of ['Europe/Madrid', 'Atlantic/Canary']) {
+    await devtools.send('Emulation.setTimezoneOverride', { timezoneId });
+    await page.clock.fastForward('01:00');
+    await expect(page.getByText(timeIn(timezoneId), { exact: true })).toBeVisible();
+  }
+});

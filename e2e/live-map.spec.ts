@@ -80,3 +80,45 @@ test('a map that cannot load gives way to the address list', async ({ team, open
   await expect(page.getByText('The map is not available.')).toBeVisible();
   await expect(page.getByText(job.destAddress)).toHaveCount(2);
 });
+
+test('the legend narrows the fleet to one state, and a row says where its driver is bound', async ({
+  team,
+  world,
+  open,
+}) => {
+  const free = await world.join(team.dispatcher, 'driver', 'Raúl Vega');
+  const job = await team.job('passenger_on_board');
+  const page = await open(team.dispatcher, '/map');
+  const riding = page.getByTestId(`driver-${team.driver.id}`);
+  await expect(riding).toContainText(job.destAddress);
+
+  await page.getByRole('checkbox', { name: 'Free 1' }).click();
+  await expect(riding).toBeHidden();
+  await expect(page.getByTestId(`driver-${free.id}`)).toBeVisible();
+  await page.getByRole('checkbox', { name: 'On site 0' }).click();
+  await expect(page.getByText('No driver on duty matches.')).toBeVisible();
+  await page.getByRole('checkbox', { name: 'On site 0' }).click();
+  await expect(riding).toBeVisible();
+});
+
+test('the next screen takes over the same map, with its own name, markers and taps', async ({
+  team,
+  open,
+}) => {
+  await team.driver.api(locationApi.ping, {
+    body: { pings: [{ lat: 41.39, lng: 2.17, at: new Date().toISOString() }] },
+  });
+  const job = await team.job();
+  const page = await open(team.dispatcher, `/jobs/${job.id}`);
+  const firstCanvas = await (await drawnMap(page)).elementHandle();
+
+  await page.getByRole('link', { name: 'Live map' }).click();
+  await expect(page.getByRole('region', { name: /drivers on duty/ })).toBeVisible();
+  const map = await drawnMap(page);
+  expect(await map.evaluate((canvas, first) => canvas === first, firstCanvas)).toBe(true);
+  await expect(async () => {
+    await map.click();
+    const row = page.getByTestId(`driver-${team.driver.id}`);
+    await expect(row.locator('[aria-current=true]')).toBeVisible({ timeout: 500 });
+  }).toPass();
+});

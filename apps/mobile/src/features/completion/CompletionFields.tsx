@@ -26,7 +26,8 @@ export function CompletionFields({ job, form, gpsKm }: Props & { gpsKm: number |
       <Row gap="md" align="flex-start">
         <TextField
           {...field('distanceKm')}
-          autoFocus={isDesk}
+          // With no GPS trace it is the one thing to type, so a phone's keyboard is wanted too.
+          autoFocus={isDesk || form.formState.defaultValues?.distanceKm === ''}
           kind="decimal"
           unit="km"
           hint={gpsKm === null ? t('notMeasured') : t('measured', { km: `${number(gpsKm)} km` })}

@@ -11,7 +11,7 @@ import { haptics } from '@/platform/haptics';
 import { now, queueStep, useMember } from '@/sync';
 import { Button, toastError } from '@/ui';
 import { noteDrivenHere } from './preferences';
-import { guarded, useIsResting } from './tap-guard';
+import { endRest, guarded, useIsResting } from './tap-guard';
 import { recorder } from './tracking/device';
 import { usePositionReady } from './tracking/use-position-ready';
 import { useReportSeen } from './use-report-seen';
@@ -24,6 +24,7 @@ function openCompletion(jobId: string) {
 }
 
 function refuse(error: unknown) {
+  endRest();
   haptics.refusal();
   toastError(error);
 }

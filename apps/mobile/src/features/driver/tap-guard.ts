@@ -3,7 +3,7 @@ import { useSyncExternalStore } from 'react';
 const REST_MS = 1000;
 
 // One guard for the whole app: a second tap would land on the next step, or on the next screen's button.
-let isResting = false;
+let rest: ReturnType<typeof setTimeout> | undefined;
 const listeners = new Set<() => void>();
 
 function onRestEnded(listener: () => void) {
@@ -11,18 +11,19 @@ function onRestEnded(listener: () => void) {
   return () => void listeners.delete(listener);
 }
 
-function endRest() {
-  isResting = false;
+/** Also for a tap that came to nothing, which can be tried again at once. */
+export function endRest() {
+  clearTimeout(rest);
+  rest = undefined;
   for (const listener of listeners) listener();
 }
 
 /** Wraps a handler so that for a moment after it has run, no guarded handler does. */
 export const guarded = (handler: () => void) => () => {
-  if (isResting) return;
-  isResting = true;
-  setTimeout(endRest, REST_MS);
+  if (rest !== undefined) return;
+  rest = setTimeout(endRest, REST_MS);
   handler();
 };
 
 /** The start of a rest causes no redraw of its own: it shows with the outcome of the tap. */
-export const useIsResting = () => useSyncExternalStore(onRestEnded, () => isResting);
+export const useIsResting = () => useSyncExternalStore(onRestEnded, () => rest !== undefined);

@@ -22,6 +22,7 @@ export const map = {
   },
   loading: 'Loading the map',
   outlineCredit: '© IGN · Natural Earth · Roads are sketched',
+  pickerHint: 'Zoom in on the pin, then tap again to be more exact. © IGN · GeoNames',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   showAll: 'Fit everything in view',

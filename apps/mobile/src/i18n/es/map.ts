@@ -25,6 +25,7 @@ export const map: Translation<typeof english> = {
   },
   loading: 'Cargando el mapa',
   outlineCredit: '© IGN · Natural Earth · Vías aproximadas',
+  pickerHint: 'Acerca el mapa y toca de nuevo para afinar. © IGN · GeoNames',
   zoomIn: 'Acercar',
   zoomOut: 'Alejar',
   showAll: 'Encuadrar todo',

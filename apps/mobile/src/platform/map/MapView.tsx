@@ -12,6 +12,7 @@ import { Column, useTheme } from '@/ui';
 import { boundsOf, STREET_SPAN } from './bounds';
 import { MapButtons } from './MapButtons';
 import { MarkerList } from './MarkerList';
+import { PinPicker } from './picker/PinPicker';
 import type { MapMarker, MapProps } from './types';
 
 /** Google's map crashes the app when the build has no key. Apple's needs none. */
@@ -35,7 +36,6 @@ export function MapView({ markers, lines = [], frame, onSelect, onPlace, embedde
   const { scheme } = useTheme();
   const map = useRef<NativeMap>(null);
   // Neither platform reports failed tiles, so being offline stands for that, and the user can overrule it.
-
   const [chosenList, setChosenList] = useState<boolean>();
   const showsList = chosenList ?? (!props.isOnline && !onPlace);
 
@@ -43,6 +43,7 @@ export function MapView({ markers, lines = [], frame, onSelect, onPlace, embedde
   const onNewFrame = useEffectEvent(showAll);
   useEffect(() => onNewFrame(), [frame.key]);
 
+  if (!HAS_MAP && onPlace) return <PinPicker {...props} markers={markers} frame={frame} onPlace={onPlace} />;
   if (!HAS_MAP) return <MarkerList markers={markers} onSelect={onSelect} note={t('unavailable')} />;
   if (showsList) {
     return (

@@ -21,3 +21,5 @@ function spread(points: readonly Point[], axis: keyof Point, minSpan: number): [
 
 /** About a kilometre: a few streets around a single pin. */
 export const STREET_SPAN = 0.01;
+/** The outline has few streets, so a close view of it would be blank. */
+export const OUTLINE_SPAN = 0.06;

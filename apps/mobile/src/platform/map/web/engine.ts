@@ -3,7 +3,7 @@ import type { FeatureCollection } from 'geojson';
 import { Map as MapLibre, ScaleControl, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import './controls.css';
-import { boundsOf, STREET_SPAN } from '../bounds';
+import { boundsOf, OUTLINE_SPAN, STREET_SPAN } from '../bounds';
 import { glide } from '../glide';
 import type { MapPalette } from '../palette';
 import type { MapLine, MapMarker } from '../types';
@@ -18,8 +18,6 @@ const STYLE_TIMEOUT_MS = 8000;
 const GLIDE_MS = 900;
 
 const TAP_RADIUS_PX = 14;
-/** The outline has few streets, so a close view of it would be blank. */
-const OUTLINE_SPAN = 0.06;
 
 /** What a map keeps for life. */
 export type MapLook = {

@@ -4,7 +4,7 @@ import type { Feature, FeatureCollection, MultiPolygon, Point, Polygon } from 'g
 import { feature, mesh } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 import worldJson from 'world-atlas/countries-50m.json';
-import { MADRID_AVENUES, MADRID_MOTORWAYS, MADRID_PARKS, type Sketch } from './madrid-sketch';
+import { MADRID_AVENUES, MADRID_MOTORWAYS, MADRID_PARKS, type Sketch } from '../madrid-sketch';
 
 type Named = { name: string };
 type Atlas<Layer extends string> = Topology<Record<Layer, GeometryCollection<Named>>>;

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
 import { distanceKm } from '@taxi/domain/common/geo';
-import { sharedDataFile } from '../../../../../server/test/real-data';
+import { sharedDataFile } from '../../../../server/test/real-data';
 import { MADRID_AVENUES, MADRID_MOTORWAYS } from './madrid-sketch';
 
 const STEPS = 40;
