@@ -1,35 +1,11 @@
 import { alertsApi } from '@taxi/domain/api/jobs';
 import { MINUTE } from '@taxi/domain/common/time';
-import type { Page } from '@playwright/test';
 import { advance, assign } from '../apps/server/test/builders';
 import { expect, test } from './support';
 import { openOnLine, untilInstalled, untilStored } from './support/coverage';
+import { countShown, notificationsOf, push, workerOf } from './support/notifications';
 
 const NOTIFIED = { permissions: ['notifications'], serviceWorkers: 'allow' as const };
-
-const notificationsOf = (page: Page) =>
-  page.evaluate(async () => {
-    const shown = await (await navigator.serviceWorker.ready).getNotifications();
-    return shown.map(({ title, body, silent }) => ({ title, body, silent: silent === true }));
-  });
-
-/** Hands a message to the service worker as the browser's push service would. */
-async function push(page: Page, message: object) {
-  const devtools = await page.context().newCDPSession(page);
-  const registrationId = new Promise<string>((resolve) =>
-    devtools.on(
-      'ServiceWorker.workerRegistrationUpdated',
-      ({ registrations: [first] }) => first && resolve(first.registrationId),
-    ),
-  );
-  await devtools.send('ServiceWorker.enable');
-  const { origin } = new URL(page.url());
-  await devtools.send('ServiceWorker.deliverPushMessage', {
-    origin,
-    registrationId: await registrationId,
-    data: JSON.stringify(message),
-  });
-}
 
 test('2. Request arrives', async ({ team, open }) => {
   const page = await open(team.dispatcher, '/inbox/incoming', NOTIFIED);
@@ -37,25 +13,23 @@ test('2. Request arrives', async ({ team, open }) => {
   await untilStored(page, 'alerts-since');
   await expect(page.getByText('Notifications are off')).toBeHidden();
 
+  const shown = await countShown(page);
   const job = await team.job('received');
-  await expect
-    .poll(() => notificationsOf(page), { timeout: 10_000 })
-    .toEqual([
-      {
-        title: 'New job',
-        body: expect.stringMatching(/^Pickup \d\d:\d\d – Calle de Alcalá 12, Madrid$/),
-        silent: false,
-      },
-    ]);
+  await expect.poll(shown, { timeout: 10_000 }).toBe(1);
+  expect(await notificationsOf(page)).toEqual([
+    {
+      title: 'New job',
+      body: expect.stringMatching(/^Pickup \d\d:\d\d – Calle de Alcalá 12, Madrid$/),
+      silent: false,
+    },
+  ]);
   await expect(page.getByText(job.pickupAddress).first()).toBeVisible();
   await expect(page.getByText('Received').first()).toBeVisible();
 
   // Its push, arriving second, neither adds a notification nor rings again.
   const [alert] = (await team.dispatcher.api(alertsApi.list)).items;
   await push(page, { title: 'New job', body: 'Pushed', data: { alertId: alert!.id, jobId: job.id } });
-  await expect
-    .poll(() => notificationsOf(page))
-    .toEqual([{ title: 'New job', body: 'Pushed', silent: true }]);
+  expect(await notificationsOf(page)).toEqual([{ title: 'New job', body: 'Pushed', silent: true }]);
 });
 
 test('a Web Push shows, and a tap on it opens the job', async ({ team, open }) => {
@@ -67,11 +41,13 @@ test('a Web Push shows, and a tap on it opens the job', async ({ team, open }) =
     body: 'Pickup 10:30',
     data: { alertId: 'pushed', jobId: job.id },
   });
-  await expect
-    .poll(() => notificationsOf(page))
-    .toEqual([{ title: 'Job changed', body: 'Pickup 10:30', silent: false }]);
+  expect(await notificationsOf(page)).toEqual([
+    { title: 'Job changed', body: 'Pickup 10:30', silent: false },
+  ]);
 
-  await page.context().serviceWorkers()[0]!.evaluate(`
+  await (
+    await workerOf(page)
+  ).evaluate(`
     registration.getNotifications().then(([notification]) =>
       dispatchEvent(new NotificationEvent('notificationclick', { notification })))`);
   await expect(page).toHaveURL(new RegExp(`/jobs/${job.id}$`));

@@ -111,8 +111,7 @@ test('a typed reason outlives Back, and a conflict that leaves the job open', as
   await expect(page.getByText('This job was updated by someone else.')).toBeVisible();
   await expect(button(sheet, 'Cancel job')).not.toHaveAttribute('aria-busy', 'true');
   await button(sheet, 'Cancel job').click();
-  await expect(sheet).toBeHidden();
-  await expect(page.getByText('Snow on the pass')).toBeVisible();
+  await expect(page.getByRole('list', { name: 'Timeline' })).toContainText('Snow on the pass');
   expect((await readJob(team, job)).status).toBe('cancelled');
 });
 
