@@ -52,6 +52,15 @@ test('nonsense leads to the manual pin', async ({ team, open }) => {
   await expect(page.getByRole('dialog', { name: 'Pin the pickup' })).toBeVisible();
 });
 
+test('a place that only an earlier job knows is found by its words', async ({ team, open }) => {
+  await team.job('received', { pickupAddress: 'Talleres Zubizarreta, A-6 km 18' });
+  const page = await open(team.operator, '/requests/new');
+  await pickupOf(page).fill('a6 km 18');
+  await expect(page.getByRole('option')).toHaveText(['Talleres Zubizarreta, A-6 km 18']);
+  await pickupOf(page).press('Enter');
+  await expect(pickupOf(page)).toHaveValue('Talleres Zubizarreta, A-6 km 18');
+});
+
 test('suggestions work offline, from the bundled places and the imported region', async ({
   server,
   team,

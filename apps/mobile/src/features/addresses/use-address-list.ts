@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import type { TextInputKeyPressEvent } from 'react-native';
+import { MAX_RECENT_PLACES, recentMatches, withRecent } from './recent-matches';
 import type { Place } from './SuggestionList';
 import { useSuggestions } from './use-suggestions';
 
@@ -9,7 +10,7 @@ export interface AddressListOptions {
   onPick: (place: Place) => void;
   /** Opens the manual pin. */
   onNotFound?: () => void;
-  /** Offered while the field is empty. */
+  /** Likeliest first. Offered while the field is empty, and then those that have the typed words. */
   recent?: readonly Place[];
 }
 
@@ -23,7 +24,11 @@ export function useAddressList({ value, onChangeText, onPick, onNotFound, recent
   const [chosen, setChosen] = useState<number>();
   const isOpen = openFor === value;
   const search = useSuggestions(value, isOpen);
-  const places: readonly Place[] = isOpen && value === '' ? recent : (search.found?.suggestions ?? []);
+  const recalled = search.isSearching ? recentMatches(value, recent) : [];
+  const places =
+    isOpen && value === ''
+      ? recent.slice(0, MAX_RECENT_PLACES)
+      : withRecent(search.found?.suggestions ?? [], recalled);
   const highlighted = chosen ?? (search.isSearching ? 0 : -1);
 
   const changes = useRef(0);
@@ -51,7 +56,8 @@ export function useAddressList({ value, onChangeText, onPick, onNotFound, recent
 
   async function takeHighlighted(ifNone?: () => void) {
     const changesBefore = changes.current;
-    const place = chosen === undefined ? search.isSearching && (await search.best()) : places[chosen];
+    const place =
+      chosen === undefined ? search.isSearching && ((await search.best()) ?? recalled[0]) : places[chosen];
     if (changes.current !== changesBefore) return;
     if (place) pick(place);
     else if (search.isSearching) ifNone?.();

@@ -1,0 +1,23 @@
+import { tokenise } from '@taxi/domain/addresses/text/tokens';
+import type { Place } from './SuggestionList';
+
+export const MAX_RECENT_PLACES = 5;
+const MAX_RECENT_MATCHES = 2;
+
+/** The recent places that have every typed word. A number must be whole, since door 4 is not door 48. */
+export function recentMatches(text: string, recent: readonly Place[]): Place[] {
+  const typed = tokenise(text);
+  const hasAll = ({ label }: Place) => {
+    const own = tokenise(label);
+    return typed.every(({ text: word, kind }) =>
+      own.some((token) => (kind === 'word' ? token.text.startsWith(word) : token.text === word)),
+    );
+  };
+  return typed.length > 0 ? recent.filter(hasAll).slice(0, MAX_RECENT_MATCHES) : [];
+}
+
+/** The best suggestion stays first, so that Enter takes the same place on every device. */
+export function withRecent(suggestions: readonly Place[], matches: readonly Place[]): Place[] {
+  const others = matches.filter(({ label }) => !suggestions.some((found) => found.label === label));
+  return [...suggestions.slice(0, 1), ...others, ...suggestions.slice(1)];
+}
