@@ -2,7 +2,7 @@ import { alertsApi } from '@taxi/domain/api/jobs';
 import { MINUTE } from '@taxi/domain/common/time';
 import { advance, assign } from '../apps/server/test/builders';
 import { expect, test } from './support';
-import { openOnLine, untilInstalled, untilStored } from './support/coverage';
+import { openOnLine, untilInstalled, untilOpenJobsStored, untilStored } from './support/coverage';
 import { countShown, notificationsOf, push, workerOf } from './support/notifications';
 
 const NOTIFIED = { permissions: ['notifications'], serviceWorkers: 'allow' as const };
@@ -65,7 +65,7 @@ test('with notifications denied and no socket, the Inbox warns and polls every 6
     },
   });
   await expect(page.getByText('Notifications are off')).toBeVisible();
-  await untilStored(page, '"isLoaded":true');
+  await untilOpenJobsStored(page);
   await untilStored(page, 'alerts-since');
 
   const job = await team.job('received');

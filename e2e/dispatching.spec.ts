@@ -209,6 +209,8 @@ test('a desk works the Inbox from the keyboard, and a new job never takes the se
   expect(await readJob(team, older)).toMatchObject({ status: 'assigned', driverName: 'Raúl Vega' });
   await expect(page).toHaveTitle(/^\(2\) Inbox/);
 
+  // The socket can bring the change before the answer closes the sheet, which holds the keys until then.
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await page.keyboard.press('j');
   await expect(details.getByTestId('status')).toContainText('Received');
   await page.keyboard.press('r');

@@ -3,7 +3,7 @@ import { addMs, HOUR, MINUTE } from '@taxi/domain/common/time';
 import type { Page } from '@playwright/test';
 import { advance } from '../apps/server/test/builders';
 import { DESK, expect, expectAccessible, PHONE, test, type Team } from './support';
-import { openOnLine, storedText, untilInstalled, untilStored } from './support/coverage';
+import { openOnLine, storedText, untilInstalled, untilOpenJobsStored, untilStored } from './support/coverage';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const onServer = (team: Team, { id }: { id: string }) => team.dispatcher.api(jobsApi.get, { params: { id } });
@@ -41,7 +41,7 @@ test('a whole ride with no server, across a restart, arrives by itself', async (
     serviceWorkers: 'allow',
   });
   await untilInstalled(page);
-  await untilStored(page, job.id);
+  await untilOpenJobsStored(page);
   line.set('cut');
   await button(page, 'Passenger on board').click();
   await expect(page.getByText('Offline – 1 action pending')).toBeVisible();
@@ -71,7 +71,7 @@ test('screens that were never visited open offline, and Accept says why it canno
     serviceWorkers: 'allow',
   });
   await untilInstalled(page);
-  await untilStored(page, job.id);
+  await untilOpenJobsStored(page);
   line.set('cut');
 
   await page.goto('/app/inbox/incoming');

@@ -48,3 +48,6 @@ export const storedText = (page: Page, keyPrefix = '') =>
   );
 
 export const untilStored = (page: Page, text: string) => expect.poll(() => storedText(page)).toContain(text);
+
+/** One job can be stored sooner, but an offline start shows none until the whole list of open ones has been. */
+export const untilOpenJobsStored = (page: Page) => untilStored(page, '"isLoaded":true');

@@ -54,7 +54,7 @@ test('the app starts with no connection, on its session, its jobs and its queue'
   const team = await world.team();
   await team.job('assigned');
   await launch(team.driver);
-  await waitFor(() => expect([...disk.values()].join()).toContain('Carmen Vidal'));
+  await waitFor(() => expect([...disk.values()].join()).toMatch(/Carmen Vidal.*"isLoaded":true/));
   setAirplaneMode(true);
   await tap('Go to pickup');
   await sees('Offline – 1 action pending');
