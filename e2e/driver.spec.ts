@@ -209,3 +209,29 @@ test('times follow the device into another time zone', async ({ open, team }) =>
     await expect(page.getByText(timeIn(timezoneId), { exact: true })).toBeVisible();
   }
 });
+
+test('a finger takes a step when it lifts from the button, and none when it slides off', async ({
+  open,
+  team,
+}) => {
+  const job = await team.job('assigned');
+  const page = await open(team.driver, '/my-jobs', PHONE);
+  const box = (await button(page, 'Go to pickup').boundingBox())!;
+  const devtools = await page.context().newCDPSession(page);
+  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...heights: number[]) =>
+    devtools.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: heights.map((y) => ({ x: box.x + 40, y })),
+    });
+  await touch('touchStart', box.y + 20);
+  await touch('touchMove', box.y - 60);
+  await touch('touchEnd');
+
+  // Had that been a step, the button would now rest under another name.
+  await page.getByRole('link', { name: 'Settings' }).click();
+  await page.getByRole('link', { name: 'My jobs' }).click();
+  await button(page, 'Go to pickup').tap();
+  await reaches(team, job, 'en_route');
+  await expect(button(page, 'Arrived at pickup')).toBeEnabled();
+  expect((await readJob(team, job)).status).toBe('en_route');
+});

@@ -7,6 +7,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useTranslation } from 'react-i18next';
+import { onFingerLift } from '@/platform/finger-lift';
 import { haptics } from '@/platform/haptics';
 import { now, queueStep, useMember } from '@/sync';
 import { Button, toastError } from '@/ui';
@@ -47,6 +48,9 @@ export function NextStepButton({ job }: { job: Job }) {
     if (isMine) noteDrivenHere(job.id);
   }
 
+  const press = guarded(() =>
+    step === 'completed' ? openCompletion(job.id) : void take(step).catch(refuse),
+  );
   const onBehalf =
     step === 'completed' ? t('completeOnBehalf') : t('stepOnBehalf', { status: t(`common:status.${step}`) });
   return (
@@ -56,7 +60,8 @@ export function NextStepButton({ job }: { job: Job }) {
       icon={ICONS[step]}
       label={isMine ? t(`step.${step}`) : onBehalf}
       disabled={isResting}
-      onPress={guarded(() => (step === 'completed' ? openCompletion(job.id) : void take(step).catch(refuse)))}
+      onPress={press}
+      {...(isMine && onFingerLift(press))}
     />
   );
 }

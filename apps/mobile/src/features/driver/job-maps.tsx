@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useDeferredValue, type ReactNode } from 'react';
 import { JobMap } from '@/features/job/details/JobMap';
 import { useJob } from '@/sync';
@@ -32,7 +33,9 @@ export function MapOnTablet({ jobId }: { jobId: string }) {
 function MapOfJob({ id, embedded }: { id: string; embedded?: boolean }) {
   // A tap's frame does not wait for the map.
   const job = useDeferredValue(useJob(id).data);
-  return job ? <JobMap job={job} embedded={embedded} /> : null;
+  // A screen that lies under another hands its map over to that one.
+  const isInFront = useIsFocused();
+  return job && isInFront ? <JobMap job={job} embedded={embedded} /> : null;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

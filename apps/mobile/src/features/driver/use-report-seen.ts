@@ -5,7 +5,6 @@ import { useIsFocused } from 'expo-router';
 import { api } from '@/sync';
 import { useInForeground } from './use-in-foreground';
 
-/** So that the screen is not redrawn for them. */
 const ignoreResults = () => null;
 
 /** Tells the server that these assignments have been before the driver's eyes, so nobody is alerted. */
@@ -14,6 +13,7 @@ export function useReportSeen(jobs: readonly Job[]) {
   const inForeground = useInForeground();
   // As queries, they are sent once for each assignment and tried again when the connection returns.
   useQueries({
+    // Nobody reads the answers, so they redraw nothing.
     combine: ignoreResults,
     queries: jobs
       .filter(({ status }) => status === 'assigned')
