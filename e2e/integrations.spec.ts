@@ -21,6 +21,28 @@ test('an admin makes an API key, sees it once, and revokes it', async ({ team, o
   expect(await claims.refusal(jobsApi.list)).toMatchObject({ status: 401 });
 });
 
+test('a list that was still loading during a save shows what was saved', async ({ team, open }) => {
+  let deliverStaleList: (() => Promise<void>) | undefined;
+  const page = await open(team.operator, '/integrations', {
+    prepare: (page) =>
+      page.route(
+        '**/api-keys?*',
+        async (route) => {
+          const response = await route.fetch();
+          deliverStaleList = () => route.fulfill({ response });
+        },
+        { times: 1 },
+      ),
+  });
+  await expect.poll(() => deliverStaleList).toBeDefined();
+  await page.getByRole('button', { name: 'New key' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Claims system');
+  await page.keyboard.press('Enter');
+  await page.getByRole('button', { name: 'Done' }).click();
+  await deliverStaleList!();
+  await expect(page.getByRole('button', { name: 'Revoke Claims system' })).toBeVisible();
+});
+
 test('an admin adds a webhook, finds a failure in its log, and resends it', async ({ team, open }) => {
   let status = 500;
   const receiver = createServer((_request, response) =>

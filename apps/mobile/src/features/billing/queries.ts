@@ -12,7 +12,7 @@ import { isPermitted } from '@taxi/domain/orgs/access';
 import { DEFAULT_TIME_ZONE } from '@taxi/domain/orgs/model';
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { allPages, api, KEPT_OFFLINE, now, onServerMessage, queryClient, useMe } from '@/sync';
+import { allPages, api, KEPT_OFFLINE, now, onServerMessage, refetchAfterChange, useMe } from '@/sync';
 
 /** The server's `billing` topic refetches everything under this key. */
 const BILLING = 'billing';
@@ -20,7 +20,7 @@ const REFRESH_PAUSE = { leastMs: 3 * SECOND, msPerJob: 10 };
 /** A national company's month takes longer than the usual ten seconds to arrive. */
 export const SLOW_ANSWER_MS = MINUTE;
 
-const refresh = () => queryClient.invalidateQueries({ queryKey: [BILLING] });
+const refresh = () => refetchAfterChange([BILLING]);
 
 export const useTariffs = () =>
   useQuery({ queryKey: [BILLING, 'tariffs'], queryFn: () => allPages(tariffsApi.list), meta: KEPT_OFFLINE });

@@ -8,7 +8,7 @@ import {
   webhooksApi,
 } from '@taxi/domain/api/partners';
 import type { CompanyEscalation } from '@taxi/domain/escalation/settings';
-import { api } from '@/sync';
+import { api, refetchAfterChange } from '@/sync';
 import { toastError } from '@/ui';
 
 const INTEGRATIONS = ['integrations'];
@@ -46,11 +46,10 @@ export const useDeliveries = (id: string, state?: WebhookDelivery['state']) =>
 
 /** A write that refreshes these lists. The answer may hold a secret, so it is not kept once off screen. */
 export function useIntegrationChange<Input, Answer>(write: (input: Input) => Promise<Answer>) {
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: write,
     gcTime: 0,
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: INTEGRATIONS }),
+    onSuccess: () => void refetchAfterChange(INTEGRATIONS),
   });
 }
 

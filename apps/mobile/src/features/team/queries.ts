@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { invitesApi, linksApi } from '@taxi/domain/api/orgs';
-import { allPages, api, queryClient } from '@/sync';
+import { allPages, api, refetchAfterChange } from '@/sync';
 
 // A key that starts with a topic is refetched when the server announces a change to it.
 export const useInvites = () =>
@@ -9,8 +9,7 @@ export const useInvites = () =>
 export const useLinkCode = () => useQuery({ queryKey: ['links', 'code'], queryFn: () => api(linksApi.code) });
 
 /** Shows the user's own change without waiting for the socket, which may be down. */
-export const refresh = (topic: 'members' | 'vehicles' | 'links') =>
-  queryClient.invalidateQueries({ queryKey: [topic] });
+export const refresh = (topic: 'members' | 'vehicles' | 'links') => refetchAfterChange([topic]);
 
 /** Those still in use first. */
 export const activeFirst = <Item extends { active: boolean }>(items: Item[]) => [
