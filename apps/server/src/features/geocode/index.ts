@@ -3,6 +3,7 @@ import { gzip } from 'node:zlib';
 import { geocodeApi, type RegionPage } from '@taxi/domain/api/geocode';
 import type { Point } from '@taxi/domain/common/geo';
 import type { Context } from '../../context';
+import { backToBack } from './back-to-back';
 import { LiveIndex } from './live-index';
 import { importsAfter, listCredits } from './queries';
 import { createRegions } from './regions';
@@ -10,6 +11,7 @@ import { createRegions } from './regions';
 export function registerGeocode({ api, db, organisations, background }: Context): void {
   const index = new LiveIndex(db);
   const regionAround = createRegions(index);
+  const withOthers = backToBack();
 
   async function areaOf(orgId: string): Promise<Point | undefined> {
     const { areaLat: lat = null, areaLng: lng = null } = (await organisations.get(orgId)) ?? {};
@@ -23,7 +25,8 @@ export function registerGeocode({ api, db, organisations, background }: Context)
 
   api.handle(geocodeApi.search, async ({ query, actor }) => {
     await index.readyToSearch();
-    return index.gazetteer.search(query.q, actor ? await areaOf(actor.orgId) : undefined);
+    const area = actor ? await areaOf(actor.orgId) : undefined;
+    return withOthers(() => index.gazetteer.search(query.q, area));
   });
 
   api.handle(geocodeApi.credits, () => listCredits(db));
