@@ -49,34 +49,19 @@ export function entryId(entry: AddressEntry): string {
 
 /** A copy with every field, in one order. Engines read objects of one shape several times faster. */
 export function inOneShape(entry: AddressEntry): AddressEntry {
-  const {
-    kind,
-    name,
-    town,
-    lat,
-    lng,
-    namesake,
-    aliases,
-    postcode,
-    province,
-    population,
-    approximate,
-    record,
-    marks,
-  } = entry;
   return {
-    kind,
-    name,
-    town,
-    lat,
-    lng,
-    namesake,
-    aliases,
-    postcode,
-    province,
-    population,
-    approximate,
-    record,
-    marks,
-  };
+    kind: entry.kind,
+    name: entry.name,
+    town: entry.town,
+    lat: entry.lat,
+    lng: entry.lng,
+    namesake: entry.namesake,
+    aliases: entry.aliases,
+    postcode: entry.postcode,
+    province: entry.province,
+    population: entry.population,
+    approximate: entry.approximate,
+    record: entry.record,
+    marks: entry.marks,
+  } satisfies Record<keyof AddressEntry, unknown>;
 }
