@@ -75,6 +75,11 @@ test('the fare follows the tariff until it is typed, the cap warns, and the pass
 
   await tap(page, 'Sign with a finger');
   const pad = page.getByRole('img', { name: 'Area to sign in' });
+  await expect(pad).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(pad).toBeHidden();
+  await expect(page).toHaveURL(/completion$/);
+  await tap(page, 'Sign with a finger');
   await pad.dragTo(pad, { sourcePosition: { x: 40, y: 80 }, targetPosition: { x: 250, y: 20 } });
   await tap(page, 'Done');
   await tap(page, 'Complete job');

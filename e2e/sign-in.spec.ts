@@ -76,3 +76,12 @@ test('a session ended from another device returns to sign-in, and says why', asy
   await operator.api(authApi.signOutOthers);
   await expect(page.getByText('Your session has ended')).toBeVisible();
 });
+
+test('going back while founding a company asks before it drops what was typed', async ({ open, world }) => {
+  const page = await open(await world.newUser(), '/onboarding');
+  await page.getByRole('button', { name: /^Taxi provider/ }).click();
+  await page.getByLabel('Company name').fill('Taxis Sur');
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Discard', exact: true }).click();
+  await expect(page.getByRole('button', { name: /^Taxi provider/ })).toBeVisible();
+});

@@ -1,15 +1,16 @@
 import { orgsApi } from '@taxi/domain/api/orgs';
 import type { OrganisationType } from '@taxi/domain/orgs/model';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TaxIdWarning } from '@/features/team/TaxIdWarning';
 import { foundingTimeZone } from '@/features/team/time-zones';
 import { api, refreshMe } from '@/sync';
 import { Button, Column, SwitchField, TextField, useSubmit, useZodForm } from '@/ui';
+import { BackButton } from './BackButton';
 
 const Founding = orgsApi.create.body.required({ displayName: true });
 
-export function FoundForm({ type }: { type: OrganisationType }) {
+export function FoundForm({ type, onBack }: { type: OrganisationType; onBack: () => void }) {
   const { t } = useTranslation(['onboarding', 'team']);
   const form = useZodForm(Founding, {
     type,
@@ -22,6 +23,7 @@ export function FoundForm({ type }: { type: OrganisationType }) {
   });
   const { control } = form;
   const taxId = useWatch({ control, name: 'taxId' });
+  const { isDirty } = useFormState({ control: form.control });
   const { submit, isSubmitting, field } = useSubmit(form, (body) =>
     api(orgsApi.create, { body }).then(refreshMe),
   );
@@ -37,6 +39,7 @@ export function FoundForm({ type }: { type: OrganisationType }) {
         <SwitchField control={control} name="drives" label={t('iDrive')} hint={t('iDriveHint')} />
       )}
       <Button variant="primary" size="large" label={t('create')} loading={isSubmitting} onPress={submit} />
+      <BackButton hasTypedText={isDirty} onBack={onBack} />
     </Column>
   );
 }

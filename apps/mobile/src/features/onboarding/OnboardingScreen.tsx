@@ -8,7 +8,7 @@ import { WelcomeLayout } from '@/features/auth/WelcomeLayout';
 import { DeleteAccountButton } from '@/features/settings/DeleteAccountButton';
 import { SignOutButton } from '@/features/settings/SignOutButton';
 import { useMe } from '@/sync';
-import { Button, Column, Icon, ListRow, Row, Text } from '@/ui';
+import { Column, Icon, ListRow, Row, Text } from '@/ui';
 import { FoundForm } from './FoundForm';
 import { JoinForm } from './JoinForm';
 
@@ -21,17 +21,15 @@ const PATHS = [
 ] as const;
 
 export function OnboardingScreen() {
-  const { t } = useTranslation(['onboarding', 'common']);
+  const { t } = useTranslation('onboarding');
   const { email } = useMe();
   const [chosen, setChosen] = useState<Path | null>(null);
 
   if (chosen) {
+    const back = () => setChosen(null);
     return (
       <WelcomeLayout title={t(`${chosen}.title`)} lead={t(`${chosen}.lead`)}>
-        {chosen === 'invite' ? <JoinForm /> : <FoundForm type={chosen} />}
-        <Column align="center">
-          <Button variant="ghost" label={t('common:back')} onPress={() => setChosen(null)} />
-        </Column>
+        {chosen === 'invite' ? <JoinForm onBack={back} /> : <FoundForm type={chosen} onBack={back} />}
       </WelcomeLayout>
     );
   }

@@ -26,8 +26,12 @@ function isMeantForTarget({ target, key, ctrlKey, metaKey }: KeyboardEvent) {
   return !ctrlKey && !metaKey && target instanceof HTMLElement && target.matches(KEY_USERS[key] ?? FIELDS);
 }
 
-/** Whether a symbol needs Shift depends on the keyboard: `/` does on a Spanish one. */
-const spellingsOf = (keys: string) => (/^\W$/.test(keys) ? [keys, `Shift+${keys}`] : [keys]);
+function spellingsOf(keys: string) {
+  // The buttons say Ctrl, which must then work on a Mac too.
+  if (keys.includes('$mod')) return ['Control', 'Meta'].map((modifier) => keys.replace('$mod', modifier));
+  // Whether a symbol needs Shift depends on the keyboard: `/` does on a Spanish one.
+  return /^\W$/.test(keys) ? [keys, `Shift+${keys}`] : [keys];
+}
 
 export function useShortcut(
   keys: string,

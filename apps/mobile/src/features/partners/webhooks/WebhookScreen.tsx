@@ -36,6 +36,7 @@ export function WebhookScreen({ id }: { id: string }) {
 
   return (
     <Screen
+      layout="page"
       title={t('webhooks.one')}
       subtitle={webhook?.url}
       back={WEBHOOKS}
