@@ -77,8 +77,8 @@ function correctionOfStray(marks: Marks, index: number, number: number): Point |
   if (below < 0 || (numbers[above] ?? Infinity) - (numbers[below] ?? 0) > MAX_NUMBERS_AROUND_STRAY)
     return undefined;
   const km = (from: number, to: number) => distanceKm(markAt(marks, from), markAt(marks, to));
-  const isStray =
-    km(index, below) > STRAY_KM &&
-    Math.min(km(index, below), km(index, above)) > Math.max(STRAY_KM, km(below, above));
+  const fromBelow = km(index, below);
+  if (fromBelow <= STRAY_KM) return undefined;
+  const isStray = Math.min(fromBelow, km(index, above)) > Math.max(STRAY_KM, km(below, above));
   return isStray ? between(marks, below, above, number) : undefined;
 }
