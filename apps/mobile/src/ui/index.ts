@@ -34,6 +34,7 @@ export { useShortcut } from './shortcuts/use-shortcut';
 export { Column, Columns, Divider, Row } from './stacks';
 export { EmptyState, ErrorState, LoadingState, QueryView } from './states';
 export { StatusChip } from './StatusChip';
+export { StepBar } from './StepBar';
 export { TabStrip } from './TabStrip';
 export { Text } from './Text';
 export { makeStyles, ThemeProvider, useLayout, useTheme, type Theme } from './theme';

@@ -1,28 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { distanceKm } from '@taxi/domain/common/geo';
 import { destinationOf, pickupOf, type Job } from '@taxi/domain/jobs/model';
 import { isFinal, type JobStatus } from '@taxi/domain/jobs/status';
 import { isFresh } from '@taxi/domain/location/positions';
 import { useFormat } from '@/i18n/use-format';
 import { useTrace } from '@/sync';
-import { Column, makeStyles, Row, Text } from '@/ui';
+import { Column, StepBar, Text } from '@/ui';
 import { useInstant } from '../use-instant';
 
 const STEPS: JobStatus[] = ['received', 'accepted', 'assigned', 'en_route', 'on_site', 'passenger_on_board'];
 
 /** Answers "where is my taxi?" at a glance: how many steps are done, and how far it has to go. */
 export function JobProgress({ job }: { job: Job }) {
-  const styles = useStyles();
   if (isFinal(job.status)) return null;
-  const reached = STEPS.indexOf(job.status);
   return (
     <Column gap="xs">
-      <Row aria-hidden gap="xxs">
-        {STEPS.map((step, index) => (
-          <View key={step} style={[styles.step, index <= reached && styles.reached]} />
-        ))}
-      </Row>
+      <StepBar steps={STEPS} current={job.status} />
       {job.status === 'en_route' && <DistanceLeft job={job} to="pickup" />}
       {job.status === 'passenger_on_board' && <DistanceLeft job={job} to="destination" />}
     </Column>
@@ -43,8 +36,3 @@ function DistanceLeft({ job, to }: { job: Job; to: 'pickup' | 'destination' }) {
     </Text>
   );
 }
-
-const useStyles = makeStyles(({ colors }) => ({
-  step: { flex: 1, height: 4, backgroundColor: colors.rule },
-  reached: { backgroundColor: colors.text },
-}));
