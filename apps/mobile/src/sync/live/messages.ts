@@ -1,15 +1,5 @@
 import type { ServerMessage } from '@taxi/domain/api/socket';
-
-function createSignal<Values extends unknown[]>() {
-  const listeners = new Set<(...values: Values) => void>();
-  return {
-    emit: (...values: Values) => listeners.forEach((listener) => listener(...values)),
-    listen: (listener: (...values: Values) => void) => {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-  };
-}
+import { createSignal } from '../signal';
 
 export const serverMessages = createSignal<[ServerMessage]>();
 
