@@ -159,3 +159,19 @@ test('a job cancelled beneath the open form loses nothing that was typed', async
     });
   expect((await readJob(team, job)).status).toBe('cancelled');
 });
+
+test('with two rides to complete, each form keeps what was typed into it', async ({ open, team }) => {
+  const [first, second] = [await team.job('passenger_on_board'), await team.job('passenger_on_board')];
+  const page = await open(team.driver, `/jobs/${first.id}/completion`, PHONE);
+  await field(page, 'Fare').fill('19,99');
+  await untilStored(page, '19,99');
+
+  await page.goto(`/app/jobs/${second.id}/completion`);
+  await field(page, 'Distance').fill('8');
+  await field(page, 'Fare').fill('12');
+  await button(page, 'Complete job').tap();
+  await reaches(team, second, 'completed');
+
+  await page.goto(`/app/jobs/${first.id}/completion`);
+  await expect(field(page, 'Fare')).toHaveValue('19,99');
+});

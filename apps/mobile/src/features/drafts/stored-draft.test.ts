@@ -1,6 +1,8 @@
-import { expect, test, vi } from 'vitest';
+import { DAY } from '@taxi/domain/common/time';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { z } from 'zod';
-import { eraseDrafts } from '@/sync/session/drafts';
+import { storage } from '@/platform/storage';
+import { draftKey, eraseDrafts } from '@/sync/session/drafts';
 import { storedDraft } from './stored-draft';
 
 vi.mock('@/platform/storage', async () => ({
@@ -32,4 +34,26 @@ test("signing out erases that person's drafts and nobody else's", async () => {
   await eraseDrafts('marta');
   expect(await draftOf('marta').read()).toBeNull();
   expect(await draftOf('iker').read()).toEqual({ fare: '90' });
+});
+
+test("typing about a second job, or sending it, leaves the first job's draft alone", async () => {
+  await draftOf('nuria', 'first').write({ ...initial, fare: '90' }, initial);
+  await draftOf('nuria', 'second').write({ ...initial, fare: '12' }, initial);
+  expect(await draftOf('nuria', 'second').read()).toEqual({ fare: '12' });
+
+  await draftOf('nuria', 'second').erase();
+  expect(await draftOf('nuria', 'second').read()).toBeNull();
+  expect(await draftOf('nuria', 'first').read()).toEqual({ fare: '90' });
+});
+
+test('a draft untouched for a week is not offered, and leaves the device with the next one', async () => {
+  onTestFinished(() => void vi.useRealTimers());
+  await draftOf('pau', 'abandoned').write({ ...initial, notes: 'Señora Ortiz' }, initial);
+  vi.setSystemTime(Date.now() + 6 * DAY);
+  expect(await draftOf('pau', 'abandoned').read()).toEqual({ notes: 'Señora Ortiz' });
+
+  vi.setSystemTime(Date.now() + DAY);
+  expect(await draftOf('pau', 'abandoned').read()).toBeNull();
+  await draftOf('pau').write({ ...initial, fare: '90' }, initial);
+  expect(await storage.getItem(draftKey('pau', 'completion'))).not.toContain('Ortiz');
 });
