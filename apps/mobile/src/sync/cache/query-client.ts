@@ -1,5 +1,5 @@
 import { DAY, SECOND } from '@taxi/domain/common/time';
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
 import { isRefusal } from '../http/api-error';
 
 const RETRY_INTERVAL_MS = 20 * SECOND;
@@ -25,4 +25,21 @@ export const queryClient = new QueryClient({
 export async function refetchAfterChange(queryKey: QueryKey) {
   await queryClient.cancelQueries({ queryKey, type: 'active' });
   await queryClient.invalidateQueries({ queryKey });
+}
+
+/** For a change that may have been missed. A first fetch is not held up: it ends, shows, and is made again. */
+export async function refetchInCase(isConcerned: (query: Query) => boolean) {
+  const firstFetches = queryClient
+    .getQueryCache()
+    .findAll({
+      fetchStatus: 'fetching',
+      predicate: (query) => isConcerned(query) && query.state.data === undefined,
+    });
+  await Promise.all([
+    queryClient.invalidateQueries({ predicate: isConcerned }),
+    ...firstFetches.map(async ({ promise, queryKey }) => {
+      await Promise.allSettled([promise]);
+      await queryClient.invalidateQueries({ queryKey, exact: true });
+    }),
+  ]);
 }

@@ -3,7 +3,7 @@ import { MINUTE } from '@taxi/domain/common/time';
 import { QueryObserver } from '@tanstack/react-query';
 import { onConnectionHint } from '@/platform/network';
 import type { Account } from '../account';
-import { queryClient, refetchAfterChange } from '../cache/query-client';
+import { queryClient, refetchAfterChange, refetchInCase } from '../cache/query-client';
 import { connection, currentAddress, currentMe, currentToken } from '../device';
 import { jobKeys, jobStore } from '../jobs/app-jobs';
 import { openJobsQuery } from '../jobs/queries';
@@ -17,7 +17,7 @@ export const POLL_INTERVAL_MS = MINUTE;
 /** Fetches again whatever is on screen, and marks the rest as stale. */
 export function catchUp() {
   void refetchAfterChange(jobKeys.all);
-  void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== jobKeys.all[0] });
+  void refetchInCase(({ queryKey }) => queryKey[0] !== jobKeys.all[0]);
   catchUps.emit();
 }
 
