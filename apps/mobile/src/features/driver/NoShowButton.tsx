@@ -3,11 +3,11 @@ import { NoShowReport } from '@taxi/domain/jobs/inputs';
 import type { Job } from '@taxi/domain/jobs/model';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ReasonField } from '@/features/job/sheets/ReasonField';
 import { haptics } from '@/platform/haptics';
 import { now, queueNoShow, useMember } from '@/sync';
-import { Button, ChipGroup, FormSheet, Text, TextField, useSubmit, useZodForm } from '@/ui';
+import { Button, FormSheet, Text, useSubmit, useZodForm } from '@/ui';
 import { recorder } from './tracking/device';
 
 const USUAL_REASONS = ['noAnswer', 'wrongPlace', 'left'] as const;
@@ -29,7 +29,6 @@ export function NoShowButton({ job }: { job: Job }) {
 function NoShowSheet({ job, onClose }: { job: Job; onClose: () => void }) {
   const { t } = useTranslation('driver');
   const form = useZodForm(NoShowReport.pick({ reason: true }), { reason: '' });
-  const typedReason = useWatch({ control: form.control, name: 'reason' });
   const { submit } = useSubmit(form, async ({ reason }) => {
     await queueNoShow(job, reason || undefined, recorder.tapPosition());
     haptics.step();
@@ -45,13 +44,12 @@ function NoShowSheet({ job, onClose }: { job: Job; onClose: () => void }) {
       onClose={onClose}
     >
       <Text>{t('noShow.explanation')}</Text>
-      <ChipGroup
-        label={t('noShow.usual')}
-        options={USUAL_REASONS.map((key) => ({ value: t(`noShow.${key}`), label: t(`noShow.${key}`) }))}
-        value={typedReason}
-        onChange={(reason) => form.setValue('reason', reason)}
+      <ReasonField
+        control={form.control}
+        name="reason"
+        usual={USUAL_REASONS.map((key) => t(`noShow.${key}`))}
+        optional
       />
-      <TextField control={form.control} name="reason" label={t('noShow.reason')} optional />
     </FormSheet>
   );
 }

@@ -49,8 +49,6 @@ export const driver = {
     open: 'Nobody here',
     title: 'Report a no-show',
     explanation: 'Your dispatcher decides whether to cancel. Stay at the pickup until they answer.',
-    reason: 'What happened',
-    usual: 'Usual reasons',
     noAnswer: 'No answer on the phone',
     left: 'The client has already left',
     wrongPlace: 'Nobody at this address',

@@ -52,8 +52,6 @@ export const driver: Translation<typeof english> = {
     open: 'No hay nadie',
     title: 'Avisar de que no hay nadie',
     explanation: 'Tu coordinador decide si se cancela. Quédate en la recogida hasta que responda.',
-    reason: 'Qué ha pasado',
-    usual: 'Motivos habituales',
     noAnswer: 'No coge el teléfono',
     left: 'El cliente ya se ha ido',
     wrongPlace: 'No hay nadie en esta dirección',

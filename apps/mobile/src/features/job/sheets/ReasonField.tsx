@@ -8,11 +8,13 @@ type Props<Values extends FieldValues, Output> = {
   /** The usual reasons, each of which fills the field in one tap. */
   usual: string[];
   autoFocus?: boolean;
+  optional?: boolean;
 };
 
 export function ReasonField<Values extends FieldValues, Output>({
   usual,
   autoFocus,
+  optional,
   ...bound
 }: Props<Values, Output>) {
   const { t } = useTranslation('job');
@@ -27,7 +29,12 @@ export function ReasonField<Values extends FieldValues, Output>({
         value={field.value}
         onChange={field.onChange}
       />
-      <TextField {...bound} label={t('reason.label')} placeholder={t('reason.placeholder')} />
+      <TextField
+        {...bound}
+        optional={optional}
+        label={t('reason.label')}
+        placeholder={t('reason.placeholder')}
+      />
     </Column>
   );
 }
