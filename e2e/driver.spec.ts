@@ -173,6 +173,34 @@ test('a tap that cannot be stored does not show as taken', async ({ open, team }
   await reaches(team, job, 'en_route');
 });
 
+test('on a slow disk the button answers at once, and the step shows when it is stored', async ({
+  open,
+  team,
+}) => {
+  const job = await team.job('assigned');
+  const page = await open(team.driver, '/my-jobs', PHONE);
+  await expect(button(page, 'Go to pickup')).toBeEnabled();
+  await page.clock.pauseAt(Date.now() + 30_000);
+  const disk = await page.evaluateHandle(async () => {
+    const opening = indexedDB.open('taxi-dispatch');
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    const store = opening.result.transaction('storage', 'readwrite').objectStore('storage');
+    const state = { isBusy: true };
+    (function occupy() {
+      if (state.isBusy) store.count().onsuccess = occupy;
+    })();
+    return state;
+  });
+  await button(page, 'Go to pickup').tap();
+  await expect(button(page, 'Go to pickup')).toBeDisabled();
+  await expect(page.getByText('Assigned', { exact: true })).toBeVisible();
+
+  await disk.evaluate((state) => (state.isBusy = false));
+  await page.clock.resume();
+  await expect(button(page, 'Arrived at pickup')).toBeEnabled();
+  await reaches(team, job, 'en_route');
+});
+
 test('a step clears the news of its job, and brings its status back into view', async ({ open, team }) => {
   const page = await open(team.driver, '/my-jobs', {
     ...PHONE,

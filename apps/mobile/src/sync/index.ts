@@ -1,7 +1,6 @@
 import { clock, session } from './device';
 import { catchUps, ownChanges, serverMessages } from './live/messages';
 
-export { createSignal } from './signal';
 export { KEPT_OFFLINE, queryClient, refetchAfterChange } from './cache/query-client';
 export { api, apiFile, currentMe } from './device';
 export { ApiError, hasCode, isConflict } from './http/api-error';

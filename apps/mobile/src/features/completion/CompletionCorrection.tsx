@@ -7,9 +7,9 @@ import { DraftNotice, useDraft, useKeepDraft, type Draft } from '@/features/draf
 import { SubmitButton } from '@/features/job/sheets/SubmitButton';
 import { useFormat } from '@/i18n/use-format';
 import { isConflict, useJobChange } from '@/sync';
-import { Banner, QueryView, showSaveError, TextField, toast } from '@/ui';
+import { Banner, showSaveError, TextField, toast } from '@/ui';
 import { CompletionFields } from './CompletionFields';
-import { CompletionFrame, leaveCompletion } from './CompletionFrame';
+import { CompletionFrame, leaveCompletion, UnfilledFrame } from './CompletionFrame';
 import { Total } from './Total';
 import { CompletionDraft, toFormValues, type FormResult, type FormValues } from './typed-completion';
 import { useCompletionForm } from './use-completion-form';
@@ -24,8 +24,11 @@ interface Props {
 
 /** The dispatcher's edit. */
 export function CompletionCorrection(props: Props) {
+  const { t } = useTranslation('completion');
   const draft = useDraft<FormValues>({ slot: 'correction', origin: props.job.id, schema: CompletionDraft });
-  return <QueryView query={draft.query}>{() => <Form {...props} draft={draft} />}</QueryView>;
+  if (!draft.query.isSuccess)
+    return <UnfilledFrame job={props.job} title={t('editTitle')} query={draft.query} />;
+  return <Form {...props} draft={draft} />;
 }
 
 function Form({ job, completion, onConflict, draft }: Props & { draft: Draft<FormValues> }) {

@@ -1,18 +1,34 @@
 import type { Job } from '@taxi/domain/jobs/model';
-import type { ReactNode } from 'react';
-import { BesideJobMap } from '@/features/driver/job-maps';
-import { Column, goBack, Screen } from '@/ui';
+import type { ComponentProps, ReactNode } from 'react';
+import { Column, goBack, QueryView, Screen } from '@/ui';
 
 export const leaveCompletion = (jobId: string) => goBack(`/jobs/${jobId}`);
 
-export function CompletionFrame(props: { job: Job; title: string; footer: ReactNode; children: ReactNode }) {
+interface FrameProps {
+  job: Job;
+  title: string;
+}
+
+export function CompletionFrame(props: FrameProps & { footer?: ReactNode; children: ReactNode }) {
   const { job, title, footer, children } = props;
   const subtitle = [job.clientName, job.caseRef].filter(Boolean).join(' · ');
   return (
-    <BesideJobMap jobId={job.id}>
-      <Screen title={title} subtitle={subtitle} back={`/jobs/${job.id}`} footer={footer}>
-        <Column gap="lg">{children}</Column>
-      </Screen>
-    </BesideJobMap>
+    <Screen title={title} subtitle={subtitle} back={`/jobs/${job.id}`} footer={footer}>
+      <Column gap="lg">{children}</Column>
+    </Screen>
+  );
+}
+
+/** The form's title and way back, while what fills it is being read from the device or could not be. */
+export function UnfilledFrame({
+  query,
+  ...frame
+}: FrameProps & Pick<ComponentProps<typeof QueryView>, 'query'>) {
+  return (
+    <CompletionFrame {...frame}>
+      <QueryView query={query} loadingRows={0}>
+        {() => null}
+      </QueryView>
+    </CompletionFrame>
   );
 }

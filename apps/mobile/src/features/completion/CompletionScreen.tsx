@@ -3,6 +3,7 @@ import type { Job } from '@taxi/domain/jobs/model';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BesideJobMap } from '@/features/driver/job-maps';
 import { now, useJob, useMember } from '@/sync';
 import { Button, EmptyState, QueryView, Screen } from '@/ui';
 import { CompletionCorrection } from './CompletionCorrection';
@@ -19,17 +20,22 @@ export function CompletionScreen({ jobId }: { jobId: string }) {
   const [opened, setOpened] = useState<Job>();
   if (!opened && job && (mayComplete || mayDo(member, job, 'editCompletion', now()))) setOpened(job);
 
-  if (opened?.completion) {
+  if (opened) {
     return (
-      <CompletionCorrection
-        key={opened.version}
-        job={opened}
-        completion={opened.completion}
-        onConflict={() => setOpened(undefined)}
-      />
+      <BesideJobMap jobId={jobId}>
+        {opened.completion ? (
+          <CompletionCorrection
+            key={opened.version}
+            job={opened}
+            completion={opened.completion}
+            onConflict={() => setOpened(undefined)}
+          />
+        ) : (
+          <NewCompletion job={mayComplete ? job : opened} stillApplies={mayComplete} />
+        )}
+      </BesideJobMap>
     );
   }
-  if (opened) return <NewCompletion job={mayComplete ? job : opened} stillApplies={mayComplete} />;
   return (
     <Screen title={t('title')} back={`/jobs/${jobId}`} layout="fill">
       <QueryView query={query}>

@@ -7,13 +7,13 @@ import { useEffect } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDraft, useKeepDraft, type Draft } from '@/features/drafts';
-import { guarded, useIsResting } from '@/features/driver/tap-guard';
+import { afterPaint, refuseTap, useGuardedPress } from '@/features/driver/tap-guard';
 import { recorder } from '@/features/driver/tracking/device';
 import { haptics } from '@/platform/haptics';
 import { now, queueCompletion, useRefusedCompletion } from '@/sync';
-import { Banner, MainButton, QueryView, showSaveError, TextField, toast } from '@/ui';
+import { Banner, MainButton, showSaveError, TextField, toast } from '@/ui';
 import { CompletionFields } from './CompletionFields';
-import { CompletionFrame, leaveCompletion } from './CompletionFrame';
+import { CompletionFrame, leaveCompletion, UnfilledFrame } from './CompletionFrame';
 import { SignatureField } from './SignatureField';
 import { Total } from './Total';
 import { CompletionDraft, toFormValues, type FormResult, type FormValues } from './typed-completion';
@@ -33,7 +33,7 @@ interface Start {
 
 /** The form, filled in from a refused attempt, or else from the ride and whatever was typed before. */
 export function NewCompletion({ job, stillApplies }: Props) {
-  const { language } = useTranslation().i18n;
+  const { t, i18n } = useTranslation('completion');
   const draft = useDraft<FormValues>({ slot: 'completion', origin: job.id, schema: CompletionDraft });
   const refused = useRefusedCompletion(job.id);
   const start = useQuery({
@@ -44,25 +44,19 @@ export function NewCompletion({ job, stillApplies }: Props) {
       if (refused) {
         const { completion, errors } = refused;
         return {
-          filledIn: toFormValues(completion, language),
+          filledIn: toFormValues(completion, i18n.language),
           gpsKm: completion.gpsKm ?? null,
           errors,
         };
       }
       const gpsKm = await recorder.measuredKm(job.id);
-      const filledIn = toFormValues(draftCompletion(job, { now: now(), gpsKm }), language);
+      const filledIn = toFormValues(draftCompletion(job, { now: now(), gpsKm }), i18n.language);
       return { filledIn, gpsKm };
     },
   });
-  return (
-    <QueryView query={draft.query}>
-      {() => (
-        <QueryView query={start}>
-          {(data) => <Form {...{ job, stillApplies, draft }} start={data} />}
-        </QueryView>
-      )}
-    </QueryView>
-  );
+  if (!start.data || !draft.query.isSuccess)
+    return <UnfilledFrame job={job} title={t('title')} query={start.data ? draft.query : start} />;
+  return <Form {...{ job, stillApplies, draft }} start={start.data} />;
 }
 
 function Form({ job, stillApplies, start, draft }: Props & { start: Start; draft: Draft<FormValues> }) {
@@ -71,7 +65,6 @@ function Form({ job, stillApplies, start, draft }: Props & { start: Start; draft
   const form = useCompletionForm(job, { ...filledIn, ...draft.query.data });
   useKeepDraft(form, draft, filledIn);
   const { isSubmitting } = useFormState({ control: form.control });
-  const isResting = useIsResting();
 
   useEffect(() => errors && showSaveError(form, { errors }), [form, errors]);
 
@@ -80,6 +73,7 @@ function Form({ job, stillApplies, start, draft }: Props & { start: Start; draft
     try {
       await queueCompletion(job, declared, recorder.tapPosition());
     } catch (error) {
+      refuseTap();
       showSaveError(form, error);
       return;
     }
@@ -96,14 +90,7 @@ function Form({ job, stillApplies, start, draft }: Props & { start: Start; draft
       footer={
         <>
           <Total job={job} form={form} />
-          <MainButton
-            size="huge"
-            icon={Check}
-            label={t('submit')}
-            loading={isSubmitting}
-            disabled={isResting}
-            onPress={guarded(() => void form.handleSubmit(complete, haptics.refusal)())}
-          />
+          <CompleteButton onPress={form.handleSubmit(complete, refuseTap)} loading={isSubmitting} />
         </>
       }
     >
@@ -113,4 +100,10 @@ function Form({ job, stillApplies, start, draft }: Props & { start: Start; draft
       <TextField control={form.control} name="notes" label={t('notes')} optional multiline />
     </CompletionFrame>
   );
+}
+
+function CompleteButton({ onPress, loading }: { onPress: () => Promise<void>; loading: boolean }) {
+  const { t } = useTranslation('completion');
+  const press = useGuardedPress(() => !loading && afterPaint(() => void onPress()));
+  return <MainButton size="huge" icon={Check} label={t('submit')} loading={loading} {...press} />;
 }

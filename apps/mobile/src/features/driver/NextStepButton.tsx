@@ -7,26 +7,24 @@ import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useTranslation } from 'react-i18next';
-import { onFingerLift } from '@/platform/finger-lift';
 import { haptics } from '@/platform/haptics';
 import { now, queueStep, useMember } from '@/sync';
-import { Button, toastError } from '@/ui';
+import { Button, toastError, type ButtonProps } from '@/ui';
 import { noteDrivenHere } from './preferences';
-import { endRest, guarded, useIsResting } from './tap-guard';
+import { ReportSeen } from './ReportSeen';
+import { afterPaint, refuseTap, useGuardedPress } from './tap-guard';
 import { recorder } from './tracking/device';
 import { usePositionReady } from './tracking/use-position-ready';
-import { useReportSeen } from './use-report-seen';
 
 const ICONS = { en_route: CarTaxiFront, on_site: MapPin, passenger_on_board: UserCheck, completed: Flag };
 
 function openCompletion(jobId: string) {
   haptics.step();
-  router.push(`/jobs/${jobId}/completion`);
+  afterPaint(() => router.push(`/jobs/${jobId}/completion`));
 }
 
 function refuse(error: unknown) {
-  endRest();
-  haptics.refusal();
+  refuseTap();
   toastError(error);
 }
 
@@ -34,10 +32,8 @@ function refuse(error: unknown) {
 export function NextStepButton({ job }: { job: Job }) {
   const { t } = useTranslation(['driver', 'common']);
   const member = useMember();
-  const isResting = useIsResting();
   const isMine = job.driverId === member.id;
   usePositionReady(isMine && job.status === 'assigned');
-  useReportSeen(isMine ? [job] : []);
 
   const step = nextStep(job.status);
   if (!step || !mayDo(member, job, step === 'completed' ? 'complete' : step, now())) return null;
@@ -48,20 +44,23 @@ export function NextStepButton({ job }: { job: Job }) {
     if (isMine) noteDrivenHere(job.id);
   }
 
-  const press = guarded(() =>
-    step === 'completed' ? openCompletion(job.id) : void take(step).catch(refuse),
-  );
   const onBehalf =
     step === 'completed' ? t('completeOnBehalf') : t('stepOnBehalf', { status: t(`common:status.${step}`) });
   return (
-    <Button
-      variant={isMine ? 'primary' : 'secondary'}
-      size={isMine ? 'huge' : 'regular'}
-      icon={ICONS[step]}
-      label={isMine ? t(`step.${step}`) : onBehalf}
-      disabled={isResting}
-      onPress={press}
-      {...(isMine && onFingerLift(press))}
-    />
+    <>
+      <GuardedButton
+        variant={isMine ? 'primary' : 'secondary'}
+        size={isMine ? 'huge' : 'regular'}
+        icon={ICONS[step]}
+        label={isMine ? t(`step.${step}`) : onBehalf}
+        onPress={() => (step === 'completed' ? openCompletion(job.id) : void take(step).catch(refuse))}
+      />
+      {isMine && job.status === 'assigned' && <ReportSeen jobs={[job]} />}
+    </>
   );
+}
+
+/** Apart, so that the frame of a tap redraws nothing else. */
+function GuardedButton({ onPress, ...button }: ButtonProps & { onPress: () => void }) {
+  return <Button {...button} {...useGuardedPress(onPress)} />;
 }

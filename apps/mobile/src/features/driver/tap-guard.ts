@@ -1,25 +1,33 @@
-import { useSyncExternalStore } from 'react';
-import { createSignal } from '@/sync';
+import { create } from 'zustand';
+import { onFingerLift } from '@/platform/finger-lift';
+import { haptics } from '@/platform/haptics';
 
 const REST_MS = 1000;
 
 // One guard for the whole app: a second tap would land on the next step, or on the next screen's button.
-let rest: ReturnType<typeof setTimeout> | undefined;
-const restEnds = createSignal<[]>();
+const useRest = create<{ timer?: ReturnType<typeof setTimeout> }>(() => ({}));
 
-/** Also for a tap that came to nothing, which can be tried again at once. */
-export function endRest() {
-  clearTimeout(rest);
-  rest = undefined;
-  restEnds.emit();
+function endRest() {
+  clearTimeout(useRest.getState().timer);
+  useRest.setState({ timer: undefined });
 }
 
-/** Wraps a handler so that for a moment after it has run, no guarded handler does. */
-export const guarded = (handler: () => void) => () => {
-  if (rest !== undefined) return;
-  rest = setTimeout(endRest, REST_MS);
-  handler();
-};
+/** For a tap that came to nothing: the hand feels it, and can try again at once. */
+export function refuseTap() {
+  endRest();
+  haptics.refusal();
+}
 
-/** The start of a rest causes no redraw of its own: it shows with the outcome of the tap. */
-export const useIsResting = () => useSyncExternalStore(restEnds.listen, () => rest !== undefined);
+/** The props of a ride's button: it greys in the frame of its tap, and for a moment no such button answers. */
+export function useGuardedPress(handler: () => void) {
+  const disabled = useRest(({ timer }) => timer !== undefined);
+  function onPress() {
+    if (useRest.getState().timer !== undefined) return;
+    useRest.setState({ timer: setTimeout(endRest, REST_MS) });
+    handler();
+  }
+  return { disabled, onPress, ...onFingerLift(onPress) };
+}
+
+/** Lets the button's answer reach the screen before work that would hold it up, such as opening a form. */
+export const afterPaint = (work: () => void) => void requestAnimationFrame(() => setTimeout(work));

@@ -6,8 +6,8 @@ import { useFormat } from '@/i18n/use-format';
 import { Button, IconButton, makeStyles, Screen, Text, useLayout } from '@/ui';
 import { BesideJobMap, MapOnTablet } from '../job-maps';
 import { NextStepButton } from '../NextStepButton';
+import { ReportSeen } from '../ReportSeen';
 import { useMyJobs } from '../use-my-jobs';
-import { useReportSeen } from '../use-report-seen';
 import { Bookings } from './Bookings';
 import { HeldJobsContext, useHeldJobs } from './held-jobs';
 import { jobInHand } from './job-in-hand';
@@ -21,7 +21,6 @@ export function MyJobsScreen() {
   const jobs = query.data ?? [];
   const [chosenId, choose] = useState<string>();
   const inHand = jobInHand(jobs, chosenId);
-  useReportSeen(jobs);
 
   // Each step changes what matters most, and that is at the top.
   const scroller = useRef<Scroller>(null);
@@ -30,6 +29,7 @@ export function MyJobsScreen() {
   return (
     <HeldJobsContext value={{ query, inHand, choose }}>
       <Frame inHandId={inHand?.id} count={jobs.length} scroller={scroller} />
+      <ReportSeen jobs={jobs} />
     </HeldJobsContext>
   );
 }
