@@ -62,7 +62,7 @@ export function Button(props: ButtonProps) {
       style={[
         styles.button,
         styles[size],
-        styles[props.disabled ? 'disabled' : variant],
+        styles[props.disabled && variant !== 'ghost' ? 'disabled' : variant],
         listed && styles.listed,
         defaults.style,
         style,

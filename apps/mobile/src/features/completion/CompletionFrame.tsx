@@ -26,9 +26,7 @@ export function UnfilledFrame({
 }: FrameProps & Pick<ComponentProps<typeof QueryView>, 'query'>) {
   return (
     <CompletionFrame {...frame}>
-      <QueryView query={query} loadingRows={0}>
-        {() => null}
-      </QueryView>
+      <QueryView query={query}>{() => null}</QueryView>
     </CompletionFrame>
   );
 }

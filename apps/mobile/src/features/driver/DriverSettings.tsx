@@ -33,6 +33,7 @@ export function DriverSettings() {
       )}
       <Field label={t('contact.navigateWith')}>
         <ChipGroup
+          layout="grid"
           label={t('contact.navigateWith')}
           options={[
             { value: null, label: t('contact.askEachTime') },

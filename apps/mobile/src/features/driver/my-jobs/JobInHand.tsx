@@ -49,9 +49,11 @@ export function JobInHand({ job }: { job: Job }) {
         <Text variant="bodyStrong" style={styles.client}>
           {job.clientName}
         </Text>
-        <Badge label={t('common:passengers', { count: job.passengers })} />
-        <NeedBadges needs={job.needs} />
-        <CapBadges job={job} />
+        <Row wrap gap="xs" style={styles.badges}>
+          <Badge label={t('common:passengers', { count: job.passengers })} />
+          <NeedBadges needs={job.needs} />
+          <CapBadges job={job} />
+        </Row>
       </Row>
       <ContactButtons job={jobOfButtons} />
       {!!job.notes && <Fact label={t('notes')}>{job.notes}</Fact>}
