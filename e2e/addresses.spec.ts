@@ -52,6 +52,13 @@ test('nonsense leads to the manual pin', async ({ team, open }) => {
   await expect(page.getByRole('dialog', { name: 'Pin the pickup' })).toBeVisible();
 });
 
+test('a street in a town whose streets are unknown is kept', async ({ team, open }) => {
+  const page = await open(team.operator, '/requests/new');
+  await pickupOf(page).fill('calle Real 5 segovia');
+  await pickupOf(page).press('Tab');
+  await expect(pickupOf(page)).toHaveValue('Calle Real 5, Segovia');
+});
+
 test('a place that only an earlier job knows is found by its words', async ({ team, open }) => {
   await team.job('received', { pickupAddress: 'Talleres Zubizarreta, A-6 km 18' });
   const page = await open(team.operator, '/requests/new');

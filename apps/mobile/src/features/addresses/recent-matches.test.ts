@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { recentMatches, withRecent } from './recent-matches';
+import { recentMatcher, withRecent } from './recent-matches';
 
 const place = (label: string) => ({ label, lat: 40, lng: -3 });
 const labels = (places: { label: string }[]) => places.map(({ label }) => label);
@@ -11,7 +11,7 @@ test.each([
   ['c/ goya 48', ['Calle de Goya 48, Madrid']],
   ['goya 4', []],
   ['???', []],
-])('"%s" recalls %j', (text, expected) => expect(labels(recentMatches(text, RECENT))).toEqual(expected));
+])('"%s" recalls %j', (text, expected) => expect(labels(recentMatcher(RECENT)(text))).toEqual(expected));
 
 test('a recent place follows the best suggestion, and is not listed twice', () => {
   expect(labels(withRecent(['A', 'B'].map(place), ['B', 'C'].map(place)))).toEqual(['A', 'C', 'B']);

@@ -4,16 +4,22 @@ import type { Place } from './SuggestionList';
 export const MAX_RECENT_PLACES = 5;
 const MAX_RECENT_MATCHES = 2;
 
-/** The recent places that have every typed word. A number must be whole, since door 4 is not door 48. */
-export function recentMatches(text: string, recent: readonly Place[]): Place[] {
-  const typed = tokenise(text);
-  const hasAll = ({ label }: Place) => {
-    const own = tokenise(label);
-    return typed.every(({ text: word, kind }) =>
-      own.some((token) => (kind === 'word' ? token.text.startsWith(word) : token.text === word)),
+/**
+ * Reads the places once, and gives a search for those that have every typed word. A number must be whole, since
+ * door 4 is not door 48.
+ */
+export function recentMatcher(recent: readonly Place[]) {
+  const known = recent.map((place) => ({ place, own: tokenise(place.label) }));
+  return (text: string): Place[] => {
+    const typed = tokenise(text);
+    if (typed.length === 0) return [];
+    const matches = known.filter(({ own }) =>
+      typed.every(({ text: word, kind }) =>
+        own.some((token) => (kind === 'word' ? token.text.startsWith(word) : token.text === word)),
+      ),
     );
+    return matches.slice(0, MAX_RECENT_MATCHES).map(({ place }) => place);
   };
-  return typed.length > 0 ? recent.filter(hasAll).slice(0, MAX_RECENT_MATCHES) : [];
 }
 
 /** The best suggestion stays first, so that Enter takes the same place on every device. */

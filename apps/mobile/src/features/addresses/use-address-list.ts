@@ -1,6 +1,6 @@
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import type { TextInputKeyPressEvent } from 'react-native';
-import { MAX_RECENT_PLACES, recentMatches, withRecent } from './recent-matches';
+import { MAX_RECENT_PLACES, recentMatcher, withRecent } from './recent-matches';
 import type { Place } from './SuggestionList';
 import { useSuggestions } from './use-suggestions';
 
@@ -11,20 +11,21 @@ export interface AddressListOptions {
   /** Opens the manual pin. */
   onNotFound?: () => void;
   /** Likeliest first. Offered while the field is empty, and then those that have the typed words. */
-  recent?: readonly Place[];
+  recent: readonly Place[];
 }
 
 /** Closing at once would move whatever is being clicked below the list from under the pointer. */
 const CLOSE_DELAY_MS = 250;
 
 /** The list under an address field. Arrows move through it, Enter or Tab takes from it, and Escape closes it. */
-export function useAddressList({ value, onChangeText, onPick, onNotFound, recent = [] }: AddressListOptions) {
+export function useAddressList({ value, onChangeText, onPick, onNotFound, recent }: AddressListOptions) {
   // The list belongs to one text, so it closes by itself when the form puts another in the field.
   const [openFor, setOpenFor] = useState<string>();
   const [chosen, setChosen] = useState<number>();
   const isOpen = openFor === value;
   const search = useSuggestions(value, isOpen);
-  const recalled = search.isSearching ? recentMatches(value, recent) : [];
+  const recall = useMemo(() => recentMatcher(recent), [recent]);
+  const recalled = search.isSearching ? recall(value) : [];
   const places =
     isOpen && value === ''
       ? recent.slice(0, MAX_RECENT_PLACES)

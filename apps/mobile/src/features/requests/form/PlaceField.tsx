@@ -1,4 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
+import { useMemo } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { needsPinConfirmation } from '@taxi/domain/addresses/suggestion';
@@ -25,7 +26,8 @@ export function PlaceField({ control, stop, onPin, onOpenMap }: Props) {
   const [lat, lng, doubt] = useWatch({ control, name: [`${stop}Lat`, `${stop}Lng`, `${stop}Doubt`] });
   const { submitCount } = useFormState({ control });
   const lacksPin = submitCount > 0 && address !== '' && lat === null;
-  const recent = recentPlaces(useJobs().data ?? [], stop);
+  const jobs = useJobs().data;
+  const recent = useMemo(() => recentPlaces(jobs ?? [], stop), [jobs, stop]);
 
   function type(text: string) {
     // Adding a floor or a landmark may leave the pin right; any other change makes it another place.

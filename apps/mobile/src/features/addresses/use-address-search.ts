@@ -1,0 +1,56 @@
+import type { Suggestion } from '@taxi/domain/addresses/suggestion';
+import { geocodeApi } from '@taxi/domain/api/geocode';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { api, queryClient, useMe, useOnline } from '@/sync';
+import { deviceGazetteer } from './device-gazetteer';
+import { keepingTyped, placeNamedIn } from './typed-town';
+
+/** With a caller on the line, the device's own addresses are better than a longer wait. */
+const SERVER_PATIENCE_MS = 3000;
+const MIN_LENGTH = 3;
+
+export interface Found {
+  suggestions: Suggestion[];
+  isFromDevice: boolean;
+}
+
+/** Two characters are enough for a road or a terminal, such as `A6` or `T4`. */
+export const isSearchable = (text: string) => text.length >= MIN_LENGTH || /^[a-z]\d$/i.test(text);
+
+/** Gives the query for a text: to the server, or to the device when the server does not answer. */
+export function useAddressSearch() {
+  const isOnline = useOnline();
+  const { areaLat: lat = null, areaLng: lng = null } = useMe().organisation ?? {};
+  const area = lat === null || lng === null ? undefined : { lat, lng };
+
+  async function search(q: string): Promise<Found> {
+    const answer =
+      isOnline &&
+      (await api(geocodeApi.search, { query: { q } }, { timeoutMs: SERVER_PATIENCE_MS }).catch(
+        () => false as const,
+      ));
+    const found = answer || (await deviceGazetteer()).search(q, area);
+    return { suggestions: found.map((place) => keepingTyped(q, place)), isFromDevice: !answer };
+  }
+
+  return (q: string) =>
+    queryOptions({
+      queryKey: ['geocode', q, isOnline, lat, lng],
+      queryFn: () => search(q),
+      staleTime: 10_000,
+      gcTime: 60_000,
+    });
+}
+
+/** Where to start looking for an address that has no pin yet. */
+export function useRoughPlace(text: string, enabled: boolean) {
+  const queryFor = useAddressSearch();
+  const search = async (q: string) =>
+    isSearchable(q) ? (await queryClient.query(queryFor(q))).suggestions : [];
+  return useQuery({
+    enabled,
+    queryKey: ['rough-place', text],
+    queryFn: () => placeNamedIn(text.trim(), search).catch(() => null),
+    gcTime: 0,
+  });
+}
