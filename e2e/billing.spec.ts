@@ -79,6 +79,25 @@ test('a job goes from tariff to approved statement', async ({ team, open }) => {
   await expect(provider.getByRole('button', { name: /^Marta Ruiz\. Completed jobs: 1/ })).toBeVisible();
 });
 
+test('the keyboard alone reviews one line after another', async ({ team, open }) => {
+  await moveToMidday(team);
+  for (const caseRef of ['EXP-1', 'EXP-2', 'EXP-3']) await ride(team, {}, { caseRef });
+  const page = await open(team.operator, '/statements?show=pending');
+  const lines = line(page, /EXP-/);
+  await expect(lines).toHaveCount(3);
+
+  await page.keyboard.press('j');
+  for (const left of [2, 1, 0]) {
+    await expect(lines.and(page.locator(':focus'))).toBeVisible();
+    await page.keyboard.press('Enter');
+    await expect(page.getByRole('dialog', { name: /EXP-/ })).toBeVisible();
+    await page.keyboard.press('Control+Enter');
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await expect(lines).toHaveCount(left);
+  }
+  await expect(page.getByText('Nothing left to review')).toBeVisible();
+});
+
 test('a route sheet prints on one page, and the longest notes are neither cut nor followed by a blank page', async ({
   team,
   browser,

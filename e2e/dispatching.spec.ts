@@ -104,7 +104,7 @@ test('a typed reason outlives Back, and a conflict that leaves the job open', as
   await expect(page.getByText('Discard your changes?')).toBeVisible();
   // The key that saves elsewhere must not discard here.
   await page.keyboard.press('Control+Enter');
-  await button(page.getByRole('dialog', { name: 'Discard your changes?' }), 'Cancel').click();
+  await button(page.getByRole('dialog', { name: 'Discard your changes?' }), 'Keep editing').click();
 
   await advance(team.driver, job, 'en_route');
   await button(sheet, 'Cancel job').click();

@@ -83,6 +83,18 @@ test('an address that is not found is saved with a manual pin, and never without
   expect(distanceKm(pickupOf(job), destinationOf(job))).toBeLessThan(10);
 });
 
+test('the manual pin opens on the town that the text ends in', async ({ team, open }) => {
+  const page = await open(team.operator, '/requests/new', PHONE);
+  await fillClient(page);
+  await pickAddress(page, 'Pickup', '40.4168, -3.7038');
+  await field(page, 'Destination').fill('taller paco en illescas');
+  await button(page, 'Place a pin').click();
+  await (await drawnMap(page)).click();
+  await button(page, 'Confirm the pin').click();
+  await button(page, 'Send request').click();
+  expect(distanceKm(destinationOf(await newestJob(team)), { lat: 40.1221, lng: -3.847 })).toBeLessThan(2);
+});
+
 test('a draft outlives a reload, warns of an open case, and is gone once sent', async ({ team, open }) => {
   const earlier = await team.job('received', { caseRef: 'exp 77' });
   const page = await open(team.operator, '/requests/new', PHONE);
@@ -124,6 +136,18 @@ test('the return trip swaps the two places', async ({ team, open }) => {
     destAddress: outward.pickupAddress,
     destLng: outward.pickupLng,
   });
+});
+
+test('a copy of an open job warns of its case, and its return trip does not', async ({ team, open }) => {
+  const { id, caseRef } = await team.job('accepted');
+  const page = await open(team.operator, `/jobs/${id}`, PHONE);
+  const warning = page.getByText('This case already has an open job');
+  await button(page, 'Copy request').click();
+  await expect(warning).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Return trip').click();
+  await expect(field(page, 'Case reference')).toHaveValue(caseRef);
+  await expect(warning).toBeHidden();
 });
 
 test('an edit keeps its text through Back and a conflict, and undoes nobody else’s change', async ({

@@ -2,7 +2,7 @@ import { usePathname } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useJobs, useMember } from '@/sync';
 import { DESTINATIONS } from './destinations';
-import { mayOpen } from './screen-access';
+import { homeOf, mayOpen } from './screen-access';
 
 /** The destinations that this member may open, named, with the current one marked. */
 export function useNavigationItems() {
@@ -11,12 +11,16 @@ export function useNavigationItems() {
   const path = usePathname();
   const incoming = useJobs({ view: 'incoming' }).data?.length ?? 0;
 
-  return DESTINATIONS.filter(({ href }) => mayOpen(member, href)).map((destination) => ({
+  const destinations = DESTINATIONS.filter(({ href }) => mayOpen(member, href));
+  // A job has no place of its own in the navigation, and belongs with the role's list of them.
+  const currentHref = destinations.find(({ name }) => path.startsWith(`/${name}`))?.href ?? homeOf(member);
+
+  return destinations.map((destination) => ({
     ...destination,
     label: t(
       `destination.${destination.name === 'team' && member.role === 'operator' ? 'partners' : destination.name}`,
     ),
-    isCurrent: path.startsWith(`/${destination.name}`),
+    isCurrent: destination.href === currentHref,
     count: destination.name === 'inbox' ? incoming : 0,
   }));
 }

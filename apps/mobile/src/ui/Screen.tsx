@@ -53,7 +53,7 @@ export function Screen({
         {back && (
           <IconButton icon={ArrowLeft} label={t('back')} style={styles.back} onPress={() => goBack(back)} />
         )}
-        <Column grow>
+        <Column grow style={!isPhone && styles.titlesInLine}>
           <Text
             variant={isPhone && back ? 'figure' : 'title'}
             level={1}
@@ -63,7 +63,12 @@ export function Screen({
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="small" color="textMuted" numberOfLines={1}>
+            <Text
+              variant="small"
+              color="textMuted"
+              numberOfLines={1}
+              style={!isPhone && styles.subtitleInLine}
+            >
               {subtitle}
             </Text>
           )}
@@ -91,12 +96,20 @@ export function Screen({
   );
 }
 
-const useStyles = makeStyles(({ colors, gutter, space }) => ({
+const useStyles = makeStyles(({ colors, gutter, size, space }) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   header: { minHeight: 60, paddingHorizontal: gutter, paddingVertical: 6 },
+  titlesInLine: { flexDirection: 'row', alignItems: 'baseline', gap: space.md },
+  subtitleInLine: { flex: 1 },
   ruled: { borderBottomWidth: 1, borderColor: colors.rule },
   back: { marginLeft: -space.md },
-  content: { flexGrow: 1, gap: space.xl, padding: gutter, paddingBottom: space.xxl },
+  content: {
+    flexGrow: 1,
+    gap: size === 'desk' ? space.xxl : space.xl,
+    padding: gutter,
+    paddingTop: size === 'desk' ? space.xxl : gutter,
+    paddingBottom: space.xxl,
+  },
   footer: { borderTopWidth: 1, borderColor: colors.rule },
   footerContent: { gap: space.sm, paddingHorizontal: gutter, paddingVertical: space.md },
 }));

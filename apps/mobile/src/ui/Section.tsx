@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Column, Row } from './stacks';
 import { Text } from './Text';
-import { makeStyles } from './theme';
+import { makeStyles, useLayout } from './theme';
 
 interface SectionProps {
   title: string;
@@ -14,14 +14,20 @@ interface SectionProps {
 /** A titled part of a page, with a heavy rule under its title. */
 export function Section({ title, description, action, children }: SectionProps) {
   const styles = useStyles();
+  const { isDesk } = useLayout();
   return (
     <Column gap="md">
       <Column gap="sm">
-        <Row wrap justify="space-between" style={styles.head}>
+        <Row
+          wrap={!isDesk}
+          align={isDesk ? 'flex-end' : 'center'}
+          justify="space-between"
+          style={styles.head}
+        >
           <Text variant="heading" level={2} style={styles.title}>
             {title}
           </Text>
-          {action}
+          {action && <Row style={isDesk && styles.hanging}>{action}</Row>}
         </Row>
         {description && (
           <Text variant="small" color="textMuted">
@@ -47,14 +53,13 @@ export function Fact({ label, children }: { label: string; children: ReactNode }
   );
 }
 
-const useStyles = makeStyles(({ colors, controlHeight, space, scheme, size }) => ({
+const useStyles = makeStyles(({ colors, space, scheme }) => ({
   head: {
-    // The same with a button or without, so that sections side by side line up.
-    minHeight: size === 'desk' ? controlHeight + space.sm + 2 : undefined,
-    alignContent: 'center',
     paddingBottom: space.sm,
     borderBottomWidth: 2,
     borderColor: scheme === 'light' ? colors.text : colors.border,
   },
+  // Reaches up into the margin, so that sections side by side line up with a button or without.
+  hanging: { marginTop: -space.lg },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
 }));

@@ -30,9 +30,20 @@ export { FormSheet } from './sheet/FormSheet';
 export { GuardedSheet } from './sheet/GuardedSheet';
 export { Sheet } from './sheet/Sheet';
 export { KeyCap } from './shortcuts/KeyCap';
+export { useListKeys } from './shortcuts/use-list-keys';
 export { useShortcut } from './shortcuts/use-shortcut';
+export {
+  FormSkeleton,
+  GhostBox,
+  GhostFacts,
+  GhostHeading,
+  GhostRows,
+  GhostText,
+  RowsSkeleton,
+  Skeleton,
+} from './skeletons';
 export { Column, Columns, Divider, Row } from './stacks';
-export { EmptyState, ErrorState, LoadingState, QueryView } from './states';
+export { EmptyState, ErrorBanner, ErrorState, QueryPart, QueryView } from './states';
 export { StatusChip } from './StatusChip';
 export { StepBar } from './StepBar';
 export { TabStrip } from './TabStrip';
@@ -43,4 +54,5 @@ export { toast } from './toast/toaster';
 export { space, type Colors } from './tokens';
 export { Touchable } from './Touchable';
 export { useNow } from './use-now';
+export { useTabParam } from './use-tab-param';
 export { Wordmark } from './Wordmark';

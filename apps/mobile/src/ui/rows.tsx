@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from './Icon';
+import { Icon, type IconSource } from './Icon';
 import { Column } from './stacks';
 import { Text } from './Text';
 import { makeStyles } from './theme';
@@ -35,8 +35,15 @@ function Content({ title, subtitle, leading, trailing, muted }: RowContent & { m
   );
 }
 
+interface ListRowProps extends RowContent {
+  onPress?: () => void;
+  href?: Href;
+  /** Says what a press does, when it does not open something. */
+  icon?: IconSource;
+}
+
 /** A ruled line of a list. One that can be pressed must not hold a button of its own. */
-export function ListRow({ onPress, href, ...content }: RowContent & { onPress?: () => void; href?: Href }) {
+export function ListRow({ onPress, href, icon = ChevronRight, ...content }: ListRowProps) {
   const styles = useStyles();
   if (!onPress && !href) {
     return (
@@ -48,7 +55,7 @@ export function ListRow({ onPress, href, ...content }: RowContent & { onPress?: 
   return (
     <Touchable onPress={onPress} href={href} style={styles.row}>
       <Content {...content} />
-      <Icon as={ChevronRight} color="textMuted" />
+      <Icon as={icon} color="textMuted" />
     </Touchable>
   );
 }
@@ -109,10 +116,12 @@ interface SwitchRowProps extends Omit<RowContent, 'trailing'> {
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
+  /** False among a form's fields, which have no rules between them. */
+  ruled?: boolean;
 }
 
 /** The whole row is the switch, which makes it easy to hit from a cradle. */
-export function SwitchRow({ value, onChange, disabled, ...content }: SwitchRowProps) {
+export function SwitchRow({ value, onChange, disabled, ruled = true, ...content }: SwitchRowProps) {
   const styles = useStyles();
   return (
     <Touchable
@@ -120,7 +129,7 @@ export function SwitchRow({ value, onChange, disabled, ...content }: SwitchRowPr
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={styles.row}
+      style={[styles.row, !ruled && styles.unruled]}
     >
       <Content {...content} muted={disabled} />
       <View style={[styles.track, value && styles.trackOn, disabled && styles.trackDisabled]}>
@@ -140,6 +149,7 @@ const useStyles = makeStyles(({ colors, controlHeight, space, radius }) => ({
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
+  unruled: { paddingVertical: 0, borderBottomWidth: 0 },
   option: { paddingHorizontal: space.md },
   selected: { backgroundColor: colors.selected },
   radio: { width: 18, height: 18, borderRadius: 9, borderWidth: 2, borderColor: colors.border },

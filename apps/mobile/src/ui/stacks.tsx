@@ -51,12 +51,13 @@ export function Divider() {
 /** Two runs of sections: side by side at a desk, otherwise one after the other. */
 export function Columns({ first, second }: { first: ReactNode; second: ReactNode }) {
   const { isDesk } = useLayout();
+  const gap = isDesk ? 'xxxl' : 'xxl';
   return (
-    <Column gap={isDesk ? 'xxxl' : 'xxl'} style={isDesk && { flexDirection: 'row' }}>
-      <Column grow={isDesk} gap="xxl">
+    <Column gap={gap} style={isDesk && { flexDirection: 'row' }}>
+      <Column grow={isDesk} gap={gap}>
         {first}
       </Column>
-      <Column grow={isDesk} gap="xxl">
+      <Column grow={isDesk} gap={gap}>
         {second}
       </Column>
     </Column>

@@ -4,9 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { errorCode, errorText } from '@/i18n/error-text';
+import { Banner } from './Banner';
 import { Button } from './Button';
 import { Chequer } from './Chequer';
 import { Icon, type IconSource } from './Icon';
+import { FormSkeleton, RowsSkeleton } from './skeletons';
 import { Column, Row } from './stacks';
 import { Text } from './Text';
 import { makeStyles } from './theme';
@@ -59,44 +61,41 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry?: () =>
   );
 }
 
-/** Grey rows in the shape of the list that is coming. */
-export function LoadingState({ rows = 4 }: { rows?: number }) {
+/** For a part of a page or of a sheet, where a whole error state would push the rest out of view. */
+export function ErrorBanner({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
-    <View role="progressbar" aria-label={t('loading')} style={styles.loading}>
-      {Array.from({ length: rows }, (_, index) => (
-        <Column key={index} gap="sm" style={[styles.ghostRow, { opacity: 1 - index / (rows + 1) }]}>
-          <Row justify="space-between">
-            <View style={[styles.bone, { width: 56, height: 20 }]} />
-            <View style={[styles.bone, { width: 72, height: 20 }]} />
-          </Row>
-          <View style={[styles.bone, { width: '70%' }]} />
-          <View style={[styles.bone, { width: '45%' }]} />
-        </Column>
-      ))}
-    </View>
+    <Banner
+      tone="warning"
+      icon={CloudAlert}
+      title={t('loadFailed')}
+      message={errorText(error)}
+      action={<Button label={t('retry')} onPress={onRetry} />}
+    />
   );
 }
 
 interface QueryViewProps<Data> {
   query: { data: Data | undefined; error: unknown; refetch: () => unknown };
-  loadingRows?: number;
+  /** A skeleton in the shape of what is coming. */
+  loading?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
-/** Shows a query's data as soon as there is any, and until then its loading or error state. */
-export function QueryView<Data>({ query, loadingRows, children }: QueryViewProps<Data>) {
+/** Shows a screen's data as soon as there is any, and until then its skeleton or its error. */
+export function QueryView<Data>({ query, loading = <FormSkeleton />, children }: QueryViewProps<Data>) {
   if (query.data !== undefined) return children(query.data);
-  if (query.error) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
-  return <LoadingState rows={loadingRows} />;
+  return query.error ? <ErrorState error={query.error} onRetry={() => void query.refetch()} /> : loading;
+}
+
+/** The same for a part of a page or of a sheet. */
+export function QueryPart<Data>({ query, loading = <RowsSkeleton />, children }: QueryViewProps<Data>) {
+  if (query.data !== undefined) return children(query.data);
+  return query.error ? <ErrorBanner error={query.error} onRetry={() => void query.refetch()} /> : loading;
 }
 
 const useStyles = makeStyles(({ colors, gutter, radius, space }) => ({
   empty: { flexGrow: 1, paddingHorizontal: gutter, paddingVertical: space.xxxl },
   tile: { padding: 15, backgroundColor: colors.frame, borderRadius: radius },
   words: { maxWidth: 360 },
-  loading: { paddingHorizontal: gutter },
-  ghostRow: { paddingVertical: space.lg, borderBottomWidth: 1, borderColor: colors.rule },
-  bone: { height: 14, backgroundColor: colors.rule, borderRadius: radius },
 }));

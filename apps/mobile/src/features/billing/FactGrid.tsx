@@ -1,19 +1,24 @@
 import { View } from 'react-native';
-import { Fact, makeStyles } from '@/ui';
+import { Fact, makeStyles, Text } from '@/ui';
 
 interface FactGridProps {
   facts: readonly (readonly [label: string, value: string])[];
   columns?: number;
+  variant?: 'body' | 'title';
 }
 
 /** Labelled values in even columns. */
-export function FactGrid({ facts, columns = 2 }: FactGridProps) {
+export function FactGrid({ facts, columns = 2, variant }: FactGridProps) {
   const styles = useStyles();
   return (
     <View style={styles.grid}>
       {facts.map(([label, value]) => (
         <View key={label} style={[styles.cell, { width: `${Math.floor(100 / columns)}%` }]}>
-          <Fact label={label}>{value}</Fact>
+          <Fact label={label}>
+            <Text selectable variant={variant}>
+              {value}
+            </Text>
+          </Fact>
         </View>
       ))}
     </View>

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import Printer from 'lucide-react-native/icons/printer';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { urgencyOf } from '@taxi/domain/jobs/attention';
 import type { Stage } from '@taxi/domain/jobs/status';
@@ -40,7 +40,7 @@ export function InboxLayout() {
     >
       <NotificationWarning />
       <NeedsConnection />
-      <JobWorkspace>
+      <StageWorkspace>
         <Tabs
           tabBar={({ state }) => <StageTabs stage={STAGES[state.index] ?? 'incoming'} />}
           screenOptions={{
@@ -53,10 +53,17 @@ export function InboxLayout() {
             <Tabs.Screen key={stage} name={stage} />
           ))}
         </Tabs>
-      </JobWorkspace>
+      </StageWorkspace>
       {isPrinting && <PrintDaySheet onClose={() => setPrinting(false)} />}
     </Screen>
   );
+}
+
+/** A component of its own, so that a change in a job does not redraw the tabs inside it. */
+function StageWorkspace({ children }: { children: ReactNode }) {
+  const path = usePathname();
+  const view = STAGES.find((stage) => path.endsWith(stage)) ?? 'incoming';
+  return <JobWorkspace jobs={useJobs({ view })}>{children}</JobWorkspace>;
 }
 
 function StageTabs({ stage }: { stage: Stage }) {

@@ -6,7 +6,17 @@ import type { DriverOnDuty } from '@taxi/domain/api/location';
 import { searchKey } from '@/features/job/search-key';
 import { AppMap } from '@/features/map/AppMap';
 import { usePositions } from '@/sync';
-import { Column, EmptyState, Input, makeStyles, QueryView, Screen, useLayout } from '@/ui';
+import {
+  Column,
+  EmptyState,
+  GhostBox,
+  Input,
+  makeStyles,
+  QueryView,
+  RowsSkeleton,
+  Screen,
+  useLayout,
+} from '@/ui';
 import { stateOf, type DriverState } from './driver-state';
 import { DriverList } from './DriverList';
 import { StateFilter } from './StateFilter';
@@ -23,7 +33,7 @@ export function LiveMapScreen() {
       title={t('title')}
       subtitle={drivers.data && t('onDuty', { count: drivers.data.length })}
     >
-      <QueryView query={drivers}>
+      <QueryView query={drivers} loading={<FleetSkeleton />}>
         {(onDuty) =>
           onDuty.length > 0 ? (
             <Fleet drivers={onDuty} />
@@ -33,6 +43,19 @@ export function LiveMapScreen() {
         }
       </QueryView>
     </Screen>
+  );
+}
+
+function FleetSkeleton() {
+  const styles = useStyles();
+  const { isDesk } = useLayout();
+  return (
+    <Column grow style={isDesk && styles.sideBySide}>
+      <GhostBox style={{ flex: 1 }} />
+      <Column style={isDesk ? styles.beside : styles.below}>
+        <RowsSkeleton rows={5} style={styles.inset} />
+      </Column>
+    </Column>
   );
 }
 

@@ -8,7 +8,12 @@ export function NotSentScreen() {
   const { t } = useTranslation('sync', { keyPrefix: 'notSent' });
   const actions = useQueuedActions();
   return (
-    <Screen title={t('title')} subtitle={t('subtitle')} back="/">
+    <Screen
+      title={t('title')}
+      subtitle={t('subtitle')}
+      back="/"
+      layout={actions.length === 0 ? 'page' : 'form'}
+    >
       {actions.length === 0 ? (
         <EmptyState icon={CheckCheck} title={t('emptyTitle')} message={t('emptyMessage')} />
       ) : (

@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useTranslation } from 'react-i18next';
 import { openLink } from '@/platform/links';
 import { useMe, useServerAddress } from '@/sync';
-import { Button, Columns, IconButton, Screen, TabStrip, useLayout } from '@/ui';
+import { Button, Columns, IconButton, Screen, TabStrip, useLayout, useTabParam } from '@/ui';
 import { ApiKeys } from './api-keys/ApiKeys';
 import { EscalationSettings } from './escalation/EscalationSettings';
 import { Webhooks } from './webhooks/Webhooks';
@@ -12,15 +11,15 @@ const SECTIONS = { escalation: EscalationSettings, keys: ApiKeys, webhooks: Webh
 const TABS = Object.keys(SECTIONS) as (keyof typeof SECTIONS)[];
 
 /** At a desk everything shows at once. Elsewhere each part is a tab. */
-export function IntegrationsScreen({ tab }: { tab?: string }) {
+export function IntegrationsScreen() {
   const { t } = useTranslation('partners');
   const { address } = useServerAddress();
   const isCompany = useMe().organisation?.type === 'assistance';
   const { isWide, isDesk } = useLayout();
   const showsAll = isCompany && isDesk;
   const ReferenceButton = isWide ? Button : IconButton;
-  const current = isCompany ? (TABS.find((name) => name === tab) ?? 'escalation') : 'webhooks';
-  const CurrentSection = SECTIONS[current];
+  const [tab, showTab] = useTabParam('tab', TABS, 'escalation');
+  const CurrentSection = SECTIONS[isCompany ? tab : 'webhooks'];
 
   return (
     <Screen
@@ -34,8 +33,8 @@ export function IntegrationsScreen({ tab }: { tab?: string }) {
         !showsAll && (
           <TabStrip
             tabs={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
-            value={current}
-            onChange={(value) => router.setParams({ tab: value })}
+            value={tab}
+            onChange={showTab}
           />
         )
       }

@@ -8,7 +8,7 @@ import type { Job } from '@taxi/domain/jobs/model';
 import { useDraft } from '@/features/drafts';
 import { changeJob, isConflict, now, useJob, useMember } from '@/sync';
 import { EmptyState, goBack, QueryView, Screen, toast } from '@/ui';
-import { RequestForm } from './form/RequestForm';
+import { RequestForm, RequestFormSkeleton } from './form/RequestForm';
 import { changedDetails, REQUEST_SCHEMAS, RequestDraft, valuesOf, type RequestValues } from './form/values';
 
 export function EditRequestScreen({ jobId }: { jobId: string }) {
@@ -17,7 +17,7 @@ export function EditRequestScreen({ jobId }: { jobId: string }) {
   const query = useJob(jobId);
   return (
     <Screen layout="fill" back={`/jobs/${jobId}`} title={t('edit.title')}>
-      <QueryView query={query}>
+      <QueryView query={query} loading={<RequestFormSkeleton />}>
         {(job) =>
           mayDo(member, job, 'edit', now()) ? (
             <EditForm key={job.id} job={job} />
@@ -50,7 +50,7 @@ function EditForm({ job }: { job: Job }) {
   }
 
   return (
-    <QueryView query={draft.query}>
+    <QueryView query={draft.query} loading={<RequestFormSkeleton />}>
       {() => (
         <RequestForm
           schema={job.assistanceOrgId ? REQUEST_SCHEMAS.editRequest : REQUEST_SCHEMAS.editPhoneIn}

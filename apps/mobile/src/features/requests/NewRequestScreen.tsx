@@ -9,7 +9,7 @@ import { openJobSheet } from '@/features/job/sheets/open-sheet';
 import { storage } from '@/platform/storage';
 import { changeJob, useJob, useLinks, useMember } from '@/sync';
 import { Button, ChoiceField, EmptyState, QueryView, Screen, TextField, toast } from '@/ui';
-import { RequestForm } from './form/RequestForm';
+import { RequestForm, RequestFormSkeleton } from './form/RequestForm';
 import {
   BLANK_REQUEST,
   copyOf,
@@ -45,35 +45,42 @@ export function NewRequestScreen({ copy, returnTrip }: { copy?: string; returnTr
 function FromJob({ jobId, isReturn }: { jobId: string; isReturn: boolean }) {
   const { language } = useTranslation().i18n;
   return (
-    <QueryView query={useJob(jobId)}>
+    <QueryView query={useJob(jobId)} loading={<RequestFormSkeleton />}>
       {(job) => (
         <NewJob
           initial={isReturn ? returnTripOf(job, language) : copyOf(job, language)}
           origin={`${jobId} ${isReturn}`}
+          outboundId={isReturn ? jobId : undefined}
         />
       )}
     </QueryView>
   );
 }
 
-function NewJob({ initial, origin }: { initial: RequestValues; origin?: string }) {
+type Start = { initial: RequestValues; outboundId?: string };
+
+function NewJob({ origin, ...start }: Start & { origin?: string }) {
   const draft = useDraft<RequestValues>({
     slot: origin ? 'copy' : 'request',
     origin: origin ?? '',
     schema: RequestDraft,
   });
   const Form = useMember().role === 'dispatcher' ? PhoneInForm : ProviderRequestForm;
-  return <QueryView query={draft.query}>{() => <Form initial={initial} draft={draft} />}</QueryView>;
+  return (
+    <QueryView query={draft.query} loading={<RequestFormSkeleton />}>
+      {() => <Form {...start} draft={draft} />}
+    </QueryView>
+  );
 }
 
-type FormProps = { initial: RequestValues; draft: Draft<RequestValues> };
+type FormProps = Start & { draft: Draft<RequestValues> };
 
-function ProviderRequestForm({ initial, draft }: FormProps) {
+function ProviderRequestForm({ initial, ...form }: FormProps) {
   const { t } = useTranslation(['requests', 'job']);
   const { isAdmin } = useMember();
   const lastProviderId = useLastProvider(({ id }) => id);
   return (
-    <QueryView query={useLinks()}>
+    <QueryView query={useLinks()} loading={<RequestFormSkeleton />}>
       {(links) => {
         const providers = links
           .filter(({ active }) => active)
@@ -94,9 +101,9 @@ function ProviderRequestForm({ initial, draft }: FormProps) {
         }
         return (
           <RequestForm
+            {...form}
             schema={REQUEST_SCHEMAS.request}
             initial={{ ...initial, providerOrgId: usual.value }}
-            draft={draft}
             submitLabel={t('send')}
             partyField={(control) => (
               <ChoiceField

@@ -1,20 +1,19 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { router, useLocalSearchParams } from 'expo-router';
 import { urgencyOf } from '@taxi/domain/jobs/attention';
 import { NotificationWarning } from '@/features/alerts';
 import { JobList } from '@/features/job/list/JobList';
 import { JobWorkspace } from '@/features/job/list/JobWorkspace';
 import { useInstant } from '@/features/job/use-instant';
 import { useJobs } from '@/sync';
-import { Button, EmptyState, Screen, TabStrip, useLayout } from '@/ui';
+import { Button, EmptyState, Screen, TabStrip, useLayout, useTabParam } from '@/ui';
 
 export function RequestsScreen() {
   const { t } = useTranslation('requests');
   const { isPhone } = useLayout();
   const now = useInstant();
-  const tab = useLocalSearchParams<{ view?: string }>().view === 'open' ? 'open' : 'all';
+  const [tab, showTab] = useTabParam('view', ['all', 'open'], 'all');
   const lists = { all: useJobs(), open: useJobs({ view: 'open' }) };
   const isEmpty = lists.all.data?.length === 0;
   const needsAttention = lists.open.data?.some((job) => urgencyOf(job, now));
@@ -37,10 +36,10 @@ export function RequestsScreen() {
       footer={isPhone && !isEmpty && newRequest}
     >
       <NotificationWarning />
-      <JobWorkspace>
+      <JobWorkspace jobs={lists[tab]}>
         <TabStrip
           value={tab}
-          onChange={(view) => router.setParams({ view })}
+          onChange={showTab}
           tabs={[
             { value: 'all', label: t('tab.all') },
             {

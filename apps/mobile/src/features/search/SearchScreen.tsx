@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getTimeZone } from 'react-native-localize';
 import { JobList } from '@/features/job/list/JobList';
@@ -20,6 +20,8 @@ import {
   Screen,
   Select,
   useLayout,
+  useShortcut,
+  type InputHandle,
 } from '@/ui';
 import { filterOf, type SearchParams } from './filter';
 
@@ -42,6 +44,9 @@ export function SearchScreen(params: SearchParams) {
     return () => clearTimeout(timer);
   }, [typed, isSettled]);
 
+  const box = useRef<InputHandle>(null);
+  useShortcut('/', t('search.title'), () => box.current?.focus());
+
   const clearFilters = () => router.setParams({ from: undefined, to: undefined, with: undefined });
   return (
     <Screen
@@ -51,7 +56,9 @@ export function SearchScreen(params: SearchParams) {
         <Row wrap gap="md" align="flex-end" style={styles.toolbar}>
           <Row align="flex-end" style={styles.query}>
             <Input
+              ref={box}
               grow
+              selectTextOnFocus
               hideLabel={isPhone}
               kind="search"
               icon={Search}
@@ -76,7 +83,7 @@ export function SearchScreen(params: SearchParams) {
         </Row>
       }
     >
-      <JobWorkspace>
+      <JobWorkspace jobs={jobs}>
         <JobList
           followsResults
           jobs={jobs}

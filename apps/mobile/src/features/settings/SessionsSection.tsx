@@ -3,7 +3,7 @@ import { authApi } from '@taxi/domain/api/auth';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { allPages, api } from '@/sync';
-import { Badge, Column, ConfirmButton, ListRow, QueryView, Section, useNow } from '@/ui';
+import { Badge, Column, ConfirmButton, ListRow, QueryPart, RowsSkeleton, Section, useNow } from '@/ui';
 import { deviceName } from './device-name';
 
 export function SessionsSection() {
@@ -21,7 +21,7 @@ export function SessionsSection() {
   );
   return (
     <Section title={t('sessions.title')} action={signOutOthers}>
-      <QueryView query={sessions} loadingRows={1}>
+      <QueryPart query={sessions} loading={<RowsSkeleton rows={1} />}>
         {(all) => (
           <Column>
             {all.map(({ id, userAgent, current, createdAt, lastUsedAt }) => (
@@ -38,7 +38,7 @@ export function SessionsSection() {
             ))}
           </Column>
         )}
-      </QueryView>
+      </QueryPart>
     </Section>
   );
 }

@@ -1,10 +1,10 @@
-import { CopyableCode, QueryView } from '@/ui';
+import { CopyableCode, QueryPart, RowsSkeleton } from '@/ui';
 import { useLinkCode } from './queries';
 
 export function LinkCode() {
   return (
-    <QueryView query={useLinkCode()} loadingRows={1}>
+    <QueryPart query={useLinkCode()} loading={<RowsSkeleton rows={1} />}>
       {({ code }) => <CopyableCode code={code} />}
-    </QueryView>
+    </QueryPart>
   );
 }

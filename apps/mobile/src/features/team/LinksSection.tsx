@@ -5,7 +5,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api, useLinks, useMember } from '@/sync';
-import { Badge, Button, Column, ConfirmButton, EmptyState, ListRow, QueryView, Section } from '@/ui';
+import { Badge, Button, Column, ConfirmButton, EmptyState, ListRow, QueryPart, Section } from '@/ui';
 import { LinkCode } from './LinkCode';
 import { LinkSheet } from './LinkSheet';
 import { activeFirst, refresh } from './queries';
@@ -68,7 +68,7 @@ interface LinkListProps {
 function LinkList({ emptyHint, otherSide }: LinkListProps) {
   const { t } = useTranslation('team');
   return (
-    <QueryView query={useLinks()}>
+    <QueryPart query={useLinks()}>
       {(links) => (
         <Column>
           {links.length === 0 && <EmptyState icon={Link} title={t('links.none')} message={emptyHint} />}
@@ -94,6 +94,6 @@ function LinkList({ emptyHint, otherSide }: LinkListProps) {
           })}
         </Column>
       )}
-    </QueryView>
+    </QueryPart>
   );
 }

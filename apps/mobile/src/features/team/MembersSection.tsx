@@ -3,7 +3,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember, useMembers, useVehicles } from '@/sync';
-import { Avatar, Badge, Button, Column, ListRow, Plate, QueryView, Row, Section, useLayout } from '@/ui';
+import { Avatar, Badge, Button, Column, ListRow, Plate, QueryPart, Row, Section, useLayout } from '@/ui';
 import { InviteSheet } from './InviteSheet';
 import { MemberSheet } from './MemberSheet';
 import { OpenInvites } from './OpenInvites';
@@ -19,7 +19,7 @@ export function MembersSection() {
       title={t('members.title')}
       action={<Button icon={UserPlus} label={t('invite.open')} onPress={() => setInviting(true)} />}
     >
-      <QueryView query={members}>
+      <QueryPart query={members}>
         {(all) => (
           <Column>
             <Roster
@@ -32,7 +32,7 @@ export function MembersSection() {
             <OpenInvites />
           </Column>
         )}
-      </QueryView>
+      </QueryPart>
       {isInviting && <InviteSheet onClose={() => setInviting(false)} />}
       {editing && <MemberSheet member={editing} onClose={() => setEditing(null)} />}
     </Section>

@@ -1,7 +1,6 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '@/sync';
-import { Columns, Screen, TabStrip, useLayout } from '@/ui';
+import { Columns, Screen, TabStrip, useLayout, useTabParam } from '@/ui';
 import { CompanySection } from './CompanySection';
 import { LinksSection } from './LinksSection';
 import { MembersSection } from './MembersSection';
@@ -13,14 +12,15 @@ const SECTIONS = {
   links: LinksSection,
   company: CompanySection,
 };
-type Part = keyof typeof SECTIONS;
+const PARTS = Object.keys(SECTIONS) as (keyof typeof SECTIONS)[];
 
 /** At a desk everything shows at once, in two columns. Elsewhere each part is a tab. */
 export function TeamScreen() {
   const { t } = useTranslation('team');
   const { isDesk } = useLayout();
   const isProvider = useMember().role !== 'operator';
-  const { tab } = useLocalSearchParams<{ tab?: string }>();
+  const parts = PARTS.filter((part) => isProvider || part !== 'vehicles');
+  const [current, showPart] = useTabParam('tab', parts, 'members');
   const title = t(isProvider ? 'providerTitle' : 'assistanceTitle');
 
   if (isDesk) {
@@ -44,10 +44,6 @@ export function TeamScreen() {
     );
   }
 
-  const parts: Part[] = isProvider
-    ? ['members', 'vehicles', 'links', 'company']
-    : ['members', 'links', 'company'];
-  const current = parts.find((part) => part === tab) ?? 'members';
   const CurrentSection = SECTIONS[current];
   return (
     <Screen
@@ -56,7 +52,7 @@ export function TeamScreen() {
         <TabStrip
           tabs={parts.map((value) => ({ value, label: t(`tab.${value}`) }))}
           value={current}
-          onChange={(part) => router.setParams({ tab: part })}
+          onChange={showPart}
         />
       }
     >

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useVehicles } from '@/sync';
-import { Badge, Button, Column, EmptyState, ListRow, Plate, QueryView, Section } from '@/ui';
+import { Badge, Button, Column, EmptyState, ListRow, Plate, QueryPart, Section } from '@/ui';
 import { Roster } from './Roster';
 import { VehicleSheet } from './VehicleSheet';
 
@@ -18,7 +18,7 @@ export function VehiclesSection() {
       title={t('vehicles.title')}
       action={<Button icon={Plus} label={t('vehicles.add')} onPress={() => setEditing({})} />}
     >
-      <QueryView query={vehicles}>
+      <QueryPart query={vehicles}>
         {(all) => (
           <Column>
             {all.length === 0 && (
@@ -48,7 +48,7 @@ export function VehiclesSection() {
             </Roster>
           </Column>
         )}
-      </QueryView>
+      </QueryPart>
       {editing && <VehicleSheet vehicle={editing.vehicle} onClose={() => setEditing(null)} />}
     </Section>
   );

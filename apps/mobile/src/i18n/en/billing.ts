@@ -97,7 +97,17 @@ export const billing = {
     carried: 'From {{month}}',
     review: { pending: 'To review', approved: 'Approved', disputed: 'Disputed', settled: 'Settled' },
     filter: { all: 'All', pending: 'To review', disputed: 'Disputed', marked: 'With differences' },
-    noneInFilter: 'No lines here',
+    none: {
+      all: { title: 'No lines this month', message: 'Choose another company or month.' },
+      pending: { title: 'Nothing left to review', message: 'Every line has been approved or disputed.' },
+      disputed: { title: 'Nothing is disputed', message: 'A disputed line stays here until it is settled.' },
+      marked: {
+        title: 'No differences',
+        message: 'A line shows here when it strays from the GPS distance, the tariff or the cap.',
+      },
+    },
+    nextLine: 'Next line',
+    previousLine: 'Previous line',
     allApproved: 'All reviewed',
     pendingCount: '{{count}} to review',
     disputedCount_one: '{{count}} disputed',
@@ -151,6 +161,8 @@ export const billing = {
     openJob: 'Open the job',
     close: 'Close the month',
     closeTitle: 'Close {{month}}?',
+    closeTotal_one: '{{total}} for {{count}} job',
+    closeTotal_other: '{{total}} for {{count}} jobs',
     closeMessage:
       'This freezes the month for every company, along with any earlier month that is still open. Later corrections and late arrivals go to the next one. It cannot be undone.',
     closeEarly: 'The month is not over: its remaining rides will go to the next one too.',

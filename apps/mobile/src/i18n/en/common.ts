@@ -38,6 +38,7 @@ export const common = {
     title: 'Discard your changes?',
     message: 'What you typed has not been saved.',
     confirm: 'Discard',
+    keep: 'Keep editing',
   },
   status: {
     received: 'Received',

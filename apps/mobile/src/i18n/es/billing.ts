@@ -101,7 +101,23 @@ export const billing: Translation<typeof english> = {
     carried: 'De {{month}}',
     review: { pending: 'Por revisar', approved: 'Aprobada', disputed: 'Reclamada', settled: 'Resuelta' },
     filter: { all: 'Todas', pending: 'Por revisar', disputed: 'Reclamadas', marked: 'Con diferencias' },
-    noneInFilter: 'Aquí no hay líneas',
+    none: {
+      all: { title: 'No hay líneas este mes', message: 'Elige otra empresa u otro mes.' },
+      pending: {
+        title: 'No queda nada por revisar',
+        message: 'Todas las líneas están aprobadas o reclamadas.',
+      },
+      disputed: {
+        title: 'No hay reclamaciones',
+        message: 'Las líneas reclamadas siguen aquí hasta que se resuelven.',
+      },
+      marked: {
+        title: 'Sin diferencias',
+        message: 'Aquí salen las líneas que se apartan de la distancia del GPS, de la tarifa o del límite.',
+      },
+    },
+    nextLine: 'Línea siguiente',
+    previousLine: 'Línea anterior',
     allApproved: 'Todo revisado',
     pendingCount: '{{count}} por revisar',
     disputedCount_one: '{{count}} reclamada',
@@ -155,6 +171,8 @@ export const billing: Translation<typeof english> = {
     openJob: 'Ver el servicio',
     close: 'Cerrar el mes',
     closeTitle: '¿Cerrar {{month}}?',
+    closeTotal_one: '{{total}} por {{count}} servicio',
+    closeTotal_other: '{{total}} por {{count}} servicios',
     closeMessage:
       'El mes queda fijado para todas las compañías, igual que los anteriores que sigan abiertos. Las correcciones y lo que llegue con retraso pasarán al siguiente. No se puede deshacer.',
     closeEarly: 'El mes no ha terminado: los viajes que queden también pasarán al siguiente.',

@@ -41,6 +41,7 @@ export const common: Translation<typeof english> = {
     title: '¿Descartar los cambios?',
     message: 'Lo que has escrito no se ha guardado.',
     confirm: 'Descartar',
+    keep: 'Seguir editando',
   },
   status: {
     received: 'Recibido',

@@ -57,5 +57,5 @@ export function SwitchField<Values extends FieldValues, Output>(
 ) {
   const { control, name, label, hint } = props;
   const { value, onChange } = useBinding({ control, name });
-  return <SwitchRow title={label} subtitle={hint} value={!!value} onChange={onChange} />;
+  return <SwitchRow ruled={false} title={label} subtitle={hint} value={!!value} onChange={onChange} />;
 }

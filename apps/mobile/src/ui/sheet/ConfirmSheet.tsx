@@ -7,9 +7,11 @@ import { Sheet } from './Sheet';
 interface ConfirmSheetProps {
   open?: boolean;
   title: string;
+  subtitle?: string;
   /** What will happen. */
   message: string;
   confirmLabel: string;
+  cancelLabel?: string;
   destructive?: boolean;
   loading?: boolean;
   onConfirm: () => void;
@@ -19,6 +21,7 @@ interface ConfirmSheetProps {
 export function ConfirmSheet({
   message,
   confirmLabel,
+  cancelLabel,
   destructive,
   loading,
   onConfirm,
@@ -32,7 +35,7 @@ export function ConfirmSheet({
       {...sheet}
       footer={
         <>
-          <Button variant="ghost" label={t('cancel')} onPress={sheet.onClose} />
+          <Button variant="ghost" label={cancelLabel ?? t('cancel')} onPress={sheet.onClose} />
           <Confirm
             variant={destructive ? 'danger' : 'primary'}
             label={confirmLabel}

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../theme';
 import type { PanelProps } from './types';
 
-/** A panel in the middle of the window or, when `docked`, along its bottom edge. */
+/** A panel over the window or, when `docked`, along its bottom edge. */
 export function DialogPanel({
   header,
   footer,
@@ -23,6 +23,7 @@ export function DialogPanel({
         onStartShouldSetResponder={() => true}
         onResponderRelease={dismissible ? onClose : undefined}
       />
+      {!docked && <View style={styles.headroom} />}
       <View
         style={[styles.panel, docked ? { paddingBottom: bottom } : [styles.floating, width && styles[width]]]}
       >
@@ -34,8 +35,10 @@ export function DialogPanel({
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, scheme }) => ({
-  window: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
+const useStyles = makeStyles(({ colors, radius, scheme, space }) => ({
+  window: { flex: 1, alignItems: 'center', backgroundColor: colors.scrim },
+  // Hung from the top, a dialog keeps its place as an error or a list appears in it. A tall one takes this room.
+  headroom: { height: '16%', flexShrink: 1, pointerEvents: 'none' },
   dockedWindow: { justifyContent: 'flex-end' },
   panel: {
     width: '100%',
@@ -48,6 +51,7 @@ const useStyles = makeStyles(({ colors, radius, scheme }) => ({
   narrow: { maxWidth: 400 },
   floating: {
     maxWidth: 560,
+    marginBottom: space.xl,
     borderRadius: radius,
     borderWidth: 1,
     borderColor: scheme === 'dark' ? colors.border : colors.rule,

@@ -11,6 +11,7 @@ export function DiscardSheet(props: { open: boolean; onConfirm: () => void; onCl
       title={t('discard.title')}
       message={t('discard.message')}
       confirmLabel={t('discard.confirm')}
+      cancelLabel={t('discard.keep')}
     />
   );
 }

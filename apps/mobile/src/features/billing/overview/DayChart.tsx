@@ -2,11 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
-import { Column, makeStyles, Row, Section, Text, useTheme } from '@/ui';
+import { Column, GhostBox, GhostText, makeStyles, Row, Section, Text, useTheme } from '@/ui';
 import { useCalendar } from '@/i18n/use-calendar';
 
 const HEIGHT = 88;
 const WIDEST_BAR = 28;
+/** Below this, gaps between the bars would only make them faint. */
+const NARROWEST_SPACED_SLOT = 3;
 
 export interface DayValue {
   day: string;
@@ -34,7 +36,7 @@ export function DayChart({ title, total, hint, days, format }: DayChartProps) {
   const highest = Math.max(0, ...days.map(({ value }) => value ?? 0));
   const peak = days.find(({ value }) => value === highest && value > 0);
   const slot = width / days.length;
-  const barWidth = Math.min(WIDEST_BAR, slot * 0.6);
+  const barWidth = slot < NARROWEST_SPACED_SLOT ? slot : Math.min(WIDEST_BAR, slot * 0.6);
   const pointed = pointedAt === null ? undefined : days[Math.floor(pointedAt / slot)];
   const shown = pointed ? pointed.value : total;
 
@@ -88,6 +90,22 @@ export function DayChart({ title, total, hint, days, format }: DayChartProps) {
             {axisLabel(days[0])}
             {axisLabel(days.at(-1))}
           </Row>
+        </Column>
+      </Section>
+    </View>
+  );
+}
+
+export function GhostChart({ title }: { title: string }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.chart}>
+      <Section title={title}>
+        <Column gap="xxs">
+          <GhostText variant="display" width={112} />
+          <GhostText variant="small" width={144} />
+          <GhostBox style={styles.plot} />
+          <GhostText variant="small" width={40} />
         </Column>
       </Section>
     </View>

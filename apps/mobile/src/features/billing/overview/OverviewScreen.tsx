@@ -2,18 +2,29 @@ import type { OverviewQuery } from '@taxi/domain/api/billing';
 import { NO_FIGURES, type Overview } from '@taxi/domain/billing/overview';
 import { PHONE_IN } from '@taxi/domain/billing/statement';
 import { sideOf } from '@taxi/domain/jobs/visibility';
-import { router, useLocalSearchParams } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addDays } from '@/i18n/typed-date';
 import { useMember } from '@/sync';
-import { Button, ChipGroup, EmptyState, QueryView, Row, Screen, Section, TabStrip } from '@/ui';
+import {
+  Button,
+  ChipGroup,
+  Column,
+  EmptyState,
+  QueryView,
+  Row,
+  Screen,
+  Section,
+  Skeleton,
+  TabStrip,
+  useTabParam,
+} from '@/ui';
 import { useOrganisationDay, useOverview, useRefreshAsJobsEnd } from '../queries';
 import { Breakdown, type Group } from './Breakdown';
-import { DayChart } from './DayChart';
-import { useMeasures } from './use-measures';
+import { DayChart, GhostChart } from './DayChart';
+import { useMeasures, type Measure } from './use-measures';
 
 const PERIOD_DAYS = { week: 7, month: 30, quarter: 90, year: 365 };
 const PERIODS = Object.keys(PERIOD_DAYS) as (keyof typeof PERIOD_DAYS)[];
@@ -24,8 +35,7 @@ export function OverviewScreen() {
   const { t } = useTranslation('billing');
   const isProvider = sideOf(useMember()) === 'provider';
   const { today } = useOrganisationDay();
-  const asked = useLocalSearchParams<{ period?: string }>().period;
-  const period = PERIODS.find((name) => name === asked) ?? 'month';
+  const [period, showPeriod] = useTabParam('period', PERIODS, 'month');
   const [by, setBy] = useState<OverviewQuery['by']>('organisation');
   const [focus, setFocus] = useState<Focus | null>(null);
   const from = addDays(today, 1 - PERIOD_DAYS[period]);
@@ -38,17 +48,18 @@ export function OverviewScreen() {
     return id === null ? undefined : () => setFocus({ name, driverId: id });
   }
 
-  const chartRow = ({ totals, days }: Overview, shown: typeof measures) => (
-    <Row wrap gap="xl" align="flex-start">
-      {shown.map(({ key, ...measure }) => (
-        <DayChart
-          key={key}
-          {...measure}
-          total={totals[key]}
-          days={days.map((day) => ({ day: day.day, value: day[key] }))}
-        />
+  const inChartRows = (chart: (measure: Measure) => ReactNode) =>
+    [measures.slice(0, 2), measures.slice(2)].map((row, index) => (
+      <Row key={index} wrap gap="xl" align="flex-start">
+        {row.map(chart)}
+      </Row>
+    ));
+  const skeleton = (
+    <Skeleton gap="xxl">
+      {inChartRows(({ key, title }) => (
+        <GhostChart key={key} title={title} />
       ))}
-    </Row>
+    </Skeleton>
   );
 
   function content(overview: Overview) {
@@ -68,9 +79,20 @@ export function OverviewScreen() {
       { value: 'driver', label: t('overview.byDriver') },
     ] as const;
     return (
-      <>
-        {chartRow(overview, measures.slice(0, 2))}
-        {chartRow(overview, measures.slice(2))}
+      // The last period's figures stay, faint, until the new ones arrive.
+      <Column
+        gap="xxl"
+        aria-busy={query.isPlaceholderData}
+        style={query.isPlaceholderData && { opacity: 0.4 }}
+      >
+        {inChartRows(({ key, ...measure }) => (
+          <DayChart
+            key={key}
+            {...measure}
+            total={overview.totals[key]}
+            days={overview.days.map((day) => ({ day: day.day, value: day[key] }))}
+          />
+        ))}
         <Section
           title={t(isProvider ? 'overview.breakdown' : 'overview.byProvider')}
           description={t('overview.breakdownHint')}
@@ -82,7 +104,7 @@ export function OverviewScreen() {
         >
           <Breakdown groups={groups} measures={measures} chooser={chooser} />
         </Section>
-      </>
+      </Column>
     );
   }
 
@@ -96,11 +118,11 @@ export function OverviewScreen() {
       title={t('overview.title')}
       subtitle={focus?.name}
       actions={focus && <Button icon={X} label={t('overview.showAll')} onPress={() => setFocus(null)} />}
-      toolbar={
-        <TabStrip tabs={periods} value={period} onChange={(name) => router.setParams({ period: name })} />
-      }
+      toolbar={<TabStrip tabs={periods} value={period} onChange={showPeriod} />}
     >
-      <QueryView query={query}>{content}</QueryView>
+      <QueryView query={query} loading={skeleton}>
+        {content}
+      </QueryView>
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useFormat } from '@/i18n/use-format';
 import { useMember } from '@/sync';
-import { makeStyles, OptionRows, Select, Text, useLayout } from '@/ui';
+import { makeStyles, OptionRows, RowsSkeleton, Select, Text, useLayout } from '@/ui';
 
 interface AccountPickerProps {
   summary: StatementSummary;
@@ -38,12 +38,14 @@ export function AccountPicker({ summary, value, onChange }: AccountPickerProps) 
       progress: undefined,
       totalEur: summary.totals.totalEur,
     },
-    ...summary.accounts.map((account) => ({
-      value: isProvider ? (account.assistanceOrgId ?? PHONE_IN) : account.providerOrgId,
-      label: isProvider ? account.customerName || t('phoneIn') : account.providerName,
-      progress: progressOf(account),
-      totalEur: account.totals.totalEur,
-    })),
+    ...summary.accounts
+      .map((account) => ({
+        value: isProvider ? (account.assistanceOrgId ?? PHONE_IN) : account.providerOrgId,
+        label: isProvider ? account.customerName || t('phoneIn') : account.providerName,
+        progress: progressOf(account),
+        totalEur: account.totals.totalEur,
+      }))
+      .sort((a, b) => a.label.localeCompare(b.label)),
   ];
 
   if (!isDesk) return <Select label={label} options={options} value={value} onChange={onChange} />;
@@ -64,6 +66,12 @@ export function AccountPicker({ summary, value, onChange }: AccountPickerProps) 
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+export function AccountPaneSkeleton() {
+  const styles = useStyles();
+  return <RowsSkeleton style={[styles.pane, styles.inset]} />;
+}
+
+const useStyles = makeStyles(({ colors, gutter }) => ({
   pane: { flexGrow: 0, flexBasis: '25%', maxWidth: 340, borderRightWidth: 1, borderColor: colors.rule },
+  inset: { paddingHorizontal: gutter },
 }));

@@ -17,6 +17,14 @@ export function CloseMonth({ summary, isOver }: { summary: StatementSummary; isO
     api(statementsApi.close, { body: { month, revision } }, { timeoutMs: SLOW_ANSWER_MS }),
   );
   const dismiss = () => setSeenRevision(null);
+  const linesThatAre = (state: 'pending' | 'disputed') =>
+    summary.accounts.reduce((count, account) => count + account[state], 0);
+  const standing = [
+    t('statements.closeTotal', { count: summary.totals.jobs, total: format.euros(summary.totals.totalEur) }),
+    linesThatAre('disputed') > 0 && t('statements.disputedCount', { count: linesThatAre('disputed') }),
+    linesThatAre('pending') > 0 && t('statements.pendingCount', { count: linesThatAre('pending') }),
+  ];
+  const paragraphs = [!isOver && t('statements.closeEarly'), t('statements.closeMessage')];
 
   return (
     <>
@@ -25,9 +33,8 @@ export function CloseMonth({ summary, isOver }: { summary: StatementSummary; isO
         <ConfirmSheet
           destructive={!isOver}
           title={t('statements.closeTitle', { month: format.month(month) })}
-          message={[!isOver && t('statements.closeEarly'), t('statements.closeMessage')]
-            .filter(Boolean)
-            .join('\n\n')}
+          subtitle={standing.filter(Boolean).join(' · ')}
+          message={paragraphs.filter(Boolean).join('\n\n')}
           confirmLabel={t('statements.close')}
           loading={close.isPending}
           onConfirm={() =>

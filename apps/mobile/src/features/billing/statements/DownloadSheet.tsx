@@ -1,6 +1,7 @@
 import { EXPORT_TYPES, type StatementScope, statementsApi } from '@taxi/domain/api/billing';
 import { MINUTE } from '@taxi/domain/common/time';
 import { useMutation } from '@tanstack/react-query';
+import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useFormat } from '@/i18n/use-format';
@@ -54,6 +55,7 @@ export function DownloadSheet({ scope, onClose }: { scope: StatementScope; onClo
               download.isPending &&
               download.variables === file && <ActivityIndicator aria-hidden color={colors.text} />
             }
+            icon={Download}
             onPress={() => download.isPending || download.mutate(file)}
           />
         ))}

@@ -1,6 +1,7 @@
 import type { StatementLine } from '@taxi/domain/billing/statement';
-import { memo } from 'react';
+import { memo, useEffect, useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
 import { useFormat } from '@/i18n/use-format';
 import { Column, makeStyles, Row, Text, Touchable, useLayout } from '@/ui';
 import { WarningBadge } from '../DeclaredFigures';
@@ -27,12 +28,22 @@ export function LineHeadings() {
   );
 }
 
-function Compared({ declared, expected }: { declared: string; expected: string | false }) {
+/** What was expected shows only where it differs, so that the eye finds those lines. */
+function Compared({
+  declared,
+  expected,
+  isMarked,
+}: {
+  declared: string;
+  expected: string | false;
+  isMarked: boolean;
+}) {
+  const styles = useStyles();
   return (
-    <Column align="flex-end" style={useStyles().figure}>
-      <Text>{declared}</Text>
+    <Column align="flex-end" style={styles.figure}>
+      <Text style={styles.digits}>{declared}</Text>
       {expected && (
-        <Text variant="small" color="textMuted">
+        <Text variant="small" color={isMarked ? 'warning' : 'textMuted'}>
           {expected}
         </Text>
       )}
@@ -45,24 +56,39 @@ interface LineRowProps {
   month: string;
   /** Named when the list mixes several. */
   counterpart: string | undefined;
+  takesFocus: boolean;
+  onFocused: (lineId: string) => void;
   onOpen: (line: StatementLine) => void;
 }
 
-export const LineRow = memo(function LineRow({ line, month, counterpart, onOpen }: LineRowProps) {
+export const LineRow = memo(function LineRow({
+  line,
+  month,
+  counterpart,
+  takesFocus,
+  onFocused,
+  onOpen,
+}: LineRowProps) {
   const { t } = useTranslation('billing');
   const styles = useStyles();
   const { isDesk, isPhone } = useLayout();
   const { euros, km } = useFormat();
   const calendar = useCalendar();
+  const row = useRef<ComponentRef<typeof View>>(null);
+  useEffect(() => {
+    if (!takesFocus) return;
+    row.current?.focus();
+    onFocused(line.id);
+  }, [takesFocus, onFocused, line.id]);
   const remark = line.review === 'disputed' ? line.disputeReason : line.reason;
   const total = (
-    <Text variant="bodyStrong" align="right" style={isDesk && styles.total}>
+    <Text variant="bodyStrong" align="right" style={[styles.digits, isDesk && styles.total]}>
       {euros(line.totalEur)}
     </Text>
   );
 
   return (
-    <Touchable onPress={() => onOpen(line)} style={styles.row}>
+    <Touchable ref={row} onPress={() => onOpen(line)} style={styles.row}>
       <Column style={styles.date}>
         <Text variant="bodyStrong">{calendar.shortDay(line.date)}</Text>
         <Text variant="small" color="textMuted">
@@ -88,12 +114,20 @@ export const LineRow = memo(function LineRow({ line, month, counterpart, onOpen 
         <>
           <Compared
             declared={line.distanceKm === null ? '' : km(line.distanceKm)}
-            expected={line.gpsKm !== null && t('figures.gps', { value: km(line.gpsKm) })}
+            isMarked={line.warnings.includes('distance_differs')}
+            expected={
+              line.gpsKm !== null &&
+              line.gpsKm !== line.distanceKm &&
+              t('figures.gps', { value: km(line.gpsKm) })
+            }
           />
           <Compared
             declared={euros(line.fareEur)}
+            isMarked={line.warnings.includes('fare_differs')}
             expected={
-              line.tariffFareEur !== null && t('figures.tariff', { value: euros(line.tariffFareEur) })
+              line.tariffFareEur !== null &&
+              line.tariffFareEur !== line.fareEur &&
+              t('figures.tariff', { value: euros(line.tariffFareEur) })
             }
           />
           {total}
@@ -126,6 +160,7 @@ const useStyles = makeStyles(({ colors, gutter, space }) => ({
   date: { minWidth: 54 },
   job: { flex: 1, minWidth: 0 },
   badges: { paddingTop: space.xs },
+  digits: { fontVariant: ['tabular-nums'] },
   figure: { width: 108 },
   total: { width: 84 },
   review: { width: 96, paddingLeft: space.sm },

@@ -2,17 +2,17 @@ import { FlashList } from '@shopify/flash-list';
 import { type StatementScope, statementsApi } from '@taxi/domain/api/billing';
 import type { Statement, StatementLine } from '@taxi/domain/billing/statement';
 import { sideOf } from '@taxi/domain/jobs/visibility';
-import { router, useLocalSearchParams } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '@/sync';
-import { Column, EmptyState, makeStyles, Row, TabStrip, useLayout } from '@/ui';
+import { Column, EmptyState, makeStyles, Row, TabStrip, useLayout, useTabParam } from '@/ui';
 import { useMay } from '../queries';
 import { LineHeadings, LineRow } from './LineRow';
 import { LineSheet } from './LineSheet';
 import { ReviewAll } from './ReviewAll';
 import { Totals } from './Totals';
+import { useLineCursor } from './use-line-cursor';
 
 const FILTERS = {
   all: () => true,
@@ -36,10 +36,22 @@ export function StatementLines({ scope, statement, header, action }: StatementLi
   const { isDesk } = useLayout();
   const mayReview = useMay(statementsApi.approveAll);
   const counterpartName = sideOf(useMember()) === 'provider' ? 'customerName' : 'providerName';
-  const { show } = useLocalSearchParams<{ show?: string }>();
-  const filter = FILTER_NAMES.find((name) => name === show) ?? 'all';
+  const [filter, showFilter] = useTabParam('show', FILTER_NAMES, 'all');
   const [opened, setOpened] = useState<StatementLine | null>(null);
   const { month, lines, accounts } = statement;
+
+  const shown = lines.filter(FILTERS[filter]);
+  const { list, moveTo, idToFocus, onFocused } = useLineCursor(shown);
+
+  function open(line: StatementLine) {
+    moveTo(shown.findIndex(({ id }) => id === line.id));
+    setOpened(line);
+  }
+
+  function changeFilter(name: typeof filter) {
+    moveTo(-1);
+    showFilter(name);
+  }
 
   const tabs = FILTER_NAMES.map((value) => ({
     value,
@@ -48,10 +60,28 @@ export function StatementLines({ scope, statement, header, action }: StatementLi
     countTone: value === 'disputed' ? ('danger' as const) : undefined,
   }));
 
+  const head = (
+    <>
+      <Column gap="lg" style={styles.top}>
+        {header}
+        <Row wrap gap="lg" align="flex-end" justify="space-between">
+          <Totals totals={statement.totals} />
+          {mayReview && <ReviewAll scope={scope} statement={statement} />}
+          {action}
+        </Row>
+      </Column>
+      <TabStrip tabs={tabs} value={filter} onChange={changeFilter} />
+      {isDesk && shown.length > 0 && <LineHeadings />}
+    </>
+  );
+
   return (
     <>
+      {/* A desk has room to keep the totals and the columns' names in view. */}
+      {isDesk && head}
       <FlashList
-        data={lines.filter(FILTERS[filter])}
+        ref={list}
+        data={shown}
         keyExtractor={(line) => line.id}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
@@ -59,24 +89,19 @@ export function StatementLines({ scope, statement, header, action }: StatementLi
             line={item}
             month={month}
             counterpart={accounts.length > 1 && item.caseRef ? item[counterpartName] : undefined}
-            onOpen={setOpened}
+            takesFocus={!opened && item.id === idToFocus}
+            onFocused={onFocused}
+            onOpen={open}
           />
         )}
-        ListHeaderComponent={
-          <>
-            <Column gap="lg" style={styles.top}>
-              {header}
-              <Row wrap gap="lg" align="flex-end" justify="space-between">
-                <Totals totals={statement.totals} />
-                {mayReview && <ReviewAll scope={scope} statement={statement} />}
-                {action}
-              </Row>
-            </Column>
-            <TabStrip tabs={tabs} value={filter} onChange={(name) => router.setParams({ show: name })} />
-            {isDesk && <LineHeadings />}
-          </>
+        ListHeaderComponent={isDesk ? null : head}
+        ListEmptyComponent={
+          <EmptyState
+            icon={ListChecks}
+            title={t(`statements.none.${filter}.title`)}
+            message={t(`statements.none.${filter}.message`)}
+          />
         }
-        ListEmptyComponent={<EmptyState icon={ListChecks} title={t('statements.noneInFilter')} />}
       />
       {opened && <LineSheet line={opened} month={month} onClose={() => setOpened(null)} />}
     </>

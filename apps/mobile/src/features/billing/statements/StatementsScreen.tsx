@@ -31,10 +31,11 @@ import {
   useStatement,
   useStatementSummary,
 } from '../queries';
-import { AccountPicker } from './AccountPicker';
+import { AccountPaneSkeleton, AccountPicker } from './AccountPicker';
 import { CloseMonth } from './CloseMonth';
 import { DownloadSheet } from './DownloadSheet';
 import { StatementLines } from './StatementLines';
+import { StatementSkeleton } from './StatementSkeleton';
 
 /** The month and the company live in the URL, so that a statement can be linked to. */
 const show = (scope: StatementScope) => router.setParams({ month: scope.month, with: scope.with });
@@ -119,7 +120,7 @@ export function StatementsScreen() {
       <Row grow align="stretch" style={{ gap: 0 }}>
         {isDesk && picker}
         <Column grow>
-          <QueryView query={statementQuery}>
+          <QueryView query={statementQuery} loading={<StatementSkeleton />}>
             {(statement) => (
               <StatementLines
                 key={scope.month + String(scope.with)}
@@ -142,7 +143,17 @@ export function StatementsScreen() {
       actions={actions}
       toolbar={<MonthSwitch month={scope.month} closed={statementQuery.data?.closed} />}
     >
-      <QueryView query={summaryQuery}>{content}</QueryView>
+      <QueryView
+        query={summaryQuery}
+        loading={
+          <Row grow align="stretch" style={{ gap: 0 }}>
+            {isDesk && <AccountPaneSkeleton />}
+            <StatementSkeleton />
+          </Row>
+        }
+      >
+        {content}
+      </QueryView>
       {isDownloading && <DownloadSheet scope={scope} onClose={() => setDownloading(false)} />}
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { tariffsApi } from '@taxi/domain/api/billing';
 import type { Tariff } from '@taxi/domain/billing/tariff';
 import { sideOf } from '@taxi/domain/jobs/visibility';
+import type { ProviderLink } from '@taxi/domain/orgs/model';
 import Plus from 'lucide-react-native/icons/plus';
 import Tags from 'lucide-react-native/icons/tags';
 import { useState } from 'react';
@@ -9,14 +10,14 @@ import { api, useLinks, useMember } from '@/sync';
 import { Button, ConfirmSheet, EmptyState, QueryView, Screen, toastError } from '@/ui';
 import { useBillingChange, useMay, useOrganisationDay, useTariffs } from '../queries';
 import { blankTerms } from './tariff-form';
+import { TariffSkeleton } from './TariffFacts';
 import { type TariffGroup, TariffHistory } from './TariffHistory';
 import { type TariffDraft, TariffSheet } from './TariffSheet';
 
 /** A provider sees its default and then each company's; a company sees each provider's. */
-function useTariffGroups(tariffs: Tariff[]): TariffGroup[] {
+function useTariffGroups(tariffs: Tariff[], links: ProviderLink[]): TariffGroup[] {
   const { t } = useTranslation('billing');
   const isProvider = sideOf(useMember()) === 'provider';
-  const links = useLinks().data ?? [];
   const defaults = {
     key: 'default',
     title: t('tariffs.default'),
@@ -38,7 +39,8 @@ function useTariffGroups(tariffs: Tariff[]): TariffGroup[] {
 export function TariffsScreen() {
   const { t } = useTranslation(['billing', 'common']);
   const query = useTariffs();
-  const groups = useTariffGroups(query.data ?? []);
+  const links = useLinks();
+  const groups = useTariffGroups(query.data ?? [], links.data ?? []);
   const { today, timeZone } = useOrganisationDay();
   const mayEdit = useMay(tariffsApi.save);
   const isProvider = sideOf(useMember()) === 'provider';
@@ -65,7 +67,8 @@ export function TariffsScreen() {
       subtitle={t('tariffs.subtitle')}
       actions={groups.length > 0 && addButton}
     >
-      <QueryView query={query}>
+      {/* Without the links that name them, a company's tariffs would look like none. */}
+      <QueryView query={query.data ? links : query} loading={<TariffSkeleton />}>
         {() =>
           groups.length === 0 ? (
             <EmptyState

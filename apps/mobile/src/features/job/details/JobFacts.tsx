@@ -34,7 +34,7 @@ export function JobFacts({ job }: { job: JobDetail }) {
         {job.driverName && <Party label={t('driver')} name={job.driverName} phone={driverPhone} />}
         {job.vehiclePlate && (
           <Cell label={t('vehicle')}>
-            <Text>{job.vehicleModel}</Text>
+            {!!job.vehicleModel && <Text variant="bodyStrong">{job.vehicleModel}</Text>}
             <Plate plate={job.vehiclePlate} />
           </Cell>
         )}
@@ -95,5 +95,7 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
     gap: space.xs,
     maxWidth: '100%',
     minHeight: size === 'desk' ? 24 : 44,
+    // The room that a thumb needs lies over the lines around it.
+    marginVertical: size === 'desk' ? 0 : -space.sm,
   },
 }));

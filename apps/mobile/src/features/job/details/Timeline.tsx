@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import type { ShownJobDetail, TimelineEvent } from '@/sync';
-import { Badge, Banner, Button, Column, LoadingState, makeStyles, Row, Section, Text } from '@/ui';
+import { Badge, Banner, Button, Column, makeStyles, Row, RowsSkeleton, Section, Text } from '@/ui';
 import { useInstant } from '../use-instant';
 import { describeEvent, isWorthShowing } from './event-text';
 
@@ -12,7 +12,7 @@ export function Timeline({ job, state, onRetry }: Props) {
   const events = job.events.filter(isWorthShowing);
   return (
     <Section title={t('timeline.title')}>
-      {state === 'loading' && <LoadingState rows={2} />}
+      {state === 'loading' && <RowsSkeleton rows={2} />}
       {state === 'failed' && (
         <Banner
           tone="neutral"

@@ -1,10 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router, useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '@taxi/domain/jobs/model';
 import type { useJobs } from '@/sync';
-import { LoadingState, QueryView, useLayout, useShortcut } from '@/ui';
+import { ErrorBanner, QueryView, useLayout, useListKeys } from '@/ui';
+import { JobListSkeleton } from './JobListSkeleton';
 import { JobRow } from './JobRow';
 
 const selectJob = (jobId: string) => router.setParams({ job: jobId });
@@ -32,25 +33,37 @@ export function JobList({ jobs, empty, followsResults }: Props) {
     if (mustSelect) navigation.setParams({ job: wantedId });
   }, [navigation, mustSelect, wantedId]);
 
+  const footer = jobs.error ? (
+    <ErrorBanner error={jobs.error} onRetry={jobs.loadMore} />
+  ) : (
+    <JobListSkeleton rows={1} />
+  );
   return (
-    <QueryView query={jobs}>
+    <QueryView query={jobs} loading={<JobListSkeleton />}>
       {(data) =>
         data.length === 0 ? (
           empty
         ) : (
-          <Rows jobs={data} selectedId={selectedId} hasMore={jobs.hasMore} loadMore={jobs.loadMore} />
+          <Rows
+            jobs={data}
+            selectedId={selectedId}
+            footer={jobs.hasMore ? footer : null}
+            loadMore={jobs.loadMore}
+          />
         )
       }
     </QueryView>
   );
 }
 
-type RowsProps = { jobs: Job[]; selectedId?: string; hasMore: boolean; loadMore: () => void };
+type RowsProps = { jobs: Job[]; selectedId?: string; footer: ReactElement | null; loadMore: () => void };
 
-function Rows({ jobs, selectedId, hasMore, loadMore }: RowsProps) {
+function Rows({ jobs, selectedId, footer, loadMore }: RowsProps) {
   const { t } = useTranslation('inbox');
   const { isDesk } = useLayout();
   const list = useRef<FlashListRef<Job>>(null);
+  // By id, because FlashList does not redraw a row that has only moved.
+  const leadingId = isDesk ? undefined : jobs[0]?.id;
 
   function step(by: 1 | -1) {
     const index = Math.max(0, jobs.findIndex(({ id }) => id === selectedId) + by);
@@ -59,10 +72,7 @@ function Rows({ jobs, selectedId, hasMore, loadMore }: RowsProps) {
     selectJob(job.id);
     void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
   }
-  useShortcut('j', t('nextJob'), () => step(1), { enabled: isDesk });
-  useShortcut('k', t('previousJob'), () => step(-1), { enabled: isDesk });
-  useShortcut('ArrowDown', t('nextJob'), () => step(1), { enabled: isDesk });
-  useShortcut('ArrowUp', t('previousJob'), () => step(-1), { enabled: isDesk });
+  useListKeys({ next: t('nextJob'), previous: t('previousJob') }, step);
 
   return (
     <FlashList
@@ -74,12 +84,12 @@ function Rows({ jobs, selectedId, hasMore, loadMore }: RowsProps) {
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       onEndReached={loadMore}
-      ListFooterComponent={hasMore ? <LoadingState rows={1} /> : null}
-      renderItem={({ item, index }) => (
+      ListFooterComponent={footer}
+      renderItem={({ item }) => (
         <JobRow
           job={item}
           isSelected={isDesk && item.id === selectedId}
-          isLeading={!isDesk && index === 0}
+          isLeading={item.id === leadingId}
           onOpen={isDesk ? selectJob : visitJob}
         />
       )}

@@ -12,8 +12,9 @@ import {
   Button,
   Column,
   Plate,
-  QueryView,
+  QueryPart,
   Row,
+  RowsSkeleton,
   Sheet,
   Text,
   toast,
@@ -59,6 +60,15 @@ export function AssignSheet({ job, onClose }: JobSheetProps) {
     else void options.refetch();
   }
 
+  const pencilIn = job.status === 'accepted' && isBooking(job) && (
+    <Button
+      size="regular"
+      label={t('action.pencil')}
+      style={{ flexGrow: 0 }}
+      onPress={() => openJobSheet('pencil', job)}
+    />
+  );
+
   return (
     <Sheet
       width="wide"
@@ -67,17 +77,17 @@ export function AssignSheet({ job, onClose }: JobSheetProps) {
       onClose={onClose}
       footer={
         <>
-          {/* On a phone the chosen car is below the fold. */}
-          {vehicle && !isWide && (
-            <Row justify="space-between" style={{ width: '100%' }}>
-              <Text color="textMuted" numberOfLines={1} style={{ flexShrink: 1 }}>
-                {vehicle.model}
+          {isWide ? (
+            pencilIn
+          ) : (
+            // On a phone the chosen car may be below the fold.
+            <Row style={{ width: '100%' }}>
+              {vehicle && <Plate plate={vehicle.plate} />}
+              <Text color="textMuted" numberOfLines={1} style={{ flex: 1 }}>
+                {vehicle?.model}
               </Text>
-              <Plate plate={vehicle.plate} />
+              {pencilIn}
             </Row>
-          )}
-          {job.status === 'accepted' && isBooking(job) && (
-            <Button label={t('action.pencil')} onPress={() => openJobSheet('pencil', job)} />
           )}
           <SubmitButton
             label={driver ? t('assign.confirmNamed', { name: driver.displayName }) : t('action.assign')}
@@ -88,7 +98,15 @@ export function AssignSheet({ job, onClose }: JobSheetProps) {
         </>
       }
     >
-      <QueryView query={options}>
+      <QueryPart
+        query={options}
+        loading={
+          <Row gap="lg">
+            <RowsSkeleton rows={8} style={{ flex: 1 }} />
+            {isWide && <RowsSkeleton rows={8} style={{ flex: 1 }} />}
+          </Row>
+        }
+      >
         {({ drivers, vehicles }) => (
           <>
             <Pair gap="lg" align={isWide ? 'flex-start' : 'stretch'}>
@@ -120,7 +138,7 @@ export function AssignSheet({ job, onClose }: JobSheetProps) {
             )}
           </>
         )}
-      </QueryView>
+      </QueryPart>
     </Sheet>
   );
 }

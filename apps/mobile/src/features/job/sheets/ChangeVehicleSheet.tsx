@@ -4,7 +4,7 @@ import { jobsApi } from '@taxi/domain/api/jobs';
 import { vehicleChangeRefusal } from '@taxi/domain/jobs/assignment';
 import { VehicleChange } from '@taxi/domain/jobs/inputs';
 import { useVehicles } from '@/sync';
-import { QueryView, useZodForm } from '@/ui';
+import { QueryPart, useZodForm } from '@/ui';
 import type { JobSheetProps } from './open-sheet';
 import { ReasonedSheet } from './ReasonedSheet';
 import { SubmitButton } from './SubmitButton';
@@ -37,7 +37,7 @@ export function ChangeVehicleSheet({ job, onClose }: JobSheetProps) {
       name="reason"
       usual={USUAL_REASONS.map((reason) => t(`reason.${reason}`))}
       above={
-        <QueryView query={vehicles}>
+        <QueryPart query={vehicles}>
           {(fleet) => (
             <VehicleOptions
               autoFocus
@@ -46,7 +46,7 @@ export function ChangeVehicleSheet({ job, onClose }: JobSheetProps) {
               onChange={vehicle.onChange}
             />
           )}
-        </QueryView>
+        </QueryPart>
       }
     />
   );

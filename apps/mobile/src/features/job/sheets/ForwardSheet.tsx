@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { useLinks } from '@/sync';
-import { Badge, Banner, Column, ListRow, QueryView, Sheet, Text, toast } from '@/ui';
+import { Badge, Banner, Column, ListRow, QueryPart, Sheet, Text, toast } from '@/ui';
 import { useJobSummary } from '../use-job-summary';
 import { useJobWrite } from '../use-job-write';
 import type { JobSheetProps } from './open-sheet';
@@ -22,7 +22,7 @@ export function ForwardSheet({ job, onClose }: JobSheetProps) {
       {job.status === 'received' && (
         <Text color="textMuted">{t('forward.explanation', { name: job.providerName })}</Text>
       )}
-      <QueryView query={links}>
+      <QueryPart query={links}>
         {(all) => {
           const others = all
             .filter(({ active, providerOrgId }) => active && providerOrgId !== job.providerOrgId)
@@ -41,7 +41,7 @@ export function ForwardSheet({ job, onClose }: JobSheetProps) {
             </Column>
           );
         }}
-      </QueryView>
+      </QueryPart>
     </Sheet>
   );
 }

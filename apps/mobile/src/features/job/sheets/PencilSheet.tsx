@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { canDrive } from '@taxi/domain/jobs/assignment';
 import { useMembers } from '@/sync';
-import { Button, QueryView, Sheet, Text } from '@/ui';
+import { Button, QueryPart, Sheet, Text } from '@/ui';
 import { useJobSummary } from '../use-job-summary';
 import { useJobWrite } from '../use-job-write';
 import type { JobSheetProps } from './open-sheet';
@@ -35,11 +35,13 @@ export function PencilSheet({ job, onClose }: JobSheetProps) {
       }
     >
       <Text color="textMuted">{t('pencil.explanation')}</Text>
-      <QueryView query={members}>
+      <QueryPart query={members}>
         {(everyone) => (
           <OptionList
             label={t('driver')}
-            options={everyone.filter((member) => canDrive(member, job))}
+            options={everyone
+              .filter((member) => canDrive(member, job))
+              .sort((a, b) => a.displayName.localeCompare(b.displayName))}
             selectedId={driverId}
             searchText={({ displayName }) => displayName}
             emptyMessage={t('assign.noDrivers')}
@@ -51,7 +53,7 @@ export function PencilSheet({ job, onClose }: JobSheetProps) {
             })}
           />
         )}
-      </QueryView>
+      </QueryPart>
     </Sheet>
   );
 }

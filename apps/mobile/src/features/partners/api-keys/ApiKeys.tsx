@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { api } from '@/sync';
-import { Button, Column, ConfirmButton, EmptyState, Icon, ListRow, QueryView, Section, toast } from '@/ui';
+import { Button, Column, ConfirmButton, EmptyState, Icon, ListRow, QueryPart, Section, toast } from '@/ui';
 import { useApiKeys, useIntegrationChange } from '../queries';
 import { NewKeySheet } from './NewKeySheet';
 
@@ -49,7 +49,7 @@ export function ApiKeys() {
       description={t('keys.description')}
       action={<Button icon={Plus} label={t('keys.create')} onPress={() => setCreating(true)} />}
     >
-      <QueryView query={keys}>
+      <QueryPart query={keys}>
         {({ items }) =>
           items.length === 0 ? (
             <EmptyState icon={KeyRound} title={t('keys.emptyTitle')} message={t('keys.emptyMessage')} />
@@ -61,7 +61,7 @@ export function ApiKeys() {
             </Column>
           )
         }
-      </QueryView>
+      </QueryPart>
       {creating && <NewKeySheet onClose={() => setCreating(false)} />}
     </Section>
   );

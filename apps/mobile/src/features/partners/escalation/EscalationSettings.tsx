@@ -1,6 +1,6 @@
 import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, QueryView, Section, SwitchRow } from '@/ui';
+import { Button, EmptyState, QueryPart, Section, SwitchRow } from '@/ui';
 import { useEscalation, useSaveEscalation } from '../queries';
 import { ProviderOrder } from './ProviderOrder';
 
@@ -8,36 +8,41 @@ export function EscalationSettings() {
   const { t } = useTranslation('partners');
   const escalation = useEscalation();
   const { mutate: save } = useSaveEscalation();
+  const settings = escalation.data;
 
   return (
-    <QueryView query={escalation}>
-      {(settings) =>
-        settings.providers.length === 0 ? (
-          <EmptyState
-            icon={Route}
-            title={t('escalation.emptyTitle')}
-            message={t('escalation.emptyMessage')}
-            action={<Button variant="primary" label={t('escalation.linkProvider')} href="/team" />}
-          />
-        ) : (
-          <>
-            <Section title={t('escalation.title')} description={t('escalation.description')}>
+    <>
+      <Section title={t('escalation.title')} description={t('escalation.description')}>
+        <QueryPart query={escalation}>
+          {({ providers, autoForward }) =>
+            providers.length === 0 ? (
+              <EmptyState
+                icon={Route}
+                title={t('escalation.emptyTitle')}
+                message={t('escalation.emptyMessage')}
+                action={
+                  <Button variant="primary" label={t('escalation.linkProvider')} href="/team?tab=links" />
+                }
+              />
+            ) : (
               <SwitchRow
                 title={t('escalation.autoForward')}
                 subtitle={t('escalation.autoForwardHint')}
-                value={settings.autoForward}
-                onChange={(autoForward) => save({ ...settings, autoForward })}
+                value={autoForward}
+                onChange={(isOn) => save({ providers, autoForward: isOn })}
               />
-            </Section>
-            <Section title={t('escalation.order')} description={t('escalation.orderHint')}>
-              <ProviderOrder
-                providers={settings.providers}
-                onChange={(providers) => save({ ...settings, providers })}
-              />
-            </Section>
-          </>
-        )
-      }
-    </QueryView>
+            )
+          }
+        </QueryPart>
+      </Section>
+      {settings && settings.providers.length > 0 && (
+        <Section title={t('escalation.order')} description={t('escalation.orderHint')}>
+          <ProviderOrder
+            providers={settings.providers}
+            onChange={(providers) => save({ ...settings, providers })}
+          />
+        </Section>
+      )}
+    </>
   );
 }

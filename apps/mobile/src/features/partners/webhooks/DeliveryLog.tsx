@@ -2,7 +2,7 @@ import { type Webhook, WebhookDelivery } from '@taxi/domain/api/partners';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ChipGroup, Column, EmptyState, QueryView, Section } from '@/ui';
+import { Button, ChipGroup, Column, EmptyState, QueryPart, Section } from '@/ui';
 import { useDeliveries } from '../queries';
 import { DeliveryRow } from './DeliveryRow';
 
@@ -18,7 +18,7 @@ export function DeliveryLog({ webhook }: { webhook: Webhook }) {
   return (
     <Section title={t('log.title')} description={t('log.description')}>
       <ChipGroup label={t('log.title')} options={filters} value={state} onChange={setState} />
-      <QueryView query={log}>
+      <QueryPart query={log}>
         {(deliveries) =>
           deliveries.length === 0 ? (
             <EmptyState icon={Send} title={t('log.emptyTitle')} message={t('log.emptyMessage')} />
@@ -30,7 +30,7 @@ export function DeliveryLog({ webhook }: { webhook: Webhook }) {
             </Column>
           )
         }
-      </QueryView>
+      </QueryPart>
       {log.hasNextPage && (
         <Button label={t('log.more')} loading={log.isFetchingNextPage} onPress={() => log.fetchNextPage()} />
       )}

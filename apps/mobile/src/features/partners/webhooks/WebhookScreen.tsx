@@ -2,7 +2,7 @@ import { type Webhook, webhooksApi } from '@taxi/domain/api/partners';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { api } from '@/sync';
-import { ConfirmButton, ErrorState, QueryView, Screen, SwitchRow, toastError } from '@/ui';
+import { ConfirmButton, ErrorState, QueryView, RowsSkeleton, Screen, SwitchRow, toastError } from '@/ui';
 import { useIntegrationChange, useWebhooks } from '../queries';
 import { DeliveryLog } from './DeliveryLog';
 
@@ -42,7 +42,7 @@ export function WebhookScreen({ id }: { id: string }) {
       back={WEBHOOKS}
       actions={webhook && <RemoveButton webhook={webhook} />}
     >
-      <QueryView query={webhooks}>
+      <QueryView query={webhooks} loading={<RowsSkeleton rows={6} />}>
         {() =>
           webhook ? (
             <>

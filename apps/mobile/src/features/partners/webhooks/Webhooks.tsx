@@ -3,7 +3,7 @@ import WebhookIcon from 'lucide-react-native/icons/webhook';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
-import { Badge, Button, Column, EmptyState, Icon, ListRow, QueryView, Section } from '@/ui';
+import { Badge, Button, Column, EmptyState, Icon, ListRow, QueryPart, Section } from '@/ui';
 import { useWebhooks } from '../queries';
 import { NewWebhookSheet } from './NewWebhookSheet';
 
@@ -19,7 +19,7 @@ export function Webhooks() {
       description={t('webhooks.description')}
       action={<Button icon={Plus} label={t('webhooks.create')} onPress={() => setCreating(true)} />}
     >
-      <QueryView query={webhooks}>
+      <QueryPart query={webhooks}>
         {({ items }) =>
           items.length === 0 ? (
             <EmptyState
@@ -42,7 +42,7 @@ export function Webhooks() {
             </Column>
           )
         }
-      </QueryView>
+      </QueryPart>
       {creating && <NewWebhookSheet onClose={() => setCreating(false)} />}
     </Section>
   );

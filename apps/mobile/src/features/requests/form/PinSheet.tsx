@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import type { Point } from '@taxi/domain/common/geo';
+import { useRoughPlace } from '@/features/addresses';
 import { stopMarker } from '@/features/job/stop-marker';
 import { AppMap } from '@/features/map/AppMap';
-import { Column, MainButton, Sheet, Text, useTheme } from '@/ui';
+import { Column, GhostBox, MainButton, Sheet, Skeleton, Text, useTheme } from '@/ui';
 import { useHomeArea } from './use-home-area';
 import { pointOf, type RequestValues, type Stop } from './values';
 
@@ -18,8 +19,9 @@ export function PinSheet({ stop, values, onConfirm, onClose }: Props) {
   const homeArea = useHomeArea();
   const known = pointOf(values, stop);
   const [point, setPoint] = useState(known);
-  const nearby = known ?? pointOf(values, stop === 'pickup' ? 'dest' : 'pickup');
   const address = values[`${stop}Address`];
+  const named = useRoughPlace(address, !known);
+  const nearby = known ?? named.data ?? pointOf(values, stop === 'pickup' ? 'dest' : 'pickup');
   const confirm = () => point && onConfirm(point);
 
   return (
@@ -33,14 +35,20 @@ export function PinSheet({ stop, values, onConfirm, onClose }: Props) {
     >
       <Text color="textMuted">{t(known ? 'pin.howToMove' : 'pin.howToPlace')}</Text>
       <Column style={{ height: Math.min(440, height * 0.48) }}>
-        <AppMap
-          accessibilityLabel={t('pin.mapLabel')}
-          markers={
-            point ? [stopMarker(stop === 'pickup' ? 'pickup' : 'destination', point, address, colors)] : []
-          }
-          frame={{ key: stop, points: nearby ? [nearby] : homeArea }}
-          onPlace={setPoint}
-        />
+        {named.isLoading ? (
+          <Skeleton grow>
+            <GhostBox style={{ flex: 1 }} />
+          </Skeleton>
+        ) : (
+          <AppMap
+            accessibilityLabel={t('pin.mapLabel')}
+            markers={
+              point ? [stopMarker(stop === 'pickup' ? 'pickup' : 'destination', point, address, colors)] : []
+            }
+            frame={{ key: stop, points: nearby ? [nearby] : homeArea }}
+            onPlace={setPoint}
+          />
+        )}
       </Column>
     </Sheet>
   );

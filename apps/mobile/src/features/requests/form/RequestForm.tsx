@@ -7,7 +7,7 @@ import { AddressScrollView } from '@/features/addresses';
 import { DraftNotice } from '@/features/drafts';
 import { SubmitButton } from '@/features/job/sheets/SubmitButton';
 import { useMember } from '@/sync';
-import { Column, Fact, makeStyles, Row, TextField, useLayout } from '@/ui';
+import { Column, Fact, FormSkeleton, GhostBox, makeStyles, Row, TextField, useLayout } from '@/ui';
 import { DuplicateCaseWarning } from './DuplicateCaseWarning';
 import { PinSheet } from './PinSheet';
 import { PlaceField } from './PlaceField';
@@ -19,6 +19,8 @@ import { STOPS, type RequestControl } from './values';
 type Props<Output> = RequestFormOptions<Output> & {
   submitLabel: string;
   editing?: { job: Job; isPickupLocked: boolean };
+  /** The job whose return trip this is, which rightly has the same case. */
+  outboundId?: string;
   /** The field that names the other party, which follows the five that have to be typed. */
   partyField?: (control: RequestControl) => ReactNode;
 };
@@ -26,6 +28,7 @@ type Props<Output> = RequestFormOptions<Output> & {
 export function RequestForm<Output extends RequestDetails>({
   submitLabel,
   editing,
+  outboundId,
   partyField,
   ...options
 }: Props<Output>) {
@@ -69,7 +72,7 @@ export function RequestForm<Output extends RequestDetails>({
               grow={sharesLine}
             />
           </Pair>
-          <DuplicateCaseWarning control={control} exceptJobId={editing?.job.id} />
+          <DuplicateCaseWarning control={control} exceptJobId={editing?.job.id ?? outboundId} />
           {STOPS.map((stop) =>
             stop === 'pickup' && editing?.isPickupLocked ? (
               <Fact key={stop} label={t('pickupLocked')}>
@@ -102,6 +105,19 @@ export function RequestForm<Output extends RequestDetails>({
           onClose={request.closeMap}
         />
       )}
+    </Row>
+  );
+}
+
+export function RequestFormSkeleton() {
+  const styles = useStyles();
+  const { isDesk } = useLayout();
+  return (
+    <Row grow align="stretch" style={styles.columns}>
+      <Column style={isDesk ? styles.besideMap : styles.alone}>
+        <FormSkeleton />
+      </Column>
+      {isDesk && <GhostBox style={styles.alone} />}
     </Row>
   );
 }

@@ -85,6 +85,7 @@ export function TripFields({ control, isNew }: { control: RequestControl; isNew:
 
 function NeedsField({ control }: { control: RequestControl }) {
   const { t } = useTranslation('job');
+  const { isPhone } = useLayout();
   const { value: needs, onChange } = useController({ control, name: 'needs' }).field;
   const toggle = (tapped: Need) =>
     onChange(Need.options.filter((need) => needs.includes(need) !== (need === tapped)));
@@ -98,6 +99,7 @@ function NeedsField({ control }: { control: RequestControl }) {
             label={t(`need.${need}`)}
             selected={needs.includes(need)}
             onPress={() => toggle(need)}
+            style={isPhone && { flexGrow: 1, flexBasis: '40%' }}
           />
         ))}
       </Row>
