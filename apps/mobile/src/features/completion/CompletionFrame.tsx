@@ -26,7 +26,9 @@ export function UnfilledFrame({
 }: FrameProps & Pick<ComponentProps<typeof QueryView>, 'query'>) {
   return (
     <CompletionFrame {...frame}>
-      <QueryView query={query}>{() => null}</QueryView>
+      <QueryView query={query} loading={null}>
+        {() => null}
+      </QueryView>
     </CompletionFrame>
   );
 }

@@ -9,7 +9,7 @@ export { toast } from 'sonner';
 
 export function PageToasts() {
   const { t } = useTranslation();
-  const { colors, radius, type } = useTheme();
+  const { colors, radius, space, type } = useTheme();
   const { isDesk } = useLayout();
   const font = { fontFamily: type.bodyStrong.fontFamily, fontSize: type.body.fontSize };
   const square = { borderRadius: radius };
@@ -17,6 +17,9 @@ export function PageToasts() {
     <Toaster
       theme="dark"
       position={isDesk ? 'bottom-right' : 'top-center'}
+      // A line of news stays within the header, clear of the tabs under it.
+      offset={isDesk ? undefined : { top: space.xs }}
+      mobileOffset={{ top: space.xs, left: space.sm, right: space.sm }}
       containerAriaLabel={t('notices')}
       toastOptions={{
         style: { ...font, ...square, background: colors.frame, borderColor: palettes.dark.border },

@@ -9,6 +9,7 @@ import { LocationBanner } from '../LocationBanner';
 import { SendPositionButton } from '../SendPositionButton';
 import { useHeldJobs } from './held-jobs';
 import { JobInHand } from './JobInHand';
+import { JobInHandSkeleton } from './JobInHandSkeleton';
 import { WaitingJob } from './WaitingJob';
 
 /** The driver's jobs by time. Duty and permissions come before them only when they are in the way. */
@@ -17,13 +18,14 @@ export function JobsToDo() {
   const { onDuty } = useMember();
   const { query, inHand, choose } = useHeldJobs();
   const inRide = query.data?.some(({ status }) => isRide(status));
-  const isBetweenRides = onDuty && !inRide;
+  const isLoading = !query.data && !query.error;
+  const isBetweenRides = onDuty && !inRide && !isLoading;
 
   return (
     <Column gap="md">
-      {(!inHand || !onDuty) && <DutySwitch />}
+      {!isLoading && (!inHand || !onDuty) && <DutySwitch />}
       {inRide && <LocationBanner isBrief />}
-      <QueryView query={query}>
+      <QueryView query={query} loading={<JobInHandSkeleton />}>
         {(jobs) =>
           inHand ? (
             jobs.map((job) =>
