@@ -1,4 +1,6 @@
+import Mail from 'lucide-react-native/icons/mail';
 import { View } from 'react-native';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { makeStyles } from './theme';
 
@@ -9,13 +11,18 @@ const initialsOf = (name: string) =>
     .join('')
     .toUpperCase();
 
-export function Avatar({ name }: { name: string }) {
+/** Without a name it is someone who has been invited and has not joined yet. */
+export function Avatar({ name }: { name?: string }) {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.avatar}>
-      <Text variant="smallStrong" allowFontScaling={false}>
-        {initialsOf(name)}
-      </Text>
+      {name === undefined ? (
+        <Icon as={Mail} size={16} color="textMuted" />
+      ) : (
+        <Text variant="smallStrong" allowFontScaling={false}>
+          {initialsOf(name)}
+        </Text>
+      )}
     </View>
   );
 }

@@ -16,6 +16,8 @@ interface BannerProps {
   icon?: IconSource;
   /** Usually a Button that puts the matter right. */
   action?: ReactNode;
+  /** Runs from edge to edge, with its content in line with the page's. */
+  bleeds?: boolean;
 }
 
 const ICONS: Partial<Record<Tone, IconSource>> = {
@@ -24,14 +26,21 @@ const ICONS: Partial<Record<Tone, IconSource>> = {
   danger: CircleAlert,
 };
 
-export function Banner({ tone = 'info', title, message, icon = ICONS[tone] ?? Info, action }: BannerProps) {
+export function Banner({
+  tone = 'info',
+  title,
+  message,
+  icon = ICONS[tone] ?? Info,
+  action,
+  bleeds,
+}: BannerProps) {
   const styles = useStyles();
   const { text, fill } = toneColors(useTheme().colors, tone);
   return (
     <Row
       wrap
       role={tone === 'danger' ? 'alert' : 'status'}
-      style={[styles.banner, { backgroundColor: fill }]}
+      style={[styles.banner, bleeds && styles.bleeding, { backgroundColor: fill }]}
     >
       <Row gap="md" style={styles.content}>
         <Icon as={icon} color={text} />
@@ -51,7 +60,8 @@ export function Banner({ tone = 'info', title, message, icon = ICONS[tone] ?? In
   );
 }
 
-const useStyles = makeStyles(({ space, radius }) => ({
+const useStyles = makeStyles(({ gutter, space, radius }) => ({
   banner: { padding: space.md, borderRadius: radius, justifyContent: 'flex-end' },
+  bleeding: { paddingHorizontal: gutter, borderRadius: 0 },
   content: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
 }));

@@ -9,7 +9,7 @@ import { goBack } from './go-back';
 import { useShortcut } from './shortcuts/use-shortcut';
 import { Column, Row } from './stacks';
 import { Text } from './Text';
-import { makeStyles, useLayout } from './theme';
+import { makeStyles, useIsCramped, useLayout } from './theme';
 import { LARGE_TYPE_GROWTH } from './typography';
 
 interface ScreenProps {
@@ -44,16 +44,18 @@ export function Screen({
   const { t } = useTranslation();
   const styles = useStyles();
   const width = { maxWidth: CONTENT_WIDTHS[layout] };
-  const { isPhone } = useLayout();
+  const { isPhone, isDesk } = useLayout();
+  const hasRoom = !isPhone && layout !== 'form';
+  const wraps = useIsCramped() && !back;
   useDocumentTitle(title);
   useShortcut('Escape', t('back'), () => back && goBack(back), { enabled: !!back });
   return (
     <View style={styles.screen}>
-      <Row style={[styles.header, !toolbar && styles.ruled]}>
+      <Row wrap={wraps} style={[styles.header, !toolbar && styles.ruled]}>
         {back && (
           <IconButton icon={ArrowLeft} label={t('back')} style={styles.back} onPress={() => goBack(back)} />
         )}
-        <Column grow style={!isPhone && styles.titlesInLine}>
+        <Column grow={!wraps} style={wraps ? styles.wholeTitle : hasRoom && styles.titlesInLine}>
           <Text
             variant={isPhone && back ? 'figure' : 'title'}
             level={1}
@@ -67,7 +69,7 @@ export function Screen({
               variant="small"
               color="textMuted"
               numberOfLines={1}
-              style={!isPhone && styles.subtitleInLine}
+              style={hasRoom && styles.subtitleInLine}
             >
               {subtitle}
             </Text>
@@ -82,7 +84,7 @@ export function Screen({
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, width]}
+          contentContainerStyle={[styles.content, isDesk && layout === 'page' && styles.deskPage, width]}
         >
           {children}
         </ScrollView>
@@ -96,20 +98,17 @@ export function Screen({
   );
 }
 
-const useStyles = makeStyles(({ colors, gutter, size, space }) => ({
+const useStyles = makeStyles(({ colors, gutter, space }) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   header: { minHeight: 60, paddingHorizontal: gutter, paddingVertical: 6 },
+  wholeTitle: { flexGrow: 1, flexShrink: 1 },
   titlesInLine: { flexDirection: 'row', alignItems: 'baseline', gap: space.md },
   subtitleInLine: { flex: 1 },
   ruled: { borderBottomWidth: 1, borderColor: colors.rule },
   back: { marginLeft: -space.md },
-  content: {
-    flexGrow: 1,
-    gap: size === 'desk' ? space.xxl : space.xl,
-    padding: gutter,
-    paddingTop: size === 'desk' ? space.xxl : gutter,
-    paddingBottom: space.xxl,
-  },
+  content: { flexGrow: 1, gap: space.xl, padding: gutter, paddingBottom: space.xxl },
+  // A section's button reaches up into this room.
+  deskPage: { gap: space.xxl, paddingTop: space.xxl },
   footer: { borderTopWidth: 1, borderColor: colors.rule },
   footerContent: { gap: space.sm, paddingHorizontal: gutter, paddingVertical: space.md },
 }));

@@ -1,3 +1,4 @@
+import { useRef, type ComponentRef } from 'react';
 import { ScrollView } from 'react-native';
 import { Badge } from './Badge';
 import { Text } from './Text';
@@ -11,11 +12,16 @@ interface TabStripProps<Value> {
   onChange: (value: Value) => void;
 }
 
+/** When the tabs overflow, the current one is brought into view with this much of those before it. */
+const ROOM_BEFORE_CURRENT = 120;
+
 /** Runs from edge to edge under a screen's title. */
 export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStripProps<Value>) {
   const styles = useStyles();
+  const strip = useRef<ComponentRef<typeof ScrollView>>(null);
   return (
     <ScrollView
+      ref={strip}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -27,6 +33,10 @@ export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStr
           key={tab.value}
           role="tab"
           aria-selected={tab.value === value}
+          onLayout={({ nativeEvent: { layout } }) => {
+            if (tab.value === value)
+              strip.current?.scrollTo({ x: layout.x - ROOM_BEFORE_CURRENT, animated: false });
+          }}
           onPress={() => onChange(tab.value)}
           style={[styles.tab, tab.value === value && styles.current]}
         >

@@ -48,7 +48,7 @@ export { StatusChip } from './StatusChip';
 export { StepBar } from './StepBar';
 export { TabStrip } from './TabStrip';
 export { Text } from './Text';
-export { makeStyles, ThemeProvider, useLayout, useTheme, type Theme } from './theme';
+export { makeStyles, ThemeProvider, useIsCramped, useLayout, useTheme, type Theme } from './theme';
 export { toastError } from './toast/toast-error';
 export { toast } from './toast/toaster';
 export { space, type Colors } from './tokens';

@@ -3,9 +3,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconSource } from './Icon';
-import { Column } from './stacks';
+import { Column, Row } from './stacks';
 import { Text } from './Text';
-import { makeStyles } from './theme';
+import { makeStyles, useIsCramped } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 import { useRadioGroup, type RadioGroupProps } from './use-radio-group';
 
@@ -17,6 +17,7 @@ interface RowContent {
 }
 
 function Content({ title, subtitle, leading, trailing, muted }: RowContent & { muted?: boolean }) {
+  const isCramped = useIsCramped();
   return (
     <>
       {leading}
@@ -29,8 +30,9 @@ function Content({ title, subtitle, leading, trailing, muted }: RowContent & { m
             {subtitle}
           </Text>
         )}
+        {isCramped && trailing && <Row wrap>{trailing}</Row>}
       </Column>
-      {trailing}
+      {!isCramped && trailing}
     </>
   );
 }

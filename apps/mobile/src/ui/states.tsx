@@ -2,7 +2,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View, type TextStyle } from 'react-native';
 import { errorCode, errorText } from '@/i18n/error-text';
 import { Banner } from './Banner';
 import { Button } from './Button';
@@ -12,6 +12,8 @@ import { FormSkeleton, RowsSkeleton } from './skeletons';
 import { Column, Row } from './stacks';
 import { Text } from './Text';
 import { makeStyles } from './theme';
+
+const evenLines = Platform.select({ web: { textWrap: 'balance' } as TextStyle });
 
 interface EmptyStateProps {
   icon: IconSource;
@@ -37,7 +39,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
           {title}
         </Text>
         {message && (
-          <Text color="textMuted" align="center">
+          <Text color="textMuted" align="center" style={evenLines}>
             {message}
           </Text>
         )}

@@ -53,6 +53,12 @@ export function useLayout() {
   return { isPhone: size === 'phone', isWide: size !== 'phone', isDesk: size === 'desk' };
 }
 
+/** True when large text, or a browser's zoom, leaves no room for two things on a line. */
+export function useIsCramped() {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < breakpoints.twoAbreast;
+}
+
 /** Returns a hook for a component's styles, which are built once per theme and shared by all its instances. */
 export function makeStyles<const Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   build: (theme: Theme) => Styles,

@@ -9,8 +9,8 @@ export const fonts = {
   heavy: 'Archivo-ExtraBold',
 } as const;
 
-/** Window widths from which the navigation moves to the side, and from which panes sit side by side. */
-export const breakpoints = { tablet: 768, desk: 1100 } as const;
+/** Window widths from which two fields share a line, the navigation moves to the side, and panes sit side by side. */
+export const breakpoints = { twoAbreast: 300, tablet: 768, desk: 1100 } as const;
 
 /** What stays the same by day and by night. */
 export const livery = {

@@ -7,7 +7,7 @@ import { useNotificationPermission } from './permission';
 import { PermissionButton } from './PermissionButton';
 
 /** While notifications are off it says so, and has the screen that shows it poll. */
-export function NotificationWarning() {
+export function NotificationWarning({ bleeds }: { bleeds?: boolean }) {
   const { t } = useTranslation('alerts');
   const status = useNotificationPermission();
   const isOff = status !== undefined && status !== 'granted';
@@ -19,6 +19,14 @@ export function NotificationWarning() {
   }, [isOff]);
 
   return (
-    isOff && <Banner tone="warning" icon={BellOff} message={t('warning')} action={<PermissionButton />} />
+    isOff && (
+      <Banner
+        bleeds={bleeds}
+        tone="warning"
+        icon={BellOff}
+        message={t('warning')}
+        action={<PermissionButton />}
+      />
+    )
   );
 }

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Fact, makeStyles, Text } from '@/ui';
+import { Fact, makeStyles, Text, useIsCramped } from '@/ui';
 
 interface FactGridProps {
   facts: readonly (readonly [label: string, value: string])[];
@@ -10,10 +10,11 @@ interface FactGridProps {
 /** Labelled values in even columns. */
 export function FactGrid({ facts, columns = 2, variant }: FactGridProps) {
   const styles = useStyles();
+  const width = `${useIsCramped() ? 100 : Math.floor(100 / columns)}%` as const;
   return (
     <View style={styles.grid}>
       {facts.map(([label, value]) => (
-        <View key={label} style={[styles.cell, { width: `${Math.floor(100 / columns)}%` }]}>
+        <View key={label} style={[styles.cell, { width }]}>
           <Fact label={label}>
             <Text selectable variant={variant}>
               {value}

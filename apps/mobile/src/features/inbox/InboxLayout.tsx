@@ -38,7 +38,7 @@ export function InboxLayout() {
         </>
       }
     >
-      <NotificationWarning />
+      <NotificationWarning bleeds />
       <NeedsConnection />
       <StageWorkspace>
         <Tabs

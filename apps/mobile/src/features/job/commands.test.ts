@@ -26,6 +26,13 @@ test.each<[keyof typeof actors, Partial<Job>, number, string[]]>([
   ['dispatcher', { ...unassigned, status: 'received' }, 0, ['accept', 'reject']],
   ['ownerDriver', { ...unassigned, status: 'received' }, 0, ['take', 'accept', 'reject']],
   ['dispatcher', { ...unassigned, status: 'accepted' }, 0, ['assign']],
+  ['ownerDriver', { ...unassigned, status: 'accepted' }, 0, ['take', 'assign']],
+  [
+    'ownerDriver',
+    { ...unassigned, status: 'accepted', pencilledDriverId: done.driverId },
+    0,
+    ['assign', 'take'],
+  ],
   ['dispatcher', { status: 'en_route' }, 0, []],
   ['operator', { ...unassigned, status: 'received' }, 1, []],
   ['operator', { ...unassigned, status: 'received' }, 2, ['forward']],

@@ -6,5 +6,5 @@ import { Banner } from '@/ui';
 /** Says why Accept and Assign are disabled, for as long as they are. */
 export function NeedsConnection() {
   const { t } = useTranslation('sync');
-  return useOnline() ? null : <Banner tone="neutral" icon={WifiOff} message={t('needsConnection')} />;
+  return useOnline() ? null : <Banner bleeds tone="neutral" icon={WifiOff} message={t('needsConnection')} />;
 }

@@ -35,7 +35,7 @@ export function RequestsScreen() {
       actions={!isPhone && !isEmpty && newRequest}
       footer={isPhone && !isEmpty && newRequest}
     >
-      <NotificationWarning />
+      <NotificationWarning bleeds />
       <JobWorkspace jobs={lists[tab]}>
         <TabStrip
           value={tab}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getTimeZone } from 'react-native-localize';
@@ -19,6 +20,7 @@ import {
   Row,
   Screen,
   Select,
+  useIsCramped,
   useLayout,
   useShortcut,
   type InputHandle,
@@ -52,6 +54,7 @@ export function SearchScreen(params: SearchParams) {
     <Screen
       layout="fill"
       title={t('search.title')}
+      actions={isFiltered && <Button icon={X} label={t('search.clearFilters')} onPress={clearFilters} />}
       toolbar={
         <Row wrap gap="md" align="flex-end" style={styles.toolbar}>
           <Row align="flex-end" style={styles.query}>
@@ -79,7 +82,6 @@ export function SearchScreen(params: SearchParams) {
             )}
           </Row>
           {(showsFilters || !isPhone) && <Filters {...params} />}
-          {isFiltered && <Button variant="ghost" label={t('search.clearFilters')} onPress={clearFilters} />}
         </Row>
       }
     >
@@ -103,6 +105,7 @@ export function SearchScreen(params: SearchParams) {
 function Filters(params: SearchParams) {
   const { t } = useTranslation(['inbox', 'job']);
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const isOperator = useMember().role === 'operator';
   const parties = (useLinks().data ?? []).map((link) =>
     isOperator
@@ -112,7 +115,7 @@ function Filters(params: SearchParams) {
   return (
     <>
       {(['from', 'to'] as const).map((end) => (
-        <Column key={end} style={styles.filter}>
+        <Column key={end} style={[styles.filter, isCramped && styles.wholeLine]}>
           <DateTimeInput
             mode="date"
             label={t(`search.${end}`)}
@@ -142,5 +145,6 @@ const useStyles = makeStyles(({ colors, gutter, size, space }) => ({
   },
   query: { flexGrow: 6, flexShrink: 1, flexBasis: size === 'desk' ? 220 : '100%' },
   filter: { flexGrow: 1, flexBasis: 150 },
+  wholeLine: { flexBasis: '100%' },
   party: { flexGrow: 2, flexBasis: 200 },
 }));

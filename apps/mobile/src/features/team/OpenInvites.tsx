@@ -3,7 +3,7 @@ import { invitesApi } from '@taxi/domain/api/orgs';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { api } from '@/sync';
-import { Button, ListRow, toast, toastError } from '@/ui';
+import { Avatar, Button, ListRow, toast, toastError } from '@/ui';
 import { refresh, useInvites } from './queries';
 
 export function OpenInvites() {
@@ -19,10 +19,12 @@ export function OpenInvites() {
   return invites.map(({ id, email, role, expiresAt }) => (
     <ListRow
       key={id}
+      leading={<Avatar />}
       title={email}
       subtitle={t('invite.pending', { role: t(`common:role.${role}`), date: format.date(expiresAt) })}
       trailing={
         <Button
+          variant="ghost"
           label={t('invite.revoke')}
           loading={revoke.isPending && revoke.variables === id}
           onPress={() => revoke.mutate(id)}

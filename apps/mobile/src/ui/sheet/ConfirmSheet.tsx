@@ -8,6 +8,7 @@ interface ConfirmSheetProps {
   open?: boolean;
   title: string;
   subtitle?: string;
+  width?: 'narrow';
   /** What will happen. */
   message: string;
   confirmLabel: string;

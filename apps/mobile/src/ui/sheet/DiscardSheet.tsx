@@ -8,6 +8,7 @@ export function DiscardSheet(props: { open: boolean; onConfirm: () => void; onCl
     <ConfirmSheet
       {...props}
       destructive
+      width="narrow"
       title={t('discard.title')}
       message={t('discard.message')}
       confirmLabel={t('discard.confirm')}

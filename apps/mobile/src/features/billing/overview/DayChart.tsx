@@ -114,7 +114,7 @@ export function GhostChart({ title }: { title: string }) {
 
 const useStyles = makeStyles(({ colors, space }) => ({
   chart: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
-  hint: { flexShrink: 1 },
+  hint: { flex: 1 },
   plot: { height: HEIGHT + 1, marginTop: space.sm, borderBottomWidth: 1, borderColor: colors.border },
   drawing: { position: 'absolute', pointerEvents: 'none' },
 }));

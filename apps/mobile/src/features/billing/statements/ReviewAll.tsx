@@ -37,7 +37,7 @@ export function ReviewAll({ scope, statement }: { scope: StatementScope; stateme
     });
 
   return (
-    <Row wrap>
+    <Row wrap style={{ flexShrink: 1 }}>
       <Button
         variant="primary"
         icon={CheckCheck}

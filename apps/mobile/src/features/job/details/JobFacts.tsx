@@ -6,7 +6,7 @@ import { CompletionFigures } from '@/features/billing/CompletionFigures';
 import { Signature } from '@/features/completion';
 import { callPhone } from '@/platform/links';
 import { useLinks, useMember } from '@/sync';
-import { Column, Fact, Icon, makeStyles, Plate, Row, Section, Text, Touchable } from '@/ui';
+import { Column, Fact, Icon, makeStyles, Plate, Row, Section, Text, Touchable, useIsCramped } from '@/ui';
 import { useCrewNotes } from '../use-crew-notes';
 
 export function JobFacts({ job }: { job: JobDetail }) {
@@ -53,9 +53,10 @@ export function JobFacts({ job }: { job: JobDetail }) {
 }
 
 function Cell({ label, children }: { label: string; children: ReactNode }) {
+  const isCramped = useIsCramped();
   const styles = useStyles();
   return (
-    <Column style={styles.cell}>
+    <Column style={isCramped ? styles.wholeLine : styles.cell}>
       <Fact label={label}>{children}</Fact>
     </Column>
   );
@@ -87,7 +88,8 @@ function Party({ label, name, phone }: { label: string; name: string; phone?: st
 
 const useStyles = makeStyles(({ colors, size, space }) => ({
   grid: { gap: 0, rowGap: space.md, paddingTop: space.lg, borderTopWidth: 1, borderColor: colors.rule },
-  cell: { width: size === 'tablet' ? '33.3%' : '50%', paddingRight: space.sm },
+  cell: { width: size === 'tablet' ? '33.3%' : '50%', paddingRight: size === 'tablet' ? space.lg : space.sm },
+  wholeLine: { width: '100%' },
   wraps: { maxWidth: '100%', flexShrink: 1 },
   phone: {
     flexDirection: 'row',

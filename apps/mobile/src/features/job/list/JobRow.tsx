@@ -53,10 +53,10 @@ export const JobRow = memo(function JobRow({ job, isSelected, isLeading, onOpen 
         activeStyle={isSelected ? styles.selected : undefined}
       >
         <Row align="flex-start" style={isPrintable && styles.besidePrint}>
-          <Row grow align="baseline">
+          <Row grow wrap={isPhone} align="baseline" style={styles.when}>
             <Text variant="figure">{format.time(job.scheduledAt)}</Text>
             <Text variant="small" color="textMuted" style={styles.shrinks}>
-              {remarks.filter(Boolean).join(isPhone && isOpen ? '\n' : ' · ')}
+              {remarks.filter(Boolean).join(' · ')}
             </Text>
           </Row>
           <StatusChip status={job.status} />
@@ -134,6 +134,7 @@ const useStyles = makeStyles(({ colors, controlHeight, gutter, size, space, type
     paddingVertical: space.md,
   },
   aboveCommands: { paddingBottom: space.sm },
+  when: { rowGap: 0 },
   shrinks: { flexShrink: 1 },
   grows: { flex: 1 },
   crew:

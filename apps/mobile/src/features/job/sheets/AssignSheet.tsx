@@ -37,7 +37,7 @@ export function AssignSheet({ job, onClose }: JobSheetProps) {
   const { write, isWriting } = useJobWrite(job, { onSettled: onClose });
   const options = useQuery({
     queryKey: ['assign-options', job.id, job.version],
-    queryFn: () => api(jobsApi.assignOptions, { params: { id: job.id } }),
+    queryFn: ({ signal }) => api(jobsApi.assignOptions, { params: { id: job.id } }, { signal }),
     // The ranking must not shift under the dispatcher's finger, nor be remembered for next time.
     staleTime: 'static',
     gcTime: 0,

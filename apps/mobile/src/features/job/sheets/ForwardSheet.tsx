@@ -1,3 +1,4 @@
+import Forward from 'lucide-react-native/icons/forward';
 import { useTranslation } from 'react-i18next';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { useLinks } from '@/sync';
@@ -34,6 +35,7 @@ export function ForwardSheet({ job, onClose }: JobSheetProps) {
                 <ListRow
                   key={providerOrgId}
                   title={providerName}
+                  icon={Forward}
                   trailing={wasTried(providerOrgId) && <Badge label={t('forward.tried')} />}
                   onPress={() => forward(providerOrgId)}
                 />

@@ -17,7 +17,7 @@ export function DeliveryLog({ webhook }: { webhook: Webhook }) {
 
   return (
     <Section title={t('log.title')} description={t('log.description')}>
-      <ChipGroup label={t('log.title')} options={filters} value={state} onChange={setState} />
+      <ChipGroup layout="bar" label={t('log.title')} options={filters} value={state} onChange={setState} />
       <QueryPart query={log}>
         {(deliveries) =>
           deliveries.length === 0 ? (

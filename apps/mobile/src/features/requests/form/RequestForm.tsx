@@ -7,7 +7,17 @@ import { AddressScrollView } from '@/features/addresses';
 import { DraftNotice } from '@/features/drafts';
 import { SubmitButton } from '@/features/job/sheets/SubmitButton';
 import { useMember } from '@/sync';
-import { Column, Fact, FormSkeleton, GhostBox, makeStyles, Row, TextField, useLayout } from '@/ui';
+import {
+  Column,
+  Fact,
+  FormSkeleton,
+  GhostBox,
+  makeStyles,
+  Row,
+  TextField,
+  useIsCramped,
+  useLayout,
+} from '@/ui';
 import { DuplicateCaseWarning } from './DuplicateCaseWarning';
 import { PinSheet } from './PinSheet';
 import { PlaceField } from './PlaceField';
@@ -40,7 +50,7 @@ export function RequestForm<Output extends RequestDetails>({
   const { isSubmitting } = useFormState({ control });
   const isPhonedIn = useMember().role === 'dispatcher';
   // Half a phone's width has no room for a label and "Optional".
-  const sharesLine = !(isPhone && isPhonedIn);
+  const sharesLine = !useIsCramped() && !(isPhone && isPhonedIn);
   const Pair = sharesLine ? Row : Column;
 
   return (
