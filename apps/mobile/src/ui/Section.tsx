@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { Column, Row } from './stacks';
 import { Text } from './Text';
 import { makeStyles, useLayout } from './theme';
@@ -8,15 +9,16 @@ interface SectionProps {
   description?: string;
   /** Sits at the end of the title's line. */
   action?: ReactNode;
+  style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 /** A titled part of a page, with a heavy rule under its title. */
-export function Section({ title, description, action, children }: SectionProps) {
+export function Section({ title, description, action, style, children }: SectionProps) {
   const styles = useStyles();
   const { isDesk } = useLayout();
   return (
-    <Column gap="md">
+    <Column gap="md" style={style}>
       <Column gap="sm">
         <Row
           wrap={!isDesk}

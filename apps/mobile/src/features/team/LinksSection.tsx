@@ -33,6 +33,7 @@ function LinkedProviders() {
 
 function LinkedAssistanceCompanies() {
   const { t } = useTranslation('team');
+  const hasFailed = useLinks().isLoadingError;
   return (
     <Section
       title={t('links.assistanceCompanies')}
@@ -47,7 +48,8 @@ function LinkedAssistanceCompanies() {
         />
       }
     >
-      <LinkCode />
+      {/* The list says for both of them that they failed to load. */}
+      {!hasFailed && <LinkCode />}
       <LinkList
         emptyHint={t('links.noCompaniesHint')}
         otherSide={(link) => ({

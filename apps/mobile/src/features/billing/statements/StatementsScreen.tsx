@@ -68,7 +68,7 @@ function MonthSwitch({ month, closed }: { month: string; closed: boolean | undef
 export function StatementsScreen() {
   const { t } = useTranslation('billing');
   const format = useFormat();
-  const { isDesk } = useLayout();
+  const { isDesk, isWide } = useLayout();
   const thisMonth = useOrganisationDay().today.slice(0, 7);
   const scope = StatementScope.safeParse({ month: thisMonth, ...useLocalSearchParams() }).data ?? {
     month: thisMonth,
@@ -94,7 +94,7 @@ export function StatementsScreen() {
   );
   const actions = hasLines && (
     <>
-      {isDesk && closeButton}
+      {isWide && closeButton}
       <Button
         variant={mayReview ? 'secondary' : 'primary'}
         icon={Download}
@@ -127,7 +127,7 @@ export function StatementsScreen() {
                 scope={scope}
                 statement={statement}
                 header={!isDesk && picker}
-                action={!isDesk && closeButton}
+                action={!isWide && closeButton}
               />
             )}
           </QueryView>

@@ -7,7 +7,7 @@ import { FactGrid } from '../FactGrid';
 import { useCalendar } from '@/i18n/use-calendar';
 import { useLanguage } from '@/i18n/use-language';
 
-const useColumns = () => (useLayout().isWide ? 4 : 2);
+const useColumns = () => (useLayout().isDesk ? 4 : 2);
 
 export function TariffFacts({ terms }: { terms: TariffTerms }) {
   const { t } = useTranslation('billing');

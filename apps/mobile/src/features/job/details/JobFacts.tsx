@@ -43,7 +43,7 @@ export function JobFacts({ job }: { job: JobDetail }) {
       </Row>
       {job.notes !== '' && <Fact label={t('field.notes')}>{job.notes}</Fact>}
       {job.completion && (
-        <Section title={t('completion')}>
+        <Section title={t('completion')} style={styles.section}>
           <CompletionFigures job={job} />
           {job.signature && <Signature path={job.signature} />}
         </Section>
@@ -89,6 +89,7 @@ function Party({ label, name, phone }: { label: string; name: string; phone?: st
 const useStyles = makeStyles(({ colors, size, space }) => ({
   grid: { gap: 0, rowGap: space.md, paddingTop: space.lg, borderTopWidth: 1, borderColor: colors.rule },
   cell: { width: size === 'tablet' ? '33.3%' : '50%', paddingRight: size === 'tablet' ? space.lg : space.sm },
+  section: { marginTop: space.md },
   wholeLine: { width: '100%' },
   wraps: { maxWidth: '100%', flexShrink: 1 },
   phone: {

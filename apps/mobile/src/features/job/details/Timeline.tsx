@@ -9,9 +9,10 @@ type Props = { job: ShownJobDetail; state: 'loading' | 'failed' | 'loaded'; onRe
 
 export function Timeline({ job, state, onRetry }: Props) {
   const { t } = useTranslation(['job', 'common']);
+  const styles = useStyles();
   const events = job.events.filter(isWorthShowing);
   return (
-    <Section title={t('timeline.title')}>
+    <Section title={t('timeline.title')} style={styles.section}>
       {state === 'loading' && <RowsSkeleton rows={2} />}
       {state === 'failed' && (
         <Banner
@@ -85,6 +86,7 @@ function Entry({ event, isLast }: { event: TimelineEvent; isLast: boolean }) {
 }
 
 const useStyles = makeStyles(({ colors, space }) => ({
+  section: { marginTop: space.md },
   time: { minWidth: 44, fontVariant: ['tabular-nums'] },
   track: { paddingTop: 6 },
   stop: { width: 9, height: 9, borderWidth: 2, borderColor: colors.border },
