@@ -1,5 +1,5 @@
 import type { Page, Route } from '@playwright/test';
-import { expect, expectAccessible, test } from './support';
+import { expect, expectAccessible, PHONE, test } from './support';
 
 /** Keeps the server's answers on these paths waiting, until the test fails them or lets them through. */
 function holdBack(paths: RegExp) {
@@ -12,11 +12,14 @@ function holdBack(paths: RegExp) {
     return Promise.allSettled(waiting.splice(0).map(how));
   };
   return {
-    prepare: (page: Page) =>
-      page.route(
+    async prepare(page: Page) {
+      // A socket that subscribed late would have everything fetched again, in the middle of the test.
+      await page.routeWebSocket(/./, () => {});
+      await page.route(
         ({ pathname }) => paths.test(pathname),
         (route) => void answer(route),
-      ),
+      );
+    },
     hold: () => void (answer = wait),
     fail: () =>
       answerAll((route) =>
@@ -56,4 +59,20 @@ test('a part of a page that fails says so, leaves the rest, and can be tried aga
   await expect(page.getByRole('progressbar')).toBeVisible();
   await keys.release();
   await expect(page.getByText('No keys yet')).toBeVisible();
+});
+
+test("a driver's jobs that fail to load say so, and are not asked for over and over", async ({
+  team,
+  open,
+}) => {
+  await team.job('assigned');
+  const jobs = holdBack(/^\/jobs$/);
+  await jobs.fail();
+  const page = await open(team.driver, '/my-jobs', { ...PHONE, prepare: jobs.prepare });
+  await page.waitForLoadState('networkidle');
+  await expect(page.getByText('This could not be loaded')).toBeVisible();
+
+  await jobs.release();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByRole('button', { name: 'Go to pickup' })).toBeEnabled();
 });

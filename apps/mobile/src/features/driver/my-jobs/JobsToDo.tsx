@@ -18,12 +18,13 @@ export function JobsToDo() {
   const { onDuty } = useMember();
   const { query, inHand, choose } = useHeldJobs();
   const inRide = query.data?.some(({ status }) => isRide(status));
-  const isLoading = !query.data && !query.error;
-  const isBetweenRides = onDuty && !inRide && !isLoading;
+  // The duty switch reads the jobs too. Shown on their failure, it would fetch them again without end.
+  const isLoaded = query.data !== undefined;
+  const isBetweenRides = isLoaded && onDuty && !inRide;
 
   return (
     <Column gap="md">
-      {!isLoading && (!inHand || !onDuty) && <DutySwitch />}
+      {isLoaded && (!inHand || !onDuty) && <DutySwitch />}
       {inRide && <LocationBanner isBrief />}
       <QueryView query={query} loading={<JobInHandSkeleton />}>
         {(jobs) =>
