@@ -29,12 +29,10 @@ export async function refetchAfterChange(queryKey: QueryKey) {
 
 /** For a change that may have been missed. A first fetch is not held up: it ends, shows, and is made again. */
 export async function refetchInCase(isConcerned: (query: Query) => boolean) {
-  const firstFetches = queryClient
-    .getQueryCache()
-    .findAll({
-      fetchStatus: 'fetching',
-      predicate: (query) => isConcerned(query) && query.state.data === undefined,
-    });
+  const firstFetches = queryClient.getQueryCache().findAll({
+    fetchStatus: 'fetching',
+    predicate: (query) => isConcerned(query) && query.state.data === undefined,
+  });
   await Promise.all([
     queryClient.invalidateQueries({ predicate: isConcerned }),
     ...firstFetches.map(async ({ promise, queryKey }) => {

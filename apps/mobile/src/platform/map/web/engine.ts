@@ -84,12 +84,10 @@ export function createMapEngine({ styleUrl, palette, locale, outlineCredit }: Ma
 
   function fit(animate: boolean) {
     const { west, south, east, north } = boundsOf(framed, onOutline ? OUTLINE_SPAN : STREET_SPAN);
-    // Room for the markers' labels, which are wide, and for the buttons on the right.
-    const [across, down] = [
-      Math.min(96, container.clientWidth / 4),
-      Math.min(72, container.clientHeight / 4),
-    ];
-    const padding = { left: across * 0.75, right: across, top: down * 0.75, bottom: down };
+    // Room for the markers' labels, clear of the buttons on the right and the credits at the bottom.
+    const across = Math.min(104, container.clientWidth / 3);
+    const down = Math.min(76, container.clientHeight / 3);
+    const padding = { left: across * 0.6, right: across, top: down / 2, bottom: down };
     map.fitBounds([west, south, east, north], { padding, animate, duration: 350, linear: true });
   }
 
