@@ -170,7 +170,7 @@ test('a cancellation keeps a typed reason, and ignores a charge that is no longe
   await button(page, 'Cancel job').click();
   await page.getByRole('textbox', { name: 'Reason' }).fill('Road closed');
   await button(page, 'Close').click();
-  await button(page, 'Cancel').click();
+  await button(page, 'Keep editing').click();
 
   await page.getByRole('radio', { name: 'No-show' }).click();
   await page.getByRole('textbox', { name: 'Charge' }).fill('ten');

@@ -48,7 +48,7 @@ test('a repeated plate is refused beside its field, and typed text is not droppe
   await page.mouse.click(180, 5);
   await expect(page.getByRole('dialog')).toHaveAccessibleName('Add vehicle');
   await page.keyboard.press('Escape');
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
   await expect(page.getByLabel('Model')).toHaveValue('Seat León');
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Discard' }).click();
