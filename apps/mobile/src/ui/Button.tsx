@@ -53,7 +53,10 @@ export function Button(props: ButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { isDesk } = useLayout();
-  const color = props.disabled ? 'textMuted' : TEXT_COLORS[variant];
+  // Fading redraws neither words nor icon, which keeps the answer to a driver's tap quick.
+  const fades = size === 'huge';
+  const isGrey = props.disabled && !fades;
+  const color = isGrey ? 'textMuted' : TEXT_COLORS[variant];
   return (
     <Touchable
       {...touchable}
@@ -62,7 +65,8 @@ export function Button(props: ButtonProps) {
       style={[
         styles.button,
         styles[size],
-        styles[props.disabled && variant !== 'ghost' ? 'disabled' : variant],
+        styles[isGrey && variant !== 'ghost' ? 'disabled' : variant],
+        props.disabled && fades && styles.faded,
         listed && styles.listed,
         defaults.style,
         style,
@@ -123,6 +127,7 @@ const useStyles = makeStyles(({ colors, controlHeight, radius, space, scheme }) 
   ghost: { borderColor: 'transparent' },
   danger: { backgroundColor: colors.surface, borderColor: colors.danger },
   disabled: { backgroundColor: colors.sunken, borderColor: colors.rule },
+  faded: { opacity: 0.45 },
   listed: {
     justifyContent: 'flex-start',
     paddingHorizontal: space.sm,

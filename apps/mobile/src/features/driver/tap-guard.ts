@@ -18,7 +18,7 @@ export function refuseTap() {
   haptics.refusal();
 }
 
-/** The props of a ride's button: it greys in the frame of its tap, and for a moment no such button answers. */
+/** The props of a ride's button: it fades in the frame of its tap, and for a moment no such button answers. */
 export function useGuardedPress(handler: () => void) {
   const disabled = useRest(({ timer }) => timer !== undefined);
   function onPress() {
