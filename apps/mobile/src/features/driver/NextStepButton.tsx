@@ -11,7 +11,6 @@ import { haptics } from '@/platform/haptics';
 import { now, queueStep, useMember } from '@/sync';
 import { Button, toastError, type ButtonProps } from '@/ui';
 import { noteDrivenHere } from './preferences';
-import { ReportSeen } from './ReportSeen';
 import { afterPaint, refuseTap, useGuardedPress } from './tap-guard';
 import { recorder } from './tracking/device';
 import { usePositionReady } from './tracking/use-position-ready';
@@ -47,16 +46,13 @@ export function NextStepButton({ job }: { job: Job }) {
   const onBehalf =
     step === 'completed' ? t('completeOnBehalf') : t('stepOnBehalf', { status: t(`common:status.${step}`) });
   return (
-    <>
-      <GuardedButton
-        variant={isMine ? 'primary' : 'secondary'}
-        size={isMine ? 'huge' : 'regular'}
-        icon={ICONS[step]}
-        label={isMine ? t(`step.${step}`) : onBehalf}
-        onPress={() => (step === 'completed' ? openCompletion(job.id) : void take(step).catch(refuse))}
-      />
-      {isMine && job.status === 'assigned' && <ReportSeen jobs={[job]} />}
-    </>
+    <GuardedButton
+      variant={isMine ? 'primary' : 'secondary'}
+      size={isMine ? 'huge' : 'regular'}
+      icon={ICONS[step]}
+      label={isMine ? t(`step.${step}`) : onBehalf}
+      onPress={() => (step === 'completed' ? openCompletion(job.id) : void take(step).catch(refuse))}
+    />
   );
 }
 

@@ -4,3 +4,4 @@ export { DriverSettings } from './DriverSettings';
 export { LocationBanner } from './LocationBanner';
 export { NextStepButton } from './NextStepButton';
 export { NoShowButton } from './NoShowButton';
+export { ReportSeen } from './ReportSeen';

@@ -2,7 +2,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { mayDo } from '@taxi/domain/jobs/actions';
 import type { Job } from '@taxi/domain/jobs/model';
 import { isHeld } from '@taxi/domain/jobs/status';
-import { ContactButtons, LocationBanner, NextStepButton, NoShowButton } from '@/features/driver';
+import { ContactButtons, LocationBanner, NextStepButton, NoShowButton, ReportSeen } from '@/features/driver';
 import { TrackingLinkButton } from '@/features/partners/TrackingLinkButton';
 import { useMember } from '@/sync';
 import { Column, makeStyles, Row } from '@/ui';
@@ -18,6 +18,7 @@ export function NextCommands({ job, style }: { job: Job; style?: StyleProp<ViewS
   if (next.length === 0 && !takesSteps) return null;
   return (
     <Column gap="sm" style={style}>
+      {job.driverId === member.id && <ReportSeen jobs={[job]} />}
       {takesSteps ? (
         <NextStepButton job={job} />
       ) : (
