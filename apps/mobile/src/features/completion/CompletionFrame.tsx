@@ -1,6 +1,7 @@
 import type { Job } from '@taxi/domain/jobs/model';
-import type { ComponentProps, ReactNode } from 'react';
-import { Column, goBack, QueryView, Screen } from '@/ui';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { Column, ErrorState, goBack, Screen } from '@/ui';
 
 export const leaveCompletion = (jobId: string) => goBack(`/jobs/${jobId}`);
 
@@ -20,15 +21,10 @@ export function CompletionFrame(props: FrameProps & { footer?: ReactNode; childr
 }
 
 /** The form's title and way back, while what fills it is being read from the device or could not be. */
-export function UnfilledFrame({
-  query,
-  ...frame
-}: FrameProps & Pick<ComponentProps<typeof QueryView>, 'query'>) {
+export function UnfilledFrame({ query, ...frame }: FrameProps & { query: UseQueryResult }) {
   return (
     <CompletionFrame {...frame}>
-      <QueryView query={query} loading={null}>
-        {() => null}
-      </QueryView>
+      {query.error && <ErrorState error={query.error} onRetry={() => void query.refetch()} />}
     </CompletionFrame>
   );
 }
