@@ -61,7 +61,7 @@ type Start = { initial: RequestValues; outboundId?: string };
 
 function NewJob({ origin, ...start }: Start & { origin?: string }) {
   const draft = useDraft<RequestValues>({
-    slot: origin ? 'copy' : 'request',
+    slot: 'request',
     origin: origin ?? '',
     schema: RequestDraft,
   });
