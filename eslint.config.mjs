@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import importPlugin from 'eslint-plugin-import';
 import reactHooks from 'eslint-plugin-react-hooks';
@@ -12,11 +13,50 @@ const APP = 'apps/mobile/src/**';
 
 const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 const otherApp = (regex) => ({ regex, message: 'The app and the server share only the domain package.' });
-const appLayer = (layer, above) => ({
-  target: `apps/mobile/src/${layer}`,
-  from: above.map((name) => `apps/mobile/src/${name}`),
-  message: `"${layer}" is a lower layer, and may not depend on this.`,
+
+/** The features that others may use, lowest first. Each may use only those before it; the rest may use them all. */
+const SERVER_LENDERS = ['orgs', 'auth', 'route-sheet', 'billing', 'jobs'];
+const APP_LENDERS = [
+  'addresses',
+  'alerts',
+  'offline',
+  'auth',
+  'billing',
+  'partners',
+  'team',
+  'driver',
+  'settings',
+  'job',
+];
+
+function featureZones(source, lenders) {
+  return readdirSync(new URL(`${source}/features`, import.meta.url)).map((feature) => {
+    const below = lenders.includes(feature) ? lenders.slice(0, lenders.indexOf(feature)) : lenders;
+    return {
+      target: `${source}/features/${feature}`,
+      from: `${source}/features`,
+      except: [`./${feature}`, ...below.map((lender) => `./${lender}/index.ts`)],
+      message: 'A feature uses only the index.ts of a lender listed before it in eslint.config.mjs.',
+    };
+  });
+}
+
+const floorZone = (source, floors, above) => ({
+  target: floors.map((name) => `${source}/${name}`),
+  from: above.map((name) => `${source}/${name}`),
+  message: 'A lower floor may not depend on a higher one.',
 });
+const SERVER_FLOORS = [
+  'backup',
+  'config.ts',
+  'context.ts',
+  'core',
+  'db',
+  'http',
+  'outbound',
+  'runtime',
+  'settings',
+];
 
 // Node has all of these, so no test would notice that a phone lacks them.
 const BEYOND_HERMES = [
@@ -78,10 +118,17 @@ export default defineConfig(
         {
           basePath: import.meta.dirname,
           zones: [
-            appLayer('platform', ['sync', 'features', 'app']),
-            appLayer('ui', ['features', 'app']),
-            appLayer('sync', ['features', 'app']),
-            appLayer('features', ['app']),
+            floorZone('apps/server/src', SERVER_FLOORS, ['features']),
+            ...featureZones('apps/server/src', SERVER_LENDERS),
+            floorZone('apps/mobile/src', ['platform'], ['sync']),
+            floorZone(
+              'apps/mobile/src',
+              ['platform', 'ui', 'sync', 'i18n'],
+              ['parts', 'features', 'shell', 'app'],
+            ),
+            floorZone('apps/mobile/src', ['parts'], ['features', 'shell', 'app']),
+            floorZone('apps/mobile/src', ['features'], ['app']),
+            ...featureZones('apps/mobile/src', APP_LENDERS),
           ],
         },
       ],

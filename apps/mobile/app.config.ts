@@ -7,7 +7,7 @@ const { SERVER_URL, GOOGLE_MAPS_API_KEY, GOOGLE_SERVICES_FILE } = process.env;
 const appId = process.env.APP_ID || 'es.taxidispatch.app';
 const buildNumber = process.env.BUILD_NUMBER || '1';
 
-// From src/ui/tokens.ts, which Expo cannot load while it reads this file.
+// From src/ui/theme/tokens.ts, which Expo cannot load while it reads this file.
 const YELLOW = '#FFCB05';
 const BLACK = '#0B0B0A';
 const WEB_PATH = '/app';

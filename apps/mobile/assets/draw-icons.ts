@@ -2,7 +2,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { PNG } from 'pngjs';
-import { livery } from '../src/ui/tokens';
+import { livery } from '../src/ui/theme/tokens';
 
 const CLEAR = '#00000000';
 

@@ -2,7 +2,7 @@ import { isIPv6 } from 'node:net';
 import { resolve } from 'node:path';
 import { z } from 'zod';
 import { DEFAULT_POOL_SIZE } from './db/postgres';
-import { pushSettings } from './features/push/config';
+import { pushSettings } from './settings/push';
 import { OperatorError } from './operator-error';
 import { allowedHostsSetting } from './outbound/destination-guard';
 

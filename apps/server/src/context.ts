@@ -1,11 +1,11 @@
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import type { Config } from './config';
 import type { Database } from './db/database';
-import type { Alerts } from './features/alerts/service';
-import type { Callers } from './features/auth/callers';
-import type { JobStore } from './features/jobs/store';
-import type { Mailer } from './features/mail/mailer';
-import type { Organisations } from './features/orgs/queries';
+import type { Alerts } from './core/alerts';
+import type { Callers } from './core/callers';
+import type { JobStore } from './core/jobs/store';
+import type { Mailer } from './core/mail/mailer';
+import type { Organisations } from './core/organisations';
 import type { Api } from './http/api';
 import type { Idempotency } from './http/idempotency';
 import type { Background } from './runtime/background';

@@ -5,8 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOfflineAddresses } from '@/features/addresses';
 import { AlertsRuntime } from '@/features/alerts';
 import { DriverRuntime } from '@/features/driver';
-import { JobRuntime } from '@/features/job/JobRuntime';
+import { IncomingBell } from '@/features/inbox/IncomingBell';
+import { JobSheets } from '@/features/job/sheets/JobSheets';
 import { OfflineBar } from '@/features/offline';
+import { useMember } from '@/sync';
 import { makeStyles, ThemeProvider, useLayout } from '@/ui';
 import { isDetail } from './screen-access';
 import { ScreenStack } from './ScreenStack';
@@ -19,6 +21,7 @@ export function Shell() {
   const styles = useStyles();
   const { isWide } = useLayout();
   const { top, right, bottom, left } = useSafeAreaInsets();
+  const { role } = useMember();
   const path = usePathname();
   const [showsShortcuts, setShowsShortcuts] = useState(false);
   useOfflineAddresses();
@@ -38,7 +41,8 @@ export function Shell() {
       {!isWide && !isDetail(path) && <TabBar />}
       <AlertsRuntime />
       <DriverRuntime />
-      <JobRuntime />
+      <JobSheets />
+      {role === 'dispatcher' && <IncomingBell />}
       <Shortcuts isListOpen={showsShortcuts} setListOpen={setShowsShortcuts} />
     </View>
   );

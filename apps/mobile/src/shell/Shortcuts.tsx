@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '@/sync';
 import { Column, KeyCap, makeStyles, Row, Sheet, SwitchRow, Text, useShortcut } from '@/ui';
-import { setPreferences, usePreferences } from '@/ui/preferences';
+import { setPreferences, usePreferences } from '@/ui/theme/preferences';
 import { useShortcutRegistry, type Shortcut } from '@/ui/shortcuts/registry';
 import { mayOpen } from './screen-access';
 import { goTo } from './ScreenStack';

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { getLocales } from 'react-native-localize';
 import { i18n, type Language } from '@/i18n';
 import { useSession } from '@/sync';
-import { usePreferences } from '@/ui/preferences';
+import { usePreferences } from '@/ui/theme/preferences';
 
 /** Someone whose phone is in Catalan, Galician or Basque reads Spanish more readily than English. */
 const LANGUAGE_FOR: Record<string, Language> = { en: 'en', es: 'es', ca: 'es', gl: 'es', eu: 'es' };

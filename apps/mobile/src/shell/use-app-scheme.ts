@@ -1,7 +1,7 @@
 import { useLayoutEffect } from 'react';
 import { Platform, useColorScheme } from 'react-native';
-import { usePreferences } from '@/ui/preferences';
-import type { Scheme } from '@/ui/tokens';
+import { usePreferences } from '@/ui/theme/preferences';
+import type { Scheme } from '@/ui/theme/tokens';
 
 /** Light or dark: as chosen in Settings, or else as the device is. */
 export function useAppScheme(): Scheme {

@@ -7,7 +7,7 @@ import type { Member } from '@taxi/domain/orgs/model';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { bulkWrite } from '../db/bulk-write';
 import type { Database, Transaction } from '../db/database';
-import type { Caller, Callers } from '../features/auth/callers';
+import type { Caller, Callers } from '../core/callers';
 import type { Clock } from '../runtime/clock';
 import { perMinuteLimiter } from '../runtime/limits';
 import { seal, unseal } from '../runtime/secrets';

@@ -3,7 +3,7 @@ import { LANGUAGES, useLanguage } from '@/i18n/use-language';
 import type { Language } from '@/i18n';
 import { currentMe, updateMe } from '@/sync';
 import { ChipGroup, toastError } from '@/ui';
-import { setPreferences } from '@/ui/preferences';
+import { setPreferences } from '@/ui/theme/preferences';
 
 /** The account keeps the language too, since mail and push messages are written in it. */
 async function choose(language: Language) {

@@ -5,7 +5,7 @@ import { useFormat } from '@/i18n/use-format';
 import { Banner, Column, Fact } from '@/ui';
 import { DeclaredFigures } from './DeclaredFigures';
 import { FactGrid } from './FactGrid';
-import { FareSum } from './FareSum';
+import { FareSum } from '@/parts/job/FareSum';
 
 /** A completed job's figures, the same for both sides. Nothing before completion. */
 export function CompletionFigures({ job }: { job: Job }) {

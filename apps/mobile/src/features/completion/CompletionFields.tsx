@@ -1,7 +1,7 @@
 import type { Job } from '@taxi/domain/jobs/model';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FareSum } from '@/features/billing/FareSum';
+import { FareSum } from '@/parts/job/FareSum';
 import { useFormat } from '@/i18n/use-format';
 import { asTyped } from '@/i18n/typed-number';
 import { Banner, Button, Column, DateTimeField, Row, TextField, useLayout } from '@/ui';

@@ -3,7 +3,7 @@ import type { Job } from '@taxi/domain/jobs/model';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BesideJobMap } from '@/features/driver/job-maps';
+import { BesideJobMap } from '@/features/driver';
 import { now, useJob, useMember } from '@/sync';
 import { Button, EmptyState, QueryView, Screen } from '@/ui';
 import { CompletionCorrection } from './CompletionCorrection';

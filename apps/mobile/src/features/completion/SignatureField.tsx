@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Field, makeStyles } from '@/ui';
-import { Signature } from './Signature';
+import { Signature } from '@/parts/job/Signature';
 import { SigningWindow } from './SigningWindow';
 import type { CompletionForm } from './use-completion-form';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, View, type GestureResponderEvent } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { BrowserExits, Button, Column, Layer, makeStyles, Row, Text } from '@/ui';
-import { Ink } from './Signature';
+import { Ink } from '@/parts/job/Signature';
 import { addInk, fittedPath, pathOf, type InkPoint } from './signature-path';
 
 /** A window of its own: a sheet or a scrolling form would take the finger's strokes for its gestures. */

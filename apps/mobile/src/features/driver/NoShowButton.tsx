@@ -4,7 +4,7 @@ import type { Job } from '@taxi/domain/jobs/model';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ReasonField } from '@/features/job/sheets/ReasonField';
+import { ReasonField } from '@/parts/ReasonField';
 import { haptics } from '@/platform/haptics';
 import { now, queueNoShow, useMember } from '@/sync';
 import { Button, FormSheet, Text, useSubmit, useZodForm } from '@/ui';

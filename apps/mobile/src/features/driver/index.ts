@@ -5,3 +5,6 @@ export { LocationBanner } from './LocationBanner';
 export { NextStepButton } from './NextStepButton';
 export { NoShowButton } from './NoShowButton';
 export { ReportSeen } from './ReportSeen';
+export { BesideJobMap } from './job-maps';
+export { afterPaint, refuseTap, useGuardedPress } from './tap-guard';
+export { recorder } from './tracking/device';

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useDeferredValue, type ReactNode } from 'react';
-import { JobMap } from '@/features/job/details/JobMap';
+import { JobMap } from '@/parts/job/JobMap';
 import { useJob } from '@/sync';
 import { Column, makeStyles, Row, useLayout, useTheme } from '@/ui';
 

@@ -3,9 +3,9 @@ import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useTranslation } from 'react-i18next';
 import type { Stage } from '@taxi/domain/jobs/status';
-import { JobList } from '@/features/job/list/JobList';
-import { FirstSteps } from '@/features/team/FirstSteps';
-import { useNeedsFirstSteps } from '@/features/team/use-first-steps';
+import { JobList } from '@/features/job';
+import { FirstSteps } from '@/features/team';
+import { useNeedsFirstSteps } from '@/features/team';
 import { useJobs } from '@/sync';
 import { EmptyState } from '@/ui';
 

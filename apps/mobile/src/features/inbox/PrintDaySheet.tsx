@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { wallClock } from '@taxi/domain/common/time';
 import { DEFAULT_TIME_ZONE } from '@taxi/domain/orgs/model';
-import { useRouteSheet } from '@/features/completion';
-import { SubmitButton } from '@/features/job/sheets/SubmitButton';
+import { useRouteSheet } from '@/parts/job/use-route-sheet';
+import { SubmitButton } from '@/parts/SubmitButton';
 import { now, useMe } from '@/sync';
 import { DateTimeInput, Sheet } from '@/ui';
 

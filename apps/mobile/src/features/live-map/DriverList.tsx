@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { DriverOnDuty } from '@taxi/domain/api/location';
 import type { Job } from '@taxi/domain/jobs/model';
 import { isFresh } from '@taxi/domain/location/positions';
-import { useInstant } from '@/features/job/use-instant';
+import { useInstant } from '@/parts/use-instant';
 import { useFormat } from '@/i18n/use-format';
 import { callPhone } from '@/platform/links';
 import { useJobs } from '@/sync';

@@ -3,8 +3,8 @@ import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DriverOnDuty } from '@taxi/domain/api/location';
-import { searchKey } from '@/features/job/search-key';
-import { AppMap } from '@/features/map/AppMap';
+import { searchKey } from '@/parts/search-key';
+import { AppMap } from '@/parts/AppMap';
 import { usePositions } from '@/sync';
 import {
   Column,

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { DriverOnDuty } from '@taxi/domain/api/location';
 import { MINUTE, msBetween } from '@taxi/domain/common/time';
 import { isFresh } from '@taxi/domain/location/positions';
-import { useInstant } from '@/features/job/use-instant';
+import { useInstant } from '@/parts/use-instant';
 import { useFormat } from '@/i18n/use-format';
 import type { MapMarker } from '@/platform/map';
 import { DRIVER_STATES, STATE_COLORS, stateOf } from './driver-state';

@@ -5,7 +5,7 @@ import { jobsApi } from '@taxi/domain/api/jobs';
 import { mayDo } from '@taxi/domain/jobs/actions';
 import type { RequestDetails } from '@taxi/domain/jobs/inputs';
 import type { Job } from '@taxi/domain/jobs/model';
-import { useDraft } from '@/features/drafts';
+import { useDraft } from '@/parts/drafts';
 import { changeJob, isConflict, now, useJob, useMember } from '@/sync';
 import { EmptyState, goBack, QueryView, Screen, toast } from '@/ui';
 import { RequestForm, RequestFormSkeleton } from './form/RequestForm';

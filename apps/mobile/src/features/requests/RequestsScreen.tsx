@@ -3,9 +3,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { urgencyOf } from '@taxi/domain/jobs/attention';
 import { NotificationWarning } from '@/features/alerts';
-import { JobList } from '@/features/job/list/JobList';
-import { JobWorkspace } from '@/features/job/list/JobWorkspace';
-import { useInstant } from '@/features/job/use-instant';
+import { JobList } from '@/features/job';
+import { JobWorkspace } from '@/features/job';
+import { useInstant } from '@/parts/use-instant';
 import { useJobs } from '@/sync';
 import { Button, EmptyState, Screen, TabStrip, useLayout, useTabParam } from '@/ui';
 

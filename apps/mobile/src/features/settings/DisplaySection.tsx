@@ -2,9 +2,9 @@ import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useTranslation } from 'react-i18next';
-import { LanguageChoice } from '@/features/auth/LanguageChoice';
+import { LanguageChoice } from '@/features/auth';
 import { ChipGroup, Field, Section } from '@/ui';
-import { setPreferences, usePreferences } from '@/ui/preferences';
+import { setPreferences, usePreferences } from '@/ui/theme/preferences';
 
 const THEMES = [
   { value: 'system', icon: SunMoon },

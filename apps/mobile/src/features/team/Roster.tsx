@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { searchKey } from '@/features/job/search-key';
+import { searchKey } from '@/parts/search-key';
 import { Button, Column, Input, Text } from '@/ui';
 import { activeFirst } from './queries';
 

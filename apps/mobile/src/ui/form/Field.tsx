@@ -1,10 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '../Icon';
-import { Column, Row } from '../stacks';
-import { Text } from '../Text';
-import { makeStyles } from '../theme';
+import { Icon } from '../display/Icon';
+import { Column, Row } from '../layout/stacks';
+import { Text } from '../display/Text';
+import { makeStyles } from '../theme/theme';
 
 export interface FieldProps {
   label: string;

@@ -1,9 +1,9 @@
 import { useId, type ComponentProps, type ComponentRef } from 'react';
 import { View, type TextInput } from 'react-native';
-import { Icon, type IconSource } from '../Icon';
+import { Icon, type IconSource } from '../display/Icon';
 import { PanelAwareInput } from '../sheet/BottomPanel';
-import { Text } from '../Text';
-import { makeStyles, useTheme } from '../theme';
+import { Text } from '../display/Text';
+import { makeStyles, useTheme } from '../theme/theme';
 import { useControlStyles } from './control-styles';
 import { Field, type FieldProps } from './Field';
 

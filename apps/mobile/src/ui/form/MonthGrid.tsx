@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { addDays } from '@/i18n/typed-date';
 import { useCalendar } from '@/i18n/use-calendar';
 import { useFormat } from '@/i18n/use-format';
-import { IconButton } from '../Button';
-import { Column, Row } from '../stacks';
-import { Text } from '../Text';
-import { makeStyles } from '../theme';
-import { Touchable } from '../Touchable';
+import { IconButton } from '../controls/Button';
+import { Column, Row } from '../layout/stacks';
+import { Text } from '../display/Text';
+import { makeStyles } from '../theme/theme';
+import { Touchable } from '../controls/Touchable';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 /** As many as the longest month needs, so that the arrows stay put from one month to the next. */

@@ -1,13 +1,13 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ChipGroupProps } from '../Chip';
-import { Icon } from '../Icon';
-import { OptionRows } from '../rows';
+import type { ChipGroupProps } from '../controls/Chip';
+import { Icon } from '../display/Icon';
+import { OptionRows } from '../controls/rows';
 import { Sheet } from '../sheet/Sheet';
-import { Row } from '../stacks';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { Row } from '../layout/stacks';
+import { Text } from '../display/Text';
+import { Touchable } from '../controls/Touchable';
 import { useControlStyles } from './control-styles';
 import { Field, type FieldProps } from './Field';
 

@@ -1,4 +1,4 @@
-import { makeStyles } from '../theme';
+import { makeStyles } from '../theme/theme';
 
 /** The box that every kind of input is drawn as. */
 export const useControlStyles = makeStyles(({ colors, controlHeight, radius, space, type }) => ({

@@ -1,7 +1,7 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { fieldErrorText } from '@/i18n/error-text';
-import { ChipGroup, type ChipGroupProps } from '../Chip';
-import { SwitchRow } from '../rows';
+import { ChipGroup, type ChipGroupProps } from '../controls/Chip';
+import { SwitchRow } from '../controls/rows';
 import type { DateTimeMode } from './date-time-value';
 import { DateTimeInput } from './DateTimeInput';
 import { Field, type FieldProps } from './Field';

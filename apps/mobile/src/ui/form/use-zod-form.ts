@@ -12,7 +12,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { errorText, fieldErrorText } from '@/i18n/error-text';
-import { toastError } from '../toast/toast-error';
+import { toastError } from '../feedback/toast-error';
 
 const inWords = ({ code, limit }: FieldError) => ({ type: code, message: fieldErrorText(code, limit) });
 

@@ -9,7 +9,7 @@ import BottomSheet, {
 import { createContext, use, type ComponentProps } from 'react';
 import { TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles } from '../theme';
+import { makeStyles } from '../theme/theme';
 import type { PanelProps } from './types';
 
 // The library remounts a footer whose component changes, so its content travels by context instead.

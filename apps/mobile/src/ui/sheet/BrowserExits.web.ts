@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useIsFrontLayer } from '../layers';
+import { useIsFrontLayer } from '../layout/layers';
 import type { PanelProps } from './types';
 
 /** Back closes the sheet in front rather than the screen beneath it, and a reload asks before it loses text. */

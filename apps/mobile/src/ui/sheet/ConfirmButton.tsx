@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { Button, type ButtonProps } from '../Button';
-import { toastError } from '../toast/toast-error';
+import { Button, type ButtonProps } from '../controls/Button';
+import { toastError } from '../feedback/toast-error';
 import { ConfirmSheet } from './ConfirmSheet';
 
 interface ConfirmButtonProps extends Omit<ButtonProps, 'onPress' | 'loading'> {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../Button';
-import { MainButton } from '../MainButton';
-import { Text } from '../Text';
+import { Button } from '../controls/Button';
+import { MainButton } from '../controls/MainButton';
+import { Text } from '../display/Text';
 import { Sheet } from './Sheet';
 
 interface ConfirmSheetProps {

@@ -1,6 +1,6 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles } from '../theme';
+import { makeStyles } from '../theme/theme';
 import type { PanelProps } from './types';
 
 /** A panel over the window or, when `docked`, along its bottom edge. */

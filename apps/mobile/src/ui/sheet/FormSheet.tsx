@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
-import { MainButton } from '../MainButton';
+import { MainButton } from '../controls/MainButton';
 import { GuardedSheet } from './GuardedSheet';
 
 interface FormSheetProps<Values extends FieldValues, Output> extends Pick<

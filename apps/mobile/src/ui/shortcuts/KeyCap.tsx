@@ -1,6 +1,6 @@
-import { Text } from '../Text';
-import { makeStyles, useTheme } from '../theme';
-import type { Colors } from '../tokens';
+import { Text } from '../display/Text';
+import { makeStyles, useTheme } from '../theme/theme';
+import type { Colors } from '../theme/tokens';
 
 interface KeyCapProps {
   label: string;

@@ -1,4 +1,4 @@
-import { useLayout } from '../theme';
+import { useLayout } from '../theme/theme';
 import { useShortcut } from './use-shortcut';
 
 /** J and K, or the arrows, move through a list at a desk. */

@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { tinykeys } from 'tinykeys';
-import { useIsFrontLayer } from '../layers';
-import { usePreferences } from '../preferences';
+import { useIsFrontLayer } from '../layout/layers';
+import { usePreferences } from '../theme/preferences';
 import { registerShortcut, type ShortcutOptions } from './registry';
 
 const FIELDS = 'input, textarea, select';

@@ -3,7 +3,7 @@ import { enforce, found } from '@taxi/domain/common/refusals';
 import type { Member } from '@taxi/domain/orgs/model';
 import type { Context } from '../../context';
 import type { Executor } from '../../db/database';
-import { changeMember } from '../orgs/change-member';
+import { changeMember } from '../orgs';
 
 export function registerMe(context: Context): void {
   const { api, db, organisations } = context;

@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import type { Transaction } from '../../db/database';
 import { pageById } from '../../db/paging';
 import { hashSecret, newId, newToken } from '../../runtime/secrets';
-import { SESSION_IDLE_MS } from './callers';
+import { SESSION_IDLE_MS } from '../../core/callers';
 
 const MAX_USER_AGENT_LENGTH = 300;
 

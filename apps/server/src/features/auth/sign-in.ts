@@ -6,7 +6,7 @@ import type { Executor } from '../../db/database';
 import type { Call } from '../../http/api';
 import { type Limit, spend } from '../../runtime/limits';
 import { hashSecret, newCode, newId } from '../../runtime/secrets';
-import { signInMail } from '../mail/messages';
+import { signInMail } from '../../core/mail/messages';
 import { openSession } from './sessions';
 
 const CODE_MINUTES = 10;

@@ -5,6 +5,8 @@ import { readOverview } from './overview';
 import { registerStatementRoutes } from './statement-routes';
 import { registerTariffRoutes } from './tariff-routes';
 
+export { saveTariff, tariffFor } from './tariffs';
+
 export function registerBilling(context: Context): void {
   registerTariffRoutes(context);
   registerStatementRoutes(context);

@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Executor } from '../../db/database';
 import { pageById } from '../../db/paging';
-import { isLinked } from '../orgs/queries';
+import { isLinked } from '../../core/organisations';
 import { announceToLinked } from './announce';
 import { saveTariff, tariffOf } from './tariffs';
 

@@ -6,7 +6,7 @@ import type { JobRecord } from '@taxi/domain/jobs/model';
 import { systemActor } from '@taxi/domain/orgs/access';
 import type { Context } from '../../context';
 
-import { forwarding } from '../jobs/ordering';
+import { forwarding } from '../jobs';
 import { forwardsAutomatically, loadProviders } from './settings';
 
 /** Sends a request down its company's list, if the company wants that and someone is left to try. */

@@ -5,7 +5,7 @@ import { currentAssignment } from '@taxi/domain/jobs/changes/driver-reports';
 import type { Job } from '@taxi/domain/jobs/model';
 import type { Context } from '../../context';
 import type { Executor } from '../../db/database';
-import { loadTimeline } from '../jobs/queries';
+import { loadTimeline } from '../../core/jobs/queries';
 import { forwardAutomatically } from './auto-forward';
 import { loadWaits } from './settings';
 

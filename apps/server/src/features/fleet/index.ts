@@ -5,8 +5,8 @@ import type { Context } from '../../context';
 import { type Transaction, violatedUnique } from '../../db/database';
 import { pageById } from '../../db/paging';
 import { newId } from '../../runtime/secrets';
-import { ownedIn } from '../orgs/queries';
-import { selectVehicles, VEHICLE_FIELDS } from './queries';
+import { ownedIn } from '../../core/organisations';
+import { selectVehicles, VEHICLE_FIELDS } from '../../core/vehicles';
 
 function refuseTakenPlate(error: unknown): never {
   throw violatedUnique(error) === 'vehicles_plate' ? new Refusal('plate_taken') : error;

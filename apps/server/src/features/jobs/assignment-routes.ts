@@ -5,12 +5,12 @@ import { assignJob, changeVehicle, pencilIn, takeJob } from '@taxi/domain/jobs/c
 import type { JobRecord } from '@taxi/domain/jobs/model';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/database';
-import { tariffFor } from '../billing/tariffs';
-import { activeVehicles, findVehicle } from '../fleet/queries';
-import { latestPositions } from '../location/queries';
-import { selectMembers } from '../orgs/queries';
+import { tariffFor } from '../billing';
+import { activeVehicles, findVehicle } from '../../core/vehicles';
+import { latestPositions } from '../../core/positions';
+import { selectMembers } from '../../core/organisations';
 import { jobChangeRoutes } from './change-route';
-import { heldJobs, visibleTo } from './queries';
+import { heldJobs, visibleTo } from '../../core/jobs/queries';
 
 /** The lock makes assignments to one driver take turns, so that each counts the ones before it. */
 const lockDriver = (tx: Transaction, job: JobRecord, id: string) =>

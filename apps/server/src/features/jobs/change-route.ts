@@ -6,8 +6,8 @@ import type { Context } from '../../context';
 import type { Transaction } from '../../db/database';
 import type { Call } from '../../http/api';
 import type { JobChange } from '@taxi/domain/jobs/changes/change';
-import { loadJob, visibleTo } from './queries';
-import type { RowsFor } from './store';
+import { loadJob, visibleTo } from '../../core/jobs/queries';
+import type { RowsFor } from '../../core/jobs/store';
 
 /** All that a repeat needs beyond the job itself, and nothing about a person. */
 type Outcome = Pick<Job, 'id' | 'status' | 'version' | 'updatedAt'>;

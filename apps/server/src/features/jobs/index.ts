@@ -3,12 +3,15 @@ import { sideOf } from '@taxi/domain/jobs/visibility';
 import type { Context } from '../../context';
 import { registerAssignmentRoutes } from './assignment-routes';
 import { registerBookings } from './bookings';
-import { jobPageJson } from './json';
+import { jobPageJson } from '../../core/jobs/json';
 import { listJobs } from './list';
-import { loadJobDetail } from './queries';
+import { loadJobDetail } from '../../core/jobs/queries';
 import { registerRequestRoutes } from './request-routes';
 import { registerRideRoutes } from './ride-routes';
 import { indexForSearch } from './search';
+
+export { forwarding } from './ordering';
+export { searchRows, searchQuery } from './search';
 
 export function registerJobs(context: Context): void {
   const { api, db, jobs } = context;

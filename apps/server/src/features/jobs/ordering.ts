@@ -6,8 +6,8 @@ import type { JobRecord } from '@taxi/domain/jobs/model';
 import type { Context } from '../../context';
 import type { Executor } from '../../db/database';
 import { newId } from '../../runtime/secrets';
-import { tariffFor } from '../billing/tariffs';
-import { isLinked } from '../orgs/queries';
+import { tariffFor } from '../billing';
+import { isLinked } from '../../core/organisations';
 
 type Dependencies = Pick<Context, 'organisations'>;
 

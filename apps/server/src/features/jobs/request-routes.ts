@@ -8,10 +8,10 @@ import {
   requestCancel,
 } from '@taxi/domain/jobs/changes/edit';
 import type { Context } from '../../context';
-import { findVehicle } from '../fleet/queries';
+import { findVehicle } from '../../core/vehicles';
 import { jobChangeRoutes } from './change-route';
 import { companyOrder, forwarding, phoneInOrder } from './ordering';
-import { loadTimeline } from './queries';
+import { loadTimeline } from '../../core/jobs/queries';
 
 /** Ordering a taxi, and changing the order. */
 export function registerRequestRoutes(context: Context): void {

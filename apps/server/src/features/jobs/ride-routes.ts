@@ -10,7 +10,7 @@ import {
 } from '@taxi/domain/jobs/changes/driver-reports';
 import type { Context } from '../../context';
 import { jobChangeRoutes } from './change-route';
-import { loadJob, loadTimeline } from './queries';
+import { loadJob, loadTimeline } from '../../core/jobs/queries';
 
 /** Moving a job through its statuses, and what a driver reports on the way. */
 export function registerRideRoutes(context: Context): void {

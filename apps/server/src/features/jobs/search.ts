@@ -2,7 +2,7 @@ import type { JobChange } from '@taxi/domain/jobs/changes/change';
 import type { Job } from '@taxi/domain/jobs/model';
 import { SEARCHED_FIELDS, searchTerms } from '@taxi/domain/jobs/search';
 import type { Rows } from '../../db/bulk-write';
-import type { Consequences } from './store';
+import type { Consequences } from '../../core/jobs/store';
 
 /** Each term begins with the end of its organisation's id, so a search reads only that part of the index. */
 const lexeme = (orgId: string, term: string) => `'${orgId.slice(-4)}${term}'`;

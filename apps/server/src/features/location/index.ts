@@ -5,9 +5,9 @@ import { canSeeDriverPosition } from '@taxi/domain/jobs/visibility';
 import { IDLE_POSITIONS_KEPT_MS, RIDE_POSITIONS_KEPT_MS } from '@taxi/domain/location/positions';
 import type { Context } from '../../context';
 import { pageById } from '../../db/paging';
-import { heldJobs, visibleTo } from '../jobs/queries';
+import { heldJobs, visibleTo } from '../../core/jobs/queries';
 import { registerPings } from './pings';
-import { latestPositions, rideTrace } from './queries';
+import { latestPositions, rideTrace } from '../../core/positions';
 
 const progressOf = (job: { status: JobStatus }) => JobStatus.options.indexOf(job.status);
 

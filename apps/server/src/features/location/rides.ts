@@ -3,7 +3,7 @@ import { onceHeld } from '@taxi/domain/jobs/visibility';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import { createLookup } from '../../db/batcher';
-import { selectList } from '../jobs/queries';
+import { selectList } from '../../core/jobs/queries';
 
 const FIELDS = [
   'id',

@@ -6,9 +6,9 @@ import { isDeletedAccount } from '@taxi/domain/privacy/erased';
 import type { Context } from '../../context';
 import { type Transaction, violatedUnique } from '../../db/database';
 import { newId } from '../../runtime/secrets';
-import { findVehicle } from '../fleet/queries';
-import { heldJobs } from '../jobs/queries';
-import { lockOrganisation, selectMembers, withdrawInvites } from './queries';
+import { findVehicle } from '../../core/vehicles';
+import { heldJobs } from '../../core/jobs/queries';
+import { lockOrganisation, selectMembers, withdrawInvites } from '../../core/organisations';
 
 type Dependencies = Pick<Context, 'callers' | 'organisations'>;
 

@@ -4,6 +4,9 @@ import { registerInvites } from './invites';
 import { registerLinks } from './links';
 import { registerOrganisations } from './organisations';
 
+export { changeMember } from './change-member';
+export { selectLinks } from './links';
+
 export function registerOrgs(context: Context): void {
   registerOrganisations(context);
   registerInvites(context);

@@ -7,9 +7,9 @@ import type { Executor } from '../../db/database';
 import { pageById } from '../../db/paging';
 import { type Limit, spend } from '../../runtime/limits';
 import { hashSecret, newCode, newId } from '../../runtime/secrets';
-import { inviteMail } from '../mail/messages';
+import { inviteMail } from '../../core/mail/messages';
 import { addMember } from './change-member';
-import { ownedIn, withdrawInvites } from './queries';
+import { ownedIn, withdrawInvites } from '../../core/organisations';
 
 const INVITE_DAYS = 7;
 const INVITES_PER_ORGANISATION: Limit = { name: 'invites', max: 200, perMs: HOUR };

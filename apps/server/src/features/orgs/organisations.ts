@@ -8,7 +8,7 @@ import type { Context } from '../../context';
 import { pageById } from '../../db/paging';
 import { newCode, newId } from '../../runtime/secrets';
 import { addMember, changeMember } from './change-member';
-import { ORGANISATION_FIELDS, ownedIn, selectMembers } from './queries';
+import { ORGANISATION_FIELDS, ownedIn, selectMembers } from '../../core/organisations';
 
 /** A deleted account is listed only while it holds a job, which the Inbox must flag. */
 const isWorthListing = sql<boolean>`(

@@ -4,8 +4,8 @@ import type { Context } from '../../context';
 import type { Executor } from '../../db/database';
 import { pageById } from '../../db/paging';
 import { hashSecret, newId, newToken } from '../../runtime/secrets';
-import { API_KEY_PREFIX } from '../auth/callers';
-import { ownedIn } from '../orgs/queries';
+import { API_KEY_PREFIX } from '../../core/callers';
+import { ownedIn } from '../../core/organisations';
 import { enforceQuota } from './quota';
 
 const keysInForce = ({ sql }: Executor, orgId: string) =>

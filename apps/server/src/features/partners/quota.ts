@@ -1,7 +1,7 @@
 import { enforce } from '@taxi/domain/common/refusals';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Transaction } from '../../db/database';
-import { lockOrganisation } from '../orgs/queries';
+import { lockOrganisation } from '../../core/organisations';
 
 /** Refuses one more of something that an organisation has `max` of. The lock makes the limit hold under races. */
 export async function enforceQuota<DB, Table extends keyof DB>(

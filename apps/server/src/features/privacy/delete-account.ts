@@ -5,8 +5,8 @@ import { deletedAccountEmail, ERASED } from '@taxi/domain/privacy/erased';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/database';
 import { newToken } from '../../runtime/secrets';
-import { changeMember } from '../orgs/change-member';
-import { selectMembers } from '../orgs/queries';
+import { changeMember } from '../orgs';
+import { selectMembers } from '../../core/organisations';
 
 async function isLastMember({ sql }: Transaction, { id, orgId }: Member): Promise<boolean> {
   const colleague = await sql

@@ -7,8 +7,8 @@ import { eraseClient, eventWithoutClient, withoutClient } from '@taxi/domain/pri
 import { isSamePhone, MIN_NATIONAL_DIGITS, phoneDigits } from '@taxi/domain/privacy/phone';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/database';
-import { loadJobs } from '../jobs/queries';
-import { searchQuery } from '../jobs/search';
+import { loadJobs } from '../../core/jobs/queries';
+import { searchQuery } from '../jobs';
 import { loadTimelines } from './timelines';
 
 async function findClientsJobs(tx: Transaction, admin: Actor, phone: string): Promise<JobRecord[]> {

@@ -6,10 +6,10 @@ import { jobAsSeenBy, sideOf, timelineAsSeenBy } from '@taxi/domain/jobs/visibil
 import type { Actor } from '@taxi/domain/orgs/access';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
-import { selectVehicles } from '../fleet/queries';
-import { loadJobs, loadSignatures } from '../jobs/queries';
-import { selectLinks } from '../orgs/links';
-import { selectMembers } from '../orgs/queries';
+import { selectVehicles } from '../../core/vehicles';
+import { loadJobs, loadSignatures } from '../../core/jobs/queries';
+import { selectLinks } from '../orgs';
+import { selectMembers } from '../../core/organisations';
 import { loadTimelines } from './timelines';
 
 const JOBS_PER_BATCH = 200;

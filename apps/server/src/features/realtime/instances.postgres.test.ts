@@ -11,8 +11,8 @@ import { runSql } from '../../../test/postgres-cluster';
 import { startTestServer } from '../../../test/server';
 import { subscribe } from '../../../test/socket';
 import { openPostgres } from '../../db/postgres';
-import { loadJob } from '../jobs/queries';
-import { writeJobs } from '../jobs/rows';
+import { loadJob } from '../../core/jobs/queries';
+import { writeJobs } from '../../core/jobs/rows';
 
 describe('two instances on one database', () => {
   let url, here, there;

@@ -3,7 +3,7 @@ import type { JobRecord } from '@taxi/domain/jobs/model';
 import { canSeeJob, type Side, sideOf } from '@taxi/domain/jobs/visibility';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
-import { jobJson } from '../jobs/json';
+import { jobJson } from '../../core/jobs/json';
 import { frameOf, roomToSend, send, type Subscriber, type Subscribers } from './subscribers';
 
 const SWEEP_INTERVAL_MS = 5 * SECOND;

@@ -6,11 +6,27 @@ import { hasRouteSheet, type SheetJob } from '@taxi/domain/route-sheet/template'
 import { SHEET_WORDS } from '@taxi/domain/route-sheet/words';
 import type { Context } from '../../context';
 import type { Call } from '../../http/api';
-import { loadJobDetail } from '../jobs/queries';
-import { languageOf, sendFile } from './files';
+import { loadJobDetail } from '../../core/jobs/queries';
+import { languageOf, sendFile } from '../../http/files';
 import { pdfBytes } from './pdf-document';
 import { jobsOfDay, sheetJobs } from './queries';
 import { drawSheets } from './sheet-pdf';
+
+export {
+  footer,
+  fullWidth,
+  heightOf,
+  letterhead,
+  oneLine,
+  PAGE,
+  type Pdf,
+  pdfBytes,
+  roomFor,
+  rule,
+  write,
+} from './pdf-document';
+export { sheetJobs } from './queries';
+export { drawSheets, fieldRow, sectionHeading } from './sheet-pdf';
 
 type Jobs = AsyncIterable<SheetJob> | SheetJob[];
 

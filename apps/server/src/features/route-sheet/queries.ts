@@ -5,7 +5,7 @@ import type { Organisation } from '@taxi/domain/orgs/model';
 import type { SheetJob } from '@taxi/domain/route-sheet/template';
 import type { Executor } from '../../db/database';
 import { inBatches } from '../../runtime/batches';
-import { loadJobs, loadSignatures } from '../jobs/queries';
+import { loadJobs, loadSignatures } from '../../core/jobs/queries';
 
 const JOBS_PER_READ = 50;
 

@@ -11,7 +11,7 @@ import type { Context } from '../../context';
 import type { Executor } from '../../db/database';
 import { spend } from '../../runtime/limits';
 import { hashSecret } from '../../runtime/secrets';
-import { loadJob, visibleTo } from '../jobs/queries';
+import { loadJob, visibleTo } from '../../core/jobs/queries';
 
 const LINKS_PER_JOB = { name: 'tracking links', max: 100, perMs: DAY };
 

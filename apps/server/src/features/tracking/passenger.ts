@@ -6,7 +6,7 @@ import { isBeforeArrival, isRide } from '@taxi/domain/jobs/status';
 import { passengerView } from '@taxi/domain/tracking/passenger-view';
 import type { Context } from '../../context';
 import { spend } from '../../runtime/limits';
-import { rideTrace } from '../location/queries';
+import { rideTrace } from '../../core/positions';
 import { trackedJob } from './links';
 
 /** Each one rings two offices. */

@@ -1,6 +1,6 @@
 import { Dispute } from '@taxi/domain/api/billing';
 import { useTranslation } from 'react-i18next';
-import { ReasonField } from '@/features/job/sheets/ReasonField';
+import { ReasonField } from '@/parts/ReasonField';
 import { FormSheet, toast, useSubmit, useZodForm } from '@/ui';
 import { useBillingChange } from '../queries';
 

@@ -19,7 +19,7 @@ import {
   useLayout,
   useZodForm,
 } from '@/ui';
-import { FareSum } from '../FareSum';
+import { FareSum } from '@/parts/job/FareSum';
 import { useBillingChange } from '../queries';
 import { useLanguage } from '@/i18n/use-language';
 import { Holidays, WeekendDays } from './NightDays';

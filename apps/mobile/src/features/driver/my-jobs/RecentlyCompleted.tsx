@@ -2,7 +2,7 @@ import { DAY } from '@taxi/domain/common/time';
 import type { SheetJob } from '@taxi/domain/route-sheet/template';
 import Printer from 'lucide-react-native/icons/printer';
 import { useTranslation } from 'react-i18next';
-import { useRouteSheet } from '@/features/completion';
+import { useRouteSheet } from '@/parts/job/use-route-sheet';
 import { useFormat } from '@/i18n/use-format';
 import { useJob, useJobs, useMember, useUnsentCompletions } from '@/sync';
 import { Column, IconButton, makeStyles, Row, Section, Text, Touchable, useNow } from '@/ui';

@@ -3,12 +3,12 @@ import { mayDo } from '@taxi/domain/jobs/actions';
 import type { Job } from '@taxi/domain/jobs/model';
 import { isHeld } from '@taxi/domain/jobs/status';
 import { ContactButtons, LocationBanner, NextStepButton, NoShowButton, ReportSeen } from '@/features/driver';
-import { TrackingLinkButton } from '@/features/partners/TrackingLinkButton';
+import { TrackingLinkButton } from '@/features/partners';
 import { useMember } from '@/sync';
 import { Column, makeStyles, Row } from '@/ui';
-import { CommandButton } from '../CommandButton';
-import { commandsFor, type Command } from '../commands';
-import { useInstant } from '../use-instant';
+import { CommandButton } from '@/parts/job/CommandButton';
+import { commandsFor, type Command } from '@/parts/job/commands';
+import { useInstant } from '@/parts/use-instant';
 
 /** What the job is waiting for from this user, if anything. */
 export function NextCommands({ job, style }: { job: Job; style?: StyleProp<ViewStyle> }) {

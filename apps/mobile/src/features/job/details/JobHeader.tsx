@@ -4,8 +4,8 @@ import type { Job } from '@taxi/domain/jobs/model';
 import { isBeforeArrival } from '@taxi/domain/jobs/status';
 import { useFormat } from '@/i18n/use-format';
 import { Badge, Column, RouteLine, Row, StatusChip, Text } from '@/ui';
-import { CapBadges, NeedBadges, UrgencyBadge } from '../JobMarks';
-import { useInstant } from '../use-instant';
+import { CapBadges, NeedBadges, UrgencyBadge } from '@/parts/job/JobMarks';
+import { useInstant } from '@/parts/use-instant';
 import { JobProgress } from './JobProgress';
 
 export function JobHeader({ job }: { job: Job }) {

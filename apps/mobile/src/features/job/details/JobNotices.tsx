@@ -7,12 +7,12 @@ import type { Job, JobDetail } from '@taxi/domain/jobs/model';
 import { useFormat } from '@/i18n/use-format';
 import { useMember } from '@/sync';
 import { Banner, Button, Row } from '@/ui';
-import { openJobSheet } from '../sheets/open-sheet';
+import { openJobSheet } from '@/parts/job/open-sheet';
 import { useCrewNotes } from '../use-crew-notes';
-import { useInstant } from '../use-instant';
-import { useJobWrite } from '../use-job-write';
+import { useInstant } from '@/parts/use-instant';
+import { useJobWrite } from '@/parts/job/use-job-write';
 import { reasonText } from './event-text';
-import { suggestedPickup } from './suggested-pickup';
+import { suggestedPickup } from '@/parts/job/suggested-pickup';
 
 /** Whatever about the job is out of the ordinary, with the button that answers it. */
 export function JobNotices({ job }: { job: JobDetail }) {

@@ -5,7 +5,7 @@ import { Column, QueryView, useLayout } from '@/ui';
 import { NextCommands, OtherCommands } from './JobCommands';
 import { JobFacts } from './JobFacts';
 import { JobHeader } from './JobHeader';
-import { JobMap } from './JobMap';
+import { JobMap } from '@/parts/job/JobMap';
 import { JobNotices } from './JobNotices';
 import { JobPaneSkeleton } from './JobPaneSkeleton';
 import { usePaneStyles } from './pane-styles';

@@ -6,7 +6,7 @@ import { isFresh } from '@taxi/domain/location/positions';
 import { useFormat } from '@/i18n/use-format';
 import { useTrace } from '@/sync';
 import { Column, StepBar, Text } from '@/ui';
-import { useInstant } from '../use-instant';
+import { useInstant } from '@/parts/use-instant';
 
 const STEPS: JobStatus[] = ['received', 'accepted', 'assigned', 'en_route', 'on_site', 'passenger_on_board'];
 

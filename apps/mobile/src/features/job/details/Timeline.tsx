@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import type { ShownJobDetail, TimelineEvent } from '@/sync';
 import { Badge, Banner, Button, Column, makeStyles, Row, RowsSkeleton, Section, Text } from '@/ui';
-import { useInstant } from '../use-instant';
+import { useInstant } from '@/parts/use-instant';
 import { describeEvent, isWorthShowing } from './event-text';
 
 type Props = { job: ShownJobDetail; state: 'loading' | 'failed' | 'loaded'; onRetry: () => void };

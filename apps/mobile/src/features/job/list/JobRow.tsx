@@ -6,9 +6,9 @@ import { isFinal } from '@taxi/domain/jobs/status';
 import { useFormat } from '@/i18n/use-format';
 import { useMember } from '@/sync';
 import { Column, makeStyles, Plate, RouteLine, Row, StatusChip, Text, Touchable, useLayout } from '@/ui';
-import { CommandButton } from '../CommandButton';
-import { commandsFor } from '../commands';
-import { useInstant } from '../use-instant';
+import { CommandButton } from '@/parts/job/CommandButton';
+import { commandsFor } from '@/parts/job/commands';
+import { useInstant } from '@/parts/use-instant';
 import { RowMarks } from './RowMarks';
 
 type Props = {

@@ -8,7 +8,7 @@ import { isFinal } from '@taxi/domain/jobs/status';
 import { useFormat } from '@/i18n/use-format';
 import { useHasPending } from '@/sync';
 import { Badge, Row } from '@/ui';
-import { CapBadges, NeedBadges, UrgencyBadge } from '../JobMarks';
+import { CapBadges, NeedBadges, UrgencyBadge } from '@/parts/job/JobMarks';
 import { useCrewNotes } from '../use-crew-notes';
 
 /** What a row has to say beyond the usual, the most pressing first. */

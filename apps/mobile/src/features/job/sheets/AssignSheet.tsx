@@ -22,11 +22,11 @@ import {
   type OptionContent,
 } from '@/ui';
 import { useJobSummary } from '../use-job-summary';
-import { useJobWrite } from '../use-job-write';
+import { useJobWrite } from '@/parts/job/use-job-write';
 import { ArrivalChips, inMinutes } from './ArrivalChips';
-import { openJobSheet, type JobSheetProps } from './open-sheet';
+import { openJobSheet, type JobSheetProps } from '@/parts/job/open-sheet';
 import { OptionList } from './OptionList';
-import { SubmitButton } from './SubmitButton';
+import { SubmitButton } from '@/parts/SubmitButton';
 import { VehicleOptions } from './VehicleOptions';
 
 export function AssignSheet({ job, onClose }: JobSheetProps) {

@@ -5,9 +5,9 @@ import { jobsApi } from '@taxi/domain/api/jobs';
 import { Advance, CancelOutcome, CancelRequest } from '@taxi/domain/jobs/inputs';
 import { asTyped, typedNumber } from '@/i18n/typed-number';
 import { ChoiceField, TextField, useZodForm } from '@/ui';
-import type { JobSheetProps } from './open-sheet';
+import type { JobSheetProps } from '@/parts/job/open-sheet';
 import { ReasonedSheet } from './ReasonedSheet';
-import { SubmitButton } from './SubmitButton';
+import { SubmitButton } from '@/parts/SubmitButton';
 import { useReasonedWrite } from './use-reasoned-write';
 
 const Cancellation = z.object({

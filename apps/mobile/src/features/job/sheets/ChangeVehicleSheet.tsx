@@ -5,9 +5,9 @@ import { vehicleChangeRefusal } from '@taxi/domain/jobs/assignment';
 import { VehicleChange } from '@taxi/domain/jobs/inputs';
 import { useVehicles } from '@/sync';
 import { QueryPart, useZodForm } from '@/ui';
-import type { JobSheetProps } from './open-sheet';
+import type { JobSheetProps } from '@/parts/job/open-sheet';
 import { ReasonedSheet } from './ReasonedSheet';
-import { SubmitButton } from './SubmitButton';
+import { SubmitButton } from '@/parts/SubmitButton';
 import { useReasonedWrite } from './use-reasoned-write';
 import { VehicleOptions } from './VehicleOptions';
 

@@ -4,8 +4,8 @@ import { jobsApi } from '@taxi/domain/api/jobs';
 import { useLinks } from '@/sync';
 import { Badge, Banner, Column, ListRow, QueryPart, Sheet, Text, toast } from '@/ui';
 import { useJobSummary } from '../use-job-summary';
-import { useJobWrite } from '../use-job-write';
-import type { JobSheetProps } from './open-sheet';
+import { useJobWrite } from '@/parts/job/use-job-write';
+import type { JobSheetProps } from '@/parts/job/open-sheet';
 
 export function ForwardSheet({ job, onClose }: JobSheetProps) {
   const { t } = useTranslation('job');

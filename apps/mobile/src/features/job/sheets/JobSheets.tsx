@@ -3,7 +3,7 @@ import { AssignSheet } from './AssignSheet';
 import { CancelSheet } from './CancelSheet';
 import { ChangeVehicleSheet } from './ChangeVehicleSheet';
 import { ForwardSheet } from './ForwardSheet';
-import { closeJobSheet, useOpenSheet, type JobSheetProps, type SheetKind } from './open-sheet';
+import { closeJobSheet, useOpenSheet, type JobSheetProps, type SheetKind } from '@/parts/job/open-sheet';
 import { PencilSheet } from './PencilSheet';
 import { PromiseSheet } from './PromiseSheet';
 import { RejectSheet, RequestCancelSheet, WithdrawSheet } from './ReasonSheets';

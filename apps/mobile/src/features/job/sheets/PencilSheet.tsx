@@ -5,10 +5,10 @@ import { canDrive } from '@taxi/domain/jobs/assignment';
 import { useMembers } from '@/sync';
 import { Button, QueryPart, Sheet, Text } from '@/ui';
 import { useJobSummary } from '../use-job-summary';
-import { useJobWrite } from '../use-job-write';
-import type { JobSheetProps } from './open-sheet';
+import { useJobWrite } from '@/parts/job/use-job-write';
+import type { JobSheetProps } from '@/parts/job/open-sheet';
 import { OptionList } from './OptionList';
-import { SubmitButton } from './SubmitButton';
+import { SubmitButton } from '@/parts/SubmitButton';
 
 export function PencilSheet({ job, onClose }: JobSheetProps) {
   const { t } = useTranslation('job');

@@ -4,12 +4,12 @@ import { jobsApi } from '@taxi/domain/api/jobs';
 import type { Instant } from '@taxi/domain/common/time';
 import { isBooking } from '@taxi/domain/jobs/attention';
 import { Button, DateTimeInput, Sheet } from '@/ui';
-import { useInstant } from '../use-instant';
+import { useInstant } from '@/parts/use-instant';
 import { useJobSummary } from '../use-job-summary';
-import { useJobWrite } from '../use-job-write';
+import { useJobWrite } from '@/parts/job/use-job-write';
 import { ArrivalChips, inMinutes } from './ArrivalChips';
-import type { JobSheetProps } from './open-sheet';
-import { SubmitButton } from './SubmitButton';
+import type { JobSheetProps } from '@/parts/job/open-sheet';
+import { SubmitButton } from '@/parts/SubmitButton';
 
 export function PromiseSheet({ job, onClose }: JobSheetProps) {
   const { t } = useTranslation('job');

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { CancelRequest } from '@taxi/domain/jobs/inputs';
 import { Text, useZodForm } from '@/ui';
-import type { JobSheetProps } from './open-sheet';
+import type { JobSheetProps } from '@/parts/job/open-sheet';
 import { ReasonedSheet } from './ReasonedSheet';
-import { SubmitButton } from './SubmitButton';
+import { SubmitButton } from '@/parts/SubmitButton';
 import { useReasonedWrite } from './use-reasoned-write';
 
 const Reasoned = CancelRequest.pick({ reason: true });

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useWatch, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { GuardedSheet } from '@/ui';
 import { useJobSummary } from '../use-job-summary';
-import type { JobSheetProps } from './open-sheet';
-import { ReasonField } from './ReasonField';
+import type { JobSheetProps } from '@/parts/job/open-sheet';
+import { ReasonField } from '@/parts/ReasonField';
 
 type Props<Values extends FieldValues, Output> = JobSheetProps & {
   title: string;

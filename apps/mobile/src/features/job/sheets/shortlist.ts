@@ -1,4 +1,4 @@
-import { searchKey } from '../search-key';
+import { searchKey } from '@/parts/search-key';
 
 type Criteria<Option> = {
   query: string;

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { searchKey } from '@/features/job/search-key';
+import { searchKey } from '@/parts/search-key';
 import { useJobs } from '@/sync';
 import { Banner, Button } from '@/ui';
 import type { RequestControl } from './values';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { RequestDetails } from '@taxi/domain/jobs/inputs';
 import type { Job } from '@taxi/domain/jobs/model';
 import { AddressScrollView } from '@/features/addresses';
-import { DraftNotice } from '@/features/drafts';
-import { SubmitButton } from '@/features/job/sheets/SubmitButton';
+import { DraftNotice } from '@/parts/drafts';
+import { SubmitButton } from '@/parts/SubmitButton';
 import { useMember } from '@/sync';
 import {
   Column,

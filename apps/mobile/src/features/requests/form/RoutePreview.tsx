@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { stopMarker } from '@/features/job/stop-marker';
-import { AppMap } from '@/features/map/AppMap';
+import { stopMarker } from '@/parts/job/stop-marker';
+import { AppMap } from '@/parts/AppMap';
 import { useTheme } from '@/ui';
 import { useHomeArea } from './use-home-area';
 import type { RequestControl, Stop } from './values';

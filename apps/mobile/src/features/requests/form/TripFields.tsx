@@ -2,8 +2,8 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Need } from '@taxi/domain/jobs/inputs';
 import { MAX_SEATS } from '@taxi/domain/orgs/model';
-import { NEED_ICONS } from '@/features/job/JobMarks';
-import { useInstant } from '@/features/job/use-instant';
+import { NEED_ICONS } from '@/parts/job/JobMarks';
+import { useInstant } from '@/parts/use-instant';
 import { Chip, ChoiceField, Column, DateTimeField, Field, Row, TextField, useLayout } from '@/ui';
 import type { RequestControl } from './values';
 

@@ -3,7 +3,7 @@ import type { FieldErrors } from 'react-hook-form';
 import type { z } from 'zod';
 import type { Point } from '@taxi/domain/common/geo';
 import type { RequestDetails } from '@taxi/domain/jobs/inputs';
-import { useKeepDraft, type Draft } from '@/features/drafts';
+import { useKeepDraft, type Draft } from '@/parts/drafts';
 import { isConflict } from '@/sync';
 import { showSaveError, useZodForm } from '@/ui';
 import type { Pin } from './PlaceField';

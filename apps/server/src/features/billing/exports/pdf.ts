@@ -14,8 +14,8 @@ import {
   roomFor,
   rule,
   write,
-} from '../../route-sheet/pdf-document';
-import { drawSheets, fieldRow, sectionHeading } from '../../route-sheet/sheet-pdf';
+} from '../../route-sheet';
+import { drawSheets, fieldRow, sectionHeading } from '../../route-sheet';
 import { groupBy, inBatches } from '../../../runtime/batches';
 import { accountKey } from '../summary';
 import { remarksOf } from './tables';

@@ -6,7 +6,7 @@ import type { Context } from '../../../context';
 import type { Tables } from '../../../db/tables';
 import { newId } from '../../../runtime/secrets';
 import type { TaskRow } from '../../../runtime/tasks';
-import type { Consequences } from '../../jobs/store';
+import type { Consequences } from '../../../core/jobs/store';
 import type { SendTask } from './sender';
 import type { Subscriptions } from './subscriptions';
 

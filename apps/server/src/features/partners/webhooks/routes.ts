@@ -7,7 +7,7 @@ import type { Executor } from '../../../db/database';
 import { pageById } from '../../../db/paging';
 import type { DestinationGuard } from '../../../outbound/destination-guard';
 import { newId } from '../../../runtime/secrets';
-import { ownedIn } from '../../orgs/queries';
+import { ownedIn } from '../../../core/organisations';
 import { enforceQuota } from '../quota';
 import type { SendTask } from './sender';
 import type { Subscriptions } from './subscriptions';

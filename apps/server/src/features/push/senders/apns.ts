@@ -1,6 +1,6 @@
 import { createSigner } from 'fast-jwt';
 import { z } from 'zod';
-import type { ApnsConfig } from '../config';
+import type { ApnsConfig } from '../../../settings/push';
 import { Http2Client } from './http2-client';
 import { backoffMs, type PushSender } from './sender';
 

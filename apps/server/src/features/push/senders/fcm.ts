@@ -3,7 +3,7 @@ import { Agent, request } from 'undici';
 import { z } from 'zod';
 import { OUTBOUND_TIMEOUT_MS } from '../../../outbound/guarded-client';
 import { retryAfterMs } from '../../../outbound/retry-after';
-import type { FcmConfig } from '../config';
+import type { FcmConfig } from '../../../settings/push';
 import { backoffMs, RATE_LIMITED_WAIT_MS, secondsToLive, type PushSender } from './sender';
 
 const errorDetail = z.object({

@@ -1,0 +1,1 @@
+export { CompletionFigures } from './CompletionFigures';

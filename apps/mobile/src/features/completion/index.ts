@@ -1,2 +1,0 @@
-export { Signature } from './Signature';
-export { useRouteSheet } from './use-route-sheet';

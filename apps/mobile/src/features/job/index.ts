@@ -1,0 +1,2 @@
+export { JobList } from './list/JobList';
+export { JobWorkspace } from './list/JobWorkspace';

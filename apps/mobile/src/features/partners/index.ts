@@ -1,0 +1,1 @@
+export { TrackingLinkButton } from './TrackingLinkButton';

@@ -1,0 +1,2 @@
+export { DeleteAccountButton } from './DeleteAccountButton';
+export { SignOutButton } from './SignOutButton';

@@ -1,0 +1,4 @@
+export { FirstSteps } from './FirstSteps';
+export { TaxIdWarning } from './TaxIdWarning';
+export { foundingTimeZone } from './time-zones';
+export { useNeedsFirstSteps } from './use-first-steps';

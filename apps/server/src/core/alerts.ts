@@ -1,0 +1,85 @@
+import { type AlertKind, alertKindsOf, audiencesOf } from '@taxi/domain/jobs/alerts';
+import type { Job } from '@taxi/domain/jobs/model';
+import { v5 as derivedId } from 'uuid';
+import { bulkWrite } from '../db/bulk-write';
+import { type Database, violatedUnique } from '../db/database';
+import type { Tables } from '../db/tables';
+import type { Bus } from '../runtime/bus';
+import type { Clock } from '../runtime/clock';
+import { newId } from '../runtime/secrets';
+import type { TaskRow, Tasks } from '../runtime/tasks';
+import type { JobStore } from './jobs/store';
+
+export type AlertRow = Tables['alerts'];
+
+declare module '../runtime/bus' {
+  interface BusMessages {
+    alert: AlertRow;
+  }
+}
+
+export type Alerts = ReturnType<typeof createAlerts>;
+
+/** An alert is a row. The socket, polling and push all deliver that same row. */
+export function createAlerts({
+  db,
+  bus,
+  clock,
+  tasks,
+  jobs,
+}: {
+  db: Database;
+  bus: Bus;
+  clock: Clock;
+  tasks: Tasks;
+  jobs: JobStore;
+}) {
+  const deliveries: ((alert: AlertRow) => TaskRow[])[] = [];
+
+  const alertsOf = (kind: AlertKind, job: Job, cause?: Parameters<typeof audiencesOf>[2]): AlertRow[] =>
+    audiencesOf(kind, job, cause).map((audience) => ({
+      ...audience,
+      id: newId(),
+      kind,
+      jobId: job.id,
+      scheduledAt: job.scheduledAt,
+      pickupAddress: job.pickupAddress,
+      createdAt: clock.now(),
+    }));
+
+  const raising = (alerts: AlertRow[]) => ({
+    rows: { alerts, tasks: alerts.flatMap((alert) => deliveries.flatMap((deliver) => deliver(alert))) },
+    afterCommit: () => alerts.forEach((alert) => bus.publish('alert', alert)),
+  });
+
+  jobs.addEffect(({ before, after, events }) => {
+    const alerts = events.flatMap((event) =>
+      alertKindsOf(event, before, after).flatMap((kind) =>
+        alertsOf(kind, after, { causedBy: event.actorId, formerDriverId: before?.driverId }),
+      ),
+    );
+    return alerts.length > 0 ? raising(alerts) : undefined;
+  });
+
+  return {
+    /** Adds tasks that commit with every alert. */
+    addDelivery: (deliver: (alert: AlertRow) => TaskRow[]): void => void deliveries.push(deliver),
+
+    /** For a timer: however often it is called with one `key`, on however many instances, it alerts once. */
+    async raiseOnce(kind: AlertKind, job: Job, key: string): Promise<void> {
+      const alerts = alertsOf(kind, job).map((alert) => ({
+        ...alert,
+        id: derivedId(`${kind} ${key} ${alert.orgId}`, job.id),
+      }));
+      const { rows, afterCommit } = raising(alerts);
+      try {
+        await bulkWrite(db, [rows]);
+      } catch (error) {
+        if (violatedUnique(error) === 'alerts_pkey') return;
+        throw error;
+      }
+      afterCommit();
+      tasks.wakeFor(rows.tasks);
+    },
+  };
+}
