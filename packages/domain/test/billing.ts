@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import type { TariffTerms } from '../src/billing/tariff';
+import { BLANK_JOB } from '../src/jobs/fields';
 import type { Completion, Job } from '../src/jobs/model';
 
 export const termsWith = (overrides: Partial<TariffTerms> = {}): TariffTerms => ({
@@ -27,6 +28,7 @@ const OTHER_ID = '01900000-0000-7000-8000-000000000002';
 
 /** 60 km by day on Wednesday 13 January 2027, charged as the tariff says. */
 export const completedJob = (job: Partial<Job> = {}, completion: Partial<Completion> = {}): Job => ({
+  ...BLANK_JOB,
   id: JOB_ID,
   assistanceOrgId: OTHER_ID,
   customerName: 'Asistencia Meseta',

@@ -2,7 +2,7 @@ import { asColumns, snakeCase } from './columns';
 import type { Executor } from './database';
 import type { Tables } from './tables';
 
-/** Whole rows by table; column defaults do not apply. */
+/** Rows by table. Every key must be a column; a column left out takes its default. */
 export type Rows = { [Table in keyof Tables]?: Tables[Table][] };
 
 /** One data-changing step of a statement, reading its input as JSON from the parameter that it is given. */
@@ -13,40 +13,52 @@ export interface Step {
   mustReturn?: number;
 }
 
-const replacing = (...columns: string[]) =>
-  `on conflict (job_id) do update set ${columns.map((column) => `${column} = excluded.${column}`).join(', ')}`;
+/** A job's later row replaces its earlier one, but for the columns kept. */
+const replacing =
+  (...kept: string[]) =>
+  (columns: string[]) =>
+    `on conflict (job_id) do update set ${columns
+      .filter((column) => column !== 'job_id' && !kept.includes(column))
+      .map((column) => `${column} = excluded.${column}`)
+      .join(', ')}`;
 
-const ON_CONFLICT: Partial<Record<keyof Tables, string>> = {
-  completions: replacing(
-    'dropoff_at',
-    'distance_km',
-    'waiting_min',
-    'tolls_eur',
-    'fare_eur',
-    'signed_by',
-    'notes',
-  ),
-  jobSearch: replacing('terms'),
-  locationPings: 'on conflict do nothing',
+const ON_CONFLICT: Partial<Record<keyof Tables, (columns: string[]) => string>> = {
+  completions: replacing('signature'),
+  jobSearch: replacing(),
+  locationPings: () => 'on conflict do nothing',
 };
 
+const insertsByShape = new Map<string, string>();
+
+/** Names its columns, so that one added by a newer version takes its default. `$` stands for the parameter. */
+function insertOf(table: keyof Tables, row: object): string {
+  const fields = Object.keys(row).filter((field) => row[field as keyof object] !== undefined);
+  const shape = `${table} ${fields.join()}`;
+  let text = insertsByShape.get(shape);
+  if (!text) {
+    const name = snakeCase(table);
+    const columns = fields.map(snakeCase).sort();
+    const list = columns.map((column) => `"${column}"`).join(', ');
+    text = `insert into ${name} (${list}) select ${list} from json_populate_recordset(null::${name}, $) ${ON_CONFLICT[table]?.(columns) ?? ''}`;
+    insertsByShape.set(shape, text);
+  }
+  return text;
+}
+
 function insertSteps(rowSets: Rows[]): Step[] {
-  const byTable = new Map<keyof Tables, object[]>();
+  const inputs = new Map<string, object[]>();
   for (const rows of rowSets) {
     for (const table of Object.keys(rows) as (keyof Tables)[]) {
       for (const row of rows[table] ?? []) {
-        if (!byTable.has(table)) byTable.set(table, []);
-        byTable.get(table)?.push(asColumns(row, { keepNulls: false }));
+        const text = insertOf(table, row);
+        if (!inputs.has(text)) inputs.set(text, []);
+        inputs.get(text)?.push(asColumns(row, { keepNulls: false }));
       }
     }
   }
-  return [...byTable]
+  return [...inputs]
     .sort(([a], [b]) => (a < b ? -1 : 1))
-    .map(([table, input]) => ({
-      input,
-      sql: (parameter) =>
-        `insert into ${snakeCase(table)} select * from json_populate_recordset(null::${snakeCase(table)}, ${parameter}) ${ON_CONFLICT[table] ?? ''}`,
-    }));
+    .map(([text, input]) => ({ input, sql: (parameter) => text.replace('$', () => parameter) }));
 }
 
 /** Writes to any number of tables in one prepared statement: atomic, with no transaction around it. */

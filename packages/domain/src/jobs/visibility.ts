@@ -1,4 +1,5 @@
 import type { Actor } from '../orgs/access';
+import { fieldsWhere, pickFields } from './fields';
 import type { Job, JobEvent, JobRecord } from './model';
 import { isRide } from './status';
 
@@ -30,11 +31,18 @@ export function canSeeJob(viewer: Viewer, job: Parties): boolean {
 export const onceHeld = (memberId: string, job: Pick<JobRecord, 'driverId' | 'formerDriverIds'>): boolean =>
   job.driverId === memberId || job.formerDriverIds.includes(memberId);
 
+const PUBLISHED = pickFields(
+  {},
+  fieldsWhere(({ seenBy }) => seenBy !== 'nobody'),
+);
+const fieldsSeenBy = (side: Side) => fieldsWhere(({ seenBy }) => seenBy === 'both' || seenBy === side);
+const SEEN = { assistance: fieldsSeenBy('assistance'), provider: fieldsSeenBy('provider') };
+
 /** Providers never learn of each other, and a provider's planning is its own. */
-export function jobAsSeenBy(side: Side, { formerDriverIds: _private, ...job }: JobRecord): Job {
-  return side === 'provider'
-    ? { ...job, previousJobId: null, nextJobId: null, triedProviderIds: [] }
-    : { ...job, pencilledDriverId: null };
+export function jobAsSeenBy(side: Side, job: JobRecord): Job {
+  const seen: Record<string, unknown> = { ...PUBLISHED };
+  for (const name of SEEN[side]) seen[name] = job[name];
+  return seen as Job;
 }
 
 /** A ride often starts at the driver's home, so the company sees where the driver is only while it lasts. */

@@ -1,4 +1,5 @@
 import { type Act, changed, eventOf, type JobChange, valuesOf } from '../jobs/changes/change';
+import { fieldNamed, fieldsWhere, pickFields } from '../jobs/fields';
 import type { FieldChange, Job, JobEvent, JobRecord } from '../jobs/model';
 import { queryWords } from '../jobs/search';
 import { ERASED } from './erased';
@@ -31,23 +32,27 @@ export function withoutClient(text: string, { clientName, clientPhone }: ClientD
 const reasonWithoutClient = (reason: string | null, client: ClientDetails) =>
   reason && withoutClient(reason, client);
 
+const ERASED_FIELDS = fieldsWhere(({ personal }) => personal === 'identity' || personal === 'detail');
+const MENTIONS = fieldsWhere(({ personal }) => personal === 'mention');
+
 export function eraseClient(act: Act, job: JobRecord): JobChange {
   const phonedThemselves =
     job.assistanceOrgId === null && wordsOf(job.customerName).join() === wordsOf(job.clientName).join();
   const patch = {
-    clientName: ERASED,
-    clientPhone: '',
-    notes: '',
+    ...pickFields({ clientName: ERASED }, ERASED_FIELDS),
+    ...Object.fromEntries(
+      MENTIONS.map((name) => [name, reasonWithoutClient(job[name] as string | null, job)]),
+    ),
     customerName: phonedThemselves ? ERASED : job.customerName,
-    rejectReason: reasonWithoutClient(job.rejectReason, job),
-    cancelReason: reasonWithoutClient(job.cancelReason, job),
     completion: job.completion && { ...job.completion, ...BLANKED },
   };
   return changed(act, job, patch, eventOf(act, 'erasure'));
 }
 
 const blankedChange = (change: FieldChange): FieldChange =>
-  change.field in BLANKED ? { ...change, from: null, to: null } : change;
+  change.field in BLANKED || fieldNamed(change.field)?.personal === 'detail'
+    ? { ...change, from: null, to: null }
+    : change;
 
 /** The parts of an event that can hold a copy of the client's details, without them. */
 export function eventWithoutClient(event: JobEvent, client: ClientDetails) {
@@ -68,6 +73,6 @@ export function eventWithoutClient(event: JobEvent, client: ClientDetails) {
     ...values,
     ...place,
     reason: reasonWithoutClient(event.reason, client),
-    details: details && { changes, report },
+    details: details && { ...details, changes, report },
   };
 }

@@ -1,5 +1,6 @@
 import { found } from '@taxi/domain/common/refusals';
-import { Completion, Job, type JobDetail, JobEvent, type JobRecord } from '@taxi/domain/jobs/model';
+import { fieldsWhere } from '@taxi/domain/jobs/fields';
+import { Completion, type Job, type JobDetail, JobEvent, type JobRecord } from '@taxi/domain/jobs/model';
 import type { JobStatus } from '@taxi/domain/jobs/status';
 import { canSeeJob, jobAsSeenBy, sideOf, timelineAsSeenBy } from '@taxi/domain/jobs/visibility';
 import type { Actor } from '@taxi/domain/orgs/access';
@@ -7,15 +8,12 @@ import { anyOf, snakeCase } from '../../db/columns';
 import type { Executor } from '../../db/database';
 
 /** The fields of a JobRecord that are columns of `jobs`. */
-export const JOB_FIELDS = [
-  ...Job.keyof().options.filter((field) => field !== 'completion'),
-  'formerDriverIds',
-] as const;
+export const JOB_COLUMNS = fieldsWhere(() => true).filter((field) => field !== 'completion');
 
 export const selectList = (fields: readonly string[]) =>
   fields.map((field) => `${snakeCase(field)} as "${field}"`).join(', ');
 
-const SELECT_JOBS = `select ${selectList(JOB_FIELDS)} from jobs where id = any($1::uuid[])`;
+const SELECT_JOBS = `select ${selectList(JOB_COLUMNS)} from jobs where id = any($1::uuid[])`;
 const SELECT_COMPLETIONS = `select ${selectList(Completion.keyof().options)} from completions where job_id = any($1::uuid[])`;
 const SELECT_TIMELINE = `select ${selectList(JobEvent.keyof().options)} from job_events
   where job_id = $1 and job_version <= $2 order by job_version, id`;

@@ -1,10 +1,11 @@
 import type { JobChange } from '@taxi/domain/jobs/changes/change';
+import { JOB_FIELDS } from '@taxi/domain/jobs/fields';
 import { stageOf } from '@taxi/domain/jobs/status';
 import { bulkWrite, type Rows, type Step } from '../../db/bulk-write';
 import { asColumns, snakeCase } from '../../db/columns';
 import type { Executor } from '../../db/database';
 import { newId } from '../../runtime/secrets';
-import { JOB_FIELDS } from './queries';
+import { JOB_COLUMNS } from './queries';
 
 /** A change, and the rows of other tables that must commit with it. */
 export interface JobWrite {
@@ -12,8 +13,7 @@ export interface JobWrite {
   rows: Rows[];
 }
 
-const FIXED_FIELDS: string[] = ['id', 'assistanceOrgId', 'providerOrgId', 'createdAt', 'previousJobId'];
-const COLUMNS = [...JOB_FIELDS.filter((field) => !FIXED_FIELDS.includes(field)), 'stage']
+const COLUMNS = [...JOB_COLUMNS.filter((field) => JOB_FIELDS[field].editedBy !== 'nobody'), 'stage']
   .map(snakeCase)
   .join(', ');
 
@@ -29,7 +29,10 @@ function ownRows({ before, after, patch, events, signature = null }: JobChange):
   const rows: Rows = {
     jobEvents: events.map((event) => ({ ...event, id: newId(), jobId: after.id, jobVersion: after.version })),
   };
-  if (!before) rows.jobs = [{ ...after, stage: stageOf(after.status) }];
+  if (!before) {
+    const { completion: _inItsOwnTable, ...job } = after;
+    rows.jobs = [{ ...job, stage: stageOf(after.status) }];
+  }
   if (after.completion && (!before || patch?.completion))
     rows.completions = [{ ...after.completion, signature }];
   return rows;

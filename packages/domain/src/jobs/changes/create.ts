@@ -3,6 +3,7 @@ import { badFields } from '../../common/refusals';
 import { fieldError } from '../../common/field-errors';
 import { later } from '../../common/time';
 import type { Organisation } from '../../orgs/model';
+import { BLANK_JOB, pickFields, REQUEST_FIELDS } from '../fields';
 import type { RequestDetails } from '../inputs';
 import type { JobRecord } from '../model';
 import { type Act, changed, eventOf, type JobChange, moveTo, permit } from './change';
@@ -23,6 +24,8 @@ export function createJob(
   const { now } = act;
   const phonedIn = typeof customer === 'string';
   const job: JobRecord = {
+    ...BLANK_JOB,
+    ...pickFields(details, REQUEST_FIELDS),
     id,
     assistanceOrgId: phonedIn ? null : customer.id,
     customerName: phonedIn ? customer : customer.name,
@@ -32,56 +35,15 @@ export function createJob(
     providerTaxId: provider.taxId,
     timeZone: provider.timeZone,
 
-    caseRef: details.caseRef,
-    clientName: details.clientName,
-    clientPhone: details.clientPhone,
-    pickupAddress: details.pickupAddress,
-    pickupLat: details.pickupLat,
-    pickupLng: details.pickupLng,
-    destAddress: details.destAddress,
-    destLat: details.destLat,
-    destLng: details.destLng,
     scheduledAt: details.scheduledAt ?? now,
-    passengers: details.passengers,
-    notes: details.notes ?? '',
     needs: [...new Set(details.needs)],
-    capEur: details.capEur ?? null,
-    capKm: details.capKm ?? null,
     tariff,
 
     status: phonedIn ? 'accepted' : 'received',
     statusAt: now,
-    driverId: null,
-    driverName: null,
-    vehicleId: null,
-    vehiclePlate: null,
-    vehicleModel: null,
-    pencilledDriverId: null,
-    formerDriverIds: [],
-    promisedAt: null,
     acceptedAt: phonedIn ? now : null,
-    assignedAt: null,
-    enRouteAt: null,
-    onSiteAt: null,
-    boardedAt: null,
-    closedAt: null,
-
-    rejectReason: null,
-    cancelReason: null,
-    cancelledBy: null,
-    cancelOutcome: null,
-    cancelChargeEur: null,
-    cancelRequestReason: null,
-    noShowAt: null,
-
-    previousJobId: null,
-    nextJobId: null,
-    triedProviderIds: [],
-
-    completion: null,
     createdAt: now,
     updatedAt: now,
-    version: 1,
   };
   return { before: null, after: job, patch: null, events: [eventOf(act, 'status', { toValue: job.status })] };
 }

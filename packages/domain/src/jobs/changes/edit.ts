@@ -1,17 +1,18 @@
 import type { Point } from '../../common/geo';
 import { enforce, Refusal } from '../../common/refusals';
 import type { Instant } from '../../common/time';
+import { fieldNamed } from '../fields';
 import type { RequestEdit } from '../inputs';
 import type { FieldChange, JobRecord } from '../model';
 import { type Act, changed, differences, eventOf, type JobChange, noted, permit, valuesOf } from './change';
 
 /** The timeline says that these changed but not to what, so erasing a client leaves nothing behind. */
 const withoutClientDetails = (change: FieldChange): FieldChange =>
-  change.field.startsWith('client') ? { ...change, from: null, to: null } : change;
+  fieldNamed(change.field)?.personal === 'identity' ? { ...change, from: null, to: null } : change;
 
 function edited(act: Act, job: JobRecord, changes: FieldChange[]): JobChange {
   if (changes.length === 0) return noted(job);
-  if (changes.some(({ field }) => field.startsWith('pickup'))) permit(act, job, 'movePickup');
+  if (changes.some(({ field }) => fieldNamed(field)?.editedBy === 'pickup')) permit(act, job, 'movePickup');
   const event = eventOf(act, 'edit', { details: { changes: changes.map(withoutClientDetails) } });
   return changed(act, job, valuesOf(changes, 'to'), event);
 }
