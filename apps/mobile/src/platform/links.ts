@@ -1,4 +1,5 @@
 import { Linking, Platform } from 'react-native';
+import { loadPhoneRules } from './phone-rules';
 
 export type NavigationApp = 'google' | 'waze' | 'apple';
 
@@ -20,7 +21,11 @@ export const openLink = (url: string): Promise<boolean> =>
     () => false,
   );
 
-export const callPhone = (phone: string) => openLink(`tel:${phone.replace(/[^\d+]/g, '')}`);
+export const callPhone = (phone: string): Promise<boolean> =>
+  loadPhoneRules().then(
+    ({ numberToDial }) => openLink(`tel:${numberToDial(phone)}`),
+    () => false,
+  );
 
 export const navigateWith = (app: NavigationApp, { lat, lng }: { lat: number; lng: number }) =>
   openLink(DIRECTIONS[app](encodeURIComponent(`${lat.toFixed(6)},${lng.toFixed(6)}`)));

@@ -47,10 +47,12 @@ export const Email = z
   .max(254)
   .refine((value) => z.regexes.html5Email.test(value), because('bad_email'));
 
-const looksLikePhone = (value: string) => (value.match(/\d/g)?.length ?? 0) >= 3;
-export const Phone = text(40).refine(looksLikePhone, because('bad_phone'));
+const digitCount = (value: string) => value.match(/\d/g)?.length ?? 0;
+/** A first look, light enough for any form. The server's `requirePhone` knows each country's lengths. */
+export const Phone = text(40).refine((value) => digitCount(value) >= 7, because('bad_phone'));
+/** A colleague's may be a short internal number. */
 export const OptionalPhone = optionalText(40).refine(
-  (value) => value === '' || looksLikePhone(value),
+  (value) => value === '' || digitCount(value) >= 3,
   because('bad_phone'),
 );
 

@@ -1,3 +1,4 @@
+import { afterCountryCode, phoneNumbers } from '../common/phone';
 import type { Job } from './model';
 
 const MAX_TERM_LENGTH = 40;
@@ -17,10 +18,17 @@ function tailsOf(text: string): string[] {
   return [...tails, ...tails.map((tail) => tail.replace(/^0+/, ''))];
 }
 
-function phoneEndings(phone: string): string[] {
-  const digits = phone.replace(/\D/g, '');
-  return Array.from({ length: digits.length - MIN_PHONE_DIGITS + 1 }, (_, start) => digits.slice(start));
-}
+const endingsOf = (digits: string) =>
+  Array.from({ length: digits.length - MIN_PHONE_DIGITS + 1 }, (_, start) => digits.slice(start));
+
+/** Each number is found by any run of its digits, as typed, as dialled from abroad or as dialled at home. */
+const phoneTerms = (typed: string): string[] => [
+  ...endingsOf(typed.replace(/\D/g, '')),
+  ...phoneNumbers(typed).flatMap(({ international, national }) => [
+    ...endingsOf(international?.slice(1) ?? national),
+    ...(international?.startsWith('+34') ? [] : [`0${national}`]),
+  ]),
+];
 
 export const SEARCHED_FIELDS = [
   'caseRef',
@@ -45,19 +53,19 @@ export function searchTerms(
     ...[job.caseRef, job.vehiclePlate ?? '', job.clientPhone, ...prose.join(' ').split(/\s+/)].flatMap(
       tailsOf,
     ),
-    ...phoneEndings(job.clientPhone),
+    ...phoneTerms(job.clientPhone),
   ];
   return [...new Set(terms)].filter(Boolean);
 }
 
 const SPACED_NUMBER = /^[\d\s().+-]+$/;
-const NATIONAL_DIGITS = 9;
 
 export function queryWords(query: string): string[] {
   if (SPACED_NUMBER.test(query)) {
     // A phone may have been saved without the country's prefix.
-    const digits = termOf(piecesOf(query));
-    return digits ? [query.includes('+') ? digits.slice(-NATIONAL_DIGITS) : digits] : [];
+    const national = afterCountryCode(query) ?? '';
+    const digits = termOf(national.length >= MIN_PHONE_DIGITS ? [national] : piecesOf(query));
+    return digits ? [digits] : [];
   }
   const words = query.split(/\s+/).map((word) => termOf(piecesOf(word)));
   return [...new Set(words)].filter(Boolean).slice(0, MAX_QUERY_WORDS);

@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGES, useLanguage } from '@/i18n/use-language';
 import { openLink } from '@/platform/links';
+import { loadPhoneRules } from '@/platform/phone-rules';
 import { api } from '@/sync';
 import { Button, ChipGroup, ConfirmButton, Field, Input, Row, Sheet, Text, toast } from '@/ui';
 import { CopyButton } from './CopyButton';
@@ -32,7 +33,8 @@ export function TrackingLinkSheet({ job, url, onClose }: TrackingLinkSheetProps)
 
   async function send(linkTo: typeof smsLink) {
     const message = t('tracking.message', { url, lng: language });
-    if (!(await openLink(linkTo(job.clientPhone, message)))) toast.error(t('tracking.noApp'));
+    const number = (await loadPhoneRules()).internationalNumber(job.clientPhone);
+    if (!(await openLink(linkTo(number, message)))) toast.error(t('tracking.noApp'));
   }
 
   return (
