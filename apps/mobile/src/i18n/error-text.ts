@@ -1,5 +1,6 @@
 import { errors } from './en/errors';
 import { i18n } from './index';
+import { asTyped } from './typed-number';
 import { currentFormats } from './use-format';
 
 const isKeyOf = <Catalogue extends object>(catalogue: Catalogue, key: unknown): key is keyof Catalogue =>
@@ -17,5 +18,7 @@ export function errorText(error: unknown) {
 /** Words for a field's error code and the limit that it mentions. Any other text is taken as translated. */
 export function fieldErrorText(code = 'invalid', limit = 0) {
   if (!isKeyOf(errors.field, code)) return code;
+  if (code === 'ambiguous_number')
+    return i18n.t(`errors:field.${code}`, { whole: limit, decimal: asTyped(limit / 1000, i18n.language) });
   return i18n.t(`errors:field.${code}`, { limit: currentFormats().number(limit) });
 }

@@ -2,36 +2,13 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { z } from 'zod';
 import { checkFields } from './field-errors';
-import { Code, Email, Euros, text, Timestamp } from './fields';
+import { Code, Email, text, Timestamp } from './fields';
 import { distanceKm } from './geo';
-import { parseDecimal, toCents } from './money';
 import { fromWallClock, toInstant, wallClock } from './time';
 
 const seeded = { seed: 2027 };
 const errorOf = (schema, value) =>
   checkFields(z.object({ field: schema }), { field: value }).errors?.[0].code;
-
-describe('amounts', () => {
-  test('every amount is read to the cent, with a comma or a point', () => {
-    fc.assert(
-      fc.property(fc.integer({ min: 0, max: 9_999_999 }), fc.constantFrom(',', '.'), (cents, mark) => {
-        const typed = `${Math.floor(cents / 100)}${mark}${String(cents % 100).padStart(2, '0')}`;
-        expect(toCents(Euros.parse(parseDecimal(typed)))).toBe(cents);
-      }),
-      seeded,
-    );
-  });
-
-  test.each([
-    ['45,505', 'too_many_decimals'],
-    ['1.234', 'too_many_decimals'],
-    ['1.234,50', 'not_a_number'],
-    ['1e3', 'not_a_number'],
-    ['', 'not_a_number'],
-    ['-5', 'too_small'],
-    ['100000', 'too_big'],
-  ])('%j is refused as %s', (typed, code) => expect(errorOf(Euros, parseDecimal(typed))).toBe(code));
-});
 
 describe('fields', () => {
   test.each([

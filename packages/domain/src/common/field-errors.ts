@@ -9,6 +9,8 @@ const MESSAGES = {
   too_many: 'must have at most {limit} items',
   too_many_decimals: 'must have at most {limit} decimals',
   not_a_number: 'must be a number',
+  ambiguous_number: 'could mean {limit} or a thousandth of it',
+  out_of_order: 'must lie between the steps before and after it',
   not_whole: 'must be a whole number',
   bad_characters: 'has characters that cannot be stored',
   bad_email: 'must be an e-mail address',

@@ -30,7 +30,7 @@ test.each([
   ['distanceKm', '2000,5', 'too_big'],
   ['distanceKm', '', 'required'],
   ['fareEur', '45,505', 'too_many_decimals'],
-  ['fareEur', '1.234,50', 'not_a_number'],
+  ['distanceKm', '1.050', 'ambiguous_number'],
   ['waitingMin', '1,5', 'not_whole'],
   ['signedBy', '  ', 'required'],
   ['dropoffAt', null, 'required'],

@@ -49,6 +49,8 @@ export const errors = {
     too_many: 'Choose at most {{limit}}.',
     too_many_decimals: 'Use at most {{limit}} decimals.',
     not_a_number: 'Enter a number.',
+    ambiguous_number: 'Do you mean {{whole}} or {{decimal}}? Type the one that you mean.',
+    out_of_order: 'This must lie between the steps before and after it.',
     not_whole: 'Enter a whole number.',
     bad_characters: 'This has characters that cannot be saved. Type it again.',
     bad_email: 'Enter an e-mail address, like name@company.com.',

@@ -49,6 +49,8 @@ export const errors: Translation<typeof english> = {
     too_many: 'Elige {{limit}} como máximo.',
     too_many_decimals: 'Usa {{limit}} decimales como máximo.',
     not_a_number: 'Escribe un número.',
+    ambiguous_number: '¿Quieres decir {{whole}} o {{decimal}}? Escribe el que sea.',
+    out_of_order: 'Debe estar entre el paso anterior y el siguiente.',
     not_whole: 'Escribe un número entero.',
     bad_characters: 'Contiene caracteres que no se pueden guardar. Escríbelo de nuevo.',
     bad_email: 'Escribe un correo, como nombre@empresa.es.',
