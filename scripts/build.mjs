@@ -45,16 +45,18 @@ export function buildServer() {
   return buildIfStale('apps/server/dist', 'apps/server/src', async (folder) => {
     progress('Building the server…');
     const { build } = await import('esbuild');
-    const { dependencies } = JSON.parse(readFileSync(join(projectRoot, 'package.json'), 'utf8'));
+    const { dependencies, optionalDependencies } = JSON.parse(
+      readFileSync(join(projectRoot, 'package.json'), 'utf8'),
+    );
     await build({
-      entryPoints: [join(projectRoot, 'apps/server/src/main.ts')],
+      entryPoints: ['main', 'routing-process'].map((name) => join(projectRoot, `apps/server/src/${name}.ts`)),
       outdir: folder,
       bundle: true,
       splitting: true,
       platform: 'node',
       format: 'esm',
       target: 'node20',
-      external: Object.keys(dependencies),
+      external: Object.keys({ ...dependencies, ...optionalDependencies }),
     });
   });
 }

@@ -24,6 +24,7 @@ import { registerEscalation } from './features/escalation';
 import { registerPartners } from './features/partners';
 import { registerTracking } from './features/tracking';
 import { registerPrivacy } from './features/privacy';
+import { createRoads } from './core/roads';
 import { createApi } from './http/api';
 import { createIdempotency } from './http/idempotency';
 import { registerOpenApi } from './http/openapi';
@@ -85,6 +86,7 @@ async function createContext({
     jobs,
     api: createApi({ http, db, clock, callers, idempotently, rateLimit: config.rateLimit }),
     mailer: createMailer(base),
+    roads: await createRoads(base),
     organisations: createOrganisations(base),
     alerts: createAlerts({ ...base, jobs }),
   };

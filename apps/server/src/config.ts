@@ -50,6 +50,8 @@ const variables = z.object({
       'must be a web address, or "none"',
     )
     .default(DEFAULT_MAP_STYLE),
+  ROUTING_URL: webAddress('http://valhalla.internal:8002').optional(),
+  ROADS_DIR: z.string().optional(),
   CORS_ORIGIN: webAddress('http://localhost:8081').optional(),
   METRICS_TOKEN: z.string().min(16, 'must be at least 16 characters long').optional(),
   LOG_LEVEL: z
@@ -80,8 +82,16 @@ function parse<Settings>(schema: z.ZodType<Settings>, environment: Environment):
 /** Anyone who reaches the demo can enter it, so it takes no setting that would expose it or touch real data. */
 export function demoEnvironment(environment: Environment): Environment {
   const { PORT, DATA_DIR, MAP_STYLE_URL, LOG_LEVEL, RATE_LIMIT, CORS_ORIGIN } = environment;
-  const ownFolder = `${readConfig({ DATA_DIR }).dataDir}-demo`;
-  return { PORT, DATA_DIR: ownFolder, MAP_STYLE_URL, LOG_LEVEL, RATE_LIMIT, CORS_ORIGIN };
+  const { dataDir, roadsFolder } = readConfig({ DATA_DIR, ROADS_DIR: environment.ROADS_DIR });
+  return {
+    PORT,
+    DATA_DIR: `${dataDir}-demo`,
+    ROADS_DIR: roadsFolder,
+    MAP_STYLE_URL,
+    LOG_LEVEL,
+    RATE_LIMIT,
+    CORS_ORIGIN,
+  };
 }
 
 export function readConfig(environment: Environment) {
@@ -102,6 +112,8 @@ export function readConfig(environment: Environment) {
     rateLimit: data.RATE_LIMIT,
     webhookAllowHosts: data.WEBHOOK_ALLOW_HOSTS,
     push: parse(pushSettings, environment),
+    routingUrl: data.ROUTING_URL?.replace(/\/+$/, ''),
+    roadsFolder: resolve(data.ROADS_DIR ?? resolve(data.DATA_DIR, 'roads')),
     mapStyleUrl: data.MAP_STYLE_URL,
     corsOrigin: data.CORS_ORIGIN && new URL(data.CORS_ORIGIN).origin,
     metricsToken: data.METRICS_TOKEN,

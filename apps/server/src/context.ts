@@ -6,6 +6,7 @@ import type { Callers } from './core/callers';
 import type { JobStore } from './core/jobs/store';
 import type { Mailer } from './core/mail/mailer';
 import type { Organisations } from './core/organisations';
+import type { Roads } from './core/roads';
 import type { Api } from './http/api';
 import type { Idempotency } from './http/idempotency';
 import type { Background } from './runtime/background';
@@ -32,4 +33,5 @@ export interface Context {
   organisations: Organisations;
   jobs: JobStore;
   alerts: Alerts;
+  roads: Roads;
 }

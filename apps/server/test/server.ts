@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { toInstant } from '@taxi/domain/common/time';
 import pino from 'pino';
 import { buildApp } from '../src/app';
@@ -7,6 +8,9 @@ import type { Driver } from '../src/db/driver';
 import { createClient } from './client';
 import { createTestDriver } from './databases';
 import { startMailbox } from './mailbox';
+
+/** A map that the developer has imported must not change what the tests see. */
+const NO_ROADS = fileURLToPath(new URL('no-roads', import.meta.url));
 
 export type TestClock = ReturnType<typeof createTestClock>;
 
@@ -38,7 +42,13 @@ export async function startTestServer({
   ...options
 }: Options = {}) {
   const [mailbox, driver] = await Promise.all([startMailbox(), options.driver ?? createTestDriver()]);
-  const config = readConfig({ SMTP_URL: mailbox.url, RATE_LIMIT: '0', MAP_STYLE_URL: 'none', ...env });
+  const config = readConfig({
+    SMTP_URL: mailbox.url,
+    RATE_LIMIT: '0',
+    MAP_STYLE_URL: 'none',
+    ROADS_DIR: NO_ROADS,
+    ...env,
+  });
   const app = await buildApp({ config, driver, clock, logger: pino({ level: env?.LOG_LEVEL ?? 'error' }) });
   await beforeListening?.(app.context);
   const url = await app.http.listen({ host: '127.0.0.1', port: Number(env?.PORT ?? 0) });
