@@ -50,7 +50,7 @@ export async function createTestDatabaseUrl(url = clusterUrl): Promise<string> {
   const cluster = openPostgres(url);
   try {
     return await withConnection(cluster, async (connection) => {
-      await connection.query('select pg_advisory_lock(1)');
+      await connection.query('set lock_timeout = 0; select pg_advisory_lock(1)');
       const existing = await connection.query('select from pg_database where datname = $1', [templateName]);
       if (!existing.rowCount) await createPostgresTemplate(url);
       return createDatabase(url, templateName);

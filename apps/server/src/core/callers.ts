@@ -1,7 +1,7 @@
 import { DAY, HOUR, type Instant, msBetween } from '@taxi/domain/common/time';
 import type { Principal } from '@taxi/domain/orgs/access';
 import type { Member } from '@taxi/domain/orgs/model';
-import { createLookup } from '../db/batcher';
+import { createSharedLookup } from '../db/shared-statement';
 import type { Database, Transaction } from '../db/database';
 import type { Background } from '../runtime/background';
 import type { Bus } from '../runtime/bus';
@@ -40,8 +40,8 @@ export function createCallers(dependencies: {
 }) {
   const { db, bus, clock, background } = dependencies;
   // After a restart a whole fleet signs back in at once, so lookups share their queries.
-  const findCredential = createLookup((tokenHashes) => loadCredentials(db, tokenHashes));
-  const findMember = createLookup((userIds) => loadActiveMembers(db, userIds));
+  const findCredential = createSharedLookup((tokenHashes) => loadCredentials(db, tokenHashes));
+  const findMember = createSharedLookup((userIds) => loadActiveMembers(db, userIds));
   const credentials = createSharedCache(dependencies, 'credentials', (_db, tokenHash) =>
     findCredential(tokenHash),
   );
@@ -84,14 +84,14 @@ export function createCallers(dependencies: {
     /** Call it in the transaction that deletes sessions or revokes API keys. */
     async revoke(tx: Transaction, tokenHashes: string[]): Promise<void> {
       await credentials.invalidate(tx, ...tokenHashes);
-      await bus.announce(tx, 'accessLost', tokenHashes);
+      await bus.publishOnCommit(tx, 'accessLost', tokenHashes);
     },
 
     /** Call it in the transaction that adds or changes a member. */
     async memberChanged(tx: Transaction, before: Member | null, after: Member): Promise<void> {
       await memberships.invalidate(tx, after.userId);
       if (before?.active && (!after.active || before.role !== after.role))
-        await bus.announce(tx, 'accessLost', [after.id]);
+        await bus.publishOnCommit(tx, 'accessLost', [after.id]);
       tx.afterCommit(() =>
         bus.publish('changed', { topic: 'members', orgIds: [after.orgId], memberIds: [after.id] }),
       );

@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
 import type { QueryResultRow } from 'pg';
 import { type Connection, type Driver, withConnection, withTransaction } from './driver';
+import { untilUnlocked } from './lock-waits';
 import type { Tables } from './tables';
 
 /** Runs queries, inside a transaction or outside one. */
@@ -17,19 +18,22 @@ export interface Transaction extends Executor {
 
 export interface Database extends Executor {
   driver: Driver;
-  /** `work` runs again if it loses a deadlock, so anything but queries belongs in `afterCommit`. */
+  /** Fails when it meets a lock, where the database itself would try again. */
+  impatient: Executor;
+  /** `work` runs again if it meets a lock, so anything but queries belongs in `afterCommit`. */
   transaction<T>(work: (tx: Transaction) => Promise<T>, mode?: string): Promise<T>;
 }
 
 const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
 const statementNames = new Map<string, string>();
 
-function executorOn(
-  connect: Driver['connect'],
-  run: <T>(work: (connection: Connection) => Promise<T>) => Promise<T>,
-): Executor {
+function executorOn(run: <T>(statement: (connection: Connection) => Promise<T>) => Promise<T>): Executor {
+  const client = {
+    query: (text: string, values: unknown[]) => run((connection) => connection.query(text, values)),
+    release: () => undefined,
+  };
   // Kysely's pool type also covers cursors, which nothing here uses.
-  const pool = { connect, end: () => Promise.resolve() } as unknown as PostgresPool;
+  const pool = { connect: () => Promise.resolve(client) } as unknown as PostgresPool;
   return {
     sql: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins }),
     async prepared<Row extends QueryResultRow>(text: string, values: unknown[]) {
@@ -41,42 +45,22 @@ function executorOn(
   };
 }
 
-const DEADLOCK = '40P01';
-const MAX_ATTEMPTS = 4;
-
-async function transact<T>(
-  driver: Driver,
-  work: (tx: Transaction) => Promise<T>,
-  mode?: string,
-  attempt = 1,
-): Promise<T> {
-  const followUps: (() => unknown)[] = [];
+async function transact<T>(driver: Driver, work: (tx: Transaction) => Promise<T>, mode?: string): Promise<T> {
+  let followUps: (() => unknown)[] = [];
   const run = (connection: Connection) => {
-    const held: Connection = { query: connection.query, release: () => undefined };
-    const executor = executorOn(
-      () => Promise.resolve(held),
-      (statement) => statement(held),
-    );
+    followUps = [];
+    const executor = executorOn((statement) => statement(connection));
     return work({ ...executor, afterCommit: (followUp) => followUps.push(followUp) });
   };
-
-  let result: T;
-  try {
-    result = await withTransaction(driver, run, mode);
-  } catch (error) {
-    if ((error as { code?: string }).code !== DEADLOCK || attempt === MAX_ATTEMPTS) throw error;
-    return transact(driver, work, mode, attempt + 1);
-  }
+  const result = await untilUnlocked(() => withTransaction(driver, run, mode));
   await Promise.all(followUps.map((followUp) => Promise.resolve(followUp())));
   return result;
 }
 
 export const createDatabase = (driver: Driver): Database => ({
   driver,
-  ...executorOn(
-    () => driver.connect(),
-    (work) => withConnection(driver, work),
-  ),
+  ...executorOn((statement) => untilUnlocked(() => withConnection(driver, statement))),
+  impatient: executorOn((statement) => withConnection(driver, statement)),
   transaction: (work, mode) => transact(driver, work, mode),
 });
 

@@ -1,11 +1,22 @@
 import pg from 'pg';
 import { type DatabaseUnavailable, SESSION_SETTINGS, type Driver } from './driver';
+import { LOCK_TIMEOUT_MS } from './lock-waits';
 import { probe, socketOf, unavailable } from './postgres-probe';
 import { typeParsers } from './type-parsers';
 
 export const DEFAULT_POOL_SIZE = 10;
 const CONNECTION_WAIT_MS = 10_000;
 const WATCH_INTERVAL_MS = 500;
+
+/** `pg` lets a parameter of the address replace a setting of ours, so ours go into the address. */
+function withSessionSettings(url: string, applicationName?: string): string {
+  const [base, query] = url.split(/\?(.*)/);
+  const parameters = new URLSearchParams(query);
+  const ours = [...SESSION_SETTINGS, `lock_timeout=${LOCK_TIMEOUT_MS}`].map((setting) => `-c ${setting}`);
+  parameters.set('options', [...parameters.getAll('options'), ...ours].join(' '));
+  if (applicationName) parameters.set('application_name', applicationName);
+  return `${base}?${parameters.toString()}`;
+}
 
 /**
  * A frozen or unreachable server never answers, and a time limit on statements would also end honest long ones.
@@ -14,9 +25,8 @@ const WATCH_INTERVAL_MS = 500;
  */
 export function openPostgres(url: string, poolSize = DEFAULT_POOL_SIZE): Driver {
   const settings: pg.ClientConfig = {
-    connectionString: url,
+    connectionString: withSessionSettings(url),
     application_name: 'taxi-dispatch',
-    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     // An instance that freezes must not keep its locks.
     idle_in_transaction_session_timeout: 60_000,
     keepAlive: true,
@@ -77,7 +87,8 @@ export function openPostgres(url: string, poolSize = DEFAULT_POOL_SIZE): Driver 
           });
         });
       }),
-    openListener: () => new pg.Client({ ...settings, application_name: 'taxi-dispatch listener' }),
+    openListener: () =>
+      new pg.Client({ ...settings, connectionString: withSessionSettings(url, 'taxi-dispatch listener') }),
     async close() {
       await pool.end();
       clearInterval(timer);

@@ -3,7 +3,7 @@ import { badFields, Refusal, type RefusalCode } from '@taxi/domain/common/refusa
 import { addMs, DAY } from '@taxi/domain/common/time';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { createBatcher } from '../db/batcher';
+import { createSharedRead } from '../db/shared-statement';
 import type { Rows } from '../db/bulk-write';
 import { type Database, violatedUnique } from '../db/database';
 import type { Background } from '../runtime/background';
@@ -40,7 +40,7 @@ const isRuleRefusal = (error: unknown): error is Refusal =>
 export type Idempotency = ReturnType<typeof createIdempotency>;
 
 export function createIdempotency(db: Database, clock: Clock, background: Background) {
-  const find = createBatcher(async (ids: string[][]) => {
+  const find = createSharedRead(async (ids: string[][]) => {
     const rows = await db.prepared<Stored>(FIND, [`{${ids.join()}}`]);
     return new Map(rows.map((row) => [row.id, row]));
   });

@@ -118,7 +118,7 @@ export async function createBus(db: Database, background: Background, log: Fasti
     },
 
     /** Commits with the transaction, which does not return until every instance has acted on it. */
-    async announce(tx: Transaction, ...message: Message): Promise<void> {
+    async publishOnCommit(tx: Transaction, ...message: Message): Promise<void> {
       tx.afterCommit(() => deliver(message));
       if (!link) return;
       const announcement = newId();

@@ -65,6 +65,6 @@ export function createSharedCache<Value extends object>(
         (executor === db && bus.isCurrent ? (loading.get(key) ?? loadAndKeep(key)) : load(executor, key))
       );
     },
-    invalidate: (tx, ...keys) => bus.announce(tx, 'invalidate', { cache: name, keys }),
+    invalidate: (tx, ...keys) => bus.publishOnCommit(tx, 'invalidate', { cache: name, keys }),
   };
 }

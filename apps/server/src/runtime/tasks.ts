@@ -1,6 +1,6 @@
 import { addMs, HOUR, type Instant, SECOND } from '@taxi/domain/common/time';
 import type { FastifyBaseLogger } from 'fastify';
-import { createBatcher } from '../db/batcher';
+import { createSharedWrite } from '../db/shared-statement';
 import { bulkWrite } from '../db/bulk-write';
 import type { Database, Transaction } from '../db/database';
 import type { Tables } from '../db/tables';
@@ -49,8 +49,8 @@ export type Tasks = ReturnType<typeof createTasks>;
 export function createTasks(db: Database, clock: Clock, background: Background, log: FastifyBaseLogger) {
   const handlers = new Map<string, TaskHandler<never>>();
   const running = new Map<Promise<void>, string>();
-  const remove = createBatcher((ids: string[]) =>
-    db.prepared('delete from tasks where id = any($1::uuid[])', [ids]),
+  const remove = createSharedWrite(db, (executor, ids: string[]) =>
+    executor.prepared('delete from tasks where id = any($1::uuid[])', [ids]),
   );
   let claiming: Promise<void> | undefined;
   let mayHaveMore = false;

@@ -2,7 +2,7 @@ import { found, Refusal } from '@taxi/domain/common/refusals';
 import type { JobChange } from '@taxi/domain/jobs/changes/change';
 import type { JobRecord } from '@taxi/domain/jobs/model';
 import { LRUCache } from 'lru-cache';
-import { createBatcher } from '../../db/batcher';
+import { createSharedRead, createSharedWrite } from '../../db/shared-statement';
 import { isStale, type Rows } from '../../db/bulk-write';
 import type { Database, Executor, Transaction } from '../../db/database';
 import type { Bus } from '../../runtime/bus';
@@ -56,12 +56,12 @@ export function createJobStore({ db, bus, tasks }: { db: Database; bus: Bus; tas
   bus.on('job', remember);
   bus.on('gap', () => cache.clear());
 
-  const loadBatch = createBatcher(async (idLists: string[][]) => {
+  const loadBatch = createSharedRead(async (idLists: string[][]) => {
     const jobs = await loadJobs(db, idLists.flat());
     return new Map(jobs.map((job) => [job.id, remember(job)]));
   });
   const load = async (id: string) => (await loadBatch([id])).get(id);
-  const writeBatch = createBatcher((writes: JobWrite[]) => writeJobs(db, writes));
+  const writeBatch = createSharedWrite(db, (executor, writes: JobWrite[]) => writeJobs(executor, writes));
 
   async function prepare(executor: Executor, change: JobChange, rowsFor?: RowsFor) {
     const rows: Rows[] = rowsFor ? [rowsFor(change.after)] : [];

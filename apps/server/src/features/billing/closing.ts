@@ -5,7 +5,7 @@ import type { Instant } from '@taxi/domain/common/time';
 import { bulkWrite } from '../../db/bulk-write';
 import type { Database, Executor } from '../../db/database';
 import type { Tables } from '../../db/tables';
-import { inBatches } from '../../runtime/batches';
+import { inSlices } from '../../runtime/slices';
 import { loadClosedMonths, lockLedgers } from './ledger-queries';
 import { forEachEntry, requireRevision } from './statements';
 import { createRevision } from './summary';
@@ -52,7 +52,7 @@ export async function closeMonth(db: Database, closing: Closing): Promise<void> 
     await lockLedgers(tx, providerOrgId);
     if ((await lastClosed(tx)) !== before) return true;
     requireRevision(revision.value(), closing.revision);
-    for await (const statementEntries of inBatches(rows)) await bulkWrite(tx, [{ statementEntries }]);
+    for await (const statementEntries of inSlices(rows)) await bulkWrite(tx, [{ statementEntries }]);
     const mark = { closedThrough: month, closedAt: now };
     await tx.sql
       .insertInto('closedMonths')

@@ -8,7 +8,7 @@ import type { Context } from '../../context';
 import { bulkWrite } from '../../db/bulk-write';
 import type { Executor, Transaction } from '../../db/database';
 import type { Call } from '../../http/api';
-import { announce } from './announce';
+import { refreshScreens } from './refresh-screens';
 import { entryRow } from './closing';
 import { loadLedgers, lockLedgers } from './ledger-queries';
 import { saveReviews, settleDispute, type Verdict } from './reviews';
@@ -42,7 +42,7 @@ export function registerLineRoutes({ api, db, bus }: Context): void {
       { state, reason, reviewedBy: actor.id, reviewedAt: now },
       { overrule: true },
     );
-    tx.afterCommit(() => announce(bus, [line.providerOrgId, line.assistanceOrgId]));
+    tx.afterCommit(() => refreshScreens(bus, [line.providerOrgId, line.assistanceOrgId]));
     return { ...line, review: state, disputeReason: reason };
   }
 
@@ -66,7 +66,7 @@ export function registerLineRoutes({ api, db, bus }: Context): void {
       const adjustment = adjustmentOf(entry, entries, body, ledger.closedThrough);
       await bulkWrite(tx, [{ statementEntries: [entryRow(adjustment, ledger.job)] }]);
       await settleDispute(tx, entry);
-      tx.afterCommit(() => announce(bus, [actor.orgId, ledger.job.assistanceOrgId]));
+      tx.afterCommit(() => refreshScreens(bus, [actor.orgId, ledger.job.assistanceOrgId]));
       return lineIn(ledger, adjustment);
     },
     visibility,

@@ -3,7 +3,7 @@ import type { Instant } from '@taxi/domain/common/time';
 import { asColumns } from '../../db/columns';
 import type { Executor, Transaction } from '../../db/database';
 import type { Tables } from '../../db/tables';
-import { inBatches } from '../../runtime/batches';
+import { inSlices } from '../../runtime/slices';
 
 export type Verdict = Pick<Review, 'state' | 'reason'> & { reviewedBy: string; reviewedAt: Instant };
 
@@ -23,7 +23,7 @@ export async function saveReviews(
   { overrule }: { overrule: boolean },
 ): Promise<number> {
   let saved = 0;
-  for await (const batch of inBatches(lines)) {
+  for await (const batch of inSlices(lines)) {
     const rows = batch.map(({ id, jobId, fareEur, tollsEur }) => {
       const row: Tables['statementReviews'] = { jobId, entryId: id, fareEur, tollsEur, ...verdict };
       return asColumns(row, { keepNulls: false });

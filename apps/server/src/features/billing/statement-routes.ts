@@ -19,7 +19,7 @@ import type { Call } from '../../http/api';
 import { languageOf, sendFile } from '../../http/files';
 import { sheetJobs } from '../route-sheet';
 import { createAllowance } from './allowance';
-import { announce, announceToLinked } from './announce';
+import { refreshScreens, refreshLinkedScreens } from './refresh-screens';
 import { closeMonth } from './closing';
 import { statementCsv } from './exports/csv';
 import { statementJson } from './exports/json';
@@ -86,7 +86,7 @@ export function registerStatementRoutes({ api, db, bus, idempotently, organisati
         const signed = { ...verdict, reviewedBy: actor.id, reviewedAt: now };
         const lines = await saveReviews(db, pending, signed, { overrule: false });
         if (receipt) await bulkWrite(db, [receipt(lines)]);
-        announce(bus, [actor.orgId, ...statement.accounts.map((account) => account.providerOrgId)]);
+        refreshScreens(bus, [actor.orgId, ...statement.accounts.map((account) => account.providerOrgId)]);
         return { lines };
       },
       replay: (lines) => ({ lines }),
@@ -103,6 +103,6 @@ export function registerStatementRoutes({ api, db, bus, idempotently, organisati
     const { timeZone } = found(await organisations.get(actor.orgId));
     if (body.month > monthAt(now, timeZone)) throw new Refusal('month_in_future');
     await closeMonth(db, { ...body, providerOrgId: actor.orgId, now });
-    await announceToLinked({ db, bus }, actor.orgId);
+    await refreshLinkedScreens({ db, bus }, actor.orgId);
   });
 }

@@ -4,7 +4,7 @@ import type { Month } from '@taxi/domain/billing/month';
 import { lineOf, type Statement, type StatementLine } from '@taxi/domain/billing/statement';
 import { Refusal } from '@taxi/domain/common/refusals';
 import type { Executor } from '../../db/database';
-import { inBatches } from '../../runtime/batches';
+import { inSlices } from '../../runtime/slices';
 import {
   findCandidates,
   type Ledger,
@@ -41,7 +41,7 @@ export async function forEachEntry(
     throw new Refusal('too_large', { detail });
   }
   scope.admit?.(jobIds.length);
-  for await (const batch of inBatches(jobIds)) {
+  for await (const batch of inSlices(jobIds)) {
     for (const ledger of await loadLedgers(executor, batch)) {
       for (const entry of entriesOf(ledger)) {
         if (entry.month >= months.from && entry.month <= months.to) visit(entry, ledger);

@@ -8,7 +8,7 @@ import type { Context } from '../../context';
 import type { Executor } from '../../db/database';
 import { pageById } from '../../db/paging';
 import { isLinked } from '../../core/organisations';
-import { announceToLinked } from './announce';
+import { refreshLinkedScreens } from './refresh-screens';
 import { saveTariff, tariffOf } from './tariffs';
 
 /** A company sees its own tariffs, and a linked provider's default for as long as that prices its jobs. */
@@ -40,7 +40,7 @@ export function registerTariffRoutes({ api, db, bus, clock }: Context): void {
     const tariff = await saveTariff(tx, orgId, body);
     const kept = await tx.sql.selectFrom('tariffs').select('id').where('providerOrgId', '=', orgId).execute();
     if (kept.length > MAX_TARIFFS) throw new Refusal('limit_reached');
-    tx.afterCommit(() => announceToLinked({ db, bus }, orgId));
+    tx.afterCommit(() => refreshLinkedScreens({ db, bus }, orgId));
     return tariff;
   });
 
@@ -49,7 +49,7 @@ export function registerTariffRoutes({ api, db, bus, clock }: Context): void {
     async ({ tx, actor: { orgId }, params: { id } }) => {
       const removal = tx.sql.deleteFrom('tariffs').where((row) => row.and({ id, providerOrgId: orgId }));
       found(await removal.returning('id').executeTakeFirst());
-      tx.afterCommit(() => announceToLinked({ db, bus }, orgId));
+      tx.afterCommit(() => refreshLinkedScreens({ db, bus }, orgId));
     },
     {
       isVisible: async (actor, id) =>

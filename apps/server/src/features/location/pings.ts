@@ -3,7 +3,7 @@ import { canSeeDriverPosition } from '@taxi/domain/jobs/visibility';
 import { isPlausibleFix, newerPosition, type Position } from '@taxi/domain/location/positions';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
-import { createBatcher } from '../../db/batcher';
+import { createSharedWrite } from '../../db/shared-statement';
 import { bulkWrite } from '../../db/bulk-write';
 import { createRides, type Ride } from './rides';
 
@@ -34,9 +34,9 @@ function newestByJob(positions: Position[]): Map<string | null, Position> {
 
 export function registerPings({ api, db, bus, jobs }: Context): void {
   const rides = createRides({ db, bus });
-  const store = createBatcher((batches: Position[][]) =>
+  const store = createSharedWrite(db, (executor, batches: Position[][]) =>
     bulkWrite(
-      db,
+      executor,
       batches.map((locationPings) => ({ locationPings })),
     ),
   );

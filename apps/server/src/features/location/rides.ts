@@ -2,7 +2,7 @@ import type { JobRecord } from '@taxi/domain/jobs/model';
 import { onceHeld } from '@taxi/domain/jobs/visibility';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
-import { createLookup } from '../../db/batcher';
+import { createSharedLookup } from '../../db/shared-statement';
 import { selectList } from '../../core/jobs/queries';
 
 const FIELDS = [
@@ -51,7 +51,7 @@ export function createRides({ db, bus }: Pick<Context, 'db' | 'bus'>) {
   );
   bus.on('gap', () => rides.clear());
 
-  const load = createLookup(async (ids) => {
+  const load = createSharedLookup(async (ids) => {
     const loaded = await db.prepared<Ride>(SELECT_RIDES, [ids]);
     return new Map(loaded.map((ride) => [ride.id, remember(ride)]));
   });

@@ -3,7 +3,7 @@ import type { Language } from '@taxi/domain/common/fields';
 import { addMs, HOUR } from '@taxi/domain/common/time';
 import { type Alert, alertText } from '@taxi/domain/jobs/alerts';
 import type { Context } from '../../context';
-import { createBatcher } from '../../db/batcher';
+import { createSharedWrite } from '../../db/shared-statement';
 import { bulkWrite } from '../../db/bulk-write';
 import type { PushGateway } from './gateway';
 
@@ -56,12 +56,12 @@ export function registerDelivery({ db, tasks, alerts, clock, log }: Context, gat
     return result.outcome === 'retry' ? { retryAfterMs: Math.min(result.afterMs, PUSH_LIFE_MS) } : undefined;
   });
 
-  const fanOut = createBatcher(async (alertIds: string[]) => {
-    const pushes = await db.prepared<PushIds & Pick<Push, 'device'>>(FIND_PUSHES, [alertIds]);
+  const fanOut = createSharedWrite(db, async (executor, alertIds: string[]) => {
+    const pushes = await executor.prepared<PushIds & Pick<Push, 'device'>>(FIND_PUSHES, [alertIds]);
     const rows = pushes
       .filter(({ device }) => gateway.canReach(device))
       .map(({ alertId, sessionId }) => toDevice({ alertId, sessionId }, { lane: `push ${sessionId}` }));
-    await bulkWrite(db, [{ tasks: rows }]);
+    await bulkWrite(executor, [{ tasks: rows }]);
     tasks.wakeFor(rows);
     return undefined;
   });

@@ -4,7 +4,7 @@ import { addMs, DAY, fromWallClock } from '@taxi/domain/common/time';
 import type { Organisation } from '@taxi/domain/orgs/model';
 import type { SheetJob } from '@taxi/domain/route-sheet/template';
 import type { Executor } from '../../db/database';
-import { inBatches } from '../../runtime/batches';
+import { inSlices } from '../../runtime/slices';
 import { loadJobs, loadSignatures } from '../../core/jobs/queries';
 
 const JOBS_PER_READ = 50;
@@ -15,7 +15,7 @@ export function sheetJobs(executor: Executor, ids: string[]): AsyncIterable<Shee
     throw new Refusal('too_large', { detail: `A file holds at most ${MAX_SHEETS_PER_FILE} route sheets.` });
   }
   return (async function* () {
-    for await (const batch of inBatches(ids, JOBS_PER_READ)) {
+    for await (const batch of inSlices(ids, JOBS_PER_READ)) {
       const jobs = await loadJobs(executor, batch);
       const signatures = await loadSignatures(executor, batch);
       jobs.sort((a, b) => batch.indexOf(a.id) - batch.indexOf(b.id));

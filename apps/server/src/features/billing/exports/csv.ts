@@ -1,7 +1,7 @@
 import type { Statement } from '@taxi/domain/billing/statement';
 import type { Language } from '@taxi/domain/common/fields';
 import { type Options, stringify } from 'csv-stringify/sync';
-import { inBatches } from '../../../runtime/batches';
+import { inSlices } from '../../../runtime/slices';
 import { linesTable } from './tables';
 import { WORDS } from './words';
 
@@ -30,7 +30,7 @@ export async function* statementCsv(statement: Statement, language: Language): A
 
   // Without the byte order mark, Excel does not take the file for UTF-8.
   yield stringify([columns.map(({ title }) => title)], { ...options, bom: true });
-  for await (const batch of inBatches(rows)) {
+  for await (const batch of inSlices(rows)) {
     yield stringify(
       batch.map((row) => columns.map(({ cell }) => cell(row))),
       options,

@@ -16,7 +16,7 @@ import {
   write,
 } from '../../route-sheet';
 import { drawSheets, fieldRow, sectionHeading } from '../../route-sheet';
-import { groupBy, inBatches } from '../../../runtime/batches';
+import { groupBy, inSlices } from '../../../runtime/slices';
 import { accountKey } from '../summary';
 import { remarksOf } from './tables';
 import { WORDS } from './words';
@@ -124,7 +124,7 @@ function pagesOf(pdf: Pdf, { month }: Statement, language: Language) {
   async function* account(parties: Account, lines: StatementLine[]) {
     const state = `${words.state}: ${parties.closed ? words.closed : words.open}`;
     let y = tableRow(pdf, titles, roomFor(pdf, opening(state, parties, parties.totals), 60), true);
-    for await (const batch of inBatches(lines, LINES_PER_TURN)) {
+    for await (const batch of inSlices(lines, LINES_PER_TURN)) {
       for (const line of batch) y = nextRow(lineCells(line), y);
       yield;
     }

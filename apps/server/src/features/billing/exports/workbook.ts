@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { DAY } from '@taxi/domain/common/time';
 import { ZipFile } from 'yazl';
-import { inBatches } from '../../../runtime/batches';
+import { inSlices } from '../../../runtime/slices';
 import type { Cell, Column, Table } from './tables';
 
 // Spreadsheet libraries build the whole sheet in memory in one go, which stalls the server for a second
@@ -97,7 +97,7 @@ async function* sheetXml<Row>({ columns, rows }: Table<Row>): AsyncGenerator<str
 <cols>${widths.join('')}</cols><sheetData>${rowWriter('title')(({ title }) => title)}`;
 
   const rowXml = rowWriter('row');
-  for await (const batch of inBatches(rows)) {
+  for await (const batch of inSlices(rows)) {
     yield batch.map((row) => rowXml((column) => valueOf(column, row))).join('');
   }
   const filter = `A1:${letterOf(columns.length - 1)}${rowNumber}`;

@@ -1,10 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
 
 /** A few milliseconds of work, whatever is done with them. */
-const BATCH_SIZE = 250;
+const SLICE_SIZE = 250;
 
-/** Hands out a long list in pieces, giving other requests a turn after each. */
-export async function* inBatches<T>(items: readonly T[], size = BATCH_SIZE): AsyncGenerator<T[]> {
+/** Hands out a long list in slices, giving other requests a turn after each. */
+export async function* inSlices<T>(items: readonly T[], size = SLICE_SIZE): AsyncGenerator<T[]> {
   for (let start = 0; start < items.length; start += size) {
     if (start > 0) await setImmediate();
     yield items.slice(start, start + size);

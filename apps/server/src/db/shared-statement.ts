@@ -1,22 +1,24 @@
 import { Refusal } from '@taxi/domain/common/refusals';
+import type { Database, Executor } from './database';
 import { isUnavailable } from './driver';
+import { isLocked } from './lock-waits';
 
-const MAX_BATCH = 200;
+const MAX_SHARING = 200;
 const MAX_WAITING = 20_000;
 
 interface Waiter<Item, Result> {
   item: Item;
-  resolve(result: Result): void;
-  reject(error: unknown): void;
+  resolve: (result: Result) => void;
+  reject: (error: unknown) => void;
 }
 
 /**
- * Group commit: whatever arrives while one statement is in the database goes into the next, so that busy
- * callers share a round trip and a disk flush, and a lone caller waits for nobody.
- * `run` must be all or nothing; its one result goes to every caller in the batch.
+ * Whatever arrives while one statement is in the database goes into the next, so that busy callers share
+ * a round trip and a disk flush, and a lone caller waits for nobody.
  */
-export function createBatcher<Item, Result>(
+function share<Item, Result>(
   run: (items: Item[]) => Promise<Result>,
+  runAlone: (item: Item) => Promise<Result>,
 ): (item: Item) => Promise<Result> {
   const waiting: Waiter<Item, Result>[] = [];
   let isRunning = false;
@@ -26,7 +28,10 @@ export function createBatcher<Item, Result>(
       const result = await run(batch.map(({ item }) => item));
       for (const waiter of batch) waiter.resolve(result);
     } catch (error) {
-      if (batch.length === 1 || isUnavailable(error)) {
+      if (isLocked(error)) {
+        // They step out of the line, so that only the one whose row is locked goes on waiting.
+        for (const { item, resolve, reject } of batch) runAlone(item).then(resolve, reject);
+      } else if (batch.length === 1 || isUnavailable(error)) {
         for (const waiter of batch) waiter.reject(error);
       } else {
         // One bad item must not fail its neighbours.
@@ -37,7 +42,7 @@ export function createBatcher<Item, Result>(
   }
 
   async function runNext() {
-    await settle(waiting.splice(0, MAX_BATCH));
+    await settle(waiting.splice(0, MAX_SHARING));
     isRunning = waiting.length > 0;
     if (isRunning) schedule();
   }
@@ -53,8 +58,22 @@ export function createBatcher<Item, Result>(
     });
 }
 
+/** One query for all who ask at once. Its one result goes to each of them. */
+export const createSharedRead = <Item, Result>(read: (items: Item[]) => Promise<Result>) =>
+  share(read, (item) => read([item]));
+
+/** Group commit. `write` must be all or nothing, and use the executor that it is given. */
+export const createSharedWrite = <Item, Result>(
+  db: Database,
+  write: (executor: Executor, items: Item[]) => Promise<Result>,
+) =>
+  share<Item, Result>(
+    (items) => write(db.impatient, items),
+    (item) => write(db, [item]),
+  );
+
 /** Finds one thing by its key, sharing the query with whoever else is looking. */
-export function createLookup<Value>(findAll: (keys: string[]) => Promise<Map<string, Value>>) {
-  const find = createBatcher(findAll);
+export function createSharedLookup<Value>(findAll: (keys: string[]) => Promise<Map<string, Value>>) {
+  const find = createSharedRead(findAll);
   return async (key: string): Promise<Value | undefined> => (await find(key)).get(key);
 }

@@ -2,16 +2,16 @@ import type { Context } from '../../context';
 import type { Bus } from '../../runtime/bus';
 
 /** Has the open screens of these organisations read their tariffs and statements again. */
-export function announce(bus: Bus, orgIds: (string | null)[]): void {
+export function refreshScreens(bus: Bus, orgIds: (string | null)[]): void {
   bus.publish('changed', { topic: 'billing', orgIds: [...new Set(orgIds)].filter((id) => id !== null) });
 }
 
 /** The same for a provider and every company that is or was linked to it. */
-export async function announceToLinked({ db, bus }: Pick<Context, 'db' | 'bus'>, providerOrgId: string) {
+export async function refreshLinkedScreens({ db, bus }: Pick<Context, 'db' | 'bus'>, providerOrgId: string) {
   const links = await db.sql
     .selectFrom('providerLinks')
     .select('assistanceOrgId')
     .where('providerOrgId', '=', providerOrgId)
     .execute();
-  announce(bus, [providerOrgId, ...links.map((link) => link.assistanceOrgId)]);
+  refreshScreens(bus, [providerOrgId, ...links.map((link) => link.assistanceOrgId)]);
 }
