@@ -25,6 +25,8 @@ const replacing =
 const ON_CONFLICT: Partial<Record<keyof Tables, (columns: string[]) => string>> = {
   completions: replacing('signature'),
   jobSearch: replacing(),
+  lateCharges: replacing(),
+  rideSpans: replacing(),
   locationPings: () => 'on conflict do nothing',
 };
 

@@ -38,6 +38,13 @@ export const REFUSALS = {
 
   month_in_future: [422, 'That month has not begun yet.'],
   statement_changed: [422, 'The statement has changed since it was read.'],
+  month_open: [422, 'An invoice is recorded once its month is closed.'],
+  already_billed: [422, 'A job of a closed month stays with the customer that it was billed to.'],
+  customer_exists: [422, 'A customer with that tax ID already exists.'],
+  invoice_number_taken: [422, 'Another statement has an invoice with that number and date.'],
+  invoice_has_payments: [422, 'An invoice with payments cannot be removed.'],
+  overpaid: [422, 'The payments would come to more than the invoice.'],
+  no_email: [422, 'That customer has no e-mail address.'],
   credit_too_large: [422, 'An adjustment cannot take more off a job than was charged for it.'],
 } as const satisfies Record<string, readonly [number, string]>;
 

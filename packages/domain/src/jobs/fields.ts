@@ -30,7 +30,8 @@ interface Field<Name extends keyof JobRecord> {
 /** Every field of a job. Creating, showing, editing, storing, exporting and erasing one all follow this table. */
 export const JOB_FIELDS: { [Name in keyof JobRecord]-?: Field<Name> } = {
   id: { blank: '', seenBy: 'both', editedBy: 'nobody', personal: 'no' },
-  assistanceOrgId: { blank: null, seenBy: 'both', editedBy: 'nobody', personal: 'no' },
+  assistanceOrgId: { blank: null, seenBy: 'both', editedBy: 'rules', personal: 'no' },
+  customerId: { blank: null, seenBy: 'both', editedBy: 'rules', personal: 'no' },
   customerName: { blank: '', seenBy: 'both', editedBy: 'rules', personal: 'no' },
   customerTaxId: { blank: '', seenBy: 'both', editedBy: 'rules', personal: 'no' },
   providerOrgId: { blank: '', seenBy: 'both', editedBy: 'nobody', personal: 'no' },
@@ -84,6 +85,7 @@ export const JOB_FIELDS: { [Name in keyof JobRecord]-?: Field<Name> } = {
   nextJobId: { blank: null, seenBy: 'assistance', editedBy: 'rules', personal: 'no' },
   triedProviderIds: { blank: [], seenBy: 'assistance', editedBy: 'rules', personal: 'no' },
 
+  writtenAfterwards: { blank: false, seenBy: 'both', editedBy: 'nobody', personal: 'no' },
   completion: { blank: null, seenBy: 'both', editedBy: 'rules', personal: 'no' },
   createdAt: { blank: '', seenBy: 'both', editedBy: 'nobody', personal: 'no' },
   updatedAt: { blank: '', seenBy: 'both', editedBy: 'rules', personal: 'no' },

@@ -27,6 +27,7 @@ const maybeTime = Timestamp.nullable();
 export const Job = z.object({
   id: Id,
   assistanceOrgId: Id.nullable().describe('Null when the provider typed the job in from a phone call.'),
+  customerId: Id.nullable().describe("For a phone-in job, one of the provider's saved customers."),
   customerName: z.string().describe('The assistance company, or the customer who phoned.'),
   customerTaxId: z.string(),
   providerOrgId: Id,
@@ -81,6 +82,7 @@ export const Job = z.object({
   nextJobId: Id.nullable().describe('The same request at the next provider. Shown to the company only.'),
   triedProviderIds: z.array(Id).describe('Earlier providers of this request. Shown to the company only.'),
 
+  writtenAfterwards: z.boolean().describe('The office entered the whole ride once it was over.'),
   completion: Completion.nullable(),
   createdAt: Timestamp,
   updatedAt: Timestamp,

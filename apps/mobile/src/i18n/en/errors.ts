@@ -38,6 +38,13 @@ export const errors = {
     already_forwarded: 'This request has already gone to another provider.',
     month_in_future: 'That month has not begun yet.',
     statement_changed: 'The statement has changed since you opened it. Check it again.',
+    month_open: 'Close the month before recording its invoice.',
+    already_billed: 'Jobs of a closed month stay where they were billed.',
+    customer_exists: 'You already have a customer with that tax ID.',
+    invoice_number_taken: 'Another statement has an invoice with that number and date.',
+    invoice_has_payments: 'Remove the invoice’s payments first.',
+    overpaid: 'That is more than is still owed on the invoice.',
+    no_email: 'Add an e-mail address to the customer first.',
     credit_too_large: 'An adjustment cannot take off more than the job was charged.',
   } satisfies Record<RefusalCode | 'offline' | 'timeout', string>,
   field: {

@@ -38,6 +38,13 @@ export const errors: Translation<typeof english> = {
     already_forwarded: 'Esta solicitud ya se ha enviado a otro proveedor.',
     month_in_future: 'Ese mes aún no ha empezado.',
     statement_changed: 'La liquidación ha cambiado desde que la abriste. Revísala de nuevo.',
+    month_open: 'Cierra el mes antes de anotar su factura.',
+    already_billed: 'Los servicios de un mes cerrado se quedan donde se liquidaron.',
+    customer_exists: 'Ya tienes un cliente con ese NIF.',
+    invoice_number_taken: 'Otra liquidación tiene una factura con ese número y esa fecha.',
+    invoice_has_payments: 'Elimina antes los pagos de la factura.',
+    overpaid: 'Es más de lo que queda pendiente de la factura.',
+    no_email: 'Añade antes un correo al cliente.',
     credit_too_large: 'Un ajuste no puede descontar más de lo que se cobró por el servicio.',
   },
   field: {

@@ -5,6 +5,7 @@ import { sql as runtime } from './003-runtime';
 import { sql as addresses } from './004-addresses';
 import { sql as billing } from './005-billing';
 import { sql as partners } from './006-partners';
+import { sql as accounts } from './007-accounts';
 
 /** In order. A released migration is never edited: add another. */
 export const migrations: Migration[] = [
@@ -14,4 +15,5 @@ export const migrations: Migration[] = [
   { name: '004-addresses', sql: addresses },
   { name: '005-billing', sql: billing },
   { name: '006-partners', sql: partners },
+  { name: '007-accounts', sql: accounts },
 ];

@@ -14,6 +14,10 @@ declare module '../../db/tables' {
     tariffs: Parties & { id: string; startsOn: string; terms: TariffTerms };
     /** `closedAt` is when the last closing began to read the jobs. */
     closedMonths: { providerOrgId: string; closedThrough: Month; closedAt: Instant };
+    /** Jobs whose charge changed long after they ended, which no index of `jobs` would find. */
+    lateCharges: { jobId: string; at: Instant };
+    /** When each ride had its passenger on board, indexed for finding two at once. */
+    rideSpans: { jobId: string; driverId: string; boardedAt: Instant; dropoffAt: Instant };
     statementEntries: Parties & Entry;
     statementReviews: Review & { jobId: string; entryId: string; reviewedBy: string; reviewedAt: Instant };
   }
