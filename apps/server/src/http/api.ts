@@ -27,7 +27,7 @@ type Identity<P extends Permission> = P extends 'public'
     ? { caller: Caller; actor: Actor | null }
     : P extends 'person'
       ? { caller: Caller & { userId: string }; actor: Member | null }
-      : P extends 'actor' | 'office' | 'operator'
+      : P extends 'actor' | 'office' | 'operator' | 'billing' | 'assistanceBilling'
         ? { caller: Caller; actor: Actor & { id: string } }
         : { caller: Caller & { userId: string }; actor: Member };
 

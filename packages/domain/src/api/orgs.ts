@@ -58,6 +58,7 @@ export const membersApi = {
       .object({
         active: z.boolean(),
         isAdmin: z.boolean(),
+        canBill: z.boolean(),
         drives: z.boolean(),
         role: Role,
         defaultVehicleId: Id.nullable(),

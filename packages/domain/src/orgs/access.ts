@@ -9,6 +9,8 @@ export interface Actor {
   orgId: string;
   role: Role;
   isAdmin: boolean;
+  /** Only members have it. */
+  canBill?: boolean;
   drives: boolean;
   displayName: string;
 }
@@ -21,6 +23,8 @@ export interface Principal {
 
 const isAdmin = ({ actor }: Principal) => actor?.isAdmin === true;
 const hasRole = ({ actor }: Principal, role: Role) => actor?.role === role;
+/** An API key is an admin's doing, and acts with their billing right. */
+const bills = (who: Principal) => isAdmin(who) || who.actor?.canBill === true || who.userId === null;
 
 const PERMISSIONS = {
   public: () => true,
@@ -40,6 +44,10 @@ const PERMISSIONS = {
   dispatcher: (who) => hasRole(who, 'dispatcher'),
   driver: ({ actor }) => actor?.drives === true,
   providerMember: (who) => hasRole(who, 'dispatcher') || hasRole(who, 'driver'),
+  /** The office's people who have the billing right, and API keys. */
+  billing: (who) => bills(who) && (hasRole(who, 'operator') || hasRole(who, 'dispatcher')),
+  assistanceBilling: (who) => bills(who) && hasRole(who, 'operator'),
+  providerBilling: (who) => bills(who) && hasRole(who, 'dispatcher'),
   admin: isAdmin,
   assistanceAdmin: (who) => isAdmin(who) && hasRole(who, 'operator'),
   providerAdmin: (who) => isAdmin(who) && hasRole(who, 'dispatcher'),

@@ -9,13 +9,21 @@ export const ROLES_OF: Record<OrganisationType, readonly [founder: Role, ...othe
 export type MemberPatch = Partial<
   Pick<
     Member,
-    'role' | 'isAdmin' | 'drives' | 'active' | 'displayName' | 'phone' | 'defaultVehicleId' | 'onDuty'
+    | 'role'
+    | 'isAdmin'
+    | 'canBill'
+    | 'drives'
+    | 'active'
+    | 'displayName'
+    | 'phone'
+    | 'defaultVehicleId'
+    | 'onDuty'
   >
 >;
 
 /** The member after a change, with what follows from it: a new driver drives, a leaver is off duty. */
 export function changedMember(member: Member, patch: MemberPatch): Member {
-  const implied = patch.role === 'driver' ? { drives: true, isAdmin: false } : {};
+  const implied = patch.role === 'driver' ? { drives: true, isAdmin: false, canBill: false } : {};
   const next = { ...member, ...implied, ...patch };
   return { ...next, onDuty: next.onDuty && next.drives && next.active };
 }

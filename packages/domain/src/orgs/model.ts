@@ -30,6 +30,9 @@ export const Member = z.object({
   email: z.string(),
   role: Role,
   isAdmin: z.boolean(),
+  canBill: z
+    .boolean()
+    .describe('May approve statements and record invoices and payments, as every admin may.'),
   drives: z.boolean().describe('True for every driver, and for a dispatcher who also drives.'),
   displayName: z.string(),
   phone: z.string(),

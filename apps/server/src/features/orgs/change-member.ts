@@ -84,6 +84,7 @@ export async function addMember(
   const fields = {
     role: joining.role,
     isAdmin: joining.isAdmin ?? false,
+    canBill: false,
     drives: joining.drives ?? joining.role === 'driver',
     displayName: joining.displayName ?? email.slice(0, email.indexOf('@')),
     phone: joining.phone ?? '',
