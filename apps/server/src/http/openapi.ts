@@ -38,6 +38,9 @@ const WHO_MAY: Record<Permission, string> = {
   providerMember: 'dispatchers and drivers',
   admin: 'admins',
   assistanceAdmin: 'admins of an assistance company',
+  billing: 'admins, members with the billing right and API keys',
+  assistanceBilling: "an assistance company's admins, members with the billing right and API keys",
+  providerBilling: "a provider's admins and members with the billing right",
   providerAdmin: 'admins of a provider',
 };
 

@@ -11,7 +11,7 @@ interface Parties {
 
 declare module '../../db/tables' {
   interface Tables {
-    tariffs: Parties & { id: string; startsOn: string; terms: TariffTerms };
+    tariffs: Parties & { id: string; customerId: string | null; startsOn: string; terms: TariffTerms };
     /** `closedAt` is when the last closing began to read the jobs. */
     closedMonths: { providerOrgId: string; closedThrough: Month; closedAt: Instant };
     /** Jobs whose charge changed long after they ended, which no index of `jobs` would find. */

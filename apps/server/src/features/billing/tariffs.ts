@@ -25,7 +25,10 @@ export async function tariffFor(
   return tariffInForce(candidates, assistanceOrgId, wallClock(at, timeZone).date)?.terms ?? null;
 }
 
-export const tariffOf = ({ terms, ...row }: Tables['tariffs']): Tariff => ({ ...row, ...terms });
+export const tariffOf = ({ terms, customerId: _unused, ...row }: Tables['tariffs']): Tariff => ({
+  ...row,
+  ...terms,
+});
 
 /** Replaces the tariff for the same company and day, if there is one. */
 export async function saveTariff(
