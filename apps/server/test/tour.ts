@@ -69,6 +69,7 @@ async function visitPeople({ site, visit, dispatcher }: Tour) {
   const member = await visit(person, invitesApi.accept, { body: { code: invite.code! } });
   await visit(person, authApi.updateMe, { body: { onDuty: true } });
   await visit(dispatcher, membersApi.update, { params: member, body: { phone: '600 000 000' } });
+  await visit(dispatcher, membersApi.addDriver, { body: { displayName: 'Paco' } });
   await visit(dispatcher, membersApi.list);
   await visit(person, pushApi.webKey);
   await visit(person, pushApi.register, { body: { platform: 'android', token: unique() } });
@@ -105,6 +106,7 @@ async function visitRide(tour: Tour) {
   await visit(dispatcher, jobsApi.assignOptions, { params });
   job = await visit(dispatcher, jobsApi.assign, on(job, { driverId: driver.id, vehicleId: vehicle.id }));
   await visit(driver, jobsApi.markSeen, { params });
+  await visit(driver, jobsApi.vehicleOptions, { params });
   job = await visit(driver, jobsApi.changeVehicle, on(job, { vehicleId: spare.id, reason: 'Flat tyre' }));
   job = await advance(dispatcher, job, 'en_route');
   job = await visit(driver, jobsApi.correctStepTime, {

@@ -5,7 +5,7 @@ export { KEPT_OFFLINE, queryClient, refetchAfterChange } from './cache/query-cli
 export { api, apiFile, currentMe } from './device';
 export { ApiError, hasCode, isConflict } from './http/api-error';
 export { changeJob, useJobChange } from './jobs/change-job';
-export { useJob, useJobs, type ShownJobDetail } from './jobs/hooks';
+export { useJob, useJobs, useJobsWhere, type ShownJobDetail } from './jobs/hooks';
 export { allPages, useLinks, useMembers, useVehicles } from './lists';
 export { usePositions, useTrace } from './live/positions';
 export { catchUp, POLL_INTERVAL_MS } from './live/stay-current';

@@ -14,9 +14,9 @@ export function allPages<Item>(endpoint: ListEndpoint<Item>, query?: object): Pr
   return readAllPages((page) => call(endpoint, { query: { ...query, ...page } }));
 }
 
-const useList = <Item>(topic: string, endpoint: ListEndpoint<Item>, enabled: boolean) =>
-  useQuery({ queryKey: [topic], queryFn: () => allPages(endpoint), meta: KEPT_OFFLINE, enabled });
+const useList = <Item>(queryKey: string[], endpoint: ListEndpoint<Item>, enabled: boolean) =>
+  useQuery({ queryKey, queryFn: () => allPages(endpoint), meta: KEPT_OFFLINE, enabled });
 
-export const useMembers = (enabled = true) => useList('members', membersApi.list, enabled);
-export const useVehicles = (enabled = true) => useList('vehicles', vehiclesApi.list, enabled);
-export const useLinks = (enabled = true) => useList('links', linksApi.list, enabled);
+export const useMembers = (enabled = true) => useList(['members'], membersApi.list, enabled);
+export const useVehicles = (enabled = true) => useList(['vehicles', 'fleet'], vehiclesApi.list, enabled);
+export const useLinks = (enabled = true) => useList(['links'], linksApi.list, enabled);

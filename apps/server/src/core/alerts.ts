@@ -2,7 +2,7 @@ import { type AlertKind, alertKindsOf, audiencesOf } from '@taxi/domain/jobs/ale
 import type { Job } from '@taxi/domain/jobs/model';
 import { v5 as derivedId } from 'uuid';
 import { bulkWrite } from '../db/bulk-write';
-import { type Database, violatedUnique } from '../db/database';
+import { type Database, type Transaction, violatedUnique } from '../db/database';
 import type { Tables } from '../db/tables';
 import type { Bus } from '../runtime/bus';
 import type { Clock } from '../runtime/clock';
@@ -64,6 +64,14 @@ export function createAlerts({
   return {
     /** Adds tasks that commit with every alert. */
     addDelivery: (deliver: (alert: AlertRow) => TaskRow[]): void => void deliveries.push(deliver),
+
+    /** For what happens to jobs without changing them. */
+    async raiseIn(tx: Transaction, kind: AlertKind, about: Job[]): Promise<void> {
+      const { rows, afterCommit } = raising(about.flatMap((job) => alertsOf(kind, job)));
+      await bulkWrite(tx, [rows]);
+      tx.afterCommit(afterCommit);
+      tx.afterCommit(() => tasks.wakeFor(rows.tasks));
+    },
 
     /** For a timer: however often it is called with one `key`, on however many instances, it alerts once. */
     async raiseOnce(kind: AlertKind, job: Job, key: string): Promise<void> {

@@ -1,5 +1,6 @@
 import type { Actor } from '@taxi/domain/orgs/access';
 import { Organisation } from '@taxi/domain/orgs/model';
+import { sql as raw } from 'kysely';
 import type { Database, Executor, Transaction } from '../db/database';
 import type { Bus } from '../runtime/bus';
 import { createSharedCache, type SharedCache } from '../runtime/shared-cache';
@@ -24,6 +25,10 @@ export const withdrawInvites = ({ sql }: Transaction, orgId: string, email: stri
     .where('usedAt', 'is', null)
     .execute();
 
+/** Every member has a user. That of a driver with no account has an address which no mail can reach. */
+export const noAccountEmail = (userId: string): string => `${userId}@no-account.invalid`;
+const shownEmail = raw<string>`case when email like ${raw.lit(noAccountEmail('%'))} then '' else email end`;
+
 export const selectMembers = ({ sql }: Executor) =>
   sql
     .selectFrom('members')
@@ -31,7 +36,7 @@ export const selectMembers = ({ sql }: Executor) =>
     .select((member) =>
       member
         .selectFrom('users')
-        .select('email')
+        .select(shownEmail.as('email'))
         .whereRef('users.id', '=', 'members.userId')
         .$asScalar()
         .$notNull()

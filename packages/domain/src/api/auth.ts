@@ -9,6 +9,10 @@ export const Me = z.object({
   language: Language,
   member: Member.nullable(),
   organisation: Organisation.nullable(),
+  removedFrom: z
+    .string()
+    .optional()
+    .describe('With no membership: the organisation that ended the last one.'),
 });
 export type Me = z.infer<typeof Me>;
 

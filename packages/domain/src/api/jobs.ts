@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { Id, optionalText, Timestamp } from '../common/fields';
 import { Alert } from '../jobs/alerts';
-import { AssignOptions } from '../jobs/assignment';
+import { AssignOptions, VehicleOption } from '../jobs/assignment';
 import * as input from '../jobs/inputs';
 import { Job, JobDetail } from '../jobs/model';
 import { ById, endpoint, NoContent, pageOf, PageQuery } from './endpoint';
@@ -71,6 +71,13 @@ export const jobsApi = {
     path: '/jobs/:id/assign-options',
     summary: 'Drivers and vehicles for a job, best first',
     response: AssignOptions,
+  }),
+  vehicleOptions: endpoint({
+    ...onJob,
+    method: 'GET',
+    path: '/jobs/:id/vehicle-options',
+    summary: 'The vehicles that a job could change to',
+    response: z.object({ vehicles: z.array(VehicleOption) }),
   }),
   bookings: endpoint({
     method: 'GET',

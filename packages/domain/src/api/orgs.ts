@@ -48,11 +48,25 @@ export const membersApi = {
     query: PageQuery,
     response: pageOf(Member),
   }),
+  addDriver: endpoint({
+    method: 'POST',
+    path: '/members',
+    summary: 'Add a driver who has no account; the office takes their steps',
+    permission: 'providerAdmin',
+    body: z.object({
+      displayName: DisplayName,
+      phone: OptionalPhone.optional(),
+      defaultVehicleId: Id.nullish(),
+      onDuty: z.boolean().optional(),
+    }),
+    status: 201,
+    response: Member,
+  }),
   update: endpoint({
     method: 'PATCH',
     path: '/members/:id',
-    summary: 'Change or deactivate a member',
-    permission: 'admin',
+    summary: 'Change or deactivate a member. Any dispatcher may set `onDuty`; the rest takes an admin',
+    permission: 'officeMember',
     params: ById,
     body: z
       .object({
@@ -60,6 +74,7 @@ export const membersApi = {
         isAdmin: z.boolean(),
         canBill: z.boolean(),
         drives: z.boolean(),
+        onDuty: z.boolean(),
         role: Role,
         defaultVehicleId: Id.nullable(),
         displayName: DisplayName,

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { because, optionalText, text } from '../common/fields';
-import { MAX_SEATS, plateKey, Vehicle } from '../orgs/model';
+import { Equipment, MAX_SEATS, plateKey, Vehicle } from '../orgs/model';
 import { ById, endpoint, pageOf, PageQuery } from './endpoint';
 
 const VehicleDetails = z.object({
   plate: text(20).refine((plate) => plateKey(plate) !== '', because('required')),
   model: optionalText(120).optional(),
   seats: z.int().min(1).max(MAX_SEATS),
+  equipment: z.array(Equipment).max(Equipment.options.length).optional(),
   active: z.boolean().optional(),
 });
 

@@ -17,6 +17,8 @@ const MESSAGES = {
   bad_phone: 'must be a phone number',
   bad_time_zone: 'must be a time zone such as Europe/Madrid',
   private_host: 'must be a public https address',
+  already_past: 'must not be in the past',
+  after_hand_over: 'must not be later than escalateAfterMin',
   before_boarding: 'must not be before the passenger boarded',
   in_future: 'must not be more than {limit} minutes ahead',
 } as const;

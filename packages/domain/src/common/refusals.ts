@@ -31,6 +31,8 @@ export const REFUSALS = {
   driver_at_limit: [422, 'That driver already holds the most jobs allowed.'],
   vehicle_unavailable: [422, 'That is not an active vehicle of this provider.'],
   not_enough_seats: [422, 'Not enough seats.'],
+  vehicle_in_use: [422, 'Another driver has that vehicle on a job under way or due within the hour.'],
+  no_accessible_vehicle: [422, 'No vehicle is equipped for a wheelchair. Name the one to use.'],
   same_vehicle: [422, 'The job already has that vehicle.'],
   pickup_locked: [422, 'The pickup cannot change once the driver is there.'],
   edit_window_closed: [422, 'Completion data can be edited for 72 hours only.'],

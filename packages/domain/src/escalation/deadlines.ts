@@ -34,6 +34,9 @@ export function deadlinesOf(job: Job, waits: Waits): Deadline[] {
   }
   if (status === 'assigned' && assignedAt) {
     deadlines.push({ kind: 'unseen', at: addMs(assignedAt, TIME_TO_SEE_MS), occasion: assignedAt });
+    // A booking's driver and car are looked at again while there is time to find others.
+    if (dueSoonAt(job) > assignedAt)
+      deadlines.push({ kind: 'stranded', at: dueSoonAt(job), occasion: scheduledAt });
   }
   if (promisedAt && isBeforeArrival(status)) {
     deadlines.push({ kind: 'promise_passed', at: promisedAt, occasion: promisedAt });

@@ -18,6 +18,10 @@ export const Waits = z.object({
 });
 export type Waits = z.infer<typeof Waits>;
 
+/** A reminder after the request has moved on would never be sent. */
+export const remindsInTime = (waits: Waits): boolean => waits.remindAfterMin <= waits.escalateAfterMin;
+export const REMINDS_TOO_LATE = { ...because('after_hand_over'), path: ['remindAfterMin'] };
+
 export const DEFAULT_WAITS: Waits = { remindAfterMin: UNANSWERED_AFTER_MIN, escalateAfterMin: 5 };
 
 export const ProviderEscalation = Waits.extend({
@@ -34,7 +38,7 @@ export const EscalationSettings = z.object({
     .boolean()
     .describe('Pass a rejected or unanswered request down `providers` with no operator.'),
   providers: z
-    .array(ProviderEscalation)
+    .array(ProviderEscalation.refine(remindsInTime, REMINDS_TOO_LATE))
     .max(MAX_PROVIDERS)
     .refine(hasNoRepeats, because('invalid'))
     .describe('The linked providers, in the order in which they are tried.'),

@@ -36,6 +36,11 @@ const KINDS = {
     en: 'Due soon with no driver',
     es: 'Servicio próximo sin conductor',
   },
+  stranded: {
+    to: ['dispatchers'],
+    en: 'A job has lost its driver or car',
+    es: 'Un servicio se ha quedado sin conductor o sin coche',
+  },
   unseen: {
     to: ['dispatchers'],
     en: 'The driver has not seen the job',

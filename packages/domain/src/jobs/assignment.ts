@@ -1,48 +1,35 @@
 import { z } from 'zod';
 import { Id, Timestamp } from '../common/fields';
 import { distanceKm } from '../common/geo';
-import type { RefusalCode } from '../common/refusals';
 import type { Instant } from '../common/time';
 import { isFresh, type Position } from '../location/positions';
-import { type Member, Vehicle } from '../orgs/model';
+import { Equipment, type Member, Vehicle } from '../orgs/model';
 import { type Job, pickupOf } from './model';
+import {
+  competingJobs,
+  type HeldJob,
+  missingEquipment,
+  vehiclePicker,
+  vehicleRefusal,
+} from './vehicle-choice';
 
 export const MAX_JOBS_PER_DRIVER = 3;
 /** When choosing, a job already in hand weighs as much as this much distance. */
 const KM_PER_HELD_JOB = 15;
-const KM_WHEN_UNKNOWN = 10;
+const LEAST_KM_WHEN_UNKNOWN = 10;
 
 export const canDrive = (member: Member, job: Pick<Job, 'providerOrgId'>): boolean =>
   member.orgId === job.providerOrgId && member.active && member.drives;
 
 /** `otherJobs` leaves out the job being assigned, which does not count against its own driver. */
-export function driverRefusal(driver: Member, otherJobs: number, job: Pick<Job, 'providerOrgId'>) {
+export function driverRefusal(
+  driver: Member,
+  otherJobs: number,
+  job: Pick<Job, 'providerOrgId'>,
+): DriverOption['refusal'] {
   if (!canDrive(driver, job)) return 'driver_unavailable';
   if (!driver.onDuty) return 'driver_off_duty';
   return otherJobs >= MAX_JOBS_PER_DRIVER ? 'driver_at_limit' : null;
-}
-
-export function vehicleRefusal(vehicle: Vehicle, job: Pick<Job, 'providerOrgId' | 'passengers'>) {
-  if (vehicle.orgId !== job.providerOrgId || !vehicle.active) return 'vehicle_unavailable';
-  return vehicle.seats < job.passengers ? 'not_enough_seats' : null;
-}
-
-export const vehicleChangeRefusal = (vehicle: Vehicle, job: Job): RefusalCode | null =>
-  vehicle.id === job.vehicleId ? 'same_vehicle' : vehicleRefusal(vehicle, job);
-
-/** The driver's own car when it fits, else the smallest that does. */
-export function bestVehicle(
-  driver: Pick<Member, 'defaultVehicleId'>,
-  vehicles: Vehicle[],
-  job: Job,
-): Vehicle | null {
-  let smallest: Vehicle | null = null;
-  for (const vehicle of vehicles) {
-    if (vehicleRefusal(vehicle, job)) continue;
-    if (vehicle.id === driver.defaultVehicleId) return vehicle;
-    if (!smallest || vehicle.seats < smallest.seats) smallest = vehicle;
-  }
-  return smallest;
 }
 
 export const DriverOption = z.object({
@@ -59,57 +46,92 @@ export const DriverOption = z.object({
 });
 export type DriverOption = z.infer<typeof DriverOption>;
 
+export const VehicleOption = Vehicle.extend({
+  refusal: z.enum(['vehicle_unavailable', 'not_enough_seats']).nullable(),
+  usedBy: z
+    .array(z.object({ driverId: Id.nullable(), driverName: z.string().nullable() }))
+    .describe('Who needs it at the same time as this job. Any other driver is refused it.'),
+  missingEquipment: z.array(Equipment).describe('What the job needs and the vehicle lacks.'),
+});
+export type VehicleOption = z.infer<typeof VehicleOption>;
+
 export const AssignOptions = z.object({
   drivers: z.array(DriverOption).describe('Best first; those who cannot be picked come last.'),
-  vehicles: z.array(
-    Vehicle.extend({ refusal: z.enum(['vehicle_unavailable', 'not_enough_seats']).nullable() }),
-  ),
+  vehicles: z.array(VehicleOption),
 });
 export type AssignOptions = z.infer<typeof AssignOptions>;
 
+export function vehicleOptions(
+  job: Job,
+  vehicles: Vehicle[],
+  held: HeldJob[],
+  now: Instant,
+): VehicleOption[] {
+  const users = new Map<string | null, VehicleOption['usedBy']>();
+  for (const { vehicleId, driverId, driverName } of competingJobs(job, held, now))
+    users.set(vehicleId, [...(users.get(vehicleId) ?? []), { driverId, driverName }]);
+  return vehicles.map((vehicle) => ({
+    ...vehicle,
+    refusal: vehicleRefusal(vehicle, job),
+    usedBy: users.get(vehicle.id) ?? [],
+    missingEquipment: missingEquipment(vehicle, job),
+  }));
+}
+
 export interface Candidate {
   driver: Member;
-  /** The jobs that the driver holds, this one left out. */
-  otherJobs: number;
   position: Position | null;
 }
 
+/** `held` are the assigned and active jobs of the job's provider. */
 export function assignOptions(
   job: Job,
-  candidates: Candidate[],
-  vehicles: Vehicle[],
+  { candidates, vehicles, held }: { candidates: Candidate[]; vehicles: Vehicle[]; held: HeldJob[] },
   now: Instant,
 ): AssignOptions {
-  const vehiclesById = new Map(vehicles.map((vehicle) => [vehicle.id, vehicle]));
-  const spare = bestVehicle({ defaultVehicleId: null }, vehicles, job);
+  const loads = new Map<string | null, number>();
+  for (const { id, driverId } of held) if (id !== job.id) loads.set(driverId, (loads.get(driverId) ?? 0) + 1);
+  const spokenFor = new Set(candidates.map(({ driver }) => (driver.onDuty ? driver.defaultVehicleId : null)));
+  const pickVehicle = vehiclePicker(job, vehicles, competingJobs(job, held, now), spokenFor);
 
-  const ranked = candidates.map(({ driver, otherJobs, position }) => {
+  const drivers = candidates.map(({ driver, position }) => {
+    const otherJobs = loads.get(driver.id) ?? 0;
     const km = position && isFresh(position, now) ? distanceKm(position, pickupOf(job)) : null;
-    const own = vehiclesById.get(driver.defaultVehicleId ?? '');
-    const ownFits = own !== undefined && !vehicleRefusal(own, job);
-    const refusal = driverRefusal(driver, otherJobs, job);
+    return { driver, position, otherJobs, km, refusal: driverRefusal(driver, otherJobs, job) };
+  });
+  // A driver who could be anywhere comes after everyone who can be placed and is no busier.
+  const kmWhenUnknown = Array.from({ length: MAX_JOBS_PER_DRIVER }, (_, load) =>
+    drivers.reduce(
+      (farthest, { km, otherJobs, refusal }) =>
+        km === null || refusal || otherJobs > load ? farthest : Math.max(farthest, km + 1),
+      LEAST_KM_WHEN_UNKNOWN,
+    ),
+  );
+
+  const ranked = drivers.map(({ driver, position, otherJobs, km, refusal }) => {
+    const { vehicle, mustSwapCars } = pickVehicle(driver);
+    const hasItNow = driver.id === job.driverId;
     const option: DriverOption = {
       id: driver.id,
       displayName: driver.displayName,
-      jobCount: otherJobs + Number(driver.id === job.driverId),
+      jobCount: otherJobs + Number(hasItNow),
       distanceKm: km === null ? null : Math.round(km * 10) / 10,
       positionAt: position?.at ?? null,
-      vehicleId: (ownFits ? own : spare)?.id ?? null,
+      vehicleId: vehicle?.id ?? null,
       refusal,
     };
     const rank = [
       refusal !== null,
-      driver.id === job.driverId,
+      hasItNow,
       driver.id !== job.pencilledDriverId,
-      own !== undefined && !ownFits,
-      (km ?? KM_WHEN_UNKNOWN) + otherJobs * KM_PER_HELD_JOB,
+      !vehicle,
+      vehicle ? missingEquipment(vehicle, job).length : 0,
+      mustSwapCars,
+      (km ?? kmWhenUnknown[otherJobs] ?? LEAST_KM_WHEN_UNKNOWN) + otherJobs * KM_PER_HELD_JOB,
     ].map(Number);
     return { option, rank };
   });
   ranked.sort((a, b) => a.rank.reduce((order, value, index) => order || value - (b.rank[index] ?? 0), 0));
 
-  return {
-    drivers: ranked.map(({ option }) => option),
-    vehicles: vehicles.map((vehicle) => ({ ...vehicle, refusal: vehicleRefusal(vehicle, job) })),
-  };
+  return { drivers: ranked.map(({ option }) => option), vehicles: vehicleOptions(job, vehicles, held, now) };
 }

@@ -1,7 +1,6 @@
 import { addMs, type Instant, MINUTE, msBetween, toInstant } from '../common/time';
-import type { Member, Vehicle } from '../orgs/model';
 import type { Job } from './model';
-import { isFinal, isHeld } from './status';
+import { isFinal } from './status';
 
 export const UNANSWERED_AFTER_MIN = 2;
 /** A job wanted further ahead than this when it is ordered is a booking, not a call for now. */
@@ -44,11 +43,4 @@ export function urgencyOf(job: Job, now: Instant): Urgency | null {
     : -dueIn > (isBooking(job) ? 0 : UNPROMISED_ARRIVAL_MS);
   if (isLate) return 'late';
   return job.driverId === null && dueIn <= DUE_SOON_MS ? 'due_without_driver' : null;
-}
-
-/** Flags an open job whose driver or vehicle has been deactivated under it. */
-export function strandedBy(job: Job, driver?: Member, vehicle?: Vehicle): 'driver' | 'vehicle' | null {
-  if (!isHeld(job.status)) return null;
-  if (driver && !(driver.active && driver.drives)) return 'driver';
-  return vehicle && !vehicle.active ? 'vehicle' : null;
 }

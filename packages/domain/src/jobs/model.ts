@@ -107,6 +107,7 @@ export const JobEvent = z.object({
     'status',
     'assignment',
     'vehicle_change',
+    'vehicle_correction',
     'completion_edit',
     'edit',
     'promise',

@@ -39,4 +39,6 @@ export function roleRefusal(
   return fits ? null : 'role_mismatch';
 }
 
+export const hasAccount = ({ email }: Pick<Member, 'email'>): boolean => email !== '';
+
 export const isActiveAdmin = (member: Member): boolean => member.active && member.isAdmin;

@@ -27,7 +27,7 @@ export const Member = z.object({
   id: Id,
   userId: Id,
   orgId: Id,
-  email: z.string(),
+  email: z.string().describe('Empty for a driver with no account, whose steps the office takes.'),
   role: Role,
   isAdmin: z.boolean(),
   canBill: z
@@ -53,12 +53,16 @@ export const Invite = z.object({
 });
 export type Invite = z.infer<typeof Invite>;
 
+export const Equipment = z.enum(['wheelchair', 'child_seat', 'pet']);
+export type Equipment = z.infer<typeof Equipment>;
+
 export const Vehicle = z.object({
   id: Id,
   orgId: Id,
   plate: z.string(),
   model: z.string(),
   seats: z.int().describe('Passenger seats.'),
+  equipment: z.array(Equipment).describe('The needs of a job that it is fitted for.'),
   active: z.boolean(),
 });
 export type Vehicle = z.infer<typeof Vehicle>;

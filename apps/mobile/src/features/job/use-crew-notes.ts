@@ -1,18 +1,20 @@
-import { strandedBy } from '@taxi/domain/jobs/attention';
 import type { Job } from '@taxi/domain/jobs/model';
-import { useMember, useMembers, useVehicles } from '@/sync';
+import { isHeld } from '@taxi/domain/jobs/status';
+import { strandedBy } from '@taxi/domain/jobs/stranded';
+import { useInstant } from '@/parts/use-instant';
+import { useJobsWhere, useMember, useMembers, useVehicles } from '@/sync';
 
 /** What only a dispatcher's own lists can tell about a job's driver and vehicle. */
 export function useCrewNotes(job: Job) {
   const isDispatcher = useMember().role === 'dispatcher';
-  const members = useMembers(isDispatcher).data;
-  const vehicles = useVehicles(isDispatcher).data;
-  const memberWith = (id: string | null) => (id ? members?.find((member) => member.id === id) : undefined);
-  const driver = memberWith(job.driverId);
-  const vehicle = job.vehicleId ? vehicles?.find(({ id }) => id === job.vehicleId) : undefined;
+  const { data: members = [] } = useMembers(isDispatcher);
+  const { data: vehicles = [] } = useVehicles(isDispatcher);
+  const held = useJobsWhere((other) => other.vehicleId === job.vehicleId && isHeld(other.status));
+  const now = useInstant();
+  const memberWith = (id: string | null) => (id ? members.find((member) => member.id === id) : undefined);
   return {
-    stranded: strandedBy(job, driver, vehicle),
-    driverPhone: driver?.phone,
+    stranded: isDispatcher ? strandedBy(job, { members, vehicles, held }, now) : null,
+    driverPhone: memberWith(job.driverId)?.phone,
     pencilledName: memberWith(job.pencilledDriverId)?.displayName,
   };
 }

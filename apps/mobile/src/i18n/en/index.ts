@@ -4,6 +4,7 @@ export { auth } from './auth';
 export { billing } from './billing';
 export { common } from './common';
 export { completion } from './completion';
+export { dispatch } from './dispatch';
 export { driver } from './driver';
 export { errors } from './errors';
 export { inbox } from './inbox';

@@ -49,6 +49,13 @@ export function useJobs(filter: JobFilter = {}) {
   };
 }
 
+/** The known jobs that pass a test. It redraws only when those change, so a row of a list can use it. */
+export const useJobsWhere = (test: (job: Job) => boolean) =>
+  useStore(
+    jobStore.state,
+    useShallow(({ jobs }) => [...jobs.values()].filter(test)),
+  );
+
 export type ShownJobDetail = Omit<JobDetail, 'events'> & { events: TimelineEvent[] };
 
 /** A job that is in any list shows at once, offline too. Its timeline follows. */

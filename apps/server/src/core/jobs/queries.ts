@@ -1,7 +1,7 @@
 import { found } from '@taxi/domain/common/refusals';
 import { fieldsWhere } from '@taxi/domain/jobs/fields';
 import { Completion, type Job, type JobDetail, JobEvent, type JobRecord } from '@taxi/domain/jobs/model';
-import type { JobStatus } from '@taxi/domain/jobs/status';
+import type { HeldJob } from '@taxi/domain/jobs/vehicle-choice';
 import { canSeeJob, jobAsSeenBy, sideOf, timelineAsSeenBy } from '@taxi/domain/jobs/visibility';
 import type { Actor } from '@taxi/domain/orgs/access';
 import { anyOf, snakeCase } from '../../db/columns';
@@ -61,9 +61,19 @@ export async function loadJobDetail(executor: Executor, actor: Actor, id: string
   return { ...jobAsSeenBy(sideOf(actor), job), events, signature: signature ?? null };
 }
 
+const SELECT_HELD = `select ${selectList(['id', 'status', 'scheduledAt', 'driverId', 'driverName', 'vehicleId'])}
+  from jobs where stage = 'active' and driver_id is not null`;
+
+/** The assigned and active jobs of these vehicles. */
+export const jobsOfVehicles = (executor: Executor, vehicleIds: string[]) =>
+  executor.prepared<HeldJob>(`${SELECT_HELD} and vehicle_id = any($1::uuid[])`, [vehicleIds]);
+
+/** The assigned and active jobs of this provider. */
+export const jobsHeldAt = (executor: Executor, providerOrgId: string) =>
+  executor.prepared<HeldJob>(`${SELECT_HELD} and provider_org_id = $1`, [providerOrgId]);
+
 /** The assigned and active jobs of these drivers. */
 export const heldJobs = (executor: Executor, driverIds: string[]) =>
-  executor.prepared<{ id: string; driverId: string; status: JobStatus }>(
-    `select id, driver_id as "driverId", status from jobs where stage = 'active' and driver_id = any($1::uuid[])`,
-    [driverIds],
-  );
+  executor.prepared<HeldJob & { driverId: string }>(`${SELECT_HELD} and driver_id = any($1::uuid[])`, [
+    driverIds,
+  ]);

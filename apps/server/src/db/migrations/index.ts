@@ -6,6 +6,7 @@ import { sql as addresses } from './004-addresses';
 import { sql as billing } from './005-billing';
 import { sql as partners } from './006-partners';
 import { sql as accounts } from './007-accounts';
+import { sql as fleet } from './008-fleet';
 
 /** In order. A released migration is never edited: add another. */
 export const migrations: Migration[] = [
@@ -16,4 +17,5 @@ export const migrations: Migration[] = [
   { name: '005-billing', sql: billing },
   { name: '006-partners', sql: partners },
   { name: '007-accounts', sql: accounts },
+  { name: '008-fleet', sql: fleet },
 ];

@@ -5,6 +5,17 @@ import type { Context } from '../../context';
 import type { Executor } from '../../db/database';
 import { changeMember } from '../orgs';
 
+async function formerOrganisation({ sql }: Executor, userId: string): Promise<string | undefined> {
+  const last = await sql
+    .selectFrom('members')
+    .innerJoin('organisations', 'organisations.id', 'members.orgId')
+    .select('organisations.name')
+    .where('members.userId', '=', userId)
+    .orderBy('members.id', 'desc')
+    .executeTakeFirst();
+  return last?.name;
+}
+
 export function registerMe(context: Context): void {
   const { api, db, organisations } = context;
 
@@ -15,7 +26,8 @@ export function registerMe(context: Context): void {
       .where('id', '=', userId)
       .executeTakeFirst();
     const organisation = member && found(await organisations.get(member.orgId, executor));
-    return { userId, ...found(user), member, organisation };
+    const removedFrom = member ? undefined : await formerOrganisation(executor, userId);
+    return { userId, ...found(user), member, organisation, removedFrom };
   }
 
   api.handle(authApi.me, ({ caller, actor }) => describe(db, caller.userId, actor));

@@ -5,6 +5,7 @@ import type { Transaction } from '../../db/database';
 import { pageById } from '../../db/paging';
 import { hashSecret, newId, newToken } from '../../runtime/secrets';
 import { SESSION_IDLE_MS } from '../../core/callers';
+import { changeMember } from '../orgs';
 
 const MAX_USER_AGENT_LENGTH = 300;
 
@@ -29,7 +30,9 @@ export async function openSession(
   return token;
 }
 
-export function registerSessions({ api, db, clock, callers, background }: Context): void {
+export function registerSessions(context: Context): void {
+  const { api, db, clock, callers, background } = context;
+
   async function endSessions(tx: Transaction, userId: string, which: '=' | '<>', sessionId: string) {
     const ended = await tx.sql
       .deleteFrom('sessions')
@@ -43,7 +46,18 @@ export function registerSessions({ api, db, clock, callers, background }: Contex
     );
   }
 
-  api.write(authApi.signOut, ({ tx, caller }) => endSessions(tx, caller.userId, '=', caller.credentialId));
+  api.write(authApi.signOut, async ({ tx, caller, actor, now }) => {
+    await endSessions(tx, caller.userId, '=', caller.credentialId);
+    if (!actor?.onDuty) return;
+    const elsewhere = await tx.sql
+      .selectFrom('sessions')
+      .select('id')
+      .where('userId', '=', caller.userId)
+      .where('lastUsedAt', '>', addMs(now, -SESSION_IDLE_MS))
+      .executeTakeFirst();
+    // No job can reach a driver who is signed in nowhere.
+    if (!elsewhere) await changeMember(context, tx, actor, { onDuty: false }, { evenOnARide: true });
+  });
   api.write(authApi.signOutOthers, ({ tx, caller }) =>
     endSessions(tx, caller.userId, '<>', caller.credentialId),
   );

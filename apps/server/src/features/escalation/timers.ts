@@ -1,11 +1,15 @@
-import { msBetween } from '@taxi/domain/common/time';
+import { type Instant, msBetween } from '@taxi/domain/common/time';
 import { type Deadline, deadlinesOf } from '@taxi/domain/escalation/deadlines';
 import { MIN_WAIT_MIN } from '@taxi/domain/escalation/settings';
 import { currentAssignment } from '@taxi/domain/jobs/changes/driver-reports';
 import type { Job } from '@taxi/domain/jobs/model';
+import { strandedBy } from '@taxi/domain/jobs/stranded';
+import { hasAccount } from '@taxi/domain/orgs/membership';
 import type { Context } from '../../context';
 import type { Executor } from '../../db/database';
 import { loadTimeline } from '../../core/jobs/queries';
+import { selectMembers } from '../../core/organisations';
+import { loadFleet } from '../../core/stranded';
 import { forwardAutomatically } from './auto-forward';
 import { loadWaits } from './settings';
 
@@ -16,8 +20,15 @@ type Timer = Pick<Deadline, 'kind' | 'occasion'> & { jobId: string };
 
 /** Whatever the driver has done since the assignment shows it, as does making the assignment themselves. */
 async function driverKnows(executor: Executor, job: Job): Promise<boolean> {
-  return currentAssignment(await loadTimeline(executor, job)).some(({ actorId }) => actorId === job.driverId);
+  const timeline = currentAssignment(await loadTimeline(executor, job));
+  if (timeline.some(({ actorId }) => actorId === job.driverId)) return true;
+  // A driver with no account is told by word of mouth.
+  const driver = await selectMembers(executor).where('id', '=', job.driverId).executeTakeFirst();
+  return driver !== undefined && !hasAccount(driver);
 }
+
+const isStranded = async (executor: Executor, job: Job, now: Instant) =>
+  strandedBy(job, await loadFleet(executor, job.providerOrgId, [job]), now) !== null;
 
 /** A timer is never cancelled: when it comes due it looks at the job, and ends if its deadline is gone. */
 export function registerTimers(context: Context): void {
@@ -33,6 +44,7 @@ export function registerTimers(context: Context): void {
     const earlyByMs = msBetween(clock.now(), deadline.at);
     if (earlyByMs > 0) return { retryAfterMs: earlyByMs };
     if (kind === 'unseen' && (await driverKnows(db, job))) return undefined;
+    if (kind === 'stranded' && !(await isStranded(db, job, clock.now()))) return undefined;
 
     await alerts.raiseOnce(kind, job, occasion);
     return kind === 'unanswered' ? forwardAutomatically(context, job) : undefined;

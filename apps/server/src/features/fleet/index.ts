@@ -1,18 +1,35 @@
 import { vehiclesApi } from '@taxi/domain/api/vehicles';
 import { found, Refusal } from '@taxi/domain/common/refusals';
-import { plateKey } from '@taxi/domain/orgs/model';
+import { followVehicle } from '@taxi/domain/jobs/changes/assign';
+import { plateKey, type Vehicle } from '@taxi/domain/orgs/model';
 import type { Context } from '../../context';
 import { type Transaction, violatedUnique } from '../../db/database';
 import { pageById } from '../../db/paging';
 import { newId } from '../../runtime/secrets';
 import { ownedIn } from '../../core/organisations';
 import { selectVehicles, VEHICLE_FIELDS } from '../../core/vehicles';
+import { loadJobs } from '../../core/jobs/queries';
+import { alertAboutStranded } from '../../core/stranded';
 
 function refuseTakenPlate(error: unknown): never {
   throw violatedUnique(error) === 'vehicles_plate' ? new Refusal('plate_taken') : error;
 }
 
-export function registerFleet({ api, db, bus }: Context): void {
+/** Locked, so that a driver's tap at the same moment waits, and does not make the admin's save fail. */
+async function lockOpenJobs(tx: Transaction, vehicle: Vehicle) {
+  const open = await tx.sql
+    .selectFrom('jobs')
+    .select('id')
+    .where((job) => job.and({ providerOrgId: vehicle.orgId, vehicleId: vehicle.id, stage: 'active' }))
+    .forNoKeyUpdate()
+    .execute();
+  return loadJobs(
+    tx,
+    open.map(({ id }) => id),
+  );
+}
+
+export function registerFleet({ api, db, bus, jobs, alerts }: Context): void {
   const tellEveryone = (tx: Transaction, orgId: string) =>
     tx.afterCommit(() => bus.publish('changed', { topic: 'vehicles', orgIds: [orgId], withDrivers: true }));
 
@@ -24,6 +41,7 @@ export function registerFleet({ api, db, bus }: Context): void {
       .insertInto('vehicles')
       .values({
         model: '',
+        equipment: [],
         ...body,
         id: newId(),
         orgId,
@@ -37,16 +55,25 @@ export function registerFleet({ api, db, bus }: Context): void {
 
   api.write(
     vehiclesApi.update,
-    async ({ tx, actor: { orgId }, params: { id }, body }) => {
+    async (call) => {
+      const { tx, actor, params, body, now } = call;
+      const { orgId } = actor;
+      const before = found(
+        await selectVehicles(tx, orgId).where('id', '=', params.id).forNoKeyUpdate().executeTakeFirst(),
+      );
       tellEveryone(tx, orgId);
       const vehicle = await tx.sql
         .updateTable('vehicles')
         .set({ ...body, orgId, plateKey: body.plate && plateKey(body.plate) })
-        .where((row) => row.and({ id, orgId }))
+        .where('id', '=', before.id)
         .returning(VEHICLE_FIELDS)
-        .executeTakeFirst()
+        .executeTakeFirstOrThrow()
         .catch(refuseTakenPlate);
-      return found(vehicle);
+
+      const changes = (await lockOpenJobs(tx, vehicle)).flatMap((job) => followVehicle(call, job, vehicle));
+      if (changes.length > 0) await jobs.commitIn(tx, changes);
+      await alertAboutStranded(alerts, tx, before, now);
+      return vehicle;
     },
     ownedIn(db, 'vehicles'),
   );

@@ -1,16 +1,18 @@
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { enforce } from '@taxi/domain/common/refusals';
-import { assignOptions } from '@taxi/domain/jobs/assignment';
+import { assignOptions, vehicleOptions } from '@taxi/domain/jobs/assignment';
+import { permit } from '@taxi/domain/jobs/changes/change';
 import { assignJob, changeVehicle, pencilIn, takeJob } from '@taxi/domain/jobs/changes/assign';
 import type { JobRecord } from '@taxi/domain/jobs/model';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/database';
 import { tariffFor } from '../billing';
-import { activeVehicles, findVehicle } from '../../core/vehicles';
+import { changeMember } from '../orgs';
+import { activeVehicles, selectVehicles } from '../../core/vehicles';
 import { latestPositions } from '../../core/positions';
 import { selectMembers } from '../../core/organisations';
 import { jobChangeRoutes } from './change-route';
-import { heldJobs, visibleTo } from '../../core/jobs/queries';
+import { heldJobs, jobsHeldAt, jobsOfVehicles, visibleTo } from '../../core/jobs/queries';
 
 /** The lock makes assignments to one driver take turns, so that each counts the ones before it. */
 const lockDriver = (tx: Transaction, job: JobRecord, id: string) =>
@@ -20,12 +22,30 @@ const lockDriver = (tx: Transaction, job: JobRecord, id: string) =>
     .forNoKeyUpdate()
     .executeTakeFirst();
 
-async function crewFor(tx: Transaction, job: JobRecord, driverId: string) {
-  const driver = await lockDriver(tx, job, driverId);
-  const otherJobs = (await heldJobs(tx, [driverId])).filter(({ id }) => id !== job.id).length;
+/** The same for vehicles: the one named, or all that are active. Always locked after the driver, and in order. */
+async function lockVehicles(tx: Transaction, job: JobRecord, id: string | undefined) {
+  const fleet = await selectVehicles(tx, job.providerOrgId)
+    .where((row) => (id ? row('id', '=', id) : row('active', '=', true)))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
   return {
+    fleet,
+    vehicle: fleet[0],
+    held: await jobsOfVehicles(
+      tx,
+      fleet.map((one) => one.id),
+    ),
+  };
+}
+
+async function crewFor(tx: Transaction, job: JobRecord, driverId: string, vehicleId: string | undefined) {
+  const driver = await lockDriver(tx, job, driverId);
+  const { held, ...vehicles } = await lockVehicles(tx, job, vehicleId);
+  return {
+    ...vehicles,
     driver,
-    otherJobs,
+    held: [...(await heldJobs(tx, [driverId])), ...held.filter((other) => other.driverId !== driverId)],
     tariff: await tariffFor(tx, job.providerOrgId, job.assistanceOrgId, job.scheduledAt),
   };
 }
@@ -34,28 +54,21 @@ export function registerAssignmentRoutes(context: Context): void {
   const { api, db, jobs } = context;
   const route = jobChangeRoutes(context);
 
-  route.transacted(jobsApi.assign, async (call, job, tx) => {
-    const crew = await crewFor(tx, job, call.body.driverId);
-    return assignJob(
-      call,
-      job,
-      { ...crew, vehicle: await findVehicle(tx, job.providerOrgId, call.body.vehicleId) },
-      call.body,
-    );
-  });
-
-  route.transacted(jobsApi.take, async (call, job, tx) =>
-    takeJob(
-      call,
-      job,
-      await crewFor(tx, job, call.actor.id),
-      await activeVehicles(tx, job.providerOrgId),
-      call.body,
-    ),
+  route.transacted(jobsApi.assign, async (call, job, tx) =>
+    assignJob(call, job, await crewFor(tx, job, call.body.driverId, call.body.vehicleId), call.body),
   );
 
+  route.transacted(jobsApi.take, async (call, job, tx) => {
+    permit(call, job, 'take', call.body.version);
+    const crew = await crewFor(tx, job, call.actor.id, call.body.vehicleId);
+    // Whoever takes a job is at work. If the job is refused, this is rolled back with it.
+    if (crew.driver?.onDuty === false)
+      crew.driver = await changeMember(context, tx, crew.driver, { onDuty: true });
+    return takeJob(call, job, crew, crew.fleet, call.body);
+  });
+
   route.transacted(jobsApi.changeVehicle, async (call, job, tx) =>
-    changeVehicle(call, job, await findVehicle(tx, job.providerOrgId, call.body.vehicleId), call.body),
+    changeVehicle(call, job, await lockVehicles(tx, job, call.body.vehicleId), call.body),
   );
 
   route.transacted(jobsApi.pencil, async (call, job, tx) => {
@@ -73,19 +86,22 @@ export function registerAssignmentRoutes(context: Context): void {
       .execute();
     const driverIds = drivers.map(({ id }) => id);
     const [held, positions, vehicles] = await Promise.all([
-      heldJobs(db, driverIds),
+      jobsHeldAt(db, actor.orgId),
       latestPositions(db, driverIds),
       activeVehicles(db, actor.orgId),
     ]);
-    const otherJobs = new Map<string, number>();
-    for (const { id, driverId } of held)
-      if (id !== job.id) otherJobs.set(driverId, (otherJobs.get(driverId) ?? 0) + 1);
+    const candidates = drivers.map((driver) => ({ driver, position: positions.get(driver.id) ?? null }));
+    return assignOptions(job, { candidates, vehicles, held }, now);
+  });
 
-    const candidates = drivers.map((driver) => ({
-      driver,
-      otherJobs: otherJobs.get(driver.id) ?? 0,
-      position: positions.get(driver.id) ?? null,
-    }));
-    return assignOptions(job, candidates, vehicles, now);
+  api.handle(jobsApi.vehicleOptions, async (call) => {
+    const { actor, params, now } = call;
+    const job = visibleTo(actor, await jobs.load(params.id));
+    permit(call, job, 'changeVehicle');
+    const [vehicles, held] = await Promise.all([
+      activeVehicles(db, actor.orgId),
+      jobsHeldAt(db, actor.orgId),
+    ]);
+    return { vehicles: vehicleOptions(job, vehicles, held, now) };
   });
 }

@@ -1,6 +1,12 @@
 import { enforce, found, Refusal } from '@taxi/domain/common/refusals';
 import { isRide } from '@taxi/domain/jobs/status';
-import { changedMember, isActiveAdmin, type MemberPatch, roleRefusal } from '@taxi/domain/orgs/membership';
+import {
+  changedMember,
+  hasAccount,
+  isActiveAdmin,
+  type MemberPatch,
+  roleRefusal,
+} from '@taxi/domain/orgs/membership';
 import type { Member } from '@taxi/domain/orgs/model';
 import { isDeletedAccount } from '@taxi/domain/privacy/erased';
 import type { Context } from '../../context';
@@ -9,8 +15,9 @@ import { newId } from '../../runtime/secrets';
 import { findVehicle } from '../../core/vehicles';
 import { heldJobs } from '../../core/jobs/queries';
 import { lockOrganisation, selectMembers, withdrawInvites } from '../../core/organisations';
+import { alertAboutStranded } from '../../core/stranded';
 
-type Dependencies = Pick<Context, 'callers' | 'organisations'>;
+type Dependencies = Pick<Context, 'callers' | 'organisations' | 'alerts' | 'clock'>;
 
 function refuseSecondMembership(error: unknown): never {
   throw violatedUnique(error) === 'members_one_active' ? new Refusal('already_member') : error;
@@ -29,10 +36,11 @@ async function hasAnotherAdmin(tx: Transaction, member: Member): Promise<boolean
 }
 
 export async function changeMember(
-  { callers, organisations }: Dependencies,
+  { callers, organisations, alerts, clock }: Dependencies,
   tx: Transaction,
   { id, orgId }: Pick<Member, 'id' | 'orgId'>,
   patch: MemberPatch,
+  { evenOnARide = false } = {},
 ): Promise<Member> {
   const before = found(
     await selectMembers(tx)
@@ -45,9 +53,12 @@ export async function changeMember(
   const after = changedMember(before, patch);
 
   enforce(roleRefusal(after, found(await organisations.get(orgId, tx)).type));
+  // Nobody could sign in as such a dispatcher or admin.
+  enforce(hasAccount(after) || after.role === 'driver' ? null : 'role_mismatch');
+  enforce(patch.onDuty && !after.onDuty ? 'driver_unavailable' : null);
   if (isActiveAdmin(before) && !isActiveAdmin(after))
     enforce((await hasAnotherAdmin(tx, before)) ? null : 'last_admin');
-  if (patch.onDuty === false) {
+  if (patch.onDuty === false && after.active && !evenOnARide) {
     enforce((await heldJobs(tx, [id])).some(({ status }) => isRide(status)) ? 'on_a_ride' : null);
   }
   if (patch.defaultVehicleId && patch.defaultVehicleId !== before.defaultVehicleId) {
@@ -64,6 +75,8 @@ export async function changeMember(
     .execute()
     .catch(refuseSecondMembership);
   await callers.memberChanged(tx, before, after);
+  if ((['active', 'drives', 'onDuty'] as const).some((ability) => before[ability] && !after[ability]))
+    await alertAboutStranded(alerts, tx, before, clock.now());
   return after;
 }
 

@@ -2,6 +2,7 @@ import type { Context } from '../../context';
 import { registerArea } from './area';
 import { registerInvites } from './invites';
 import { registerLinks } from './links';
+import { registerMembers } from './members';
 import { registerOrganisations } from './organisations';
 
 export { changeMember } from './change-member';
@@ -9,6 +10,7 @@ export { selectLinks } from './links';
 
 export function registerOrgs(context: Context): void {
   registerOrganisations(context);
+  registerMembers(context);
   registerInvites(context);
   registerLinks(context);
   registerArea(context);

@@ -1,5 +1,6 @@
 import { privacyApi } from '@taxi/domain/api/privacy';
 import type { Instant } from '@taxi/domain/common/time';
+import { hasAccount } from '@taxi/domain/orgs/membership';
 import type { Member } from '@taxi/domain/orgs/model';
 import { deletedAccountEmail, ERASED } from '@taxi/domain/privacy/erased';
 import type { Context } from '../../context';
@@ -8,14 +9,12 @@ import { newToken } from '../../runtime/secrets';
 import { changeMember } from '../orgs';
 import { selectMembers } from '../../core/organisations';
 
-async function isLastMember({ sql }: Transaction, { id, orgId }: Member): Promise<boolean> {
-  const colleague = await sql
-    .selectFrom('members')
-    .select('id')
+async function isLastMember(tx: Transaction, { id, orgId }: Member): Promise<boolean> {
+  const colleagues = await selectMembers(tx)
     .where((row) => row.and({ orgId, active: true }))
     .where('id', '<>', id)
-    .executeTakeFirst();
-  return colleague === undefined;
+    .execute();
+  return !colleagues.some(hasAccount);
 }
 
 /** With nobody left to look after it, an organisation must neither get requests nor let anything in or out. */

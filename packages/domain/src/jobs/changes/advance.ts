@@ -4,6 +4,7 @@ import type { Advance } from '../inputs';
 import type { JobRecord } from '../model';
 import { type DriverStep, STEP_TIME } from '../status';
 import { type Act, changed, driverTap, type JobChange, moveTo, officeTap, permit } from './change';
+import { checkedPromise } from './promise';
 
 function reasonOf({ reason }: Advance): string {
   if (!reason) throw badFields(fieldError('reason', 'required'));
@@ -13,7 +14,12 @@ function reasonOf({ reason }: Advance): string {
 function accept(act: Act, job: JobRecord, input: Advance): JobChange {
   permit(act, job, 'accept', input.version);
   const { event, patch } = moveTo(act, job, 'accepted', officeTap(act, job, input));
-  return changed(act, job, { ...patch, acceptedAt: event.at, promisedAt: input.promisedAt ?? null }, event);
+  return changed(
+    act,
+    job,
+    { ...patch, acceptedAt: event.at, promisedAt: checkedPromise(act, input.promisedAt) },
+    event,
+  );
 }
 
 function reject(act: Act, job: JobRecord, input: Advance): JobChange {

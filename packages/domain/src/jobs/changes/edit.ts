@@ -5,6 +5,7 @@ import { fieldNamed } from '../fields';
 import type { RequestEdit } from '../inputs';
 import type { FieldChange, JobRecord } from '../model';
 import { type Act, changed, differences, eventOf, type JobChange, noted, permit, valuesOf } from './change';
+import { checkedPromise, promiseEvents } from './promise';
 
 /** The timeline says that these changed but not to what, so erasing a client leaves nothing behind. */
 const withoutClientDetails = (change: FieldChange): FieldChange =>
@@ -14,7 +15,15 @@ function edited(act: Act, job: JobRecord, changes: FieldChange[]): JobChange {
   if (changes.length === 0) return noted(job);
   if (changes.some(({ field }) => fieldNamed(field)?.editedBy === 'pickup')) permit(act, job, 'movePickup');
   const event = eventOf(act, 'edit', { details: { changes: changes.map(withoutClientDetails) } });
-  return changed(act, job, valuesOf(changes, 'to'), event);
+  // An arrival was promised for the old time, and would raise a false alarm.
+  const promisedAt = changes.some(({ field }) => field === 'scheduledAt') ? null : job.promisedAt;
+  return changed(
+    act,
+    job,
+    { ...valuesOf(changes, 'to'), promisedAt },
+    event,
+    ...promiseEvents(act, job, promisedAt),
+  );
 }
 
 /** `seats` are those of the job's vehicle, when it has one. */
@@ -54,6 +63,7 @@ export function promiseArrival(
   version: number,
 ): JobChange {
   permit(act, job, 'promise', version);
+  checkedPromise(act, promisedAt);
   return changed(
     act,
     job,

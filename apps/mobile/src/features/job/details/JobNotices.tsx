@@ -8,11 +8,11 @@ import { useFormat } from '@/i18n/use-format';
 import { useMember } from '@/sync';
 import { Banner, Button, Row } from '@/ui';
 import { openJobSheet } from '@/parts/job/open-sheet';
-import { useCrewNotes } from '../use-crew-notes';
 import { useInstant } from '@/parts/use-instant';
 import { useJobWrite } from '@/parts/job/use-job-write';
 import { reasonText } from './event-text';
 import { suggestedPickup } from '@/parts/job/suggested-pickup';
+import { StrandedNotice } from './StrandedNotice';
 
 /** Whatever about the job is out of the ordinary, with the button that answers it. */
 export function JobNotices({ job }: { job: JobDetail }) {
@@ -21,7 +21,6 @@ export function JobNotices({ job }: { job: JobDetail }) {
   const member = useMember();
   const now = useInstant();
   const { write, isWriting } = useJobWrite(job);
-  const { stranded } = useCrewNotes(job);
   const may = (action: JobAction) => mayDo(member, job, action, now);
   const suggestion = may('movePickup') ? suggestedPickup(job) : null;
   const cancel = () => openJobSheet('cancel', job);
@@ -64,9 +63,7 @@ export function JobNotices({ job }: { job: JobDetail }) {
           action={may('cancel') && <Button variant="danger" label={t('noShow.cancel')} onPress={cancel} />}
         />
       )}
-      {stranded && (
-        <Banner tone="danger" title={t(`stranded.${stranded}`)} message={t(`stranded.${stranded}Advice`)} />
-      )}
+      <StrandedNotice job={job} />
       {suggestion && (
         <Banner
           icon={MapPin}

@@ -126,7 +126,12 @@ export function AssignSheet({ job, onClose }: JobSheetProps) {
                 />
               </Column>
               <Column grow={isWide}>
-                <VehicleOptions vehicles={vehicles} value={vehicleId} onChange={chooseVehicle} />
+                <VehicleOptions
+                  vehicles={vehicles}
+                  driverId={driver?.id}
+                  value={vehicleId}
+                  onChange={(id) => chooseVehicle(id ?? undefined)}
+                />
               </Column>
             </Pair>
             {!isBooking(job) && (

@@ -1,9 +1,9 @@
+import { useQuery } from '@tanstack/react-query';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { jobsApi } from '@taxi/domain/api/jobs';
-import { vehicleChangeRefusal } from '@taxi/domain/jobs/assignment';
 import { VehicleChange } from '@taxi/domain/jobs/inputs';
-import { useVehicles } from '@/sync';
+import { api } from '@/sync';
 import { QueryPart, useZodForm } from '@/ui';
 import type { JobSheetProps } from '@/parts/job/open-sheet';
 import { ReasonedSheet } from './ReasonedSheet';
@@ -16,7 +16,11 @@ const USUAL_REASONS = ['breakdown', 'moreRoom', 'refuelling', 'shiftChange'] as 
 
 export function ChangeVehicleSheet({ job, onClose }: JobSheetProps) {
   const { t } = useTranslation('job');
-  const vehicles = useVehicles();
+  const vehicles = useQuery({
+    queryKey: ['vehicles', 'options', job.id],
+    queryFn: ({ signal }) => api(jobsApi.vehicleOptions, { params: { id: job.id } }, { signal }),
+    gcTime: 0,
+  });
   const { write, isWriting } = useReasonedWrite({ job, onClose }, 'changeVehicle');
   const form = useZodForm(Choice, { vehicleId: '', reason: '' });
   const { field: vehicle } = useController({ control: form.control, name: 'vehicleId' });
@@ -38,10 +42,12 @@ export function ChangeVehicleSheet({ job, onClose }: JobSheetProps) {
       usual={USUAL_REASONS.map((reason) => t(`reason.${reason}`))}
       above={
         <QueryPart query={vehicles}>
-          {(fleet) => (
+          {(options) => (
             <VehicleOptions
               autoFocus
-              vehicles={fleet.map((one) => ({ ...one, refusal: vehicleChangeRefusal(one, job) }))}
+              vehicles={options.vehicles}
+              driverId={job.driverId}
+              leavingId={job.vehicleId}
               value={vehicle.value}
               onChange={vehicle.onChange}
             />

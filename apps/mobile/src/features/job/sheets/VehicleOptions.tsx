@@ -1,36 +1,61 @@
 import { useTranslation } from 'react-i18next';
-import type { RefusalCode } from '@taxi/domain/common/refusals';
-import type { Vehicle } from '@taxi/domain/orgs/model';
-import { Plate } from '@/ui';
+import type { VehicleOption } from '@taxi/domain/jobs/assignment';
+import { Banner, Column, Plate } from '@/ui';
 import { OptionList } from './OptionList';
 
 type Props = {
-  vehicles: (Vehicle & { refusal: RefusalCode | null })[];
+  vehicles: VehicleOption[];
+  /** Who is to drive it. A car that someone else needs cannot be chosen. */
+  driverId: string | null | undefined;
+  /** The car that is being replaced. */
+  leavingId?: string | null;
   value: string | null | undefined;
-  onChange: (vehicleId: string) => void;
+  onChange: (vehicleId: string | null) => void;
   autoFocus?: boolean;
 };
 
-export function VehicleOptions({ vehicles, value, ...choice }: Props) {
-  const { t } = useTranslation(['job', 'common']);
-  const refusalText = (refusal: RefusalCode) =>
-    t(refusal === 'same_vehicle' ? 'assign.currentVehicle' : 'assign.notEnoughSeats');
+export const otherUserOf = ({ usedBy }: VehicleOption, driverId: string | null | undefined) =>
+  usedBy.find((user) => user.driverId !== driverId);
+
+export function VehicleOptions({ vehicles, driverId, leavingId, value, ...choice }: Props) {
+  const { t } = useTranslation(['job', 'dispatch', 'common']);
+
+  function obstacleOf(vehicle: VehicleOption) {
+    if (vehicle.id === leavingId) return t('assign.currentVehicle');
+    if (vehicle.refusal) return t('assign.notEnoughSeats');
+    const user = otherUserOf(vehicle, driverId);
+    return user && t('dispatch:vehicle.usedBy', { name: user.driverName });
+  }
+  const lacksOf = ({ missingEquipment }: VehicleOption) =>
+    missingEquipment.map((item) => t(`dispatch:vehicle.lacks.${item}`));
+  const chosen = vehicles.find(({ id }) => id === value);
+  const isStepFree = (vehicle: VehicleOption) => !vehicle.missingEquipment.includes('wheelchair');
+
   return (
-    <OptionList
-      label={t('vehicle')}
-      options={vehicles.filter(({ active }) => active)}
-      selectedId={value}
-      searchText={({ plate, model }) => `${plate} ${model}`}
-      emptyMessage={t('assign.noVehicles')}
-      {...choice}
-      describe={({ plate, model, seats, refusal }) => ({
-        title: model || plate,
-        subtitle: [t('common:seats', { count: seats }), refusal && refusalText(refusal)]
-          .filter(Boolean)
-          .join(' · '),
-        trailing: <Plate plate={plate} />,
-        disabled: refusal !== null,
-      })}
-    />
+    <Column gap="sm">
+      <OptionList
+        label={t('vehicle')}
+        options={[...vehicles].sort((a, b) => a.missingEquipment.length - b.missingEquipment.length)}
+        selectedId={value}
+        searchText={({ plate, model }) => `${plate} ${model}`}
+        emptyMessage={t('assign.noVehicles')}
+        {...choice}
+        describe={(vehicle) => {
+          const obstacle = obstacleOf(vehicle);
+          return {
+            title: vehicle.model || vehicle.plate,
+            subtitle: [
+              t('common:seats', { count: vehicle.seats }),
+              ...(obstacle ? [obstacle] : lacksOf(vehicle)),
+            ].join(' · '),
+            trailing: <Plate plate={vehicle.plate} />,
+            disabled: Boolean(obstacle),
+          };
+        }}
+      />
+      {chosen && !isStepFree(chosen) && (
+        <Banner tone="warning" message={t('dispatch:vehicle.wheelchairWarning')} />
+      )}
+    </Column>
   );
 }

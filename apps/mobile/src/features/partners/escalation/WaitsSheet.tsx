@@ -1,14 +1,21 @@
-import { type LinkedProvider, Waits } from '@taxi/domain/escalation/settings';
+import {
+  type LinkedProvider,
+  REMINDS_TOO_LATE,
+  remindsInTime,
+  Waits,
+} from '@taxi/domain/escalation/settings';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { typedNumber } from '@/i18n/typed-number';
 import { FormSheet, SwitchField, TextField, useZodForm } from '@/ui';
 
-const WaitsForm = z.object({
-  remindAfterMin: typedNumber(Waits.shape.remindAfterMin),
-  escalateAfterMin: typedNumber(Waits.shape.escalateAfterMin),
-  takesForwarded: z.boolean(),
-});
+const WaitsForm = z
+  .object({
+    remindAfterMin: typedNumber(Waits.shape.remindAfterMin),
+    escalateAfterMin: typedNumber(Waits.shape.escalateAfterMin),
+    takesForwarded: z.boolean(),
+  })
+  .refine(remindsInTime, REMINDS_TOO_LATE);
 
 interface WaitsSheetProps {
   provider: LinkedProvider;
