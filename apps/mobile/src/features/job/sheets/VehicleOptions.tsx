@@ -24,7 +24,7 @@ export function VehicleOptions({ vehicles, driverId, leavingId, value, ...choice
     if (vehicle.id === leavingId) return t('assign.currentVehicle');
     if (vehicle.refusal) return t('assign.notEnoughSeats');
     const user = otherUserOf(vehicle, driverId);
-    return user && t('dispatch:vehicle.usedBy', { name: user.driverName });
+    return user && t('dispatch:vehicle.usedBy', { name: user.driverName ?? '' });
   }
   const lacksOf = ({ missingEquipment }: VehicleOption) =>
     missingEquipment.map((item) => t(`dispatch:vehicle.lacks.${item}`));
