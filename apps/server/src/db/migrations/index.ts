@@ -7,6 +7,7 @@ import { sql as billing } from './005-billing';
 import { sql as partners } from './006-partners';
 import { sql as accounts } from './007-accounts';
 import { sql as fleet } from './008-fleet';
+import { sql as leasesAndOrder } from './009-leases-and-order';
 
 /** In order. A released migration is never edited: add another. */
 export const migrations: Migration[] = [
@@ -18,4 +19,5 @@ export const migrations: Migration[] = [
   { name: '006-partners', sql: partners },
   { name: '007-accounts', sql: accounts },
   { name: '008-fleet', sql: fleet },
+  { name: '009-leases-and-order', sql: leasesAndOrder },
 ];
