@@ -34,6 +34,8 @@ export async function startRelay(targetUrl: string) {
   return {
     url: url.href,
     set,
+    /** By these the server knows the connections that come through here. */
+    ports: () => [...sockets].map((socket) => socket.localPort),
     /** As an overloaded server does: new connections are accepted at once, and answered this much later. */
     delayGreetings: (ms: number) => void (greetingDelayMs = ms),
     close() {

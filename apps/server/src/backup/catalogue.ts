@@ -7,13 +7,14 @@ export interface Table {
   columnTypes: Record<string, string>;
 }
 
-/** Read from the database itself, so that a new table can never be missing from backups. */
+/** Read from the database itself, so that a new table can never be missing from backups. An unlogged one holds no records. */
 export async function listTables(connection: Connection): Promise<Table[]> {
   const { rows } = await connection.query<Table>(
     `select relname as name,
             json_object_agg(attname, format_type(atttypid, atttypmod) order by attnum) as "columnTypes"
      from pg_class join pg_attribute on attrelid = pg_class.oid
      where relnamespace = current_schema()::regnamespace and relkind in ('r', 'p') and not relispartition
+       and relpersistence = 'p'
        and relname <> $1 and attnum > 0 and not attisdropped and attgenerated = ''
      group by relname order by relname`,
     [MIGRATIONS_TABLE],

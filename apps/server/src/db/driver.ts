@@ -12,7 +12,7 @@ export interface Driver {
   kind: 'embedded' | 'postgres';
   connect(): Promise<Connection>;
   /** An unconnected client outside the pool, for LISTEN. Only PostgreSQL has other instances to hear. */
-  openListener?(): pg.Client;
+  openListener?(settings: pg.ClientConfig): pg.Client;
   close(): Promise<void>;
 }
 

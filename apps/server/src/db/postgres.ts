@@ -87,8 +87,12 @@ export function openPostgres(url: string, poolSize = DEFAULT_POOL_SIZE): Driver 
           });
         });
       }),
-    openListener: () =>
-      new pg.Client({ ...settings, connectionString: withSessionSettings(url, 'taxi-dispatch listener') }),
+    openListener: (own) =>
+      new pg.Client({
+        ...settings,
+        ...own,
+        connectionString: withSessionSettings(url, 'taxi-dispatch listener'),
+      }),
     async close() {
       await pool.end();
       clearInterval(timer);

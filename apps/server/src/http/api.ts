@@ -11,6 +11,7 @@ import type { Caller, Callers } from '../core/callers';
 import type { Clock } from '../runtime/clock';
 import { perMinuteLimiter } from '../runtime/limits';
 import { seal, unseal } from '../runtime/secrets';
+import { createDownloads } from './downloads';
 import { type Idempotency, IDEMPOTENCY_KEY_HEADER } from './idempotency';
 import { routeSchema, successStatus } from './openapi';
 
@@ -71,6 +72,7 @@ export function createApi({ http, db, clock, callers, idempotently, rateLimit }:
   const endpoints: Endpoint[] = [];
   const limitCaller = perMinuteLimiter(rateLimit);
   const limitAddress = perMinuteLimiter(rateLimit && Math.max(rateLimit, MIN_REQUESTS_PER_ADDRESS));
+  const asDownload = createDownloads();
   http.decorateRequest('caller', null);
 
   async function admit(
@@ -120,7 +122,12 @@ export function createApi({ http, db, clock, callers, idempotently, rateLimit }:
         const { params, query, body, caller } = request;
         reply.code(status).type('application/json; charset=utf-8');
         const call = { params, query, body, caller, actor: caller?.actor, now: clock.now(), request, reply };
-        return reply.send(await handler(call as unknown as Call<E>));
+        const answer = () => handler(call as unknown as Call<E>);
+        if (!endpoint.produces) return reply.send(await answer());
+        const callerId = caller?.id ?? request.ip;
+        return reply.send(
+          await asDownload(reply, { callerId, orgId: caller?.actor?.orgId ?? callerId }, answer),
+        );
       },
     });
   }

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { createSharedRead } from '../db/shared-statement';
 import type { Rows } from '../db/bulk-write';
 import { type Database, violatedUnique } from '../db/database';
+import { expireRows } from '../db/table-slices';
 import type { Background } from '../runtime/background';
 import type { Clock } from '../runtime/clock';
 import { hashSecret } from '../runtime/secrets';
@@ -46,7 +47,7 @@ export function createIdempotency(db: Database, clock: Clock, background: Backgr
   });
 
   background.addChore('expire idempotency keys', () =>
-    db.sql.deleteFrom('idempotencyKeys').where('createdAt', '<', addMs(clock.now(), -KEPT_MS)).execute(),
+    expireRows(db, 'idempotencyKeys', 'createdAt', addMs(clock.now(), -KEPT_MS)),
   );
 
   async function runOnce<Outcome, Answer>(

@@ -4,7 +4,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import type { Database, Transaction } from '../db/database';
 import type { Background } from './background';
-import { LEASE_MS, openPeerLink, sendToPeers } from './peer-link';
+import { openPeerLink, otherLeases, outlastLeases, sendToPeers } from './peer-link';
 import { newId } from './secrets';
 
 /** Topics and their payloads, which must survive JSON. A feature adds its own with `declare module`. */
@@ -12,7 +12,7 @@ export interface BusMessages {
   /** This instance may have missed messages, and should read what it holds again. */
   gap: null;
   hello: null;
-  heard: { announcement: string };
+  heard: { receipt: string; by: string };
 }
 
 type Message = { [Topic in keyof BusMessages]: [Topic, BusMessages[Topic]] }[keyof BusMessages];
@@ -21,7 +21,7 @@ interface Envelope {
   from: string;
   messages: Message[];
   /** Set when the sender waits to hear that this has arrived. */
-  announcement?: string;
+  receipt?: string;
 }
 
 /** NOTIFY takes a database-wide lock, so messages gather this long and go outside the write's transaction. */
@@ -64,9 +64,9 @@ export async function createBus(db: Database, background: Background, log: Fasti
   const openListener = db.driver.openListener?.bind(db.driver);
   const link =
     openListener &&
-    (await openPeerLink(openListener, log, {
+    (await openPeerLink(from, openListener, log, {
       onPeers: (count) => (hasPeers = count > 0),
-      onConnect() {
+      onNewLease() {
         deliver(['gap', null]);
         send(['hello', null]);
       },
@@ -75,36 +75,29 @@ export async function createBus(db: Database, background: Background, log: Fasti
         if (envelope.from === from) return;
         hasPeers = true;
         envelope.messages.forEach(deliver);
-        if (envelope.announcement) send(['heard', { announcement: envelope.announcement }]);
+        if (envelope.receipt) send(['heard', { receipt: envelope.receipt, by: from }]);
       },
     }));
   if (link) background.onClose(() => link.close());
 
-  // Answers can arrive before the commit has returned, so they are counted whoever is waiting.
-  const answers = new LRUCache<string, number>({ max: 10_000 });
-  local.on('heard', ({ announcement }: BusMessages['heard']) =>
-    answers.set(announcement, (answers.get(announcement) ?? 0) + 1),
-  );
+  // A receipt can arrive before the commit has returned, so all are kept, whoever is waiting.
+  const receipts = new LRUCache<string, true>({ max: 10_000 });
+  local.on('heard', ({ receipt, by }: BusMessages['heard']) => receipts.set(receipt + by, true));
 
-  /** An instance that does not answer within its lease has stopped trusting its caches. */
-  async function untilAllHaveHeard(announcement: string, countPeers: () => Promise<number>) {
-    const signal = AbortSignal.timeout(LEASE_MS);
-    try {
-      const peers = await countPeers();
-      while ((answers.get(announcement) ?? 0) < peers) await once(local, 'heard', { signal });
-    } catch {
-      if (!signal.aborted) await sleep(LEASE_MS);
-    }
+  /** Each instance that has a lease either says that it has heard, or stops trusting its memory when that ends. */
+  async function untilAllHaveHeard(receipt: string) {
+    const waits = (await otherLeases(db, from)).map(async ({ instance, leftMs }) => {
+      const signal = AbortSignal.timeout(Math.max(0, leftMs));
+      while (!receipts.has(receipt + instance) && !signal.aborted)
+        await once(local, 'heard', { signal }).catch(() => undefined);
+    });
+    await Promise.all(waits);
   }
 
   return {
-    /** False while messages from other instances are being missed. */
-    get isConnected() {
-      return link?.isConnected ?? true;
-    },
-    /** False when an announcement may be on its way unheard, so nothing cached can be trusted. */
+    /** While false, messages may be going unheard: nothing in memory can be trusted, not even who may see what. */
     get isCurrent() {
-      return link?.hasLease ?? true;
+      return link?.hasLease() ?? true;
     },
 
     on<Topic extends keyof BusMessages>(topic: Topic, listener: (payload: BusMessages[Topic]) => void): void {
@@ -121,9 +114,9 @@ export async function createBus(db: Database, background: Background, log: Fasti
     async publishOnCommit(tx: Transaction, ...message: Message): Promise<void> {
       tx.afterCommit(() => deliver(message));
       if (!link) return;
-      const announcement = newId();
-      await sendToPeers(tx, JSON.stringify({ from, messages: [message], announcement } satisfies Envelope));
-      tx.afterCommit(() => untilAllHaveHeard(announcement, link.countPeers));
+      const receipt = newId();
+      await sendToPeers(tx, JSON.stringify({ from, messages: [message], receipt } satisfies Envelope));
+      tx.afterCommit(() => untilAllHaveHeard(receipt).catch(outlastLeases));
     },
   };
 }

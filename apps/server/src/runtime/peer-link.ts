@@ -4,24 +4,21 @@ import type pg from 'pg';
 import type { Executor } from '../db/database';
 
 const CHANNEL = 'taxi_dispatch';
-const HEARTBEAT_MS = 1000;
-/** How long after its last heartbeat an instance may go on trusting what it has cached. */
-export const LEASE_MS = 3000;
-const DEAD_AFTER_MS = 10_000;
+const LEASE_MS = 3000;
+const RENEW_MS = 500;
 const RECONNECT_MS = 200;
 /** NOTIFY carries under 8000 bytes. */
 const CHUNK_LENGTH = 7900;
 
-const COUNT_PEERS = `select count(*) as peers from pg_stat_activity where datname = current_database()
-  and application_name = current_setting('application_name') and pid <> pg_backend_pid()`;
+const OTHER_LEASES = `select instance, ceil(date_part('epoch', ends_at - clock_timestamp()) * 1000) as "leftMs"
+  from instance_leases where instance <> $1 and ends_at > clock_timestamp()`;
+const RENEW = `with renewed as (
+    insert into instance_leases values ($1, now() + interval '${LEASE_MS} ms')
+    on conflict (instance) do update set ends_at = excluded.ends_at
+  ) ${OTHER_LEASES}`;
 
-export interface PeerLink {
-  readonly isConnected: boolean;
-  readonly hasLease: boolean;
-  /** How many other instances listen right now. */
-  countPeers: () => Promise<number>;
-  close(): Promise<void>;
-}
+export const otherLeases = (executor: Executor, instance: string) =>
+  executor.prepared<{ instance: string; leftMs: number }>(OTHER_LEASES, [instance]);
 
 /** Notifications of one statement arrive together and in order, so a long text can go in pieces. */
 export async function sendToPeers(executor: Executor, text: string): Promise<void> {
@@ -36,104 +33,96 @@ export async function sendToPeers(executor: Executor, text: string): Promise<voi
   ]);
 }
 
-interface Listeners {
-  onText(text: string): void;
-  /** Whatever was sent while there was no connection has been missed. */
-  onConnect(): void;
-  onPeers(count: number): void;
+function onWholeText(client: pg.Client, listener: (text: string) => void) {
+  let pieces = '';
+  client.on('notification', ({ payload = '' }) => {
+    const [remaining, chunk = ''] = payload.split(' ');
+    pieces += chunk;
+    if (remaining !== '0') return;
+    const text = Buffer.from(pieces, 'base64').toString();
+    pieces = '';
+    listener(text);
+  });
 }
 
-/** The LISTEN connection, kept alive. Resolves after the first attempt to connect. */
+interface Listeners {
+  onText: (text: string) => void;
+  /** The instance has a lease again after a time without one, in which it may have missed messages. */
+  onNewLease: () => void;
+  onPeers: (count: number) => void;
+}
+
+/**
+ * The LISTEN connection, and the lease that is renewed over it. PostgreSQL delivers earlier notifications before
+ * it answers a query, so an instance cannot renew its lease without having heard them.
+ * Resolves after the first attempt to connect.
+ */
 export async function openPeerLink(
-  newClient: () => pg.Client,
+  instance: string,
+  newClient: (settings: pg.ClientConfig) => pg.Client,
   log: FastifyBaseLogger,
   listeners: Listeners,
-): Promise<PeerLink> {
+) {
   const closing = new AbortController();
-  let client: pg.Client | undefined;
+  const pause = (ms: number) => sleep(ms, undefined, { signal: closing.signal }).catch(() => undefined);
+  const isOpen = () => !closing.signal.aborted;
   let leaseEnd = 0;
+  const hasLease = () => performance.now() < leaseEnd;
 
-  async function countPeers(): Promise<number> {
-    const listening = client;
-    if (!listening) throw new Error('The LISTEN connection is down.');
+  async function renew(client: pg.Client) {
+    // Counted from the asking, so that it ends here no later than in the table.
     const askedAt = performance.now();
-    const watchdog = setTimeout(() => listening.connection.stream.destroy(), DEAD_AFTER_MS);
-    const { rows } = await listening
-      .query<{ peers: number }>(COUNT_PEERS)
-      .finally(() => clearTimeout(watchdog));
+    const { rows } = await client.query(RENEW, [instance]);
+    const hadLease = hasLease();
     leaseEnd = askedAt + LEASE_MS;
-    const peers = rows[0]?.peers ?? 0;
-    listeners.onPeers(peers);
-    return peers;
+    listeners.onPeers(rows.length);
+    if (!hadLease) listeners.onNewLease();
   }
 
-  // A client takes one query at a time.
-  let lastCount: Promise<unknown> = Promise.resolve();
-  const queueCount = () => (lastCount = lastCount.then(countPeers, countPeers));
-
-  async function listen(onReady: () => void): Promise<void> {
-    const lost = new AbortController();
-    const next = newClient();
-    const drop = () => {
-      if (client === next) client = undefined;
-      lost.abort();
-    };
-    const stop = () => lost.abort();
-    let pieces = '';
-    next.on('error', drop).on('end', drop);
-    next.on('notification', ({ payload = '' }) => {
-      const [remaining, chunk = ''] = payload.split(' ');
-      pieces += chunk;
-      if (remaining !== '0') return;
-      const text = Buffer.from(pieces, 'base64').toString();
-      pieces = '';
-      listeners.onText(text);
-    });
-    closing.signal.addEventListener('abort', stop);
+  async function listen(onTried: () => void) {
+    const client = newClient({ query_timeout: LEASE_MS }).on('error', () => (leaseEnd = 0));
+    onWholeText(client, listeners.onText);
+    let wasListening = false;
     try {
-      await next.connect();
-      await next.query(`listen ${CHANNEL}`);
-      client = next;
-      listeners.onConnect();
-      for (;;) {
-        await queueCount();
-        onReady();
-        await sleep(HEARTBEAT_MS, undefined, { signal: lost.signal });
+      await client.connect();
+      await client.query(
+        `delete from instance_leases where ends_at < now() - interval '1 day'; listen ${CHANNEL}`,
+      );
+      wasListening = true;
+      while (isOpen()) {
+        await renew(client);
+        onTried();
+        await pause(RENEW_MS);
       }
-    } catch {
-      if (!closing.signal.aborted && leaseEnd > 0) log.warn('lost the LISTEN connection; reconnecting');
-    } finally {
-      drop();
       leaseEnd = 0;
-      closing.signal.removeEventListener('abort', stop);
-      void next.end();
-      onReady();
+      await client.query('delete from instance_leases where instance = $1', [instance]);
+    } catch {
+      if (wasListening && isOpen()) log.warn('lost the LISTEN connection; reconnecting');
+    } finally {
+      leaseEnd = 0;
+      void client.end();
+      onTried();
     }
   }
 
   let stopped = Promise.resolve();
-  await new Promise<void>((onReady) => {
+  await new Promise<void>((onTried) => {
     stopped = (async () => {
-      while (!closing.signal.aborted) {
-        await listen(onReady);
-        await sleep(RECONNECT_MS * (1 + Math.random()), undefined, { signal: closing.signal }).catch(
-          () => undefined,
-        );
+      while (isOpen()) {
+        await listen(onTried);
+        await pause(RECONNECT_MS * (1 + Math.random()));
       }
     })();
   });
 
   return {
-    get isConnected() {
-      return client !== undefined;
-    },
-    get hasLease() {
-      return client !== undefined && performance.now() < leaseEnd;
-    },
-    countPeers: queueCount,
+    hasLease,
     close() {
       closing.abort();
       return stopped;
     },
   };
 }
+
+/** Stands for every lease when the table cannot be read. */
+export const outlastLeases = () => sleep(LEASE_MS);

@@ -2,6 +2,7 @@ import { addMs, HOUR, MINUTE } from '@taxi/domain/common/time';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../../test/server';
 import { eventually } from '../../test/waiting';
+import { readingsOf } from '../serving/metrics';
 
 const server = await startTestServer({ env: { LOG_LEVEL: 'silent' } });
 afterAll(() => server.close());
@@ -45,4 +46,22 @@ test('a lane that hangs holds up no other', async () => {
   await eventually(() => expect(done).toEqual(['alive']));
   release('dead');
   await eventually(() => expect(done).toHaveLength(201));
+});
+
+test('a task that fails for good is kept and counted, and runs again when given a time', async () => {
+  let isMended = false;
+  let runs = 0;
+  const broken = tasks.define('broken', async () => {
+    runs += 1;
+    if (!isMended) throw new Error('Always');
+  });
+  const failed = readingsOf(server.context).find(({ name }) => name === 'taxi_tasks_failed');
+  await enqueue(broken({}));
+  for (let hours = 0; hours < 45; hours++) await after(HOUR);
+  expect([runs, await failed.read()]).toEqual([40, 1]);
+
+  isMended = true;
+  await db.prepared(`update tasks set run_at = now(), attempt = 0 where run_at = 'infinity'`, []);
+  await after(0);
+  expect([runs, await failed.read()]).toEqual([41, 0]);
 });

@@ -36,6 +36,8 @@ const CLAIM_SIZE = 32;
 const MAX_PER_LANE = 32;
 const MAX_RUNNING = 1000;
 const MAX_ATTEMPTS_AFTER_ERRORS = 40;
+/** The time of a task that has failed for good. It is kept, so that it can be counted and run again. */
+export const NEVER = 'infinity';
 
 const CLAIM = `update tasks set run_at = $2, attempt = attempt + 1
   where id = any(array(
@@ -56,30 +58,24 @@ export function createTasks(db: Database, clock: Clock, background: Background, 
   let mayHaveMore = false;
   let isStarted = false;
 
-  async function retryDelayOf(task: TaskRow): Promise<number | undefined> {
+  async function nextRunOf(task: TaskRow): Promise<Instant | undefined> {
     try {
       const handler = handlers.get(task.kind);
       if (!handler) throw new Error('This version has no handler for the task.');
-      return (await handler(task.payload as never, task))?.retryAfterMs;
+      const outcome = await handler(task.payload as never, task);
+      return outcome && addMs(clock.now(), outcome.retryAfterMs);
     } catch (err) {
-      log.error({ err, kind: task.kind, attempt: task.attempt }, 'a task failed');
-      return task.attempt < MAX_ATTEMPTS_AFTER_ERRORS
-        ? Math.min(HOUR, 2 ** task.attempt * SECOND)
-        : undefined;
+      const { id, kind, attempt } = task;
+      const isLast = attempt >= MAX_ATTEMPTS_AFTER_ERRORS;
+      log.error({ err, id, kind, attempt }, isLast ? 'a task failed for good' : 'a task failed');
+      return isLast ? NEVER : addMs(clock.now(), Math.min(HOUR, 2 ** attempt * SECOND));
     }
   }
 
   async function perform(task: TaskRow) {
-    const delay = await retryDelayOf(task);
-    if (delay === undefined) {
-      await remove(task.id);
-      return;
-    }
-    await db.sql
-      .updateTable('tasks')
-      .set({ runAt: addMs(clock.now(), delay) })
-      .where('id', '=', task.id)
-      .execute();
+    const runAt = await nextRunOf(task);
+    if (runAt) await db.sql.updateTable('tasks').set({ runAt }).where('id', '=', task.id).execute();
+    else await remove(task.id);
   }
 
   function fullLanes(): string[] {

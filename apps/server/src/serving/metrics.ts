@@ -3,6 +3,7 @@ import { collectDefaultMetrics, Gauge, Histogram, Registry } from '@prometheus-i
 import { addMs, MINUTE } from '@taxi/domain/common/time';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
+import { NEVER } from '../runtime/tasks';
 import { routeOf } from './request-log';
 
 interface Reading {
@@ -12,11 +13,11 @@ interface Reading {
 }
 
 export function readingsOf({ db, clock, http }: Context, isDatabaseUp: () => Promise<boolean>): Reading[] {
-  const countTasks = async (dueBy: string) => {
+  const countTasks = async (comparison: '<' | '=', time: string) => {
     const { count } = await db.sql
       .selectFrom('tasks')
       .select(({ fn }) => fn.countAll<number>().as('count'))
-      .where('runAt', '<=', dueBy)
+      .where('runAt', comparison, time)
       .executeTakeFirstOrThrow();
     return count;
   };
@@ -34,12 +35,17 @@ export function readingsOf({ db, clock, http }: Context, isDatabaseUp: () => Pro
     {
       name: 'taxi_tasks_waiting',
       help: 'Pushes, webhooks and timers still to do.',
-      read: () => countTasks('infinity'),
+      read: () => countTasks('<', NEVER),
     },
     {
       name: 'taxi_tasks_overdue',
       help: 'Of those, the ones over a minute late.',
-      read: () => countTasks(addMs(clock.now(), -MINUTE)),
+      read: () => countTasks('<', addMs(clock.now(), -MINUTE)),
+    },
+    {
+      name: 'taxi_tasks_failed',
+      help: 'Tasks that failed every time, and are no longer tried.',
+      read: () => countTasks('=', NEVER),
     },
   ];
 }

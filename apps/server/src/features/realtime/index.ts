@@ -22,7 +22,7 @@ export async function registerRealtime(context: Context): Promise<void> {
   // After a gap nothing is sent until each subscriber's access has been checked again.
   let gaps = 0;
   let gapsMended = 0;
-  const canSend = () => bus.isConnected && gapsMended === gaps;
+  const canSend = () => bus.isCurrent && gapsMended === gaps;
   const jobFeed = createJobFeed(context, subscribers, canSend);
   registerAppFeed(bus, subscribers, canSend);
 

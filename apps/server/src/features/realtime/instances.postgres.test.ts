@@ -3,13 +3,14 @@ import { jobsApi } from '@taxi/domain/api/jobs';
 import { locationApi } from '@taxi/domain/api/location';
 import { membersApi } from '@taxi/domain/api/orgs';
 import { advanceJob } from '@taxi/domain/jobs/changes/advance';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { advance, assign, buildWorld, jobIn, unique } from '../../../test/builders';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { addMember, advance, assign, buildWorld, jobIn, unique } from '../../../test/builders';
 import { createClient } from '../../../test/client';
 import { createTestDatabaseUrl } from '../../../test/databases';
 import { runSql } from '../../../test/postgres-cluster';
 import { startTestServer } from '../../../test/server';
 import { subscribe } from '../../../test/socket';
+import { startRelay } from '../../../test/tcp-relay';
 import { openPostgres } from '../../db/postgres';
 import { loadJob } from '../../core/jobs/queries';
 import { writeJobs } from '../../core/jobs/rows';
@@ -83,6 +84,45 @@ describe('two instances on one database', () => {
     );
     expect((await socket.receive('job')).job).toMatchObject({ id: job.id, status: 'accepted' });
   });
+
+  test.each(['stalls', 'is ended without its knowing'])(
+    "a removed member's socket gets nothing more from an instance whose LISTEN %s",
+    async (fault) => {
+      const relay = await startRelay(url);
+      const behindRelay = openPostgres(relay.url);
+      const deaf = await startTestServer({
+        driver: { ...openPostgres(url), openListener: behindRelay.openListener },
+      });
+      onTestFinished(async () => {
+        relay.close();
+        await Promise.all([deaf.close(), behindRelay.close()]);
+      });
+      const viaDeaf = (who) => ({ ...who, ...createClient(deaf.url, who.token) });
+      const world = await buildWorld(here);
+      const removed = await addMember(here, world.dispatcher, 'dispatcher');
+      const [staying, leaving] = [
+        await subscribe(viaDeaf(world.dispatcher)),
+        await subscribe(viaDeaf(removed)),
+      ];
+
+      relay.set('frozen');
+      if (fault !== 'stalls')
+        await runSql(
+          url,
+          'select pg_terminate_backend(pid) from pg_stat_activity where client_port = any($1)',
+          [relay.ports()],
+        );
+      await world.dispatcher.call(membersApi.update, { params: removed, body: { active: false } });
+      const job = await jobIn({ ...world, operator: viaDeaf(world.operator) }, 'received');
+      expect(await viaDeaf(removed).refusal(jobsApi.list)).toMatchObject({ status: 403 });
+
+      relay.set('cut');
+      relay.set('open');
+      expect((await staying.receive('job')).job.id).toBe(job.id);
+      expect(await leaving.closed).toBe(4403);
+      expect(leaving.all('job')).toEqual([]);
+    },
+  );
 
   test('after the LISTEN connections are cut, sockets catch up and those who lost access meanwhile are closed', async () => {
     const world = await buildWorld(here);

@@ -1,5 +1,6 @@
 import { addMs, DAY } from '@taxi/domain/common/time';
 import type { Context } from '../../../context';
+import { forEachSliceOf } from '../../../db/table-slices';
 import { DestinationGuard } from '../../../outbound/destination-guard';
 import { GuardedClient } from '../../../outbound/guarded-client';
 import { registerOutbox } from './outbox';
@@ -21,16 +22,19 @@ export function registerWebhooks(context: Context): void {
 
   background.onClose(() => client.close());
   background.addChore('expire webhook deliveries', () =>
-    db.sql
-      .deleteFrom('webhookDeliveries')
-      .where('createdAt', '<', addMs(clock.now(), -LOG_KEPT_MS))
-      // One that was sent again is kept for as long as it is being retried.
-      .where((row) =>
-        row.or([
-          row('nextAttemptAt', 'is', null),
-          row('nextAttemptAt', '<', addMs(clock.now(), -LOG_KEPT_MS)),
-        ]),
-      )
-      .execute(),
+    forEachSliceOf(db, 'webhookDeliveries', (slice) =>
+      db.sql
+        .deleteFrom('webhookDeliveries')
+        .where(slice)
+        .where('createdAt', '<', addMs(clock.now(), -LOG_KEPT_MS))
+        // One that was sent again is kept for as long as it is being retried.
+        .where((row) =>
+          row.or([
+            row('nextAttemptAt', 'is', null),
+            row('nextAttemptAt', '<', addMs(clock.now(), -LOG_KEPT_MS)),
+          ]),
+        )
+        .execute(),
+    ),
   );
 }

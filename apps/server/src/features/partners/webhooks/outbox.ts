@@ -24,13 +24,14 @@ function queued(
   sendTask: SendTask,
 ): Consequences | undefined {
   if (webhookIds.assistance.length + webhookIds.provider.length === 0) return undefined;
-  const { id: jobId, caseRef, updatedAt: createdAt } = change.after;
+  const { id: jobId, caseRef, version: jobVersion, updatedAt: createdAt } = change.after;
   const unsent = {
     state: 'pending',
     attempts: 0,
     responseStatus: null,
     failure: null,
     attemptedAt: null,
+    waitsFor: null,
   } as const;
   const webhookDeliveries: Tables['webhookDeliveries'][] = [];
   const tasks: TaskRow[] = [];
@@ -48,6 +49,7 @@ function queued(
           id: newId(),
           webhookId,
           jobId,
+          jobVersion,
           caseRef,
           type,
           createdAt,

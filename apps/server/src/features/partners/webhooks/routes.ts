@@ -87,7 +87,7 @@ export function registerWebhookRoutes(
       const task = sendTask({ id: params.deliveryId, webhookId });
       const delivery = await tx.sql
         .updateTable('webhookDeliveries')
-        .set({ state: 'pending', taskId: task.id, nextAttemptAt: now })
+        .set({ state: 'pending', taskId: task.id, nextAttemptAt: now, waitsFor: null })
         .where('id', '=', params.deliveryId)
         .where('webhookId', '=', webhookId)
         .returning(DELIVERY_FIELDS)

@@ -26,8 +26,7 @@ async function receiverFor(admin, answer) {
     params,
     secret,
     received,
-    payloads: () =>
-      received.map(({ body }) => JSON.parse(body)).sort((a, b) => a.data.job.version - b.data.job.version),
+    payloads: () => received.map(({ body }) => JSON.parse(body)),
     log: async (query) => (await admin.call(webhooksApi.deliveries, { params, query })).items,
     resend: (delivery) => admin.call(webhooksApi.resend, { params: { id, deliveryId: delivery.id } }),
   };
@@ -59,7 +58,7 @@ test('each side gets each change once, signed, with the job as that side may see
   expect(provider.payloads()[0]).toEqual({ type: 'job.received', timestamp: job.updatedAt, data: { job } });
   expect(JSON.stringify(provider.payloads())).not.toContain(second.id);
   expect(company.payloads()).toHaveLength(4);
-  expect(company.payloads().at(-1).data.job.nextJobId).toBe(second.id);
+  expect(company.payloads().find(({ type }) => type === 'job.cancelled').data.job.nextJobId).toBe(second.id);
   expect(stranger.received).toEqual([]);
 
   for (const { path, headers, body } of company.received) {
@@ -79,6 +78,51 @@ test('a change that is refused sends nothing', async () => {
   await Promise.allSettled([1, 2, 3].map(() => advance(world.dispatcher, job, 'accepted')));
   await after(0);
   expect(receiver.payloads().map(({ type }) => type)).toEqual(['job.accepted']);
+});
+
+describe("a job's deliveries", () => {
+  async function rideDuringOutage() {
+    const world = await buildWorld(server);
+    const outage = { isOver: false };
+    const taken = [];
+    const receiver = await receiverFor(world.operator, ({ body }) => {
+      const { type, data } = JSON.parse(body);
+      if (data.job.caseRef === 'UNLUCKY' && !outage.isOver) return { status: 503 };
+      taken.push(`${data.job.caseRef} ${type}`);
+      return { status: 204 };
+    });
+    await jobIn(world, 'completed', { caseRef: 'UNLUCKY' });
+    await jobIn(world, 'accepted', { caseRef: 'OTHER' });
+    await after(0);
+    return { receiver, outage, taken };
+  }
+  const RIDE = 'received accepted assigned en_route on_site passenger_on_board completed'.split(' ');
+
+  test('arrive in order after an outage, and hold up no other job', async () => {
+    const { outage, taken } = await rideDuringOutage();
+    expect(taken.splice(0)).toEqual(['OTHER job.received', 'OTHER job.accepted']);
+    await after(HOUR);
+    outage.isOver = true;
+    await after(HOUR);
+    expect(taken).toEqual(RIDE.map((status) => `UNLUCKY job.${status}`));
+  });
+
+  test('are each tried before they are given up, a day after their change', async () => {
+    const { receiver } = await rideDuringOutage();
+    await after(DAY + HOUR);
+    const failed = await receiver.log({ state: 'failed' });
+    expect(failed.map(({ attempts }) => attempts > 0)).toEqual(RIDE.map(() => true));
+  });
+
+  test('go on when the one in front has left the log', async () => {
+    const { receiver, outage, taken } = await rideDuringOutage();
+    const first = (await receiver.log()).at(-1);
+    await server.context.db.sql.deleteFrom('webhookDeliveries').where('id', '=', first.id).execute();
+    outage.isOver = true;
+    await server.context.background.runChores();
+    await after(0);
+    expect(taken.slice(2)).toEqual(RIDE.slice(1).map((status) => `UNLUCKY job.${status}`));
+  });
 });
 
 describe('a delivery that fails', () => {

@@ -1,0 +1,39 @@
+import { type RawBuilder, sql } from 'kysely';
+import { snakeCase } from './columns';
+import type { Database } from './database';
+import type { Tables } from './tables';
+
+/** Half a megabyte: a few thousand of the narrowest rows. */
+const PAGES_PER_SLICE = 64;
+
+/**
+ * Goes through a whole table with one short statement after another, so that others get turns in between.
+ * `slice` is the condition that keeps a statement to its part of the table, and needs no index.
+ * A row that is changed meanwhile may be met twice, or not at all.
+ */
+export async function forEachSliceOf(
+  db: Database,
+  table: keyof Tables,
+  work: (slice: RawBuilder<boolean>) => Promise<unknown>,
+): Promise<void> {
+  const [size] = await db.prepared<{ pages: number }>(
+    `select pg_relation_size($1) / current_setting('block_size')::int as pages`,
+    [snakeCase(table)],
+  );
+  const place = sql.id(snakeCase(table), 'ctid');
+  for (let page = 0; page < (size?.pages ?? 0); page += PAGES_PER_SLICE) {
+    const [from, to] = [`(${page},0)`, `(${page + PAGES_PER_SLICE},0)`];
+    await work(sql<boolean>`${place} >= ${from}::tid and ${place} < ${to}::tid`);
+  }
+}
+
+/** Deletes the rows whose time in `column` is before `cutoff`. */
+export const expireRows = <Table extends keyof Tables>(
+  db: Database,
+  table: Table,
+  column: keyof Tables[Table] & string,
+  cutoff: string,
+): Promise<void> =>
+  forEachSliceOf(db, table, (slice) =>
+    sql`delete from ${sql.table(table)} where ${slice} and ${sql.ref(column)} < ${cutoff}`.execute(db.sql),
+  );
