@@ -5,6 +5,7 @@ import { DEFAULT_POOL_SIZE } from './db/postgres';
 import { pushSettings } from './settings/push';
 import { OperatorError } from './operator-error';
 import { allowedHostsSetting } from './outbound/destination-guard';
+import { defaultFounders, foundersSetting } from './settings/founders';
 
 const DEFAULT_MAP_STYLE = 'https://tiles.openfreemap.org/styles/liberty';
 
@@ -41,6 +42,7 @@ const variables = z.object({
     .string()
     .regex(/^[^\r\n]+@[^\r\n]+$/, 'must be an e-mail address')
     .optional(),
+  FOUNDERS: foundersSetting.optional(),
   TRUST_PROXY: proxyCount.default(0),
   RATE_LIMIT: wholeNumber(0, 100_000_000).default(1200),
   WEBHOOK_ALLOW_HOSTS: allowedHostsSetting,
@@ -107,6 +109,8 @@ export function readConfig(environment: Environment) {
     databasePoolSize: data.DATABASE_POOL_SIZE,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM ?? `Taxi Service Dispatch <no-reply@${mailDomain(publicUrl)}>`,
+    /** Who may found an organisation without a partner's invite. */
+    founders: data.FOUNDERS ?? defaultFounders(data.HOST, data.PUBLIC_URL),
     /** How many proxies' entries in X-Forwarded-For to believe. Trusting all would let callers name themselves. */
     trustProxy: data.TRUST_PROXY,
     rateLimit: data.RATE_LIMIT,

@@ -15,6 +15,7 @@ Settings are environment variables:
   DATA_DIR              the embedded database and its daily backups (./data)
   DATABASE_URL          PostgreSQL, in place of the embedded database
   SMTP_URL, MAIL_FROM   outgoing mail; without SMTP_URL it is printed here
+  FOUNDERS              who may set up a company on a public server: addresses, @domains or *
   TRUST_PROXY           on, when a proxy in front sets X-Forwarded-For
 The rest are in docs/operations.md.`;
 

@@ -11,6 +11,8 @@ export interface ReceivedMail {
 
 export type Mailbox = Awaited<ReturnType<typeof startMailbox>>;
 
+const REFUSING_DOMAINS: Record<string, number> = { 'refused.example': 550, 'busy.example': 451 };
+
 /** A real SMTP server on loopback that keeps what it receives. */
 export async function startMailbox() {
   const unread: ReceivedMail[] = [];
@@ -20,6 +22,10 @@ export async function startMailbox() {
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo({ address }, _session, done) {
+      const responseCode = REFUSING_DOMAINS[address.split('@')[1] ?? ''];
+      done(responseCode ? Object.assign(new Error('Not taken'), { responseCode }) : undefined);
+    },
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
         unread.push(...envelope.rcptTo.map(({ address }) => ({ to: address, subject, text })));

@@ -7,6 +7,7 @@ import { alertsApi, jobsApi } from '@taxi/domain/api/jobs';
 import { locationApi } from '@taxi/domain/api/location';
 import { pushApi } from '@taxi/domain/api/notifications';
 import { invitesApi, linksApi, membersApi, orgsApi } from '@taxi/domain/api/orgs';
+import { partnerInvitesApi } from '@taxi/domain/api/partner-invites';
 import { apiKeysApi, webhooksApi } from '@taxi/domain/api/partners';
 import { privacyApi } from '@taxi/domain/api/privacy';
 import { routeSheetsApi } from '@taxi/domain/api/route-sheets';
@@ -77,7 +78,13 @@ async function visitPeople({ site, visit, dispatcher }: Tour) {
   for (const endpoint of [authApi.me, authApi.sessions, authApi.signOutOthers, privacyApi.deleteAccount])
     await visit(person, endpoint);
 
+  const partner = await visit(dispatcher, partnerInvitesApi.create, {
+    body: { email: `${unique()}@example.com` },
+  });
+  await visit(dispatcher, partnerInvitesApi.list);
+  await visit(dispatcher, partnerInvitesApi.revoke, { params: partner });
   const founder = await signIn(site);
+  await visit(founder, partnerInvitesApi.founding);
   await visit(founder, orgsApi.create, { body: { type: 'provider', name: 'Taxis Sur', taxId: 'B12345674' } });
   await visit(founder, orgsApi.update, { body: { phone: '910 000 000' } });
   await visit(founder, linksApi.renewCode);

@@ -29,6 +29,11 @@ export async function serveCommand(
   console.log(`\nTaxi Service Dispatch is ready: ${config.publicUrl}/app/`);
   if (!config.smtpUrl && !prepare)
     console.log('SMTP_URL is not set, so sign-in codes and invites are printed here.');
+  if (config.founders.length === 0)
+    console.log(
+      'FOUNDERS is not set, so only someone invited as a partner can set up a company here.\n' +
+        'To set up yours, start again with FOUNDERS=you@example.com.',
+    );
 
   await stopRequested;
   logger.info('stopping');

@@ -9,7 +9,14 @@ import type { Invite, Member, Organisation, Vehicle } from '@taxi/domain/orgs/mo
 /** The core's tables. A feature adds its own with `declare module`, in its `tables.ts`. */
 export interface Tables {
   users: { id: string; email: string; language: Language; createdAt: Instant };
-  signInCodes: { email: string; codeHash: string; tries: number; expiresAt: Instant };
+  signInCodes: {
+    email: string;
+    codeHash: string;
+    tries: number;
+    expiresAt: Instant;
+    /** When each expires, by its hash. */
+    earlierCodes: Record<string, Instant>;
+  };
   sessions: {
     id: string;
     tokenHash: string;
@@ -37,7 +44,7 @@ export interface Tables {
   completions: Completion & { signature: string | null };
   jobEvents: JobEvent & { jobVersion: number };
   jobSearch: { jobId: string; terms: string };
-  locationPings: Position;
+  locationPings: Position & { isTap?: boolean };
   alerts: Alert & Audience;
 
   tasks: {

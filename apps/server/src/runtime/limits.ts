@@ -1,5 +1,6 @@
 import { Refusal } from '@taxi/domain/common/refusals';
 import { addMs, type Instant, MINUTE, msBetween, SECOND } from '@taxi/domain/common/time';
+import ipaddr from 'ipaddr.js';
 import { LRUCache } from 'lru-cache';
 import type { Executor } from '../db/database';
 import { hashSecret } from './secrets';
@@ -19,15 +20,26 @@ const COUNT = `insert into rate_counters as counter (key, count, resets_at) valu
     resets_at = case when counter.resets_at <= $2 then $3 else counter.resets_at end
   returning count, resets_at as "resetsAt"`;
 
+const keyOf = ({ name }: Limit, subject: string) => hashSecret(`${name}:${subject}`);
+
 /** Counts in the database, so the limit holds over instances and restarts. */
 export async function spend(executor: Executor, limit: Limit, subject: string, now: Instant): Promise<void> {
-  const key = hashSecret(`${limit.name}:${subject}`);
   const [counter] = await executor.prepared<{ count: number; resetsAt: Instant }>(COUNT, [
-    key,
+    keyOf(limit, subject),
     now,
     addMs(now, limit.perMs),
   ]);
   if (counter && counter.count > limit.max) throw tooMany(msBetween(now, counter.resetsAt));
+}
+
+export const resetLimit = ({ sql }: Executor, limit: Limit, subject: string) =>
+  sql.deleteFrom('rateCounters').where('key', '=', keyOf(limit, subject)).execute();
+
+/** Who is calling, for a limit. One IPv6 subscriber has a whole /64 to pick addresses from. */
+export function networkOf(ip: string): string {
+  if (!ipaddr.isValid(ip)) return ip;
+  const address = ipaddr.process(ip);
+  return address.toByteArray().slice(0, 8).join('.');
 }
 
 /** Counts in this instance's memory, which every request can afford. 0 turns it off. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { Code, Email, Id, Language, OptionalPhone, text, Timestamp } from '../common/fields';
-import { Member, Organisation } from '../orgs/model';
+import { MailDelivery, Member, Organisation } from '../orgs/model';
 import { endpoint, NoContent, pageOf, PageQuery } from './endpoint';
 
 export const Me = z.object({
@@ -32,7 +32,7 @@ export const authApi = {
     summary: 'Mail a sign-in code',
     permission: 'public',
     body: z.object({ email: Email, language: Language.optional() }),
-    response: z.object({ expiresInSeconds: z.int() }),
+    response: z.object({ expiresInSeconds: z.int(), delivery: MailDelivery.optional() }),
   }),
   signIn: endpoint({
     method: 'POST',

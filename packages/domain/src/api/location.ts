@@ -24,12 +24,16 @@ export const locationApi = {
   ping: endpoint({
     method: 'POST',
     path: '/pings',
-    summary: 'Send positions; sending one twice is harmless',
+    summary: 'Send positions; one per job is kept for every 5 s of fix time, so repeats are harmless',
     permission: 'driver',
     body: z.object({ pings: z.array(Ping).max(MAX_PINGS_PER_BATCH) }),
     response: z.object({
       accepted: z.int(),
-      ignored: z.int().describe('Fixes with an impossible time, or from outside a ride of yours.'),
+      ignored: z
+        .int()
+        .describe(
+          'Fixes with an impossible time, from outside a ride of yours, or within 5 s of another in the batch.',
+        ),
     }),
   }),
   drivers: endpoint({

@@ -25,6 +25,11 @@ export const orgsApi = {
       type: OrganisationType,
       displayName: DisplayName.optional(),
       drives: z.boolean().optional().describe('The founder of a provider also drives.'),
+      linkTo: z
+        .array(Id)
+        .max(20)
+        .optional()
+        .describe('Link at once to these, which invited you as a partner.'),
     }),
     status: 201,
     response: Organisation,

@@ -3,6 +3,8 @@ import { Id, Latitude, Longitude, Timestamp } from '../common/fields';
 import { DAY, type Instant, MINUTE, msBetween, SECOND } from '../common/time';
 
 export const PING_INTERVAL_MS = 30 * SECOND;
+/** At most one ping is kept for a driver and job in this much fix time. */
+export const PING_SPACING_MS = 5 * SECOND;
 export const MAX_PINGS_PER_BATCH = 1000;
 /** Older than this, a driver's position counts as unknown. */
 export const POSITION_FRESH_MS = 10 * MINUTE;
@@ -42,3 +44,17 @@ export const isFresh = ({ at }: Pick<Position, 'at'>, now: Instant): boolean =>
 /** The newest by fix time is the position: a late batch never moves it back. */
 export const newerPosition = <T extends { at: Instant }>(known: T | null | undefined, next: T): T =>
   known && known.at >= next.at ? known : next;
+
+/** Drops each fix that is less than `PING_SPACING_MS` before a later one of its driver and job. */
+export function spacedOut(fixes: Position[]): Position[] {
+  const keptAt = new Map<string, Instant>();
+  return [...fixes]
+    .sort((a, b) => (a.at < b.at ? 1 : a.at > b.at ? -1 : 0))
+    .filter(({ memberId, jobId, at }) => {
+      const ride = `${memberId} ${jobId}`;
+      const next = keptAt.get(ride);
+      const isKept = next === undefined || msBetween(at, next) >= PING_SPACING_MS;
+      if (isKept) keptAt.set(ride, at);
+      return isKept;
+    });
+}

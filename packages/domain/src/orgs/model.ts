@@ -42,6 +42,13 @@ export const Member = z.object({
 });
 export type Member = z.infer<typeof Member>;
 
+export const MailDelivery = z
+  .enum(['sent', 'delayed', 'refused', 'printed'])
+  .describe(
+    "What the mail relay said. `delayed` is tried again; `printed` means that there is no relay, and the mail is on the server's console. Left out of a repeated answer.",
+  );
+export type MailDelivery = z.infer<typeof MailDelivery>;
+
 export const Invite = z.object({
   id: Id,
   code: z.string().optional().describe('Only in the answer that creates the invite.'),
@@ -50,6 +57,7 @@ export const Invite = z.object({
   email: z.string(),
   expiresAt: Timestamp,
   usedAt: Timestamp.nullable(),
+  delivery: MailDelivery.optional(),
 });
 export type Invite = z.infer<typeof Invite>;
 

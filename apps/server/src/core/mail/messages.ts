@@ -22,6 +22,21 @@ const ROLE_NAMES: Record<Language, Record<Role, string>> = {
   es: { operator: 'operador', dispatcher: 'coordinador', driver: 'conductor' },
 };
 
+const MAX_NAME_LENGTH = 60;
+
+/** Anyone chooses their organisation's name, so in our mail it is one short line that no reader turns into a link. */
+export const nameForMail = (name: string): string =>
+  Array.from(
+    name
+      .normalize('NFKC')
+      .replace(/\p{Cf}/gu, '')
+      .replace(/[.。](?=[\p{L}\p{N}-]{2}|\d)|[:/\\@<>]/gu, ' ')
+      .replace(/\s+/g, ' ')
+      .trim(),
+  )
+    .slice(0, MAX_NAME_LENGTH)
+    .join('');
+
 interface Invitation {
   code: string;
   organisation: string;
@@ -42,5 +57,20 @@ export const inviteMail = (
     es: {
       subject: `${code} es tu invitación a ${organisation}`,
       text: `${organisation} te invita a Taxi Service Dispatch como ${ROLE_NAMES.es[role]}.\n\n1. Abre ${url}\n2. Entra con esta dirección de correo.\n3. Escribe el código de invitación ${code}\n\nLa invitación caduca en ${days} días.`,
+    },
+  })[language];
+
+export const partnerInviteMail = (
+  language: Language,
+  { organisation, days, url }: Omit<Invitation, 'code' | 'role'>,
+): Content =>
+  ({
+    en: {
+      subject: `${organisation} invites your company to Taxi Service Dispatch`,
+      text: `${organisation} would like to work with you through Taxi Service Dispatch.\n\n1. Open ${url}\n2. Sign in with this e-mail address.\n3. Set up your company.\n\nThe invite lasts ${days} days.`,
+    },
+    es: {
+      subject: `${organisation} invita a tu empresa a Taxi Service Dispatch`,
+      text: `${organisation} quiere trabajar contigo a través de Taxi Service Dispatch.\n\n1. Abre ${url}\n2. Entra con esta dirección de correo.\n3. Da de alta tu empresa.\n\nLa invitación caduca en ${days} días.`,
     },
   })[language];

@@ -8,6 +8,7 @@ import { sql as partners } from './006-partners';
 import { sql as accounts } from './007-accounts';
 import { sql as fleet } from './008-fleet';
 import { sql as leasesAndOrder } from './009-leases-and-order';
+import { sql as strangers } from './010-strangers';
 
 /** In order. A released migration is never edited: add another. */
 export const migrations: Migration[] = [
@@ -20,4 +21,5 @@ export const migrations: Migration[] = [
   { name: '007-accounts', sql: accounts },
   { name: '008-fleet', sql: fleet },
   { name: '009-leases-and-order', sql: leasesAndOrder },
+  { name: '010-strangers', sql: strangers },
 ];

@@ -6,7 +6,7 @@ import { startTestServer } from '../../../test/server';
 import { foundOrganisation, signIn, unique } from '../../../test/builders';
 import { subscribe } from '../../../test/socket';
 
-const server = await startTestServer();
+const server = await startTestServer({ env: { TRUST_PROXY: 'on' } });
 afterAll(() => server.close());
 const { stranger, mailbox, clock } = server;
 
@@ -21,7 +21,7 @@ describe('a sign-in code', () => {
     const email = `${unique()}@example.com`;
     const answer = await stranger.call(authApi.requestCode, { body: { email, language: 'es' } });
     const { subject } = await mailbox.next(email);
-    expect(answer).toEqual({ expiresInSeconds: 600 });
+    expect(answer).toEqual({ expiresInSeconds: 600, delivery: 'sent' });
     expect(subject).toMatch(/^[A-HJKMNP-Z2-9]{8} es tu código/);
 
     const code = subject.slice(0, 8);
@@ -77,13 +77,34 @@ describe('a sign-in code', () => {
     expect(await tryCode(mine)).toBe('wrong_code');
   });
 
-  test('is still sent after a stranger has asked for codes all day', async () => {
-    const email = `${unique()}@example.com`;
-    for (let count = 1; count <= 100; count++) {
-      await stranger.call(authApi.requestCode, { body: { email } });
-      if (count % 5 === 0) clock.advance(10 * MINUTE);
+  test("survives a stranger's wrong tries and requests, which leave its owner's allowance whole", async () => {
+    const { email, code } = await askForCode();
+    for (let count = 0; count < 8; count++) {
+      // One subscriber, changing address within their own network.
+      const headers = { 'x-forwarded-for': `2001:db8::${count + 1}` };
+      const asked = await stranger.send(authApi.requestCode, { headers, body: { email } });
+      expect(asked.status).toBe(count < 5 ? 200 : 429);
+      for (let tries = 0; tries < 6; tries++)
+        await stranger.send(authApi.signIn, { headers, body: { email, code: 'WRONG234' } });
     }
     expect(await stranger.refusal(authApi.requestCode, { body: { email } })).toBeNull();
+    expect(await tryCode({ email, code })).toBe('signed in');
+  });
+
+  test('keeps its own ten minutes beside newer ones, and all end when one is used', async () => {
+    const oldest = await askForCode();
+    clock.advance(6 * MINUTE);
+    const [middle, newest] = [await askForCode(oldest.email), await askForCode(oldest.email)];
+    clock.advance(5 * MINUTE);
+    const outcomes = [await tryCode(oldest), await tryCode(middle), await tryCode(newest)];
+    expect(outcomes).toEqual(['wrong_code', 'signed in', 'wrong_code']);
+  });
+
+  test('is said to be refused or delayed when the relay does not take it', async () => {
+    const deliveryTo = async (email) =>
+      (await stranger.call(authApi.requestCode, { body: { email } })).delivery;
+    expect(await deliveryTo('ana@refused.example')).toBe('refused');
+    expect(await deliveryTo('ana@busy.example')).toBe('delayed');
   });
 
   test('is sent five times in ten minutes at most', async () => {

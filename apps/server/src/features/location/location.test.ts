@@ -131,3 +131,19 @@ test('idle positions are erased after a day and the rest after 60, while the kil
   });
   expect((await world.dispatcher.call(jobsApi.get, { params: done })).completion.distanceKm).toBe(34.2);
 });
+
+test('one ping is kept for every 5 s of a ride, however they are batched, and none is lost to a tap', async () => {
+  const world = await buildWorld(server);
+  const job = await advance(world.driver, await jobIn(world, 'assigned'), 'en_route', { lat: 40, lng: -3.7 });
+  const after = (ms) => [40, addMs(job.enRouteAt, ms)];
+  const flood = (from) => Array.from({ length: 1000 }, (_, index) => after(from + index));
+
+  expect(await ping(world.driver, job, ...flood(1))).toEqual({ accepted: 1, ignored: 999 });
+  await Promise.all([1001, 2001, 3001, 4001].map((from) => ping(world.driver, job, ...flood(from))));
+  for (const ms of [5999, 6000, 16_000, 11_001, 11_000]) await ping(world.driver, job, after(ms));
+
+  const { points } = await world.dispatcher.call(locationApi.trace, { params: job });
+  expect(points.map(({ at }) => Date.parse(at) - Date.parse(job.enRouteAt))).toEqual([
+    0, 1000, 6000, 11_000, 16_000,
+  ]);
+});

@@ -1,11 +1,11 @@
 import { locationApi } from '@taxi/domain/api/location';
 import { canSeeDriverPosition } from '@taxi/domain/jobs/visibility';
-import { isPlausibleFix, newerPosition, type Position } from '@taxi/domain/location/positions';
+import { isPlausibleFix, newerPosition, type Position, spacedOut } from '@taxi/domain/location/positions';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import { createSharedWrite } from '../../db/shared-statement';
-import { bulkWrite } from '../../db/bulk-write';
 import { createRides, type Ride } from './rides';
+import { storePings } from './store-pings';
 
 declare module '../../runtime/bus' {
   interface BusMessages {
@@ -34,12 +34,7 @@ function newestByJob(positions: Position[]): Map<string | null, Position> {
 
 export function registerPings({ api, db, bus, jobs }: Context): void {
   const rides = createRides({ db, bus });
-  const store = createSharedWrite(db, (executor, batches: Position[][]) =>
-    bulkWrite(
-      executor,
-      batches.map((locationPings) => ({ locationPings })),
-    ),
-  );
+  const store = createSharedWrite(db, storePings);
 
   const newestSent = new LRUCache<string, string>({ max: 120_000 });
   bus.on('position', ({ position }) => newestSent.set(position.memberId, position.at));
@@ -51,7 +46,7 @@ export function registerPings({ api, db, bus, jobs }: Context): void {
 
   api.handle(locationApi.ping, async ({ actor, body: { pings }, now }) => {
     const heldJobs = await rides.heldBy(actor.id, new Set(pings.flatMap(({ jobId }) => jobId ?? [])));
-    const positions = pings
+    const fixes = pings
       .filter((ping) => isPlausibleFix(ping, now) && (ping.jobId ? heldJobs.has(ping.jobId) : actor.onDuty))
       .map(({ jobId = null, lat, lng, accuracyM = null, at }) => ({
         memberId: actor.id,
@@ -61,6 +56,7 @@ export function registerPings({ api, db, bus, jobs }: Context): void {
         accuracyM: accuracyM && Math.round(accuracyM),
         at,
       }));
+    const positions = spacedOut(fixes);
     if (positions.length > 0) {
       await store(positions);
       for (const [jobId, position] of newestByJob(positions)) {
@@ -87,7 +83,7 @@ export function registerPings({ api, db, bus, jobs }: Context): void {
     };
     if (!isPlausibleFix(position, tap.receivedAt)) return undefined;
     return {
-      rows: { locationPings: [position] },
+      rows: { locationPings: [{ ...position, isTap: true }] },
       afterCommit: () => share(job.providerOrgId, position, job),
     };
   });

@@ -4,6 +4,7 @@ import { registerInvites } from './invites';
 import { registerLinks } from './links';
 import { registerMembers } from './members';
 import { registerOrganisations } from './organisations';
+import { registerPartnerInvites } from './partner-invites';
 
 export { changeMember } from './change-member';
 export { selectLinks } from './links';
@@ -12,6 +13,7 @@ export function registerOrgs(context: Context): void {
   registerOrganisations(context);
   registerMembers(context);
   registerInvites(context);
+  registerPartnerInvites(context);
   registerLinks(context);
   registerArea(context);
 }

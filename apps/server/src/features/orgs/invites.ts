@@ -1,35 +1,32 @@
 import { invitesApi } from '@taxi/domain/api/orgs';
 import { enforce, found, Refusal } from '@taxi/domain/common/refusals';
-import { addMs, DAY, HOUR } from '@taxi/domain/common/time';
+import { addMs, DAY } from '@taxi/domain/common/time';
 import { ROLES_OF } from '@taxi/domain/orgs/membership';
 import type { Context } from '../../context';
-import type { Executor } from '../../db/database';
 import { pageById } from '../../db/paging';
-import { type Limit, spend } from '../../runtime/limits';
 import { hashSecret, newCode, newId } from '../../runtime/secrets';
-import { inviteMail } from '../../core/mail/messages';
+import { answerWithDelivery } from '../../core/mail/mailer';
+import { inviteMail, nameForMail } from '../../core/mail/messages';
 import { addMember } from './change-member';
+import { findUser } from './founding';
+import { INVITE_DAYS, spendInvite } from './invite-limits';
 import { ownedIn, withdrawInvites } from '../../core/organisations';
 
-const INVITE_DAYS = 7;
-const INVITES_PER_ORGANISATION: Limit = { name: 'invites', max: 200, perMs: HOUR };
-const INVITES_PER_ADDRESS: Limit = { name: 'invites to an address', max: 20, perMs: HOUR };
 const FIELDS = ['id', 'orgId', 'role', 'email', 'expiresAt', 'usedAt'] as const;
 
 /** The address is part of the hash, so a code works for nobody else. */
 const hashInvite = (email: string, code: string) => hashSecret(`invite ${email} ${code}`);
 
-const findUser = ({ sql }: Executor, id: string) =>
-  sql.selectFrom('users').select(['email', 'language']).where('id', '=', id).executeTakeFirstOrThrow();
-
 export function registerInvites(context: Context): void {
   const { api, db, clock, config, mailer, organisations, background } = context;
 
-  api.write(invitesApi.create, async ({ tx, actor: { orgId, userId }, body: { email, role }, now }) => {
+  api.write(invitesApi.create, async (call) => {
+    const { tx, now } = call;
+    const { orgId, userId } = call.actor;
+    const { email, role } = call.body;
     const organisation = found(await organisations.get(orgId, tx));
     enforce(ROLES_OF[organisation.type].includes(role) ? null : 'role_mismatch');
-    await spend(tx, INVITES_PER_ORGANISATION, orgId, now);
-    await spend(tx, INVITES_PER_ADDRESS, email, now);
+    await spendInvite(config, call);
 
     // A new invite replaces the old one, so that a corrected role is the only one on offer.
     await withdrawInvites(tx, orgId, email);
@@ -51,12 +48,12 @@ export function registerInvites(context: Context): void {
     const invitation = {
       code,
       role,
-      organisation: organisation.name,
+      organisation: nameForMail(organisation.name),
       days: INVITE_DAYS,
       url: `${config.publicUrl}/app/`,
     };
-    tx.afterCommit(() => mailer.send({ to: email, ...inviteMail(language, invitation) }));
-    return { ...invite, code };
+    const mail = { to: email, ...inviteMail(language, invitation) };
+    return answerWithDelivery(tx, mailer, mail, { ...invite, code });
   });
 
   api.handle(invitesApi.list, ({ actor, query, now }) => {

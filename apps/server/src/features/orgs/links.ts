@@ -41,21 +41,23 @@ async function findProvider({ sql }: Executor, code: string) {
   return provider;
 }
 
+export async function setLink(
+  bus: Context['bus'],
+  tx: Transaction,
+  assistanceOrgId: string,
+  providerOrgId: string,
+  active: boolean,
+) {
+  await tx.sql
+    .insertInto('providerLinks')
+    .values({ assistanceOrgId, providerOrgId, active })
+    .onConflict((conflict) => conflict.columns(['assistanceOrgId', 'providerOrgId']).doUpdateSet({ active }))
+    .execute();
+  tx.afterCommit(() => bus.publish('changed', { topic: 'links', orgIds: [assistanceOrgId, providerOrgId] }));
+}
+
 export function registerLinks({ api, db, bus }: Context): void {
   const countTry = ({ actor, now }: Act) => spend(db, CODE_TRIES, actor.orgId, now);
-
-  async function setLink(tx: Transaction, assistanceOrgId: string, providerOrgId: string, active: boolean) {
-    await tx.sql
-      .insertInto('providerLinks')
-      .values({ assistanceOrgId, providerOrgId, active })
-      .onConflict((conflict) =>
-        conflict.columns(['assistanceOrgId', 'providerOrgId']).doUpdateSet({ active }),
-      )
-      .execute();
-    tx.afterCommit(() =>
-      bus.publish('changed', { topic: 'links', orgIds: [assistanceOrgId, providerOrgId] }),
-    );
-  }
 
   api.handle(linksApi.code, async ({ actor }) => {
     const row = await db.sql
@@ -81,7 +83,7 @@ export function registerLinks({ api, db, bus }: Context): void {
     linksApi.create,
     async ({ tx, actor, body }) => {
       const { providerOrgId } = await findProvider(tx, body.code);
-      await setLink(tx, actor.orgId, providerOrgId, true);
+      await setLink(bus, tx, actor.orgId, providerOrgId, true);
       return found(await findLink(tx, actor, providerOrgId));
     },
     { before: countTry },
@@ -95,7 +97,7 @@ export function registerLinks({ api, db, bus }: Context): void {
     linksApi.unlink,
     async ({ tx, actor, params }) => {
       const link = found(await findLink(tx, actor, params.id));
-      await setLink(tx, link.assistanceOrgId, link.providerOrgId, false);
+      await setLink(bus, tx, link.assistanceOrgId, link.providerOrgId, false);
     },
     { isVisible: async (actor, id) => Boolean(await findLink(db, actor, id)) },
   );

@@ -23,6 +23,7 @@ async function closeOrganisation({ callers, bus }: Context, tx: Transaction, org
   await sql.updateTable('members').set({ isAdmin: false }).where('orgId', '=', orgId).execute();
   await sql.updateTable('webhooks').set({ active: false }).where('orgId', '=', orgId).execute();
   await sql.deleteFrom('invites').where('orgId', '=', orgId).execute();
+  await sql.deleteFrom('partnerInvites').where('orgId', '=', orgId).execute();
   await sql
     .updateTable('organisations')
     .set({ linkCode: newToken() })
@@ -74,6 +75,7 @@ export function registerAccountDeletion(context: Context): void {
 
     const email = sql.selectFrom('users').select('email').where('id', '=', userId);
     await sql.deleteFrom('invites').where('email', '=', email).execute();
+    await sql.deleteFrom('partnerInvites').where('email', '=', email).execute();
     await sql.deleteFrom('signInCodes').where('email', '=', email).execute();
     await sql
       .updateTable('users')

@@ -18,7 +18,7 @@ import { startTestServer } from '../../../test/server';
 
 let server;
 beforeAll(async () => {
-  server = await startTestServer({ env: { PUBLIC_URL: 'https://taxi.example/' } });
+  server = await startTestServer({ env: { PUBLIC_URL: 'https://taxi.example/', FOUNDERS: '*' } });
 });
 afterAll(() => server.close());
 
@@ -27,7 +27,7 @@ const viewOf = (params) => server.stranger.call(trackingApi.view, { params });
 const works = async (params) => (await server.stranger.send(trackingApi.view, { params })).status !== 404;
 
 function ping(driver, job, lat) {
-  server.clock.advance(SECOND);
+  server.clock.advance(5 * SECOND);
   return driver.call(locationApi.ping, {
     body: { pings: [{ jobId: job.id, lat, lng: -3.7, at: server.clock.now() }] },
   });

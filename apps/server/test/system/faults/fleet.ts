@@ -1,4 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
+import { PING_SPACING_MS } from '@taxi/domain/location/positions';
 import { expect } from 'vitest';
 import { completionData } from '../../builders';
 import type { PatientClient } from '../support/patient-client';
@@ -25,7 +26,6 @@ export class Fleet {
   private readonly desks: Promise<unknown>;
   private failure?: unknown;
   private requested = 0;
-  private lastPingAt = 0;
   private working = true;
 
   constructor(private readonly companies: Companies) {
@@ -128,9 +128,10 @@ export class Fleet {
   }
 
   private async ping(ride: Ride, { client }: FleetDriver) {
-    // A fix is known by its driver and its time, so no two may share one.
-    this.lastPingAt = Math.max(Date.now(), this.lastPingAt + 1);
-    const at = new Date(this.lastPingAt).toISOString();
+    const previous = ride.pingTimes.at(-1);
+    const at = new Date(
+      Math.max(Date.now(), previous ? Date.parse(previous) + PING_SPACING_MS : 0),
+    ).toISOString();
     await client.must('POST', '/pings', {
       pings: [{ jobId: ride.id, lat: 40.4, lng: -3.7, accuracyM: 8, at }],
     });
