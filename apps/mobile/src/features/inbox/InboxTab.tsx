@@ -12,7 +12,13 @@ import { EmptyState } from '@/ui';
 const ICONS = { incoming: Inbox, active: CarTaxiFront, done: Archive };
 
 export function InboxTab({ stage }: { stage: Stage }) {
-  return <JobList jobs={useJobs({ view: stage })} empty={<EmptyTab stage={stage} />} />;
+  return (
+    <JobList
+      followsArrivals={stage === 'incoming'}
+      jobs={useJobs({ view: stage })}
+      empty={<EmptyTab stage={stage} />}
+    />
+  );
 }
 
 function EmptyTab({ stage }: { stage: Stage }) {

@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next';
 import type { DriverOnDuty } from '@taxi/domain/api/location';
 import { searchKey } from '@/parts/search-key';
 import { AppMap } from '@/parts/AppMap';
+import { DutySheet } from '@/features/team';
 import { usePositions } from '@/sync';
 import {
+  Button,
   Column,
   EmptyState,
   GhostBox,
@@ -25,13 +27,15 @@ import { useDriverMarkers } from './use-driver-markers';
 const SEARCHABLE_FROM = 12;
 
 export function LiveMapScreen() {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation(['map', 'dispatch']);
   const drivers = usePositions();
+  const [isSettingDuty, setSettingDuty] = useState(false);
   return (
     <Screen
       layout="fill"
       title={t('title')}
       subtitle={drivers.data && t('onDuty', { count: drivers.data.length })}
+      actions={<Button label={t('dispatch:duty.open')} onPress={() => setSettingDuty(true)} />}
     >
       <QueryView query={drivers} loading={<FleetSkeleton />}>
         {(onDuty) =>
@@ -42,6 +46,7 @@ export function LiveMapScreen() {
           )
         }
       </QueryView>
+      {isSettingDuty && <DutySheet onClose={() => setSettingDuty(false)} />}
     </Screen>
   );
 }

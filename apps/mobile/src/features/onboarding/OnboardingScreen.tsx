@@ -21,8 +21,8 @@ const PATHS = [
 ] as const;
 
 export function OnboardingScreen() {
-  const { t } = useTranslation('onboarding');
-  const { email } = useMe();
+  const { t } = useTranslation(['onboarding', 'dispatch']);
+  const { email, removedFrom } = useMe();
   const [chosen, setChosen] = useState<Path | null>(null);
 
   if (chosen) {
@@ -35,7 +35,10 @@ export function OnboardingScreen() {
   }
 
   return (
-    <WelcomeLayout title={t('title')} lead={t('lead')}>
+    <WelcomeLayout
+      title={removedFrom ? t('dispatch:removed.title', { name: removedFrom }) : t('title')}
+      lead={removedFrom ? `${t('dispatch:removed.message')} ${t('lead')}` : t('lead')}
+    >
       <Column>
         {PATHS.map(({ path, icon }) => (
           <ListRow

@@ -1,61 +1,65 @@
 import { membersApi } from '@taxi/domain/api/orgs';
-import type { MemberPatch } from '@taxi/domain/orgs/membership';
+import { hasAccount, type MemberPatch } from '@taxi/domain/orgs/membership';
 import type { Member } from '@taxi/domain/orgs/model';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { api, refreshMe, useVehicles } from '@/sync';
+import { api, refreshMe } from '@/sync';
 import { ChoiceField, Column, FormSheet, SwitchField, TextField, useSubmit, useZodForm } from '@/ui';
 import { refresh } from './queries';
 import { useRoleOptions } from './use-role-options';
+import { changedFields } from './changed-fields';
+import { OpenJobsWarning } from './OpenJobsWarning';
+import { useVehicleChoices } from './use-vehicle-choices';
 
-/** Only what was changed here, so that another admin's edit of the rest is not undone. */
 function changesTo(member: Member, edited: MemberPatch): MemberPatch {
   const wanted = edited.role === 'driver' ? { ...edited, drives: true, isAdmin: false } : edited;
-  return Object.fromEntries(
-    Object.entries(wanted).filter(([key, value]) => member[key as keyof Member] !== value),
+  return changedFields(
+    member,
+    wanted.active && wanted.drives ? wanted : { ...wanted, onDuty: member.onDuty },
   );
 }
 
 export function MemberSheet({ member, onClose }: { member: Member; onClose: () => void }) {
-  const { t } = useTranslation(['team', 'common']);
+  const { t } = useTranslation(['team', 'dispatch', 'common']);
   const roles = useRoleOptions();
-  const { data: vehicles = [] } = useVehicles(member.role !== 'operator');
+  const vehicles = useVehicleChoices(member.defaultVehicleId);
   const form = useZodForm(membersApi.update.body, member);
   const { control } = form;
-  const [role, drives] = useWatch({ control, name: ['role', 'drives'] });
+  const [role, drives, active, onDuty] = useWatch({ control, name: ['role', 'drives', 'active', 'onDuty'] });
   const { submit, field } = useSubmit(form, async (edited) => {
     await api(membersApi.update, { params: { id: member.id }, body: changesTo(member, edited) });
     await Promise.all([refresh('members'), refreshMe()]);
     onClose();
   });
 
-  const vehicleOptions = vehicles
-    .filter(({ id, active }) => active || id === member.defaultVehicleId)
-    .map(({ id, plate }) => ({ value: id, label: plate }));
+  const isDriver = drives || role === 'driver';
+  const stopsDriving = member.active && member.drives && !(active && isDriver);
+  const goesOffDuty = member.onDuty && !onDuty;
 
   return (
     <FormSheet
       control={control}
       title={member.displayName}
-      subtitle={member.email}
+      subtitle={hasAccount(member) ? member.email : t('dispatch:driver.noApp')}
       submitLabel={t('common:save')}
       onSubmit={submit}
       onClose={onClose}
     >
       <TextField {...field('displayName')} kind="name" label={t('members.name')} />
       <TextField {...field('phone')} kind="phone" label={t('members.phone')} optional />
-      {roles.length > 1 && (
+      {roles.length > 1 && hasAccount(member) && (
         <ChoiceField control={control} name="role" label={t('members.role')} options={roles} />
       )}
-      {(drives || role === 'driver') && (
+      {isDriver && (
         <ChoiceField
           control={control}
           name="defaultVehicleId"
           label={t('members.defaultVehicle')}
-          options={[{ value: null, label: t('members.noVehicle') }, ...vehicleOptions]}
+          options={vehicles}
         />
       )}
       <Column>
+        {isDriver && active && <SwitchField control={control} name="onDuty" label={t('members.onDuty')} />}
         {role === 'dispatcher' && (
           <SwitchField
             control={control}
@@ -74,6 +78,13 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
         )}
         <SwitchField control={control} name="active" label={t('active')} hint={t('members.activeHint')} />
       </Column>
+      {(stopsDriving || goesOffDuty) && (
+        <OpenJobsWarning
+          isAffected={(job) =>
+            job.driverId === member.id || (stopsDriving && job.pencilledDriverId === member.id)
+          }
+        />
+      )}
     </FormSheet>
   );
 }

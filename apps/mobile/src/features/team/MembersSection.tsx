@@ -1,16 +1,21 @@
+import { hasAccount } from '@taxi/domain/orgs/membership';
 import type { Member } from '@taxi/domain/orgs/model';
+import Plus from 'lucide-react-native/icons/plus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember, useMembers, useVehicles } from '@/sync';
 import { Avatar, Badge, Button, Column, ListRow, Plate, QueryPart, Row, Section, useLayout } from '@/ui';
+import { AddDriverSheet } from './AddDriverSheet';
 import { InviteSheet } from './InviteSheet';
 import { MemberSheet } from './MemberSheet';
 import { OpenInvites } from './OpenInvites';
 import { Roster } from './Roster';
 
 export function MembersSection() {
-  const { t } = useTranslation('team');
+  const { t } = useTranslation(['team', 'dispatch']);
+  const isProvider = useMember().role !== 'operator';
+  const [isAdding, setAdding] = useState(false);
   const members = useMembers();
   const [isInviting, setInviting] = useState(false);
   const [editing, setEditing] = useState<Member | null>(null);
@@ -30,17 +35,21 @@ export function MembersSection() {
               {(member) => <MemberRow key={member.id} member={member} onPress={() => setEditing(member)} />}
             </Roster>
             <OpenInvites />
+            {isProvider && (
+              <ListRow title={t('dispatch:driver.add')} icon={Plus} onPress={() => setAdding(true)} />
+            )}
           </Column>
         )}
       </QueryPart>
       {isInviting && <InviteSheet onClose={() => setInviting(false)} />}
+      {isAdding && <AddDriverSheet onClose={() => setAdding(false)} />}
       {editing && <MemberSheet member={editing} onClose={() => setEditing(null)} />}
     </Section>
   );
 }
 
 function MemberRow({ member, onPress }: { member: Member; onPress: () => void }) {
-  const { t } = useTranslation(['team', 'common']);
+  const { t } = useTranslation(['team', 'dispatch', 'common']);
   const { data: vehicles } = useVehicles(useMember().role !== 'operator');
   const vehicle = vehicles?.find(({ id }) => id === member.defaultVehicleId);
   const { isPhone } = useLayout();
@@ -49,6 +58,7 @@ function MemberRow({ member, onPress }: { member: Member; onPress: () => void })
     t(`common:role.${member.role}`),
     member.role === 'dispatcher' && member.drives && t('common:role.driver'),
     member.isAdmin && t('members.admin'),
+    !hasAccount(member) && t('dispatch:driver.noApp'),
   ];
   return (
     <ListRow

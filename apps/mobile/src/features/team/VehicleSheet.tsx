@@ -1,9 +1,23 @@
 import { vehiclesApi } from '@taxi/domain/api/vehicles';
-import { MAX_SEATS, type Vehicle } from '@taxi/domain/orgs/model';
+import { Equipment, MAX_SEATS, type Vehicle } from '@taxi/domain/orgs/model';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { api } from '@/sync';
-import { ChoiceField, FormSheet, SwitchField, TextField, useSubmit, useZodForm } from '@/ui';
+import { NEED_ICONS } from '@/parts/job/JobMarks';
+import { api, useVehicles } from '@/sync';
+import {
+  Chip,
+  ChoiceField,
+  Field,
+  FormSheet,
+  Row,
+  SwitchField,
+  TextField,
+  useSubmit,
+  useZodForm,
+} from '@/ui';
 import { refresh } from './queries';
+import { changedFields } from './changed-fields';
+import { OpenJobsWarning } from './OpenJobsWarning';
 
 const SEAT_OPTIONS = Array.from({ length: MAX_SEATS }, (_, index) => ({
   value: index + 1,
@@ -12,14 +26,24 @@ const SEAT_OPTIONS = Array.from({ length: MAX_SEATS }, (_, index) => ({
 
 /** Adds a vehicle, or edits the one given. */
 export function VehicleSheet({ vehicle, onClose }: { vehicle?: Vehicle; onClose: () => void }) {
-  const { t } = useTranslation(['team', 'common']);
-  const form = useZodForm(vehiclesApi.create.body, vehicle ?? { plate: '', model: '', seats: 4 });
+  const { t } = useTranslation(['team', 'dispatch', 'job', 'common']);
+  const form = useZodForm(
+    vehiclesApi.create.body,
+    vehicle ?? { plate: '', model: '', seats: 4, equipment: [] },
+  );
   const { control } = form;
+  const { value: equipment = [], onChange: setEquipment } = useController({
+    control,
+    name: 'equipment',
+  }).field;
+  const toggle = (tapped: Equipment) =>
+    setEquipment(Equipment.options.filter((item) => equipment.includes(item) !== (item === tapped)));
+  const [seats, active] = useWatch({ control, name: ['seats', 'active'] });
   const { submit, field } = useSubmit(
     form,
     async (body) => {
       await (vehicle
-        ? api(vehiclesApi.update, { params: { id: vehicle.id }, body })
+        ? api(vehiclesApi.update, { params: { id: vehicle.id }, body: changedFields(vehicle, body) })
         : api(vehiclesApi.create, { body }));
       await refresh('vehicles');
       onClose();
@@ -44,9 +68,41 @@ export function VehicleSheet({ vehicle, onClose }: { vehicle?: Vehicle; onClose:
         layout="bar"
         options={SEAT_OPTIONS}
       />
+      <Field label={t('dispatch:vehicle.equipment')} hint={t('dispatch:vehicle.equipmentHint')} optional>
+        <Row wrap role="group" aria-label={t('dispatch:vehicle.equipment')}>
+          {Equipment.options.map((item) => (
+            <Chip
+              key={item}
+              icon={NEED_ICONS[item]}
+              label={t(`job:need.${item}`)}
+              selected={equipment.includes(item)}
+              onPress={() => toggle(item)}
+            />
+          ))}
+        </Row>
+      </Field>
       {vehicle && (
         <SwitchField control={control} name="active" label={t('active')} hint={t('vehicles.activeHint')} />
       )}
+      {vehicle?.active && <SeatsLostWarning vehicle={vehicle} seatsLeft={active ? seats : 0} />}
     </FormSheet>
+  );
+}
+
+/** Counts the jobs that have this vehicle, and those still waiting that no other would fit. */
+function SeatsLostWarning({ vehicle, seatsLeft }: { vehicle: Vehicle; seatsLeft: number }) {
+  const { data: fleet = [] } = useVehicles();
+  const mostElsewhere = Math.max(
+    0,
+    ...fleet.filter(({ id, active }) => active && id !== vehicle.id).map(({ seats }) => seats),
+  );
+  return (
+    <OpenJobsWarning
+      isAffected={({ vehicleId, passengers }) =>
+        passengers > seatsLeft &&
+        passengers <= vehicle.seats &&
+        (vehicleId ? vehicleId === vehicle.id : passengers > mostElsewhere)
+      }
+    />
   );
 }

@@ -9,7 +9,7 @@ import { Roster } from './Roster';
 import { VehicleSheet } from './VehicleSheet';
 
 export function VehiclesSection() {
-  const { t } = useTranslation(['team', 'common']);
+  const { t } = useTranslation(['team', 'job', 'common']);
   const vehicles = useVehicles();
   const [editing, setEditing] = useState<{ vehicle?: Vehicle } | null>(null);
   const seatsOf = ({ seats }: Vehicle) => t('common:seats', { count: seats });
@@ -34,7 +34,10 @@ export function VehiclesSection() {
                   key={vehicle.id}
                   leading={<Plate plate={vehicle.plate} />}
                   title={vehicle.model || seatsOf(vehicle)}
-                  subtitle={vehicle.model && seatsOf(vehicle)}
+                  subtitle={[
+                    ...(vehicle.model ? [seatsOf(vehicle)] : []),
+                    ...vehicle.equipment.map((item) => t(`job:need.${item}`)),
+                  ].join(' · ')}
                   trailing={
                     vehicle.active ? (
                       <Badge tone="success" label={t('active')} />

@@ -1,3 +1,4 @@
+export { DutySheet } from './DutySheet';
 export { FirstSteps } from './FirstSteps';
 export { TaxIdWarning } from './TaxIdWarning';
 export { foundingTimeZone } from './time-zones';

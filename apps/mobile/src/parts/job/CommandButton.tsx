@@ -9,12 +9,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserRound from 'lucide-react-native/icons/user-round';
+import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { isBooking } from '@taxi/domain/jobs/attention';
 import type { Job } from '@taxi/domain/jobs/model';
 import { useRouteSheet } from './use-route-sheet';
-import { useMember, useOnline } from '@/sync';
+import { refreshMe, useMember, useOnline } from '@/sync';
 import { Button, IconButton, toast, useLayout, useShortcut, type ButtonProps, type IconSource } from '@/ui';
 import type { Command } from './commands';
 import { openJobSheet, type SheetKind } from './open-sheet';
@@ -42,7 +43,7 @@ const LOOKS: Record<Command, { icon?: IconSource; key?: string; worksOffline?: t
 
 function useCommand(command: Command, job: Job) {
   const { t } = useTranslation('job');
-  const { role } = useMember();
+  const { role, onDuty } = useMember();
   const { isPhone } = useLayout();
   const { write, isWriting } = useJobWrite(job);
   const routeSheet = useRouteSheet();
@@ -57,6 +58,8 @@ function useCommand(command: Command, job: Job) {
     },
     async take() {
       if (!(await write(jobsApi.take, {}))) return;
+      // Taking a job has put them on duty.
+      if (!onDuty) refreshMe().catch(console.warn);
       // With a phone in hand and a client waiting, the next thing to do is to set off.
       if (isPhone && !isBooking(job)) router.navigate('/my-jobs');
       else toast.success(t('taken'));
@@ -88,6 +91,9 @@ type Props = Pick<ButtonProps, 'variant' | 'size' | 'listed' | 'style'> & {
   iconOnly?: boolean;
 };
 
+/** False around a job that is still on show after leaving its list: a key meant for the list must not act on it. */
+export const AnswersKeys = createContext(true);
+
 export function CommandButton({ command, job, withShortcut, iconOnly, ...button }: Props) {
   const { t } = useTranslation('job');
   const { run, isRunning } = useCommand(command, job);
@@ -96,7 +102,7 @@ export function CommandButton({ command, job, withShortcut, iconOnly, ...button 
   const label = t(
     command === 'take' && job.status === 'accepted' ? 'action.takeAccepted' : `action.${command}`,
   );
-  const shortcut = withShortcut ? key : undefined;
+  const shortcut = use(AnswersKeys) && withShortcut ? key : undefined;
   useShortcut(shortcut ?? '', label, run, { enabled: isEnabled && shortcut !== undefined });
   if (iconOnly && icon) return <IconButton icon={icon} label={label} style={button.style} onPress={run} />;
   return (

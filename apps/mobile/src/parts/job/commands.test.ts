@@ -31,7 +31,7 @@ test.each<[keyof typeof actors, Partial<Job>, number, string[]]>([
     'ownerDriver',
     { ...unassigned, status: 'accepted', pencilledDriverId: done.driverId },
     0,
-    ['assign', 'take'],
+    ['take', 'assign'],
   ],
   ['dispatcher', { status: 'en_route' }, 0, []],
   ['operator', { ...unassigned, status: 'received' }, 1, []],
@@ -49,4 +49,14 @@ test('once the taxi has set off, the operator can only ask to cancel', () => {
   const { others } = commandsFor(operator, { ...done, status: 'en_route' }, done.createdAt);
   expect(others).toContain('requestCancel');
   expect(others).not.toContain('cancel');
+});
+
+test('taking a job that is pencilled in for another keeps its place, but is not the main action', () => {
+  const mainOf = (pencilledDriverId: string | null) =>
+    commandsFor(
+      actors.ownerDriver,
+      { ...done, ...unassigned, status: 'accepted', pencilledDriverId },
+      done.createdAt,
+    ).main;
+  expect([mainOf(null), mainOf(done.driverId)]).toEqual(['take', 'assign']);
 });

@@ -55,14 +55,15 @@ function isNext(command: Command, job: Job, now: Instant): boolean {
   return command === 'take' || command === 'accept' || command === 'reject' || command === 'assign';
 }
 
-/** `next` is what the job is waiting for, which its row offers too; the first of them is the main action. */
-export function commandsFor(actor: Actor, job: Job, now: Instant): { next: Command[]; others: Command[] } {
+/** `next` is what the job is waiting for, which its row offers too, always in the same order. `main` is the one to stress. */
+export function commandsFor(actor: Actor, job: Job, now: Instant) {
   const offered = COMMANDS.filter((command) => isOffered(command, actor, job, now));
   const next = offered.filter((command) => isNext(command, job, now));
   // Taking it oneself must not be the obvious press on a job that is promised to another driver.
   const isAnothers = job.pencilledDriverId !== null && job.pencilledDriverId !== actor.id;
   return {
-    next: isAnothers ? next.sort((a, b) => Number(a === 'take') - Number(b === 'take')) : next,
+    next,
+    main: next.find((command) => !(isAnothers && command === 'take')),
     others: offered.filter((command) => !isNext(command, job, now)),
   };
 }

@@ -13,7 +13,7 @@ import { useInstant } from '@/parts/use-instant';
 /** What the job is waiting for from this user, if anything. */
 export function NextCommands({ job, style }: { job: Job; style?: StyleProp<ViewStyle> }) {
   const member = useMember();
-  const { next } = commandsFor(member, job, useInstant());
+  const { next, main } = commandsFor(member, job, useInstant());
   const takesSteps = isHeld(job.status) && member.role !== 'operator';
   if (next.length === 0 && !takesSteps) return null;
   return (
@@ -30,7 +30,7 @@ export function NextCommands({ job, style }: { job: Job; style?: StyleProp<ViewS
               job={job}
               withShortcut
               size="large"
-              variant={index === 0 ? 'primary' : 'secondary'}
+              variant={command === main ? 'primary' : 'secondary'}
               style={{ flexGrow: 1, width: next.length > 2 && index === 0 ? '100%' : undefined }}
             />
           ))}

@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ComponentRef } from 'react';
 import { ScrollView } from 'react-native';
-import { useJob } from '@/sync';
+import { errorCode } from '@/i18n/error-text';
+import { useJob, useMember } from '@/sync';
 import { Column, QueryView, useLayout } from '@/ui';
 import { NextCommands, OtherCommands } from './JobCommands';
 import { JobFacts } from './JobFacts';
@@ -8,6 +9,7 @@ import { JobHeader } from './JobHeader';
 import { JobMap } from '@/parts/job/JobMap';
 import { JobNotices } from './JobNotices';
 import { JobPaneSkeleton } from './JobPaneSkeleton';
+import { NoLongerYours } from './NoLongerYours';
 import { usePaneStyles } from './pane-styles';
 import { Timeline } from './Timeline';
 
@@ -18,6 +20,8 @@ export function JobPane({ jobId, mapBeside }: { jobId: string; mapBeside: boolea
   const query = useJob(jobId);
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [jobId]);
+  const isDriver = useMember().role === 'driver';
+  if (isDriver && !query.data && errorCode(query.error) === 'not_found') return <NoLongerYours />;
   return (
     <Column grow testID="job-details">
       <QueryView query={query} loading={<JobPaneSkeleton mapBeside={mapBeside} />}>

@@ -3,7 +3,7 @@ import { router, useIsFocused, useLocalSearchParams, useNavigation } from 'expo-
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '@taxi/domain/jobs/model';
-import type { useJobs } from '@/sync';
+import { type useJobs, useJobsWhere } from '@/sync';
 import { ErrorBanner, QueryView, useLayout, useListKeys } from '@/ui';
 import { JobListSkeleton } from './JobListSkeleton';
 import { JobRow } from './JobRow';
@@ -16,16 +16,21 @@ type Props = {
   empty: ReactNode;
   /** Drops a selection that the list no longer holds, as a search must. */
   followsResults?: boolean;
+  /** Once the selected request has been answered, the next to arrive takes its place. */
+  followsArrivals?: boolean;
 };
 
 /** At a desk a row opens beside the list, as `?job=<id>`; elsewhere it opens a screen of its own. */
-export function JobList({ jobs, empty, followsResults }: Props) {
+export function JobList({ jobs, empty, followsResults, followsArrivals }: Props) {
   const { isDesk } = useLayout();
   const { job: selectedId } = useLocalSearchParams<{ job?: string }>();
 
   // Kept in the URL from the start, so that a job arriving at the top never takes the keyboard's next command.
   const isStale = followsResults && jobs.data?.every(({ id }) => id !== selectedId);
-  const wantedId = selectedId && !isStale ? selectedId : jobs.data?.[0]?.id;
+  const [selected] = useJobsWhere(({ id }) => followsArrivals === true && id === selectedId);
+  const answeredAt = selected?.acceptedAt ?? selected?.closedAt;
+  const arrival = answeredAt ? jobs.data?.find(({ createdAt }) => createdAt >= answeredAt) : undefined;
+  const wantedId = arrival?.id ?? (selectedId && !isStale ? selectedId : jobs.data?.[0]?.id);
   const mustSelect = useIsFocused() && isDesk && wantedId !== selectedId;
   // The screen's own navigator, because the router ignores parameters set while the app is still opening.
   const navigation = useNavigation<{ setParams(params: { job?: string }): void }>();

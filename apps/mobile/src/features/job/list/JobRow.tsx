@@ -28,7 +28,7 @@ export const JobRow = memo(function JobRow({ job, isSelected, isLeading, onOpen 
   const member = useMember();
   const now = useInstant();
   const urgency = urgencyOf(job, now);
-  const { next } = commandsFor(member, job, now);
+  const { next, main } = commandsFor(member, job, now);
   const isPrintable = next[0] === 'print';
   const hasCommands = next.length > 0 && !isPrintable;
   const isOpen = !isFinal(job.status);
@@ -92,7 +92,7 @@ export const JobRow = memo(function JobRow({ job, isSelected, isLeading, onOpen 
                 key={`${job.id} ${command}`}
                 command={command}
                 job={job}
-                variant={isLeading && index === 0 ? 'primary' : 'secondary'}
+                variant={isLeading && command === main ? 'primary' : 'secondary'}
                 style={[styles.command, isPhone && next.length > 2 && index === 0 && styles.ownLine]}
               />
             ))}

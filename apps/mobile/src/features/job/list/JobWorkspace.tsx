@@ -1,6 +1,7 @@
 import { useGlobalSearchParams, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { AnswersKeys } from '@/parts/job/CommandButton';
 import type { useJobs } from '@/sync';
 import { Column, makeStyles, Row, useLayout } from '@/ui';
 import { JobPane } from '../details/JobPane';
@@ -22,7 +23,9 @@ export function JobWorkspace({ jobs, children }: Props) {
   // The list will select its first job, so the room for it is kept from the start.
   const expectsJob = jobs.data ? jobs.data.length > 0 : !jobs.error;
   const pane = jobId ? (
-    <JobPane jobId={jobId} mapBeside={mapBeside} />
+    <AnswersKeys value={jobs.data?.some(({ id }) => id === jobId) ?? false}>
+      <JobPane jobId={jobId} mapBeside={mapBeside} />
+    </AnswersKeys>
   ) : (
     expectsJob && <JobPaneSkeleton mapBeside={mapBeside} />
   );

@@ -1,14 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { jobsApi } from '@taxi/domain/api/jobs';
 import type { DriverOption } from '@taxi/domain/jobs/assignment';
 import { isBooking } from '@taxi/domain/jobs/attention';
 import type { Job } from '@taxi/domain/jobs/model';
 import { useFormat } from '@/i18n/use-format';
-import { api } from '@/sync';
+import { DutySheet } from '@/features/team';
 import {
   Badge,
+  Banner,
   Button,
   Column,
   Plate,
@@ -17,48 +16,30 @@ import {
   RowsSkeleton,
   Sheet,
   Text,
-  toast,
   useLayout,
   type OptionContent,
 } from '@/ui';
 import { useJobSummary } from '../use-job-summary';
-import { useJobWrite } from '@/parts/job/use-job-write';
-import { ArrivalChips, inMinutes } from './ArrivalChips';
+import { ArrivalChips } from './ArrivalChips';
 import { openJobSheet, type JobSheetProps } from '@/parts/job/open-sheet';
 import { OptionList } from './OptionList';
 import { SubmitButton } from '@/parts/SubmitButton';
+import { useAssignment } from './use-assignment';
 import { VehicleOptions } from './VehicleOptions';
 
 export function AssignSheet({ job, onClose }: JobSheetProps) {
-  const { t } = useTranslation('job');
+  const { t } = useTranslation(['job', 'dispatch']);
   const { isWide } = useLayout();
   const describeDriver = useDriverDescription(job);
   const Pair = isWide ? Row : Column;
-  const { write, isWriting } = useJobWrite(job, { onSettled: onClose });
-  const options = useQuery({
-    queryKey: ['assign-options', job.id, job.version],
-    queryFn: ({ signal }) => api(jobsApi.assignOptions, { params: { id: job.id } }, { signal }),
-    // The ranking must not shift under the dispatcher's finger, nor be remembered for next time.
-    staleTime: 'static',
-    gcTime: 0,
-  });
-  const [chosenDriverId, chooseDriver] = useState<string>();
-  const [chosenVehicleId, chooseVehicle] = useState<string>();
-  const [minutes, setMinutes] = useState<number | null>(null);
+  const { options, driver, vehicle, minutes, isWriting, assign, chooseDriver, chooseVehicle, chooseMinutes } =
+    useAssignment(job, onClose);
+  const [isSettingDuty, setSettingDuty] = useState(false);
 
-  const eligible = options.data?.drivers.filter(({ refusal }) => refusal === null);
-  const driver = eligible?.find(({ id }) => id === chosenDriverId) ?? eligible?.[0];
-  const vehicleId = chosenVehicleId ?? driver?.vehicleId;
-
-  const vehicle = options.data?.vehicles.find(({ id }) => id === vehicleId);
-
-  async function assign() {
-    if (!driver || !vehicleId) return;
-    const promisedAt = minutes === null ? undefined : inMinutes(minutes);
-    const assigned = await write(jobsApi.assign, { driverId: driver.id, vehicleId, promisedAt });
-    if (assigned) toast.success(t('assign.done', { name: driver.displayName }));
-    else void options.refetch();
-  }
+  const keepsDriver = driver?.id === job.driverId;
+  const changesOnlyCar = keepsDriver && vehicle?.id !== job.vehicleId;
+  const changesNothing = keepsDriver && !changesOnlyCar && minutes === null;
+  const confirmation = driver ? t('assign.confirmNamed', { name: driver.displayName }) : t('action.assign');
 
   const pencilIn = job.status === 'accepted' && isBooking(job) && (
     <Button
@@ -90,8 +71,8 @@ export function AssignSheet({ job, onClose }: JobSheetProps) {
             </Row>
           )}
           <SubmitButton
-            label={driver ? t('assign.confirmNamed', { name: driver.displayName }) : t('action.assign')}
-            disabled={!driver || !vehicleId}
+            label={changesOnlyCar ? t('action.changeVehicle') : confirmation}
+            disabled={!driver || !vehicle || changesNothing}
             loading={isWriting}
             onPress={assign}
           />
@@ -109,6 +90,9 @@ export function AssignSheet({ job, onClose }: JobSheetProps) {
       >
         {({ drivers, vehicles }) => (
           <>
+            {driver && !driver.vehicleId && !vehicle && vehicles.length > 0 && (
+              <Banner tone="warning" message={t('dispatch:vehicle.choose')} />
+            )}
             <Pair gap="lg" align={isWide ? 'flex-start' : 'stretch'}>
               <Column grow={isWide}>
                 <OptionList
@@ -119,31 +103,37 @@ export function AssignSheet({ job, onClose }: JobSheetProps) {
                   emptyMessage={t('assign.noDrivers')}
                   autoFocus
                   describe={describeDriver}
-                  onChange={(id) => {
-                    chooseDriver(id);
-                    chooseVehicle(undefined);
-                  }}
+                  onChange={chooseDriver}
                 />
+                {drivers.some(({ refusal }) => refusal === 'driver_off_duty') && (
+                  <Button
+                    variant="ghost"
+                    label={t('dispatch:duty.open')}
+                    onPress={() => setSettingDuty(true)}
+                  />
+                )}
               </Column>
               <Column grow={isWide}>
                 <VehicleOptions
                   vehicles={vehicles}
                   driverId={driver?.id}
-                  value={vehicleId}
-                  onChange={(id) => chooseVehicle(id ?? undefined)}
+                  value={vehicle?.id}
+                  onChange={chooseVehicle}
                 />
               </Column>
             </Pair>
-            {!isBooking(job) && (
-              <ArrivalChips
-                optional
-                minutes={minutes}
-                onChange={(tapped) => setMinutes(tapped === minutes ? null : tapped)}
-              />
-            )}
+            {!isBooking(job) && <ArrivalChips optional minutes={minutes} onChange={chooseMinutes} />}
           </>
         )}
       </QueryPart>
+      {isSettingDuty && (
+        <DutySheet
+          onClose={() => {
+            setSettingDuty(false);
+            void options.refetch();
+          }}
+        />
+      )}
     </Sheet>
   );
 }

@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Column, Input, OptionRows, Text, useLayout, type OptionContent } from '@/ui';
-import { shortlist } from './shortlist';
+import { matching, shortlist } from './shortlist';
 
 const FIRST_ROWS = { phone: 4, wide: 8 };
 const MORE_ROWS = 20;
@@ -15,18 +15,30 @@ type Props<Option> = {
   searchText: (option: Option) => string;
   emptyMessage: string;
   describe: (option: Option) => OptionContent;
-  onChange: (id: string) => void;
+  /** Null when a search finds nothing that can be chosen. */
+  onChange: (id: string | null) => void;
   autoFocus?: boolean;
 };
 
 /** A radio group that stays short for a fleet of hundreds: the first few, and a search for the rest. */
 export function OptionList<Option extends { id: string }>({ label, options, ...props }: Props<Option>) {
-  const { t } = useTranslation('job');
+  const { t } = useTranslation(['job', 'dispatch']);
   const { isPhone } = useLayout();
   const [query, setQuery] = useState('');
   const [limit, setLimit] = useState(isPhone ? FIRST_ROWS.phone : FIRST_ROWS.wide);
   const { shown, hiddenCount } = shortlist(options, { query, limit, ...props });
   const invitation = t('assign.find', { count: options.length });
+
+  // The choice follows the search, so that confirming never sends the job to someone who was not sought.
+  function search(typed: string) {
+    setQuery(typed);
+    if (typed.trim() === '') return;
+    const found = matching(options, typed, props.searchText).find(
+      (option) => !props.describe(option).disabled,
+    );
+    props.onChange(found?.id ?? null);
+  }
+
   return (
     <Column gap="xs">
       <Text variant="label" color="textMuted">
@@ -41,9 +53,10 @@ export function OptionList<Option extends { id: string }>({ label, options, ...p
           label={`${label}: ${invitation}`}
           placeholder={invitation}
           value={query}
-          onChangeText={setQuery}
+          onChangeText={search}
         />
       )}
+      {query !== '' && !props.selectedId && <Text color="textMuted">{t('dispatch:noMatches')}</Text>}
       <OptionRows
         label={label}
         options={shown.map((option) => ({ value: option.id, ...props.describe(option) }))}

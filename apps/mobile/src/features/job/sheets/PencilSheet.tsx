@@ -27,7 +27,7 @@ export function PencilSheet({ job, onClose }: JobSheetProps) {
           )}
           <SubmitButton
             label={t('action.pencil')}
-            disabled={driverId === job.pencilledDriverId}
+            disabled={driverId === null || driverId === job.pencilledDriverId}
             loading={isWriting}
             onPress={() => write(jobsApi.pencil, { driverId })}
           />

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { shortlist } from './shortlist';
+import { matching, shortlist } from './shortlist';
 
 const drivers = ['Ana Gil', 'Inés Roca', 'Luis Peña', 'Raúl Vega'].map((id) => ({ id }));
 
@@ -20,4 +20,12 @@ test('the first few show, and the chosen one with them', () => {
 
 test('a search ignores case, accents and spaces', () => {
   expect(list(' INES r')).toEqual([['Inés Roca'], 0]);
+});
+
+test('the name that was typed comes before those that only contain it', () => {
+  expect(matching(['Mariana Roca', 'Ana Gil', 'Ana'], 'ana', String)).toEqual([
+    'Ana',
+    'Ana Gil',
+    'Mariana Roca',
+  ]);
 });

@@ -7,13 +7,24 @@ type Criteria<Option> = {
   searchText: (option: Option) => string;
 };
 
-/** The first matches in their order. What is chosen is never out of sight. */
+/** In their order, except that `ana` finds Ana Gil before Mariana Roca. */
+export function matching<Option>(options: Option[], query: string, searchText: (option: Option) => string) {
+  const wanted = searchKey(query);
+  const distanceOf = (option: Option) => {
+    const text = searchKey(searchText(option));
+    return text === wanted ? 0 : text.startsWith(wanted) ? 1 : 2;
+  };
+  return options
+    .filter((option) => searchKey(searchText(option)).includes(wanted))
+    .sort((a, b) => distanceOf(a) - distanceOf(b));
+}
+
+/** The first matches. What is chosen is never out of sight. */
 export function shortlist<Option extends { id: string }>(
   options: Option[],
   { query, limit, selectedId, searchText }: Criteria<Option>,
 ) {
-  const wanted = searchKey(query);
-  const matches = options.filter((option) => searchKey(searchText(option)).includes(wanted));
+  const matches = matching(options, query, searchText);
   const first = matches.slice(0, limit);
   const chosen = options.find(({ id }) => id === selectedId);
   return {
