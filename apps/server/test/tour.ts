@@ -10,6 +10,7 @@ import { invitesApi, linksApi, membersApi, orgsApi } from '@taxi/domain/api/orgs
 import { partnerInvitesApi } from '@taxi/domain/api/partner-invites';
 import { apiKeysApi, webhooksApi } from '@taxi/domain/api/partners';
 import { privacyApi } from '@taxi/domain/api/privacy';
+import { ridesApi } from '@taxi/domain/api/rides';
 import { routeSheetsApi } from '@taxi/domain/api/route-sheets';
 import { systemApi } from '@taxi/domain/api/system';
 import { trackingApi } from '@taxi/domain/api/tracking';
@@ -149,6 +150,25 @@ async function visitRide(tour: Tour) {
   return job;
 }
 
+async function visitMishaps(tour: Tour) {
+  const { visit, dispatcher, driver } = tour;
+  const reason = 'A slip';
+  let job = await visit(driver, ridesApi.undo, on(await jobIn(tour, 'on_site')));
+  const params = { id: job.id };
+  const step = { toStatus: 'en_route' as const, at: job.assignedAt!, reason };
+  job = await visit(dispatcher, ridesApi.setStepTime, on(job, step));
+  job = await advance(dispatcher, job, 'cancelled', { reason });
+  job = await visit(dispatcher, ridesApi.addCharge, on(job, { outcome: 'no_show' as const, chargeEur: 15 }));
+  await driver.call(jobsApi.lateReport, { params, body: completionData(job) });
+  const { items } = await visit(dispatcher, ridesApi.openClaims);
+  const eventId = items.find(({ jobId }) => jobId === job.id)!.id;
+  await visit(dispatcher, ridesApi.declineReport, { params, body: { eventId } });
+  await visit(dispatcher, ridesApi.acceptReport, on(job, { eventId }));
+  await visit(driver, ridesApi.askForCorrection, { params, body: { reason } });
+  job = await visit(driver, ridesApi.handBack, on(await jobIn(tour, 'assigned'), { reason }));
+  await advance(dispatcher, job, 'cancelled', { reason });
+}
+
 async function visitBilling({ visit, operator, dispatcher }: Tour, job: Job) {
   const day = dayOf(job.completion!.dropoffAt);
   const tariff = await visit(dispatcher, tariffsApi.save, { body: { ...TARIFF, startsOn: day } });
@@ -210,5 +230,6 @@ export async function tourApi(site: Site, world: World, visit: Visit): Promise<v
   const tour = { ...world, site, visit };
   await visitPeople(tour);
   await visitBilling(tour, await visitRide(tour));
+  await visitMishaps(tour);
   await visitPartners(tour);
 }

@@ -139,8 +139,9 @@ export const jobsApi = {
   lateReport: endpoint({
     ...onJob,
     method: 'POST',
+    permission: 'signedIn',
     path: '/jobs/:id/late-report',
-    summary: 'Report an action that no longer applies, on a job that you once held',
+    summary: 'Report an action that no longer applies, on a job that you once held, even as a former member',
     body: input.LateReport,
     response: z.object({ received: z.literal(true) }),
   }),

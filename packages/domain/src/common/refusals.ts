@@ -36,6 +36,10 @@ export const REFUSALS = {
   same_vehicle: [422, 'The job already has that vehicle.'],
   pickup_locked: [422, 'The pickup cannot change once the driver is there.'],
   edit_window_closed: [422, 'Completion data can be edited for 72 hours only.'],
+  nothing_to_accept: [
+    422,
+    'That report has been answered, or holds no whole ride or no-show that can be billed.',
+  ],
   already_forwarded: [422, 'This request has already gone to another provider.'],
 
   month_in_future: [422, 'That month has not begun yet.'],

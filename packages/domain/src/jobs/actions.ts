@@ -38,8 +38,17 @@ const RULES = {
   changeVehicle: driverOrOnBehalf(whileHeld),
   reportNoShow: driverOrOnBehalf(whenIn('on_site')),
   correctStepTime: { driver: () => true },
+  undo: driverOrOnBehalf((job) => isRide(job.status)),
+  setStepTime: { dispatcher: (job) => isRide(job.status) || job.completion !== null },
+  handBack: { driver: whenIn('assigned', 'en_route', 'on_site') },
+  askForCorrection: { driver: (job) => job.completion !== null },
+  answerReport: { dispatcher: () => true },
+  addCharge: {
+    dispatcher: (job) =>
+      job.status === 'cancelled' && job.driverId !== null && !job.completion && !job.cancelChargeEur,
+  },
   markSeen: { driver: () => true },
-  editCompletion: { dispatcher: whenIn('completed') },
+  editCompletion: { dispatcher: (job) => job.completion !== null },
   cancel: { operator: whenIn('received', 'accepted', 'assigned'), dispatcher: whileOpen },
   requestCancel: { operator: (job) => isRide(job.status) },
   declineCancel: { dispatcher: (job) => whileOpen(job) && job.cancelRequestReason !== null },
@@ -72,7 +81,7 @@ export function actionRefusal(actor: Actor, job: Job, action: JobAction, now: In
 
   if (action === 'forward' && job.nextJobId !== null) return 'already_forwarded';
   if (
-    action === 'editCompletion' &&
+    (action === 'editCompletion' || action === 'setStepTime') &&
     msBetween(job.completion?.enteredAt ?? now, now) > COMPLETION_EDIT_WINDOW_MS
   ) {
     return 'edit_window_closed';
@@ -82,3 +91,7 @@ export function actionRefusal(actor: Actor, job: Job, action: JobAction, now: In
 
 export const mayDo = (actor: Actor, job: Job, action: JobAction, now: Instant): boolean =>
   actionRefusal(actor, job, action, now) === null;
+
+/** Whether the job is in a state for this action of its driver's, whoever asks. */
+export const isOpenToDriver = (job: Job, action: JobAction): boolean =>
+  (RULES[action] as Rule).driver?.(job) === true;

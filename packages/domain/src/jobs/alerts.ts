@@ -24,6 +24,17 @@ const KINDS = {
   cancel_declined: { to: ['operators'], en: 'Cancellation declined', es: 'Cancelación denegada' },
   no_show: { to: ['dispatchers'], en: 'Passenger not there', es: 'El pasajero no aparece' },
   late_report: { to: ['dispatchers'], en: 'Late report from a driver', es: 'Parte tardío de un conductor' },
+  handed_back: {
+    to: ['dispatchers'],
+    en: 'A driver handed a job back',
+    es: 'Un conductor devuelve un servicio',
+  },
+  step_undone: { to: ['driver'], en: 'A step was taken back', es: 'Se ha deshecho un paso' },
+  correction_requested: {
+    to: ['dispatchers'],
+    en: 'A driver asks for a correction',
+    es: 'Un conductor pide una corrección',
+  },
   pickup_suggested: {
     to: ['dispatchers', 'operators'],
     en: 'The passenger sent their position',
@@ -113,6 +124,9 @@ const KINDS_BY_EVENT: Partial<Record<JobEvent['type'], AlertKind[]>> = {
   cancel_request_declined: ['cancel_declined'],
   no_show: ['no_show'],
   late_report: ['late_report'],
+  hand_back: ['handed_back'],
+  undo: ['step_undone'],
+  correction_request: ['correction_requested'],
   pickup_suggestion: ['pickup_suggested'],
 };
 
@@ -124,6 +138,8 @@ export function alertKindsOf(
   if (event.type === 'assignment') {
     return before?.driverId && before.driverId !== after.driverId ? ['assigned', 'unassigned'] : ['assigned'];
   }
+  if (event.type === 'report_accepted')
+    return before?.closedAt === null && before.driverId !== after.driverId ? ['unassigned'] : [];
   if (event.type !== 'status') return KINDS_BY_EVENT[event.type] ?? [];
   if (event.toValue === 'received') return ['new_job'];
   if (event.toValue === 'rejected') return ['rejected'];

@@ -65,6 +65,7 @@ export const JOB_FIELDS: { [Name in keyof JobRecord]-?: Field<Name> } = {
   vehicleModel: { blank: null, seenBy: 'both', editedBy: 'rules', personal: 'no' },
   pencilledDriverId: { blank: null, seenBy: 'provider', editedBy: 'rules', personal: 'no' },
   formerDriverIds: { blank: [], seenBy: 'nobody', editedBy: 'rules', personal: 'no' },
+  formerVehicleIds: { blank: {}, seenBy: 'nobody', editedBy: 'rules', personal: 'no' },
   promisedAt: { blank: null, seenBy: 'both', editedBy: 'rules', personal: 'no' },
   acceptedAt: { blank: null, seenBy: 'both', editedBy: 'rules', personal: 'no' },
   assignedAt: { blank: null, seenBy: 'both', editedBy: 'rules', personal: 'no' },
@@ -80,6 +81,7 @@ export const JOB_FIELDS: { [Name in keyof JobRecord]-?: Field<Name> } = {
   cancelChargeEur: { blank: null, seenBy: 'both', editedBy: 'rules', personal: 'no' },
   cancelRequestReason: { blank: null, seenBy: 'both', editedBy: 'rules', personal: 'mention' },
   noShowAt: { blank: null, seenBy: 'both', editedBy: 'rules', personal: 'no' },
+  lateAcceptedAt: { blank: null, seenBy: 'both', editedBy: 'rules', personal: 'no' },
 
   previousJobId: { blank: null, seenBy: 'assistance', editedBy: 'nobody', personal: 'no' },
   nextJobId: { blank: null, seenBy: 'assistance', editedBy: 'rules', personal: 'no' },

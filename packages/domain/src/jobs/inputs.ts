@@ -86,6 +86,21 @@ export type NoShowReport = z.infer<typeof NoShowReport>;
 export const StepTime = z.object({ toStatus: DriverStep, at: Timestamp });
 export type StepTime = z.infer<typeof StepTime>;
 
+export const StepCorrection = StepTime.extend({ reason: Reason, version });
+export type StepCorrection = z.infer<typeof StepCorrection>;
+
+export const Undo = z.object({
+  version,
+  at: tap.at,
+  reason: optionalText(500).nullish().describe('Required of a dispatcher.'),
+});
+export type Undo = z.infer<typeof Undo>;
+
+export const HandBack = z.object({ reason: Reason, version });
+export const CorrectionRequest = z.object({
+  reason: Reason.describe('What is wrong, and what it should be.'),
+});
+
 export const CompletionData = z.object({
   dropoffAt: Timestamp,
   distanceKm: Kilometres,
@@ -97,17 +112,19 @@ export const CompletionData = z.object({
 });
 export type CompletionData = z.infer<typeof CompletionData>;
 
-export const NewCompletion = CompletionData.extend({
-  version,
-  ...tap,
+/** What the phone adds to the typed figures. */
+const evidence = {
   gpsKm: Kilometres.nullish().describe('As measured by the phone.'),
+  gpsEstimated: z.boolean().nullish().describe('Part of `gpsKm` bridges a stretch with no GPS.'),
   signature: z
     .string()
     .max(SIGNATURE_BOX.maxLength)
     .regex(/^[MLQ\d .,-]*$/)
     .nullish()
     .describe('SVG path data (M, L and Q) in a 600 × 200 box.'),
-});
+};
+
+export const NewCompletion = CompletionData.extend({ version, ...tap, ...evidence });
 export type NewCompletion = z.infer<typeof NewCompletion>;
 
 export const CompletionEdit = CompletionData.partial().extend({
@@ -119,13 +136,31 @@ export type CompletionEdit = z.infer<typeof CompletionEdit>;
 export const LateReport = z.object({
   toStatus: JobStatus.optional().describe('The step that was tapped.'),
   noShow: z.boolean().optional(),
+  undo: z.boolean().optional().describe('That step was taken back.'),
   ...tap,
   reason: optionalText(500).nullish(),
   completion: CompletionData.partial()
+    .extend(evidence)
     .optional()
     .describe(
       'What was typed into the completion form. Its fields may also stand at the top, as they were sent.',
     ),
   ...CompletionData.partial().shape,
+  ...evidence,
 });
 export type LateReport = z.infer<typeof LateReport>;
+
+const eventId = Id.describe("The report's event on the timeline.");
+
+export const ClaimAcceptance = z.object({
+  eventId,
+  version,
+  chargeEur: Euros.nullish().describe("For a no-show. Left out means the tariff's fee."),
+});
+export type ClaimAcceptance = z.infer<typeof ClaimAcceptance>;
+
+export const ClaimRefusal = z.object({ eventId, reason: optionalText(500).nullish() });
+export type ClaimRefusal = z.infer<typeof ClaimRefusal>;
+
+export const LateCharge = z.object({ outcome: CancelOutcome, chargeEur: Euros.min(0.01), version });
+export type LateCharge = z.infer<typeof LateCharge>;

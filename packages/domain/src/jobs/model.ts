@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { TariffTerms } from '../billing/tariff';
 import { Id, Timestamp } from '../common/fields';
 import { Role } from '../orgs/model';
-import { CancelOutcome, LateReport, Need } from './inputs';
+import { CancelOutcome, CompletionData, LateReport, Need } from './inputs';
 import { JobStatus } from './status';
 
 export const Completion = z.object({
@@ -10,6 +10,7 @@ export const Completion = z.object({
   dropoffAt: Timestamp,
   distanceKm: z.number(),
   gpsKm: z.number().nullable(),
+  gpsEstimated: z.boolean().optional().describe('Part of `gpsKm` bridges a stretch with no GPS.'),
   waitingMin: z.int(),
   tollsEur: z.number(),
   fareEur: z.number(),
@@ -75,6 +76,7 @@ export const Job = z.object({
   cancelChargeEur: z.number().nullable(),
   cancelRequestReason: maybeText.describe("Set while the operator's request to cancel awaits an answer."),
   noShowAt: maybeTime.describe('When the driver reported that nobody came.'),
+  lateAcceptedAt: maybeTime.describe('When a dispatcher added a ride or a charge after the fact.'),
 
   previousJobId: Id.nullable().describe(
     'The same request at an earlier provider. Shown to the company only.',
@@ -93,12 +95,22 @@ export type Job = z.infer<typeof Job>;
 /** A job as stored, before `jobAsSeenBy` takes out what one side may not see. */
 export interface JobRecord extends Job {
   formerDriverIds: string[];
+  /** The car that each former driver had, by driver. */
+  formerVehicleIds: Record<string, string>;
 }
 
 const FieldValue = z.union([z.string(), z.number(), z.array(z.string()), z.null()]);
 
 export const FieldChange = z.object({ field: z.string(), from: FieldValue, to: FieldValue });
 export type FieldChange = z.infer<typeof FieldChange>;
+
+const Report = LateReport.pick({
+  noShow: true,
+  undo: true,
+  gpsKm: true,
+  gpsEstimated: true,
+  signature: true,
+}).extend({ completion: CompletionData.partial().optional() });
 
 export const JobEvent = z.object({
   id: Id,
@@ -120,6 +132,12 @@ export const JobEvent = z.object({
     'erasure',
     'seen',
     'late_report',
+    'report_accepted',
+    'report_declined',
+    'late_charge',
+    'undo',
+    'hand_back',
+    'correction_request',
     'pickup_suggestion',
   ]),
   fromValue: maybeText.describe("A status, a driver's name, a plate or a time, by type."),
@@ -138,7 +156,8 @@ export const JobEvent = z.object({
   details: z
     .object({
       changes: z.array(FieldChange).optional(),
-      report: LateReport.pick({ noShow: true, completion: true }).optional(),
+      report: Report.optional(),
+      replaced: Report.optional().describe('The completion that an accepted report took the place of.'),
     })
     .nullable(),
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Instant } from '../common/time';
 
 export const JobStatus = z.enum([
   'received',
@@ -54,3 +55,17 @@ export const STEP_TIME = {
   on_site: 'onSiteAt',
   passenger_on_board: 'boardedAt',
 } as const satisfies Record<DriverStep, string>;
+
+export const STEP_BEFORE = {
+  en_route: 'assigned',
+  on_site: 'en_route',
+  passenger_on_board: 'on_site',
+} as const satisfies Record<DriverStep, JobStatus>;
+
+type StepTimes = Record<'assignedAt' | (typeof STEP_TIME)[DriverStep], Instant | null>;
+
+/** When a job was assigned or its driver took this step. Null for any other status. */
+export function timeOfStatus(job: StepTimes, status: JobStatus | null): Instant | null {
+  if (status === 'assigned') return job.assignedAt;
+  return status && isRide(status) ? job[STEP_TIME[status]] : null;
+}

@@ -51,7 +51,7 @@ export const canSeeDriverPosition = (viewer: Viewer, job: Parties & Pick<Job, 's
 
 const PRIVATE_EVENTS: Record<Side, readonly JobEvent['type'][]> = {
   assistance: ['forward'],
-  provider: ['pencil', 'seen', 'late_report'],
+  provider: ['pencil', 'seen', 'late_report', 'report_declined', 'hand_back', 'correction_request'],
 };
 
 function canSeePlaceOf(viewer: Viewer, job: Job, event: JobEvent): boolean {

@@ -58,9 +58,14 @@ const blankedChange = (change: FieldChange): FieldChange =>
 export function eventWithoutClient(event: JobEvent, client: ClientDetails) {
   const { fromValue, toValue, details } = event;
   const changes = details?.changes?.map(blankedChange);
-  const report = details?.report?.completion
-    ? { ...details.report, completion: { ...details.report.completion, ...BLANKED } }
-    : details?.report;
+  const [report, replaced] = [details?.report, details?.replaced].map(
+    (kept) =>
+      kept && {
+        ...kept,
+        signature: undefined,
+        completion: kept.completion && { ...kept.completion, ...BLANKED },
+      },
+  );
   const values =
     event.type === 'completion_edit' && changes
       ? {
@@ -73,6 +78,6 @@ export function eventWithoutClient(event: JobEvent, client: ClientDetails) {
     ...values,
     ...place,
     reason: reasonWithoutClient(event.reason, client),
-    details: details && { ...details, changes, report },
+    details: details && { ...details, changes, report, replaced },
   };
 }

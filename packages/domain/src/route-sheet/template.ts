@@ -128,12 +128,17 @@ function completionSection(job: Job, language: Language): SheetSection {
   const words = SHEET_WORDS[language];
   const { euros, km, number } = PRINT_FORMAT[language];
   const done = job.completion;
+  const estimated = done?.gpsEstimated ? ` (${words.estimated})` : '';
   return {
     title: words.completion,
     rows: [
       [
         field(words.distance, done && km(done.distanceKm), 2),
-        field(words.gpsDistance, done && (done.gpsKm === null ? NO_VALUE : km(done.gpsKm)), 2),
+        field(
+          words.gpsDistance,
+          done && (done.gpsKm === null ? NO_VALUE : `${km(done.gpsKm)}${estimated}`),
+          2,
+        ),
         field(words.waiting, done && `${done.waitingMin} min`),
       ],
       [
@@ -158,7 +163,7 @@ function sumRows(job: Job, language: Language): SumRow[] {
 
 export function routeSheetOf(job: SheetJob, language: Language): RouteSheet {
   const words = SHEET_WORDS[language];
-  const outcome = job.status === 'cancelled' ? cancellationSection : completionSection;
+  const outcome = job.status === 'cancelled' && !job.completion ? cancellationSection : completionSection;
   const notes = [
     { title: words.notes, text: job.notes },
     { title: words.completionNotes, text: job.completion?.notes ?? '' },

@@ -37,6 +37,7 @@ export const errors = {
     same_vehicle: 'The job already has this vehicle',
     pickup_locked: 'The pickup cannot change once the driver is there.',
     edit_window_closed: 'Completion data can be corrected for 72 hours only.',
+    nothing_to_accept: 'That report has been answered, or can no longer be billed.',
     already_forwarded: 'This request has already gone to another provider.',
     month_in_future: 'That month has not begun yet.',
     statement_changed: 'The statement has changed since you opened it. Check it again.',

@@ -37,6 +37,7 @@ export const errors: Translation<typeof english> = {
     same_vehicle: 'El servicio ya tiene este vehículo',
     pickup_locked: 'No se puede cambiar la recogida cuando el conductor ya ha llegado.',
     edit_window_closed: 'Los datos de cierre solo se pueden corregir durante 72 horas.',
+    nothing_to_accept: 'Ese parte ya tiene respuesta o ya no se puede facturar.',
     already_forwarded: 'Esta solicitud ya se ha enviado a otro proveedor.',
     month_in_future: 'Ese mes aún no ha empezado.',
     statement_changed: 'La liquidación ha cambiado desde que la abriste. Revísala de nuevo.',

@@ -22,7 +22,9 @@ const SELECT_TIMELINE = `select ${selectList(JobEvent.keyof().options)} from job
 export async function loadJobs(executor: Executor, ids: string[]): Promise<JobRecord[]> {
   const jobs = await executor.prepared<JobRecord>(SELECT_JOBS, [ids]);
   // Read second, so that a completion is never older than the version it is shown with.
-  const completedIds = jobs.filter(({ status }) => status === 'completed').map(({ id }) => id);
+  const completedIds = jobs
+    .filter((job) => job.status === 'completed' || job.lateAcceptedAt !== null)
+    .map(({ id }) => id);
   const completions =
     completedIds.length > 0 ? await executor.prepared<Completion>(SELECT_COMPLETIONS, [completedIds]) : [];
   const completionOf = new Map(completions.map((completion) => [completion.jobId, completion]));

@@ -9,6 +9,7 @@ import { sql as accounts } from './007-accounts';
 import { sql as fleet } from './008-fleet';
 import { sql as leasesAndOrder } from './009-leases-and-order';
 import { sql as strangers } from './010-strangers';
+import { sql as lateRides } from './011-late-rides';
 
 /** In order. A released migration is never edited: add another. */
 export const migrations: Migration[] = [
@@ -22,4 +23,5 @@ export const migrations: Migration[] = [
   { name: '008-fleet', sql: fleet },
   { name: '009-leases-and-order', sql: leasesAndOrder },
   { name: '010-strangers', sql: strangers },
+  { name: '011-late-rides', sql: lateRides },
 ];

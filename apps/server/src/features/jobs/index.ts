@@ -3,6 +3,7 @@ import { sideOf } from '@taxi/domain/jobs/visibility';
 import type { Context } from '../../context';
 import { registerAssignmentRoutes } from './assignment-routes';
 import { registerBookings } from './bookings';
+import { registerClaimRoutes } from './claim-routes';
 import { jobPageJson } from '../../core/jobs/json';
 import { listJobs } from './list';
 import { loadJobDetail } from '../../core/jobs/queries';
@@ -27,4 +28,5 @@ export function registerJobs(context: Context): void {
   registerAssignmentRoutes(context);
   registerBookings(context);
   registerRideRoutes(context);
+  registerClaimRoutes(context);
 }

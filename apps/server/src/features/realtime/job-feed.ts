@@ -55,7 +55,8 @@ export function createJobFeed(
       send(socket, (frames[sideOf(actor)] ??= jobFrame(sideOf(actor), job)));
     }
     const isAssignment = job.status === 'assigned' && job.statusAt >= job.updatedAt;
-    const mayHaveChangedDriver = isAssignment || sentVersion < job.version - 1;
+    const mayHaveChangedDriver =
+      isAssignment || !job.driverId || job.lateAcceptedAt || sentVersion < job.version - 1;
     for (const memberId of mayHaveChangedDriver ? job.formerDriverIds : []) {
       for (const subscriber of subscribers.of(memberId)) sendRemoval(subscriber, job);
     }

@@ -81,6 +81,15 @@ export function moveTo(act: Act, job: JobRecord, status: JobStatus, fields: Part
   return { event, patch };
 }
 
+/** Whoever loses a job may still report on it, so it remembers them and their car. */
+function handOver({ driverId, vehicleId, ...job }: JobRecord, nextDriverId: string | null): JobPatch {
+  const formerDriverIds = [...job.formerDriverIds, ...(driverId ? [driverId] : [])];
+  return {
+    formerDriverIds: formerDriverIds.filter((id) => id !== nextDriverId),
+    formerVehicleIds: { ...job.formerVehicleIds, ...(driverId && vehicleId && { [driverId]: vehicleId }) },
+  };
+}
+
 export function changed(
   { now }: Act<unknown>,
   job: JobRecord,
@@ -88,6 +97,8 @@ export function changed(
   ...events: NewEvent[]
 ): JobChange {
   const patch = { ...fields, updatedAt: now, version: job.version + 1 };
+  if (fields.driverId !== undefined && fields.driverId !== job.driverId)
+    Object.assign(patch, handOver(job, fields.driverId));
   return { before: job, after: { ...job, ...patch }, patch, events };
 }
 

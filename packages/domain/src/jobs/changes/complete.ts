@@ -21,25 +21,36 @@ function checkDropoff(dropoffAt: Instant, job: JobRecord, now: Instant): void {
   if (error) throw badFields(error);
 }
 
+export const completionOf = (
+  act: Act,
+  job: JobRecord,
+  input: Omit<NewCompletion, 'version'>,
+): Completion => ({
+  jobId: job.id,
+  dropoffAt: input.dropoffAt,
+  distanceKm: input.distanceKm,
+  gpsKm: input.gpsKm ?? null,
+  gpsEstimated: input.gpsEstimated ?? false,
+  waitingMin: input.waitingMin,
+  tollsEur: input.tollsEur,
+  fareEur: input.fareEur,
+  signedBy: input.signedBy,
+  notes: input.notes ?? '',
+  enteredBy: found(act.actor.id),
+  enteredAt: act.now,
+});
+
+/** What a completion does to a job, with nothing checked. */
+export function recordCompletion(act: Act, job: JobRecord, input: Omit<NewCompletion, 'version'>): JobChange {
+  const { event, patch } = moveTo(act, job, 'completed', driverTap(act, job, input));
+  const completion = completionOf(act, job, input);
+  return { ...changed(act, job, { ...patch, completion }, event), signature: input.signature || null };
+}
+
 export function completeJob(act: Act, job: JobRecord, input: NewCompletion): JobChange {
   permit(act, job, 'complete', input.version);
   checkDropoff(input.dropoffAt, job, act.now);
-
-  const completion: Completion = {
-    jobId: job.id,
-    dropoffAt: input.dropoffAt,
-    distanceKm: input.distanceKm,
-    gpsKm: input.gpsKm ?? null,
-    waitingMin: input.waitingMin,
-    tollsEur: input.tollsEur,
-    fareEur: input.fareEur,
-    signedBy: input.signedBy,
-    notes: input.notes ?? '',
-    enteredBy: found(act.actor.id),
-    enteredAt: act.now,
-  };
-  const { event, patch } = moveTo(act, job, 'completed', driverTap(act, job, input));
-  return { ...changed(act, job, { ...patch, completion }, event), signature: input.signature || null };
+  return recordCompletion(act, job, input);
 }
 
 export function editCompletion(

@@ -1,7 +1,6 @@
 import { enforce } from '../../common/refusals';
-import type { LateReport, NoShowReport, StepTime } from '../inputs';
+import type { LateReport, NoShowReport } from '../inputs';
 import type { JobEvent, JobRecord } from '../model';
-import { type DriverStep, STEP_TIME } from '../status';
 import { stepTime } from '../timing';
 import { canSeeJob, onceHeld } from '../visibility';
 import {
@@ -10,7 +9,7 @@ import {
   driverTap,
   eventOf,
   type JobChange,
-  type JobPatch,
+  moveTo,
   noted,
   permit,
   placeOf,
@@ -32,37 +31,19 @@ export function markSeen(act: Act, job: JobRecord, timeline: JobEvent[]): JobCha
   return isSeen ? noted(job) : noted(job, eventOf(act, 'seen'));
 }
 
-const TIME_BEFORE = {
-  en_route: 'assignedAt',
-  on_site: 'enRouteAt',
-  passenger_on_board: 'onSiteAt',
-} as const satisfies Record<DriverStep, keyof JobRecord>;
+/** The job goes back to waiting for a driver. Only the provider sees why. */
+export function handBack(act: Act, job: JobRecord, input: { reason: string; version: number }): JobChange {
+  permit(act, job, 'handBack', input.version);
+  const { event, patch } = moveTo(act, job, 'accepted', stepTime(null, job.statusAt, act.now));
+  const crew = { driverId: null, driverName: null, vehicleId: null, vehiclePlate: null, vehicleModel: null };
+  const times = { promisedAt: null, assignedAt: null, enRouteAt: null, onSiteAt: null, noShowAt: null };
+  const explanation = eventOf(act, 'hand_back', { fromValue: job.driverName, reason: input.reason });
+  return changed(act, job, { ...patch, ...crew, ...times }, explanation, event);
+}
 
-/**
- * A dispatcher made a step for a driver who had already tapped it out of coverage. The earlier tap becomes
- * the step's time, so that a true drop-off is not refused as being before boarding.
- */
-export function correctStepTime(
-  act: Act,
-  job: JobRecord,
-  timeline: JobEvent[],
-  { toStatus, at }: StepTime,
-): { change: JobChange; retimed: JobEvent | null } {
-  permit(act, job, 'correctStepTime');
-  const step = currentAssignment(timeline).find(
-    ({ type, toValue }) => type === 'status' && toValue === toStatus,
-  );
-  const previousAt = job[TIME_BEFORE[toStatus]];
-  enforce(step && previousAt ? null : 'illegal_transition');
-
-  const time = stepTime(at, previousAt ?? at, act.now);
-  if (!step?.onBehalf || time.at >= step.at) return { change: noted(job), retimed: null };
-
-  const patch: JobPatch = job.status === toStatus ? { statusAt: time.at } : {};
-  patch[STEP_TIME[toStatus]] = time.at;
-  const details = { changes: [{ field: STEP_TIME[toStatus], from: step.at, to: time.at }] };
-  const event = eventOf(act, 'step_time', { fromValue: step.at, toValue: time.at, details });
-  return { change: changed(act, job, patch, event), retimed: { ...step, ...time } };
+export function askForCorrection(act: Act, job: JobRecord, { reason }: { reason: string }): JobChange {
+  permit(act, job, 'askForCorrection');
+  return noted(job, eventOf(act, 'correction_request', { reason }));
 }
 
 /** Keeps what a driver did on a job that had been taken from them, and never revives the job. */
@@ -71,14 +52,15 @@ export function reportLate(act: Act, job: JobRecord, report: LateReport): JobCha
   if (actor.id === null || !onceHeld(actor.id, job))
     enforce(canSeeJob(actor, job) ? 'forbidden' : 'not_found');
 
-  const { toStatus, noShow, at, lat, lng, reason, completion: nested, ...typed } = report;
-  const completion = nested ?? (Object.keys(typed).length > 0 ? typed : undefined);
+  const { toStatus, noShow, undo, at, lat, lng, reason, completion: nested, ...atTheTop } = report;
+  const { gpsKm, gpsEstimated, signature, ...typed } = { ...atTheTop, ...nested };
+  const completion = Object.keys(typed).length > 0 ? typed : undefined;
   const event = eventOf(act, 'late_report', {
     ...stepTime(at, job.createdAt, now),
     ...placeOf({ lat, lng }),
     toValue: toStatus ?? (completion ? 'completed' : null),
     reason: reason || null,
-    details: { report: { noShow, completion } },
+    details: { report: { noShow, undo, completion, gpsKm, gpsEstimated, signature: signature || undefined } },
   });
   return noted(job, event);
 }

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { WITHDRAWN } from '@taxi/domain/jobs/changes/create';
+import { NOBODY_THERE } from '@taxi/domain/jobs/changes/settle';
 import { Need } from '@taxi/domain/jobs/inputs';
 import type { FieldChange, JobEvent } from '@taxi/domain/jobs/model';
 import { JobStatus } from '@taxi/domain/jobs/status';
@@ -10,7 +11,7 @@ type Translate = TFunction<'job'>;
 type Words = { t: Translate; format: Formats };
 
 export const reasonText = (reason: string | null, t: Translate) =>
-  reason === WITHDRAWN ? t('reason.withdrawn') : reason;
+  reason === WITHDRAWN ? t('reason.withdrawn') : reason === NOBODY_THERE ? t('reason.nobodyThere') : reason;
 
 function statusText(value: string | null, t: Translate): string {
   const status = JobStatus.safeParse(value);
@@ -49,8 +50,10 @@ function titleOf({ type, fromValue, toValue, details }: JobEvent, { t, format }:
       return toValue ? t('event.promise', { time: format.time(toValue) }) : t('event.promiseWithdrawn');
     case 'pencil':
       return toValue ? t('event.pencil', values) : t('event.pencilRubbedOut');
+    case 'undo':
+      return t('event.undo', { step: statusText(fromValue, t) });
     case 'late_report':
-      return t('event.late_report', {
+      return t(details?.report?.undo ? 'event.late_undo' : 'event.late_report', {
         step: details?.report?.noShow ? t('outcome.no_show') : statusText(toValue, t),
       });
     default:

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { Id, Timestamp } from '../common/fields';
+import { CompletionData } from './inputs';
+import type { Job, JobEvent } from './model';
+
+export const ClaimKind = z.enum(['ride', 'no_show', 'correction']);
+
+/** What a driver has reported and only a dispatcher can put on the statement. */
+export type Claim<Event = JobEvent> = { event: Event; isDeclined: boolean } & (
+  { kind: 'ride'; figures: CompletionData } | { kind: 'no_show' | 'correction' }
+);
+
+export const OpenClaim = z.object({
+  id: Id.describe("The report's event on the timeline."),
+  jobId: Id,
+  kind: ClaimKind,
+  driverName: z.string(),
+  caseRef: z.string(),
+  receivedAt: Timestamp,
+});
+
+/** True when a completion says the same as the one on the job. */
+export function hasFigures({ completion }: Pick<Job, 'completion'>, figures: CompletionData): boolean {
+  const names = ['dropoffAt', 'distanceKm', 'waitingMin', 'tollsEur', 'fareEur', 'signedBy'] as const;
+  return (
+    completion?.notes === (figures.notes ?? '') && names.every((name) => completion[name] === figures[name])
+  );
+}
+
+export const mayEndAsNoShow = (job: Job): boolean =>
+  job.completion === null && job.status !== 'passenger_on_board' && !job.cancelChargeEur;
+
+function claimOf<Event extends JobEvent>(job: Job, event: Event, after: Event[]): Claim<Event> | null {
+  const isAnswered = (type: JobEvent['type']) =>
+    after.some((answer) => answer.type === type && answer.fromValue === event.id);
+  const claim = { event, isDeclined: isAnswered('report_declined') };
+
+  if (event.type === 'correction_request') {
+    const isOvertaken = after.some(({ type }) => type === 'completion_edit' || type === 'correction_request');
+    return isOvertaken ? null : { ...claim, kind: 'correction' };
+  }
+  if (event.type !== 'late_report' || isAnswered('report_accepted')) return null;
+
+  const figures = CompletionData.safeParse(event.details?.report?.completion).data;
+  if (figures) {
+    const signsFor = event.details?.report?.signature && job.lateAcceptedAt === null;
+    return hasFigures(job, figures) && !signsFor ? null : { ...claim, kind: 'ride', figures };
+  }
+  const passengerTurnedUp = after.some(
+    ({ actorId, details }) => actorId === event.actorId && details?.report?.completion,
+  );
+  return event.details?.report?.noShow && mayEndAsNoShow(job) && !passengerTurnedUp
+    ? { ...claim, kind: 'no_show' }
+    : null;
+}
+
+/** The claims on a job that have not been granted, oldest first. */
+export const claimsOn = <Event extends JobEvent>(job: Job, timeline: Event[]): Claim<Event>[] =>
+  timeline.flatMap((event, index) =>
+    event.type === 'late_report' || event.type === 'correction_request'
+      ? (claimOf(job, event, timeline.slice(index + 1)) ?? [])
+      : [],
+  );
