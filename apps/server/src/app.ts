@@ -19,6 +19,7 @@ import { registerRealtime } from './features/realtime';
 import { registerGeocode } from './features/geocode';
 import { registerBilling } from './features/billing';
 import { registerRouteSheet } from './features/route-sheet';
+import { registerRoads } from './features/roads';
 import { registerPush } from './features/push';
 import { registerEscalation } from './features/escalation';
 import { registerPartners } from './features/partners';
@@ -41,6 +42,7 @@ const FEATURES: ((context: Context) => unknown)[] = [
   registerFleet,
   registerJobs,
   registerLocation,
+  registerRoads,
   registerAlerts,
   registerGeocode,
   registerBilling,

@@ -11,6 +11,7 @@ import { partnerInvitesApi } from '@taxi/domain/api/partner-invites';
 import { apiKeysApi, webhooksApi } from '@taxi/domain/api/partners';
 import { privacyApi } from '@taxi/domain/api/privacy';
 import { ridesApi } from '@taxi/domain/api/rides';
+import { roadsApi } from '@taxi/domain/api/roads';
 import { routeSheetsApi } from '@taxi/domain/api/route-sheets';
 import { systemApi } from '@taxi/domain/api/system';
 import { trackingApi } from '@taxi/domain/api/tracking';
@@ -129,6 +130,9 @@ async function visitRide(tour: Tour) {
   });
   await visit(dispatcher, locationApi.drivers);
   await visit(operator, locationApi.trace, { params });
+  await visit(operator, roadsApi.route, { params });
+  await visit(operator, roadsApi.arrivals);
+  await visit(operator, roadsApi.quote, { body: requestDetails() });
   await visit(passenger, trackingApi.view, { params: { token } });
   await visit(passenger, trackingApi.sendPosition, { params: { token }, body: { lat: 40.418, lng: -3.7 } });
   job = await visit(operator, jobsApi.acceptPickup, on(job));

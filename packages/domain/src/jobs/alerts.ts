@@ -57,6 +57,11 @@ const KINDS = {
     en: 'The driver has not seen the job',
     es: 'El conductor no ha visto el servicio',
   },
+  will_be_late: {
+    to: ['dispatchers', 'operators'],
+    en: 'The taxi will be late',
+    es: 'El taxi llegará tarde',
+  },
   promise_passed: {
     to: ['dispatchers', 'operators'],
     en: 'Arrival time has passed',

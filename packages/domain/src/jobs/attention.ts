@@ -16,6 +16,10 @@ export const isBooking = (job: Pick<Job, 'createdAt' | 'scheduledAt'>): boolean 
 
 export const dueSoonAt = (job: Job): Instant => addMs(job.scheduledAt, -DUE_SOON_MS);
 
+/** The taxi is late for the pickup after this. */
+export const arrivalDueAt = (job: Job): Instant =>
+  job.promisedAt ?? addMs(job.scheduledAt, isBooking(job) ? 0 : UNPROMISED_ARRIVAL_MS);
+
 /** When a request has waited too long, given the minutes that a call for now may wait. */
 export function unansweredAt(job: Job, minutes: number): Instant {
   const wait = minutes * MINUTE;
@@ -38,9 +42,6 @@ export function urgencyOf(job: Job, now: Instant): Urgency | null {
   if (job.onSiteAt !== null) return null;
 
   const dueIn = msBetween(now, job.scheduledAt);
-  const isLate = job.promisedAt
-    ? now > job.promisedAt
-    : -dueIn > (isBooking(job) ? 0 : UNPROMISED_ARRIVAL_MS);
-  if (isLate) return 'late';
+  if (now > arrivalDueAt(job)) return 'late';
   return job.driverId === null && dueIn <= DUE_SOON_MS ? 'due_without_driver' : null;
 }

@@ -54,6 +54,7 @@ export const JOB_FIELDS: { [Name in keyof JobRecord]-?: Field<Name> } = {
   needs: { blank: [], seenBy: 'both', editedBy: 'requester', personal: 'trip' },
   capEur: { blank: null, seenBy: 'both', editedBy: 'requester', personal: 'trip' },
   capKm: { blank: null, seenBy: 'both', editedBy: 'requester', personal: 'trip' },
+  quote: { blank: null, seenBy: 'both', editedBy: 'rules', personal: 'trip' },
   tariff: { blank: null, seenBy: 'both', editedBy: 'rules', personal: 'no' },
 
   status: { blank: 'received', seenBy: 'both', editedBy: 'rules', personal: 'no' },

@@ -3,6 +3,7 @@ import { TariffTerms } from '../billing/tariff';
 import { Id, Timestamp } from '../common/fields';
 import { Role } from '../orgs/model';
 import { CancelOutcome, CompletionData, LateReport, Need } from './inputs';
+import { Trip } from '../roads/trip';
 import { JobStatus } from './status';
 
 export const Completion = z.object({
@@ -52,6 +53,7 @@ export const Job = z.object({
   capEur: z.number().nullable(),
   capKm: z.number().nullable(),
   tariff: TariffTerms.nullable(),
+  quote: Trip.nullable().describe('The distance and time as ordered, renewed when a place is edited.'),
 
   status: JobStatus,
   statusAt: Timestamp.describe('When the job took this status.'),
@@ -177,3 +179,9 @@ export const destinationOf = (job: Pick<Job, 'destLat' | 'destLng'>) => ({
   lat: job.destLat,
   lng: job.destLng,
 });
+
+/** Where the ride goes, in order. */
+export const placesOf = (job: Pick<Job, 'pickupLat' | 'pickupLng' | 'destLat' | 'destLng'>) => [
+  pickupOf(job),
+  destinationOf(job),
+];

@@ -1,5 +1,5 @@
 import { found, Refusal } from '@taxi/domain/common/refusals';
-import type { JobChange } from '@taxi/domain/jobs/changes/change';
+import type { JobChange, JobPatch } from '@taxi/domain/jobs/changes/change';
 import type { JobRecord } from '@taxi/domain/jobs/model';
 import { LRUCache } from 'lru-cache';
 import { createSharedRead, createSharedWrite } from '../../db/shared-statement';
@@ -30,6 +30,9 @@ export type Effect = (
   executor: Executor,
 ) => Consequences | undefined | Promise<Consequences | undefined>;
 
+/** Fields that follow from a new or changed job, and are stored with it. Like an effect, it runs for every change. */
+export type Amendment = (change: JobChange, executor: Executor) => Promise<JobPatch> | undefined;
+
 /** Rows that the caller wants committed with the change, such as its idempotency receipt. */
 export type RowsFor = (job: JobRecord) => Rows;
 
@@ -44,6 +47,7 @@ export type JobStore = ReturnType<typeof createJobStore>;
  */
 export function createJobStore({ db, bus, tasks }: { db: Database; bus: Bus; tasks: Tasks }) {
   const cache = new LRUCache<string, JobRecord>({ max: CACHED_JOBS });
+  const amendments: Amendment[] = [];
   const effects: Effect[] = [];
 
   /** Keeps the newest version, and returns it. */
@@ -63,7 +67,18 @@ export function createJobStore({ db, bus, tasks }: { db: Database; bus: Bus; tas
   const load = async (id: string) => (await loadBatch([id])).get(id);
   const writeBatch = createSharedWrite(db, (executor, writes: JobWrite[]) => writeJobs(executor, writes));
 
-  async function prepare(executor: Executor, change: JobChange, rowsFor?: RowsFor) {
+  async function prepare(executor: Executor, decided: JobChange, rowsFor?: RowsFor) {
+    let change = decided;
+    for (const amendment of amendments) {
+      const amending = amendment(change, executor);
+      if (!amending) continue;
+      const fields = await amending;
+      change = {
+        ...change,
+        after: { ...change.after, ...fields },
+        patch: change.patch && { ...change.patch, ...fields },
+      };
+    }
     const rows: Rows[] = rowsFor ? [rowsFor(change.after)] : [];
     const followUps: (() => void)[] = [];
     for (const effect of effects) {
@@ -86,7 +101,7 @@ export function createJobStore({ db, bus, tasks }: { db: Database; bus: Bus; tas
     const write = await prepare(db, change, rowsFor);
     await writeBatch(write);
     write.committed();
-    return change.after;
+    return write.change.after;
   }
 
   function decideFromMemory(id: string, decide: (job: JobRecord) => JobChange): JobChange | undefined {
@@ -102,6 +117,7 @@ export function createJobStore({ db, bus, tasks }: { db: Database; bus: Bus; tas
   }
 
   return {
+    addAmendment: (amendment: Amendment): void => void amendments.push(amendment),
     addEffect: (effect: Effect): void => void effects.push(effect),
     commit,
 
@@ -143,7 +159,7 @@ export function createJobStore({ db, bus, tasks }: { db: Database; bus: Bus; tas
         throw isStale(error) ? new Refusal('version_conflict') : error;
       });
       for (const { committed } of writes) tx.afterCommit(committed);
-      return last.after;
+      return found(writes.at(-1)).change.after;
     },
   };
 }

@@ -10,6 +10,7 @@ import { sql as fleet } from './008-fleet';
 import { sql as leasesAndOrder } from './009-leases-and-order';
 import { sql as strangers } from './010-strangers';
 import { sql as lateRides } from './011-late-rides';
+import { sql as quotes } from './012-quotes';
 
 /** In order. A released migration is never edited: add another. */
 export const migrations: Migration[] = [
@@ -24,4 +25,5 @@ export const migrations: Migration[] = [
   { name: '009-leases-and-order', sql: leasesAndOrder },
   { name: '010-strangers', sql: strangers },
   { name: '011-late-rides', sql: lateRides },
+  { name: '012-quotes', sql: quotes },
 ];

@@ -1,0 +1,3 @@
+export const sql = `
+alter table jobs add column quote jsonb;
+`;

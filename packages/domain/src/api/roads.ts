@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { Id } from '../common/fields';
+import { RequestDetails } from '../jobs/inputs';
+import { Arrival } from '../roads/arrival';
+import { RouteLine, Trip } from '../roads/trip';
+import { ById, endpoint } from './endpoint';
+
+export const QuoteRequest = RequestDetails.pick({
+  pickupLat: true,
+  pickupLng: true,
+  destLat: true,
+  destLng: true,
+  passengers: true,
+  needs: true,
+  scheduledAt: true,
+});
+export type QuoteRequest = z.infer<typeof QuoteRequest>;
+
+export const ProviderQuote = z.object({
+  providerOrgId: Id,
+  name: z.string(),
+  approachKm: z.number().nullable().describe("From the provider's base to the pickup."),
+  fareEur: z.number().nullable().describe('With no waiting or tolls. Null without a tariff.'),
+});
+export type ProviderQuote = z.infer<typeof ProviderQuote>;
+
+export const Quote = Trip.extend({
+  line: RouteLine,
+  providers: z.array(ProviderQuote).describe('Best first. A dispatcher gets their own firm.'),
+});
+export type Quote = z.infer<typeof Quote>;
+
+export const roadsApi = {
+  quote: endpoint({
+    method: 'POST',
+    path: '/quotes',
+    summary: 'The distance, time and price of a trip, before ordering it',
+    permission: 'office',
+    body: QuoteRequest,
+    response: Quote,
+  }),
+  route: endpoint({
+    method: 'GET',
+    path: '/jobs/:id/route',
+    summary: "A job's way along the roads",
+    permission: 'actor',
+    params: ById,
+    response: Trip.extend({ line: RouteLine }),
+  }),
+  arrivals: endpoint({
+    method: 'GET',
+    path: '/arrivals',
+    summary: 'When each taxi under way is expected, from its last position',
+    permission: 'office',
+    response: z.object({
+      items: z.array(Arrival).describe('Only jobs with a position from the last 10 minutes.'),
+    }),
+  }),
+};
