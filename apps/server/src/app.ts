@@ -1,4 +1,4 @@
-import { demoApi, systemApi } from '@taxi/domain/api/system';
+import { demoApi, OLDEST_APP_SERVED, systemApi } from '@taxi/domain/api/system';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Config } from './config';
 import type { Context } from './context';
@@ -103,6 +103,7 @@ export async function buildApp(dependencies: AppDependencies) {
   for (const register of FEATURES) await register(context);
   api.handle(systemApi.config, () => ({
     mapStyleUrl: config.mapStyleUrl,
+    oldestApp: OLDEST_APP_SERVED,
     demo: api.endpoints.includes(demoApi.enter),
   }));
   tasks.start();

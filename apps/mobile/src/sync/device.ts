@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { tokenStore } from '@/platform/secure-store';
 import { storage } from '@/platform/storage';
 import { openAccount, scopeOf, type Account } from './account';
-import { createApiClient, type ClientDependencies } from './http/client';
+import { createApiClient, type ClientDependencies, type Outdated } from './http/client';
 import { createClock } from './http/clock';
 import { newId } from './new-id';
 import { restoreServerAddress, serverAddress } from './session/server-address';
@@ -17,6 +17,9 @@ export const clock = createClock(storage, () => Date.now());
 export const connection = createStore(() => ({ online: true, live: false }));
 const setOnline = (online: boolean) =>
   connection.getState().online !== online && connection.setState({ online });
+
+/** It stays until the app restarts, as it does when updated. */
+export const outdated = createStore<Outdated | null>(() => null);
 
 export const signedIn = createStore<{ account: Account | null }>(() => ({ account: null }));
 
@@ -47,6 +50,7 @@ export function clientWith(overrides: Partial<ClientDependencies>): ReturnType<t
     clock,
     onAnswer: () => setOnline(true),
     onSilence: () => setOnline(false),
+    onOutdated: (extent) => outdated.setState(extent),
     onTokenRefused: (token) => void session.expire(token),
     ...overrides,
   });

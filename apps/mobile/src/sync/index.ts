@@ -21,7 +21,7 @@ export {
 } from './queue/hooks';
 export type { TimelineEvent } from './queue/overlay';
 export { refreshMe, setServerAddress, signOut, updateMe } from './session/commands';
-export { useMe, useMember, useOnline, useServerAddress, useSession } from './session/hooks';
+export { useMe, useMember, useOnline, useOutdated, useServerAddress, useSession } from './session/hooks';
 export { SyncProvider } from './SyncProvider';
 
 export const { signIn } = session;

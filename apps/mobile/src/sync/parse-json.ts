@@ -1,4 +1,5 @@
-import type { z } from 'zod';
+import { z } from 'zod';
+import { readTolerantly } from './read-tolerantly';
 
 /** Undefined when the text is missing, is not JSON or does not fit the schema. */
 export function parseJson<Schema extends z.ZodType>(schema: Schema, text: string | null) {
@@ -8,3 +9,7 @@ export function parseJson<Schema extends z.ZodType>(schema: Schema, text: string
     return undefined;
   }
 }
+
+/** The same for a text that another version may have written, and that is never written back. */
+export const readJson = <Schema extends z.ZodType>(schema: Schema, text: string | null) =>
+  readTolerantly(schema, parseJson(z.unknown(), text))?.value;

@@ -1,5 +1,6 @@
 import type { Readable } from 'node:stream';
 import type { Endpoint, ParsedRequestOf, ResponseOf } from '@taxi/domain/api/endpoint';
+import { APP_GENERATION_HEADER, OLDEST_APP_SERVED } from '@taxi/domain/api/system';
 import { Refusal } from '@taxi/domain/common/refusals';
 import type { Instant } from '@taxi/domain/common/time';
 import { type Actor, isPermitted, type Permission } from '@taxi/domain/orgs/access';
@@ -80,6 +81,7 @@ export function createApi({ http, db, clock, callers, idempotently, rateLimit }:
     { permission, params }: Endpoint,
     { isVisible }: RouteOptions,
   ) {
+    if (Number(request.headers[APP_GENERATION_HEADER]) < OLDEST_APP_SERVED) throw new Refusal('app_outdated');
     if (permission === 'public') {
       limitAddress(request.ip);
       return;

@@ -3,13 +3,23 @@ import { Id } from '../common/fields';
 import { Role } from '../orgs/model';
 import { endpoint } from './endpoint';
 
+/** Rises when the app learns something that a later server may insist on. The app sends it with every request. */
+export const APP_GENERATION = 1;
+export const APP_GENERATION_HEADER = 'app-generation';
+/** An older app is refused as `app_outdated`. Raise it only for a change that such an app cannot tolerate. */
+export const OLDEST_APP_SERVED = 1;
+
 export const systemApi = {
   config: endpoint({
     method: 'GET',
     path: '/config',
     summary: 'Settings that the app needs before sign-in',
     permission: 'public',
-    response: z.object({ mapStyleUrl: z.string().nullable(), demo: z.boolean() }),
+    response: z.object({
+      mapStyleUrl: z.string().nullable(),
+      demo: z.boolean(),
+      oldestApp: z.int().describe('The oldest generation of the app that this server serves.'),
+    }),
   }),
 };
 

@@ -25,6 +25,8 @@ const MESSAGES = {
 
 export type FieldErrorCode = keyof typeof MESSAGES;
 
+export const isFieldErrorCode = (code: string): code is FieldErrorCode => Object.hasOwn(MESSAGES, code);
+
 export interface FieldError {
   field: string;
   /** Stable, for translation; `limit` is the number that the message mentions. */

@@ -13,6 +13,7 @@ export const REFUSALS = {
   internal_error: [500, 'Something went wrong on the server.'],
   unavailable: [503, 'The service is unavailable. Try again shortly.'],
 
+  app_outdated: [422, 'This server no longer serves this version of the app.'],
   idempotency_key_reused: [422, 'This Idempotency-Key was used for a different request.'],
   limit_reached: [422, 'No more of these can be added.'],
 

@@ -4,13 +4,14 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isPending, useIsQueueStalled, useOnline, useQueuedActions } from '@/sync';
+import { isPending, useIsQueueStalled, useOnline, useOutdated, useQueuedActions } from '@/sync';
 import { Icon, makeStyles, Text, Touchable, useTheme, type IconSource } from '@/ui';
 
 /** Shows while anything stands between the user's taps and the server. Each line leads to "Not sent". */
 export function OfflineBar() {
   const { t } = useTranslation('sync');
   const online = useOnline();
+  const outdated = useOutdated();
   const isStalled = useIsQueueStalled();
   const actions = useQueuedActions();
   const pending = actions.filter(isPending).length;
@@ -18,7 +19,8 @@ export function OfflineBar() {
   return (
     <View role="status">
       {!online && <Line tone="warning" icon={WifiOff} text={t('offline', { count: pending })} />}
-      {online && isStalled && pending > 0 && (
+      {outdated && <Line tone="danger" icon={CircleAlert} text={t(`outdated.${outdated}`)} />}
+      {online && !outdated && isStalled && pending > 0 && (
         <Line tone="warning" icon={RefreshCw} text={t('retrying', { count: pending })} />
       )}
       {notSent > 0 && <Line tone="danger" icon={CircleAlert} text={t('notSent.count', { count: notSent })} />}

@@ -4,6 +4,8 @@ import type { RefusalCode } from '@taxi/domain/common/refusals';
 export const errors = {
   unexpected: 'Something went wrong. Please try again.',
   refusal: {
+    app_outdated: 'Update the app to go on. What you have not sent is kept.',
+    unreadable: 'This version of the app cannot read the answer. Update the app.',
     offline: 'There is no connection to the server. Check it and try again.',
     timeout: 'The server took too long to answer. Try again.',
     invalid_request: 'Some of the details are not valid. Check them and try again.',
@@ -49,7 +51,7 @@ export const errors = {
     overpaid: 'That is more than is still owed on the invoice.',
     no_email: 'Add an e-mail address to the customer first.',
     credit_too_large: 'An adjustment cannot take off more than the job was charged.',
-  } satisfies Record<RefusalCode | 'offline' | 'timeout', string>,
+  } satisfies Record<RefusalCode | 'offline' | 'timeout' | 'unreadable', string>,
   field: {
     required: 'Fill this in.',
     invalid: 'Check this value.',

@@ -6,6 +6,10 @@ export const sync = {
   retrying_other: 'The server is busy – {{count}} actions pending',
   needsConnection: 'Accepting, assigning and editing need a connection. They come back as soon as it does.',
   updateReady: 'A new version is ready.',
+  outdated: {
+    wholly: 'Update the app to go on. What you have not sent is kept.',
+    partly: 'Update the app: this version cannot show or send everything.',
+  },
   reload: 'Reload',
   completionRefused: 'The completion was not accepted. Check it and send it again.',
   notSent: {

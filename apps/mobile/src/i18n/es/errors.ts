@@ -4,6 +4,8 @@ import type { Translation } from '../translation';
 export const errors: Translation<typeof english> = {
   unexpected: 'Algo ha fallado. Inténtalo de nuevo.',
   refusal: {
+    app_outdated: 'Actualiza la aplicación para continuar. Lo que no has enviado se conserva.',
+    unreadable: 'Esta versión de la aplicación no puede leer la respuesta. Actualízala.',
     offline: 'No hay conexión con el servidor. Compruébala e inténtalo de nuevo.',
     timeout: 'El servidor ha tardado demasiado en responder. Inténtalo de nuevo.',
     invalid_request: 'Hay datos que no son válidos. Revísalos e inténtalo de nuevo.',

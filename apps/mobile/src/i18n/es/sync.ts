@@ -9,6 +9,10 @@ export const sync: Translation<typeof english> = {
   retrying_other: 'El servidor está ocupado – {{count}} acciones pendientes',
   needsConnection: 'Para aceptar, asignar y editar hace falta conexión. Podrás hacerlo en cuanto vuelva.',
   updateReady: 'Hay una versión nueva.',
+  outdated: {
+    wholly: 'Actualiza la aplicación para continuar. Lo que no has enviado se conserva.',
+    partly: 'Actualiza la aplicación: esta versión no puede mostrar o enviar todo.',
+  },
   reload: 'Recargar',
   completionRefused: 'No se ha aceptado el cierre. Revísalo y envíalo de nuevo.',
   notSent: {

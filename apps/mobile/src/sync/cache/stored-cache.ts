@@ -10,14 +10,17 @@ import {
 } from '@tanstack/react-query';
 import { z } from 'zod';
 import type { DeviceStorage } from '@/platform/storage/types';
+import { version as appVersion } from '../../../package.json';
+import { jobKeys } from '../jobs/app-jobs';
 import type { JobStore } from '../jobs/job-store';
-import { parseJson } from '../parse-json';
+import { readJson } from '../parse-json';
 
 const SAVE_INTERVAL_MS = SECOND;
 const ENDED_JOBS_KEPT = 100;
 
 const Snapshot = z.object({
   scope: z.string(),
+  appVersion: z.string(),
   jobs: z.array(Job),
   queries: z.array(z.custom<DehydratedState['queries'][number]>()),
 });
@@ -69,17 +72,21 @@ function encodeSnapshot({ scope, jobStore, queryClient }: Dependencies) {
   const queries = queriesWorthKeeping(queryClient).map((query) =>
     encodeOnce(query.state, () => withLastGoodData(query)),
   );
-  return `{"scope":${JSON.stringify(scope)},"jobs":[${jobs.join()}],"queries":[${queries.join()}]}`;
+  return `{"scope":${JSON.stringify(scope)},"appVersion":"${appVersion}","jobs":[${jobs.join()}],"queries":[${queries.join()}]}`;
 }
 
 /** Fills the caches from the device, and from then on stores them as they change. */
 export async function openStoredCache(dependencies: Dependencies) {
   const { storage, queryClient, jobStore, userId, scope } = dependencies;
   const key = `cache:${userId}`;
-  const snapshot = parseJson(Snapshot, await storage.getItem(key));
+  const snapshot = readJson(Snapshot, await storage.getItem(key));
   if (snapshot?.scope === scope) {
     jobStore.reset(snapshot.jobs);
-    hydrate(queryClient, { queries: snapshot.queries });
+    // Another version's queries hold answers in shapes that no schema here vouches for.
+    const queries = snapshot.queries.filter(
+      ({ queryKey }) => snapshot.appVersion === appVersion || queryKey.join() === jobKeys.open.join(),
+    );
+    hydrate(queryClient, { queries });
   }
 
   let isOpen = true;

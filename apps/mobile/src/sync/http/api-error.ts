@@ -1,7 +1,8 @@
 import type { FieldError } from '@taxi/domain/common/field-errors';
 import type { RefusalCode } from '@taxi/domain/common/refusals';
 
-export type ApiErrorCode = RefusalCode | 'offline' | 'timeout';
+/** `unreadable`: the server did what was asked, and this version can make nothing of its answer. */
+export type ApiErrorCode = RefusalCode | 'offline' | 'timeout' | 'unreadable';
 
 interface Details {
   /** Left out when our server did not answer. */
@@ -35,6 +36,7 @@ export const isConflict = (error: unknown) => hasCode(error, 'version_conflict')
 /** Our server has judged the request itself, so sending the same again cannot help. */
 export const isRefusal = (error: unknown): error is ApiError =>
   error instanceof ApiError &&
+  error.code !== 'app_outdated' &&
   error.status >= 400 &&
   error.status < 500 &&
   ![401, 408, 429].includes(error.status);

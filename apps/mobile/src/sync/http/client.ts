@@ -1,10 +1,16 @@
 import { Problem, type Endpoint, type RequestOf, type ResponseOf } from '@taxi/domain/api/endpoint';
+import { APP_GENERATION, APP_GENERATION_HEADER } from '@taxi/domain/api/system';
+import { isFieldErrorCode } from '@taxi/domain/common/field-errors';
 import { MINUTE, SECOND } from '@taxi/domain/common/time';
-import { ApiError } from './api-error';
+import { readTolerantly } from '../read-tolerantly';
+import { ApiError, hasCode } from './api-error';
 import type { Clock } from './clock';
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND;
 const FILE_TIMEOUT_MS = 2 * MINUTE;
+
+/** The server is ahead of this app: by something that it cannot read, or so far that it is not served. */
+export type Outdated = 'partly' | 'wholly';
 
 export interface ClientDependencies {
   fetch: (url: string, init: RequestInit) => Promise<Response>;
@@ -15,6 +21,7 @@ export interface ClientDependencies {
   /** Our own server answered, if only to refuse. */
   onAnswer?: () => void;
   onSilence?: () => void;
+  onOutdated?: (extent: Outdated) => void;
   onTokenRefused?: (token: string) => void;
 }
 
@@ -54,7 +61,10 @@ function pathOf(endpoint: Endpoint, { params = {}, query = {} }: RequestParts) {
 }
 
 async function readRefusal(response: Response) {
-  const { code, errors } = Problem.parse(await response.json()) as Problem;
+  const { code, errors: given } = Problem.parse(await response.json()) as Problem;
+  const errors = given?.map((error) =>
+    isFieldErrorCode(error.code) ? error : { ...error, code: 'invalid' as const },
+  );
   const retryAfterMs = Number(response.headers.get('retry-after')) * SECOND || 0;
   return new ApiError(code, { status: response.status, errors, retryAfterMs });
 }
@@ -68,7 +78,8 @@ async function readFile(response: Response): Promise<ApiFile> {
 }
 
 export function createApiClient(dependencies: ClientDependencies) {
-  const { fetch, address, token, newKey, clock, onAnswer, onSilence, onTokenRefused } = dependencies;
+  const { fetch, address, token, newKey, clock, onAnswer, onSilence, onOutdated, onTokenRefused } =
+    dependencies;
 
   // A write with no answer may have been committed, so the user's second try carries the same key.
   let unsettledWrite: { request: string; key: string } | undefined;
@@ -77,7 +88,7 @@ export function createApiClient(dependencies: ClientDependencies) {
     return unsettledWrite.key;
   }
 
-  /** An answer that is not in our API's shape is a captive portal's or a proxy's, and counts as none. */
+  /** An answer that is not JSON, or an error not in our shape, is a captive portal's or a proxy's, and counts as none. */
   async function exchange<Result>(
     url: string,
     init: RequestInit,
@@ -106,7 +117,7 @@ export function createApiClient(dependencies: ClientDependencies) {
     endpoint: Endpoint,
     request: RequestParts,
     options: CallOptions,
-    read: (response: Response) => Promise<Result>,
+    read: (response: Response) => Promise<Result | ApiError>,
   ): Promise<Result> {
     const { method } = endpoint;
     const url = address() + pathOf(endpoint, request);
@@ -115,6 +126,7 @@ export function createApiClient(dependencies: ClientDependencies) {
     const needsKey = method !== 'GET' && options.idempotencyKey === undefined;
     const key = needsKey ? keyFor(`${method} ${url} ${body}`) : options.idempotencyKey;
     const headers = {
+      [APP_GENERATION_HEADER]: String(APP_GENERATION),
       ...(bearer && { authorization: `Bearer ${bearer}` }),
       ...(body && { 'content-type': 'application/json' }),
       ...(key && { 'idempotency-key': key }),
@@ -122,20 +134,25 @@ export function createApiClient(dependencies: ClientDependencies) {
 
     const learnServerTime = clock.compare();
     const { response, outcome } = await exchange(url, { method, headers, body }, options, read);
-    if (response.status < 500 && unsettledWrite?.key === key) unsettledWrite = undefined;
+    const isSettled = response.status < 500 && !hasCode(outcome, 'unreadable');
+    if (isSettled && unsettledWrite?.key === key) unsettledWrite = undefined;
     // A cached answer keeps the date of its first download.
     if (!response.headers.get('cache-control')?.includes('max-age'))
       learnServerTime(response.headers.get('date'));
     onAnswer?.();
     if (!(outcome instanceof ApiError)) return outcome;
     if (bearer && outcome.code === 'unauthenticated') onTokenRefused?.(bearer);
+    if (outcome.code === 'app_outdated') onOutdated?.('wholly');
+    if (outcome.code === 'unreadable') onOutdated?.('partly');
     throw outcome;
   }
 
   const api: Api = (endpoint, ...[request, options]) =>
     call(endpoint, (request ?? {}) as RequestParts, options ?? {}, async (response) => {
       const answer: unknown = response.status === 204 ? undefined : await response.json();
-      return endpoint.response.parse(answer) as ResponseOf<typeof endpoint>;
+      const reading = readTolerantly(endpoint.response, answer, () => onOutdated?.('partly'));
+      if (!reading) return new ApiError('unreadable', { status: response.status });
+      return reading.value as ResponseOf<typeof endpoint>;
     });
 
   const apiFile = <E extends Endpoint>(endpoint: E, ...[request, options]: Arguments<E>) =>

@@ -69,3 +69,10 @@ test('a server restored from a backup overrules a higher cached version', () => 
   store.hear(job('a', 5));
   expect(store.get('a')?.version).toBe(5);
 });
+
+test("a job stored before a field existed gives way to the server's copy of the same version", () => {
+  const store = createJobStore();
+  store.reset([job('a', 1)]);
+  store.beginRead().found([{ ...job('a', 1), notes: 'New here' }]);
+  expect(store.get('a')?.notes).toBe('New here');
+});

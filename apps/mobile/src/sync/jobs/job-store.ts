@@ -15,10 +15,15 @@ export function createJobStore(onChange?: (before: Job | undefined, after: Job |
   // Kept after a job's removal too, so that a slow answer cannot bring it back.
   const lastNews = new Map<string, { version: number; tick: number }>();
   let ticks = 0;
+  // Stored by an earlier app, a job may lack fields that the server's copy of the same version has.
+  const restored = new WeakSet<Job>();
+  const isSame = (known?: Job, job?: Job) =>
+    known?.version === job?.version &&
+    !(known && restored.has(known) && JSON.stringify(known) !== JSON.stringify(job));
 
   function write(changes: [id: string, job: Job | undefined][]) {
     const before = state.getState().jobs;
-    const changed = changes.filter(([id, job]) => before.get(id)?.version !== job?.version);
+    const changed = changes.filter(([id, job]) => !isSame(before.get(id), job));
     for (const [id, job] of changes) {
       lastNews.set(id, { version: job?.version ?? lastNews.get(id)?.version ?? -1, tick: ++ticks });
     }
@@ -75,6 +80,7 @@ export function createJobStore(onChange?: (before: Job | undefined, after: Job |
       lastNews.clear();
       state.setState({ jobs: new Map() });
       write(jobs.map((job) => [job.id, job]));
+      for (const job of jobs) restored.add(job);
     },
   };
 }

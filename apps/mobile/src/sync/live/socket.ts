@@ -2,7 +2,7 @@ import { ServerMessage, SOCKET_PATH, type ClientMessage } from '@taxi/domain/api
 import { SECOND } from '@taxi/domain/common/time';
 import { REQUEST_TIMEOUT_MS } from '../http/client';
 import { backoffMs } from '../retry-loop';
-import { parseJson } from '../parse-json';
+import { readJson } from '../parse-json';
 
 export const HEARTBEAT_MS = 25 * SECOND;
 
@@ -51,7 +51,7 @@ export function connectSocket({ open, address, token, onMessage, onDown }: Socke
   }
 
   function hear({ data }: MessageEvent) {
-    const message = parseJson(ServerMessage, String(data));
+    const message = readJson(ServerMessage, String(data));
     if (!message) return;
     if (message.type === 'pong') failures = 0;
     if (message.type === 'subscribed' || message.type === 'pong') enter('live', HEARTBEAT_MS, ping);

@@ -110,8 +110,8 @@ export function createActionQueue(dependencies: ActionQueueDependencies) {
       try {
         if (!(await advance(next))) heldJobs.add(next.job.id);
       } catch (error) {
-        // Only a server fault can be particular to one job; anything else would stop the others too.
-        if (!hasCode(error, 'internal_error')) throw error;
+        // Only these can be particular to one job; anything else would stop the others too.
+        if (!hasCode(error, 'internal_error', 'unreadable')) throw error;
         heldJobs.add(next.job.id);
         failure = error;
       }

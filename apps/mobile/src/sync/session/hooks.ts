@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { connection, session } from '../device';
+import { connection, outdated, session } from '../device';
 import { isAddressEditable, serverAddress } from './server-address';
 
 export const useSession = () => useStore(session.state);
 
 export const useOnline = () => useStore(connection, ({ online }) => online);
+
+export const useOutdated = () => useStore(outdated);
 
 export const useServerAddress = () => ({
   address: useStore(serverAddress, ({ address }) => address),

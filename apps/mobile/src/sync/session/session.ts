@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { TokenStore } from '@/platform/secure-store/types';
 import type { DeviceStorage } from '@/platform/storage/types';
 import { ApiError } from '../http/api-error';
-import { parseJson } from '../parse-json';
+import { readJson } from '../parse-json';
 
 export interface SessionState {
   status: 'loading' | 'signedOut' | 'signedIn';
@@ -29,7 +29,7 @@ const SIGNED_OUT_KEY = 'signed-out';
 export function createSession({ storage, tokenStore, fetchMe, switchAccount }: SessionDependencies) {
   const state = createStore<SessionState>(() => ({ status: 'loading', me: null, expired: false }));
   const currentMe = () => state.getState().me;
-  const storedMe = async () => parseJson(Me, await storage.getItem(ME_KEY)) ?? null;
+  const storedMe = async () => readJson(Me, await storage.getItem(ME_KEY)) ?? null;
   const changes = new Mutex();
   let knownToken: string | null = null;
 
