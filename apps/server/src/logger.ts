@@ -1,4 +1,5 @@
 import { pino, type DestinationStream, type Level, type Logger } from 'pino';
+import { messageOf } from './operator-error';
 import { systemClock } from './runtime/clock';
 
 const BATCH_LENGTH = 16_384;
@@ -11,7 +12,8 @@ const EMAIL_ADDRESS = /[^\s<>"']{1,64}@[^\s<>"']+/g;
 
 /** Libraries hang whole rows, recipients and requests on their errors, so only named parts are logged. */
 function describeError(error: unknown): object {
-  if (!(error instanceof Error)) return { type: typeof error };
+  if (!(error instanceof Error))
+    return { type: typeof error, message: messageOf(error).replace(EMAIL_ADDRESS, '[address]') };
   const code = 'code' in error ? String(error.code) : undefined;
   const message = DATA_EXCEPTION.test(code ?? '') ? 'The database refused a value.' : error.message;
   return {

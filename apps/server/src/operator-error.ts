@@ -7,7 +7,8 @@ export class OperatorError extends Error {
 
 export function messageOf(error: unknown): string {
   if (error instanceof AggregateError) return messageOf(error.errors[0]);
-  return error instanceof Error ? error.message : String(error);
+  // WebAssembly throws plain objects.
+  return String((error as { message?: unknown } | null)?.message ?? error);
 }
 
 export function hasErrorCode(error: unknown, code: string): boolean {

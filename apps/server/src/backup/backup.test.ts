@@ -90,11 +90,12 @@ test('any table comes back exactly, all or nothing, and then migrates on', async
 test('daily backups keep a week, and leave other files alone', async () => {
   const source = await createTestDriver();
   onTestFinished(() => source.close());
+  const write = (file) => backUp(source, file);
   const folder = temporaryFolder();
   writeFileSync(join(folder, 'mine.backup'), '');
   writeFileSync(join(folder, 'daily-2027-01-01.backup.7.partial'), '');
-  for (let day = 1; day <= 9; day++) await backUpForToday(source, folder, new Date(Date.UTC(2027, 0, day)));
-  expect(await backUpForToday(source, folder, new Date('2027-01-09T23:00Z'))).toBeUndefined();
+  for (let day = 1; day <= 9; day++) await backUpForToday(write, folder, new Date(Date.UTC(2027, 0, day)));
+  expect(await backUpForToday(write, folder, new Date('2027-01-09T23:00Z'))).toBeUndefined();
   const lastWeek = [3, 4, 5, 6, 7, 8, 9].map((day) => `daily-2027-01-0${day}.backup`);
   expect(readdirSync(folder).sort()).toEqual([...lastWeek, 'mine.backup']);
 });

@@ -1,5 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
 import type { QueryResultRow } from 'pg';
+import { isOutOfSpace } from './disk';
 import { type Connection, type Driver, withConnection, withTransaction } from './driver';
 import { untilUnlocked } from './lock-waits';
 import type { Tables } from './tables';
@@ -22,6 +23,8 @@ export interface Database extends Executor {
   impatient: Executor;
   /** `work` runs again if it meets a lock, so anything but queries belongs in `afterCommit`. */
   transaction<T>(work: (tx: Transaction) => Promise<T>, mode?: string): Promise<T>;
+  /** Throws unless the database answers, and has had room again since it last ran out. */
+  check(): Promise<void>;
 }
 
 const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
@@ -57,12 +60,29 @@ async function transact<T>(driver: Driver, work: (tx: Transaction) => Promise<T>
   return result;
 }
 
-export const createDatabase = (driver: Driver): Database => ({
-  driver,
-  ...executorOn((statement) => untilUnlocked(() => withConnection(driver, statement))),
-  impatient: executorOn((statement) => withConnection(driver, statement)),
-  transaction: (work, mode) => transact(driver, work, mode),
-});
+const TAKE_A_MEGABYTE = 'create temporary table room on commit drop as select generate_series(1, 30000)';
+
+export function createDatabase(driver: Driver): Database {
+  let ranOutOfSpace = false;
+  function noteFailure(error: unknown): never {
+    ranOutOfSpace ||= isOutOfSpace(error);
+    throw error;
+  }
+  const once = <T>(statement: (connection: Connection) => Promise<T>) =>
+    withConnection(driver, statement).catch(noteFailure);
+
+  return {
+    driver,
+    ...executorOn((statement) => untilUnlocked(() => once(statement))),
+    impatient: executorOn(once),
+    transaction: (work, mode) => transact(driver, work, mode).catch(noteFailure),
+    async check() {
+      const question = ranOutOfSpace ? TAKE_A_MEGABYTE : 'select 1';
+      await once((connection) => connection.query(question));
+      if (question === TAKE_A_MEGABYTE) ranOutOfSpace = false;
+    },
+  };
+}
 
 /** The name of the unique constraint that an error violates, if that is what it is. */
 export function violatedUnique(error: unknown): string | undefined {

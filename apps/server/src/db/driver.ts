@@ -1,4 +1,5 @@
 import type pg from 'pg';
+import { isOutOfSpace } from './disk';
 
 /** A session with the database, held by one caller at a time. */
 export interface Connection {
@@ -35,11 +36,11 @@ export class DatabaseUnavailable extends Error {
 const UNAVAILABLE_SQL_STATE = /^(08(?!P01)|53|57|58)[0-9A-Z]{3}$|^(25006|25P03)$/;
 const NETWORK_ERROR_CODE =
   /^E(CONN(REFUSED|RESET|ABORTED)|PIPE|TIMEDOUT|(HOST|NET)UNREACH|NOTFOUND|AI_AGAIN)$/;
-// `pg` gives a lost connection no code, and PostgreSQL has none for a quota or a file-size limit.
-const UNAVAILABLE_MESSAGE = /^Connection terminated|is not queryable$|^could not (extend|write)/;
+// `pg` gives a lost connection no code.
+const UNAVAILABLE_MESSAGE = /^Connection terminated|is not queryable$/;
 
 export function isUnavailable(error: unknown): boolean {
-  if (error instanceof DatabaseUnavailable) return true;
+  if (error instanceof DatabaseUnavailable || isOutOfSpace(error)) return true;
   if (!(error instanceof Error)) return false;
   const code = 'code' in error ? String(error.code) : '';
   return (

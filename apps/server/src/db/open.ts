@@ -5,16 +5,16 @@ import { migrate } from './migrate';
 import { migrations } from './migrations';
 import { openPostgres } from './postgres';
 
-export async function openDriver(config: Config, onUpkeepError?: (error: unknown) => void): Promise<Driver> {
+export async function openDriver(config: Config): Promise<Driver> {
   if (config.databaseUrl) return openPostgres(config.databaseUrl, config.databasePoolSize);
   const { openEmbedded } = await import('./embedded');
-  return openEmbedded(config.dataDir, onUpkeepError).catch((error: unknown) => {
+  return openEmbedded(config.dataDir).catch((error: unknown) => {
     throw plainSystemError(error, `Cannot use the data folder ${config.dataDir} (DATA_DIR)`);
   });
 }
 
-export async function openMigratedDriver(...parameters: Parameters<typeof openDriver>): Promise<Driver> {
-  const driver = await openDriver(...parameters);
+export async function openMigratedDriver(config: Config): Promise<Driver> {
+  const driver = await openDriver(config);
   try {
     await migrate(driver, migrations);
     return driver;

@@ -3,8 +3,10 @@ import { snakeCase } from './columns';
 import type { Database } from './database';
 import type { Tables } from './tables';
 
-/** Half a megabyte: a few thousand of the narrowest rows. */
-const PAGES_PER_SLICE = 64;
+/** A quarter of a megabyte: two or three thousand of the narrowest rows. */
+const PAGES_PER_SLICE = 32;
+
+export type Slice = RawBuilder<boolean>;
 
 /**
  * Goes through a whole table with one short statement after another, so that others get turns in between.
@@ -14,7 +16,7 @@ const PAGES_PER_SLICE = 64;
 export async function forEachSliceOf(
   db: Database,
   table: keyof Tables,
-  work: (slice: RawBuilder<boolean>) => Promise<unknown>,
+  work: (slice: Slice) => Promise<unknown>,
 ): Promise<void> {
   const [size] = await db.prepared<{ pages: number }>(
     `select pg_relation_size($1) / current_setting('block_size')::int as pages`,
@@ -25,6 +27,11 @@ export async function forEachSliceOf(
     const [from, to] = [`(${page},0)`, `(${page + PAGES_PER_SLICE},0)`];
     await work(sql<boolean>`${place} >= ${from}::tid and ${place} < ${to}::tid`);
   }
+}
+
+/** For a large table whose few due rows an index finds. `statement` changes a limited number, and returns each. */
+export async function repeatUntilNone(db: Database, statement: string, values: unknown[]): Promise<void> {
+  while ((await db.prepared(statement, values)).length > 0);
 }
 
 /** Deletes the rows whose time in `column` is before `cutoff`. */

@@ -1,23 +1,26 @@
 import { Refusal } from '@taxi/domain/common/refusals';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
-import { withConnection, type Driver } from '../db/driver';
+import type { Context } from '../context';
+import { freeBytes, MB } from '../db/disk';
 
 /** The route is public, so callers that overlap share one question to the database. */
-export function databaseCheck(driver: Driver): () => Promise<boolean> {
+export function databaseCheck({ db, config }: Pick<Context, 'db' | 'config'>): () => Promise<boolean> {
+  async function check() {
+    await db.check();
+    return db.driver.kind === 'postgres' || (await freeBytes(config.dataDir)) > MB;
+  }
   let pending: Promise<boolean> | undefined;
   return () =>
-    (pending ??= withConnection(driver, (connection) => connection.query('select 1'))
-      .then(
-        () => true,
-        () => false,
-      )
+    (pending ??= check()
+      .catch(() => false)
       .finally(() => (pending = undefined)));
 }
 
 export function addHealth(http: FastifyInstance, isReady: () => Promise<boolean>): void {
   const schema = {
-    summary: 'Whether this instance can work; 503 while its database is away or it is stopping',
+    summary:
+      'Whether this instance can work; 503 while its database is away, its disk is full or it is stopping',
     tags: ['system'],
     security: [],
     response: { 200: z.object({ status: z.literal('ready') }) },

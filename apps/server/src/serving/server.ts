@@ -1,8 +1,5 @@
 import type { Logger } from 'pino';
 import { buildApp } from '../app';
-import { scheduleDailyBackups } from '../backup/daily';
-import { runChore } from '../cli/chores';
-import { openControlSocket } from '../cli/control-socket';
 import type { Config } from '../config';
 import type { Context } from '../context';
 import { openMigratedDriver } from '../db/open';
@@ -23,12 +20,10 @@ export async function startServer(
   logger: Logger,
   prepare?: (context: Context) => Promise<unknown>,
 ) {
-  const driver = await openMigratedDriver(config, (error) =>
-    logger.error({ err: error }, 'database upkeep failed'),
-  );
+  const driver = await openMigratedDriver(config);
   const app = await buildApp({ config, driver, logger });
   const { http, context } = app;
-  const isDatabaseUp = databaseCheck(driver);
+  const isDatabaseUp = databaseCheck(context);
   let stopping = false;
 
   addSecurityHeaders(http, config.publicUrl);
@@ -41,16 +36,11 @@ export async function startServer(
   if (config.metricsToken) addMetrics(http, config.metricsToken, readingsOf(context, isDatabaseUp));
   await prepare?.(context);
 
-  const stoppers: (() => Promise<void>)[] = [];
-  if (driver.kind === 'embedded') {
-    stoppers.push(scheduleDailyBackups(driver, config.dataDir, logger));
-    // Windows has no socket files, and its named pipes are open to every user.
-    if (process.platform !== 'win32') {
-      stoppers.push(
-        await openControlSocket(config.dataDir, (chore, report) => runChore(driver, chore, report)),
-      );
-    }
-  }
+  // Loaded only for the embedded database, whose engine it brings with it.
+  const stopCaring =
+    driver.kind === 'embedded'
+      ? await (await import('./embedded-care')).careForEmbedded(context, logger)
+      : undefined;
   await http.listen({ host: config.host, port: config.port });
 
   return {
@@ -59,7 +49,7 @@ export async function startServer(
       stopping = true;
       // A kept-alive connection would otherwise hold the server open long after its last answer.
       const sweep = setInterval(() => http.server.closeIdleConnections(), IDLE_SWEEP_MS);
-      await Promise.all([app.close(), ...stoppers.map((stop) => stop())]);
+      await Promise.all([app.close(), stopCaring?.()]);
       clearInterval(sweep);
       await driver.close();
     },

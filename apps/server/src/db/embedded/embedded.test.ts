@@ -3,8 +3,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { temporaryFolder } from '../../../test/temporary-folder';
-import { DatabaseUnavailable, withConnection, type Driver } from '../driver';
+import { eventually } from '../../../test/waiting';
+import { DatabaseUnavailable, isUnavailable, withConnection, type Driver } from '../driver';
 import { databaseFolder, openEmbedded } from '.';
+import { copyLiveFolder } from './live-copy';
 import { Turns } from './turns';
 import { runUpkeep } from './upkeep';
 
@@ -57,6 +59,48 @@ describe('the embedded database', () => {
     expect(Math.max(...sizes)).toBeLessThan(sizes[0] * 1.1);
   });
 
+  test('is copied as it was at one moment, while it goes on being written', async () => {
+    await query('create table accounts as select n as id, 0 as balance from generate_series(1, 50000) n');
+    await query('create index on accounts (id); create table transfers (n int)');
+    const copy = temporaryFolder();
+    let [transfers, isCopied] = [0, false];
+    const copying = copyLiveFolder(driver, databaseFolder(dataDir), databaseFolder(copy)).finally(
+      () => (isCopied = true),
+    );
+    while (!isCopied) {
+      transfers += 1;
+      await query(`update accounts set balance = balance - 1 where id = ${transfers};
+        update accounts set balance = balance + 1 where id = ${50001 - transfers};
+        insert into transfers values (${transfers})`);
+    }
+    await copying;
+
+    const copied = await openEmbedded(copy);
+    const { rows } = await withConnection(copied, (connection) =>
+      connection.query(`select sum(balance) as sum, count(*) filter (where balance > 0) as paid,
+        (select count(*) from transfers) as transfers, current_setting('full_page_writes') as mends from accounts`),
+    ).finally(() => copied.close());
+    expect(rows[0].transfers).toBeGreaterThan(0);
+    expect(rows).toEqual([{ sum: 0, paid: rows[0].transfers, transfers: rows[0].transfers, mends: 'on' }]);
+  });
+
+  test('says in words that it ran out of space under a held cursor, and works again once there is room', async () => {
+    const failure = Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
+    const write = vi.spyOn(fs, 'writeSync').mockImplementation(() => {
+      throw failure;
+    });
+    const error = await query('declare big cursor with hold for select generate_series(1, 1000000)').catch(
+      (thrown) => thrown,
+    );
+    await query("insert into notes values ('no room')").catch(() => undefined);
+    write.mockRestore();
+    expect([isUnavailable(error), error.message]).toEqual([
+      true,
+      expect.stringMatching(/[a-z]+ [a-z]+ [a-z]+/),
+    ]);
+    expect(await eventually(() => query('select 1 as one'))).toEqual([{ one: 1 }]);
+  });
+
   test('acknowledges nothing that the disk did not take, and restarts by itself', async () => {
     const failure = Object.assign(new Error('input/output error'), { code: 'EIO' });
     const fsync = vi.spyOn(fs, 'fsyncSync').mockImplementation(() => {
@@ -64,7 +108,9 @@ describe('the embedded database', () => {
     });
     await expect(query("insert into notes values ('unsure')")).rejects.toThrow(DatabaseUnavailable);
     fsync.mockRestore();
-    expect(await query("select count(*) from notes where body = 'durable'")).toEqual([{ count: 10 }]);
+    expect(await eventually(() => query("select count(*) from notes where body = 'durable'"))).toEqual([
+      { count: 10 },
+    ]);
   });
 
   test("refuses a folder in another PostgreSQL version's format", async () => {

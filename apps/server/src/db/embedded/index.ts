@@ -4,24 +4,18 @@ import type { Driver } from '../driver';
 import { driverFor } from './connection';
 import { startEngineInFolder } from './engine';
 import { lockFolder } from './folder-lock';
-import { runUpkeep, UPKEEP_INTERVAL_MS } from './upkeep';
 
 export const databaseFolder = (dataDir: string) => join(dataDir, 'database');
 
 /** PostgreSQL inside this process, stored under `dataDir`. */
-export async function openEmbedded(
-  dataDir: string,
-  onUpkeepError: (error: unknown) => void = console.error,
-): Promise<Driver> {
+export async function openEmbedded(dataDir: string): Promise<Driver> {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const unlock = lockFolder(dataDir);
   try {
     const driver = await driverFor(() => startEngineInFolder(databaseFolder(dataDir)));
-    const timer = setInterval(() => void runUpkeep(driver).catch(onUpkeepError), UPKEEP_INTERVAL_MS).unref();
     return {
       ...driver,
       async close() {
-        clearInterval(timer);
         await driver.close();
         unlock();
       },

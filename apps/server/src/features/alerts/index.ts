@@ -2,6 +2,7 @@ import { alertsApi } from '@taxi/domain/api/jobs';
 import { addMs, DAY } from '@taxi/domain/common/time';
 import { Alert } from '@taxi/domain/jobs/alerts';
 import type { Context } from '../../context';
+import { expireRows } from '../../db/table-slices';
 import { pageFrom, readCursor, TimeAndId } from '../../db/paging';
 
 const LISTED_MS = DAY;
@@ -39,6 +40,6 @@ export function registerAlerts({ api, db, clock, background }: Context): void {
   });
 
   background.addChore('expire alerts', () =>
-    db.sql.deleteFrom('alerts').where('createdAt', '<', addMs(clock.now(), -KEPT_MS)).execute(),
+    expireRows(db, 'alerts', 'createdAt', addMs(clock.now(), -KEPT_MS)),
   );
 }

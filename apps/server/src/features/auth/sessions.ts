@@ -1,6 +1,7 @@
 import { authApi } from '@taxi/domain/api/auth';
 import { addMs, type Instant } from '@taxi/domain/common/time';
 import type { Context } from '../../context';
+import { expireRows } from '../../db/table-slices';
 import type { Transaction } from '../../db/database';
 import { pageById } from '../../db/paging';
 import { hashSecret, newId, newToken } from '../../runtime/secrets';
@@ -78,6 +79,6 @@ export function registerSessions(context: Context): void {
   });
 
   background.addChore('expire sessions', () =>
-    db.sql.deleteFrom('sessions').where('lastUsedAt', '<', addMs(clock.now(), -SESSION_IDLE_MS)).execute(),
+    expireRows(db, 'sessions', 'lastUsedAt', addMs(clock.now(), -SESSION_IDLE_MS)),
   );
 }

@@ -2,6 +2,7 @@ import { authApi } from '@taxi/domain/api/auth';
 import { enforce, Refusal } from '@taxi/domain/common/refusals';
 import { addMs, type Instant, MINUTE, SECOND } from '@taxi/domain/common/time';
 import type { Context } from '../../context';
+import { expireRows } from '../../db/table-slices';
 import type { Executor } from '../../db/database';
 import type { Call } from '../../http/api';
 import { type Limit, networkOf, resetLimit, spend } from '../../runtime/limits';
@@ -103,7 +104,7 @@ export function registerSignIn({ api, db, clock, config, mailer, background }: C
   );
 
   background.addChore('expire sign-in codes and counters', async () => {
-    await db.sql.deleteFrom('signInCodes').where('expiresAt', '<', clock.now()).execute();
-    await db.sql.deleteFrom('rateCounters').where('resetsAt', '<', clock.now()).execute();
+    await expireRows(db, 'signInCodes', 'expiresAt', clock.now());
+    await expireRows(db, 'rateCounters', 'resetsAt', clock.now());
   });
 }

@@ -65,12 +65,15 @@ test('a search pages through every match in a long list, whether the word is com
   const busy = await foundOrganisation(server, 'provider');
   const { context, clock } = server;
   const spacings = { common: 5, scarce: 20, rare: 500 };
-  const numbers = Array.from({ length: 1500 }, (_, index) => index + 1);
+  const numbers = Array.from({ length: 2700 }, (_, index) => index + 1);
   const order = await phoneInOrder(context, context.db, 'Hotel Sol', busy.orgId, clock.now());
   await Promise.all(
     numbers.map((number) => {
       const words = Object.keys(spacings).filter((word) => number % spacings[word] === 0);
-      const details = requestDetails({ caseRef: String(number), clientName: `Client ${words.join(' ')}` });
+      const details = requestDetails({
+        caseRef: String(number),
+        clientName: `${number <= 2050 ? 'Former' : 'Client'} ${words.join(' ')}`,
+      });
       const act = { actor: busy.member, now: addMs(inHours(-1), 1000 * number) };
       return context.jobs.commit(createJob(act, { ...order, id: crypto.randomUUID() }, details));
     }),
@@ -80,4 +83,8 @@ test('a search pages through every match in a long list, whether the word is com
     const expected = numbers.filter((number) => number % spacing === 0).reverse();
     expect(await listed(busy, { q, limit: 50 })).toEqual(expected.map(String));
   }
+  // Too common for the index, and in none of the first jobs.
+  expect(await listed(busy, { q: 'former', limit: 500 })).toEqual(
+    numbers.slice(0, 2050).reverse().map(String),
+  );
 });

@@ -32,11 +32,12 @@ const VIEWS = {
 
 /** Two sizes of page keep the statements few and their plans reusable. */
 const rowsToRead = (limit: number) => (limit <= 50 ? 51 : 501);
-// A common word fills its page by walking down the list, however long the history, where the index would
-// name every match in it. A sample of the first jobs tells common from rare.
-const SAMPLED_JOBS = 600;
-const COMMON_HITS = 6;
-const MAX_WALKED_JOBS = 12_000;
+// A search walks down the list, which is quick for a common word or a short list, and asks the index for a rare
+// word. Each statement looks at no more jobs than this, so none holds up the embedded database.
+const FIRST_WALK = 600;
+const LATER_WALKS = 2500;
+const MOST_HITS = 2000;
+const FIND_HITS = `select job_id as id from job_search where terms @@ $1::tsquery limit ${MOST_HITS + 1}`;
 const ID_LENGTH = 36;
 
 function conditions(actor: Actor, filter: JobFilter & PageQuery) {
@@ -58,71 +59,108 @@ function conditions(actor: Actor, filter: JobFilter & PageQuery) {
     where.push(`(${view.keys.join()}) ${view.direction === 'asc' ? '>' : '<'} (${position.join()})`);
   }
   const orderBy = view.keys.map((key) => `${key} ${view.direction}`).join();
-  return { view, values, where: where.join(' and '), orderBy };
+  const page = `order by ${orderBy} limit ${rowsToRead(filter.limit)}`;
+  return { values, where: where.join(' and '), orderBy, page };
+}
+
+type Dependencies = Pick<Context, 'db' | 'jobs'>;
+type Listed = { id: string; version: number };
+
+/** One statement, which gives the jobs that each source names. */
+async function versionsFrom({ db }: Dependencies, filter: JobFilter, sources: string[], values: unknown[]) {
+  const lists = sources.map(
+    (source) => `array_to_string(array(select id::text || version::text from ${source}), ' ')`,
+  );
+  const text = `select ${lists.join(` || ',' || `)} as lists`;
+  // The best way through the history depends on a filter's values, so such a list is planned afresh.
+  const isFiltered = Boolean(filter.from ?? filter.to ?? filter.with ?? filter.driverId);
+  const [row] = isFiltered
+    ? (await db.sql.executeQuery<{ lists: string }>(CompiledQuery.raw(text, values))).rows
+    : await db.prepared<{ lists: string }>(text, values);
+  const parse = (entry: string): Listed => ({
+    id: entry.slice(0, ID_LENGTH),
+    version: Number(entry.slice(ID_LENGTH)),
+  });
+  return (row?.lists ?? '').split(',').map((list) => (list ? list.split(' ').map(parse) : []));
+}
+
+async function listAll(dependencies: Dependencies, actor: Actor, filter: JobFilter & PageQuery) {
+  const { values, where, page } = conditions(actor, filter);
+  const [listed = []] = await versionsFrom(dependencies, filter, [`jobs where ${where} ${page}`], values);
+  return listed;
+}
+
+async function search(
+  dependencies: Dependencies,
+  actor: Actor,
+  filter: JobFilter & PageQuery,
+  words: string[],
+) {
+  if (words.length === 0) return [];
+  const query = searchQuery(actor.orgId, words);
+  const matches = (parameter: number) =>
+    `(select terms @@ $${parameter}::tsquery from job_search where job_id = id)`;
+
+  /** Gives the matches among the next jobs, and the last of those jobs unless the list ended there. */
+  async function walk(count: number, cursor: string | undefined) {
+    const { values, where, orderBy, page } = conditions(actor, { ...filter, cursor });
+    const next = `jobs where ${where} order by ${orderBy}`;
+    const stretch = `(select id, version, driver_id, created_at, scheduled_at, closed_at from ${next} limit ${count}) jobs`;
+    const sources = [
+      `${stretch} where ${matches(values.length + 1)} ${page}`,
+      `${next} limit 1 offset ${count - 1}`,
+    ];
+    const [found = [], last = []] = await versionsFrom(dependencies, filter, sources, [...values, query]);
+    return { found, last };
+  }
+
+  /** Undefined if the words are too common for that. */
+  async function askIndex() {
+    const hits = await dependencies.db.prepared<{ id: string }>(FIND_HITS, [
+      searchQuery(actor.orgId, tellingWords(words)),
+    ]);
+    if (hits.length > MOST_HITS) return undefined;
+    if (hits.length === 0) return [];
+    const { values, where, page } = conditions(actor, filter);
+    // `offset 0` fixes the order of work: only the jobs that the index has named are read.
+    const named = `unnest($${values.length + 2}::uuid[]) hit, lateral (select * from jobs where id = hit offset 0) jobs`;
+    const source = `${named} where ${where} and ${matches(values.length + 1)} ${page}`;
+    return (
+      await versionsFrom(dependencies, filter, [source], [...values, query, hits.map(({ id }) => id)])
+    )[0];
+  }
+
+  let { found, last } = await walk(FIRST_WALK, filter.cursor);
+  const isDone = () => found.length > filter.limit || last.length === 0;
+  const indexed = isDone() ? undefined : await askIndex();
+  if (indexed) return indexed;
+  while (!isDone()) {
+    const [reached] = await dependencies.jobs.atLeast(last);
+    const next = await walk(LATER_WALKS, reached && cursorAfter(reached, filter));
+    [found, last] = [[...found, ...next.found], next.last];
+  }
+  return found;
 }
 
 /** The database names the jobs and their versions; the jobs themselves mostly come from memory. */
 export async function listJobs(
-  { db, jobs }: Pick<Context, 'db' | 'jobs'>,
+  dependencies: Dependencies,
   actor: Actor,
   filter: JobFilter & PageQuery,
 ): Promise<Page<JobRecord>> {
-  const { view, values, where, orderBy } = conditions(actor, filter);
-  const ordered = (limit: number) => `order by ${orderBy} limit ${limit}`;
-  const page = ordered(rowsToRead(filter.limit));
-
-  // The best way through the history depends on a filter's values, so such a list is planned afresh.
-  const isFiltered = Boolean(filter.from ?? filter.to ?? filter.with ?? filter.driverId);
-
-  async function versionsFrom(source: string, parameters: unknown[]) {
-    const text = `select array_to_string(array(select id::text || version::text from ${source}), ' ') as list`;
-    const [row] = isFiltered
-      ? (await db.sql.executeQuery<{ list: string }>(CompiledQuery.raw(text, parameters))).rows
-      : await db.prepared<{ list: string }>(text, parameters);
-    const entries = row?.list ? row.list.split(' ') : [];
-    return entries.map((entry) => ({
-      id: entry.slice(0, ID_LENGTH),
-      version: Number(entry.slice(ID_LENGTH)),
-    }));
-  }
-
-  async function search(text: string) {
-    const words = queryWords(text);
-    if (words.length === 0) return [];
-    const parameters = [...values, searchQuery(actor.orgId, words)];
-    const matches = `terms @@ $${parameters.length}::tsquery`;
-
-    const walk = (count: number) => {
-      const firstJobs = `select id, version, driver_id, created_at, scheduled_at, closed_at from jobs
-        where ${where} ${ordered(count)}`;
-      return versionsFrom(
-        `(${firstJobs}) jobs where (select ${matches} from job_search where job_id = id) ${page}`,
-        parameters,
-      );
-    };
-    let early = await walk(SAMPLED_JOBS);
-    if (early.length >= COMMON_HITS && early.length <= filter.limit) early = await walk(MAX_WALKED_JOBS);
-    if (early.length > filter.limit) return early;
-
-    // `offset 0` fixes the order of work: the index first, then only the jobs that it names.
-    const hits = `select job_id, terms from job_search where terms @@ $${parameters.length + 1}::tsquery offset 0`;
-    return versionsFrom(
-      `(${hits}) hits, lateral (select * from jobs where id = job_id offset 0) jobs where ${matches} and ${where} ${page}`,
-      [...parameters, searchQuery(actor.orgId, tellingWords(words))],
-    );
-  }
-
-  const listed = await (filter.q ? search(filter.q) : versionsFrom(`jobs where ${where} ${page}`, values));
-  const items = await jobs.atLeast(listed.slice(0, filter.limit));
+  const listed = await (filter.q
+    ? search(dependencies, actor, filter, queryWords(filter.q))
+    : listAll(dependencies, actor, filter));
+  const items = await dependencies.jobs.atLeast(listed.slice(0, filter.limit));
   const last = listed.length > filter.limit ? items.at(-1) : undefined;
   // A job may have been reassigned since it was listed.
   return {
     items: items.filter((job) => canSeeJob(actor, job)),
-    nextCursor: last ? writeCursor(positionOf(last, view.keys)) : null,
+    nextCursor: last ? cursorAfter(last, filter) : null,
   };
 }
 
-function positionOf(job: JobRecord, keys: readonly string[]): unknown[] {
+function cursorAfter(job: JobRecord, filter: JobFilter): string {
   const values: Record<string, unknown> = {
     id: job.id,
     created_at: job.createdAt,
@@ -130,5 +168,5 @@ function positionOf(job: JobRecord, keys: readonly string[]): unknown[] {
     scheduled_at: job.scheduledAt,
     '(driver_id is not null)': job.driverId !== null,
   };
-  return keys.map((key) => values[key]);
+  return writeCursor(VIEWS[filter.view ?? 'all'].keys.map((key) => values[key]));
 }

@@ -5,32 +5,26 @@ import { canSeeDriverPosition } from '@taxi/domain/jobs/visibility';
 import { IDLE_POSITIONS_KEPT_MS, RIDE_POSITIONS_KEPT_MS } from '@taxi/domain/location/positions';
 import type { Context } from '../../context';
 import { pageById } from '../../db/paging';
+import { repeatUntilNone } from '../../db/table-slices';
 import { heldJobs, visibleTo } from '../../core/jobs/queries';
 import { registerPings } from './pings';
 import { latestPositions, rideTrace } from '../../core/positions';
 
 const progressOf = (job: { status: JobStatus }) => JobStatus.options.indexOf(job.status);
 
+const deletePings = (condition: string) => `delete from location_pings
+  where ctid = any(array(select ctid from location_pings where ${condition} and at < $1 limit 2000)) returning 1`;
+const ERASE_TAP_POSITIONS = `update job_events set lat = null, lng = null
+  where ctid = any(array(select ctid from job_events where lat is not null and received_at < $1 limit 300)) returning 1`;
+
 function registerErasure({ db, clock, background }: Context): void {
   background.addChore('erase old positions', async () => {
     const cutoff = addMs(clock.now(), -RIDE_POSITIONS_KEPT_MS);
     const idleCutoff = addMs(clock.now(), -IDLE_POSITIONS_KEPT_MS);
-    await db.sql
-      .deleteFrom('locationPings')
-      .where('jobId', 'is', null)
-      .where('at', '<', idleCutoff)
-      .execute();
+    await repeatUntilNone(db, deletePings('job_id is null'), [idleCutoff]);
     // Member by member, so that the index finds the old rows without reading the rest.
-    await db.prepared(
-      `delete from location_pings where member_id = any(array(select id from members)) and at < $1`,
-      [cutoff],
-    );
-    await db.sql
-      .updateTable('jobEvents')
-      .set({ lat: null, lng: null })
-      .where('lat', 'is not', null)
-      .where('receivedAt', '<', cutoff)
-      .execute();
+    await repeatUntilNone(db, deletePings('member_id = any(array(select id from members))'), [cutoff]);
+    await repeatUntilNone(db, ERASE_TAP_POSITIONS, [cutoff]);
   });
 }
 

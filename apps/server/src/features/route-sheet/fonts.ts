@@ -8,6 +8,9 @@ const fontFile = (weight: string) =>
 
 const FILES = { regular: fontFile('Regular'), bold: fontFile('Bold') };
 
+/** A zero-width space: a line may break there, and nothing is drawn. */
+export const MAY_BREAK = '\u200b';
+
 /**
  * A font for one document. It sets a glyph for each character: a form needs neither ligatures nor kerning,
  * and their tables cost a tenth of a second for each document and most of the time of each page.
@@ -16,7 +19,7 @@ export function openFont(weight: keyof typeof FILES) {
   const font = create(FILES[weight]) as Font;
   return Object.assign(font, {
     layout(text: string) {
-      const glyphs = font.glyphsForString(text.normalize());
+      const glyphs = font.glyphsForString(text.replaceAll(MAY_BREAK, '').normalize());
       const positions = glyphs.map(({ advanceWidth }) => ({
         xAdvance: advanceWidth,
         yAdvance: 0,

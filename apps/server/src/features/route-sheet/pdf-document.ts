@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { Language } from '@taxi/domain/common/fields';
 import { CHEQUER, INK } from '@taxi/domain/route-sheet/look';
 import PDFDocument from 'pdfkit';
-import { openFont } from './fonts';
+import { MAY_BREAK, openFont } from './fonts';
 
 export type Pdf = PDFKit.PDFDocument;
 
@@ -29,8 +29,20 @@ export interface Box {
 /** Fonts draw a box for a control character. */
 export const oneLine = (text: string) => text.replace(/\p{Cc}+/gu, ' ');
 
+/**
+ * pdfkit cuts a word that is too long by measuring it again for each letter, which takes seconds for a long one.
+ * So long runs get places to break, and a letter keeps no more accents than any language puts on it.
+ */
+const breakable = (text: string) =>
+  text
+    .replace(/(\p{M}{4})\p{M}+/gu, '$1')
+    .replace(/( {40}) +/g, '$1')
+    .replace(/[^ \n]{40}(?=[^ \n]{20})/gu, `$&${MAY_BREAK}`)
+    // Even after a space, a line may not start with punctuation such as "!".
+    .replace(/[^\n\u200b]{100} +/gu, `$&${MAY_BREAK}`);
+
 const printable = (text: string, { keepsLines }: TextStyle) =>
-  (keepsLines ? text.split(/\r?\n/).map(oneLine).join('\n') : oneLine(text)) || ' ';
+  breakable(keepsLines ? text.split(/\r?\n/).map(oneLine).join('\n') : oneLine(text)) || ' ';
 
 const styled = (pdf: Pdf, { size, bold }: TextStyle) => pdf.font(bold ? 'bold' : 'regular').fontSize(size);
 

@@ -1,11 +1,15 @@
+import { buffer } from 'node:stream/consumers';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { authApi } from '@taxi/domain/api/auth';
 import { routeSheetsApi } from '@taxi/domain/api/route-sheets';
 import type { Job } from '@taxi/domain/jobs/model';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import PDFDocument from 'pdfkit';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { bytesOf, pdfPages, ride, setTariff } from '../../../test/billing';
 import { addMember, advance, buildWorld, completionData, jobIn, type World } from '../../../test/builders';
 import { startTestServer, type TestServer } from '../../../test/server';
+import { pdfBytes } from './pdf-document';
+import { drawSheets } from './sheet-pdf';
 
 let server: TestServer;
 let world: World;
@@ -49,6 +53,21 @@ test("the PDF is one page with the fare's sum, and keeps letters beyond Latin-1"
   expect(pages).toHaveLength(1);
   for (const fact of ['Łukasz Иванов', '60 km × €1.60', '€98.55', world.vehicle.plate])
     expect(pages[0]).toContain(fact);
+});
+
+test.each([
+  ['letters', 'W'.repeat(4000), 'W'.repeat(4000)],
+  ['accents', `x${'\u0301'.repeat(3800)}y`, `x${'\u0301'.repeat(4)}y`],
+  ['punctuation', '! '.repeat(1999), '!'.repeat(1999)],
+  ['spaces', `x${' '.repeat(3900)}y`, 'xy'],
+])('notes of unbroken %s are printed, and never measured whole', async (_kind, notes, printed) => {
+  const job = await jobIn(await buildWorld(server), 'assigned', { notes });
+  const widthOfString = vi.spyOn(PDFDocument.prototype, 'widthOfString');
+  const bytes = await buffer(pdfBytes({ title: '', language: 'en' }, (pdf) => drawSheets(pdf, [job], 'en')));
+  const lettersMeasured = widthOfString.mock.calls.reduce((sum, [text]) => sum + text.length, 0);
+  widthOfString.mockRestore();
+  expect(lettersMeasured).toBeLessThan(10 * notes.length);
+  expect((await pdfPages(bytes)).join('').replace(/\s/g, '')).toContain(printed);
 });
 
 test('the longest notes run on to a second page, whole', async () => {

@@ -7,8 +7,10 @@ import type { JobRecord } from '@taxi/domain/jobs/model';
 import { canSeeJob } from '@taxi/domain/jobs/visibility';
 import type { Actor } from '@taxi/domain/orgs/access';
 import { linkExpiry } from '@taxi/domain/tracking/passenger-view';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Executor } from '../../db/database';
+import { forEachSliceOf, type Slice } from '../../db/table-slices';
 import { spend } from '../../runtime/limits';
 import { hashSecret } from '../../runtime/secrets';
 import { loadJob, visibleTo } from '../../core/jobs/queries';
@@ -25,22 +27,23 @@ async function chainFrom(
   return neighbour ? [neighbour, ...(await chainFrom(executor, neighbour, way))] : [];
 }
 
-/** A company's link follows its request to the next provider. A provider's does not, or it would learn of that one. */
+// A company's link follows its request to the next provider. A provider's does not, or it would learn of that one.
+const FOLLOW_LINK = `with recursive chain (id, follows, forwards) as (
+    select job_id, org_id = assistance_org_id, 0 from tracking_links join jobs on jobs.id = job_id where token_hash = $1
+    union all
+    select next_job_id, true, forwards + 1 from chain join jobs using (id) where follows and next_job_id is not null
+  ) select id from chain order by forwards desc limit 1`;
+
 export async function trackedJob(executor: Executor, token: string, now: Instant): Promise<JobRecord> {
-  const [link] = await executor.prepared<{ jobId: string; orgId: string }>(
-    'select job_id as "jobId", org_id as "orgId" from tracking_links where token_hash = $1',
-    [hashSecret(token)],
-  );
-  const first = found(link && (await loadJob(executor, link.jobId)));
-  const followsChain = link?.orgId === first.assistanceOrgId;
-  const job = (followsChain && (await chainFrom(executor, first, 'nextJobId')).at(-1)) || first;
+  const [last] = await executor.prepared<{ id: string }>(FOLLOW_LINK, [hashSecret(token)]);
+  const job = found(last && (await loadJob(executor, last.id)));
   return found(now < linkExpiry(job) ? job : null);
 }
 
-const MOVE_FORWARDED = `update tracking_links link set job_id = next_job_id from jobs
-  where jobs.id = job_id and link.org_id = assistance_org_id and next_job_id is not null`;
-const DELETE_ENDED = `delete from tracking_links link using jobs
-  where jobs.id = job_id and closed_at < $1 and (next_job_id is null or link.org_id = provider_org_id)`;
+const moveForwarded = (slice: Slice) => sql`update tracking_links set job_id = next_job_id from jobs
+  where ${slice} and jobs.id = job_id and org_id = assistance_org_id and next_job_id is not null`;
+const deleteEnded = (slice: Slice, before: Instant) => sql`delete from tracking_links using jobs
+  where ${slice} and jobs.id = job_id and closed_at < ${before} and (next_job_id is null or org_id = provider_org_id)`;
 
 export function registerLinks({ api, db, jobs, config, clock, background }: Context): void {
   const onJob = {
@@ -90,8 +93,10 @@ export function registerLinks({ api, db, jobs, config, clock, background }: Cont
     onJob,
   );
 
-  background.addChore('delete dead tracking links', async () => {
-    await db.prepared(MOVE_FORWARDED, []);
-    await db.prepared(DELETE_ENDED, [addMs(clock.now(), -DAY)]);
-  });
+  background.addChore('delete dead tracking links', () =>
+    forEachSliceOf(db, 'trackingLinks', async (slice) => {
+      await moveForwarded(slice).execute(db.sql);
+      await deleteEnded(slice, addMs(clock.now(), -DAY)).execute(db.sql);
+    }),
+  );
 }
