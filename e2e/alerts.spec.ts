@@ -1,6 +1,6 @@
 import { alertsApi } from '@taxi/domain/api/jobs';
 import { MINUTE } from '@taxi/domain/common/time';
-import { advance, assign } from '../apps/server/test/builders';
+import { addVehicle, advance, assign } from '../apps/server/test/builders';
 import { expect, test } from './support';
 import { openOnLine, untilInstalled, untilOpenJobsStored, untilStored } from './support/coverage';
 import { countShown, notificationsOf, push, workerOf } from './support/notifications';
@@ -89,7 +89,7 @@ test("jobs cancelled and reassigned while the driver's socket is down leave the 
 
   line.set('cut');
   await advance(team.operator, cancelled, 'cancelled', { reason: 'The client found a lift' });
-  await assign({ ...team, driver: colleague }, reassigned);
+  await assign({ ...team, driver: colleague, vehicle: await addVehicle(team.dispatcher) }, reassigned);
   await expect(page.getByText('Offline – no actions pending')).toBeVisible();
   line.set('open');
 

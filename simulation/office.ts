@@ -17,25 +17,38 @@ import {
 export interface Fleet extends World {
   colleague: Staff;
   spareVehicle: Vehicle;
+  /** Two drivers cannot share a car, so the colleague has a usual and a spare one too. */
+  colleaguesVehicles: [Vehicle, Vehicle];
 }
 
 export async function buildFleet(site: Site): Promise<Fleet> {
   const world = await buildWorld(site);
-  const [colleague, spareVehicle] = await Promise.all([
+  const [colleague, spareVehicle, ...colleaguesVehicles] = await Promise.all([
     addMember(site, world.dispatcher, 'driver'),
     addVehicle(world.dispatcher),
+    addVehicle(world.dispatcher),
+    addVehicle(world.dispatcher),
   ]);
-  return { ...world, colleague, spareVehicle };
+  return { ...world, colleague, spareVehicle, colleaguesVehicles };
+}
+
+export const giveToColleague = (fleet: Fleet, job: Job) =>
+  assign({ ...fleet, driver: fleet.colleague, vehicle: fleet.colleaguesVehicles[0] }, job);
+
+function otherVehicle(fleet: Fleet, { driverId, vehicleId }: Job): Vehicle {
+  const [usual, spare] =
+    driverId === fleet.driver.id ? [fleet.vehicle, fleet.spareVehicle] : fleet.colleaguesVehicles;
+  return vehicleId === usual.id ? spare : usual;
 }
 
 export const currentJob = ({ dispatcher }: World, { id }: Pick<Job, 'id'>) =>
   dispatcher.call(jobsApi.get, { params: { id } });
 
-export function changeVehicle({ dispatcher, vehicle, spareVehicle }: Fleet, { id, version, vehicleId }: Job) {
-  const other = vehicleId === vehicle.id ? spareVehicle : vehicle;
-  return dispatcher.call(jobsApi.changeVehicle, {
+export function changeVehicle(fleet: Fleet, job: Job) {
+  const { id, version } = job;
+  return fleet.dispatcher.call(jobsApi.changeVehicle, {
     params: { id },
-    body: { vehicleId: other.id, reason: 'Flat tyre', version },
+    body: { vehicleId: otherVehicle(fleet, job).id, reason: 'Flat tyre', version },
   });
 }
 
@@ -68,10 +81,21 @@ export const MEDDLINGS: Meddling[] = [
   {
     appliesTo: isBeforeBoarding,
     takesJobAway: true,
-    make: (fleet, job) =>
-      assign({ ...fleet, driver: job.driverId === fleet.driver.id ? fleet.colleague : fleet.driver }, job),
+    make: (fleet, job) => (job.driverId === fleet.driver.id ? giveToColleague : assign)(fleet, job),
   },
-  { appliesTo: isBeforeBoarding, takesJobAway: true, make: assign },
+  {
+    // Assigning to the same driver changes only the car, so no tap may be parked for it.
+    appliesTo: isBeforeBoarding,
+    make: (fleet, job) =>
+      assign(
+        {
+          ...fleet,
+          driver: job.driverId === fleet.driver.id ? fleet.driver : fleet.colleague,
+          vehicle: otherVehicle(fleet, job),
+        },
+        job,
+      ),
+  },
   {
     appliesTo: (job) => job.status === 'passenger_on_board',
     takesJobAway: true,

@@ -93,6 +93,10 @@ test('whoever tries whatever, whenever: versions count changes, time never runs 
           throw error;
         }
         expect(isFinal(job.status)).toBe(false);
+        if (after === job) {
+          expect([toStatus, driver.id]).toEqual(['assigned', job.driverId]);
+          continue;
+        }
         expect(after.version).toBe(job.version + 1);
         expect(after.statusAt >= job.statusAt && after.statusAt <= minutes(5)).toBe(true);
         expect(after.formerDriverIds).not.toContain(after.driverId);

@@ -58,7 +58,7 @@ export async function changeMember(
   enforce(patch.onDuty && !after.onDuty ? 'driver_unavailable' : null);
   if (isActiveAdmin(before) && !isActiveAdmin(after))
     enforce((await hasAnotherAdmin(tx, before)) ? null : 'last_admin');
-  if (patch.onDuty === false && after.active && !evenOnARide) {
+  if (patch.onDuty === false && !evenOnARide) {
     enforce((await heldJobs(tx, [id])).some(({ status }) => isRide(status)) ? 'on_a_ride' : null);
   }
   if (patch.defaultVehicleId && patch.defaultVehicleId !== before.defaultVehicleId) {

@@ -94,14 +94,11 @@ export function assignJob(
   const promisedAt = newPromise ?? (job.driverId ? null : job.promisedAt);
   if (job.promisedAt) events.push(...promiseEvents(act, job, promisedAt));
 
-  const formerDrivers = new Set(job.driverId ? [...job.formerDriverIds, job.driverId] : job.formerDriverIds);
-  formerDrivers.delete(driver.id);
   const patch: JobPatch = {
     ...move.patch,
     ...vehicleFields(vehicle),
     driverId: driver.id,
     driverName: driver.displayName,
-    formerDriverIds: [...formerDrivers],
     pencilledDriverId: null,
     promisedAt,
     tariff: job.driverId ? job.tariff : tariff,
