@@ -1,9 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
+import { CodeGenerator, withAppDelegate, withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
 import english from './assets/native-texts/en.json';
 import { version } from './package.json';
 
-// docs/phone.md explains these settings.
-const { SERVER_URL, GOOGLE_MAPS_API_KEY, GOOGLE_SERVICES_FILE } = process.env;
+// Settings come from `.env`, since Xcode and Android Studio read this file again. See docs/phone.md.
+const { SERVER_URL, GOOGLE_MAPS_API_KEY, GOOGLE_SERVICES_FILE, EAS_PROJECT_ID } = process.env;
 const appId = process.env.APP_ID || 'es.taxidispatch.app';
 const buildNumber = process.env.BUILD_NUMBER || '1';
 
@@ -16,8 +17,37 @@ const NOTIFICATION_ICON = './assets/icons/notification.png';
 if (SERVER_URL && !/^https?:\/\/[^/]/.test(SERVER_URL)) {
   throw new Error(`SERVER_URL must be an address such as https://taxi.example.com, not "${SERVER_URL}".`);
 }
+const server = SERVER_URL ? new URL(SERVER_URL) : undefined;
 // Phones hand a web link to an app only over HTTPS.
-const linkHosts = SERVER_URL?.startsWith('https:') ? [new URL(SERVER_URL).hostname] : [];
+const linkHosts = server?.protocol === 'https:' ? [server.hostname] : [];
+
+/** expo-task-manager always asks for `fetch`, and Apple refuses a background mode that is not used. */
+const withoutBackgroundFetch: ConfigPlugin = (base) =>
+  withInfoPlist(base, (mod) => {
+    mod.modResults.UIBackgroundModes = (mod.modResults.UIBackgroundModes as string[]).filter(
+      (mode) => mode !== 'fetch',
+    );
+    return mod;
+  });
+
+const EXCLUDE_DOCUMENTS = `    var documents = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+    var backupRule = URLResourceValues()
+    backupRule.isExcludedFromBackup = true
+    try? documents.setResourceValues(backupRule)`;
+
+/** iOS's counterpart of `allowBackup` below. No Expo module can set it, so the app does as it starts. */
+const withoutIosBackup: ConfigPlugin = (base) =>
+  withAppDelegate(base, (mod) => {
+    mod.modResults.contents = CodeGenerator.mergeContents({
+      src: mod.modResults.contents,
+      newSrc: EXCLUDE_DOCUMENTS,
+      tag: 'no-backup',
+      anchor: /let delegate = ReactNativeDelegate\(\)/,
+      offset: 0,
+      comment: '//',
+    }).contents;
+    return mod;
+  });
 
 const config: ExpoConfig = {
   name: 'Taxi Dispatch',
@@ -32,12 +62,13 @@ const config: ExpoConfig = {
     buildNumber,
     supportsTablet: true,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: appId,
     versionCode: Number(buildNumber),
-    googleServicesFile: GOOGLE_SERVICES_FILE,
+    googleServicesFile: GOOGLE_SERVICES_FILE || undefined,
     adaptiveIcon: {
       foregroundImage: './assets/icons/adaptive.png',
       monochromeImage: './assets/icons/adaptive.png',
@@ -57,7 +88,11 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/icons/favicon.png' },
   experiments: { baseUrl: WEB_PATH, reactCompiler: true },
-  extra: { serverUrl: SERVER_URL, hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
+  extra: {
+    serverUrl: server?.origin,
+    hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY),
+    ...(EAS_PROJECT_ID && { eas: { projectId: EAS_PROJECT_ID } }),
+  },
   plugins: [
     // A lazily loaded screen would be blank when first opened offline.
     ['expo-router', { asyncRoutes: false, sitemap: false }],
@@ -74,7 +109,15 @@ const config: ExpoConfig = {
         androidForegroundServiceIcon: NOTIFICATION_ICON,
       },
     ],
-    ['expo-notifications', { defaultChannel: 'jobs', icon: NOTIFICATION_ICON, color: YELLOW }],
+    [
+      'expo-notifications',
+      {
+        defaultChannel: 'jobs',
+        icon: NOTIFICATION_ICON,
+        color: YELLOW,
+        sounds: ['./assets/sounds/new_job.wav'],
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/icons/splash.png', imageWidth: 160, backgroundColor: BLACK }],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
@@ -83,4 +126,5 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// Changes that are added first run last, after those of the libraries.
+export default withoutBackgroundFetch(withoutIosBackup(config));

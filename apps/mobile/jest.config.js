@@ -3,6 +3,7 @@ const DEVICE_LIBRARIES = {
   '@gorhom/bottom-sheet': 'bottom-sheet',
   '@react-native-community/datetimepicker': 'date-picker',
   '@react-native-community/netinfo': 'network',
+  'expo-battery': 'battery',
   'expo-crypto': 'crypto',
   'expo-location': 'gps',
   'expo-notifications': 'notifications',

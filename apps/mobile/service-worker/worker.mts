@@ -52,7 +52,7 @@ async function showPush(message: PushMessage) {
 
 async function openJob(data: PushMessage['data']) {
   const [tab] = await self.clients.matchAll({ type: 'window' });
-  if (!tab) return self.clients.openWindow(`jobs/${data.jobId}`);
+  if (!tab) return self.clients.openWindow(data.jobId ? `jobs/${data.jobId}` : './');
   tab.postMessage(data);
   return tab.focus();
 }

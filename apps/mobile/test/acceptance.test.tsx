@@ -193,12 +193,16 @@ test('10. Route sheet', async () => {
 });
 
 test('11. Location permission denied', async () => {
-  gps.answer = 'denied';
+  Object.assign(gps, { permission: 'undetermined', answer: 'denied' });
   const team = await world.team();
   const job = await team.job('assigned');
   await launch(team.driver);
   await tap('Go to pickup');
+  await sees(/During a ride, your position goes to/);
+  expect(gps.dialogs).toBe(0);
+  await tap('Continue');
   await sees(/The dispatcher cannot see you/);
+  expect(gps.dialogs).toBe(1);
   await tap('Arrived at pickup');
   const { events } = await reaches(team, job, 'on_site');
   expect(events.at(-1)).toMatchObject({ toValue: 'on_site', lat: null, lng: null });

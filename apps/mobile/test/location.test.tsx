@@ -1,4 +1,4 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { locationApi } from '@taxi/domain/api/location';
 import { SECOND } from '@taxi/domain/common/time';
@@ -6,7 +6,8 @@ import { cleanup, waitFor } from '@testing-library/react-native';
 import { signOut } from '@/sync';
 import { readJob, reaches } from '../../../e2e/support/job-on-server';
 import { northOfPickup, setFlatTariff } from '../../../e2e/support/taxi';
-import { deliverFixes, gps, isTracking } from './device/gps';
+import { deliverFixes, isTracking } from './device/gps';
+import { disk } from './device/disk';
 import { setAirplaneMode } from './device/network';
 import { world } from './outside';
 import { find, launch, sees, tap } from './phone';
@@ -38,7 +39,6 @@ test('pings go on with no screen, and those of a gap in coverage arrive later', 
 });
 
 test('a tap does not wait for a GPS that never answers, and tracking lasts as long as the ride', async () => {
-  gps.permission = 'granted';
   const team = await world.team();
   const job = await team.job('assigned');
   await launch(team.driver);
@@ -54,6 +54,24 @@ test('a tap does not wait for a GPS that never answers, and tracking lasts as lo
     body: { toStatus: 'cancelled', reason: 'Car repaired', version },
   });
   await tracking(false);
+});
+
+test("a fix's task ends with its ping stored, though the network hangs", async () => {
+  const team = await world.team();
+  await team.job('en_route');
+  await launch(team.driver);
+  await tracking(true);
+  await cleanup();
+
+  let giveUp = () => {};
+  const silence = new Promise<Response>((_, reject) => (giveUp = () => reject(new TypeError('No answer'))));
+  const hanging = jest.spyOn(globalThis, 'fetch').mockReturnValue(silence);
+  await deliverFixes(drive(0));
+  const [, request] = hanging.mock.calls.find(([url]) => String(url).endsWith('/pings'))!;
+  hanging.mockRestore();
+  expect(request?.signal?.aborted).toBe(false);
+  expect([...disk].find(([key]) => key.startsWith('pings:'))?.[1]).toContain('"accuracyM":5');
+  giveUp();
 });
 
 test('signing out mid-ride stops the tracking', async () => {

@@ -1,6 +1,7 @@
 import plist from '@expo/plist';
+import { NEW_JOB_SOUND } from '@taxi/domain/jobs/alert-sounds';
 import { execFile } from 'node:child_process';
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -25,11 +26,11 @@ beforeAll(async () => {
     cpSync(join(app, name), join(project, name), { recursive: true });
   }
   symlinkSync(modules, join(project, 'node_modules'));
-  await expo(['prebuild', '--no-install'], {
-    APP_ID: 'com.example.taxi',
-    SERVER_URL: 'https://taxi.example.com',
-    GOOGLE_MAPS_API_KEY: 'maps-key',
-  });
+  const settings = readFileSync(join(app, 'example.env'), 'utf8')
+    .replace(/SERVER_URL=.*/, 'SERVER_URL=https://taxi.example.com/')
+    .replace('GOOGLE_MAPS_API_KEY=', '$&maps-key');
+  writeFileSync(join(project, '.env'), settings);
+  await expo(['prebuild', '--no-install'], {});
 });
 afterAll(() => rmSync(project, { recursive: true }));
 
@@ -45,14 +46,20 @@ describe('the iOS project', () => {
     }
   });
 
-  test('follows the position in the background, and plays no audio there', () => {
-    expect(info().UIBackgroundModes).toContain('location');
-    expect(info().UIBackgroundModes).not.toContain('audio');
+  test('follows the position in the background, and does nothing else there', () => {
+    expect(info().UIBackgroundModes).toEqual(['location']);
+  });
+
+  test('keeps what it stores out of backups, before any of it is written', () => {
+    expect(read('ios/TaxiDispatch/AppDelegate.swift')).toMatch(
+      /didFinishLaunching.*isExcludedFromBackup = true.*ExpoReactNativeFactory\(/s,
+    );
   });
 
   test('receives pushes, and opens its own links and those of the server', () => {
     expect(plist.parse(read('ios/TaxiDispatch/TaxiDispatch.entitlements'))).toMatchObject({
       'aps-environment': 'development',
+      'com.apple.developer.usernotifications.time-sensitive': true,
       'com.apple.developer.associated-domains': ['applinks:taxi.example.com'],
     });
     expect(info().CFBundleURLTypes[0].CFBundleURLSchemes).toEqual(['taxidispatch', 'com.example.taxi']);
@@ -107,6 +114,26 @@ describe('the Android project', () => {
     'has the icon %s',
     (icon) => expect(existsSync(join(project, 'android/app/src/main/res', icon))).toBe(true),
   );
+});
+
+test("both projects hold the sound that a new job's push names", () => {
+  expect(existsSync(join(project, 'android/app/src/main/res/raw', NEW_JOB_SOUND))).toBe(true);
+  expect(read('ios/TaxiDispatch.xcodeproj/project.pbxproj')).toContain(`${NEW_JOB_SOUND} in Resources`);
+});
+
+test('Xcode and Android Studio, which get no variables, build in the server and the map', async () => {
+  const script = join(modules, 'expo-constants/scripts/getAppConfig.js');
+  await promisify(execFile)(
+    process.execPath,
+    [script, project, join(project, 'android'), 'android', 'false', 'production'],
+    {
+      env: { NODE_ENV: 'production' },
+    },
+  );
+  expect(JSON.parse(read('android/app.config')).extra).toMatchObject({
+    serverUrl: 'https://taxi.example.com',
+    hasGoogleMapsKey: true,
+  });
 });
 
 test('a server address without its scheme stops the build, and says why', async () => {

@@ -4,6 +4,7 @@ import { cleanup, configure } from '@testing-library/react-native';
 // It puts the mocks that reanimated, worklets and gesture-handler ship in their place.
 import 'expo-router/testing-library';
 import { AppState, Dimensions } from 'react-native';
+import { appState, moveApp } from './device/app-state';
 import { resetGps } from './device/gps';
 import { phoneFetch, PhoneSocket, setAirplaneMode } from './device/network';
 import { printDialogs } from './device/printer';
@@ -19,7 +20,7 @@ for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayN
 }
 
 Object.assign(globalThis, { fetch: phoneFetch, WebSocket: PhoneSocket });
-Object.assign(AppState, { currentState: 'active' });
+Object.assign(AppState, appState);
 const size = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: size, screen: size });
 configure({ asyncUtilTimeout: 60_000 });
@@ -33,6 +34,7 @@ afterEach(async () => {
   setAirplaneMode(false);
   await jest.requireActual<typeof import('@/sync')>('@/sync').signOut();
   await cleanup();
+  moveApp('active');
   resetGps();
   printDialogs.length = 0;
 });

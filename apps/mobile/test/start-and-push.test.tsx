@@ -1,10 +1,11 @@
 import { afterEach, expect, jest, test } from '@jest/globals';
 import { alertsApi } from '@taxi/domain/api/jobs';
 import { locationApi } from '@taxi/domain/api/location';
-import { cleanup, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { enqueuePing, now } from '@/sync';
 import { session, signedIn } from '@/sync/device';
+import { moveApp } from './device/app-state';
 import { disk } from './device/disk';
 import { keychain, secrets } from './device/keychain';
 import { setAirplaneMode } from './device/network';
@@ -121,6 +122,23 @@ test('an alert that comes by socket and by push shows once', async () => {
   await waitFor(() =>
     expect(tray.map(({ content }) => content.title)).toEqual(['Job assigned to you', 'By push alone']),
   );
+});
+
+test('a push that the system showed behind another app is not shown again on the way back', async () => {
+  const team = await world.team();
+  await launch(team.driver);
+  await listensForAlerts(team.driver);
+  setAirplaneMode(true);
+  await act(() => moveApp('background'));
+  const job = await team.job('assigned');
+  const [alert] = (await team.driver.api(alertsApi.list)).items;
+  await deliverPush({ title: 'Pushed', data: { alertId: alert!.id, jobId: job.id } });
+
+  setAirplaneMode(false);
+  await act(() => moveApp('active'));
+  await waitFor(() => expect(disk.get('seen-alerts')).toContain(alert!.id));
+  await find('button', 'Go to pickup');
+  expect(tray.map(({ content }) => content.title)).toEqual(['Pushed']);
 });
 
 test('with notifications blocked, the Inbox warns and leads to the settings', async () => {

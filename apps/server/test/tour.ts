@@ -76,7 +76,9 @@ async function visitPeople({ site, visit, dispatcher }: Tour) {
   await visit(dispatcher, membersApi.list);
   await visit(person, pushApi.webKey);
   await visit(person, pushApi.register, { body: { platform: 'android', token: unique() } });
+  await visit(person, pushApi.test);
   await visit(person, pushApi.unregister);
+  await visit(dispatcher, pushApi.unreachable);
   for (const endpoint of [authApi.me, authApi.sessions, authApi.signOutOthers, privacyApi.deleteAccount])
     await visit(person, endpoint);
 

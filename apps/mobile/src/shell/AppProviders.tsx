@@ -1,11 +1,13 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SyncProvider, useSession } from '@/sync';
 import { ThemeProvider } from '@/ui';
 import { fontFiles } from '@/ui/theme/font-files';
 import { GestureRoot } from '@/ui/layout/GestureRoot';
 import { PageToasts } from '@/ui/feedback/toaster';
+import { OverlayHost } from '@/ui/sheet/Overlay';
 import { livery } from '@/ui/theme/tokens';
 import { useAppLanguage } from './use-app-language';
 import { useAppScheme } from './use-app-scheme';
@@ -24,10 +26,13 @@ export function AppProviders({ children }: { children: ReactNode }) {
       {isReady && (
         <GestureRoot style={{ flex: 1, backgroundColor: livery.frame }}>
           <StatusBar style="light" />
-          <ThemeProvider scheme={scheme}>
-            {children}
-            <PageToasts />
-          </ThemeProvider>
+          {/* In a browser, the router's own provider says that there is no notch. */}
+          <SafeAreaProvider>
+            <ThemeProvider scheme={scheme}>
+              <OverlayHost>{children}</OverlayHost>
+              <PageToasts />
+            </ThemeProvider>
+          </SafeAreaProvider>
         </GestureRoot>
       )}
     </SyncProvider>

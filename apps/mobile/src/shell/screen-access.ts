@@ -27,4 +27,4 @@ export const homeOf = (member: Member) => HOMES[member.role];
 
 /** A screen opened from a list. On a phone it has a back button, and takes the tab bar's room too. */
 export const isDetail = (path: string) =>
-  /^\/(jobs\/|requests\/new|integrations\/webhooks|not-sent)/.test(path);
+  /^\/(jobs\/|requests\/new|integrations\/webhooks|not-sent|phone-check)/.test(path);

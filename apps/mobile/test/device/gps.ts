@@ -1,14 +1,16 @@
 import type { Point } from '@taxi/domain/common/geo';
-import type { LocationObject, LocationTaskOptions } from 'expo-location';
+import type { LocationObject, LocationOptions, LocationTaskOptions } from 'expo-location';
 import { Platform } from 'react-native';
 import { registeredTasks, runRegisteredTasks } from './tasks';
 
 type Answer = 'granted' | 'denied';
 
 const untouched = () => ({
-  permission: 'undetermined' as Answer | 'undetermined',
+  permission: 'granted' as Answer | 'undetermined',
   /** What the user answers when asked. */
   answer: 'granted' as Answer,
+  /** How often the system has put a question of its own on the screen. */
+  dialogs: 0,
   /** With none, a request for the position never returns. */
   position: null as Point | null,
 });
@@ -47,6 +49,7 @@ export const getForegroundPermissionsAsync = async () => ({
 });
 
 export async function requestForegroundPermissionsAsync() {
+  if (gps.permission !== 'granted') gps.dialogs += 1;
   if (gps.permission === 'undetermined') gps.permission = gps.answer;
   return getForegroundPermissionsAsync();
 }
@@ -55,8 +58,10 @@ function requirePermission() {
   if (gps.permission !== 'granted') throw new Error('Location permission is required to do this operation');
 }
 
-export async function getCurrentPositionAsync(): Promise<LocationObject> {
+export async function getCurrentPositionAsync(options: LocationOptions): Promise<LocationObject> {
   requirePermission();
+  // This phone has Google's Location Accuracy turned off.
+  if (Platform.OS === 'android' && options.mayShowUserSettingsDialog !== false) gps.dialogs += 1;
   return gps.position ? located(gps.position, Date.now()) : new Promise(() => {});
 }
 

@@ -2,7 +2,7 @@ import { MINUTE, msBetween } from '@taxi/domain/common/time';
 import { alertText } from '@taxi/domain/jobs/alerts';
 import { DEFAULT_TIME_ZONE } from '@taxi/domain/orgs/model';
 import { useEffect } from 'react';
-import { AppState, Platform } from 'react-native';
+import { AppState } from 'react-native';
 import { i18n } from '@/i18n';
 import { onConnectionHint } from '@/platform/network';
 import { notifications } from '@/platform/push';
@@ -11,14 +11,14 @@ import { api, currentMe, now, onCatchUp, onOwnChange, onServerMessage, useMember
 import { startAlertCentre } from './alert-centre';
 import { dismissAlertToast, openJob, showAlertToast } from './alert-toast';
 import { localChannel, platformChannel } from './channels';
-import { askPermission, permission, refreshPermission } from './permission';
+import { permission, prepareNotifications, refreshPermission } from './permission';
 
 /** By then the lists tell an office more than an old alert would. A driver is told however late. */
 const OFFICE_NEWS_MS = 15 * MINUTE;
 
 function startAlerts(memberId: string) {
   const centre = startAlertCentre({
-    platform: platformChannel(api, notifications),
+    platform: platformChannel({ api, notifications, storage }),
     local: localChannel({
       api,
       storage,
@@ -49,7 +49,7 @@ function startAlerts(memberId: string) {
     // The user may be coming back from the system's settings.
     onConnectionHint(() => void refreshPermission().then(register)),
   ];
-  void (Platform.OS === 'web' ? refreshPermission() : askPermission()).then(register);
+  void prepareNotifications().then(register);
 
   return () => {
     for (const stop of stoppers) stop();

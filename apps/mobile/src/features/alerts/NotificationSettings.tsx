@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, Row, Section, Text } from '@/ui';
+import { Badge, ListRow, Row, Section, Text } from '@/ui';
 import { useNotificationPermission } from './permission';
 import { PermissionButton } from './PermissionButton';
 
 export function NotificationSettings() {
-  const { t } = useTranslation('alerts');
+  const { t } = useTranslation(['alerts', 'phoneCheck']);
   const status = useNotificationPermission();
   return (
     <Section
@@ -17,6 +17,7 @@ export function NotificationSettings() {
       <Row>
         <PermissionButton />
       </Row>
+      <ListRow title={t('phoneCheck:title')} subtitle={t('phoneCheck:hint')} href="/phone-check" />
     </Section>
   );
 }

@@ -24,7 +24,7 @@ export function NotificationWarning({ bleeds }: { bleeds?: boolean }) {
         bleeds={bleeds}
         tone="warning"
         icon={BellOff}
-        message={t('warning')}
+        message={t(status === 'muted' ? 'help.muted' : 'warning')}
         action={<PermissionButton />}
       />
     )

@@ -9,6 +9,6 @@ export function PermissionButton() {
   const status = useNotificationPermission();
   if (status === 'undecided')
     return <Button variant="secondary" label={t('turnOn')} onPress={askPermission} />;
-  if (status !== 'denied' || !notifications.openSettings) return null;
+  if ((status !== 'denied' && status !== 'muted') || !notifications.openSettings) return null;
   return <Button variant="secondary" label={t('openSettings')} onPress={notifications.openSettings} />;
 }

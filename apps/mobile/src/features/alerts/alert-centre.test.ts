@@ -96,3 +96,10 @@ test('a tap opens the job, and its alert does not come back by polling', async (
   expect(openJob.mock.calls).toEqual([['job']]);
   expect(shown()).toEqual({ system: 0, inApp: 0 });
 });
+
+test('a push that is handed to the app as it leaves the screen is shown', async () => {
+  const { phone, platform, shown } = await app({ pushes: true });
+  phone.isInFront = false;
+  await platform.deliver();
+  expect(shown()).toEqual({ system: 1, inApp: 0 });
+});

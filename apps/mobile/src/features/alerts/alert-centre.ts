@@ -1,5 +1,5 @@
 import { claimAlert, type PushMessage } from '@/platform/push/message';
-import type { SystemNotifications } from '@/platform/push/types';
+import { showsNotifications, type SystemNotifications } from '@/platform/push/types';
 import type { DeviceStorage } from '@/platform/storage/types';
 import type { PushChannel } from './channels';
 
@@ -18,12 +18,13 @@ export function startAlertCentre(dependencies: Dependencies) {
   const { platform, local, notifications, storage, isInFront, showInApp, openJob } = dependencies;
   let isPushed = false;
 
-  async function raise(message: PushMessage, wasMissed: boolean) {
+  async function raise(message: PushMessage, wasMissed: boolean, isPush: boolean) {
     const { alertId } = message.data;
-    const isPermitted = (await notifications.permission()) === 'granted';
+    const isPermitted = showsNotifications(await notifications.permission());
     // Both stay unclaimed, so that polling finds them when the app is next in front.
     if (!isPermitted && !isInFront()) return;
-    if (isPushed && notifications.showsPushesUnheard()) return;
+    // Android goes on handing pushes to the app for a moment after it has left the screen.
+    if (!isPush && isPushed && notifications.showsPushesUnheard()) return;
 
     if (!(await claimAlert(storage, alertId)) || (await notifications.isShowing(alertId))) return;
     // Its push has most likely rung already and been swiped away.
@@ -31,15 +32,15 @@ export function startAlertCentre(dependencies: Dependencies) {
     if (!isPermitted || hasRung || !(await notifications.show(message))) showInApp(message);
   }
 
-  const hear = (message: PushMessage, wasMissed: boolean) =>
-    void raise(message, wasMissed).catch(() => showInApp(message));
+  const hear = (isPush: boolean) => (message: PushMessage, wasMissed: boolean) =>
+    void raise(message, wasMissed, isPush).catch(() => showInApp(message));
 
   const stoppers = [
-    platform.onMessage(hear),
-    local.onMessage(hear),
+    platform.onMessage(hear(true)),
+    local.onMessage(hear(false)),
     notifications.onTap(({ alertId, jobId }) => {
       void claimAlert(storage, alertId);
-      openJob(jobId);
+      if (jobId) openJob(jobId);
     }),
   ];
 

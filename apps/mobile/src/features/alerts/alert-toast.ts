@@ -11,6 +11,7 @@ export const openJob = (jobId: string) => router.navigate(`/jobs/${jobId}`);
 
 /** A job's latest news replaces its earlier. */
 export function showAlertToast({ title, body, data: { jobId } }: PushMessage) {
+  if (!jobId) return void toast.info(title, { description: body });
   announcedJobs.add(jobId);
   toast.info(title, {
     id: jobId,

@@ -3,7 +3,11 @@ import { pushApi, type PushDevice } from '@taxi/domain/api/notifications';
 import type { ServerMessage } from '@taxi/domain/api/socket';
 import type { Alert } from '@taxi/domain/jobs/alerts';
 import type { PushMessage } from '@/platform/push/message';
-import type { SystemNotifications } from '@/platform/push/types';
+import {
+  showsNotifications,
+  type NotificationPermission,
+  type SystemNotifications,
+} from '@/platform/push/types';
 import type { DeviceStorage } from '@/platform/storage/types';
 import type { Api } from '@/sync/http/client';
 
@@ -16,25 +20,52 @@ export interface PushChannel {
   onMessage(listener: MessageListener): () => void;
 }
 
-/** Alerts through FCM, APNs or Web Push, which reach a closed app too. */
-export function platformChannel(api: Api, notifications: SystemNotifications): PushChannel {
-  let isDeliverable: boolean | undefined;
+interface PlatformDependencies {
+  api: Api;
+  notifications: SystemNotifications;
+  storage: DeviceStorage;
+}
 
-  async function tellServer(body: PushDevice) {
-    isDeliverable = (await api(pushApi.register, { body }, { idempotencyKey: null })).deliverable;
-    return isDeliverable;
+const REGISTERED_KEY = 'push-registered';
+
+/** Tells the server whether and where to push to this device. Resolves with whether pushes will come. */
+export async function registerDevice(
+  { api, notifications, storage }: PlatformDependencies,
+  known?: PushDevice,
+) {
+  const permission = await notifications.permission();
+  if (!showsNotifications(permission)) {
+    if (await storage.getItem(REGISTERED_KEY))
+      await api(pushApi.unregister, undefined, { idempotencyKey: null });
+    await storage.removeItem(REGISTERED_KEY);
+    return false;
   }
-  const webKey = async () => (await api(pushApi.webKey)).publicKey;
+  const device = known ?? (await notifications.subscribe(async () => (await api(pushApi.webKey)).publicKey));
+  await storage.setItem(REGISTERED_KEY, 'yes');
+  const body = { ...device, muted: permission === 'muted' || undefined };
+  return (await api(pushApi.register, { body }, { idempotencyKey: null })).deliverable;
+}
+
+/** Alerts through FCM, APNs or Web Push, which reach a closed app too. */
+export function platformChannel(dependencies: PlatformDependencies): PushChannel {
+  const { notifications } = dependencies;
+  /** What the server was last told, which is also what dispatchers are shown. */
+  let told: { permission: NotificationPermission; isDeliverable: boolean } | undefined;
+
+  async function tellServer(device?: PushDevice) {
+    const permission = await notifications.permission();
+    if (told?.permission !== permission) {
+      told = { permission, isDeliverable: await registerDevice(dependencies, device) };
+    }
+    return told.isDeliverable;
+  }
 
   return {
-    async register() {
-      if ((await notifications.permission()) !== 'granted') return false;
-      return isDeliverable ?? notifications.subscribe(webKey).then(tellServer);
-    },
+    register: () => tellServer(),
     onMessage(listener) {
       const stopPushes = notifications.onPush((message) => listener(message, false));
       const stopRenewals = notifications.onNewSubscription((device) => {
-        isDeliverable = undefined;
+        told = undefined;
         // On failure the next `register` tries again.
         tellServer(device).catch(() => {});
       });
@@ -63,7 +94,10 @@ export function localChannel(dependencies: LocalChannelDependencies): PushChanne
   const { api, storage, memberId, onServerMessage, textOf, isStillNews } = dependencies;
   const startKey = `alerts-since:${memberId}`;
   const listeners = new Set<MessageListener>();
-  const messageOf = (alert: Alert) => ({ ...textOf(alert), data: { alertId: alert.id, jobId: alert.jobId } });
+  const messageOf = (alert: Alert) => ({
+    ...textOf(alert),
+    data: { alertId: alert.id, jobId: alert.jobId, kind: alert.kind },
+  });
 
   return {
     async register() {

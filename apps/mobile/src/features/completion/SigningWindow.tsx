@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View, type GestureResponderEvent } from 'react-native';
+import { View, type GestureResponderEvent } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { BrowserExits, Button, Column, Layer, makeStyles, Row, Text } from '@/ui';
+import { BrowserExits, Button, Column, makeStyles, Overlay, Row, Text } from '@/ui';
 import { Ink } from '@/parts/job/Signature';
 import { addInk, fittedPath, pathOf, type InkPoint } from './signature-path';
 
@@ -32,53 +32,47 @@ export function SigningWindow({
   }
 
   return (
-    <Modal
-      aria-label={t('signature.label')}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onCancel}
-    >
-      <Layer>
-        <BrowserExits dismissible={ink.length === 0} onClose={onCancel} />
-        <SafeAreaView style={styles.window}>
-          <Column gap="md" style={styles.content}>
-            <Text variant="title" level={2}>
-              {t('signature.title')}
-            </Text>
-            <View
-              accessible
-              role="img"
-              aria-label={t('signature.pad')}
-              style={styles.pad}
-              onStartShouldSetResponder={() => true}
-              onResponderTerminationRequest={() => false}
-              onResponderGrant={begin}
-              onResponderMove={draw}
-            >
-              <View style={styles.baseline} />
-              <View style={styles.paper}>
-                <Ink path={pathOf(ink)} />
-              </View>
+    <Overlay label={t('signature.label')} onRequestClose={onCancel}>
+      <BrowserExits dismissible={ink.length === 0} onClose={onCancel} />
+      <SafeAreaView style={styles.window}>
+        <Column gap="md" style={styles.content}>
+          <Text variant="title" level={2}>
+            {t('signature.title')}
+          </Text>
+          <View
+            accessible
+            role="img"
+            aria-label={t('signature.pad')}
+            style={styles.pad}
+            onStartShouldSetResponder={() => true}
+            onResponderTerminationRequest={() => false}
+            onResponderGrant={begin}
+            onResponderMove={draw}
+          >
+            <View style={styles.baseline} />
+            <View style={styles.paper}>
+              <Ink path={pathOf(ink)} />
             </View>
-            <Row wrap>
-              <Button variant="ghost" size="large" label={t('common:cancel')} onPress={onCancel} />
-              <Button
-                size="large"
-                label={t('signature.clear')}
-                disabled={ink.length === 0}
-                onPress={() => setInk([])}
-              />
-              <Button
-                variant="primary"
-                size="large"
-                label={t('common:done')}
-                style={styles.done}
-                onPress={() => onDone(fittedPath(ink))}
-              />
-            </Row>
-          </Column>
-        </SafeAreaView>
-      </Layer>
-    </Modal>
+          </View>
+          <Row wrap>
+            <Button variant="ghost" size="large" label={t('common:cancel')} onPress={onCancel} />
+            <Button
+              size="large"
+              label={t('signature.clear')}
+              disabled={ink.length === 0}
+              onPress={() => setInk([])}
+            />
+            <Button
+              variant="primary"
+              size="large"
+              label={t('common:done')}
+              style={styles.done}
+              onPress={() => onDone(fittedPath(ink))}
+            />
+          </Row>
+        </Column>
+      </SafeAreaView>
+    </Overlay>
   );
 }
 

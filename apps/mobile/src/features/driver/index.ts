@@ -8,3 +8,5 @@ export { ReportSeen } from './ReportSeen';
 export { BesideJobMap } from './job-maps';
 export { afterPaint, refuseTap, useGuardedPress } from './tap-guard';
 export { recorder } from './tracking/device';
+export { askForLocation, checkLocationAccess, givesFixes, useLocationAccess } from './tracking/access';
+export { endBackgroundTrial, startBackgroundTrial, useBackgroundTrial } from './tracking/trial';

@@ -10,13 +10,23 @@ interface DriverPreferences {
   sharingMemberId: string | null;
   /** The last jobs whose steps were tapped on this device. */
   drivenHere: string[];
+  /** The last member who answered the offer to check this phone. */
+  checkOfferedTo: string | null;
 }
 
 export const useDriverPreferences = create<DriverPreferences>()(
-  persist((): DriverPreferences => ({ navigationApp: null, sharingMemberId: null, drivenHere: [] }), {
-    name: 'driver-preferences',
-    storage: createJSONStorage(() => storage),
-  }),
+  persist(
+    (): DriverPreferences => ({
+      navigationApp: null,
+      sharingMemberId: null,
+      drivenHere: [],
+      checkOfferedTo: null,
+    }),
+    {
+      name: 'driver-preferences',
+      storage: createJSONStorage(() => storage),
+    },
+  ),
 );
 
 export function noteDrivenHere(jobId: string) {

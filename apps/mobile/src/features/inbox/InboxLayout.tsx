@@ -13,6 +13,7 @@ import { NeedsConnection } from '@/features/offline';
 import { useJobs } from '@/sync';
 import { Button, IconButton, Screen, TabStrip, useLayout, useShortcut, useTheme } from '@/ui';
 import { PrintDaySheet } from './PrintDaySheet';
+import { SilenceNotice } from './SilenceNotice';
 
 const STAGES: Stage[] = ['incoming', 'active', 'done'];
 
@@ -28,6 +29,7 @@ export function InboxLayout() {
       title={t('title')}
       actions={
         <>
+          <SilenceNotice />
           <HeaderButton icon={Printer} label={t('printDay.title')} onPress={() => setPrinting(true)} />
           <HeaderButton
             icon={PhoneIncoming}

@@ -69,9 +69,10 @@ export const driver = {
     },
     undecided: {
       title: 'Allow location for your rides',
-      message: 'It shows the dispatcher where you are and measures the kilometres.',
+      message:
+        'During a ride, your position goes to your dispatcher, the assistance company and the passenger, also with the app in the background. It measures the kilometres too.',
     },
-    allow: 'Allow',
+    allow: 'Continue',
     openSettings: 'Open settings',
     browserHelp: "You can allow it in the browser's settings for this site.",
     rule: 'By default your position is sent only during a ride, every 30 seconds.',
@@ -83,6 +84,7 @@ export const driver = {
     noFix: 'No position was found. Check that location is on, or try again outdoors.',
     notice: {
       ride: { title: 'Ride in progress', body: 'Your position is shared until the ride ends.' },
+      trial: { title: 'Checking this phone', body: 'Your position is not being sent.' },
       idle: { title: 'On duty', body: 'Your position is shared until you go off duty.' },
     },
   },

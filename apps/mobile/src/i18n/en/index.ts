@@ -12,6 +12,7 @@ export { job } from './job';
 export { map } from './map';
 export { onboarding } from './onboarding';
 export { partners } from './partners';
+export { phoneCheck } from './phone-check';
 export { requests } from './requests';
 export { settings } from './settings';
 export { shell } from './shell';

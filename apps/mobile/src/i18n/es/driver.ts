@@ -71,9 +71,10 @@ export const driver: Translation<typeof english> = {
     },
     undecided: {
       title: 'Permite la ubicación para tus viajes',
-      message: 'Indica al coordinador dónde estás y mide los kilómetros.',
+      message:
+        'Durante un viaje, tu ubicación llega a tu coordinador, a la compañía de asistencia y al pasajero, también con la aplicación en segundo plano. Además mide los kilómetros.',
     },
-    allow: 'Permitir',
+    allow: 'Continuar',
     openSettings: 'Abrir ajustes',
     browserHelp: 'Puedes permitirla en los ajustes del navegador para este sitio.',
     rule: 'Por defecto, tu ubicación solo se envía durante un viaje, cada 30 segundos.',
@@ -85,6 +86,7 @@ export const driver: Translation<typeof english> = {
     noFix: 'No se ha encontrado tu ubicación. Comprueba que está activada o prueba al aire libre.',
     notice: {
       ride: { title: 'Viaje en curso', body: 'Tu ubicación se comparte hasta que termine el viaje.' },
+      trial: { title: 'Comprobando este móvil', body: 'No se está enviando tu ubicación.' },
       idle: { title: 'De servicio', body: 'Tu ubicación se comparte hasta que dejes el servicio.' },
     },
   },

@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
-import { Linking } from 'react-native';
+import { openSystemSettings } from '../system-settings';
 import { fixInTime, toFix } from './fix';
 import type { LocationAccess, Locator } from './types';
 
@@ -8,6 +8,8 @@ const TASK = 'driver-position';
 const FRESH_FIX_MS = 30_000;
 const DENSE_INTERVAL_MS = 2_000;
 const SPARSE_INTERVAL_MS = 10_000;
+// Android's "Location Accuracy" dialog would come back with each fix, however often it was declined.
+const ONE_FIX = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
 
 async function accessFrom(permission: Location.LocationPermissionResponse): Promise<LocationAccess> {
   if (permission.status === Location.PermissionStatus.UNDETERMINED) return 'undecided';
@@ -23,7 +25,7 @@ export const locator: Locator = {
   requestAccess: () => Location.requestForegroundPermissionsAsync().then(accessFrom),
 
   currentFix: async () =>
-    (await fixInTime(Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }))) ??
+    (await fixInTime(Location.getCurrentPositionAsync(ONE_FIX))) ??
     fixInTime(Location.getLastKnownPositionAsync({ maxAge: FRESH_FIX_MS })),
 
   deliverFixesTo(receiver) {
@@ -51,5 +53,6 @@ export const locator: Locator = {
     if (await TaskManager.isTaskRegisteredAsync(TASK)) await Location.stopLocationUpdatesAsync(TASK);
   },
 
-  openSettings: () => Linking.openSettings(),
+  openSettings: async () =>
+    openSystemSettings?.((await Location.hasServicesEnabledAsync()) ? 'app' : 'location'),
 };

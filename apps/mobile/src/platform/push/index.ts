@@ -1,20 +1,20 @@
 import type { PushDevice } from '@taxi/domain/api/notifications';
+import { channelOf } from '@taxi/domain/jobs/alert-sounds';
 import { getIosPushNotificationServiceEnvironmentAsync } from 'expo-application';
 import * as Notifications from 'expo-notifications';
 import { AppState, Linking, Platform } from 'react-native';
 import { z } from 'zod';
+import { createChannels, isAnyChannelSilent, isChannelBlocked } from './channels';
 import type { SystemNotifications } from './types';
 
-/** The server's FCM messages name the same channel. */
-const CHANNEL_ID = 'jobs';
-
-const Data = z.object({ alertId: z.string(), jobId: z.string() });
+const Data = z.object({ alertId: z.string(), jobId: z.string().optional(), kind: z.string().optional() });
 const dataOf = ({ request }: Notifications.Notification) => Data.safeParse(request.content.data).data;
 
 const isRemote = ({ request: { trigger } }: Notifications.Notification) =>
   trigger !== null && 'type' in trigger && trigger.type === 'push';
 
 // A push to an open app goes through `onPush` like any other alert, and comes back as a local one.
+// Android never asks this handler about a data message.
 Notifications.setNotificationHandler({
   handleNotification(notification) {
     const show = !isRemote(notification);
@@ -36,18 +36,14 @@ async function deviceOf({ data }: Notifications.DevicePushToken): Promise<PushDe
 
 export const notifications: SystemNotifications = {
   async permission() {
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (granted) return 'granted';
-    return canAskAgain ? 'undecided' : 'denied';
+    const { granted, status, canAskAgain, ios } = await Notifications.getPermissionsAsync();
+    if (!granted) return canAskAgain ? 'undecided' : 'denied';
+    // On Android, `granted` stays true when the app's notifications are switched off as a whole.
+    if (status !== Notifications.PermissionStatus.GRANTED) return 'denied';
+    return ios?.allowsSound === false || (await isAnyChannelSilent()) ? 'muted' : 'granted';
   },
-  async requestPermission(label) {
-    // Android 13 and later ask only once there is a channel.
-    if (Platform.OS === 'android') {
-      await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-        name: label,
-        importance: Notifications.AndroidImportance.HIGH,
-      });
-    }
+  prepare: createChannels,
+  async requestPermission() {
     await Notifications.requestPermissionsAsync();
   },
   openSettings: () => Linking.openSettings(),
@@ -71,17 +67,18 @@ export const notifications: SystemNotifications = {
     return () => subscription.remove();
   },
   showsPushesUnheard: () => AppState.currentState === 'background',
-  async isShowing(alertId) {
-    // On Android, one that FCM showed by itself has lost its data, and has the tag in its identifier.
-    return (await Notifications.getPresentedNotificationsAsync()).some(
-      (shown) => dataOf(shown)?.alertId === alertId || shown.request.identifier.includes(alertId),
-    );
-  },
+  isShowing: async (alertId) =>
+    (await Notifications.getPresentedNotificationsAsync()).some(
+      (shown) => dataOf(shown)?.alertId === alertId,
+    ),
   async show({ title, body, data }) {
+    const { id: channelId, sound } = channelOf(data.kind);
+    if (await isChannelBlocked(channelId)) return false;
     await Notifications.scheduleNotificationAsync({
+      // A push has the same identifier, from FCM's `tag` or APNs' collapse id, so a late one replaces this.
       identifier: data.alertId,
-      content: { title, body, data, sound: true },
-      trigger: Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null,
+      content: { title, body, data, sound: sound === 'default' || sound, interruptionLevel: 'timeSensitive' },
+      trigger: Platform.OS === 'android' ? { channelId } : null,
     });
     return true;
   },

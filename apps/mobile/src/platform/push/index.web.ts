@@ -17,6 +17,7 @@ export const notifications: SystemNotifications = {
     if (!isAvailable) return Promise.resolve('unavailable');
     return Promise.resolve(Notification.permission === 'default' ? 'undecided' : Notification.permission);
   },
+  prepare: () => Promise.resolve(),
   async requestPermission() {
     if (isAvailable) await Notification.requestPermission();
   },

@@ -5,7 +5,8 @@ import type { DeviceStorage } from '../storage/types';
 export interface PushMessage {
   title: string;
   body: string;
-  data: { alertId: string; jobId: string };
+  /** A test has no job. The kind chooses the sound. */
+  data: { alertId: string; jobId?: string; kind?: string };
 }
 
 const SEEN_KEY = 'seen-alerts';
@@ -22,3 +23,6 @@ export async function claimAlert(storage: DeviceStorage, alertId: string): Promi
   });
   return isFirst;
 }
+
+export const isClaimed = async (storage: DeviceStorage, alertId: string) =>
+  (await storage.getItem(SEEN_KEY))?.split(' ').includes(alertId) === true;

@@ -1,13 +1,25 @@
 import type { PushDevice } from '@taxi/domain/api/notifications';
+import type { ALERT_CHANNELS } from '@taxi/domain/jobs/alert-sounds';
 import type { PushMessage } from './message';
 
-/** `unavailable` is a browser with no notifications: plain HTTP, or iOS outside the Home Screen. */
-export type NotificationPermission = 'granted' | 'denied' | 'undecided' | 'unavailable';
+/**
+ * `muted` is allowed, with some or all alerts silenced. `unavailable` is a browser with no notifications:
+ * plain HTTP, or iOS outside the Home Screen.
+ */
+export type NotificationPermission = 'granted' | 'muted' | 'denied' | 'undecided' | 'unavailable';
+
+export const showsNotifications = (permission: NotificationPermission) =>
+  permission === 'granted' || permission === 'muted';
+
+/** What Android's settings call each kind of alert. */
+export type ChannelNames = Record<keyof typeof ALERT_CHANNELS, string>;
 
 export interface SystemNotifications {
   permission(): Promise<NotificationPermission>;
-  /** `label` names these notifications in Android's settings. Browsers only ask from within a tap. */
-  requestPermission(label: string): Promise<void>;
+  /** Comes first at each launch: Android 13 and later ask for permission only once there is a channel. */
+  prepare(names: ChannelNames): Promise<void>;
+  /** Browsers only ask from within a tap. */
+  requestPermission(): Promise<void>;
   /** Missing where an app cannot lead to its own settings. */
   openSettings?: () => Promise<void>;
 

@@ -1,6 +1,7 @@
 import { locationApi } from '@taxi/domain/api/location';
 import { MAX_PINGS_PER_BATCH, Ping } from '@taxi/domain/location/positions';
 import type { DeviceStorage } from '@/platform/storage/types';
+import { awaitBriefly } from '../await-briefly';
 import { isRefusal } from '../http/api-error';
 import type { Api } from '../http/client';
 import { createRetryLoop } from '../retry-loop';
@@ -45,12 +46,12 @@ export function createPingQueue({
     stop: sender.stop,
     erase: stored.erase,
     /** Stores the ping and tries to send it, since a background task may not live to see a timer. */
-    async add(fix: Ping) {
+    async add(fix: Ping, waitMs?: number) {
       // One impossible fix would have the server refuse its whole batch.
       const { data: ping } = Ping.safeParse(fix);
       if (!ping) return;
       await stored.update((all) => [...all, ping].slice(-MAX_STORED_PINGS));
-      await sender.run();
+      await (waitMs === undefined ? sender.run() : awaitBriefly(sender.run(), waitMs));
     },
   };
 }

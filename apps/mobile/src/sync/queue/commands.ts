@@ -26,4 +26,5 @@ export const queueNoShow = (job: Job, reason?: string, place?: Point | null) =>
 
 export const dismissParked = async (actionId: string) => (await currentAccount())?.actions.dismiss(actionId);
 
-export const enqueuePing = async (ping: Ping) => (await currentAccount())?.pings.add(ping);
+export const enqueuePing = async (ping: Ping, waitMs?: number) =>
+  (await currentAccount())?.pings.add(ping, waitMs);

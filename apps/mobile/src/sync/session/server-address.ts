@@ -8,7 +8,9 @@ const ADDRESS_KEY = 'server-address';
 /** The web app talks to the server that served it. A phone has to be told. */
 export const isAddressEditable = Platform.OS !== 'web';
 
-const builtIn = Constants.expoConfig?.extra?.serverUrl as string | undefined;
+// A web build made beside the phones' `.env` must not take their server for its own.
+const builtIn =
+  isAddressEditable || __DEV__ ? (Constants.expoConfig?.extra?.serverUrl as string | undefined) : undefined;
 
 export const serverAddress = createStore(() => ({
   address: builtIn ?? (isAddressEditable ? '' : location.origin),

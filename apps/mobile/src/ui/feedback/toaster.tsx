@@ -1,5 +1,4 @@
 import { Toaster } from 'sonner-native';
-import { useIsFrontLayer } from '../layout/layers';
 import { makeStyles } from '../theme/theme';
 import { palettes } from '../theme/tokens';
 
@@ -7,7 +6,6 @@ export { toast } from 'sonner-native';
 
 export function PageToasts() {
   const styles = useStyles();
-  if (!useIsFrontLayer()) return null;
   return (
     <Toaster
       theme="dark"
@@ -21,9 +19,6 @@ export function PageToasts() {
     />
   );
 }
-
-/** A sheet is a window of its own, which would cover the page's toasts. */
-export const SheetToasts = PageToasts;
 
 const useStyles = makeStyles(({ colors, radius, type }) => ({
   container: { width: '100%', maxWidth: 480, alignSelf: 'center' },

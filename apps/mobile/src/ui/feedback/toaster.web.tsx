@@ -1,5 +1,6 @@
 import { createPortal } from 'react-dom';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner';
 import { useLayout, useTheme } from '../theme/theme';
 import { palettes } from '../theme/tokens';
@@ -11,6 +12,7 @@ export function PageToasts() {
   const { t } = useTranslation();
   const { colors, radius, space, type } = useTheme();
   const { isDesk } = useLayout();
+  const top = useSafeAreaInsets().top + space.xs;
   const font = { fontFamily: type.bodyStrong.fontFamily, fontSize: type.body.fontSize };
   const square = { borderRadius: radius };
   return createPortal(
@@ -18,8 +20,8 @@ export function PageToasts() {
       theme="dark"
       position={isDesk ? 'bottom-right' : 'top-center'}
       // A line of news stays within the header, clear of the tabs under it.
-      offset={isDesk ? undefined : { top: space.xs }}
-      mobileOffset={{ top: space.xs, left: space.sm, right: space.sm }}
+      offset={isDesk ? undefined : { top }}
+      mobileOffset={{ top, left: space.sm, right: space.sm }}
       containerAriaLabel={t('notices')}
       toastOptions={{
         style: { ...font, ...square, background: colors.frame, borderColor: palettes.dark.border },
@@ -35,6 +37,3 @@ export function PageToasts() {
     document.body,
   );
 }
-
-/** The page's toasts already lie above every dialog. */
-export const SheetToasts = () => null;

@@ -6,7 +6,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, use, type ComponentProps } from 'react';
+import { createContext, startTransition, use, useOptimistic, type ComponentProps } from 'react';
 import { TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../theme/theme';
@@ -24,7 +24,8 @@ export function BottomPanel({ header, footer, dismissible, onClose, children }: 
         // Otherwise a screen reader takes the whole sheet for one control.
         accessible={false}
         enablePanDownToClose={dismissible}
-        enableContentPanningGesture={dismissible}
+        // A change of this remounts the content, which closes the keyboard. The handle still drags.
+        enableContentPanningGesture={false}
         keyboardBlurBehavior="restore"
         topInset={top}
         onClose={onClose}
@@ -66,9 +67,15 @@ function Footer(props: BottomSheetFooterProps) {
 }
 
 /** A text input that lifts the bottom sheet around it, if there is one, above the keyboard. */
-export function PanelAwareInput(props: ComponentProps<typeof TextInput>) {
+export function PanelAwareInput({ value, onChangeText, ...props }: ComponentProps<typeof TextInput>) {
   const Input = use(PanelContext) ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
-  return <Input {...props} />;
+  // A value from outside the sheet arrives one render late, and meanwhile the old one would be written back.
+  const [shown, showTyped] = useOptimistic(value);
+  function handleTyping(text: string) {
+    onChangeText?.(text);
+    if (value !== undefined) startTransition(() => showTyped(text));
+  }
+  return <Input {...props} value={shown} onChangeText={handleTyping} />;
 }
 
 const useStyles = makeStyles(({ colors, radius }) => ({

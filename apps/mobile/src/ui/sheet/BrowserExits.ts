@@ -1,4 +1,4 @@
 import type { PanelProps } from './types';
 
-/** On a phone the sheet's modal hears Android's back button itself. */
+/** On a phone the overlay's host hears Android's back button itself. */
 export const BrowserExits = (_props: Pick<PanelProps, 'dismissible' | 'onClose'>) => null;

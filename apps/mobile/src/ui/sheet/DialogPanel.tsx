@@ -14,9 +14,12 @@ export function DialogPanel({
   children,
 }: PanelProps & { docked?: boolean }) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, left, right } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.window, docked && styles.dockedWindow]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.window, docked && styles.dockedWindow, { paddingLeft: left, paddingRight: right }]}
+    >
       {/* Not a Pressable, which would take the keyboard's focus: the close button serves those users. */}
       <View
         style={StyleSheet.absoluteFill}

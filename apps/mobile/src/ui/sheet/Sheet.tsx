@@ -1,17 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 import { ButtonDefaults, IconButton } from '../controls/Button';
-import { GestureRoot } from '../layout/GestureRoot';
-import { Layer } from '../layout/layers';
 import { Column, Row } from '../layout/stacks';
 import { Text } from '../display/Text';
 import { makeStyles, useLayout } from '../theme/theme';
-import { SheetToasts } from '../feedback/toaster';
 import { BottomPanel } from './BottomPanel';
 import { BrowserExits } from './BrowserExits';
 import { DialogPanel } from './DialogPanel';
+import { Overlay } from './Overlay';
 import type { PanelProps } from './types';
 
 interface SheetProps {
@@ -65,42 +62,30 @@ export function Sheet({
     </Row>
   );
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <GestureRoot style={styles.window}>
-        <Layer>
-          <Panel
-            onClose={onClose}
-            dismissible={dismissible}
-            width={width}
-            header={header}
-            footer={
-              footer && (
-                <Row wrap justify="flex-end" style={styles.footer}>
-                  <ButtonDefaults value={isWide ? DIALOG_BUTTONS : PHONE_BUTTONS}>{footer}</ButtonDefaults>
-                </Row>
-              )
-            }
-          >
-            <Column gap="lg" style={styles.content}>
-              {children}
-            </Column>
-          </Panel>
-          <SheetToasts />
-          <BrowserExits dismissible={dismissible} onClose={onClose} />
-        </Layer>
-      </GestureRoot>
-    </Modal>
+    <Overlay label={title} onRequestClose={onClose}>
+      <Panel
+        onClose={onClose}
+        dismissible={dismissible}
+        width={width}
+        header={header}
+        footer={
+          footer && (
+            <Row wrap justify="flex-end" style={styles.footer}>
+              <ButtonDefaults value={isWide ? DIALOG_BUTTONS : PHONE_BUTTONS}>{footer}</ButtonDefaults>
+            </Row>
+          )
+        }
+      >
+        <Column gap="lg" style={styles.content}>
+          {children}
+        </Column>
+      </Panel>
+      <BrowserExits dismissible={dismissible} onClose={onClose} />
+    </Overlay>
   );
 }
 
 const useStyles = makeStyles(({ colors, gutter, size, space }) => ({
-  window: { flex: 1 },
   header: { paddingLeft: gutter, paddingRight: space.sm, paddingTop: space.md, paddingBottom: space.xs },
   titles: { paddingTop: size === 'desk' ? space.xs : space.sm, gap: space.xxs },
   content: { paddingHorizontal: gutter, paddingTop: space.sm, paddingBottom: gutter },

@@ -8,3 +8,10 @@ export interface PanelProps {
   onClose: () => void;
   children: ReactNode;
 }
+
+export interface OverlayProps {
+  label: string;
+  /** Called for Escape and for Android's back button. */
+  onRequestClose: () => void;
+  children: ReactNode;
+}

@@ -11,6 +11,7 @@ import { sql as leasesAndOrder } from './009-leases-and-order';
 import { sql as strangers } from './010-strangers';
 import { sql as lateRides } from './011-late-rides';
 import { sql as quotes } from './012-quotes';
+import { sql as pushRefusals } from './013-push-refusals';
 
 /** In order. A released migration is never edited: add another. */
 export const migrations: Migration[] = [
@@ -26,4 +27,5 @@ export const migrations: Migration[] = [
   { name: '010-strangers', sql: strangers },
   { name: '011-late-rides', sql: lateRides },
   { name: '012-quotes', sql: quotes },
+  { name: '013-push-refusals', sql: pushRefusals },
 ];

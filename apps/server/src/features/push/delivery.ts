@@ -1,11 +1,12 @@
 import type { PushDevice } from '@taxi/domain/api/notifications';
 import type { Language } from '@taxi/domain/common/fields';
-import { addMs, HOUR } from '@taxi/domain/common/time';
+import { addMs, HOUR, type Instant } from '@taxi/domain/common/time';
 import { type Alert, alertText } from '@taxi/domain/jobs/alerts';
 import type { Context } from '../../context';
 import { createSharedWrite } from '../../db/shared-statement';
 import { bulkWrite } from '../../db/bulk-write';
 import type { PushGateway } from './gateway';
+import { noteOutcome } from './outcomes';
 
 /** An alert older than this would wake someone for nothing. */
 const PUSH_LIFE_MS = HOUR;
@@ -21,7 +22,8 @@ const FIND_PUSHES = `select alerts.id as "alertId", session_id as "sessionId", d
 
 // Asked again at each attempt, since the member or the device may have gone meanwhile.
 const LOAD_PUSH = `select alerts.id, kind, job_id as "jobId", scheduled_at as "scheduledAt",
-    pickup_address as "pickupAddress", alerts.created_at as "createdAt", token, device, language, time_zone as "timeZone"
+    pickup_address as "pickupAddress", alerts.created_at as "createdAt", token, device, refused_at as "refusedAt",
+    language, time_zone as "timeZone"
   from ${ALERTS_WITH_DEVICES}
   join users on users.id = members.user_id
   join organisations on organisations.id = alerts.org_id
@@ -32,7 +34,13 @@ interface PushIds {
   sessionId: string;
 }
 
-type Push = Alert & { token: string; device: PushDevice; language: Language; timeZone: string };
+type Push = Alert & {
+  token: string;
+  refusedAt: Instant | null;
+  device: PushDevice;
+  language: Language;
+  timeZone: string;
+};
 
 /** One task commits with each alert, and makes one for each device, so that each is retried by itself. */
 export function registerDelivery({ db, tasks, alerts, clock, log }: Context, gateway: PushGateway): void {
@@ -42,15 +50,14 @@ export function registerDelivery({ db, tasks, alerts, clock, log }: Context, gat
     const expiresAt = addMs(push.createdAt, PUSH_LIFE_MS);
     if (clock.now() >= expiresAt) return undefined;
 
-    const { token, device, language, timeZone, jobId, kind } = push;
+    const { device, language, timeZone, jobId, kind } = push;
     const message = {
       ...alertText(push, language, timeZone),
       data: { alertId, jobId, kind },
       expiresAt: new Date(expiresAt),
     };
     const result = await gateway.send(device, message, attempt);
-    if (result.outcome === 'token_invalid')
-      await db.sql.deleteFrom('pushTokens').where('token', '=', token).execute();
+    await noteOutcome(db, push, result, clock.now());
     if ('reason' in result)
       log.warn({ platform: device.platform, attempt, ...result }, 'a push was not delivered');
     return result.outcome === 'retry' ? { retryAfterMs: Math.min(result.afterMs, PUSH_LIFE_MS) } : undefined;

@@ -18,7 +18,7 @@ function checkBrowserKey(p256dh: string): void {
 const tokenOf = (device: PushDevice) => (device.platform === 'web' ? device.endpoint : device.token);
 
 /** A session has one device, and a device the session that registered it last. */
-async function store({ sql }: Transaction, row: Tables['pushTokens']): Promise<void> {
+async function store({ sql }: Transaction, row: Omit<Tables['pushTokens'], 'refusedAt'>): Promise<void> {
   const { sessionId, token } = row;
   const session = await sql
     .selectFrom('sessions')

@@ -10,6 +10,8 @@ declare module '../../db/tables' {
       memberId: string;
       device: PushDevice;
       updatedAt: Instant;
+      /** Set while its push service refuses our pushes. */
+      refusedAt: Instant | null;
     };
   }
 }

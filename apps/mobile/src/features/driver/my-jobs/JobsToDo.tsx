@@ -10,6 +10,7 @@ import { SendPositionButton } from '../SendPositionButton';
 import { useHeldJobs } from './held-jobs';
 import { JobInHand } from './JobInHand';
 import { JobInHandSkeleton } from './JobInHandSkeleton';
+import { PhoneCheckOffer } from './PhoneCheckOffer';
 import { WaitingJob } from './WaitingJob';
 
 /** The driver's jobs by time. Duty and permissions come before them only when they are in the way. */
@@ -49,6 +50,7 @@ export function JobsToDo() {
       {isBetweenRides && inHand && <DutySwitch />}
       {isBetweenRides && <LocationBanner />}
       {isBetweenRides && <NotificationWarning />}
+      {isLoaded && !inRide && <PhoneCheckOffer />}
     </Column>
   );
 }

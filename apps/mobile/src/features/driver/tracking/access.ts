@@ -7,10 +7,18 @@ export const useLocationAccess = create<LocationAccess | null>(() => null);
 
 export const givesFixes = (access: LocationAccess | null) => access === 'granted' || access === 'approximate';
 
-export const checkLocationAccess = async () => useLocationAccess.setState(await locator.access());
+export async function checkLocationAccess(): Promise<LocationAccess> {
+  const access = await locator.access();
+  useLocationAccess.setState(access);
+  return access;
+}
 
+let question: Promise<LocationAccess> | undefined;
+
+/** One question at a time, since Android takes a second refusal as final. */
 export async function askForLocation(): Promise<LocationAccess> {
-  const access = await locator.requestAccess();
+  question ??= locator.requestAccess().finally(() => (question = undefined));
+  const access = await question;
   useLocationAccess.setState(access);
   return access;
 }

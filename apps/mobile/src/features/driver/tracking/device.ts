@@ -3,15 +3,17 @@ import { storage } from '@/platform/storage';
 import { correctedTime, enqueuePing } from '@/sync';
 import { currentAccount, session } from '@/sync/device';
 import { createRecorder } from './recorder';
+import { noteFixForTrial } from './trial';
 
 export const recorder = createRecorder({
   storage,
   correct: (deviceTime) => Date.parse(correctedTime(deviceTime)),
-  sendPings: (pings) => Promise.all(pings.map(enqueuePing)),
+  sendPings: (pings, waitMs) => Promise.all(pings.map((ping) => enqueuePing(ping, waitMs))),
   stopTracking: locator.stopTracking,
 });
 
 locator.deliverFixesTo(async (fixes) => {
+  noteFixForTrial();
   // With no screen, this is also what restores the session and the clock's correction.
   await currentAccount();
   await recorder.receive(fixes);

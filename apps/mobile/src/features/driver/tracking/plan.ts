@@ -11,6 +11,8 @@ export interface Ride {
 /** Why the position is followed. With no rides, the driver has chosen to share it between jobs. */
 export interface TrackingPlan {
   rides: Ride[];
+  /** Followed only to see that it can be: nothing is sent. */
+  isTrial?: true;
 }
 
 /** What to follow the position for, or null when it must not be followed at all. */

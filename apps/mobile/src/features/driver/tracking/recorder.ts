@@ -1,6 +1,6 @@
 import { addFix, odometerKm, startOdometer, type Odometer } from '@taxi/domain/billing/odometer';
 import type { Point } from '@taxi/domain/common/geo';
-import { HOUR, MINUTE, toInstant } from '@taxi/domain/common/time';
+import { HOUR, MINUTE, SECOND, toInstant } from '@taxi/domain/common/time';
 import { CLOCK_TOLERANCE_MS, PING_INTERVAL_MS, type Ping } from '@taxi/domain/location/positions';
 import type { Fix } from '@/platform/location/types';
 import type { DeviceStorage } from '@/platform/storage/types';
@@ -9,6 +9,9 @@ import type { TrackingPlan } from './plan';
 const STORAGE_KEY = 'driver-tracking';
 /** An app that was swiped away never hears that its ride has ended, so a plan also runs out. */
 const PLAN_LIFETIME_MS = 12 * HOUR;
+const TRIAL_LIFETIME_MS = 5 * MINUTE;
+/** Android runs each fix's task as an expedited job, and rations the time that those take. */
+const SEND_WAIT_MS = SECOND;
 /** An older fix no longer says where a tap was made. */
 const TAP_FIX_LIFETIME_MS = 2 * MINUTE;
 
@@ -22,7 +25,8 @@ interface Dependencies {
   storage: DeviceStorage;
   /** The corrected time, for a reading of the device's clock. */
   correct: (deviceTime: number) => number;
-  sendPings: (pings: Ping[]) => Promise<unknown>;
+  /** Resolves once they are stored, and sent or `waitMs` has passed. */
+  sendPings: (pings: Ping[], waitMs?: number) => Promise<unknown>;
   stopTracking: () => Promise<void>;
 }
 
@@ -40,7 +44,8 @@ const toPing = ({ lat, lng, accuracyM, time }: TimedFix, jobId: string | null): 
 });
 
 /** Counts one fix towards each ride's kilometres, and answers the pings that it is due to become. */
-function record(state: Stored, { rides }: TrackingPlan, fix: TimedFix): Ping[] {
+function record(state: Stored, { rides, isTrial }: TrackingPlan, fix: TimedFix): Ping[] {
+  if (isTrial) return [];
   for (const { jobId } of rides) {
     const odometer = state.odometers[jobId];
     if (odometer) state.odometers[jobId] = addFix(odometer, fix);
@@ -86,7 +91,10 @@ export function createRecorder({ storage, correct, sendPings, stopTracking }: De
           (ride) => !state.plan?.rides.some(({ jobId }) => jobId === ride.jobId),
         );
         if (isNewRide) state.nextPingAt = 0;
-        state.plan = plan && { ...plan, expiresAt: now() + PLAN_LIFETIME_MS };
+        state.plan = plan && {
+          ...plan,
+          expiresAt: now() + (plan.isTrial ? TRIAL_LIFETIME_MS : PLAN_LIFETIME_MS),
+        };
         // Signing out and in again mid-ride must not cost the kilometres, so only another ride clears them.
         if (!plan?.rides.length) return;
         state.odometers = Object.fromEntries(
@@ -104,7 +112,7 @@ export function createRecorder({ storage, correct, sendPings, stopTracking }: De
         return plan && now() < plan.expiresAt ? fixes.flatMap((fix) => record(state, plan, fix)) : null;
       });
       if (!pings) await stopTracking();
-      else if (pings.length > 0) await sendPings(pings);
+      else if (pings.length > 0) await sendPings(pings, SEND_WAIT_MS);
     },
 
     /** Keeps a fix for the next tap. It stays on the device until then. */

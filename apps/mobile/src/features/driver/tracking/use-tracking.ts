@@ -10,15 +10,19 @@ import { useDriverPreferences } from '../preferences';
 import { useInForeground } from '../use-in-foreground';
 import { askForLocation, checkLocationAccess, givesFixes, useLocationAccess } from './access';
 import { recorder } from './device';
-import { trackingPlan } from './plan';
+import { trackingPlan, type TrackingPlan } from './plan';
+import { useBackgroundTrial } from './trial';
+
+const TRIAL: TrackingPlan = { rides: [], isTrial: true };
 
 function usePlan(jobs: Job[]) {
+  const isOnTrial = useBackgroundTrial() === 'running';
   const member = useMember();
   const { sharingMemberId, drivenHere } = useDriverPreferences();
   // An owner-driver is often signed in at the office too, and that computer is not where the taxi is.
   const mayBeAtTheOffice = Platform.OS === 'web' && member.role === 'dispatcher';
   const jobsHere = mayBeAtTheOffice ? jobs.filter(({ id }) => drivenHere.includes(id)) : jobs;
-  return trackingPlan(member, jobsHere, sharingMemberId === member.id);
+  return trackingPlan(member, jobsHere, sharingMemberId === member.id) ?? (isOnTrial ? TRIAL : null);
 }
 
 /** Follows the device's position exactly while the driver's jobs, duty and choice call for it. */
@@ -33,8 +37,9 @@ export function useTracking(jobs: Job[]) {
   // The permission is changed in the system's settings, and nothing tells the app.
   useEffect(() => void checkLocationAccess(), [inForeground, tick]);
 
+  // A phone asks only from the button beside the explanation, as its store requires.
   useEffect(() => {
-    if (isWanted && inForeground && access === 'undecided') void askForLocation();
+    if (Platform.OS === 'web' && isWanted && inForeground && access === 'undecided') void askForLocation();
   }, [isWanted, inForeground, access]);
 
   const apply = useEffectEvent(async (isCurrent: () => boolean) => {
@@ -43,9 +48,10 @@ export function useTracking(jobs: Job[]) {
     if (!plan || !givesFixes(access)) return locator.stopTracking();
     // Android starts tracking only on screen; what is already running goes on behind other apps.
     if (!inForeground) return;
+    const reason = plan.isTrial ? 'trial' : plan.rides.length > 0 ? 'ride' : 'idle';
     await locator.startTracking({
-      dense: plan.rides.some(({ boardedAt }) => boardedAt !== null),
-      notice: t(`location.notice.${plan.rides.length > 0 ? 'ride' : 'idle'}`, { returnObjects: true }),
+      dense: reason === 'trial' || plan.rides.some(({ boardedAt }) => boardedAt !== null),
+      notice: t(`location.notice.${reason}`, { returnObjects: true }),
     });
   });
 

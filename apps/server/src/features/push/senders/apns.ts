@@ -1,3 +1,4 @@
+import { channelOf } from '@taxi/domain/jobs/alert-sounds';
 import { createSigner } from 'fast-jwt';
 import { z } from 'zod';
 import type { ApnsConfig } from '../../../settings/push';
@@ -44,7 +45,12 @@ export function apnsSender(config: ApnsConfig, now: () => Date): PushSender<Appl
         'apns-collapse-id': message.data.alertId,
       };
       const { status, body } = await hosts[environment].post(`/3/device/${token}`, headers, {
-        aps: { alert: { title: message.title, body: message.body }, sound: 'default' },
+        aps: {
+          alert: { title: message.title, body: message.body },
+          sound: channelOf(message.data.kind).sound,
+          // Otherwise the Driving Focus and the notification summary would hold it back.
+          'interruption-level': 'time-sensitive',
+        },
         // expo-notifications hands the app only this top-level object.
         body: message.data,
       });

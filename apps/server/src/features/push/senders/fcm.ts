@@ -1,3 +1,4 @@
+import { channelOf } from '@taxi/domain/jobs/alert-sounds';
 import { JWT } from 'google-auth-library';
 import { Agent, request } from 'undici';
 import { z } from 'zod';
@@ -52,15 +53,17 @@ export function fcmSender({ account, url }: FcmConfig, now: () => Date): PushSen
           body: JSON.stringify({
             message: {
               token,
-              // Without `notification`, an app that is open shows nothing.
-              notification: { title: message.title, body: message.body },
-              android: {
-                priority: 'high',
-                ttl: `${secondsToLive(message, now())}s`,
+              android: { priority: 'high', ttl: `${secondsToLive(message, now())}s` },
+              // FCM keeps only the last of the messages with `notification` for a phone out of coverage, and
+              // throttles them. expo-notifications shows a data message by these four names instead.
+              data: {
+                ...message.data,
+                title: message.title,
+                message: message.body,
+                channelId: channelOf(message.data.kind).id,
                 // A repeat after a lost answer replaces the notification with the same tag.
-                notification: { channel_id: 'jobs', tag: message.data.alertId },
+                tag: message.data.alertId,
               },
-              data: message.data,
             },
           }),
         },

@@ -3,7 +3,8 @@ import { withJitter } from '../../../outbound/retry-after';
 export interface PushMessage {
   title: string;
   body: string;
-  data: { alertId: string; jobId: string; kind: string };
+  /** A test has no job. */
+  data: { alertId: string; jobId?: string; kind: string };
   /** After this the news is stale, and the service drops it rather than wake a phone. */
   expiresAt: Date;
 }

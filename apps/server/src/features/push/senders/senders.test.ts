@@ -29,14 +29,13 @@ describe('Firebase', () => {
     return { firebase, send: (attempt = 1) => sender.send({ token: 'device' }, message, attempt) };
   }
 
-  test('gets a visible, urgent message, and one access token serves many', async () => {
+  test('gets an urgent data message, which it neither collapses nor throttles, and one access token serves many', async () => {
     const { firebase, send } = await setUp();
     expect([await send(), await send()]).toEqual([{ outcome: 'sent' }, { outcome: 'sent' }]);
     expect(firebase.messages[0]).toEqual({
       token: 'device',
-      notification: text,
-      android: { priority: 'high', ttl: '3600s', notification: { channel_id: 'jobs', tag: 'alert-1' } },
-      data,
+      android: { priority: 'high', ttl: '3600s' },
+      data: { ...data, title: text.title, message: text.body, channelId: 'new-jobs', tag: 'alert-1' },
     });
     expect(firebase.received.filter(({ path }) => path === '/token')).toHaveLength(1);
   });
@@ -99,7 +98,10 @@ describe('APNs', () => {
           'apns-collapse-id': 'alert-1',
           'apns-expiration': String(message.expiresAt.getTime() / 1000),
         },
-        payload: { aps: { alert: text, sound: 'default' }, body: data },
+        payload: {
+          aps: { alert: text, sound: 'new_job.wav', 'interruption-level': 'time-sensitive' },
+          body: data,
+        },
       },
     ]);
   });

@@ -1,0 +1,3 @@
+export const sql = `
+alter table push_tokens add column refused_at timestamptz;
+`;
