@@ -51,6 +51,7 @@ export function createBackground(log: FastifyBaseLogger) {
     every,
     /** Housekeeping that runs soon after a start and then hourly, on every instance. */
     addChore: (name: string, chore: Work): void => void chores.set(name, chore),
+    chores,
     runChores,
     /** Runs at shutdown, once the work under way has ended; the last added runs first. */
     onClose: (closer: Work): void => void closers.unshift(closer),
