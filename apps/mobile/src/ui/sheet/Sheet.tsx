@@ -9,6 +9,7 @@ import { BottomPanel } from './BottomPanel';
 import { BrowserExits } from './BrowserExits';
 import { DialogPanel } from './DialogPanel';
 import { Overlay } from './Overlay';
+import { TapShield } from './TapShield';
 import type { PanelProps } from './types';
 
 interface SheetProps {
@@ -80,6 +81,7 @@ export function Sheet({
           {children}
         </Column>
       </Panel>
+      {!isWide && <TapShield />}
       <BrowserExits dismissible={dismissible} onClose={onClose} />
     </Overlay>
   );
