@@ -24,6 +24,10 @@ test('a job goes from tariff to approved statement', async ({ team, open }) => {
   await press(provider, 'Save');
   await expect(provider.getByRole('alert').filter({ hasText: '2 decimals' })).toBeVisible();
   await provider.getByLabel('Starting charge').fill('2,55');
+  await provider.getByLabel(/^Holidays/).fill('29/2/2028, 31/02/2027');
+  await press(provider, 'Save');
+  await expect(provider.getByText('Not a day of the calendar: 31/02/2027')).toBeVisible();
+  await provider.getByLabel(/^Holidays/).fill('29/2/2028');
   await expect(provider.getByText('€98.55')).toBeVisible();
   await press(provider, 'Save');
   await expect(provider.getByText('In force')).toBeVisible();
@@ -47,12 +51,15 @@ test('a job goes from tariff to approved statement', async ({ team, open }) => {
 
   await provider.getByRole('link', { name: 'Statements' }).click();
   await line(provider, /EXP-1001.*Disputed/).click();
-  await press(provider, 'Settle the dispute');
+  await press(provider, 'Answer the dispute');
   await provider.getByLabel('Change in the fare').fill('8,55');
   await provider.getByLabel('Reason', { exact: true }).fill('Detour not charged');
   await press(provider, 'Save');
 
   await expect(line(company, /Detour not charged.*-€8\.55/)).toBeVisible();
+  await line(company, /Too many kilometres.*Answered/).click();
+  await expect(company.getByRole('dialog')).toContainText(/In all.*€109\.99/);
+  await press(company, 'Settle the dispute');
   await press(company, 'Approve all');
   await press(company, 'Approve');
   await expect(

@@ -190,6 +190,7 @@ async function visitBilling({ visit, operator, dispatcher }: Tour, job: Job) {
     params,
     body: { fareEur: -5, reason: 'Agreed' },
   });
+  await visit(operator, statementsApi.ofJob, { params: job });
   await visit(operator, statementsApi.approve, { params: adjustment, body: {} });
   await visit(operator, statementsApi.disputeAll, { body: { ...scope, reason: 'To be checked' } });
   await visit(operator, statementsApi.approveAll, { body: scope });

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { NEARBY_DAYS } from './formats';
-import { readDay, type DayWords } from './typed-date';
+import { readDay, readHolidays, type DayWords } from './typed-date';
 
 /** Writes and reads `YYYY-MM-DD` days, which no time zone may shift. */
 export function createCalendar(locale: string, t: TFunction) {
@@ -22,6 +22,7 @@ export function createCalendar(locale: string, t: TFunction) {
     holiday: (holiday: string) => (holiday.length === 5 ? shortDay(`2000-${holiday}`) : day(holiday)),
     // 2024 began on a Monday.
     weekday: (isoWeekday: number) => weekday(`2024-01-0${isoWeekday}`),
+    readHolidays: (typed: string) => readHolidays(typed, words),
     read: (typed: string, today: string) => readDay(typed, today, words),
   };
 }

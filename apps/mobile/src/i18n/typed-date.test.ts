@@ -64,3 +64,10 @@ test.each([
 ])('the time "%s" is read as %s', (typed, time) => {
   expect(readTime(typed)).toBe(time);
 });
+
+test('a list of holidays is read whole, and what is no day is handed back', () => {
+  expect(calendarOf('es-ES').readHolidays('1/5, 15 de agosto y 29/2; 26/03/2027, 31/02/2027,')).toEqual({
+    holidays: ['05-01', '08-15', '02-29', '2027-03-26'],
+    unreadable: ['31/02/2027'],
+  });
+});

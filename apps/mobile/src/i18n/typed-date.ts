@@ -52,6 +52,20 @@ export function readDay(typed: string, today: string, words: DayWords): string |
   return nearest ?? null;
 }
 
+/** Reads a list such as `1/5, 15 Aug, 26/3/2027`. A day without a year comes back every year, as MM-DD. */
+export function readHolidays(typed: string, { months }: DayWords) {
+  const words = { months, nearby: new Map<string, number>() };
+  const holidays: string[] = [];
+  const unreadable: string[] = [];
+  for (const item of typed.split(/[,;\n]|\s(?:and|y)\s/).map((part) => part.trim())) {
+    // Read in two leap years, a day comes out the same only if it names its own year.
+    const [day, inAnotherYear] = ['2004-07-01', '2096-07-01'].map((today) => readDay(item, today, words));
+    if (day && day >= '2000') holidays.push(day === inAnotherYear ? day : day.slice(5));
+    else if (item !== '') unreadable.push(item);
+  }
+  return { holidays, unreadable };
+}
+
 /** Reads 18:30, 18.30, 1830, 930 or 9, on the 24-hour clock, as HH:MM. */
 export function readTime(typed: string): string | null {
   const [, hour, minute = '00'] = /^(\d{1,2})(?:[:.,h ]?(\d\d))?\s*h?$/i.exec(typed.trim()) ?? [];

@@ -13,3 +13,5 @@ function calendarFor(language: string) {
 }
 
 export const useCalendar = () => calendarFor(useTranslation().i18n.language);
+
+export const currentCalendar = () => calendarFor(i18n.language);

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { EntryId } from '../billing/ledger';
 import { Month } from '../billing/month';
-import { Overview } from '../billing/overview';
-import { PHONE_IN, Statement, StatementLine, StatementSummary } from '../billing/statement';
+import { Overview, Period } from '../billing/overview';
+import { JobLines, PHONE_IN, Statement, StatementLine, StatementSummary } from '../billing/statement';
 import { Day, NewTariff, Tariff } from '../billing/tariff';
 import { because, Id, Language, optionalText, text } from '../common/fields';
 import { hasAtMostDecimals } from '../common/money';
@@ -19,7 +19,7 @@ export type ExportFormat = keyof typeof EXPORT_TYPES;
 
 const Counterpart = z
   .union([Id, z.literal(PHONE_IN)])
-  .describe('The other organisation, or `phone-in` for jobs without a company.');
+  .describe('The other organisation, a saved customer, or `phone-in` for jobs with neither.');
 
 export const StatementScope = z.object({ month: Month, with: Counterpart.optional() });
 export type StatementScope = z.infer<typeof StatementScope>;
@@ -101,11 +101,26 @@ export const statementsApi = {
     query: StatementScope,
     response: StatementSummary,
   }),
+  ofJob: endpoint({
+    method: 'GET',
+    path: '/jobs/:id/statement-lines',
+    summary: 'All that was charged and credited for a job',
+    permission: 'office',
+    params: ById,
+    response: JobLines,
+  }),
   approveAll: endpoint({
     ...onAll,
     path: '/statements/approve',
     summary: 'Approve every line that is not yet reviewed',
-    body: StatementScope.extend({ revision }),
+    permission: 'assistanceBilling',
+    body: StatementScope.extend({
+      revision,
+      withoutDifferences: z
+        .boolean()
+        .default(false)
+        .describe('Leaves out marked lines, corrections and adjustments.'),
+    }),
   }),
   disputeAll: endpoint({
     ...onAll,
@@ -116,8 +131,8 @@ export const statementsApi = {
   approve: endpoint({
     ...onLine,
     path: '/statements/lines/:id/approve',
-    summary: 'Approve a line, or withdraw a dispute',
-    permission: 'operator',
+    summary: 'Approve a line, which ends its dispute',
+    permission: 'assistanceBilling',
     body: z.object({ seen: seenAmounts }),
   }),
   dispute: endpoint({
@@ -130,9 +145,14 @@ export const statementsApi = {
   adjust: endpoint({
     ...onLine,
     path: '/statements/lines/:id/adjust',
-    summary: "Add an adjustment line, which settles this line's dispute",
+    summary: "Add an adjustment line, which answers this line's dispute",
     permission: 'dispatcher',
-    body: Adjustment,
+    body: Adjustment.extend({
+      seenTotalEur: z
+        .number()
+        .optional()
+        .describe("The job's total that you read. If it has changed since, nothing is done."),
+    }),
     status: 201,
   }),
   close: endpoint({
@@ -146,8 +166,10 @@ export const statementsApi = {
 };
 
 export const OverviewQuery = z.object({
-  from: Day,
-  to: Day.describe('Included.'),
+  from: Day.optional(),
+  to: Day.optional().describe('Included.'),
+  month: Month.optional().describe("In place of `from` and `to`: jobs and revenue are then the statement's."),
+  per: Period.optional().describe('Left out, it suits the length of the period.'),
   by: z.enum(['organisation', 'driver']).default('organisation').describe('`driver` is for providers.'),
   with: Counterpart.optional(),
   driverId: Id.optional(),

@@ -6,7 +6,14 @@ import { type Measures, type PricedJob, quoteJob } from './fare';
 /** A difference is large when it passes both the amount and the share. */
 const LARGE = { distance: { amount: 1, share: 0.1 }, fare: { amount: 1, share: 0.05 } };
 
-export const Warning = z.enum(['distance_differs', 'fare_differs', 'over_cap']);
+export const Warning = z.enum([
+  'distance_differs',
+  'fare_differs',
+  'over_cap',
+  'overlaps',
+  'written_afterwards',
+  'late_report',
+]);
 export type Warning = z.infer<typeof Warning>;
 
 type Cap = Pick<Job, 'capEur' | 'capKm'>;

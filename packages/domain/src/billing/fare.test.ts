@@ -69,13 +69,16 @@ test("a company's own tariff beats the default, each from its start date", () =>
     { assistanceOrgId: null, startsOn: '2027-01-01' },
     { assistanceOrgId: 'a', startsOn: '2027-02-01' },
     { assistanceOrgId: null, startsOn: '2027-03-01' },
-  ];
+    { assistanceOrgId: null, customerId: 'c', startsOn: '2027-02-15' },
+  ].map((tariff) => ({ customerId: null, ...tariff }));
   const chosen = (company: string | null, day: string) =>
     tariffs.indexOf(tariffInForce(tariffs, company, day)!);
   expect(['2026-12-31', '2027-01-31', '2027-02-01', '2027-03-01'].map((day) => chosen('a', day))).toEqual([
     -1, 0, 1, 1,
   ]);
-  expect([chosen('b', '2027-02-28'), chosen(null, '2027-03-01')]).toEqual([0, 2]);
+  expect([chosen('b', '2027-02-28'), chosen(null, '2027-03-01'), chosen('c', '2027-03-01')]).toEqual([
+    0, 2, 3,
+  ]);
 });
 
 test('a bad price, hour or holiday is an error of its own field', () => {

@@ -1,41 +1,35 @@
 import { z } from 'zod';
 import { toCents, toEuros } from '../common/money';
-import type { Instant } from '../common/time';
 import { CancelOutcome } from '../jobs/inputs';
-import type { Completion, Job } from '../jobs/model';
+import { AMOUNTS, type Amounts, type Charge, type ChargedJob, chargeOf } from './charge';
+import type { LineFacts } from './line-facts';
 import { type Month, monthAt, openMonthFrom } from './month';
 
 export const EntryKind = z.enum(['ride', ...CancelOutcome.options, 'correction', 'adjustment']);
 export type EntryKind = z.infer<typeof EntryKind>;
 
-export interface Amounts {
-  fareEur: number;
-  tollsEur: number;
-}
-
 /**
  * Money that one job puts on one month. Adjustments and the entries of closed months are stored;
  * the rest is worked out from the job when asked for, as whatever its stored entries don't yet cover.
  */
-export interface Entry extends Amounts {
+export interface Entry extends Omit<Charge, 'kind'> {
   id: string;
   jobId: string;
   month: Month;
   kind: EntryKind;
-  /** The drop-off or the cancellation. */
-  at: Instant;
-  distanceKm: number | null;
-  waitingMin: number | null;
   reason: string | null;
+  /** For a correction or an adjustment, the job's charge when it was made. */
+  declared: Charge | null;
+  /** An adjustment made before its job was closed in a month, which goes wherever the job does. */
+  follows: boolean;
+  /** What its line said when it was stored. */
+  facts: LineFacts | null;
 }
-
-export type ChargedJob = Pick<Job, 'id' | 'timeZone' | 'statusAt' | 'cancelOutcome' | 'cancelChargeEur'> & {
-  completion: Pick<Completion, 'dropoffAt' | 'distanceKm' | 'gpsKm' | 'waitingMin' | keyof Amounts> | null;
-};
 
 /** The job's id and the entry's place among the job's charges (`c`) or adjustments (`a`). */
 export const EntryId = z.string().regex(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}\.[ac]\d{1,4}$/);
 export const jobIdOf = (entryId: string): string => entryId.slice(0, entryId.indexOf('.'));
+const placeOf = ({ id, jobId }: Entry): number => Number(id.slice(jobId.length + 2));
 
 export const MAX_ADJUSTMENTS_PER_JOB = 50;
 
@@ -45,70 +39,94 @@ export const isAdjustment = (entry: Pick<Entry, 'kind'>): boolean => entry.kind 
 export const isFirstCharge = ({ kind }: Pick<Entry, 'kind'>): boolean =>
   kind !== 'correction' && kind !== 'adjustment';
 
-export function sumOf<T>(items: readonly T[], euros: (item: T) => number): number {
-  return toEuros(items.reduce((cents, item) => cents + toCents(euros(item)), 0));
+const centsOf = <T>(items: readonly T[], euros: (item: T) => number): number =>
+  items.reduce((cents, item) => cents + toCents(euros(item)), 0);
+
+export const sumOf = <T>(items: readonly T[], euros: (item: T) => number): number =>
+  toEuros(centsOf(items, euros));
+
+export type Adjusting = Amounts & { declared: Amounts | null };
+
+/**
+ * What a job comes to in cents, which is never below zero. When its charge is lowered after a credit, the
+ * credit counts towards the reduction: 48, credited 27 and then corrected to 21, is 21.
+ */
+export function owedCents(charge: Amounts, adjustments: readonly Adjusting[], key: keyof Amounts): number {
+  const credits = adjustments
+    .filter((adjustment) => adjustment[key] < 0)
+    .map((credit) => ({ cents: -toCents(credit[key]), from: toCents(credit.declared?.[key] ?? 0) }))
+    .sort((a, b) => a.from - b.from);
+  let beforeCredits = toCents(charge[key]);
+  for (const { cents, from } of credits) beforeCredits += Math.min(cents, Math.max(0, from - beforeCredits));
+  return Math.max(0, beforeCredits + centsOf(adjustments, (adjustment) => adjustment[key]));
 }
 
-function chargeOf({ completion, cancelOutcome, cancelChargeEur, statusAt }: ChargedJob) {
-  if (completion) {
-    const { dropoffAt: at, distanceKm, waitingMin, fareEur, tollsEur } = completion;
-    return { kind: 'ride' as const, at, distanceKm, waitingMin, fareEur, tollsEur };
-  }
-  if (!cancelOutcome || !cancelChargeEur) return null;
-  const unmeasured = { distanceKm: null, waitingMin: null, tollsEur: 0 };
-  return { kind: cancelOutcome, at: statusAt, fareEur: cancelChargeEur, ...unmeasured };
-}
+const UNMEASURED = { distanceKm: null, waitingMin: null };
 
-/** What the job still has to put on an open month, given all its stored entries. */
-export function openEntry(
-  job: ChargedJob,
-  stored: readonly Entry[],
-  closedThrough: Month | null,
-): Entry | null {
+/** All of a job's entries: its charges in order, the stored ones first, and then its adjustments. */
+export function entriesOf(job: ChargedJob, stored: readonly Entry[], closedThrough: Month | null): Entry[] {
   const charge = chargeOf(job);
-  if (!charge) return null;
+  if (!charge) return [...stored];
 
-  const frozen = stored.filter((entry) => !isAdjustment(entry));
-  const entry = {
-    id: `${job.id}.c${frozen.length}`,
+  const inOrder = [...stored].sort((a, b) => placeOf(a) - placeOf(b));
+  const adjustments = inOrder.filter(isAdjustment);
+  const charges = inOrder.filter((entry) => !isAdjustment(entry));
+  const next = (): Entry => ({
+    id: `${job.id}.c${charges.length}`,
     jobId: job.id,
     month: openMonthFrom(monthAt(charge.at, job.timeZone), closedThrough),
     reason: null,
+    declared: null,
+    follows: false,
+    facts: null,
     ...charge,
-  };
-  if (frozen.length === 0) return entry;
+  });
+  const first = (charges[0] ??= next());
 
-  const change = (key: keyof Amounts) =>
-    toEuros(toCents(charge[key]) - toCents(sumOf(frozen, (one) => one[key])));
-  const [fareEur, tollsEur] = [change('fareEur'), change('tollsEur')];
-  if (fareEur === 0 && tollsEur === 0) return null;
-  return { ...entry, kind: 'correction', distanceKm: null, waitingMin: null, fareEur, tollsEur };
+  const missing = (key: keyof Amounts) =>
+    toEuros(owedCents(charge, adjustments, key) - centsOf([...charges, ...adjustments], (one) => one[key]));
+  const [fareEur, tollsEur] = [missing('fareEur'), missing('tollsEur')];
+  if (fareEur !== 0 || tollsEur !== 0)
+    charges.push({ ...next(), ...UNMEASURED, kind: 'correction', declared: charge, fareEur, tollsEur });
+
+  const { month, at, facts } = first;
+  return [...charges, ...adjustments.map((one) => (one.follows ? { ...one, month, at, facts } : one))];
+}
+
+/** The job's charge as it stood when this entry was made. `entries` are all of the job's, in order. */
+export function chargeAt(entry: Entry, entries: readonly Entry[]): Charge {
+  if (entry.declared) return entry.declared;
+  // A correction stored without its charge holds nothing but the difference.
+  const soFar = entries.slice(0, entries.indexOf(entry) + 1);
+  const { kind, at, distanceKm, waitingMin } = soFar[0] ?? entry;
+  const [fareEur, tollsEur] = [sumOf(soFar, (one) => one.fareEur), sumOf(soFar, (one) => one.tollsEur)];
+  return { kind: kind as Charge['kind'], at, distanceKm, waitingMin, fareEur, tollsEur };
 }
 
 export function adjustmentRefusal(entries: readonly Entry[], adjustment: Amounts) {
   if (entries.filter(isAdjustment).length >= MAX_ADJUSTMENTS_PER_JOB) return 'limit_reached';
-  const overdraws = (key: keyof Amounts) =>
-    adjustment[key] < 0 && sumOf([...entries, adjustment], (entry) => entry[key]) < 0;
-  return overdraws('fareEur') || overdraws('tollsEur') ? 'credit_too_large' : null;
+  const overdraws = (key: keyof Amounts) => centsOf([...entries, adjustment], (entry) => entry[key]) < 0;
+  return AMOUNTS.some(overdraws) ? 'credit_too_large' : null;
 }
 
-/** An adjustment goes beside the entry that it settles, or to the first open month. */
+/** An adjustment goes beside the entry that it answers, or to the first open month. */
 export function adjustmentOf(
-  settled: Entry,
-  entries: readonly Entry[],
+  answered: Entry,
+  { job, stored, closedThrough }: { job: ChargedJob; stored: readonly Entry[]; closedThrough: Month | null },
   { fareEur, tollsEur, reason }: Amounts & { reason: string },
-  closedThrough: Month | null,
 ): Entry {
   return {
-    id: `${settled.jobId}.a${entries.filter(isAdjustment).length}`,
-    jobId: settled.jobId,
-    month: openMonthFrom(settled.month, closedThrough),
+    id: `${job.id}.a${stored.filter(isAdjustment).length}`,
+    jobId: job.id,
+    month: openMonthFrom(answered.month, closedThrough),
     kind: 'adjustment',
-    at: settled.at,
-    distanceKm: null,
-    waitingMin: null,
+    at: answered.at,
+    ...UNMEASURED,
     fareEur,
     tollsEur,
     reason,
+    declared: chargeOf(job),
+    follows: stored.every(isAdjustment),
+    facts: null,
   };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { because, Euros, Id } from '../common/fields';
 import { hasAtMostDecimals } from '../common/money';
+import { payerOf } from './charge';
 
 export const MAX_HOLIDAYS = 100;
 export const MAX_TARIFFS = 500;
@@ -44,25 +45,31 @@ export const TariffTerms = z.object({
 export type TariffTerms = z.infer<typeof TariffTerms>;
 
 export const NewTariff = TariffTerms.extend({
-  assistanceOrgId: Id.nullable().default(null).describe('Null for the default tariff.'),
+  assistanceOrgId: Id.nullable().default(null).describe('With `customerId` null too, the default tariff.'),
+  customerId: Id.nullable().default(null),
   startsOn: Day.describe("In the provider's time zone."),
 });
 export type NewTariff = z.infer<typeof NewTariff>;
 
-export const Tariff = NewTariff.extend({ id: Id, providerOrgId: Id, assistanceOrgId: Id.nullable() });
+export const Tariff = NewTariff.extend({
+  id: Id,
+  providerOrgId: Id,
+  assistanceOrgId: Id.nullable(),
+  customerId: Id.nullable(),
+});
 export type Tariff = z.infer<typeof Tariff>;
 
-/** Among one provider's tariffs: the company's own that started last, or else the default that did. */
-export function tariffInForce<T extends Pick<Tariff, 'assistanceOrgId' | 'startsOn'>>(
+/** Among one provider's tariffs: the payer's own that started last, or else the default that did. */
+export function tariffInForce<T extends Pick<Tariff, 'assistanceOrgId' | 'customerId' | 'startsOn'>>(
   tariffs: readonly T[],
-  assistanceOrgId: string | null,
+  payerId: string | null,
   day: string,
 ): T | undefined {
   const started = tariffs
     .filter((tariff) => tariff.startsOn <= day)
     .sort((a, b) => b.startsOn.localeCompare(a.startsOn));
   return (
-    started.find((tariff) => tariff.assistanceOrgId === assistanceOrgId) ??
-    started.find((tariff) => tariff.assistanceOrgId === null)
+    started.find((tariff) => payerOf(tariff) === payerId) ??
+    started.find((tariff) => payerOf(tariff) === null)
   );
 }

@@ -24,7 +24,8 @@ export interface Principal {
 const isAdmin = ({ actor }: Principal) => actor?.isAdmin === true;
 const hasRole = ({ actor }: Principal, role: Role) => actor?.role === role;
 /** An API key is an admin's doing, and acts with their billing right. */
-const bills = (who: Principal) => isAdmin(who) || who.actor?.canBill === true || who.userId === null;
+const bills = (who: Principal) =>
+  isAdmin(who) || who.actor?.canBill === true || (who.userId === null && hasRole(who, 'operator'));
 
 const PERMISSIONS = {
   public: () => true,

@@ -34,6 +34,7 @@ function Comparison({ label, declared, expected, warning }: ComparisonProps) {
 interface DeclaredFiguresProps {
   distanceKm: number;
   gpsKm: number | null;
+  gpsEstimated?: boolean;
   fareEur: number;
   tariffFareEur: number | null;
   warnings: readonly Warning[];
@@ -43,6 +44,7 @@ interface DeclaredFiguresProps {
 export function DeclaredFigures({
   distanceKm,
   gpsKm,
+  gpsEstimated,
   fareEur,
   tariffFareEur,
   warnings,
@@ -54,7 +56,11 @@ export function DeclaredFigures({
       <Comparison
         label={t('figures.distance')}
         declared={km(distanceKm)}
-        expected={gpsKm === null ? t('figures.noGps') : t('figures.gps', { value: km(gpsKm) })}
+        expected={
+          gpsKm === null
+            ? t('figures.noGps')
+            : t(gpsEstimated ? 'figures.gpsEstimated' : 'figures.gps', { value: km(gpsKm) })
+        }
         warning={warnings.find((warning) => warning === 'distance_differs')}
       />
       <Comparison

@@ -1,1 +1,2 @@
 export { CompletionFigures } from './CompletionFigures';
+export { JobCharges } from './JobCharges';

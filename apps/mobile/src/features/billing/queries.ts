@@ -15,7 +15,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { allPages, api, KEPT_OFFLINE, now, onServerMessage, refetchAfterChange, useMe } from '@/sync';
 
 /** The server's `billing` topic refetches everything under this key. */
-const BILLING = 'billing';
+export const BILLING = 'billing';
 const REFRESH_PAUSE = { leastMs: 3 * SECOND, msPerJob: 10 };
 /** A national company's month takes longer than the usual ten seconds to arrive. */
 export const SLOW_ANSWER_MS = MINUTE;
@@ -41,10 +41,17 @@ export const useStatement = (query: StatementScope, enabled = true) =>
     gcTime: MINUTE,
   });
 
+export const useJobLines = (jobId: string, enabled = true) =>
+  useQuery({
+    enabled,
+    queryKey: [BILLING, 'job', jobId],
+    queryFn: ({ signal }) => api(statementsApi.ofJob, { params: { id: jobId } }, { signal }),
+  });
+
 export const useOverview = (query: OverviewQuery) =>
   useQuery({
     queryKey: [BILLING, 'overview', query],
-    queryFn: ({ signal }) => api(overviewApi.get, { query }, { signal }),
+    queryFn: ({ signal }) => api(overviewApi.get, { query }, { signal, timeoutMs: SLOW_ANSWER_MS }),
     placeholderData: keepPreviousData,
   });
 

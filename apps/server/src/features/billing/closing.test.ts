@@ -1,9 +1,12 @@
 import { statementsApi } from '@taxi/domain/api/billing';
+import { jobsApi } from '@taxi/domain/api/jobs';
+import { orgsApi } from '@taxi/domain/api/orgs';
+import { ridesApi } from '@taxi/domain/api/rides';
 import { sumOf } from '@taxi/domain/billing/ledger';
 import { DAY, HOUR } from '@taxi/domain/common/time';
 import { describe, expect, test } from 'vitest';
-import { correct, ride, statementOf } from '../../../test/billing';
-import { complete, jobIn, type World } from '../../../test/builders';
+import { bytesOf, correct, pdfPages, ride, statementOf } from '../../../test/billing';
+import { advance, complete, completionData, jobIn, type World } from '../../../test/builders';
 import { brief, FEBRUARY, JANUARY, MARCH, startAtEndOfJanuary } from '../../../test/billing-world';
 import { closeMonth } from './closing';
 
@@ -86,11 +89,12 @@ describe('closing a month', () => {
   test('carries on what changes between its reading the jobs and its commit', async () => {
     const [done, riding] = [await ride(world, { fareEur: 80 }), await jobIn(world, 'passenger_on_board')];
     const { db } = server.context;
+    let changes: Promise<unknown> | undefined;
     const transaction: typeof db.transaction = async (work) => {
-      await Promise.all([
+      await (changes ??= Promise.all([
         correct(world, done, { fareEur: 70 }),
         complete(world.driver, riding, { fareEur: 5 }),
-      ]);
+      ]));
       return db.transaction(work);
     };
     await closeMonth(
@@ -100,6 +104,67 @@ describe('closing a month', () => {
     expect([await briefOf(JANUARY), await briefOf(FEBRUARY)]).toEqual([
       ['ride 80'],
       ['correction -10', 'ride 5'],
+    ]);
+  });
+
+  test('that stops halfway loses nothing, and can be run again', async () => {
+    const job = await ride(world, { fareEur: 80 });
+    const { db } = server.context;
+    let transactions = 0;
+    const transaction: typeof db.transaction = (work) =>
+      ++transactions === 2 ? Promise.reject(new Error('Stopped')) : db.transaction(work);
+    const closing = { providerOrgId: world.dispatcher.orgId, month: JANUARY, now: server.clock.now() };
+    await expect(closeMonth({ ...db, transaction }, closing)).rejects.toThrow('Stopped');
+    await correct(world, job, { fareEur: 70 });
+
+    expect(await statementOf(world.operator, JANUARY)).toMatchObject({
+      closed: false,
+      totals: { fareEur: 70 },
+    });
+    expect(await close(JANUARY)).toMatchObject({ closed: true, totals: { jobs: 1, fareEur: 70 } });
+    expect(await briefOf(FEBRUARY)).toEqual([]);
+  });
+
+  test('keeps its route sheets and tax IDs as they were, while the open month follows corrections', async () => {
+    const retax = (taxId: string) => world.operator.call(orgsApi.update, { body: { taxId } });
+    const pdfOf = (month: string) =>
+      bytesOf(world.operator.send(statementsApi.get, { query: { month, format: 'pdf' } })).then(pdfPages);
+    const job = await ride(world, { fareEur: 33, distanceKm: 20 });
+    await retax('A58818501');
+    expect((await close(JANUARY)).accounts).toMatchObject([{ customerTaxId: 'A58818501' }]);
+    const frozen = await pdfOf(JANUARY);
+    expect(frozen[1]).toMatch(/A58818501.*20 km.*€33\.00/);
+
+    await retax('B00000000');
+    await correct(world, job, { fareEur: 25.5, distanceKm: 15 });
+    expect(await pdfOf(JANUARY)).toEqual(frozen);
+    const [statement, sheet] = await pdfOf(FEBRUARY);
+    expect(statement).toMatch(/B00000000.*Fare: €33\.00 → €25\.50 · Distance: 20 km → 15 km/);
+    expect(sheet).toMatch(/B00000000.*15 km.*€25\.50/);
+  });
+
+  test('bills once a ride that is accepted weeks after its job was cancelled', async () => {
+    server.clock.set('2027-01-10T10:00:00Z');
+    const riding = await jobIn(world, 'passenger_on_board');
+    const params = { id: riding.id };
+    await advance(world.dispatcher, riding, 'cancelled', {
+      reason: 'No news',
+      outcome: 'late_cancellation',
+      chargeEur: 15,
+    });
+    await world.driver.call(jobsApi.lateReport, {
+      params,
+      body: { toStatus: 'completed', completion: completionData(riding, { fareEur: 120 }) },
+    });
+    server.clock.set('2027-02-10T10:00:00Z');
+    await close(JANUARY);
+    const { events, version } = await world.dispatcher.call(jobsApi.get, { params });
+    const eventId = events.findLast(({ type }) => type === 'late_report')!.id;
+    await world.dispatcher.call(ridesApi.acceptReport, { params, body: { eventId, version } });
+
+    expect(await briefOf(JANUARY)).toEqual(['late_cancellation 15']);
+    expect((await statementOf(world.operator, FEBRUARY)).lines).toMatchObject([
+      { kind: 'correction', fareEur: 105, warnings: ['late_report'] },
     ]);
   });
 

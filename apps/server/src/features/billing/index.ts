@@ -1,13 +1,17 @@
 import { overviewApi } from '@taxi/domain/api/billing';
 import type { Context } from '../../context';
+import { indexCharge } from './charge-indexes';
 import { registerLineRoutes } from './line-routes';
 import { readOverview } from './overview';
 import { registerStatementRoutes } from './statement-routes';
 import { registerTariffRoutes } from './tariff-routes';
+import { repriceMovedJob } from './tariffs';
 
 export { saveTariff, tariffFor } from './tariffs';
 
 export function registerBilling(context: Context): void {
+  context.jobs.addAmendment(repriceMovedJob);
+  context.jobs.addEffect(indexCharge);
   registerTariffRoutes(context);
   registerStatementRoutes(context);
   registerLineRoutes(context);

@@ -1,6 +1,8 @@
 import { statementsApi } from '@taxi/domain/api/billing';
-import { adjustmentOf, adjustmentRefusal, type Amounts, jobIdOf } from '@taxi/domain/billing/ledger';
-import { hasSameAmounts } from '@taxi/domain/billing/statement';
+import { type Amounts, hasSameAmounts } from '@taxi/domain/billing/charge';
+import { adjustmentOf, adjustmentRefusal, jobIdOf } from '@taxi/domain/billing/ledger';
+import { type Ledger, lineOf } from '@taxi/domain/billing/lines';
+import { type JobLines, type StatementLine, totalsOf } from '@taxi/domain/billing/statement';
 import { enforce, found, Refusal } from '@taxi/domain/common/refusals';
 import { canSeeJob } from '@taxi/domain/jobs/visibility';
 import type { Actor } from '@taxi/domain/orgs/access';
@@ -8,52 +10,72 @@ import type { Context } from '../../context';
 import { bulkWrite } from '../../db/bulk-write';
 import type { Executor, Transaction } from '../../db/database';
 import type { Call } from '../../http/api';
-import { refreshScreens } from './refresh-screens';
 import { entryRow } from './closing';
 import { loadLedgers, lockLedgers } from './ledger-queries';
-import { saveReviews, settleDispute, type Verdict } from './reviews';
-import { entriesOf, lineIn } from './statements';
+import { refreshScreens } from './refresh-screens';
+import { saveReviews, type Verdict } from './reviews';
+import { inOrder } from './statements';
+
+async function findLedger(executor: Executor, actor: Actor, jobId: string) {
+  const [ledger] = await loadLedgers(executor, [jobId]);
+  return ledger && canSeeJob(actor, ledger.job) ? ledger : undefined;
+}
 
 async function findEntry(executor: Executor, actor: Actor, id: string) {
-  const [ledger] = await loadLedgers(executor, [jobIdOf(id)]);
   // Drivers see no statements, not even of their own jobs.
-  if (!ledger || !canSeeJob(actor, { ...ledger.job, driverId: null })) return undefined;
-  const entries = entriesOf(ledger);
-  const entry = entries.find((candidate) => candidate.id === id);
-  return entry && { ledger, entries, entry };
+  const ledger = actor.role === 'driver' ? undefined : await findLedger(executor, actor, jobIdOf(id));
+  const entry = ledger?.entries.find((candidate) => candidate.id === id);
+  return ledger && entry && { ledger, entry };
 }
+
+function linesOf(ledger: Ledger): JobLines {
+  const lines = ledger.entries.map((entry) => lineOf(ledger, entry));
+  return {
+    lines: lines.sort((a, b) => a.month.localeCompare(b.month) || inOrder(a, b)),
+    totals: totalsOf(lines),
+  };
+}
+
+/** A dispute that the provider answered keeps its reason, as the record of why the job was adjusted. */
+const approvalOf = ({ review, disputeAnswered, disputeReason }: StatementLine) =>
+  disputeAnswered || review === 'settled'
+    ? ({ state: 'settled', reason: disputeReason } as const)
+    : ({ state: 'approved', reason: null } as const);
 
 export function registerLineRoutes({ api, db, bus }: Context): void {
   const visibility = {
     isVisible: async (actor: Actor, id: string) => Boolean(await findEntry(db, actor, id)),
   };
 
+  api.handle(
+    statementsApi.ofJob,
+    async ({ actor, params }) => linesOf(found(await findLedger(db, actor, params.id))),
+    { isVisible: async (actor, id) => Boolean(await findLedger(db, actor, id)) },
+  );
+
   async function review(
     { tx, actor, params, now }: Omit<Call<typeof statementsApi.approve>, 'body'> & { tx: Transaction },
     seen: Amounts | undefined,
-    { state, reason }: Pick<Verdict, 'state' | 'reason'>,
+    verdictOn: (line: StatementLine) => Pick<Verdict, 'state' | 'reason'>,
   ) {
     const { ledger, entry } = found(await findEntry(tx, actor, params.id));
     if (seen && !hasSameAmounts(seen, entry)) throw new Refusal('statement_changed');
-    const line = lineIn(ledger, entry);
+    const line = lineOf(ledger, entry);
+    const { state, reason } = verdictOn(line);
     await saveReviews(
       tx,
       [line],
       { state, reason, reviewedBy: actor.id, reviewedAt: now },
-      { overrule: true },
+      { overrule: true, jobEntries: new Map([[line.jobId, ledger.entries.length]]) },
     );
     tx.afterCommit(() => refreshScreens(bus, [line.providerOrgId, line.assistanceOrgId]));
-    return { ...line, review: state, disputeReason: reason };
+    return { ...line, review: state, disputeReason: reason, disputeAnswered: false };
   }
 
-  api.write(
-    statementsApi.approve,
-    (call) => review(call, call.body.seen, { state: 'approved', reason: null }),
-    visibility,
-  );
+  api.write(statementsApi.approve, (call) => review(call, call.body.seen, approvalOf), visibility);
   api.write(
     statementsApi.dispute,
-    (call) => review(call, call.body.seen, { state: 'disputed', reason: call.body.reason }),
+    (call) => review(call, call.body.seen, () => ({ state: 'disputed', reason: call.body.reason })),
     visibility,
   );
 
@@ -61,13 +83,14 @@ export function registerLineRoutes({ api, db, bus }: Context): void {
     statementsApi.adjust,
     async ({ tx, actor, params, body }) => {
       await lockLedgers(tx, actor.orgId);
-      const { ledger, entries, entry } = found(await findEntry(tx, actor, params.id));
-      enforce(adjustmentRefusal(entries, body));
-      const adjustment = adjustmentOf(entry, entries, body, ledger.closedThrough);
-      await bulkWrite(tx, [{ statementEntries: [entryRow(adjustment, ledger.job)] }]);
-      await settleDispute(tx, entry);
+      const { ledger, entry } = found(await findEntry(tx, actor, params.id));
+      const { totalEur } = linesOf(ledger).totals;
+      if ((body.seenTotalEur ?? totalEur) !== totalEur) throw new Refusal('statement_changed');
+      enforce(adjustmentRefusal(ledger.entries, body));
+      const adjustment = adjustmentOf(entry, ledger, body);
+      await bulkWrite(tx, [{ statementEntries: [entryRow(adjustment, ledger)] }]);
       tx.afterCommit(() => refreshScreens(bus, [actor.orgId, ledger.job.assistanceOrgId]));
-      return lineIn(ledger, adjustment);
+      return lineOf(ledger, adjustment);
     },
     visibility,
   );

@@ -1,6 +1,7 @@
-import { overviewApi, statementsApi } from '@taxi/domain/api/billing';
+import { overviewApi, type OverviewQuery, statementsApi } from '@taxi/domain/api/billing';
 import { MINUTE } from '@taxi/domain/common/time';
 import { expect, test } from 'vitest';
+import { correct, ride } from '../../../test/billing';
 import { advance, assign, complete, jobIn, type World } from '../../../test/builders';
 import { startAtEndOfJanuary } from '../../../test/billing-world';
 
@@ -44,4 +45,27 @@ test('the overview gives jobs, revenue, response times and rejections by day, co
   expect(
     (await operator.refusal(overviewApi.get, { query: { ...query, from: '2020-01-01' } }))?.errors,
   ).toMatchObject([{ field: 'to' }]);
+});
+
+test("the overview takes a statement's month, and groups a long period by week or month", async () => {
+  const { dispatcher } = world;
+  const job = await ride(world, { fareEur: 80 });
+  await dispatcher.call(statementsApi.close, { body: { month: '2027-01' } });
+  await correct(world, job, { fareEur: 70 });
+  const overviewOf = (query: Partial<OverviewQuery>) => dispatcher.call(overviewApi.get, { query });
+
+  expect((await overviewOf({ month: '2027-01' })).totals).toMatchObject({
+    jobs: 1,
+    revenueEur: 80,
+    answered: 1,
+  });
+  expect((await overviewOf({ month: '2027-02' })).totals).toMatchObject({ jobs: 0, revenueEur: -10 });
+  const quarter = await overviewOf({ from: '2026-11-04', to: '2027-02-01' });
+  expect([quarter.per, quarter.periods.length]).toEqual(['week', 14]);
+  expect(quarter.periods.slice(-2)).toMatchObject([
+    { from: '2027-01-25', to: '2027-01-31', revenueEur: 70 },
+    { from: '2027-02-01', to: '2027-02-01', revenueEur: 0 },
+  ]);
+  expect((await overviewOf({ from: '2026-02-01', to: '2027-01-31' })).periods).toHaveLength(12);
+  await expect(overviewOf({ to: '2027-01-31' })).rejects.toThrow('from');
 });

@@ -1,88 +1,117 @@
 import type { OverviewQuery } from '@taxi/domain/api/billing';
+import { payerOf } from '@taxi/domain/billing/charge';
 import {
   type Figures,
-  IMMEDIATE_WITHIN_MIN,
-  NO_FIGURES,
   type Overview,
   overviewDays,
+  periodFor,
+  periodStart,
 } from '@taxi/domain/billing/overview';
+import { toEuros } from '@taxi/domain/common/money';
+import { found, Refusal } from '@taxi/domain/common/refusals';
 import { addMs, DAY } from '@taxi/domain/common/time';
-import { Refusal } from '@taxi/domain/common/refusals';
-import { partyFields } from '@taxi/domain/jobs/visibility';
 import type { Actor } from '@taxi/domain/orgs/access';
-import { sql } from 'kysely';
+import { anyOf } from '../../db/columns';
 import type { Executor } from '../../db/database';
-import { BILLED_AT, IS_BILLED } from './ledger-queries';
-import { inScope } from './scope';
+import { groupBy } from '../../runtime/slices';
+import { SLACK_MS } from './candidates';
+import { loadFirms } from './ledger-queries';
+import {
+  type Count,
+  countAnswers,
+  countCharges,
+  countStatement,
+  type Fact,
+  type Whose,
+} from './overview-facts';
+import { scopeOf } from './scope';
 
-type Row = Figures & {
-  level: 'total' | 'day' | 'group';
-  day: string;
-  id: string | null;
-  name: string | null;
-};
-
-const secondsUntil = (column: string) =>
-  sql`greatest(0, date_part('epoch', ${sql.id('jobs', column)} - jobs.created_at))`;
-
-/** Answers count on the day of the request and money on the day of the drop-off, by the provider's clock. */
-function selectFigures(actor: Actor, { from, to, by, driverId, with: counterpart }: OverviewQuery) {
-  const [start, end] = [addMs(from, -DAY), addMs(to, 2 * DAY)];
-  const group = sql.id('jobs', by === 'driver' ? 'driver_id' : partyFields(actor).other);
-  const name = by === 'driver' ? sql`display_name from members` : sql`name from organisations`;
-  const isChosen = sql`${inScope('jobs', { actor, counterpart })} ${driverId ? sql`and jobs.driver_id = ${driverId}` : sql``}`;
-  return sql<Row>`
-    with facts (day, group_id, completed, revenue, answered, rejected, accept_seconds, arrive_seconds) as (
-      select (jobs.created_at at time zone jobs.time_zone)::date, ${group}, false, 0, true, jobs.status = 'rejected',
-        case when jobs.accepted_at is not null then ${secondsUntil('accepted_at')} end,
-        case when jobs.on_site_at is not null
-          and jobs.scheduled_at <= jobs.created_at + make_interval(mins => ${IMMEDIATE_WITHIN_MIN})
-          then ${secondsUntil('on_site_at')} end
-      from jobs
-      where ${isChosen} and jobs.created_at between ${start} and ${end}
-        and jobs.assistance_org_id is not null and (jobs.accepted_at is not null or jobs.status = 'rejected')
-      union all
-      select (${BILLED_AT} at time zone jobs.time_zone)::date, ${group}, jobs.status = 'completed',
-        coalesce(completions.fare_eur, jobs.cancel_charge_eur) + coalesce(adjusted.fare_eur, 0), false, false, null, null
-      from jobs
-        left join completions on completions.job_id = jobs.id
-        left join (
-          select job_id, sum(fare_eur) as fare_eur from statement_entries
-          where ${inScope('statement_entries', { actor })} and kind = 'adjustment' group by job_id
-        ) as adjusted on adjusted.job_id = jobs.id
-      where ${isChosen} and ${IS_BILLED} and jobs.closed_at >= ${start} and jobs.created_at < ${end}
-    )
-    select
-      case when grouping(day) = 0 then 'day' when grouping(group_id) = 0 then 'group' else 'total' end as level,
-      day, group_id as id, (select ${name} where id = group_id) as name,
-      count(*) filter (where completed) as jobs,
-      coalesce(sum(revenue), 0) as revenue_eur,
-      count(*) filter (where answered) as answered,
-      count(*) filter (where rejected) as rejections,
-      round(percentile_cont(0.5) within group (order by accept_seconds)) as accept_seconds,
-      round(percentile_cont(0.5) within group (order by arrive_seconds)) as arrive_seconds
-    from facts where day between ${from} and ${to}
-    group by grouping sets ((), (day), (group_id))
-    order by revenue_eur desc, id`;
+function median(values: number[]): number | null {
+  const sorted = Float64Array.from(values).sort();
+  const [low, high] = [sorted[(sorted.length - 1) >> 1], sorted[sorted.length >> 1]];
+  return low === undefined || high === undefined ? null : Math.round((low + high) / 2);
 }
 
-const figuresOf = ({ level: _level, day: _day, id: _id, name: _name, ...figures }: Row): Figures => figures;
+class Tally {
+  private readonly counts = { jobs: 0, answered: 0, rejections: 0 };
+  private cents = 0;
+  private readonly accept: number[] = [];
+  private readonly arrive: number[] = [];
+
+  add({ isRide, revenueCents = 0, isRejected, acceptSeconds, arriveSeconds }: Fact): void {
+    if (isRide) this.counts.jobs += 1;
+    if (isRejected !== undefined) this.counts.answered += 1;
+    if (isRejected) this.counts.rejections += 1;
+    this.cents += revenueCents;
+    if (typeof acceptSeconds === 'number') this.accept.push(acceptSeconds);
+    if (typeof arriveSeconds === 'number') this.arrive.push(arriveSeconds);
+  }
+
+  figures(): Figures {
+    const medians = { acceptSeconds: median(this.accept), arriveSeconds: median(this.arrive) };
+    return { ...this.counts, revenueEur: toEuros(this.cents), ...medians };
+  }
+}
+
+async function namesOf(executor: Executor, by: OverviewQuery['by'], ids: string[]) {
+  const members = executor.sql.selectFrom('members').select(['id', 'displayName as name']);
+  const named = await (by === 'driver'
+    ? members.where('id', '=', anyOf(ids)).execute()
+    : loadFirms(executor, ids));
+  return new Map<string | null, string>(named.map(({ id, name }) => [id, name]));
+}
 
 export async function readOverview(
   executor: Executor,
   actor: Actor,
   query: OverviewQuery,
 ): Promise<Overview> {
-  const asksForDrivers = query.by === 'driver' || query.driverId !== undefined;
-  if (asksForDrivers && actor.role === 'operator') throw new Refusal('forbidden');
+  const { by, driverId, month } = query;
+  if ((by === 'driver' || driverId !== undefined) && actor.role === 'operator')
+    throw new Refusal('forbidden');
   const days = overviewDays(query);
+  const per = query.per ?? periodFor(days.length);
+  const groupOf = (whose: Whose) =>
+    by === 'driver' ? whose.driverId : actor.role === 'operator' ? whose.providerOrgId : payerOf(whose);
 
-  const { rows } = await selectFigures(actor, query).execute(executor.sql);
-  const at = (level: Row['level']) => rows.filter((row) => row.level === level);
-  const byDay = new Map(at('day').map((row) => [row.day, figuresOf(row)]));
+  const totals = new Tally();
+  const groups = new Map<string | null, Tally>();
+  const periods = [...groupBy(days, (day) => periodStart(day, per)).values()].map((its) => ({
+    days: its,
+    tally: new Tally(),
+  }));
+  const byDay = new Map(
+    periods.flatMap((period) => period.days.map((day) => [day, { own: new Tally(), period: period.tally }])),
+  );
+  const count: Count = (whose, fact) => {
+    const day = byDay.get(fact.day);
+    if (!day) return;
+    const group = groups.get(groupOf(whose)) ?? new Tally();
+    groups.set(groupOf(whose), group);
+    for (const tally of [totals, day.own, day.period, group]) tally.add(fact);
+  };
+
+  const scope = { ...(await scopeOf(executor, actor, query.with)), driverId };
+  const span = { start: addMs(found(days[0]), -SLACK_MS), end: addMs(found(days.at(-1)), DAY + SLACK_MS) };
+  await countAnswers(executor, scope, span, count);
+  await (month ? countStatement(executor, scope, month, count) : countCharges(executor, scope, span, count));
+
+  const names = await namesOf(
+    executor,
+    by,
+    [...groups.keys()].filter((id) => id !== null),
+  );
   return {
-    totals: at('total').map(figuresOf)[0] ?? NO_FIGURES,
-    days: days.map((day) => ({ day, ...(byDay.get(day) ?? NO_FIGURES) })),
-    groups: at('group').map((row) => ({ id: row.id, name: row.name ?? '', ...figuresOf(row) })),
+    totals: totals.figures(),
+    days: [...byDay].map(([day, { own }]) => ({ day, ...own.figures() })),
+    per,
+    periods: periods.map((period) => ({
+      from: found(period.days[0]),
+      to: found(period.days.at(-1)),
+      ...period.tally.figures(),
+    })),
+    groups: [...groups]
+      .map(([id, tally]) => ({ id, name: names.get(id) ?? '', ...tally.figures() }))
+      .sort((a, b) => b.revenueEur - a.revenueEur || String(a.id).localeCompare(String(b.id))),
   };
 }

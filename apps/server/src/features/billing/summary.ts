@@ -1,19 +1,27 @@
 import { crc32 } from 'node:zlib';
-import type { Entry } from '@taxi/domain/billing/ledger';
+import { payerOf } from '@taxi/domain/billing/charge';
+import { type Entry, isAdjustment } from '@taxi/domain/billing/ledger';
+import type { Parties } from '@taxi/domain/billing/line-facts';
 import type { Month } from '@taxi/domain/billing/month';
 import {
   type Account,
-  type BilledJob,
   type StatementLine,
   type StatementSummary,
   totalsOf,
 } from '@taxi/domain/billing/statement';
 import type { Scope } from './scope';
 
-export const accountKey = ({
-  providerOrgId,
-  assistanceOrgId,
-}: Pick<Account, 'providerOrgId' | 'assistanceOrgId'>) => `${providerOrgId} ${assistanceOrgId}`;
+export const accountKey = (account: Pick<Account, 'providerOrgId' | 'assistanceOrgId' | 'customerId'>) =>
+  `${account.providerOrgId} ${payerOf(account)}`;
+
+interface Group {
+  /** The line whose names and tax IDs head the account: the latest charge, or failing that an adjustment. */
+  heading: StatementLine;
+  parties: Partial<Parties>;
+  lines: StatementLine[];
+}
+
+const rankOf = (line: StatementLine) => `${Number(!isAdjustment(line))}${line.at}`;
 
 /** A checksum of entries that does not depend on the order in which they are added. */
 export function createRevision() {
@@ -28,22 +36,24 @@ export function createRevision() {
   };
 }
 
-/** Gathers a month's lines into an account for each provider and company. */
+/** Gathers a month's lines into an account for each provider and payer. */
 export function createSummariser(month: Month, closedThrough: Map<string, Month>) {
-  const groups = new Map<string, { latestJob: BilledJob; lines: StatementLine[] }>();
+  const groups = new Map<string, Group>();
   const revision = createRevision();
   const hasClosed = (providerOrgId: string) => (closedThrough.get(providerOrgId) ?? '') >= month;
 
-  function accountOf({ latestJob: job, lines }: { latestJob: BilledJob; lines: StatementLine[] }): Account {
-    const isPhoneIn = job.assistanceOrgId === null;
+  function accountOf({ heading, parties, lines }: Group): Account {
+    const { providerOrgId, assistanceOrgId, customerId } = heading;
+    const { providerName = '', providerTaxId = '', customerName = '', customerTaxId = '' } = parties;
     return {
-      providerOrgId: job.providerOrgId,
-      providerName: job.providerName,
-      providerTaxId: job.providerTaxId,
-      assistanceOrgId: job.assistanceOrgId,
-      customerName: isPhoneIn ? '' : job.customerName,
-      customerTaxId: isPhoneIn ? '' : job.customerTaxId,
-      closed: hasClosed(job.providerOrgId),
+      providerOrgId,
+      providerName,
+      providerTaxId,
+      assistanceOrgId,
+      customerId: assistanceOrgId ? null : customerId,
+      customerName,
+      customerTaxId,
+      closed: hasClosed(providerOrgId),
       pending: lines.filter(({ review }) => review === 'pending').length,
       disputed: lines.filter(({ review }) => review === 'disputed').length,
       totals: totalsOf(lines),
@@ -51,23 +61,23 @@ export function createSummariser(month: Month, closedThrough: Map<string, Month>
   }
 
   return {
-    add(line: StatementLine, job: BilledJob): void {
+    add(line: StatementLine, parties: Partial<Parties>): void {
       const key = accountKey(line);
-      const group = groups.get(key) ?? { latestJob: job, lines: [] };
-      if (job.statusAt > group.latestJob.statusAt) group.latestJob = job;
+      const group = groups.get(key) ?? { heading: line, parties, lines: [] };
+      if (rankOf(line) > rankOf(group.heading)) Object.assign(group, { heading: line, parties });
       group.lines.push(line);
       groups.set(key, group);
       revision.add(line);
     },
 
-    finish({ actor, counterpart }: Scope): StatementSummary {
+    finish(scope: Scope): StatementSummary {
       const accounts = [...groups.values()]
         .map(accountOf)
         .sort((a, b) => b.totals.totalEur - a.totals.totalEur || accountKey(a).localeCompare(accountKey(b)));
       const closed =
         accounts.length > 0
           ? accounts.every((account) => account.closed)
-          : hasClosed(actor.orgId) || hasClosed(counterpart ?? '');
+          : hasClosed(scope.providerOrgId ?? '');
       const totals = totalsOf([...groups.values()].flatMap(({ lines }) => lines));
       return { month, closed, revision: revision.value(), accounts, totals };
     },

@@ -1,17 +1,20 @@
+import type { Customer } from '@taxi/domain/billing/customer';
 import type { Entry } from '@taxi/domain/billing/ledger';
 import type { Month } from '@taxi/domain/billing/month';
-import type { Review } from '@taxi/domain/billing/statement';
+import type { Review } from '@taxi/domain/billing/lines';
 import type { TariffTerms } from '@taxi/domain/billing/tariff';
 import type { Instant } from '@taxi/domain/common/time';
 
 interface Parties {
   providerOrgId: string;
   assistanceOrgId: string | null;
+  customerId: string | null;
 }
 
 declare module '../../db/tables' {
   interface Tables {
-    tariffs: Parties & { id: string; customerId: string | null; startsOn: string; terms: TariffTerms };
+    customers: Customer;
+    tariffs: Parties & { id: string; startsOn: string; terms: TariffTerms };
     /** `closedAt` is when the last closing began to read the jobs. */
     closedMonths: { providerOrgId: string; closedThrough: Month; closedAt: Instant };
     /** Jobs whose charge changed long after they ended, which no index of `jobs` would find. */
@@ -19,6 +22,6 @@ declare module '../../db/tables' {
     /** When each ride had its passenger on board, indexed for finding two at once. */
     rideSpans: { jobId: string; driverId: string; boardedAt: Instant; dropoffAt: Instant };
     statementEntries: Parties & Entry;
-    statementReviews: Review & { jobId: string; entryId: string; reviewedBy: string; reviewedAt: Instant };
+    statementReviews: Review & { jobId: string; reviewedBy: string; reviewedAt: Instant };
   }
 }

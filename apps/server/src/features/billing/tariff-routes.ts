@@ -1,6 +1,8 @@
 import { tariffsApi } from '@taxi/domain/api/billing';
+import { billedTo } from '@taxi/domain/billing/customer';
 import { MAX_TARIFFS } from '@taxi/domain/billing/tariff';
-import { found, Refusal } from '@taxi/domain/common/refusals';
+import { fieldError } from '@taxi/domain/common/field-errors';
+import { badFields, found, Refusal } from '@taxi/domain/common/refusals';
 import type { Instant } from '@taxi/domain/common/time';
 import type { Actor } from '@taxi/domain/orgs/access';
 import { sql } from 'kysely';
@@ -9,6 +11,7 @@ import type { Executor } from '../../db/database';
 import { pageById } from '../../db/paging';
 import { isLinked } from '../../core/organisations';
 import { refreshLinkedScreens } from './refresh-screens';
+import { requireCustomer } from './customers';
 import { saveTariff, tariffOf } from './tariffs';
 
 /** A company sees its own tariffs, and a linked provider's default for as long as that prices its jobs. */
@@ -17,7 +20,7 @@ function visibleTariffs(executor: Executor, { role, orgId }: Actor, now: Instant
   if (role !== 'operator') return tariffs.where('providerOrgId', '=', orgId);
   return tariffs.where(sql<boolean>`
     provider_org_id in (select provider_org_id from provider_links where assistance_org_id = ${orgId})
-    and (assistance_org_id = ${orgId} or assistance_org_id is null and exists (
+    and (assistance_org_id = ${orgId} or assistance_org_id is null and customer_id is null and exists (
       select from provider_links link join organisations provider on provider.id = link.provider_org_id
       where link.assistance_org_id = ${orgId} and link.provider_org_id = tariffs.provider_org_id and link.active
         and not exists (
@@ -37,7 +40,9 @@ export function registerTariffRoutes({ api, db, bus, clock }: Context): void {
   api.write(tariffsApi.save, async ({ tx, actor: { orgId }, body }) => {
     if (body.assistanceOrgId && !(await isLinked(tx, body.assistanceOrgId, orgId)))
       throw new Refusal('not_linked');
-    const tariff = await saveTariff(tx, orgId, body);
+    if (body.assistanceOrgId && body.customerId) throw badFields(fieldError('customerId', 'invalid'));
+    const payer = body.customerId ? billedTo(await requireCustomer(tx, orgId, body.customerId)) : {};
+    const tariff = await saveTariff(tx, orgId, { ...body, ...payer });
     const kept = await tx.sql.selectFrom('tariffs').select('id').where('providerOrgId', '=', orgId).execute();
     if (kept.length > MAX_TARIFFS) throw new Refusal('limit_reached');
     tx.afterCommit(() => refreshLinkedScreens({ db, bus }, orgId));

@@ -23,6 +23,17 @@ describe('tariffs', () => {
     expect((await jobIn(world, 'received')).tariff?.dayRateEur).toBe(3);
   });
 
+  test('a booking that moves past a change of tariff takes the new prices', async () => {
+    await setTariff(world.dispatcher, { dayRateEur: 1 });
+    const job = await jobIn(world, 'assigned');
+    await setTariff(world.dispatcher, { dayRateEur: 2, startsOn: '2027-01-31' });
+    const move = ({ id, version }: typeof job, scheduledAt: string) =>
+      world.operator.call(jobsApi.edit, { params: { id }, body: { version, scheduledAt } });
+    const sameDay = await move(job, '2027-01-31T22:00:00Z');
+    const nextDay = await move(sameDay, '2027-01-31T23:30:00Z');
+    expect([sameDay.tariff?.dayRateEur, nextDay.tariff?.dayRateEur]).toEqual([1, 2]);
+  });
+
   test("a company sees what prices its jobs, and never another company's prices", async () => {
     const { dispatcher, operator } = world;
     const rival = await foundOrganisation(server, 'assistance');

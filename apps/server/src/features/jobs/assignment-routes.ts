@@ -1,4 +1,5 @@
 import { jobsApi } from '@taxi/domain/api/jobs';
+import { payerOf } from '@taxi/domain/billing/charge';
 import { enforce } from '@taxi/domain/common/refusals';
 import { assignOptions, vehicleOptions } from '@taxi/domain/jobs/assignment';
 import { permit } from '@taxi/domain/jobs/changes/change';
@@ -46,7 +47,7 @@ async function crewFor(tx: Transaction, job: JobRecord, driverId: string, vehicl
     ...vehicles,
     driver,
     held: [...(await heldJobs(tx, [driverId])), ...held.filter((other) => other.driverId !== driverId)],
-    tariff: await tariffFor(tx, job.providerOrgId, job.assistanceOrgId, job.scheduledAt),
+    tariff: await tariffFor(tx, job.providerOrgId, payerOf(job), job.scheduledAt),
   };
 }
 

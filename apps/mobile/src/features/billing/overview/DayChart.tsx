@@ -1,9 +1,11 @@
+import type { Period } from '@taxi/domain/billing/overview';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 import { Column, GhostBox, GhostText, makeStyles, Row, Section, Text, useTheme } from '@/ui';
 import { useCalendar } from '@/i18n/use-calendar';
+import { useFormat } from '@/i18n/use-format';
 
 const HEIGHT = 88;
 const WIDEST_BAR = 28;
@@ -11,7 +13,8 @@ const WIDEST_BAR = 28;
 const NARROWEST_SPACED_SLOT = 3;
 
 export interface DayValue {
-  day: string;
+  from: string;
+  to: string;
   value: number | null;
 }
 
@@ -21,15 +24,17 @@ interface DayChartProps {
   total: number | null;
   hint: string;
   days: DayValue[];
+  per: Period;
   format: (value: number) => string;
 }
 
-/** A figure over a bar for each day. Pointing at a bar, or touching it, shows that day's figure. */
-export function DayChart({ title, total, hint, days, format }: DayChartProps) {
+/** A figure over a bar for each day, week or month. Pointing at a bar, or touching it, shows its figure. */
+export function DayChart({ title, total, hint, days, per, format }: DayChartProps) {
   const { t } = useTranslation('billing');
   const styles = useStyles();
   const { colors } = useTheme();
   const calendar = useCalendar();
+  const { month } = useFormat();
   const [width, setWidth] = useState(0);
   const [pointedAt, setPointedAt] = useState<number | null>(null);
 
@@ -44,12 +49,17 @@ export function DayChart({ title, total, hint, days, format }: DayChartProps) {
     const height = value && value > 0 ? Math.max(1, (value / highest) * HEIGHT) : 0;
     return `M${(index + 0.5) * slot - barWidth / 2} ${HEIGHT}v${-height}h${barWidth}v${height}z`;
   });
+  const nameOf = ({ from, to }: DayValue) =>
+    per === 'month'
+      ? month(from.slice(0, 7))
+      : `${from === to ? '' : `${calendar.shortDay(from)} – `}${calendar.day(to)}`;
+  const chart = { title, per: t(`overview.per.${per}`) };
   const description = peak
-    ? t('overview.chart', { title, value: format(highest), day: calendar.day(peak.day) })
-    : t('overview.emptyChart', { title });
+    ? t('overview.chart', { ...chart, value: format(highest), when: nameOf(peak) })
+    : t('overview.emptyChart', chart);
   const axisLabel = (day: DayValue | undefined) => (
     <Text variant="small" color="textMuted">
-      {day && (days.length > 300 ? calendar.day : calendar.shortDay)(day.day)}
+      {day && (per === 'month' ? nameOf(day) : calendar.shortDay(day.from))}
     </Text>
   );
 
@@ -60,7 +70,7 @@ export function DayChart({ title, total, hint, days, format }: DayChartProps) {
           <Text variant="display">{shown === null ? '—' : format(shown)}</Text>
           <Row justify="space-between" align="flex-end">
             <Text variant="small" color="textMuted" numberOfLines={1} style={styles.hint}>
-              {pointed ? calendar.day(pointed.day) : hint}
+              {pointed ? nameOf(pointed) : hint}
             </Text>
             <Text variant="small" color="textMuted">
               {peak && t('overview.highest', { value: format(highest) })}

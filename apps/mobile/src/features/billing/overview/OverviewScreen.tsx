@@ -21,13 +21,14 @@ import {
   TabStrip,
   useTabParam,
 } from '@/ui';
+import { MonthSwitch, useMonthParam } from '../MonthSwitch';
 import { useOrganisationDay, useOverview, useRefreshAsJobsEnd } from '../queries';
 import { Breakdown, type Group } from './Breakdown';
 import { DayChart, GhostChart } from './DayChart';
 import { useMeasures, type Measure } from './use-measures';
 
 const PERIOD_DAYS = { week: 7, month: 30, quarter: 90, year: 365 };
-const PERIODS = Object.keys(PERIOD_DAYS) as (keyof typeof PERIOD_DAYS)[];
+const PERIODS = [...(Object.keys(PERIOD_DAYS) as (keyof typeof PERIOD_DAYS)[]), 'statement' as const];
 
 type Focus = { name: string } & Pick<OverviewQuery, 'with' | 'driverId'>;
 
@@ -38,8 +39,10 @@ export function OverviewScreen() {
   const [period, showPeriod] = useTabParam('period', PERIODS, 'month');
   const [by, setBy] = useState<OverviewQuery['by']>('organisation');
   const [focus, setFocus] = useState<Focus | null>(null);
-  const from = addDays(today, 1 - PERIOD_DAYS[period]);
-  const query = useOverview({ from, to: today, by, with: focus?.with, driverId: focus?.driverId });
+  const month = useMonthParam();
+  const span =
+    period === 'statement' ? { month } : { from: addDays(today, 1 - PERIOD_DAYS[period]), to: today };
+  const query = useOverview({ ...span, by, with: focus?.with, driverId: focus?.driverId });
   const measures = useMeasures(query.data?.totals ?? NO_FIGURES);
   useRefreshAsJobsEnd(query.data?.totals.jobs);
 
@@ -90,7 +93,8 @@ export function OverviewScreen() {
             key={key}
             {...measure}
             total={overview.totals[key]}
-            days={overview.days.map((day) => ({ day: day.day, value: day[key] }))}
+            per={overview.per}
+            days={overview.periods.map(({ from, to, [key]: value }) => ({ from, to, value }))}
           />
         ))}
         <Section
@@ -118,7 +122,12 @@ export function OverviewScreen() {
       title={t('overview.title')}
       subtitle={focus?.name}
       actions={focus && <Button icon={X} label={t('overview.showAll')} onPress={() => setFocus(null)} />}
-      toolbar={<TabStrip tabs={periods} value={period} onChange={showPeriod} />}
+      toolbar={
+        <>
+          <TabStrip tabs={periods} value={period} onChange={showPeriod} />
+          {period === 'statement' && <MonthSwitch month={month} />}
+        </>
+      }
     >
       <QueryView query={query} loading={skeleton}>
         {content}

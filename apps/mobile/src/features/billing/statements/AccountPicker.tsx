@@ -1,3 +1,4 @@
+import { payerOf } from '@taxi/domain/billing/charge';
 import { type Account, PHONE_IN, type StatementSummary } from '@taxi/domain/billing/statement';
 import { sideOf } from '@taxi/domain/jobs/visibility';
 import { useTranslation } from 'react-i18next';
@@ -40,7 +41,7 @@ export function AccountPicker({ summary, value, onChange }: AccountPickerProps) 
     },
     ...summary.accounts
       .map((account) => ({
-        value: isProvider ? (account.assistanceOrgId ?? PHONE_IN) : account.providerOrgId,
+        value: isProvider ? (payerOf(account) ?? PHONE_IN) : account.providerOrgId,
         label: isProvider ? account.customerName || t('phoneIn') : account.providerName,
         progress: progressOf(account),
         totalEur: account.totals.totalEur,

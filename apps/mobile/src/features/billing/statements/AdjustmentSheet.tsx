@@ -8,7 +8,8 @@ import { useFormat } from '@/i18n/use-format';
 import { typedNumber } from '@/i18n/typed-number';
 import { api } from '@/sync';
 import { Banner, ChoiceField, Row, FormSheet, useSubmit, Text, TextField, toast, useZodForm } from '@/ui';
-import { useBillingChange } from '../queries';
+import { JobCharges } from '../JobCharges';
+import { useBillingChange, useJobLines } from '../queries';
 
 // A phone's decimal keypad has no minus sign, so the direction is chosen and the amounts are typed without one.
 const SIGNS = { credit: -1, debit: 1, stand: 0 };
@@ -42,8 +43,9 @@ export function AdjustmentSheet({ line, onClose }: { line: StatementLine; onClos
     .filter((value) => isDisputed || value !== 'stand')
     .map((value) => ({ value, label: t(`statements.${value}`) }));
 
+  const seenTotalEur = useJobLines(line.jobId).data?.totals.totalEur;
   const adjust = useBillingChange((body: Adjustment) =>
-    api(statementsApi.adjust, { params: { id: line.id }, body }),
+    api(statementsApi.adjust, { params: { id: line.id }, body: { ...body, seenTotalEur } }),
   );
   const { submit } = useSubmit(form, async (adjustment) => {
     await adjust.mutateAsync(adjustment);
@@ -54,7 +56,7 @@ export function AdjustmentSheet({ line, onClose }: { line: StatementLine; onClos
   return (
     <FormSheet
       control={form.control}
-      title={t(isDisputed ? 'statements.settle' : 'statements.adjust')}
+      title={t(isDisputed ? 'statements.answer' : 'statements.adjust')}
       subtitle={`${line.caseRef || line.customerName} · ${euros(line.totalEur)}`}
       onClose={onClose}
       submitLabel={t('common:save')}
@@ -63,6 +65,7 @@ export function AdjustmentSheet({ line, onClose }: { line: StatementLine; onClos
       {isDisputed && (
         <Banner tone="warning" title={t('statements.disputeReason')} message={line.disputeReason ?? ''} />
       )}
+      <JobCharges jobId={line.jobId} />
       <ChoiceField
         control={control}
         name="direction"

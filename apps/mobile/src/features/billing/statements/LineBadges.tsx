@@ -17,6 +17,7 @@ export function KindBadges({ line, month }: { line: StatementLine; month: string
   return (
     <>
       {line.kind !== 'ride' && <Badge tone="info" label={t(`statements.kind.${line.kind}`)} />}
+      {line.disputeAnswered && <Badge tone="info" label={t('statements.answered')} />}
       {isCarried(line, month) && (
         <Badge label={t('statements.carried', { month: format.month(line.date.slice(0, 7)) })} />
       )}

@@ -6,6 +6,8 @@ import { useFormat } from '@/i18n/use-format';
 import { Column, makeStyles, Row, Text, Touchable, useLayout } from '@/ui';
 import { WarningBadge } from '../DeclaredFigures';
 import { useCalendar } from '@/i18n/use-calendar';
+import { useLanguage } from '@/i18n/use-language';
+import { remarkOf } from '../JobCharges';
 import { KindBadges, ReviewBadge } from './LineBadges';
 
 export function LineHeadings() {
@@ -80,7 +82,8 @@ export const LineRow = memo(function LineRow({
     row.current?.focus();
     onFocused(line.id);
   }, [takesFocus, onFocused, line.id]);
-  const remark = line.review === 'disputed' ? line.disputeReason : line.reason;
+  const language = useLanguage();
+  const remark = line.review === 'disputed' ? line.disputeReason : remarkOf(line, language);
   const total = (
     <Text variant="bodyStrong" align="right" style={[styles.digits, isDesk && styles.total]}>
       {euros(line.totalEur)}
@@ -101,7 +104,7 @@ export const LineRow = memo(function LineRow({
           {counterpart && !isPhone && <Text color="textMuted">{`  ${counterpart}`}</Text>}
         </Text>
         <Text variant="small" color="textMuted" numberOfLines={1}>
-          {remark ?? ((isPhone && counterpart) || `${line.pickupAddress} → ${line.destAddress}`)}
+          {remark || (isPhone && counterpart) || `${line.pickupAddress} → ${line.destAddress}`}
         </Text>
         <Row wrap gap="xs" style={styles.badges}>
           <KindBadges line={line} month={month} />
@@ -118,7 +121,7 @@ export const LineRow = memo(function LineRow({
             expected={
               line.gpsKm !== null &&
               line.gpsKm !== line.distanceKm &&
-              t('figures.gps', { value: km(line.gpsKm) })
+              t('figures.gps', { value: `${line.gpsEstimated ? '≈ ' : ''}${km(line.gpsKm)}` })
             }
           />
           <Compared

@@ -8,6 +8,8 @@ import { api } from '@/sync';
 import { Banner, Button, Fact, MainButton, RouteLine, Row, Sheet, toast, toastError } from '@/ui';
 import { DeclaredFigures, WarningBadge } from '../DeclaredFigures';
 import { FactGrid } from '../FactGrid';
+import { JobCharges, remarkOf } from '../JobCharges';
+import { useLanguage } from '@/i18n/use-language';
 import { useBillingChange, useMay } from '../queries';
 import { useCalendar } from '@/i18n/use-calendar';
 import { AdjustmentSheet } from './AdjustmentSheet';
@@ -25,7 +27,9 @@ export function LineSheet({ line, month, onClose }: LineSheetProps) {
   const { t } = useTranslation('billing');
   const { euros, number } = useFormat();
   const calendar = useCalendar();
-  const mayReview = useMay(statementsApi.approve);
+  const language = useLanguage();
+  const mayApprove = useMay(statementsApi.approve);
+  const mayDispute = useMay(statementsApi.dispute);
   const mayAdjust = useMay(statementsApi.adjust);
   const [step, setStep] = useState<'details' | 'dispute' | 'adjust'>('details');
   const params = { id: line.id };
@@ -33,6 +37,7 @@ export function LineSheet({ line, month, onClose }: LineSheetProps) {
   const approve = useBillingChange(() => api(statementsApi.approve, { params, body: { seen } }));
   const title = line.caseRef || line.customerName;
   const isDisputed = line.review === 'disputed';
+  const remark = remarkOf(line, language);
 
   if (step === 'adjust') return <AdjustmentSheet line={line} onClose={onClose} />;
   if (step === 'dispute') {
@@ -56,16 +61,20 @@ export function LineSheet({ line, month, onClose }: LineSheetProps) {
       <Button variant="ghost" label={t('statements.openJob')} onPress={openJob} />
       {mayAdjust && (
         <Button
-          variant={isDisputed ? 'primary' : 'secondary'}
-          label={t(isDisputed ? 'statements.settle' : 'statements.adjust')}
+          variant={isDisputed && !line.disputeAnswered ? 'primary' : 'secondary'}
+          label={t(isDisputed ? 'statements.answer' : 'statements.adjust')}
           onPress={() => setStep('adjust')}
         />
       )}
-      {mayReview && !isDisputed && (
+      {mayDispute && (!isDisputed || line.disputeAnswered) && (
         <Button label={t('statements.dispute')} onPress={() => setStep('dispute')} />
       )}
-      {mayReview && line.review !== 'approved' && line.review !== 'settled' && (
-        <MainButton label={t('statements.approve')} loading={approve.isPending} onPress={approveLine} />
+      {mayApprove && line.review !== 'approved' && line.review !== 'settled' && (
+        <MainButton
+          label={t(isDisputed ? 'statements.settle' : 'statements.approve')}
+          loading={approve.isPending}
+          onPress={approveLine}
+        />
       )}
     </>
   );
@@ -80,7 +89,11 @@ export function LineSheet({ line, month, onClose }: LineSheetProps) {
       <Row wrap gap="xs">
         <ReviewBadge review={line.review} />
         <KindBadges line={line} month={month} />
-        {line.warnings.includes('over_cap') && <WarningBadge warning="over_cap" />}
+        {line.warnings
+          .filter((warning) => line.distanceKm === null || !warning.endsWith('_differs'))
+          .map((warning) => (
+            <WarningBadge key={warning} warning={warning} />
+          ))}
       </Row>
       {line.disputeReason !== null && (
         <Banner
@@ -91,7 +104,11 @@ export function LineSheet({ line, month, onClose }: LineSheetProps) {
       )}
       <RouteLine from={line.pickupAddress} to={line.destAddress} />
       {line.distanceKm !== null && <DeclaredFigures {...line} distanceKm={line.distanceKm} />}
-      {line.reason !== null && <Fact label={t('statements.reason')}>{line.reason}</Fact>}
+      {remark !== '' && (
+        <Fact label={t(line.kind === 'correction' ? 'statements.changed' : 'statements.reason')}>
+          {remark}
+        </Fact>
+      )}
       <FactGrid
         facts={[
           [t('statements.net'), euros(line.netEur)],
@@ -100,6 +117,7 @@ export function LineSheet({ line, month, onClose }: LineSheetProps) {
           [t('statements.total'), euros(line.totalEur)],
         ]}
       />
+      <JobCharges jobId={line.jobId} />
     </Sheet>
   );
 }

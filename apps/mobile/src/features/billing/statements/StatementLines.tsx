@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { type StatementScope, statementsApi } from '@taxi/domain/api/billing';
-import type { Statement, StatementLine } from '@taxi/domain/billing/statement';
+import { hasDifferences, type Statement, type StatementLine } from '@taxi/domain/billing/statement';
 import { sideOf } from '@taxi/domain/jobs/visibility';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactNode, useState } from 'react';
@@ -18,7 +18,7 @@ const FILTERS = {
   all: () => true,
   pending: (line) => line.review === 'pending',
   disputed: (line) => line.review === 'disputed',
-  marked: (line) => line.warnings.length > 0,
+  marked: hasDifferences,
 } satisfies Record<string, (line: StatementLine) => boolean>;
 const FILTER_NAMES = Object.keys(FILTERS) as (keyof typeof FILTERS)[];
 
@@ -34,7 +34,7 @@ export function StatementLines({ scope, statement, header, action }: StatementLi
   const { t } = useTranslation('billing');
   const styles = useStyles();
   const { isDesk } = useLayout();
-  const mayReview = useMay(statementsApi.approveAll);
+  const mayReview = useMay(statementsApi.disputeAll);
   const counterpartName = sideOf(useMember()) === 'provider' ? 'customerName' : 'providerName';
   const [filter, showFilter] = useTabParam('show', FILTER_NAMES, 'all');
   const [opened, setOpened] = useState<StatementLine | null>(null);

@@ -1,29 +1,13 @@
 import { StatementScope, statementsApi } from '@taxi/domain/api/billing';
-import { addMonths } from '@taxi/domain/billing/month';
 import type { StatementSummary } from '@taxi/domain/billing/statement';
 import { router, useLocalSearchParams } from 'expo-router';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Download from 'lucide-react-native/icons/download';
-import Lock from 'lucide-react-native/icons/lock';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
-import {
-  Badge,
-  Button,
-  Column,
-  EmptyState,
-  IconButton,
-  makeStyles,
-  QueryView,
-  Row,
-  Screen,
-  Text,
-  useLayout,
-  useShortcut,
-} from '@/ui';
+import { Button, Column, EmptyState, QueryView, Row, Screen, useLayout } from '@/ui';
+import { MonthSwitch } from '../MonthSwitch';
 import {
   useMay,
   useOrganisationDay,
@@ -39,31 +23,6 @@ import { StatementSkeleton } from './StatementSkeleton';
 
 /** The month and the company live in the URL, so that a statement can be linked to. */
 const show = (scope: StatementScope) => router.setParams({ month: scope.month, with: scope.with });
-
-function MonthSwitch({ month, closed }: { month: string; closed: boolean | undefined }) {
-  const { t } = useTranslation(['billing', 'common']);
-  const styles = useStyles();
-  const name = useFormat().monthTitle(month);
-  const step = (months: number) => () => show({ month: addMonths(month, months) });
-  useShortcut('ArrowLeft', t('common:calendar.previousMonth'), step(-1));
-  useShortcut('ArrowRight', t('common:calendar.nextMonth'), step(1));
-  return (
-    <Row gap="xs" style={styles.months}>
-      <IconButton icon={ChevronLeft} label={t('common:calendar.previousMonth')} onPress={step(-1)} />
-      <Text variant="heading" level={2} align="center" style={styles.month}>
-        {name}
-      </Text>
-      <IconButton icon={ChevronRight} label={t('common:calendar.nextMonth')} onPress={step(1)} />
-      {closed !== undefined && (
-        <Badge
-          tone={closed ? 'success' : 'neutral'}
-          icon={closed ? Lock : undefined}
-          label={t(closed ? 'statements.closed' : 'statements.open')}
-        />
-      )}
-    </Row>
-  );
-}
 
 export function StatementsScreen() {
   const { t } = useTranslation('billing');
@@ -158,14 +117,3 @@ export function StatementsScreen() {
     </Screen>
   );
 }
-
-const useStyles = makeStyles(({ colors, gutter, space }) => ({
-  months: {
-    paddingLeft: gutter - space.md,
-    paddingRight: gutter,
-    paddingBottom: space.xs,
-    borderBottomWidth: 1,
-    borderColor: colors.rule,
-  },
-  month: { minWidth: 140, flexShrink: 1 },
-}));

@@ -1,10 +1,11 @@
-import { Day, MAX_HOLIDAYS, type NewTariff } from '@taxi/domain/billing/tariff';
+import type { NewTariff } from '@taxi/domain/billing/tariff';
 import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Chip, DateTimeField, Field, Row } from '@/ui';
+import { Button, Chip, Field, Input, Row } from '@/ui';
 import { useCalendar } from '@/i18n/use-calendar';
-import { type TariffValues, withHoliday } from './tariff-form';
+import { type TariffValues, withHolidays } from './tariff-form';
 
 interface Props {
   control: Control<TariffValues, unknown, NewTariff>;
@@ -38,27 +39,36 @@ export function Holidays({ control }: Props) {
   const { t } = useTranslation('billing');
   const calendar = useCalendar();
   const { value: holidays, onChange } = useController({ control, name: 'holidays' }).field;
-  const { value: day, onChange: setDay } = useController({ control, name: 'pickedHoliday' }).field;
-  const chosen = holidays.length < MAX_HOLIDAYS ? Day.safeParse(day).data : undefined;
+  const { field: typed, fieldState } = useController({ control, name: 'typedHolidays' });
+  const [wasAdded, setWasAdded] = useState(false);
+  const read = calendar.readHolidays(typed.value);
+  const error =
+    (wasAdded || fieldState.invalid) && read.unreadable.length > 0
+      ? t('tariffs.notADay', { typed: read.unreadable.join(', ') })
+      : undefined;
 
-  function add(holiday: string) {
-    onChange(withHoliday(holidays, holiday));
-    setDay(null);
+  /** What cannot be read stays in the field, to be mended. */
+  function add() {
+    onChange(withHolidays(holidays, read.holidays));
+    typed.onChange(read.unreadable.join(', '));
+    setWasAdded(read.unreadable.length > 0);
   }
 
   return (
     <>
-      <DateTimeField
-        mode="date"
+      <Input
         optional
-        label={t('tariffs.holiday')}
-        control={control}
-        name="pickedHoliday"
+        ref={typed.ref}
+        label={t('tariffs.holidays')}
+        hint={t('tariffs.holidaysHint')}
+        value={typed.value}
+        error={error}
+        onChangeText={typed.onChange}
+        onSubmitEditing={add}
       />
-      {chosen && (
-        <Row wrap>
-          <Button label={t('tariffs.addYearly')} onPress={() => add(chosen.slice(-5))} />
-          <Button label={t('tariffs.addOnce')} onPress={() => add(chosen)} />
+      {typed.value.trim() !== '' && (
+        <Row>
+          <Button label={t('tariffs.addHolidays')} onPress={add} />
         </Row>
       )}
       {holidays.length > 0 && (

@@ -54,7 +54,9 @@ export function TariffsScreen() {
       icon={Plus}
       label={t('tariffs.add')}
       onPress={() =>
-        setDraft({ tariff: { ...blankTerms(timeZone), assistanceOrgId: null, startsOn: today } })
+        setDraft({
+          tariff: { ...blankTerms(timeZone), assistanceOrgId: null, customerId: null, startsOn: today },
+        })
       }
     />
   );

@@ -1,13 +1,14 @@
-import { Day, NewTariff, type TariffTerms } from '@taxi/domain/billing/tariff';
+import { NewTariff, type TariffTerms } from '@taxi/domain/billing/tariff';
 import { usualVatPercent } from '@taxi/domain/billing/vat';
-import type { Language } from '@taxi/domain/common/fields';
-import type { z } from 'zod';
+import { because, type Language } from '@taxi/domain/common/fields';
+import { z } from 'zod';
+import { currentCalendar } from '@/i18n/use-calendar';
 import { asTyped, typedNumber } from '@/i18n/typed-number';
 
 const { shape } = NewTariff;
 
-export const withHoliday = (holidays: string[], holiday: string) =>
-  [...new Set([...holidays, holiday])].sort((a, b) => a.slice(-5).localeCompare(b.slice(-5)));
+export const withHolidays = (holidays: string[], more: string[]) =>
+  [...new Set([...holidays, ...more])].sort((a, b) => a.slice(-5).localeCompare(b.slice(-5)));
 
 export const TariffForm = NewTariff.extend({
   assistanceOrgId: shape.assistanceOrgId.unwrap(),
@@ -19,12 +20,15 @@ export const TariffForm = NewTariff.extend({
   freeWaitingMin: typedNumber(shape.freeWaitingMin, 0),
   noShowFeeEur: typedNumber(shape.noShowFeeEur, 0),
   vatPercent: typedNumber(shape.vatPercent),
-  /** A day that was picked but not yet added is saved too. */
-  pickedHoliday: Day.nullable(),
-}).transform(({ pickedHoliday, ...tariff }): NewTariff => ({
+  /** Days that were typed but not yet added are saved too. */
+  typedHolidays: z
+    .string()
+    .transform((typed) => currentCalendar().readHolidays(typed))
+    .refine(({ unreadable }) => unreadable.length === 0, because('invalid')),
+}).transform(({ typedHolidays, ...tariff }): NewTariff => ({
   ...tariff,
   nightRateEur: tariff.nightRateEur ?? tariff.dayRateEur,
-  holidays: pickedHoliday ? withHoliday(tariff.holidays, pickedHoliday) : tariff.holidays,
+  holidays: withHolidays(tariff.holidays, typedHolidays.holidays),
 }));
 
 export type TariffValues = z.input<typeof TariffForm>;
@@ -49,7 +53,7 @@ export function valuesOf(tariff: NewTariff, language: Language): TariffValues {
   const price = (value: number) => (value === 0 ? '' : asTyped(value, language, 4).replace(/0{1,2}$/, ''));
   return {
     ...tariff,
-    pickedHoliday: null,
+    typedHolidays: '',
     startEur: price(tariff.startEur),
     minimumEur: price(tariff.minimumEur),
     dayRateEur: price(tariff.dayRateEur),

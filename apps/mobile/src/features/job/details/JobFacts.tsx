@@ -2,7 +2,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { JobDetail } from '@taxi/domain/jobs/model';
-import { CompletionFigures } from '@/features/billing';
+import { CompletionFigures, JobCharges } from '@/features/billing';
 import { Signature } from '@/parts/job/Signature';
 import { callPhone } from '@/platform/links';
 import { useLinks, useMember } from '@/sync';
@@ -48,6 +48,7 @@ export function JobFacts({ job }: { job: JobDetail }) {
           {job.signature && <Signature path={job.signature} />}
         </Section>
       )}
+      {job.closedAt !== null && <JobCharges key={job.version} jobId={job.id} style={styles.section} />}
     </>
   );
 }

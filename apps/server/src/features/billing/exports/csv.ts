@@ -1,15 +1,15 @@
-import type { Statement } from '@taxi/domain/billing/statement';
 import type { Language } from '@taxi/domain/common/fields';
 import { type Options, stringify } from 'csv-stringify/sync';
 import { inSlices } from '../../../runtime/slices';
-import { linesTable } from './tables';
-import { WORDS } from './words';
+import type { Table } from './tables';
 
 /** Excel splits a file and reads its numbers by the user's regional settings. */
 const DIALECTS = { en: { delimiter: ',', decimal: '.' }, es: { delimiter: ';', decimal: ',' } };
 
-export async function* statementCsv(statement: Statement, language: Language): AsyncGenerator<string> {
-  const { columns, rows } = linesTable(statement, WORDS[language]);
+export async function* tableCsv<Row>(
+  { columns, rows }: Table<Row>,
+  language: Language,
+): AsyncGenerator<string> {
   const { delimiter, decimal } = DIALECTS[language];
   const options: Options = {
     delimiter,

@@ -4,6 +4,7 @@ import {
   type StatementLine,
   type StatementTotals,
 } from '@taxi/domain/billing/statement';
+import { describeCorrection } from '@taxi/domain/billing/correction-text';
 import type { Words } from './words';
 
 export type Cell = string | number | null;
@@ -25,14 +26,14 @@ export interface Table<Row> {
   rows: readonly Row[];
 }
 
-function columnsOf<Row>() {
+export function columnsOf<Row>() {
   return (type: Column<Row>['type'], title: string, width: number, cell: (row: Row) => Cell, total?: Cell) =>
     ({ type, title, width, cell, total }) satisfies Column<Row>;
 }
 
 type Sums = Omit<StatementTotals, 'jobs'>;
 
-function sumColumns<Row>(words: Words, totals: Sums, sumsOf: (row: Row) => Sums): Column<Row>[] {
+export function sumColumns<Row>(words: Words, totals: Sums, sumsOf: (row: Row) => Sums): Column<Row>[] {
   const titles = {
     netEur: words.net,
     vatEur: words.vat,
@@ -47,7 +48,14 @@ function sumColumns<Row>(words: Words, totals: Sums, sumsOf: (row: Row) => Sums)
 
 export function remarksOf(line: StatementLine, month: string, words: Words): string {
   const warnings = line.warnings.map((warning) => words.warnings[warning]);
-  return [isCarried(line, month) && words.carried, line.reason, line.disputeReason, ...warnings]
+  return [
+    isCarried(line, month) && words.carried,
+    describeCorrection(line, words.language),
+    line.reason,
+    line.disputeReason,
+    line.gpsEstimated && words.gpsEstimated,
+    ...warnings,
+  ]
     .filter(Boolean)
     .join(' · ');
 }

@@ -1,6 +1,7 @@
 import type { Language } from '@taxi/domain/common/fields';
 
 const en = {
+  language: 'en' as Language,
   title: 'Statement',
   fileName: 'statement',
   summary: 'Summary',
@@ -27,6 +28,7 @@ const en = {
   plate: 'Plate',
   km: 'Km',
   gpsKm: 'GPS km',
+  gpsEstimated: 'GPS km partly estimated',
   waiting: 'Waiting (min)',
   tariffFare: 'By tariff',
   net: 'Net',
@@ -52,12 +54,16 @@ const en = {
     distance_differs: 'Differs from GPS',
     fare_differs: 'Differs from tariff',
     over_cap: 'Over the cap',
+    overlaps: 'Overlaps another ride',
+    written_afterwards: 'Written down afterwards',
+    late_report: 'Reported late',
   },
 };
 
 export type Words = typeof en;
 
 const es: Words = {
+  language: 'es',
   title: 'Liquidación',
   fileName: 'liquidacion',
   summary: 'Resumen',
@@ -84,6 +90,7 @@ const es: Words = {
   plate: 'Matrícula',
   km: 'Km',
   gpsKm: 'Km GPS',
+  gpsEstimated: 'Km GPS en parte estimados',
   waiting: 'Espera (min)',
   tariffFare: 'Según tarifa',
   net: 'Base',
@@ -109,6 +116,9 @@ const es: Words = {
     distance_differs: 'Difiere del GPS',
     fare_differs: 'Difiere de la tarifa',
     over_cap: 'Supera el límite',
+    overlaps: 'Se solapa con otro viaje',
+    written_afterwards: 'Anotado después',
+    late_report: 'Parte tardío',
   },
 };
 
