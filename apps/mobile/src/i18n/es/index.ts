@@ -14,6 +14,7 @@ export { onboarding } from './onboarding';
 export { partners } from './partners';
 export { phoneCheck } from './phone-check';
 export { requests } from './requests';
+export { roads } from './roads';
 export { settings } from './settings';
 export { shell } from './shell';
 export { sync } from './sync';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { destinationOf, pickupOf, type JobDetail } from '@taxi/domain/jobs/model';
+import { destinationOf, pickupOf, placesOf, type JobDetail } from '@taxi/domain/jobs/model';
 import { isFinal, isHeld } from '@taxi/domain/jobs/status';
 import { isFresh } from '@taxi/domain/location/positions';
 import { useFormat } from '@/i18n/use-format';
@@ -7,6 +7,7 @@ import { AppMap } from '../AppMap';
 import { MARKER_COLORS, type MapLine, type MapMarker } from '@/platform/map';
 import { useTrace } from '@/sync';
 import { useTheme } from '@/ui';
+import { routeLine, useRoute } from '../roads/queries';
 import { stopMarker } from './stop-marker';
 import { useInstant } from '../use-instant';
 import { suggestedPickup } from './suggested-pickup';
@@ -17,6 +18,7 @@ export function JobMap({ job, embedded }: { job: JobDetail; embedded?: boolean }
   const format = useFormat();
   const now = useInstant();
   const trace = useTrace(job.id, job.driverId !== null).data;
+  const route = useRoute(job);
   const position = isHeld(job.status) ? trace?.position : null;
   const suggestion = isFinal(job.status) ? null : suggestedPickup(job);
   const [pickup, destination] = [pickupOf(job), destinationOf(job)];
@@ -48,7 +50,7 @@ export function JobMap({ job, embedded }: { job: JobDetail; embedded?: boolean }
     });
   }
 
-  const lines: MapLine[] = [{ kind: 'straight', color: colors.border, points: [pickup, destination] }];
+  const lines: MapLine[] = [routeLine(route?.line, placesOf(job), colors.border)];
   if (trace && trace.points.length > 1)
     lines.push({ kind: 'driven', color: MARKER_COLORS.blue, points: trace.points });
 
@@ -58,7 +60,10 @@ export function JobMap({ job, embedded }: { job: JobDetail; embedded?: boolean }
       markers={markers}
       lines={lines}
       // A moving taxi must not drag the view along; its appearing, or a moved pin, does reframe it.
-      frame={{ key: JSON.stringify([job.id, pickup, destination, markers.length]), points: markers }}
+      frame={{
+        key: JSON.stringify([job.id, pickup, destination, markers.length, route?.source === 'roads']),
+        points: [...markers, ...(route?.line ?? [])],
+      }}
       embedded={embedded}
     />
   );

@@ -74,7 +74,7 @@ export function MapView({ markers, lines = [], frame, onSelect, onPlace, embedde
             key={kind}
             coordinates={points.map(toCoordinate)}
             strokeColor={color}
-            strokeWidth={kind === 'driven' ? 4 : 2}
+            strokeWidth={kind === 'straight' ? 2 : 4}
             lineDashPattern={kind === 'straight' ? [6, 6] : undefined}
           />
         ))}

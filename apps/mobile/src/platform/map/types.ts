@@ -14,8 +14,8 @@ export type MapMarker = Point & {
   stale?: boolean;
 };
 
-/** There is no routing service, so a line is either what was driven or plainly straight. */
-export type MapLine = { kind: 'driven' | 'straight'; color: string; points: readonly Point[] };
+/** What was driven, the way along the roads, or a dashed straight line where that way is not known. */
+export type MapLine = { kind: 'driven' | 'route' | 'straight'; color: string; points: readonly Point[] };
 
 /** The view moves to the points when the key changes, and is otherwise left where the user put it. */
 export type MapFrame = { key: string; points: readonly Point[] };

@@ -2,8 +2,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { stopMarker } from '@/parts/job/stop-marker';
 import { AppMap } from '@/parts/AppMap';
+import { routeLine } from '@/parts/roads/queries';
 import { useTheme } from '@/ui';
 import { useHomeArea } from './use-home-area';
+import { useQuote } from './use-quote';
 import type { RequestControl, Stop } from './values';
 
 function useStopMarkers(control: RequestControl, stop: Stop) {
@@ -18,15 +20,17 @@ export function RoutePreview({ control }: { control: RequestControl }) {
   const { t } = useTranslation('job');
   const { colors } = useTheme();
   const homeArea = useHomeArea();
+  const { quote, isStale } = useQuote(control);
+  const line = isStale ? [] : (quote?.line ?? []);
   const markers = [...useStopMarkers(control, 'pickup'), ...useStopMarkers(control, 'dest')];
   return (
     <AppMap
       accessibilityLabel={t('map')}
       markers={markers}
-      lines={markers.length > 1 ? [{ kind: 'straight', color: colors.border, points: markers }] : []}
+      lines={markers.length > 1 ? [routeLine(line, markers, colors.border)] : []}
       frame={{
-        key: markers.map(({ lat, lng }) => [lat, lng]).join(),
-        points: markers.length > 0 ? markers : homeArea,
+        key: [line.length, ...markers.map(({ lat, lng }) => [lat, lng])].join(),
+        points: markers.length > 0 ? [...markers, ...line] : homeArea,
       }}
     />
   );

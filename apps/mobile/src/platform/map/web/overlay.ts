@@ -57,10 +57,10 @@ export function addOverlay(map: MapLibre, palette: MapPalette) {
     paint: { 'line-color': ['get', 'color'], 'line-width': 2, 'line-dasharray': [2, 2.5] },
   });
   map.addLayer({
-    id: 'driven-lines',
+    id: 'road-lines',
     type: 'line',
     source: LINES,
-    filter: ['==', ['get', 'kind'], 'driven'],
+    filter: ['!=', ['get', 'kind'], 'straight'],
     layout: { 'line-cap': 'round', 'line-join': 'round' },
     paint: { 'line-color': ['get', 'color'], 'line-width': 4 },
   });

@@ -1,0 +1,60 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { capExcess } from '@taxi/domain/billing/checks';
+import type { Job } from '@taxi/domain/jobs/model';
+import { expectedFareEur } from '@taxi/domain/roads/quote';
+import { typedNumber } from '@/i18n/typed-number';
+import { useFormat } from '@/i18n/use-format';
+import { useTripText } from '@/parts/roads/TripMarks';
+import { Banner, Column, Row, Text } from '@/ui';
+import { useQuote } from './use-quote';
+import type { RequestControl } from './values';
+
+const TypedCap = typedNumber(z.number().nullable(), null).catch(null);
+
+/** What the trip comes to, above the button that orders it. An edited job is priced by its own tariff. */
+export function QuoteSummary({ control, job }: { control: RequestControl; job?: Job }) {
+  const { t } = useTranslation('roads');
+  const { euros, km } = useFormat();
+  const tripText = useTripText();
+  const { quote, isStale, isLoading } = useQuote(control);
+  const [providerOrgId, typedEur, typedKm, scheduledAt] = useWatch({
+    control,
+    name: ['providerOrgId', 'capEur', 'capKm', 'scheduledAt'],
+  });
+  if (isLoading) return <Text color="textMuted">{t('calculating')}</Text>;
+  if (!quote) return null;
+
+  const offer = quote.providers.find(
+    (provider) => !providerOrgId || provider.providerOrgId === providerOrgId,
+  );
+  const fareEur = job
+    ? expectedFareEur({ ...job, scheduledAt: scheduledAt || job.scheduledAt }, quote)
+    : (offer?.fareEur ?? null);
+  const cap = { capEur: TypedCap.parse(typedEur), capKm: TypedCap.parse(typedKm) };
+  const excess = capExcess(cap, { fareEur: fareEur ?? 0, distanceKm: quote.distanceKm });
+  const overCap = (over: number | null, limit: number | null, unit: typeof km) =>
+    over !== null &&
+    limit !== null && (
+      <Banner tone="warning" message={t('overCap', { cap: unit(limit), excess: unit(over) })} />
+    );
+  const color = isStale ? 'textMuted' : 'text';
+
+  return (
+    <Column gap="xs" testID="quote" aria-live="polite" aria-busy={isStale}>
+      <Row wrap justify="space-between" align="baseline">
+        <Text variant="heading" color={color}>
+          {tripText(quote)}
+        </Text>
+        <Text variant={fareEur === null ? 'small' : 'heading'} color={fareEur === null ? 'textMuted' : color}>
+          {fareEur === null ? t('noTariff') : t('fare', { fare: euros(fareEur) })}
+        </Text>
+      </Row>
+      <Text variant="small" color="textMuted">
+        {[t(`source.${quote.source}`), quote.hasToll && t('tolls')].filter(Boolean).join(' · ')}
+      </Text>
+      {overCap(excess.eur, cap.capEur, euros) || overCap(excess.km, cap.capKm, km)}
+    </Column>
+  );
+}
