@@ -4,6 +4,7 @@ import { distanceKm } from '../common/geo';
 import type { Instant } from '../common/time';
 import { isFresh, type Position } from '../location/positions';
 import { Equipment, type Member, Vehicle } from '../orgs/model';
+import { estimateTrip, type Trip } from '../roads/trip';
 import { type Job, pickupOf } from './model';
 import {
   competingJobs,
@@ -14,9 +15,9 @@ import {
 } from './vehicle-choice';
 
 export const MAX_JOBS_PER_DRIVER = 3;
-/** When choosing, a job already in hand weighs as much as this much distance. */
-const KM_PER_HELD_JOB = 15;
-const LEAST_KM_WHEN_UNKNOWN = 10;
+/** When choosing, a job already in hand weighs as much as this many minutes of driving. */
+const MIN_PER_HELD_JOB = 30;
+const LEAST_MIN_WHEN_UNKNOWN = 25;
 
 export const canDrive = (member: Member, job: Pick<Job, 'providerOrgId'>): boolean =>
   member.orgId === job.providerOrgId && member.active && member.drives;
@@ -40,6 +41,7 @@ export const DriverOption = z.object({
     .number()
     .nullable()
     .describe('To the pickup; null without a position from the last 10 minutes.'),
+  roadMin: z.int().nullable().describe('Minutes to the pickup, where the way by road is known.'),
   positionAt: Timestamp.nullable(),
   vehicleId: Id.nullable().describe('The vehicle to preselect with this driver.'),
   refusal: z.enum(['driver_unavailable', 'driver_off_duty', 'driver_at_limit']).nullable(),
@@ -81,6 +83,8 @@ export function vehicleOptions(
 export interface Candidate {
   driver: Member;
   position: Position | null;
+  /** From that position to the pickup. Estimated when left out. */
+  approach?: Trip;
 }
 
 /** `held` are the assigned and active jobs of the job's provider. */
@@ -94,21 +98,23 @@ export function assignOptions(
   const spokenFor = new Set(candidates.map(({ driver }) => (driver.onDuty ? driver.defaultVehicleId : null)));
   const pickVehicle = vehiclePicker(job, vehicles, competingJobs(job, held, now), spokenFor);
 
-  const drivers = candidates.map(({ driver, position }) => {
+  const drivers = candidates.map(({ driver, position, approach }) => {
     const otherJobs = loads.get(driver.id) ?? 0;
-    const km = position && isFresh(position, now) ? distanceKm(position, pickupOf(job)) : null;
-    return { driver, position, otherJobs, km, refusal: driverRefusal(driver, otherJobs, job) };
+    const from = position && isFresh(position, now) ? position : null;
+    const km = from && distanceKm(from, pickupOf(job));
+    const trip = from && (approach ?? estimateTrip([from, pickupOf(job)]));
+    return { driver, position, otherJobs, km, trip, refusal: driverRefusal(driver, otherJobs, job) };
   });
   // A driver who could be anywhere comes after everyone who can be placed and is no busier.
-  const kmWhenUnknown = Array.from({ length: MAX_JOBS_PER_DRIVER }, (_, load) =>
+  const minWhenUnknown = Array.from({ length: MAX_JOBS_PER_DRIVER }, (_, load) =>
     drivers.reduce(
-      (farthest, { km, otherJobs, refusal }) =>
-        km === null || refusal || otherJobs > load ? farthest : Math.max(farthest, km + 1),
-      LEAST_KM_WHEN_UNKNOWN,
+      (farthest, { trip, otherJobs, refusal }) =>
+        trip === null || refusal || otherJobs > load ? farthest : Math.max(farthest, trip.durationMin + 1),
+      LEAST_MIN_WHEN_UNKNOWN,
     ),
   );
 
-  const ranked = drivers.map(({ driver, position, otherJobs, km, refusal }) => {
+  const ranked = drivers.map(({ driver, position, otherJobs, km, trip, refusal }) => {
     const { vehicle, mustSwapCars } = pickVehicle(driver);
     const hasItNow = driver.id === job.driverId;
     const option: DriverOption = {
@@ -116,6 +122,7 @@ export function assignOptions(
       displayName: driver.displayName,
       jobCount: otherJobs + Number(hasItNow),
       distanceKm: km === null ? null : Math.round(km * 10) / 10,
+      roadMin: trip?.source === 'roads' ? trip.durationMin : null,
       positionAt: position?.at ?? null,
       vehicleId: vehicle?.id ?? null,
       refusal,
@@ -127,7 +134,9 @@ export function assignOptions(
       !vehicle,
       vehicle ? missingEquipment(vehicle, job).length : 0,
       mustSwapCars,
-      (km ?? kmWhenUnknown[otherJobs] ?? LEAST_KM_WHEN_UNKNOWN) + otherJobs * KM_PER_HELD_JOB,
+      (trip?.durationMin ?? minWhenUnknown[otherJobs] ?? LEAST_MIN_WHEN_UNKNOWN) +
+        otherJobs * MIN_PER_HELD_JOB,
+      km ?? 0,
     ].map(Number);
     return { option, rank };
   });

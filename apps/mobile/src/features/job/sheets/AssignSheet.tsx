@@ -139,10 +139,10 @@ export function AssignSheet({ job, onClose }: JobSheetProps) {
 }
 
 function useDriverDescription(job: Job) {
-  const { t } = useTranslation('job');
+  const { t } = useTranslation(['job', 'roads']);
   const format = useFormat();
   const { isDesk } = useLayout();
-  return ({ id, displayName, distanceKm, jobCount, refusal }: DriverOption): OptionContent => {
+  return ({ id, displayName, distanceKm, roadMin, jobCount, refusal }: DriverOption): OptionContent => {
     const distance = distanceKm === null ? t('assign.positionUnknown') : format.km(distanceKm);
     const load = jobCount === 0 ? t('assign.free') : t('assign.jobs', { count: jobCount });
     const note =
@@ -151,7 +151,14 @@ function useDriverDescription(job: Job) {
       (id === job.driverId && t('assign.currentDriver'));
     return {
       title: displayName,
-      subtitle: [!isDesk && note, distance, load].filter(Boolean).join(' · '),
+      subtitle: [
+        !isDesk && note,
+        distance,
+        roadMin !== null && t('roads:byRoad', { duration: format.duration(roadMin) }),
+        load,
+      ]
+        .filter(Boolean)
+        .join(' · '),
       disabled: refusal !== null,
       trailing: isDesk && note && <Badge label={note} tone={refusal ? 'neutral' : 'info'} />,
     };
