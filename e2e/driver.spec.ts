@@ -220,7 +220,7 @@ test('a step clears the news of its job, and brings its status back into view', 
   await expect(news).toBeHidden();
 });
 
-test('times follow the device into another time zone', async ({ open, team }) => {
+test("times stay the pickup's, and name its zone once the device is in another", async ({ open, team }) => {
   const { scheduledAt } = await team.job('assigned');
   const timeIn = (timeZone: string) =>
     new Date(scheduledAt).toLocaleTimeString('en-GB', { timeZone, timeStyle: 'short' });
@@ -234,7 +234,8 @@ test('times follow the device into another time zone', async ({ open, team }) =>
   for (const timezoneId of ['Europe/Madrid', 'Atlantic/Canary']) {
     await devtools.send('Emulation.setTimezoneOverride', { timezoneId });
     await page.clock.fastForward('01:00');
-    await expect(page.getByText(timeIn(timezoneId), { exact: true })).toBeVisible();
+    await expect(page.getByText(timeIn('Europe/Madrid'), { exact: true })).toBeVisible();
+    await expect(page.getByText('Madrid time')).toHaveCount(timezoneId === 'Europe/Madrid' ? 0 : 1);
   }
 });
 

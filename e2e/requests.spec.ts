@@ -7,6 +7,14 @@ import { expect, PHONE, test, type Team } from './support';
 import { storedText, untilStored } from './support/coverage';
 import { button, drawnMap, jobRow, readJob } from './support/jobs';
 
+/** A summer month whose first day is between a day and a year away. */
+const { year, month, monthName } = (() => {
+  const soon = new Date(Date.now() + 1 * 86_400_000);
+  const isJulyClose = soon.getUTCMonth() === 6;
+  const year = soon.getUTCFullYear() + Number(soon.getUTCMonth() > 6);
+  return isJulyClose ? { year, month: 8, monthName: /^1 ago/ } : { year, month: 7, monthName: /^1 jul/ };
+})();
+
 const field = (page: Page, name: string) =>
   page.getByLabel(name, { exact: true }).and(page.locator('input, textarea'));
 
@@ -187,15 +195,17 @@ test('a time is typed and shown in the app’s language, whatever the browser’
   const job = await team.job('accepted');
   const page = await open(team.operator, `/jobs/${job.id}/edit`, { ...PHONE, locale: 'en-US' });
   const [day, time] = [field(page, 'Día: Hora de recogida'), field(page, 'Hora de recogida')];
-  await day.fill('3/7/99');
+  await day.fill(`1/${month}/${year % 100}`);
   await time.fill('2530');
   await button(page, 'Guardar cambios').click();
-  await expect(day).toHaveValue('3 jul 2099');
+  await expect(day).toHaveValue(monthName);
   await expect(time).toHaveAccessibleDescription('Escribe una hora, como 18:30.');
 
   await time.fill('1830');
   await button(page, 'Guardar cambios').click();
-  await expect.poll(async () => (await readJob(team, job)).scheduledAt).toBe('2099-07-03T16:30:00.000Z');
+  await expect
+    .poll(async () => (await readJob(team, job)).scheduledAt)
+    .toBe(`${year}-0${month}-01T16:30:00.000Z`);
 });
 
 test('a phone-in job goes straight to the Assign sheet', async ({ team, open }) => {
@@ -223,7 +233,7 @@ test('search finds a job by plate, keeps its words in the URL, and filters by da
   open,
 }) => {
   const driven = await team.job('completed');
-  const booked = await team.job('received', { scheduledAt: '2099-03-29T21:30:00Z' });
+  const booked = await team.job('received', { scheduledAt: `${year}-0${month}-01T21:30:00Z` });
   const page = await open(team.dispatcher, '/search', PHONE);
   await expect(jobRow(page, booked)).toBeVisible();
 
@@ -236,12 +246,12 @@ test('search finds a job by plate, keeps its words in the URL, and filters by da
 
   await field(page, 'Search jobs').clear();
   await button(page, 'Filters').click();
-  await field(page, 'From').fill('29/3/2099');
-  await field(page, 'To').fill('1/4/2099');
+  await field(page, 'From').fill(`1/${month}/${year}`);
+  await field(page, 'To').fill(`5/${month}/${year}`);
   await button(page, 'Calendar: To').click();
-  await button(page, '30 Mar 2099').click();
-  await expect(page).toHaveURL(/from=2099-03-29&to=2099-03-30/);
-  await field(page, 'To').fill('290399');
+  await button(page, `2 ${month === 7 ? 'Jul' : 'Aug'} ${year}`).click();
+  await expect(page).toHaveURL(new RegExp(`from=${year}-0${month}-01&to=${year}-0${month}-02`));
+  await field(page, 'To').fill(`010${month}${year % 100}`);
   await expect(jobRow(page, driven)).toBeHidden();
   await expect(jobRow(page, booked)).toBeVisible();
 });

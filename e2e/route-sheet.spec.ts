@@ -71,12 +71,13 @@ test('a driver prints offline, and long notes are not cut and make no blank page
 });
 
 test("a dispatcher prints a day's sheets at once, a page each", async ({ open, team }) => {
-  const scheduledAt = '2040-03-05T09:00:00Z';
+  const day = new Date(Date.now() + 200 * 86_400_000).toISOString().slice(0, 10);
+  const scheduledAt = `${day}T09:00:00Z`;
   await Promise.all(['EXP-1', 'EXP-2'].map((caseRef) => team.job('assigned', { caseRef, scheduledAt })));
   const dialog = printDialog();
   const page = await open(team.dispatcher, '/inbox/done', { prepare: dialog.prepare });
   await page.getByRole('button', { name: 'Print a day' }).click();
-  await page.getByLabel('Day', { exact: true }).fill('2040-03-05');
+  await page.getByLabel('Day', { exact: true }).fill(day);
   await page.getByRole('button', { name: 'Print route sheets' }).click();
 
   const { body, pages } = await dialog.preview(page);

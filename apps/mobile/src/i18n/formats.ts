@@ -10,7 +10,10 @@ export const NEARBY_DAYS = new Map<number, 'yesterday' | 'today' | 'tomorrow'>([
   [1, 'tomorrow'],
 ]);
 
-export function createFormats(locale: string, timeZone: string, t: TFunction) {
+/** `zoneNote` names the zone, for times that are not on the device's clock. */
+export function createFormats(locale: string, timeZone: string, t: TFunction, zoneNote?: string) {
+  const noted = (text: string) => (zoneNote ? `${text} (${zoneNote})` : text);
+
   function dates(options: Intl.DateTimeFormatOptions) {
     const formatter = new Intl.DateTimeFormat(locale, { timeZone, ...options });
     return (moment: Moment) => formatter.format(new Date(moment));
@@ -54,16 +57,18 @@ export function createFormats(locale: string, timeZone: string, t: TFunction) {
 
   return {
     locale,
+    timeZone,
+    zoneNote,
     time,
     date,
     day,
     duration,
     isToday,
     number,
-    dateTime: (moment: Moment) => `${date(moment)}, ${time(moment)}`,
+    dateTime: (moment: Moment) => noted(`${date(moment)}, ${time(moment)}`),
     /** The time alone for today, otherwise with its day. */
     when: (moment: Moment, now: Moment) =>
-      isToday(moment, now) ? time(moment) : `${day(moment, now)} ${time(moment)}`,
+      noted(isToday(moment, now) ? time(moment) : `${day(moment, now)} ${time(moment)}`),
     ago(moment: Moment, now: Moment) {
       const minutes = Math.floor((new Date(now).getTime() - new Date(moment).getTime()) / MINUTE);
       return minutes < 1 ? t('time.justNow') : t('time.ago', { duration: duration(minutes) });

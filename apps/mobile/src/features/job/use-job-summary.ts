@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import type { Job } from '@taxi/domain/jobs/model';
-import { useFormat } from '@/i18n/use-format';
+import { useJobFormat } from '@/i18n/use-format';
 import { useNow } from '@/ui';
 
 /** One line that tells which job a sheet is about. */
 export function useJobSummary(job: Job) {
   const { t } = useTranslation(['common', 'job']);
-  const when = useFormat().when(job.scheduledAt, useNow());
+  const when = useJobFormat(job).when(job.scheduledAt, useNow());
   const needs = job.needs.map((need) => t(`job:need.${need}`));
   return [when, job.pickupAddress, t('passengers', { count: job.passengers }), ...needs].join(' · ');
 }

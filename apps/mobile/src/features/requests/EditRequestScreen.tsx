@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { mayDo } from '@taxi/domain/jobs/actions';
+import { pickFields, REQUEST_FIELDS } from '@taxi/domain/jobs/fields';
 import type { RequestDetails } from '@taxi/domain/jobs/inputs';
 import type { Job } from '@taxi/domain/jobs/model';
 import { useDraft } from '@/parts/drafts';
@@ -36,13 +37,16 @@ function EditForm({ job }: { job: Job }) {
   const [opened] = useState(job);
   const draft = useDraft<RequestValues>({ slot: 'edit', origin: job.id, schema: RequestDraft });
   // After a conflict the user has been told, so saving again goes onto the job as it then stood.
-  const [version, setVersion] = useState<number | null>(opened.version);
-  if (version === null) setVersion(job.version);
+  const [known, setKnown] = useState<Job | null>(opened);
+  if (known === null) setKnown(job);
 
   async function save(details: RequestDetails) {
-    const body = { ...changedDetails(opened, details), version: version ?? job.version };
+    // The ride moving on is no conflict; someone else's edit is.
+    const requested = (some: Job) => JSON.stringify(pickFields(some, REQUEST_FIELDS));
+    const { version } = known && requested(known) !== requested(job) ? known : job;
+    const body = { ...changedDetails(opened, details), version };
     await changeJob(jobsApi.edit, { params: { id: job.id }, body }).catch((error: unknown) => {
-      if (isConflict(error)) setVersion(null);
+      if (isConflict(error)) setKnown(null);
       throw error;
     });
     toast.success(t('common:saved'));

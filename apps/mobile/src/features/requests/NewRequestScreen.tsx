@@ -4,20 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { jobsApi } from '@taxi/domain/api/jobs';
+import type { NewRequest, PhoneInJob } from '@taxi/domain/jobs/inputs';
 import { useDraft, type Draft } from '@/parts/drafts';
+import type { DraftPlace } from '@/parts/drafts/stored-draft';
 import { openJobSheet } from '@/parts/job/open-sheet';
 import { storage } from '@/platform/storage';
 import { changeJob, useJob, useLinks, useMember } from '@/sync';
 import { Button, ChoiceField, EmptyState, QueryView, Screen, TextField, toast } from '@/ui';
 import { RequestForm, RequestFormSkeleton } from './form/RequestForm';
-import {
-  BLANK_REQUEST,
-  copyOf,
-  REQUEST_SCHEMAS,
-  RequestDraft,
-  returnTripOf,
-  type RequestValues,
-} from './form/values';
+import { BLANK_REQUEST, copyOf, REQUEST_SCHEMAS, returnTripOf, type RequestValues } from './form/values';
+import { useOrder } from './use-order';
+import { useOwnDraftPlace } from './use-own-draft';
 
 const useLastProvider = create<{ id: string | null }>()(
   persist((): { id: string | null } => ({ id: null }), {
@@ -59,12 +56,13 @@ function FromJob({ jobId, isReturn }: { jobId: string; isReturn: boolean }) {
 
 type Start = { initial: RequestValues; outboundId?: string };
 
-function NewJob({ origin, ...start }: Start & { origin?: string }) {
-  const draft = useDraft<RequestValues>({
-    slot: 'request',
-    origin: origin ?? '',
-    schema: RequestDraft,
-  });
+function NewJob({ origin = '', ...start }: Start & { origin?: string }) {
+  const place = useOwnDraftPlace(origin);
+  return place ? <DraftedJob {...start} place={place} /> : <RequestFormSkeleton />;
+}
+
+function DraftedJob({ place, ...start }: Start & { place: DraftPlace<RequestValues> }) {
+  const draft = useDraft<RequestValues>(place);
   const Form = useMember().role === 'dispatcher' ? PhoneInForm : ProviderRequestForm;
   return (
     <QueryView query={draft.query} loading={<RequestFormSkeleton />}>
@@ -79,6 +77,9 @@ function ProviderRequestForm({ initial, ...form }: FormProps) {
   const { t } = useTranslation(['requests', 'job']);
   const { isAdmin } = useMember();
   const lastProviderId = useLastProvider(({ id }) => id);
+  const { order, sheet } = useOrder<NewRequest>((body, idempotencyKey) =>
+    changeJob(jobsApi.create, { body }, { idempotencyKey }),
+  );
   return (
     <QueryView query={useLinks()} loading={<RequestFormSkeleton />}>
       {(links) => {
@@ -113,8 +114,10 @@ function ProviderRequestForm({ initial, ...form }: FormProps) {
                 options={providers}
               />
             )}
-            save={async (body) => {
-              const job = await changeJob(jobsApi.create, { body });
+            sheet={sheet}
+            save={async (body, tries) => {
+              const job = await order(body, tries);
+              if (!job) return null;
               useLastProvider.setState({ id: job.providerOrgId });
               toast.success(t('sent', { name: job.providerName }));
               return () => router.dismissTo({ pathname: '/requests', params: { job: job.id } });
@@ -128,6 +131,9 @@ function ProviderRequestForm({ initial, ...form }: FormProps) {
 
 function PhoneInForm(props: FormProps) {
   const { t } = useTranslation('requests');
+  const { order, sheet } = useOrder<PhoneInJob>((body, idempotencyKey) =>
+    changeJob(jobsApi.phoneIn, { body }, { idempotencyKey }),
+  );
   return (
     <RequestForm
       {...props}
@@ -143,8 +149,10 @@ function PhoneInForm(props: FormProps) {
           optional
         />
       )}
-      save={async (body) => {
-        const job = await changeJob(jobsApi.phoneIn, { body });
+      sheet={sheet}
+      save={async (body, tries) => {
+        const job = await order(body, tries);
+        if (!job) return null;
         return () => {
           router.dismissTo({ pathname: '/inbox/active', params: { job: job.id } });
           openJobSheet('assign', job);

@@ -6,6 +6,15 @@ export const requests = {
   sent: 'Request sent to {{name}}',
   notesHint: 'The dispatcher and the driver read these.',
   pickupLocked: 'Pickup (fixed once the driver has arrived)',
+  pickupNotMoved:
+    'The driver has arrived, so the pickup stays as it was. Your other changes can be saved. You had typed: {{typed}}',
+  arrived: {
+    title: 'Your earlier try did arrive',
+    message:
+      'The answer was lost, but {{name}} has this request. Are your changes for it, or for another taxi?',
+    update: 'Update it',
+    another: 'Another taxi',
+  },
   tab: {
     all: 'All',
     open: 'Open',
@@ -29,6 +38,9 @@ export const requests = {
     now: 'Now',
     later: 'Later',
     past: 'This time has already passed.',
+    pastTitle: 'That time has passed',
+    pastQuestion: '{{time}} was {{ago}}. Is the taxi for a day later, or already overdue?',
+    keep: 'Keep the time',
   },
   duplicate: {
     title: 'This case already has an open job',

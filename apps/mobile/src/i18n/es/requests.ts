@@ -9,6 +9,15 @@ export const requests: Translation<typeof english> = {
   sent: 'Solicitud enviada a {{name}}',
   notesHint: 'Las leen el coordinador y el conductor.',
   pickupLocked: 'Recogida (no cambia una vez ha llegado el conductor)',
+  pickupNotMoved:
+    'El conductor ya ha llegado, así que la recogida no cambia. Puedes guardar los demás cambios. Habías escrito: {{typed}}',
+  arrived: {
+    title: 'Tu intento anterior sí llegó',
+    message:
+      'Se perdió la respuesta, pero {{name}} tiene esta solicitud. ¿Tus cambios son para ella o para otro taxi?',
+    update: 'Actualizarla',
+    another: 'Otro taxi',
+  },
   tab: {
     all: 'Todas',
     open: 'Abiertas',
@@ -31,6 +40,9 @@ export const requests: Translation<typeof english> = {
     label: 'Cuándo',
     now: 'Ahora',
     later: 'Más tarde',
+    pastTitle: 'Esa hora ya ha pasado',
+    pastQuestion: '{{time}} fue {{ago}}. ¿El taxi es para un día después, o ya va con retraso?',
+    keep: 'Dejar la hora',
     past: 'Esa hora ya ha pasado.',
   },
   duplicate: {

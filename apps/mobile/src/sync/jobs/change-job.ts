@@ -5,16 +5,21 @@ import { toastError } from '@/ui';
 import { refetchAfterChange } from '../cache/query-client';
 import { api } from '../device';
 import { isConflict } from '../http/api-error';
+import type { CallOptions } from '../http/client';
 import { ownChanges } from '../live/messages';
 import { jobKeys, jobStore } from './app-jobs';
 
 type JobEndpoint = Endpoint & { response: typeof Job };
 
 /** A write that needs a connection. On a conflict it reloads, says so, and is never sent again. */
-export async function changeJob<E extends JobEndpoint>(endpoint: E, request: RequestOf<E>): Promise<Job> {
-  const call = api as (endpoint: JobEndpoint, request: unknown) => Promise<Job>;
+export async function changeJob<E extends JobEndpoint>(
+  endpoint: E,
+  request: RequestOf<E>,
+  options?: CallOptions,
+): Promise<Job> {
+  const call = api as (endpoint: JobEndpoint, request: unknown, options?: CallOptions) => Promise<Job>;
   try {
-    const job = await call(endpoint, request);
+    const job = await call(endpoint, request, options);
     jobStore.hear(job);
     ownChanges.emit(job.id);
     return job;

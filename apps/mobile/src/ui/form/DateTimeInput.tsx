@@ -3,7 +3,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { useFormat } from '@/i18n/use-format';
+import { useFormatIn } from '@/i18n/use-format';
 import { Icon } from '../display/Icon';
 import { Row } from '../layout/stacks';
 import { Text } from '../display/Text';
@@ -16,13 +16,15 @@ import { Field } from './Field';
 /** The system's picker: wheels under the field on iOS, dialogs on Android. */
 export function DateTimeInput({
   mode = 'datetime',
+  timeZone,
   value,
   onChange,
   ref: _ref,
   ...field
 }: DateTimeInputProps) {
   const { t } = useTranslation();
-  const format = useFormat();
+  const [opened] = useState(() => new Date().toISOString());
+  const format = useFormatIn(timeZone, timeZone && value ? value : opened);
   const control = useControlStyles();
   const { scheme } = useTheme();
   const [showsWheels, setShowsWheels] = useState(false);
@@ -37,7 +39,7 @@ export function DateTimeInput({
       if (!moment) choose(start);
       setShowsWheels(!showsWheels);
     } else if (mode === 'datetime') {
-      askAndroid('date', start, (day) => askAndroid('time', day, choose));
+      askAndroid('date', start, (day) => askAndroid('time', day, choose, timeZone), timeZone);
     } else {
       askAndroid(mode, start, choose);
     }
@@ -61,6 +63,7 @@ export function DateTimeInput({
           display="spinner"
           mode={mode}
           value={moment}
+          timeZoneName={timeZone}
           locale={format.locale}
           themeVariant={scheme}
           onValueChange={(_event, chosen) => choose(chosen)}
@@ -70,6 +73,16 @@ export function DateTimeInput({
   );
 }
 
-function askAndroid(mode: 'date' | 'time', value: Date, onChosen: (chosen: Date) => void) {
-  DateTimePickerAndroid.open({ mode, value, onValueChange: (_event, chosen) => onChosen(chosen) });
+function askAndroid(
+  mode: 'date' | 'time',
+  value: Date,
+  onChosen: (chosen: Date) => void,
+  timeZoneName?: string,
+) {
+  DateTimePickerAndroid.open({
+    mode,
+    value,
+    timeZoneName,
+    onValueChange: (_event, chosen) => onChosen(chosen),
+  });
 }

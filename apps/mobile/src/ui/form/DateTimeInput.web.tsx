@@ -1,8 +1,10 @@
+import { toInstant, wallClock } from '@taxi/domain/common/time';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readTime } from '@/i18n/typed-date';
 import { useCalendar } from '@/i18n/use-calendar';
+import { useFormatIn } from '@/i18n/use-format';
 import { IconButton } from '../controls/Button';
 import { Sheet } from '../sheet/Sheet';
 import { Column, Row } from '../layout/stacks';
@@ -14,21 +16,30 @@ import { MonthGrid } from './MonthGrid';
 import { useTypedValue } from './use-typed-value';
 
 /** Typed, with a calendar beside it. The browser's own fields would follow its language and clock, not ours. */
-export function DateTimeInput({ mode = 'datetime', value, onChange, ref, ...field }: DateTimeInputProps) {
+export function DateTimeInput({
+  mode = 'datetime',
+  timeZone,
+  value,
+  onChange,
+  ref,
+  ...field
+}: DateTimeInputProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const calendar = useCalendar();
   const noteId = useId();
-  const [today] = useState(() => valueOf(new Date(), 'date'));
+  const [opened] = useState(() => toInstant(Date.now()));
+  const today = timeZone ? wallClock(opened, timeZone).date : valueOf(new Date(opened), 'date');
+  const { zoneNote } = useFormatIn(timeZone, timeZone && value ? value : opened);
   const [showsCalendar, setShowsCalendar] = useState(false);
 
   // An instant is null until it has both its parts, and the one that it has must stay in view.
   const [unfinished, setUnfinished] = useState<Parts>({ day: today, time: null });
-  const parts = !value && mode === 'datetime' ? unfinished : partsOf(value, mode);
+  const parts = !value && mode === 'datetime' ? unfinished : partsOf(value, mode, timeZone);
   function change(part: Partial<Parts>) {
     const changed = { ...parts, ...part };
     setUnfinished(changed);
-    onChange(valueOfParts(changed, mode));
+    onChange(valueOfParts(changed, mode, timeZone));
   }
 
   const day = useTypedValue({
@@ -50,7 +61,12 @@ export function DateTimeInput({ mode = 'datetime', value, onChange, ref, ...fiel
       : field.error;
   const box = { hideLabel: true, error, 'aria-describedby': error || field.hint ? noteId : undefined };
   return (
-    <Field {...field} error={error} noteId={noteId}>
+    <Field
+      {...field}
+      label={zoneNote ? `${field.label} (${zoneNote})` : field.label}
+      error={error}
+      noteId={noteId}
+    >
       <Row>
         {mode !== 'time' && (
           <Column style={styles.day}>

@@ -28,7 +28,7 @@ export function TextField<Values extends FieldValues, Output>(props: Bound<Value
 }
 
 export function DateTimeField<Values extends FieldValues, Output>(
-  props: Bound<Values, Output> & FieldProps & { mode?: DateTimeMode },
+  props: Bound<Values, Output> & FieldProps & { mode?: DateTimeMode; timeZone?: string },
 ) {
   const { control, name, ...input } = props;
   const { ref, value, error, onChange } = useBinding({ control, name });

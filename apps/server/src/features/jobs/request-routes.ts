@@ -8,6 +8,7 @@ import {
   requestCancel,
 } from '@taxi/domain/jobs/changes/edit';
 import type { Context } from '../../context';
+import { requireSensible } from '../../core/jobs/sensible-request';
 import { findVehicle } from '../../core/vehicles';
 import { jobChangeRoutes } from './change-route';
 import { companyOrder, forwarding, phoneInOrder } from './ordering';
@@ -20,12 +21,14 @@ export function registerRequestRoutes(context: Context): void {
 
   route.custom(jobsApi.create, async (call, receipt) => {
     const { actor, body, now } = call;
+    requireSensible(body, now);
     const order = await companyOrder(context, db, actor.orgId, body.providerOrgId, body.scheduledAt ?? now);
     return jobs.commit(createJob(call, order, body), receipt);
   });
 
   route.custom(jobsApi.phoneIn, async (call, receipt) => {
     const { actor, body, now } = call;
+    requireSensible(body, now);
     const order = await phoneInOrder(context, db, body.customerName, actor.orgId, body.scheduledAt ?? now);
     return jobs.commit(createJob(call, order, body), receipt);
   });
@@ -34,7 +37,9 @@ export function registerRequestRoutes(context: Context): void {
 
   route.transacted(jobsApi.edit, async (call, job, tx) => {
     const vehicle = job.vehicleId ? await findVehicle(tx, job.providerOrgId, job.vehicleId) : undefined;
-    return editRequest(call, job, vehicle?.seats, call.body);
+    const change = editRequest(call, job, vehicle?.seats, call.body);
+    requireSensible(change.after, call.now, job);
+    return change;
   });
 
   route.transacted(jobsApi.acceptPickup, async (call, job, tx) => {

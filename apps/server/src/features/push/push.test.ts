@@ -2,7 +2,7 @@ import { authApi } from '@taxi/domain/api/auth';
 import { alertsApi } from '@taxi/domain/api/jobs';
 import { pushApi } from '@taxi/domain/api/notifications';
 import { membersApi } from '@taxi/domain/api/orgs';
-import { HOUR, MINUTE, SECOND } from '@taxi/domain/common/time';
+import { HOUR, MINUTE, SECOND, fromWallClock } from '@taxi/domain/common/time';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { addMember, advance, assign, buildWorld, jobIn, signIn } from '../../../test/builders';
 import { startApple } from '../../../test/outside/apple';
@@ -37,16 +37,20 @@ test("a new job reaches each dispatcher in their language, at the provider's tim
     [world.dispatcher, colleague, world.driver, world.operator].map(browserOf),
   );
 
-  const job = await jobIn(world, 'received', { scheduledAt: '2099-01-20T10:30:00Z' });
+  const day = new Date(Date.parse(server.clock.now()) + 20 * 86_400_000).toISOString().slice(0, 10);
+  const when = `${day.slice(8)}/${day.slice(5, 7)} 10:30`;
+  const inTenerife = { pickupLat: 28.47, pickupLng: -16.25, destLat: 28.04, destLng: -16.57 };
+  const job = await jobIn(world, 'received', {
+    ...inTenerife,
+    scheduledAt: fromWallClock(day, '10:30', 'Atlantic/Canary'),
+  });
   await settle();
 
   const [alert] = (await world.dispatcher.call(alertsApi.list)).items;
   const data = { alertId: alert.id, jobId: job.id, kind: 'new_job' };
-  expect(english.shown).toEqual([
-    { title: 'New job', body: `Pickup 20/01 10:30 – ${job.pickupAddress}`, data },
-  ]);
+  expect(english.shown).toEqual([{ title: 'New job', body: `Pickup ${when} – ${job.pickupAddress}`, data }]);
   expect(spanish.shown).toEqual([
-    { title: 'Nuevo servicio', body: `Recogida 20/01 10:30 – ${job.pickupAddress}`, data },
+    { title: 'Nuevo servicio', body: `Recogida ${when} – ${job.pickupAddress}`, data },
   ]);
   expect([...driver.shown, ...operator.shown]).toEqual([]);
 });

@@ -2,7 +2,7 @@ import { alertsApi, jobsApi } from '@taxi/domain/api/jobs';
 import { locationApi } from '@taxi/domain/api/location';
 import { orgsApi } from '@taxi/domain/api/orgs';
 import { trackingApi } from '@taxi/domain/api/tracking';
-import { DAY, MINUTE, SECOND } from '@taxi/domain/common/time';
+import { addMs, DAY, MINUTE, SECOND } from '@taxi/domain/common/time';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import {
   addMember,
@@ -119,7 +119,7 @@ describe('when a request is forwarded', () => {
     const world = await buildWorld(server);
     const next = await foundOrganisation(server, 'provider');
     await link(world.operator, next);
-    const first = await jobIn(world, 'received', { scheduledAt: '2099-01-01T10:00:00Z' });
+    const first = await jobIn(world, 'received', { scheduledAt: addMs(server.clock.now(), 300 * DAY) });
     const links = [await share(world.operator, first), await share(world.dispatcher, first)];
     const second = await world.operator.call(jobsApi.forward, {
       params: first,

@@ -6,7 +6,7 @@ import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CommandButton } from '@/parts/job/CommandButton';
 import { CapBadges, NeedBadges } from '@/parts/job/JobMarks';
-import { useFormat } from '@/i18n/use-format';
+import { useJobFormat } from '@/i18n/use-format';
 import { correctedTime, useHasPending, useIsQueueStalled } from '@/sync';
 import { Badge, Banner, Column, Fact, makeStyles, Plate, Row, StatusChip, Text, useNow } from '@/ui';
 import { ContactButtons } from '../ContactButtons';
@@ -18,7 +18,7 @@ import { StepsTaken } from './StepsTaken';
 export function JobInHand({ job }: { job: Job }) {
   const { t } = useTranslation(['driver', 'common']);
   const styles = useStyles();
-  const { time } = useFormat();
+  const { time } = useJobFormat(job);
   // These buttons look the same at every step, so a tap's frame does not wait for them.
   const jobOfButtons = useDeferredValue(job);
   const isOnBoard = job.status === 'passenger_on_board';
@@ -26,7 +26,7 @@ export function JobInHand({ job }: { job: Job }) {
   return (
     <Column gap="md" style={styles.job}>
       <Row wrap gap="md" justify="space-between">
-        <ScheduledTime at={job.scheduledAt} variant="display" />
+        <ScheduledTime job={job} variant="display" />
         <Row wrap gap="xs" style={styles.badges}>
           <Progress job={job} />
         </Row>
@@ -69,7 +69,7 @@ export function JobInHand({ job }: { job: Job }) {
 
 function Progress({ job }: { job: Job }) {
   const { t } = useTranslation('driver');
-  const { duration, time } = useFormat();
+  const { duration, time } = useJobFormat(job);
   const now = correctedTime(useNow());
   const hasPending = useHasPending(job.id);
   const isStalled = useIsQueueStalled();

@@ -2,7 +2,9 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { memo, useEffect, useRef, useState, type ComponentRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { useFormat } from '@/i18n/use-format';
+import { pickupTimeZone } from '@taxi/domain/common/zones';
+import { useFormatIn } from '@/i18n/use-format';
+import { useInstant } from '@/parts/use-instant';
 import { Button, IconButton, makeStyles, Screen, Text, useLayout } from '@/ui';
 import { BesideJobMap, MapOnTablet } from '../job-maps';
 import { NextStepButton } from '../NextStepButton';
@@ -67,8 +69,8 @@ const Frame = memo(function Frame({ inHandId, count, scroller }: FrameProps) {
 });
 
 function NextStep({ isOneOfSeveral }: { isOneOfSeveral: boolean }) {
-  const { time } = useFormat();
   const { inHand } = useHeldJobs();
+  const { time } = useFormatIn(inHand && pickupTimeZone(inHand), useInstant());
   if (!inHand) return null;
   return (
     <>

@@ -48,7 +48,7 @@ function CompletedRide({ job }: { job: SheetJob }) {
   return (
     <Row style={styles.row}>
       <Touchable href={`/jobs/${job.id}`} style={styles.link}>
-        <ScheduledTime at={completion.dropoffAt} />
+        <ScheduledTime job={job} at={completion.dropoffAt} />
         <Column grow>
           <Text variant="bodyStrong" numberOfLines={1}>
             {job.destAddress}

@@ -8,7 +8,7 @@ export function WaitingJob({ job, onChoose }: { job: Job; onChoose: (jobId: stri
   const { t } = useTranslation();
   return (
     <ListRow
-      leading={<ScheduledTime at={job.scheduledAt} />}
+      leading={<ScheduledTime job={job} />}
       title={job.pickupAddress}
       subtitle={`${t(`status.${job.status}`)} · ${job.clientName}`}
       onPress={() => onChoose(job.id)}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { urgencyOf } from '@taxi/domain/jobs/attention';
 import type { Job } from '@taxi/domain/jobs/model';
 import { isBeforeArrival } from '@taxi/domain/jobs/status';
-import { useFormat } from '@/i18n/use-format';
+import { useJobFormat } from '@/i18n/use-format';
 import { Badge, Column, RouteLine, Row, StatusChip, Text } from '@/ui';
 import { CapBadges, NeedBadges, UrgencyBadge } from '@/parts/job/JobMarks';
 import { useInstant } from '@/parts/use-instant';
@@ -10,7 +10,7 @@ import { JobProgress } from './JobProgress';
 
 export function JobHeader({ job }: { job: Job }) {
   const { t } = useTranslation(['job', 'common']);
-  const format = useFormat();
+  const format = useJobFormat(job);
   const now = useInstant();
   const urgency = urgencyOf(job, now);
   return (
@@ -18,7 +18,9 @@ export function JobHeader({ job }: { job: Job }) {
       <Row wrap justify="space-between">
         <Row align="baseline">
           <Text variant="display">{format.time(job.scheduledAt)}</Text>
-          <Text color="textMuted">{format.day(job.scheduledAt, now)}</Text>
+          <Text color="textMuted">
+            {[format.day(job.scheduledAt, now), format.zoneNote].filter(Boolean).join(' · ')}
+          </Text>
         </Row>
         <Row wrap gap="xs" testID="status">
           {urgency && <UrgencyBadge urgency={urgency} />}

@@ -4,7 +4,7 @@ import { jobsApi } from '@taxi/domain/api/jobs';
 import { mayDo, type JobAction } from '@taxi/domain/jobs/actions';
 import { urgencyOf } from '@taxi/domain/jobs/attention';
 import type { Job, JobDetail } from '@taxi/domain/jobs/model';
-import { useFormat } from '@/i18n/use-format';
+import { useJobFormat } from '@/i18n/use-format';
 import { useMember } from '@/sync';
 import { Banner, Button, Row } from '@/ui';
 import { openJobSheet } from '@/parts/job/open-sheet';
@@ -17,7 +17,7 @@ import { StrandedNotice } from './StrandedNotice';
 /** Whatever about the job is out of the ordinary, with the button that answers it. */
 export function JobNotices({ job }: { job: JobDetail }) {
   const { t } = useTranslation('job');
-  const format = useFormat();
+  const format = useJobFormat(job);
   const member = useMember();
   const now = useInstant();
   const { write, isWriting } = useJobWrite(job);
@@ -97,7 +97,7 @@ export function JobNotices({ job }: { job: JobDetail }) {
 
 function Ending({ job }: { job: Job }) {
   const { t } = useTranslation('job');
-  const format = useFormat();
+  const format = useJobFormat(job);
   if (job.status !== 'rejected' && job.status !== 'cancelled') return null;
   const words = [
     reasonText(job.rejectReason ?? job.cancelReason, t),

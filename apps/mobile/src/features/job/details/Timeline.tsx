@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/i18n/use-format';
+import type { Job } from '@taxi/domain/jobs/model';
+import { useJobFormat } from '@/i18n/use-format';
 import type { ShownJobDetail, TimelineEvent } from '@/sync';
 import { Badge, Banner, Button, Column, makeStyles, Row, RowsSkeleton, Section, Text } from '@/ui';
 import { useInstant } from '@/parts/use-instant';
@@ -24,7 +25,7 @@ export function Timeline({ job, state, onRetry }: Props) {
       {events.length > 0 && (
         <Column role="list" aria-label={t('timeline.title')}>
           {events.map((event, index) => (
-            <Entry key={event.id} event={event} isLast={index === events.length - 1} />
+            <Entry key={event.id} job={job} event={event} isLast={index === events.length - 1} />
           ))}
         </Column>
       )}
@@ -32,10 +33,10 @@ export function Timeline({ job, state, onRetry }: Props) {
   );
 }
 
-function Entry({ event, isLast }: { event: TimelineEvent; isLast: boolean }) {
+function Entry({ job, event, isLast }: { job: Job; event: TimelineEvent; isLast: boolean }) {
   const { t } = useTranslation('job');
   const styles = useStyles();
-  const format = useFormat();
+  const format = useJobFormat(job);
   const now = useInstant();
   const { title, lines } = describeEvent(event, { t, format });
   const isMilestone = event.type === 'status' || event.type === 'assignment';

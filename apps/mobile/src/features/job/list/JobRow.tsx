@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { urgencyOf } from '@taxi/domain/jobs/attention';
 import type { Job } from '@taxi/domain/jobs/model';
 import { isFinal } from '@taxi/domain/jobs/status';
-import { useFormat } from '@/i18n/use-format';
+import { useJobFormat } from '@/i18n/use-format';
 import { useMember } from '@/sync';
 import { Column, makeStyles, Plate, RouteLine, Row, StatusChip, Text, Touchable, useLayout } from '@/ui';
 import { CommandButton } from '@/parts/job/CommandButton';
@@ -24,7 +24,7 @@ export const JobRow = memo(function JobRow({ job, isSelected, isLeading, onOpen 
   const { t } = useTranslation('job');
   const styles = useStyles();
   const { isPhone } = useLayout();
-  const format = useFormat();
+  const format = useJobFormat(job);
   const member = useMember();
   const now = useInstant();
   const urgency = urgencyOf(job, now);
@@ -33,6 +33,7 @@ export const JobRow = memo(function JobRow({ job, isSelected, isLeading, onOpen 
   const hasCommands = next.length > 0 && !isPrintable;
   const isOpen = !isFinal(job.status);
   const remarks = [
+    format.zoneNote,
     !(isOpen && format.isToday(job.scheduledAt, now)) && format.day(job.scheduledAt, now),
     isOpen && t('ordered', { ago: format.ago(job.createdAt, now) }),
     job.completion && format.euros(job.completion.fareEur),

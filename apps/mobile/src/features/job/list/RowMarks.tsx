@@ -5,7 +5,7 @@ import type { Instant } from '@taxi/domain/common/time';
 import type { Urgency } from '@taxi/domain/jobs/attention';
 import type { Job } from '@taxi/domain/jobs/model';
 import { isFinal } from '@taxi/domain/jobs/status';
-import { useFormat } from '@/i18n/use-format';
+import { useJobFormat } from '@/i18n/use-format';
 import { useHasPending } from '@/sync';
 import { Badge, Row } from '@/ui';
 import { CapBadges, NeedBadges, UrgencyBadge } from '@/parts/job/JobMarks';
@@ -14,7 +14,7 @@ import { useCrewNotes } from '../use-crew-notes';
 /** What a row has to say beyond the usual, the most pressing first. */
 export function RowMarks({ job, urgency, now }: { job: Job; urgency: Urgency | null; now: Instant }) {
   const { t } = useTranslation(['job', 'common']);
-  const format = useFormat();
+  const format = useJobFormat(job);
   const { stranded, pencilledName } = useCrewNotes(job);
   const isUnsent = useHasPending(job.id);
   const isOpen = !isFinal(job.status);

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import type { Instant } from '@taxi/domain/common/time';
+import { pickupTimeZone } from '@taxi/domain/common/zones';
 import { isBooking } from '@taxi/domain/jobs/attention';
 import { Button, DateTimeInput, Sheet } from '@/ui';
 import { useInstant } from '@/parts/use-instant';
@@ -35,7 +36,12 @@ export function PromiseSheet({ job, onClose }: JobSheetProps) {
       }
     >
       {!isFarOff && <ArrivalChips minutes={null} onChange={(minutes) => promise(inMinutes(minutes))} />}
-      <DateTimeInput label={t('promise.exactTime')} value={exactTime} onChange={setExactTime} />
+      <DateTimeInput
+        timeZone={pickupTimeZone(job)}
+        label={t('promise.exactTime')}
+        value={exactTime}
+        onChange={setExactTime}
+      />
     </Sheet>
   );
 }

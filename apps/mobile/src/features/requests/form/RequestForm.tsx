@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { RequestDetails } from '@taxi/domain/jobs/inputs';
-import type { Job } from '@taxi/domain/jobs/model';
 import { AddressScrollView } from '@/features/addresses';
 import { DraftNotice } from '@/parts/drafts';
 import { SubmitButton } from '@/parts/SubmitButton';
 import { useMember } from '@/sync';
 import {
+  Banner,
   Column,
   Fact,
   FormSkeleton,
@@ -19,6 +19,7 @@ import {
   useLayout,
 } from '@/ui';
 import { DuplicateCaseWarning } from './DuplicateCaseWarning';
+import { PastTimeSheet } from './PastTimeSheet';
 import { PinSheet } from './PinSheet';
 import { PlaceField } from './PlaceField';
 import { RoutePreview } from './RoutePreview';
@@ -28,23 +29,25 @@ import { STOPS, type RequestControl } from './values';
 
 type Props<Output> = RequestFormOptions<Output> & {
   submitLabel: string;
-  editing?: { job: Job; isPickupLocked: boolean };
   /** The job whose return trip this is, which rightly has the same case. */
   outboundId?: string;
   /** The field that names the other party, which follows the five that have to be typed. */
   partyField?: (control: RequestControl) => ReactNode;
+  /** A question that `save` is waiting on. */
+  sheet?: ReactNode;
 };
 
 export function RequestForm<Output extends RequestDetails>({
   submitLabel,
-  editing,
   outboundId,
   partyField,
+  sheet,
   ...options
 }: Props<Output>) {
   const { t } = useTranslation(['requests', 'job', 'common']);
   const styles = useStyles();
   const { isDesk, isPhone } = useLayout();
+  const { editing } = options;
   const { form, submit, pinnedStop, ...request } = useRequestForm(options);
   const control = form.control as RequestControl;
   const { isSubmitting } = useFormState({ control });
@@ -99,13 +102,18 @@ export function RequestForm<Output extends RequestDetails>({
             ),
           )}
           {partyField?.(control)}
-          <TripFields control={control} isNew={!editing} />
+          <TripFields control={control} isNew={!editing} usualZone={request.usualZone} />
         </AddressScrollView>
         <Column gap="sm" style={styles.footer}>
+          {request.unusedPickup !== null && (
+            <Banner tone="warning" message={t('pickupNotMoved', { typed: request.unusedPickup })} />
+          )}
           <SubmitButton size="large" label={submitLabel} loading={isSubmitting} onPress={submit} />
         </Column>
       </Column>
       {isDesk && <RoutePreview control={control} />}
+      {request.pastTime && <PastTimeSheet {...request.pastTime.about} onAnswer={request.pastTime.answer} />}
+      {sheet}
       {pinnedStop && (
         <PinSheet
           key={pinnedStop}

@@ -5,20 +5,26 @@ import { MAX_SEATS } from '@taxi/domain/orgs/model';
 import { NEED_ICONS } from '@/parts/job/JobMarks';
 import { useInstant } from '@/parts/use-instant';
 import { Chip, ChoiceField, Column, DateTimeField, Field, Row, TextField, useLayout } from '@/ui';
-import type { RequestControl } from './values';
+import { pickupZoneOf, type RequestControl } from './values';
 
 const PASSENGER_COUNTS = Array.from({ length: MAX_SEATS }, (_, index) => ({
   value: index + 1,
   label: `${index + 1}`,
 }));
 
+/** `usualZone` stands in while the pickup's own is unknown. */
+type Props = { control: RequestControl; isNew: boolean; usualZone: string };
+
 /** Everything that has a usual answer already filled in. */
-export function TripFields({ control, isNew }: { control: RequestControl; isNew: boolean }) {
+export function TripFields({ control, isNew, usualZone }: Props) {
   const { t } = useTranslation(['requests', 'job']);
   const { isPhone } = useLayout();
   const Pair = isPhone ? Column : Row;
   const now = useInstant();
-  const [isForLater, scheduledAt] = useWatch({ control, name: ['isForLater', 'scheduledAt'] });
+  const [isForLater, scheduledAt, pickupLat, pickupLng] = useWatch({
+    control,
+    name: ['isForLater', 'scheduledAt', 'pickupLat', 'pickupLng'],
+  });
   return (
     <>
       <Pair gap={isPhone ? 'lg' : 'xl'} align="stretch">
@@ -46,6 +52,7 @@ export function TripFields({ control, isNew }: { control: RequestControl; isNew:
         <DateTimeField
           control={control}
           name="scheduledAt"
+          timeZone={pickupZoneOf({ pickupLat, pickupLng }, usualZone)}
           label={t('job:field.scheduledAt')}
           hint={isNew && scheduledAt !== null && scheduledAt < now ? t('when.past') : undefined}
         />

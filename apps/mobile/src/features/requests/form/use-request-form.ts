@@ -1,21 +1,34 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import type { z } from 'zod';
 import type { Point } from '@taxi/domain/common/geo';
+import { type Instant, startOfMinute } from '@taxi/domain/common/time';
 import type { RequestDetails } from '@taxi/domain/jobs/inputs';
+import type { Job } from '@taxi/domain/jobs/model';
+import { requestErrors } from '@taxi/domain/jobs/request-checks';
+import { useFormat } from '@/i18n/use-format';
 import { useKeepDraft, type Draft } from '@/parts/drafts';
-import { isConflict } from '@/sync';
+import { isConflict, now } from '@/sync';
 import { showSaveError, useZodForm } from '@/ui';
+import type { PastTime } from './PastTimeSheet';
+import { useQuestion } from './use-question';
 import type { Pin } from './PlaceField';
-import { STOPS, type RequestValues, type Stop } from './values';
+import { pickupZoneOf, sameClockTime, STOPS, type RequestValues, type Stop, type Unanswered } from './values';
+
+/** The form's memory of sends that got no answer. */
+export interface Tries {
+  unanswered: Unanswered | null;
+  remember: (unanswered: Unanswered | null) => Promise<unknown>;
+}
 
 export type RequestFormOptions<Output> = {
   schema: z.ZodType<Output, RequestValues>;
   /** What the form holds when there is no draft. */
   initial: RequestValues;
   draft: Draft<RequestValues>;
-  /** Throws when the server refuses. Resolves to the function that leaves the screen. */
-  save: (details: Output) => Promise<() => void>;
+  /** Throws when the server refuses. Resolves to the function that leaves the screen, or to null to stay. */
+  save: (details: Output, tries: Tries) => Promise<(() => void) | null>;
+  editing?: { job: Job; isPickupLocked: boolean };
 };
 
 export function useRequestForm<Output extends RequestDetails>({
@@ -23,15 +36,73 @@ export function useRequestForm<Output extends RequestDetails>({
   initial,
   draft,
   save,
+  editing,
 }: RequestFormOptions<Output>) {
   const form = useZodForm(schema, { ...initial, ...draft.query.data });
   const keptDraft = useKeepDraft(form, draft, initial);
   const [pinning, setPinning] = useState<{ stop: Stop; thenSave: boolean } | null>(null);
+  const pastTime = useQuestion<PastTime, Instant>();
+  const deviceZone = useFormat().timeZone;
+  const usualZone = editing?.job.timeZone ?? deviceZone;
+  const zoneNow = () => pickupZoneOf(form.getValues(), usualZone);
 
   function setPin(stop: Stop, { lat, lng, doubt }: Pin) {
+    const zoneBefore = zoneNow();
     form.setValue(`${stop}Lat`, lat);
     form.setValue(`${stop}Lng`, lng);
     form.setValue(`${stop}Doubt`, doubt);
+    // 08:30 typed before the pickup was chosen still means 08:30 there.
+    const at = form.getValues('scheduledAt');
+    if (at && zoneNow() !== zoneBefore)
+      form.setValue('scheduledAt', sameClockTime(at, zoneBefore, zoneNow()));
+  }
+
+  // Once the driver is there, a changed pickup must not hold up the other changes.
+  const [unusedPickup, setUnusedPickup] = useState<string | null>(null);
+  const putPickupBack = useEffectEvent(() => {
+    const { pickupAddress, pickupLat, pickupLng } = form.getValues();
+    if (
+      pickupAddress === initial.pickupAddress &&
+      pickupLat === initial.pickupLat &&
+      pickupLng === initial.pickupLng
+    )
+      return;
+    setUnusedPickup(pickupAddress);
+    setPinning(null);
+    setPin('pickup', { lat: initial.pickupLat, lng: initial.pickupLng, doubt: null });
+    form.setValue('pickupAddress', initial.pickupAddress);
+  });
+  const isPickupLocked = editing?.isPickupLocked;
+  useEffect(() => {
+    if (isPickupLocked) putPickupBack();
+  }, [isPickupLocked]);
+
+  function remember(unanswered: Unanswered | null) {
+    form.setValue('unanswered', unanswered);
+    // A full disk must not stop a taxi being ordered.
+    return draft.write(form.getValues(), initial).catch(console.warn);
+  }
+
+  async function withAgreedTime(details: Output): Promise<Output | null> {
+    const at = details.scheduledAt;
+    if (!at || at === initial.scheduledAt || at >= startOfMinute(now())) return details;
+    const scheduledAt = await pastTime.ask({ at, timeZone: zoneNow() });
+    if (!scheduledAt) return null;
+    form.setValue('scheduledAt', scheduledAt);
+    return { ...details, scheduledAt };
+  }
+
+  async function checkAndSave(typed: Output) {
+    const errors = requestErrors(typed, now(), editing?.job);
+    // A position has no field of its own, so its error goes beside the address.
+    const shown = errors.map((error) => ({ ...error, field: error.field.replace('Lat', 'Address') }));
+    if (errors.length > 0) return showSaveError(form, { errors: shown });
+
+    const details = await withAgreedTime(typed);
+    const leave = details && (await save(details, { unanswered: form.getValues('unanswered'), remember }));
+    if (!leave) return;
+    await draft.erase();
+    leave();
   }
 
   async function saveIfPinsAreSure(details: Output) {
@@ -41,9 +112,7 @@ export function useRequestForm<Output extends RequestDetails>({
       return;
     }
     try {
-      const leave = await save(details);
-      await draft.erase();
-      leave();
+      await checkAndSave(details);
     } catch (error) {
       if (!isConflict(error)) showSaveError(form, error);
     }
@@ -70,5 +139,8 @@ export function useRequestForm<Output extends RequestDetails>({
       if (pinning?.thenSave) void submit();
     },
     keptDraft,
+    usualZone,
+    unusedPickup,
+    pastTime: pastTime.open,
   };
 }

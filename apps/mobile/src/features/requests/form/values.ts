@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { Precision } from '@taxi/domain/addresses/suggestion';
 import { Timestamp } from '@taxi/domain/common/fields';
 import type { Point } from '@taxi/domain/common/geo';
+import { addMs, fromWallClock, msBetween, startOfMinute, wallClock } from '@taxi/domain/common/time';
+import { timeZoneAt } from '@taxi/domain/common/zones';
 import { Need, NewRequest, PhoneInJob, RequestDetails } from '@taxi/domain/jobs/inputs';
 import type { Job } from '@taxi/domain/jobs/model';
 import { asTyped, typedNumber } from '@/i18n/typed-number';
@@ -10,6 +12,10 @@ import { asTyped, typedNumber } from '@/i18n/typed-number';
 /** Why a pin has to be confirmed. */
 const Doubt = z.enum([...Precision.options, 'retyped']);
 export type Doubt = z.infer<typeof Doubt>;
+
+/** The tries that may have ordered a taxi although no answer came: their shared key, and each one's JSON. */
+const Unanswered = z.object({ key: z.string(), bodies: z.array(z.string()) });
+export type Unanswered = z.infer<typeof Unanswered>;
 
 /** The form as typed, which is also what a draft stores. */
 export const RequestValues = z.object({
@@ -33,6 +39,7 @@ export const RequestValues = z.object({
   capEur: z.string(),
   capKm: z.string(),
   notes: z.string(),
+  unanswered: Unanswered.nullable(),
 });
 export type RequestValues = z.infer<typeof RequestValues>;
 
@@ -65,6 +72,7 @@ export const BLANK_REQUEST: RequestValues = {
   capEur: '',
   capKm: '',
   notes: '',
+  unanswered: null,
 };
 
 export const valuesOf = (job: Job, language: string): RequestValues =>
@@ -124,7 +132,7 @@ export const REQUEST_SCHEMAS = {
 };
 
 /** Only what the user changed, so that an edit does not undo someone else's or trip the lock on the pickup. */
-export function changedDetails(before: Job, after: RequestDetails): Partial<RequestDetails> {
+export function changedDetails(before: RequestDetails, after: RequestDetails): Partial<RequestDetails> {
   const isChanged = ([field, value]: [string, unknown]) =>
     JSON.stringify(value) !== JSON.stringify(before[field as keyof RequestDetails]);
   return Object.fromEntries(Object.entries(after).filter(isChanged));
@@ -133,4 +141,16 @@ export function changedDetails(before: Job, after: RequestDetails): Partial<Requ
 export function pointOf(values: Partial<RequestValues>, stop: Stop): Point | null {
   const [lat, lng] = [values[`${stop}Lat`], values[`${stop}Lng`]];
   return typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null;
+}
+
+export const pickupZoneOf = (values: Partial<RequestValues>, otherwise: string): string => {
+  const pickup = pointOf(values, 'pickup');
+  return (pickup && timeZoneAt(pickup)) ?? otherwise;
+};
+
+/** The instant at which the clocks of `to` show what those of `from` show at `at`. */
+export function sameClockTime(at: string, from: string, to: string): string {
+  if (from === to) return at;
+  const { date, time } = wallClock(at, from);
+  return addMs(at, msBetween(startOfMinute(at), fromWallClock(date, time, to)));
 }

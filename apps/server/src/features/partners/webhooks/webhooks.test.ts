@@ -1,6 +1,6 @@
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { WebhookPayload, webhooksApi } from '@taxi/domain/api/partners';
-import { DAY, HOUR, msBetween, SECOND } from '@taxi/domain/common/time';
+import { addMs, DAY, HOUR, msBetween, SECOND } from '@taxi/domain/common/time';
 import fc from 'fast-check';
 import { Webhook } from 'standardwebhooks';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
@@ -130,7 +130,7 @@ describe('a delivery that fails', () => {
     const world = await buildWorld(server);
     const reply = { answer };
     const receiver = await receiverFor(world.operator, () => reply.answer);
-    await jobIn(world, 'received', { scheduledAt: '2099-01-01T10:00:00Z' });
+    await jobIn(world, 'received', { scheduledAt: addMs(server.clock.now(), 300 * DAY) });
     await after(0);
     return { world, receiver, reply };
   }
