@@ -1,10 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { authApi } from '@taxi/domain/api/auth';
 import { membersApi } from '@taxi/domain/api/orgs';
+import { ridesApi } from '@taxi/domain/api/rides';
 import { addMs, DAY, HOUR, MINUTE } from '@taxi/domain/common/time';
 import type { Job } from '@taxi/domain/jobs/model';
 import type { DriverStep } from '@taxi/domain/jobs/status';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import type { TypedCompletion } from '@/sync/queue/action';
 import { actionsKey } from '@/sync/queue/action-queue';
 import { advance, assign, complete, completionData, jobIn, signIn } from '../apps/server/test/builders';
 import { startTestServer, type TestServer } from '../apps/server/test/server';
@@ -39,7 +41,7 @@ async function reconnect(app: App) {
 }
 
 /** Taps five minutes from now, and gives the tap's time. */
-async function tap(app: App, job: Job, what: DriverStep | Partial<ReturnType<typeof completionData>>) {
+async function tap(app: App, job: Job, what: DriverStep | Partial<TypedCompletion>) {
   server.clock.advance(5 * MINUTE);
   await app.queue.add(
     app.shown(job.id)!,
@@ -204,6 +206,32 @@ test('a refused completion whose job is then cancelled becomes a late report', a
   expect(app.seen.actions).toMatchObject([{ state: { is: 'parked', reason: 'cancelled', report: 'sent' } }]);
 });
 
+test('a step taken back with no coverage shows so at once, and its second tap gives the time', async () => {
+  const job = await jobIn(fleet, 'on_site');
+  const app = await launchAndLoseCoverage();
+  await tap(app, job, 'passenger_on_board');
+  await app.queue.add(job, { kind: 'undo', step: 'passenger_on_board' });
+  expect(app.shown(job.id)).toMatchObject({ status: 'on_site', boardedAt: null, version: job.version });
+  const boardedAt = await tap(app, job, 'passenger_on_board');
+  await reconnect(app);
+
+  expect(await currentJob(fleet, job)).toMatchObject({ status: 'passenger_on_board', boardedAt });
+  expect(app.seen.actions).toEqual([]);
+});
+
+test('a step that the dispatcher has taken back too is not taken back twice', async () => {
+  const job = await jobIn(fleet, 'passenger_on_board');
+  const app = await launchAndLoseCoverage();
+  await app.queue.add(job, { kind: 'undo', step: 'passenger_on_board' });
+  await fleet.dispatcher.call(ridesApi.undo, {
+    params: job,
+    body: { version: job.version, reason: 'He rang' },
+  });
+  await reconnect(app);
+
+  expect([(await currentJob(fleet, job)).status, app.seen.actions]).toEqual(['on_site', []]);
+});
+
 test('a no-show report keeps its time and its place', async () => {
   const job = await jobIn(fleet, 'on_site');
   const app = await launchAndLoseCoverage();
@@ -276,10 +304,10 @@ test("one person's queue is not the next one's", async () => {
   expect(colleagues.seen.actions).toEqual([]);
 });
 
-test('a deactivated driver keeps what they typed, and is told that it did not arrive', async () => {
+test('what a deactivated driver typed and had signed still reaches the dispatcher', async () => {
   const job = await jobIn(fleet, 'passenger_on_board');
   const app = await launchAndLoseCoverage();
-  await tap(app, job, { fareEur: 80 });
+  await tap(app, job, { fareEur: 80, signature: 'M1 2L3 4' });
   await fleet.dispatcher.call(membersApi.update, {
     params: { id: fleet.driver.id },
     body: { active: false },
@@ -291,8 +319,11 @@ test('a deactivated driver keeps what they typed, and is told that it did not ar
   expect(app.seen.actions).toMatchObject([
     {
       intent: { completion: { fareEur: 80 } },
-      state: { is: 'parked', reason: 'no_access', report: 'refused' },
+      state: { is: 'parked', report: 'sent' },
     },
+  ]);
+  expect(await lateReportsOn(job)).toMatchObject([
+    { details: { report: { completion: { fareEur: 80 }, signature: 'M1 2L3 4' } } },
   ]);
 });
 

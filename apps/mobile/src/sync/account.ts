@@ -11,7 +11,8 @@ import { newId } from './new-id';
 import { createPingQueue } from './pings/ping-queue';
 import type { QueuedAction } from './queue/action';
 import { createActionQueue } from './queue/action-queue';
-import { announceVerdict } from './queue/announce-verdict';
+import { explainSetback } from './queue/explain-setback';
+import { createKeptForms, type KeptForm } from './queue/kept-forms';
 
 /** What a person may see changes with their membership and role, so each has a cache of its own. */
 export const scopeOf = ({ userId, member }: Me) => `${userId} ${member?.id} ${member?.role}`;
@@ -21,7 +22,11 @@ export async function openAccount(me: Me, api: Api, now: () => Instant) {
   const { userId } = me;
   const scope = scopeOf(me);
   const cache = await openStoredCache({ storage, queryClient, jobStore, userId, scope });
-  const unsent = createStore(() => ({ actions: [] as QueuedAction[], isStalled: false }));
+  const unsent = createStore(() => ({
+    actions: [] as QueuedAction[],
+    forms: [] as KeptForm[],
+    isStalled: false,
+  }));
   let isOpen = true;
 
   async function keepJob(id: string, job: Job | undefined) {
@@ -41,17 +46,21 @@ export async function openAccount(me: Me, api: Api, now: () => Instant) {
     jobs: { get: jobStore.get, keep: keepJob },
     onChange: (all) => unsent.setState({ actions: all }),
     onSettled: (isStalled) => unsent.setState({ isStalled }),
-    onVerdict: announceVerdict,
+    onVerdict: explainSetback,
   });
-  await actions.load();
+  const forms = createKeptForms(storage, userId, (all) => unsent.setState({ forms: all }));
+  await Promise.all([actions.load(), forms.load()]);
 
   const stopWatchingJobs = jobStore.state.subscribe(() => {
     if (unsent.getState().actions.some(({ state }) => state.is === 'refused')) void actions.send();
+    for (const { job, isTouched } of unsent.getState().forms)
+      if (!isTouched && jobStore.get(job.id)?.completion) void forms.removeUntouched(job.id);
   });
 
   return {
     scope,
     actions,
+    forms,
     pings,
     unsent,
     /** The queues stay stored, and go on when this person next signs in. */
@@ -59,6 +68,7 @@ export async function openAccount(me: Me, api: Api, now: () => Instant) {
       isOpen = false;
       stopWatchingJobs();
       actions.stop();
+      forms.stop();
       pings.stop();
       await cache.closeAndErase();
     },

@@ -5,20 +5,33 @@ export { KEPT_OFFLINE, queryClient, refetchAfterChange } from './cache/query-cli
 export { api, apiFile, currentMe } from './device';
 export { ApiError, hasCode, isConflict } from './http/api-error';
 export { changeJob, useJobChange } from './jobs/change-job';
-export { useJob, useJobs, useJobsWhere, type ShownJobDetail } from './jobs/hooks';
+export { useJob, useJobs, useKnownJobs, useJobsWhere, type ShownJobDetail } from './jobs/hooks';
 export { allPages, useLinks, useMembers, useVehicles } from './lists';
 export { usePositions, useTrace } from './live/positions';
 export { catchUp, POLL_INTERVAL_MS } from './live/stay-current';
 export { isPending, type QueuedAction, type TypedCompletion } from './queue/action';
-export { dismissParked, enqueuePing, queueCompletion, queueNoShow, queueStep } from './queue/commands';
+export {
+  deleteForm,
+  dismissParked,
+  enqueuePing,
+  keepForm,
+  queueCompletion,
+  queueNoShow,
+  queueStep,
+  queueUndo,
+  reportAgain,
+} from './queue/commands';
 export {
   useHasPending,
   useIsQueueStalled,
+  useKeptForm,
   useQueuedActions,
   useRefusedCompletion,
   useUnsentCompletions,
   useUnsentCount,
+  useUnsentForms,
 } from './queue/hooks';
+export type { FormJob, KeptForm } from './queue/kept-forms';
 export type { TimelineEvent } from './queue/overlay';
 export { refreshMe, setServerAddress, signOut, updateMe } from './session/commands';
 export { useMe, useMember, useOnline, useOutdated, useServerAddress, useSession } from './session/hooks';

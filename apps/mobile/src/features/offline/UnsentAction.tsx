@@ -13,7 +13,9 @@ export function UnsentAction({ action }: { action: QueuedAction }) {
   const name =
     intent.kind === 'step'
       ? t(`common:status.${intent.toStatus}`)
-      : t(intent.kind === 'completion' ? 'notSent.completion' : 'notSent.noShow');
+      : intent.kind === 'undo'
+        ? t('notSent.undo', { step: t(`common:status.${intent.step}`) })
+        : t(intent.kind === 'completion' ? 'notSent.completion' : 'notSent.noShow');
   return (
     <Column role="listitem" gap="md" style={styles.action}>
       <Column>

@@ -8,7 +8,14 @@ import { hasCode, type ApiError } from '../http/api-error';
 import type { Api } from '../http/client';
 import { createRetryLoop } from '../retry-loop';
 import { storedList } from '../stored-list';
-import { isPending, QueuedAction, stillApplies, type ActionState, type Intent } from './action';
+import {
+  isPending,
+  QueuedAction,
+  stillApplies,
+  type ActionState,
+  type Intent,
+  type TappedJob,
+} from './action';
 import { deliver, reconcile, sendLateReport, type Verdict } from './delivery';
 
 export interface ActionQueueDependencies {
@@ -132,7 +139,7 @@ export function createActionQueue(dependencies: ActionQueueDependencies) {
     send: sender.run,
 
     /** Resolves once the action is stored. A tap that is already pending is not added again. */
-    async add(job: Job, intent: Intent, place?: Point | null) {
+    async add(job: TappedJob, intent: Intent, place?: Point | null) {
       const { id, driverId, caseRef, pickupAddress, destAddress, version } = job;
       const action: QueuedAction = {
         id: newId(),
@@ -155,6 +162,18 @@ export function createActionQueue(dependencies: ActionQueueDependencies) {
       update((actions) =>
         actions.filter((action) => action.id !== id || action.state.is !== 'parked' || needsServer(action)),
       ),
+
+    /** Tries a late report again that the server once turned down. */
+    async reportAgain(id: string) {
+      await update((actions) =>
+        actions.map((action) =>
+          action.id === id && action.state.is === 'parked' && action.state.report === 'refused'
+            ? { ...action, state: { ...action.state, report: 'due' } }
+            : action,
+        ),
+      );
+      void sender.run();
+    },
 
     erase: stored.erase,
 

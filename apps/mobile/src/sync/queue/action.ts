@@ -1,6 +1,7 @@
 import type { FieldError } from '@taxi/domain/common/field-errors';
+import { isOpenToDriver, type JobAction } from '@taxi/domain/jobs/actions';
 import type { Job } from '@taxi/domain/jobs/model';
-import { DriverStep, nextStep } from '@taxi/domain/jobs/status';
+import { DriverStep } from '@taxi/domain/jobs/status';
 import { z } from 'zod';
 
 // This is a format on people's phones, so it is spelled out rather than derived from the API's
@@ -15,12 +16,14 @@ const TypedCompletion = z.object({
   signedBy: z.string(),
   notes: z.string().optional(),
   gpsKm: z.number().nullish(),
+  gpsEstimated: z.boolean().optional(),
   signature: z.string().nullish(),
 });
 export type TypedCompletion = z.infer<typeof TypedCompletion>;
 
 const Intent = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('step'), toStatus: DriverStep }),
+  z.object({ kind: z.literal('undo'), step: DriverStep }),
   z.object({ kind: z.literal('completion'), completion: TypedCompletion }),
   z.object({ kind: z.literal('no_show'), reason: z.string().optional() }),
 ]);
@@ -38,16 +41,19 @@ const State = z.discriminatedUnion('is', [
 ]);
 export type ActionState = z.infer<typeof State>;
 
+/** The job as it was at the tap, since it may be out of sight by the time that the action is parked. */
+export const TappedJob = z.object({
+  id: z.string(),
+  driverId: z.string().nullable(),
+  caseRef: z.string(),
+  pickupAddress: z.string(),
+  destAddress: z.string(),
+});
+export type TappedJob = z.infer<typeof TappedJob> & { version: number };
+
 export const QueuedAction = z.object({
   id: z.string(),
-  /** The job as it was at the tap, since it may be out of sight by the time that the action is parked. */
-  job: z.object({
-    id: z.string(),
-    driverId: z.string().nullable(),
-    caseRef: z.string(),
-    pickupAddress: z.string(),
-    destAddress: z.string(),
-  }),
+  job: TappedJob,
   intent: Intent,
   at: z.string(),
   place: z.object({ lat: z.number(), lng: z.number() }).optional(),
@@ -58,14 +64,22 @@ export type QueuedAction = z.infer<typeof QueuedAction>;
 
 export const isPending = (action: QueuedAction) => action.state.is === 'pending';
 
-/** The status that an action leads to; a no-show report leads to none. */
+/** The status that an action leads to or takes back; a no-show report has none. */
 export function targetOf(intent: Intent) {
   if (intent.kind === 'no_show') return undefined;
+  if (intent.kind === 'undo') return intent.step;
   return intent.kind === 'step' ? intent.toStatus : 'completed';
 }
 
+const RULES = { undo: 'undo', completion: 'complete', no_show: 'reportNoShow' } as const;
+
+/** The row of the domain's table of actions that decides on an intent. */
+export const ruleFor = (intent: Intent): JobAction =>
+  intent.kind === 'step' ? intent.toStatus : RULES[intent.kind];
+
 /** The job is still the same driver's, and the action is still what comes next. */
 export function stillApplies({ intent, job: tapped }: QueuedAction, job: Job) {
-  if (job.driverId !== tapped.driverId) return false;
-  return intent.kind === 'no_show' ? job.status === 'on_site' : nextStep(job.status) === targetOf(intent);
+  if (job.driverId !== tapped.driverId || (intent.kind === 'undo' && job.status !== intent.step))
+    return false;
+  return isOpenToDriver(job, ruleFor(intent));
 }

@@ -1,13 +1,13 @@
 import type { Point } from '@taxi/domain/common/geo';
-import type { Job } from '@taxi/domain/jobs/model';
 import type { DriverStep } from '@taxi/domain/jobs/status';
 import type { Ping } from '@taxi/domain/location/positions';
 import { currentAccount, currentMe } from '../device';
 import { ApiError } from '../http/api-error';
 import { ownChanges } from '../live/messages';
-import type { Intent, TypedCompletion } from './action';
+import type { Intent, TappedJob, TypedCompletion } from './action';
+import type { KeptForm } from './kept-forms';
 
-async function queue(job: Job, intent: Intent, place?: Point | null) {
+async function queue(job: TappedJob, intent: Intent, place?: Point | null) {
   const account = await currentAccount();
   if (!account) throw new ApiError('unauthenticated', { status: 401 });
   // A step taken on a driver's behalf says nothing of where the taxi is.
@@ -15,16 +15,31 @@ async function queue(job: Job, intent: Intent, place?: Point | null) {
   ownChanges.emit(job.id);
 }
 
-export const queueStep = (job: Job, toStatus: DriverStep, place?: Point | null) =>
+export const queueStep = (job: TappedJob, toStatus: DriverStep, place?: Point | null) =>
   queue(job, { kind: 'step', toStatus }, place);
 
-export const queueCompletion = (job: Job, completion: TypedCompletion, place?: Point | null) =>
-  queue(job, { kind: 'completion', completion }, place);
+export async function queueUndo(job: TappedJob, step: DriverStep) {
+  await queue(job, { kind: 'undo', step });
+  await (await currentAccount())?.forms.removeUntouched(job.id);
+}
 
-export const queueNoShow = (job: Job, reason?: string, place?: Point | null) =>
+/** The queue takes over from the kept form. */
+export async function queueCompletion(job: TappedJob, completion: TypedCompletion, place?: Point | null) {
+  await queue(job, { kind: 'completion', completion }, place);
+  await deleteForm(job.id);
+}
+
+export const queueNoShow = (job: TappedJob, reason?: string, place?: Point | null) =>
   queue(job, { kind: 'no_show', reason }, place);
 
 export const dismissParked = async (actionId: string) => (await currentAccount())?.actions.dismiss(actionId);
+
+export const reportAgain = async (actionId: string) =>
+  (await currentAccount())?.actions.reportAgain(actionId);
+
+export const keepForm = async (form: KeptForm) => (await currentAccount())?.forms.keep(form);
+
+export const deleteForm = async (jobId: string) => (await currentAccount())?.forms.remove(jobId);
 
 export const enqueuePing = async (ping: Ping, waitMs?: number) =>
   (await currentAccount())?.pings.add(ping, waitMs);

@@ -1,5 +1,7 @@
 import { jobsApi } from '@taxi/domain/api/jobs';
+import { ridesApi } from '@taxi/domain/api/rides';
 import type { FieldError } from '@taxi/domain/common/field-errors';
+import { hasFigures } from '@taxi/domain/jobs/driver-claims';
 import type { Job } from '@taxi/domain/jobs/model';
 import { STEP_TIME } from '@taxi/domain/jobs/status';
 import { hasCode, isRefusal } from '../http/api-error';
@@ -20,6 +22,8 @@ function send(api: Api, { id, job, intent, at, place, version }: QueuedAction) {
   switch (intent.kind) {
     case 'step':
       return api(jobsApi.advance, { params, body: { toStatus: intent.toStatus, ...tap } }, options);
+    case 'undo':
+      return api(ridesApi.undo, { params, body: { version, at } }, options);
     case 'completion':
       return api(jobsApi.complete, { params, body: { ...intent.completion, ...tap } }, options);
     case 'no_show':
@@ -39,20 +43,23 @@ export async function deliver(api: Api, action: QueuedAction): Promise<Verdict> 
 /** Looks at the job as it is now, to decide what becomes of an action that was turned down. */
 export async function reconcile(api: Api, action: QueuedAction, errors: FieldError[]): Promise<Verdict> {
   let job: Job;
+  let signature: string | null;
   try {
     const {
       events: _events,
-      signature: _signature,
+      signature: drawn,
       ...current
     } = await api(jobsApi.get, { params: { id: action.job.id } });
     job = current;
+    signature = drawn;
   } catch (error) {
     if (!isRefusal(error)) throw error;
     return { is: 'parked', reason: hasCode(error, 'not_found') ? 'reassigned' : 'no_access' };
   }
 
   if (job.driverId !== action.job.driverId) return { is: 'parked', reason: 'reassigned', job };
-  if (isAlreadyMade(action, job)) return { is: 'made_for_them', job: await claimTapTime(api, action, job) };
+  if (isAlreadyMade(action, job, signature))
+    return { is: 'made_for_them', job: await claimTapTime(api, action, job) };
   if (stillApplies(action, job)) {
     if (job.version !== action.version) return { is: 'resend', job };
     if (action.intent.kind === 'completion') return { is: 'refused', errors };
@@ -61,18 +68,17 @@ export async function reconcile(api: Api, action: QueuedAction, errors: FieldErr
   return { is: 'parked', reason, job };
 }
 
-function isAlreadyMade({ intent }: QueuedAction, job: Job) {
+function isAlreadyMade({ intent }: QueuedAction, job: Job, signature: string | null) {
   switch (intent.kind) {
     case 'step':
       return job[STEP_TIME[intent.toStatus]] !== null;
     case 'no_show':
       return job.noShowAt !== null;
-    case 'completion': {
-      // Someone else's figures don't replace the driver's: those must still reach the dispatcher.
-      const figures = ['dropoffAt', 'distanceKm', 'waitingMin', 'tollsEur', 'fareEur', 'signedBy'] as const;
-      const sameNotes = job.completion?.notes === (intent.completion.notes ?? '');
-      return sameNotes && figures.every((name) => job.completion?.[name] === intent.completion[name]);
-    }
+    case 'undo':
+      return job[STEP_TIME[intent.step]] === null;
+    case 'completion':
+      // Someone else's figures don't replace the driver's, nor does the signature that they lack.
+      return hasFigures(job, intent.completion) && (!intent.completion.signature || signature !== null);
   }
 }
 
@@ -97,6 +103,7 @@ export async function sendLateReport(
     toStatus: targetOf(intent),
     at,
     ...place,
+    ...(intent.kind === 'undo' && { undo: true }),
     ...(intent.kind === 'completion' && { completion: intent.completion }),
     ...(intent.kind === 'no_show' && { noShow: true, reason: intent.reason }),
   } as const;
@@ -105,7 +112,6 @@ export async function sendLateReport(
     return { is: 'parked', reason, report: 'sent' };
   } catch (error) {
     if (!isRefusal(error)) throw error;
-    // Any member who once held the job may report on it, so this one is a member no longer.
     return { is: 'parked', reason: hasCode(error, 'not_found') ? 'no_access' : reason, report: 'refused' };
   }
 }

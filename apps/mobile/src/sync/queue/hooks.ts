@@ -2,8 +2,9 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Account } from '../account';
 import { signedIn } from '../device';
+import { jobStore } from '../jobs/app-jobs';
 import { useLastPresent } from '../session/hooks';
-import { isPending } from './action';
+import { isPending, type Intent } from './action';
 
 function useUnsent<Selected>(select: (unsent: ReturnType<Account['unsent']['getState']>) => Selected) {
   const account = useLastPresent(
@@ -37,13 +38,36 @@ export const useUnsentCompletions = () =>
 /** The last attempt to send failed, and another is due. */
 export const useIsQueueStalled = () => useUnsent(({ isStalled }) => isStalled);
 
-export const useHasPending = (jobId: string) =>
-  useUnsent(({ actions }) => actions.some((action) => action.job.id === jobId && isPending(action)));
+export const useHasPending = (jobId: string, kind?: Intent['kind']) =>
+  useUnsent(({ actions }) =>
+    actions.some(
+      (action) => action.job.id === jobId && isPending(action) && (!kind || action.intent.kind === kind),
+    ),
+  );
 
-/** How many actions the server has yet to hear of, in any form. */
+export const useKeptForm = (jobId: string) =>
+  useUnsent(({ forms }) => forms.find(({ job }) => job.id === jobId));
+
+/** The forms that someone filled in, and those of rides that can no longer be finished in the usual way. */
+export function useUnsentForms() {
+  const forms = useUnsent((unsent) => unsent.forms);
+  return useStore(
+    jobStore.state,
+    useShallow(({ jobs }) =>
+      forms.filter(({ job: { id, driverId }, isTouched }) => {
+        const job = jobs.get(id);
+        return isTouched || job?.driverId !== driverId || job.status === 'cancelled';
+      }),
+    ),
+  );
+}
+
+/** How many actions and forms the server has yet to hear of, in any form. */
 export const useUnsentCount = () =>
   useUnsent(
-    ({ actions }) => actions.filter(({ state }) => state.is !== 'parked' || state.report === 'due').length,
+    ({ actions, forms }) =>
+      actions.filter(({ state }) => state.is !== 'parked' || state.report === 'due').length +
+      forms.filter(({ isTouched }) => isTouched).length,
   );
 
 export function useRefusedCompletion(jobId: string) {

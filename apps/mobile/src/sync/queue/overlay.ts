@@ -1,58 +1,49 @@
-import type { Job, JobEvent } from '@taxi/domain/jobs/model';
-import { STEP_TIME } from '@taxi/domain/jobs/status';
-import type { Member } from '@taxi/domain/orgs/model';
-import { isPending, stillApplies, targetOf, type QueuedAction } from './action';
+import { later } from '@taxi/domain/common/time';
+import { mayDo } from '@taxi/domain/jobs/actions';
+import { advanceJob } from '@taxi/domain/jobs/changes/advance';
+import type { JobChange } from '@taxi/domain/jobs/changes/change';
+import { recordCompletion } from '@taxi/domain/jobs/changes/complete';
+import { reportNoShow } from '@taxi/domain/jobs/changes/driver-reports';
+import { undoStep } from '@taxi/domain/jobs/changes/step-corrections';
+import { BLANK_JOB } from '@taxi/domain/jobs/fields';
+import type { Job, JobEvent, JobRecord } from '@taxi/domain/jobs/model';
+import type { Actor } from '@taxi/domain/orgs/access';
+import { isPending, ruleFor, stillApplies, type QueuedAction } from './action';
 
 export type TimelineEvent = JobEvent & { /** Still on this device. */ pending?: true };
 
-function apply(job: Job, { intent, at }: QueuedAction, member: Member): Job {
+/** What the server will make of an action, by the server's own rules. */
+function decide(job: JobRecord, { intent, at, place }: QueuedAction, actor: Actor): JobChange {
+  const act = { actor, now: later(at, job.statusAt) };
+  const tap = { version: job.version, at, ...place };
   switch (intent.kind) {
     case 'step':
-      return { ...job, status: intent.toStatus, statusAt: at, [STEP_TIME[intent.toStatus]]: at };
+      return advanceJob(act, job, { toStatus: intent.toStatus, ...tap });
+    case 'undo':
+      return undoStep(act, job, tap);
     case 'no_show':
-      return { ...job, noShowAt: at };
-    case 'completion': {
-      const { signature: _signature, notes = '', gpsKm = null, ...figures } = intent.completion;
-      const completion = { ...figures, notes, gpsKm, jobId: job.id, enteredBy: member.id, enteredAt: at };
-      return { ...job, status: 'completed', statusAt: at, closedAt: at, completion };
-    }
+      return reportNoShow(act, job, { reason: intent.reason, ...tap });
+    case 'completion':
+      // Its figures are the server's to judge, by the server's clock.
+      return recordCompletion(act, job, { ...intent.completion, ...tap });
   }
 }
 
-function eventOf({ id, intent, at, place }: QueuedAction, before: Job, member: Member): TimelineEvent {
-  const isReport = intent.kind === 'no_show';
-  return {
-    id,
-    jobId: before.id,
-    type: isReport ? 'no_show' : 'status',
-    fromValue: isReport ? null : before.status,
-    toValue: targetOf(intent) ?? null,
-    reason: (isReport && intent.reason) || null,
-    actorId: member.id,
-    actorName: member.displayName,
-    actorRole: member.role,
-    onBehalf: member.id !== before.driverId,
-    at,
-    claimedAt: at,
-    receivedAt: at,
-    timeFlag: null,
-    lat: place?.lat ?? null,
-    lng: place?.lng ?? null,
-    details: null,
-    pending: true,
-  };
-}
-
 /** A job as it will be once its pending actions arrive, and what they add to its detail. */
-export function withPendingActions(serverJob: Job, actions: QueuedAction[], member: Member) {
+export function withPendingActions(serverJob: Job, actions: QueuedAction[], actor: Actor) {
   let job = serverJob;
   let signature: string | null | undefined;
   const events: TimelineEvent[] = [];
   for (const action of actions) {
     if (action.job.id !== job.id || !isPending(action) || !stillApplies(action, job)) continue;
-    if (action.intent.kind === 'completion') signature = action.intent.completion.signature;
-    events.push(eventOf(action, job, member));
-    job = apply(job, action, member);
+    if (!mayDo(actor, job, ruleFor(action.intent), action.at)) continue;
+    const change = decide({ ...BLANK_JOB, ...job }, action, actor);
+    // A write that needs a connection must still name the version that the server has.
+    job = { ...job, ...change.patch, version: job.version };
+    signature = change.signature ?? signature;
+    events.push(
+      ...change.events.map((event) => ({ ...event, id: action.id, jobId: job.id, pending: true as const })),
+    );
   }
   return { job, events, signature };
 }

@@ -5,7 +5,7 @@ import type { QueuedAction } from './action';
 import type { Verdict } from './delivery';
 
 /** Tells the user when an action did not simply go through. */
-export function announceVerdict({ job }: QueuedAction, verdict: Verdict) {
+export function explainSetback({ job }: QueuedAction, verdict: Verdict) {
   switch (verdict.is) {
     case 'applied':
       return;
@@ -18,6 +18,8 @@ export function announceVerdict({ job }: QueuedAction, verdict: Verdict) {
       router.navigate(`/jobs/${job.id}/completion`);
       return;
     case 'parked':
+      // A cancellation has a notice of its own, which stays.
+      if (verdict.reason === 'cancelled') return;
       toast.error(i18n.t('sync:notSent.title'), {
         id: `parked ${job.id}`,
         description: i18n.t(`sync:notSent.reason.${verdict.reason}`),

@@ -1,0 +1,52 @@
+import type { TariffTerms } from '@taxi/domain/billing/tariff';
+import { z } from 'zod';
+import type { DeviceStorage } from '@/platform/storage/types';
+import { storedList } from '../stored-list';
+import { TappedJob } from './action';
+
+/** As much of a job as its completion form needs, so that the form outlives the job. */
+const FormJob = TappedJob.extend({
+  version: z.number(),
+  clientName: z.string(),
+  timeZone: z.string(),
+  boardedAt: z.string().nullable(),
+  tariff: z.custom<TariffTerms | null>(),
+  capEur: z.number().nullable(),
+  capKm: z.number().nullable(),
+});
+export type FormJob = z.infer<typeof FormJob>;
+
+/** A completion form that was opened and not sent. Like the queue, this is a format on people's phones. */
+const KeptForm = z.object({
+  job: FormJob,
+  /** Every field as it is shown. A cleared time is null. */
+  values: z.record(z.string(), z.string().nullable()),
+  measure: z.object({ km: z.number(), isEstimate: z.boolean() }).nullable(),
+  /** When the distance and the drop-off time were taken. */
+  takenAt: z.string(),
+  /** Something was typed or signed; otherwise it holds only what the phone filled in. */
+  isTouched: z.boolean(),
+});
+export type KeptForm = z.infer<typeof KeptForm>;
+
+/** One user's unsent completion forms. They stay, through a sign-out too, until they are sent or deleted. */
+export function createKeptForms(
+  storage: DeviceStorage,
+  userId: string,
+  onChange: (forms: KeptForm[]) => void,
+) {
+  const key = `forms:${userId}`;
+  const stored = storedList(storage, key, KeptForm);
+  const load = async () => onChange(await stored.read());
+  const replace = async (isOld: (form: KeptForm) => boolean, ...added: KeptForm[]) =>
+    onChange(await stored.update((forms) => [...forms.filter((form) => !isOld(form)), ...added]));
+
+  return {
+    load,
+    keep: (form: KeptForm) => replace(({ job }) => job.id === form.job.id, KeptForm.parse(form)),
+    remove: (jobId: string) => replace(({ job }) => job.id === jobId),
+    removeUntouched: (jobId: string) => replace(({ job, isTouched }) => job.id === jobId && !isTouched),
+    erase: stored.erase,
+    stop: storage.onChangeElsewhere(key, () => void load()),
+  };
+}
