@@ -31,6 +31,8 @@ services:
       TRUST_PROXY: 'on'
     volumes:
       - data:/data
+      # The push keys: see docs/phone.md.
+      - ./keys:/keys:ro
     depends_on:
       database:
         condition: service_healthy

@@ -1,6 +1,5 @@
 /** Libraries whose native half is played by a file of test/device. Everything else is the real code. */
 const DEVICE_LIBRARIES = {
-  '@gorhom/bottom-sheet': 'bottom-sheet',
   '@react-native-community/datetimepicker': 'date-picker',
   '@react-native-community/netinfo': 'network',
   'expo-battery': 'battery',

@@ -4,10 +4,16 @@ import { cleanup, configure } from '@testing-library/react-native';
 // It puts the mocks that reanimated, worklets and gesture-handler ship in their place.
 import 'expo-router/testing-library';
 import { AppState, Dimensions } from 'react-native';
+import { sharedValues } from './device/animations';
 import { appState, moveApp } from './device/app-state';
 import { resetGps } from './device/gps';
 import { phoneFetch, PhoneSocket, setAirplaneMode } from './device/network';
 import { printDialogs } from './device/printer';
+
+Object.assign(jest.requireMock<object>('react-native-reanimated'), sharedValues);
+
+// Only a native view has a handle.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
 jest.mock(
   'react-native-safe-area-context',

@@ -24,6 +24,8 @@ import { registerPush } from './features/push';
 import { registerEscalation } from './features/escalation';
 import { registerPartners } from './features/partners';
 import { registerTracking } from './features/tracking';
+import { registerAppLinks } from './features/app-links';
+import { registerReview } from './features/demo/review';
 import { registerPrivacy } from './features/privacy';
 import { createRoads } from './core/roads';
 import { createApi } from './http/api';
@@ -52,6 +54,8 @@ const FEATURES: ((context: Context) => unknown)[] = [
   registerPartners,
   registerTracking,
   registerPrivacy,
+  registerAppLinks,
+  registerReview,
 ];
 
 export interface AppDependencies {

@@ -2,6 +2,8 @@ import { isIPv6 } from 'node:net';
 import { resolve } from 'node:path';
 import { z } from 'zod';
 import { DEFAULT_POOL_SIZE } from './db/postgres';
+import { phoneAppSettings } from './settings/phone-apps';
+import { privacySettings } from './settings/privacy';
 import { pushSettings } from './settings/push';
 import { OperatorError } from './operator-error';
 import { allowedHostsSetting } from './outbound/destination-guard';
@@ -116,6 +118,8 @@ export function readConfig(environment: Environment) {
     rateLimit: data.RATE_LIMIT,
     webhookAllowHosts: data.WEBHOOK_ALLOW_HOSTS,
     push: parse(pushSettings, environment),
+    phoneApps: parse(phoneAppSettings, environment),
+    privacy: parse(privacySettings, environment),
     routingUrl: data.ROUTING_URL?.replace(/\/+$/, ''),
     roadsFolder: resolve(data.ROADS_DIR ?? resolve(data.DATA_DIR, 'roads')),
     mapStyleUrl: data.MAP_STYLE_URL,

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PrivacyLink } from '@/parts/PrivacyLink';
 import { useServerAddress, useSession } from '@/sync';
 import { Banner, Button, Column, ListRow, Text } from '@/ui';
 import { CodeForm } from './CodeForm';
@@ -52,6 +53,9 @@ export function SignInScreen() {
         <ListRow title={t('server.label')} subtitle={server.address} onPress={() => setStep('server')} />
       )}
       <LanguageChoice />
+      <Column align="center">
+        <PrivacyLink variant="ghost" />
+      </Column>
     </WelcomeLayout>
   );
 }

@@ -28,13 +28,17 @@ export function WelcomeLayout({ title, lead, children }: WelcomeLayoutProps) {
   const { t } = useTranslation('auth');
   const styles = useStyles();
   const { isDesk } = useLayout();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
   useDocumentTitle(title);
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.window, isDesk && styles.deskWindow, { paddingTop: top }]}
+      style={[
+        styles.window,
+        isDesk && styles.deskWindow,
+        { paddingTop: top, paddingRight: right, paddingLeft: left },
+      ]}
     >
       <ThemeProvider scheme="dark">
         <View role="banner" style={[styles.livery, isDesk && styles.deskLivery]}>

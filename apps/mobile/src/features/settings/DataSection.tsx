@@ -2,9 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { privacyApi } from '@taxi/domain/api/privacy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PrivacyLink } from '@/parts/PrivacyLink';
 import { shareFile } from '@/platform/share';
 import { apiFile, useMember } from '@/sync';
-import { Button, Column, ListRow, Section, toastError } from '@/ui';
+import { Button, Column, ListRow, Row, Section, toastError } from '@/ui';
 import { DeleteAccountButton } from './DeleteAccountButton';
 import { EraseClientSheet } from './EraseClientSheet';
 
@@ -38,9 +39,10 @@ export function DataSection() {
           </>
         )}
       </Column>
-      <Column align="flex-start">
+      <Row wrap>
+        <PrivacyLink />
         <DeleteAccountButton variant="danger" />
-      </Column>
+      </Row>
       {isErasing && <EraseClientSheet onClose={() => setErasing(false)} />}
     </Section>
   );

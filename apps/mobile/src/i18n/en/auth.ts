@@ -1,4 +1,5 @@
 export const auth = {
+  privacyNotice: 'Privacy notice',
   slogan: 'From the call to the door.',
   pitch:
     'Assistance companies request a taxi, providers assign it and drivers complete it. Everyone sees the same job, live.',

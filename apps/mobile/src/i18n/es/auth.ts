@@ -2,6 +2,7 @@ import type { auth as english } from '../en/auth';
 import type { Translation } from '../translation';
 
 export const auth: Translation<typeof english> = {
+  privacyNotice: 'Aviso de privacidad',
   slogan: 'De la llamada a la puerta.',
   pitch:
     'La asistencia pide el taxi, el proveedor lo asigna y el conductor lo completa. Todos ven el mismo servicio, en directo.',
