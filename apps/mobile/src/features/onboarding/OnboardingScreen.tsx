@@ -37,7 +37,7 @@ export function OnboardingScreen() {
   return (
     <WelcomeLayout
       title={removedFrom ? t('dispatch:removed.title', { name: removedFrom }) : t('title')}
-      lead={removedFrom ? `${t('dispatch:removed.message')} ${t('lead')}` : t('lead')}
+      lead={removedFrom ? t('dispatch:removed.message') : t('lead')}
     >
       <Column>
         {PATHS.map(({ path, icon }) => (

@@ -9,7 +9,7 @@ import { Roster } from './Roster';
 import { useOpenJobCount } from './use-open-job-count';
 
 /** For any dispatcher: a driver may have no app, a flat battery, or may simply have forgotten. */
-export function DutySheet({ onClose }: { onClose: () => void }) {
+export function DutySheet({ onClose, onChanged }: { onClose: () => void; onChanged?: () => void }) {
   const { t } = useTranslation(['dispatch', 'team', 'job', 'common']);
   const members = useMembers();
   return (
@@ -30,7 +30,7 @@ export function DutySheet({ onClose }: { onClose: () => void }) {
               searchLabel={t('team:members.search')}
               searchText={({ displayName, email, phone }) => `${displayName} ${email} ${phone}`}
             >
-              {(driver) => <DutyRow key={driver.id} driver={driver} />}
+              {(driver) => <DutyRow key={driver.id} driver={driver} onChanged={onChanged} />}
             </Roster>
           );
         }}
@@ -39,12 +39,19 @@ export function DutySheet({ onClose }: { onClose: () => void }) {
   );
 }
 
-function DutyRow({ driver: { id, displayName, onDuty } }: { driver: Member }) {
+function DutyRow({
+  driver: { id, displayName, onDuty },
+  onChanged,
+}: {
+  driver: Member;
+  onChanged?: () => void;
+}) {
   const { t } = useTranslation('job');
   const jobCount = useOpenJobCount((job) => job.driverId === id);
   const change = useMutation({
     mutationFn: (next: boolean) => api(membersApi.update, { params: { id }, body: { onDuty: next } }),
     onSuccess: () => Promise.all([refresh('members'), refreshMe()]),
+    onSettled: onChanged,
     onError: toastError,
   });
   return (

@@ -37,6 +37,7 @@ export const dispatch = {
   },
   removed: {
     title: 'Your access to {{name}} has ended',
-    message: 'One of its admins deactivated you. If that is a mistake, ask them to turn it back on.',
+    message:
+      'One of its admins deactivated you. If that is a mistake, ask them to turn it back on. You can also set up or join another company.',
   },
 } as const;

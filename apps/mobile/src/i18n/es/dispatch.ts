@@ -45,6 +45,7 @@ export const dispatch: Translation<typeof english> = {
   },
   removed: {
     title: 'Ya no tienes acceso a {{name}}',
-    message: 'Uno de sus administradores te ha desactivado. Si es un error, pídele que te vuelva a activar.',
+    message:
+      'Uno de sus administradores te ha desactivado. Si es un error, pídele que te vuelva a activar. También puedes crear otra empresa o unirte a una.',
   },
 };

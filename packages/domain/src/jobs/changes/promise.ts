@@ -5,8 +5,11 @@ import type { JobRecord } from '../model';
 import { type Act, eventOf, type NewEvent } from './change';
 
 /** A time is typed without its seconds, so the present minute can still be promised. */
+export const isTooLateToPromise = (promisedAt: Instant, now: Instant): boolean =>
+  promisedAt < addMs(now, -MINUTE);
+
 export function checkedPromise({ now }: Act, promisedAt: Instant | null | undefined): Instant | null {
-  if (promisedAt && promisedAt < addMs(now, -MINUTE))
+  if (promisedAt && isTooLateToPromise(promisedAt, now))
     throw badFields(fieldError('promisedAt', 'already_past'));
   return promisedAt ?? null;
 }

@@ -127,12 +127,7 @@ export function AssignSheet({ job, onClose }: JobSheetProps) {
         )}
       </QueryPart>
       {isSettingDuty && (
-        <DutySheet
-          onClose={() => {
-            setSettingDuty(false);
-            void options.refetch();
-          }}
-        />
+        <DutySheet onChanged={() => void options.refetch()} onClose={() => setSettingDuty(false)} />
       )}
     </Sheet>
   );

@@ -4,6 +4,8 @@ import { jobsApi } from '@taxi/domain/api/jobs';
 import type { Instant } from '@taxi/domain/common/time';
 import { pickupTimeZone } from '@taxi/domain/common/zones';
 import { isBooking } from '@taxi/domain/jobs/attention';
+import { isTooLateToPromise } from '@taxi/domain/jobs/changes/promise';
+import { fieldErrorText } from '@/i18n/error-text';
 import { Button, DateTimeInput, Sheet } from '@/ui';
 import { useInstant } from '@/parts/use-instant';
 import { useJobSummary } from '../use-job-summary';
@@ -15,8 +17,10 @@ import { SubmitButton } from '@/parts/SubmitButton';
 export function PromiseSheet({ job, onClose }: JobSheetProps) {
   const { t } = useTranslation('job');
   const { write, isWriting } = useJobWrite(job, { onSettled: onClose });
-  const isFarOff = isBooking({ createdAt: useInstant(), scheduledAt: job.scheduledAt });
+  const now = useInstant();
+  const isFarOff = isBooking({ createdAt: now, scheduledAt: job.scheduledAt });
   const [exactTime, setExactTime] = useState(job.promisedAt ?? (isFarOff ? job.scheduledAt : null));
+  const isPast = exactTime !== null && isTooLateToPromise(exactTime, now);
   const promise = (promisedAt: Instant | null) => write(jobsApi.promise, { promisedAt });
   return (
     <Sheet
@@ -28,7 +32,7 @@ export function PromiseSheet({ job, onClose }: JobSheetProps) {
           {job.promisedAt && <Button label={t('promise.withdraw')} onPress={() => promise(null)} />}
           <SubmitButton
             label={t('promise.confirm')}
-            disabled={!exactTime || exactTime === job.promisedAt}
+            disabled={!exactTime || isPast || exactTime === job.promisedAt}
             loading={isWriting}
             onPress={() => promise(exactTime)}
           />
@@ -40,6 +44,7 @@ export function PromiseSheet({ job, onClose }: JobSheetProps) {
         timeZone={pickupTimeZone(job)}
         label={t('promise.exactTime')}
         value={exactTime}
+        error={isPast ? fieldErrorText('already_past') : undefined}
         onChange={setExactTime}
       />
     </Sheet>

@@ -17,6 +17,12 @@ type Props = {
 export const otherUserOf = ({ usedBy }: VehicleOption, driverId: string | null | undefined) =>
   usedBy.find((user) => user.driverId !== driverId);
 
+/** The same for every driver, so that the list stays still as the choice of driver changes. */
+const bestFirst = (a: VehicleOption, b: VehicleOption) =>
+  Number(a.refusal !== null) - Number(b.refusal !== null) ||
+  Number(a.usedBy.length > 0) - Number(b.usedBy.length > 0) ||
+  a.missingEquipment.length - b.missingEquipment.length;
+
 export function VehicleOptions({ vehicles, driverId, leavingId, value, ...choice }: Props) {
   const { t } = useTranslation(['job', 'dispatch', 'common']);
 
@@ -35,7 +41,7 @@ export function VehicleOptions({ vehicles, driverId, leavingId, value, ...choice
     <Column gap="sm">
       <OptionList
         label={t('vehicle')}
-        options={[...vehicles].sort((a, b) => a.missingEquipment.length - b.missingEquipment.length)}
+        options={[...vehicles].sort(bestFirst)}
         selectedId={value}
         searchText={({ plate, model }) => `${plate} ${model}`}
         emptyMessage={t('assign.noVehicles')}
