@@ -51,6 +51,7 @@ export function JobInHand({ job }: { job: Job }) {
         </Text>
         <Row wrap gap="xs" style={styles.badges}>
           <Badge label={t('common:passengers', { count: job.passengers })} />
+          <TripBadge job={job} />
           <NeedBadges needs={job.needs} />
           <CapBadges job={job} />
         </Row>

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { urgencyOf } from '@taxi/domain/jobs/attention';
 import type { Job } from '@taxi/domain/jobs/model';
-import { isBeforeArrival } from '@taxi/domain/jobs/status';
+import { isBeforeArrival, isFinal } from '@taxi/domain/jobs/status';
 import { useJobFormat } from '@/i18n/use-format';
 import { Badge, Column, RouteLine, Row, StatusChip, Text } from '@/ui';
 import { CapBadges, NeedBadges, UrgencyBadge } from '@/parts/job/JobMarks';
+import { FareBadge, TripBadge } from '@/parts/roads/TripMarks';
 import { useInstant } from '@/parts/use-instant';
 import { JobProgress } from './JobProgress';
 
@@ -31,6 +32,8 @@ export function JobHeader({ job }: { job: Job }) {
       <RouteLine large from={job.pickupAddress} to={job.destAddress} />
       <Row wrap gap="xs">
         <Badge label={t('common:passengers', { count: job.passengers })} />
+        <TripBadge job={job} />
+        {!isFinal(job.status) && <FareBadge job={job} />}
         <NeedBadges needs={job.needs} />
         <CapBadges job={job} />
         {job.promisedAt && isBeforeArrival(job.status) && (

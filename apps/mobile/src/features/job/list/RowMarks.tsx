@@ -9,6 +9,7 @@ import { useJobFormat } from '@/i18n/use-format';
 import { useHasPending } from '@/sync';
 import { Badge, Row } from '@/ui';
 import { CapBadges, NeedBadges, UrgencyBadge } from '@/parts/job/JobMarks';
+import { ArrivalBadge, FareBadge, TripBadge } from '@/parts/roads/TripMarks';
 import { useCrewNotes } from '../use-crew-notes';
 
 /** What a row has to say beyond the usual, the most pressing first. */
@@ -26,10 +27,17 @@ export function RowMarks({ job, urgency, now }: { job: Job; urgency: Urgency | n
       {isUnsent && <Badge tone="warning" label={t('timeline.pending')} />}
       {job.nextJobId && <Badge label={t('forward.sentOn')} />}
       {promisedAt && <Badge tone="info" label={t('promise.by', { time: format.when(promisedAt, now) })} />}
+      {job.status === 'en_route' && <ArrivalBadge job={job} />}
       {pencilledName && <Badge icon={Pencil} label={pencilledName} />}
       {isOpen && job.driverId === null && <Badge label={t('common:passengers', { count: job.passengers })} />}
       {isOpen && <NeedBadges needs={job.needs} />}
-      {job.status === 'received' && <CapBadges job={job} />}
+      {job.status === 'received' && (
+        <>
+          <TripBadge job={job} />
+          <FareBadge job={job} />
+          <CapBadges job={job} />
+        </>
+      )}
     </Row>
   );
 }

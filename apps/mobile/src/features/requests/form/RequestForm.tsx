@@ -22,6 +22,7 @@ import { DuplicateCaseWarning } from './DuplicateCaseWarning';
 import { PastTimeSheet } from './PastTimeSheet';
 import { PinSheet } from './PinSheet';
 import { PlaceField } from './PlaceField';
+import { QuoteSummary } from './QuoteSummary';
 import { RoutePreview } from './RoutePreview';
 import { TripFields } from './TripFields';
 import { useRequestForm, type RequestFormOptions } from './use-request-form';
@@ -105,6 +106,7 @@ export function RequestForm<Output extends RequestDetails>({
           <TripFields control={control} isNew={!editing} usualZone={request.usualZone} />
         </AddressScrollView>
         <Column gap="sm" style={styles.footer}>
+          <QuoteSummary control={control} job={editing?.job} />
           {request.unusedPickup !== null && (
             <Banner tone="warning" message={t('pickupNotMoved', { typed: request.unusedPickup })} />
           )}
