@@ -4,12 +4,14 @@ import { enforce } from '@taxi/domain/common/refusals';
 import { assignOptions, vehicleOptions } from '@taxi/domain/jobs/assignment';
 import { permit } from '@taxi/domain/jobs/changes/change';
 import { assignJob, changeVehicle, pencilIn, takeJob } from '@taxi/domain/jobs/changes/assign';
-import type { JobRecord } from '@taxi/domain/jobs/model';
+import { type JobRecord, pickupOf } from '@taxi/domain/jobs/model';
+import { isFresh } from '@taxi/domain/location/positions';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/database';
 import { tariffFor } from '../billing';
 import { changeMember } from '../orgs';
 import { activeVehicles, selectVehicles } from '../../core/vehicles';
+import { PATIENCE_MS } from '../../core/roads';
 import { latestPositions } from '../../core/positions';
 import { selectMembers } from '../../core/organisations';
 import { jobChangeRoutes } from './change-route';
@@ -91,7 +93,16 @@ export function registerAssignmentRoutes(context: Context): void {
       latestPositions(db, driverIds),
       activeVehicles(db, actor.orgId),
     ]);
-    const candidates = drivers.map((driver) => ({ driver, position: positions.get(driver.id) ?? null }));
+    const fixes = drivers
+      .flatMap(({ id, onDuty }) => (onDuty && positions.get(id)) || [])
+      .filter((fix) => isFresh(fix, now));
+    const trips = await context.roads.approaches(fixes, pickupOf(job), PATIENCE_MS.list);
+    const approaches = new Map(fixes.map(({ memberId }, index) => [memberId, trips[index]]));
+    const candidates = drivers.map((driver) => ({
+      driver,
+      position: positions.get(driver.id) ?? null,
+      approach: approaches.get(driver.id),
+    }));
     return assignOptions(job, { candidates, vehicles, held }, now);
   });
 
