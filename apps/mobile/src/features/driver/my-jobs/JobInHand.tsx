@@ -6,6 +6,7 @@ import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CommandButton } from '@/parts/job/CommandButton';
 import { CapBadges, NeedBadges } from '@/parts/job/JobMarks';
+import { TripBadge } from '@/parts/roads/TripMarks';
 import { useJobFormat } from '@/i18n/use-format';
 import { correctedTime, useHasPending, useIsQueueStalled } from '@/sync';
 import { Badge, Banner, Column, Fact, makeStyles, Plate, Row, StatusChip, Text, useNow } from '@/ui';
