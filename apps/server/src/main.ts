@@ -2,7 +2,7 @@
 import { Command } from 'commander';
 import pg from 'pg';
 import { description, version } from '../../../package.json';
-import { backupCommand, importAddressesCommand, restoreCommand } from './cli/data-commands';
+import { backupCommand, importAddressesCommand, importMapCommand, restoreCommand } from './cli/data-commands';
 import { serveCommand } from './cli/serve';
 import { demoEnvironment, readConfig } from './config';
 import { isUnavailable } from './db/driver';
@@ -37,6 +37,16 @@ program
   .description('run with sample companies and moving taxis, for this computer only')
   .action(async () =>
     serveCommand(demoEnvironment(process.env), (await import('./features/demo')).startDemo),
+  );
+program
+  .command('import-map <region-or-file...>')
+  .description(
+    'load streets, places, kilometre posts and roads from OpenStreetMap: "spain", a region or .osm.pbf files',
+  )
+  .option('--replace', 'drop the extracts imported earlier')
+  .option('--mirror <url>', 'download from this copy of download.geofabrik.de')
+  .action(async (sources: string[], options: { replace?: boolean; mirror?: string }) =>
+    console.log(await importMapCommand(config(), sources, options)),
   );
 program
   .command('import-addresses <file...>')

@@ -35,6 +35,24 @@ export function importAddressesCommand(config: Config, files: string[], credit?:
   });
 }
 
+export async function importMapCommand(
+  config: Config,
+  sources: string[],
+  options: { replace?: boolean; mirror?: string },
+): Promise<string> {
+  const { importMap } = await import('../features/geocode/map');
+  // A database that cannot be reached should say so now, not after an hour's work.
+  if (config.databaseUrl) await (await openMigratedDriver(config)).close();
+  return importMap({
+    ...options,
+    sources,
+    dataDir: config.dataDir,
+    roadsFolder: config.roadsFolder,
+    report: console.error,
+    save: (map) => doChore(config, openMigratedDriver, { name: 'save-map', ...map }),
+  });
+}
+
 /** It does not migrate, so that a backup taken before an upgrade is of the data as it was. */
 export function backupCommand(config: Config, file: string): Promise<string> {
   if (!config.databaseUrl && !existsSync(databaseFolder(config.dataDir))) {

@@ -1,10 +1,12 @@
 import { distanceKm, type Point } from '../common/geo';
 import type { Marks } from './entry';
-import { cornerSuggestion } from './labels';
+import { cornerSuggestion, withDetail } from './labels';
 import { markAt, roundDegrees } from './marks';
 import { candidatesOf, type Match } from './ranking';
 import type { Site, Surroundings } from './site-cost';
 import type { Suggestion } from './suggestion';
+import type { Query } from './text/query';
+import { unusedWords } from './unused-words';
 
 const CORNER_WORDS = /[ ,](?:esquina|esq\.?|c\/v|cv|cruce|intersecci[oó]n|chafl[aá]n|con)(?: (?:con|a))? /i;
 /** Not every door is listed, so the nearest two of streets that meet can be most of a block apart. */
@@ -18,10 +20,15 @@ export function splitCorner(text: string): [string, string] | undefined {
   return words ? [text.slice(0, words.index), text.slice(words.index + words[0].length)] : undefined;
 }
 
+interface TypedStreet {
+  query: Query;
+  matches: readonly Match[];
+}
+
 /** Where the likeliest two streets that do meet, meet. A town typed after the second holds for both. */
 export function findCorner(
-  firstMatches: readonly Match[],
-  secondMatches: readonly Match[],
+  { query: firstQuery, matches: firstMatches }: TypedStreet,
+  { query: secondQuery, matches: secondMatches }: TypedStreet,
   surroundings: Surroundings,
 ): Suggestion | undefined {
   const likeliest = (matches: readonly Match[], fits: (site: Site) => boolean) => {
@@ -32,13 +39,15 @@ export function findCorner(
     return candidatesOf(streets, surroundings).slice(0, STREETS_TRIED);
   };
   const townsOfFirst = new Set(firstMatches.flatMap(({ sites }) => sites.map(({ town }) => town)));
-  for (const { site: second } of likeliest(secondMatches, ({ town }) => townsOfFirst.has(town))) {
-    for (const { site: first, reading } of likeliest(
-      firstMatches,
-      (site) => site !== second && site.town === second.town,
-    )) {
-      const point = first.entry.marks && second.entry.marks && meeting(first.entry.marks, second.entry.marks);
-      if (point) return cornerSuggestion(first, reading.door, second, point);
+  for (const second of likeliest(secondMatches, ({ town }) => townsOfFirst.has(town))) {
+    const { entry, town } = second.site;
+    for (const first of likeliest(firstMatches, (site) => site !== second.site && site.town === town)) {
+      const { marks } = first.site.entry;
+      const point = marks && entry.marks && meeting(marks, entry.marks);
+      if (!point) continue;
+      const words = [unusedWords(first, firstQuery), unusedWords(second, secondQuery)];
+      const corner = cornerSuggestion(first.site, first.reading.door, second.site, point);
+      return withDetail(corner, words.filter(Boolean).join(', '));
     }
   }
   return undefined;

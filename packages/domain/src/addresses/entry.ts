@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Point } from '../common/geo';
 import { keyOf } from './text/tokens';
 
 export const PlaceKind = z.enum(['airport', 'station', 'metro', 'hospital', 'place']);
@@ -34,6 +35,7 @@ export const AddressEntry = z.object({
   approximate: z.boolean().optional(),
   record: z.object({ id: z.string(), label: z.string() }).optional(),
   marks: Marks.optional(),
+  exits: Marks.optional().describe("A motorway's exits, by their numbers."),
 });
 export type AddressEntry = z.infer<typeof AddressEntry>;
 
@@ -43,16 +45,32 @@ export function entryKey({ kind, name, town }: Pick<AddressEntry, 'kind' | 'name
 }
 
 export function entryId(entry: AddressEntry): string {
-  const suffix = entry.province ? keyOf(entry.province) : entry.namesake;
-  return suffix ? `${entryKey(entry)}~${suffix}` : entryKey(entry);
+  const { province, namesake, exits } = entry;
+  return [entryKey(entry), province && keyOf(province), namesake, exits && 'exits'].filter(Boolean).join('~');
 }
 
-/** A copy with every field, in one order. Engines read objects of one shape several times faster. */
-export function inOneShape(entry: AddressEntry): AddressEntry {
+export const postcodeText = (postcode: number) => String(postcode).padStart(5, '0');
+
+/** A postcode is a place named by its digits. */
+export function postcodeEntry(postcode: number, { town, lat, lng }: Point & { town: string }): AddressEntry {
+  return { kind: 'place', name: postcodeText(postcode), town, lat, lng, postcode };
+}
+
+export function isPostcode(entry: AddressEntry): entry is AddressEntry & { postcode: number } {
+  return (
+    entry.kind === 'place' && entry.postcode !== undefined && entry.name === postcodeText(entry.postcode)
+  );
+}
+
+/**
+ * A copy with every field, in one order. Engines read objects of one shape several times faster. Entries that spell
+ * their town alike share one text.
+ */
+export function inOneShape(entry: AddressEntry, sharedTown: string): AddressEntry {
   return {
     kind: entry.kind,
     name: entry.name,
-    town: entry.town,
+    town: entry.town === sharedTown ? sharedTown : entry.town,
     lat: entry.lat,
     lng: entry.lng,
     namesake: entry.namesake,
@@ -63,5 +81,5 @@ export function inOneShape(entry: AddressEntry): AddressEntry {
     approximate: entry.approximate,
     record: entry.record,
     marks: entry.marks,
-  } satisfies Record<keyof AddressEntry, unknown>;
+  } satisfies Record<Exclude<keyof AddressEntry, 'exits'>, unknown>;
 }

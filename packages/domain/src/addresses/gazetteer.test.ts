@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import type { AddressEntry } from './entry';
+import { postcodeEntry, postcodeText, type AddressEntry } from './entry';
 import { Gazetteer } from './gazetteer';
 import { starterEntries } from './starter';
 import { MAX_SUGGESTIONS, needsPinConfirmation, Suggestion } from './suggestion';
@@ -100,7 +100,7 @@ describe('a listed door comes first', () => {
     queries.map((query) => [query, label]),
   );
   test.each(cases)('%s', (query, label) => {
-    expect(first(query)).toMatchObject({ label, precision: 'door' });
+    expect(first(query)).toMatchObject({ label, precision: 'door', guess: false });
   });
 });
 
@@ -155,8 +155,8 @@ test.each([
   ['Sevilla airport', 'Aeropuerto Sevilla, Sevilla', 'place'],
   ['estación de atocha', 'Estación Madrid-Puerta de Atocha-Almudena Grandes, Madrid', 'approximate'],
   ['hospital la paz', 'Hospital Universitario La Paz, Madrid', 'approximate'],
-  ['barajas t1', 'Metro Aeropuerto T1-T2-T3, Madrid', 'approximate'],
-  ['terminal 4 del aeropuerto', 'Metro Aeropuerto T-4, Madrid', 'approximate'],
+  ['barajas t1', 'Aeropuerto de Barajas T1, T2 y T3, Madrid', 'approximate'],
+  ['terminal 4 del aeropuerto', 'Aeropuerto de Barajas T4, Madrid', 'approximate'],
   ['metro sol', 'Metro Sol, Madrid', 'approximate'],
 ])('"%s" is less exact than a door, and says so', (query, label, precision) => {
   const found = first(query)!;
@@ -216,4 +216,97 @@ test('any text gives a few well-formed suggestions, none twice', () => {
     }),
     { seed: 4, numRuns: 300 },
   );
+});
+
+describe('a guess says that it is one', () => {
+  test.each([
+    'Belvis de Jarama',
+    'Perales del Río',
+    'Avenida de Burgos 20',
+    'Calle Valencia 12',
+    'Hospital General de Segovia',
+    'calle nueva segovia',
+    'Andorra',
+    'Villar',
+  ])('nothing is sure for "%s"', (query) => {
+    expect(gazetteer.search(query).filter(({ guess }) => !guess)).toEqual([]);
+  });
+
+  test('and shows its own name and province, not what was typed', () => {
+    expect(first('Perales del Río')).toMatchObject({ label: 'Perales del Alfambra, Teruel', guess: true });
+    expect(gazetteer.search('alcala de hen').flatMap(({ address }) => address ?? [])).toEqual([]);
+  });
+
+  test('an unknown place gives the town that it ends in', () => {
+    expect(first('Hospital General de Segovia')).toMatchObject({
+      label: 'Segovia',
+      address: 'Hospital General de Segovia',
+    });
+  });
+
+  test('a street of the built-in Madrid is a guess for an organisation that works elsewhere', () => {
+    expect(first('Calle Mayor 3', TOWNS.Madrid)?.guess).toBe(false);
+    expect(first('Calle Mayor 3', TOWNS.Sevilla)?.guess).toBe(true);
+    expect(first('Calle Mayor 3, Madrid', TOWNS.Sevilla)?.guess).toBe(false);
+  });
+
+  test('a door that two distant towns have needs a town or an area', () => {
+    expect(first('naranjo 3')?.guess).toBe(true);
+    expect(first('naranjo 3', TOWNS.Huelva)?.guess).toBe(false);
+  });
+
+  test.each([
+    ['alcala de hen', 'Alcalá de Henares, Madrid'],
+    ['segobia', 'Segovia'],
+    ['Zaragzoa', 'Zaragoza'],
+    ['aeropuerto T4', 'Aeropuerto de Barajas T4, Madrid'],
+    ['Andorra la Vella', 'Andorra la Vella, Andorra'],
+    ['Toulouse', 'Toulouse, Francia'],
+    ['perpignan france', 'Perpiñán, Francia'],
+    ['Lisboa', 'Lisboa, Portugal'],
+    ['41001', '41001 Sevilla'],
+  ])('"%s" is sure', (query, label) => {
+    expect(first(query)).toMatchObject({ label, guess: false });
+    expect(first(query)?.address).toBeUndefined();
+  });
+});
+
+test.each([
+  ['Ejemplo 5, portal 2, 3º B', 'Calle Ejemplo 5, portal 2, 3º B, 28001 Madrid'],
+  ['C/ Ejemplo nº 5, 6ª planta, 28001 Madrid, España', 'Calle Ejemplo 5, 6ª planta, 28001 Madrid'],
+  [
+    'Hotel Central, calle Ejemplo 5 (frente al metro)',
+    'Calle Ejemplo 5, Hotel Central, frente al metro, 28001 Madrid',
+  ],
+  ['ejemplo 5 sentido Getafe', 'Calle Ejemplo 5, sentido Getafe, 28001 Madrid'],
+  ['Ejemplo 5, 1º A', 'Calle Ejemplo 5, 1º A, 28001 Madrid'],
+  ['calle Real 5 segovia', 'Calle Real 5, Segovia'],
+  ['Taller Pepe, Getafe', 'Taller Pepe, Getafe, Madrid'],
+  ['Calle Real 5, 41001', 'Calle Real 5, 41001 Sevilla'],
+  ['Madrid 20, Getafe (Madrid)', undefined],
+  ['CL EJEMPLO, Nº 5, C.P. 28001', undefined],
+])('the other words of "%s" reach the driver', (query, address) => {
+  expect(first(query)?.guess).toBe(false);
+  expect(first(query)?.address).toBe(address);
+});
+
+test("a postcode is where it was imported, or else a guess at its province's capital", () => {
+  expect(first('40297')).toMatchObject({ label: 'Segovia', guess: true });
+  gazetteer.add(postcodeEntry(40297, { town: 'Cuéllar', lat: 41.4, lng: -4.3 }));
+  expect(first('C.P. 40297')).toMatchObject({ label: '40297 Cuéllar', lat: 41.4, guess: false });
+});
+
+test("every province's capital is found by its first postcode", () => {
+  const found = Array.from({ length: 52 }, (_, at) => first(postcodeText((at + 1) * 1000 + 1))!);
+  expect(new Set(found.map(({ lat }) => lat)).size).toBe(52);
+  expect(found.map(({ label }) => label).filter((label) => /Francia|Portugal/.test(label))).toEqual([]);
+});
+
+test('a removed entry is found no more', () => {
+  const entry = street('Calle Efímera', 'Madrid', [1]);
+  gazetteer.add(entry);
+  gazetteer.add({ ...entry, aliases: ['Calle Pasajera'] });
+  expect(first('pasajera 1')?.precision).toBe('door');
+  gazetteer.remove(entry);
+  expect([first('efimera 1'), first('pasajera 1')]).toEqual([undefined, undefined]);
 });

@@ -1,135 +1,145 @@
-import type { Point } from '../common/geo';
-import { findCorner, splitCorner } from './corners';
-import { entryId, inOneShape, type AddressEntry } from './entry';
-import { fullName } from './labels';
-import { NameIndex } from './names/name-index';
-import { respacings } from './names/respacing';
-import { toTerms, type Tolerance } from './names/terms';
-import { Vocabulary } from './names/vocabulary';
-import { isLink, parseCoordinates, parseMapLink } from './pasted';
-import { rank, type Match } from './ranking';
-import { readingsOf, type Reading } from './readings/readings';
-import { parseRoadQuery } from './roads/road-query';
+import { distanceKm, type Point } from '../common/geo';
+import { splitCorner } from './corners';
+import { postcodeText, type AddressEntry } from './entry';
+import { asGuess, townLabel, withDetail } from './labels';
+import { parseMapLink, type MapLink } from './pasted';
+import { findCoordinates } from './positions/coordinates';
+import { findPlusCode, type PlusCode } from './positions/plus-codes';
+import { Whereabouts } from './positions/whereabouts';
+import { capitalOf } from './postcodes';
+import { parseRoadQuery, type RoadQuery } from './roads/road-query';
 import { Roads } from './roads/roads';
-import type { Site, Surroundings } from './site-cost';
+import { NEIGHBOURHOOD_KM } from './site-cost';
+import { Sites } from './sites';
 import { MAX_QUERY_LENGTH, MAX_SUGGESTIONS, type Suggestion } from './suggestion';
-import { SQUARE_TYPES } from './text/lexicon';
+import { leftover } from './text/leftover';
 import { toQuery, type Query } from './text/query';
-import { keyOf, wordsOf } from './text/tokens';
-import { isExact, Towns } from './towns';
 
-/** Up to these costs no correction could do better, so slips are not looked for. */
-const GOOD_DOOR_COST = 0.42;
-const GOOD_NAME_COST = 0.55;
-/** Past this, words match by coincidence, and nonsense must find nothing. */
-const MAX_TEXT_COST = 1.1;
-const RESPACING_COST = 0.15;
-const TOWN_ALONE_COST = 1.2;
-const TOWN_ALONE: Reading = { name: [], door: undefined, towns: [], cost: 0 };
 const MAX_ADDRESS_LENGTH = 300;
+const DIRECTION = /\b(?:sentido|direcci[oó]n|hacia)\b[^,]*/gi;
 
-/** Words that callers use for a kind of place, whatever its own name says. */
-const KIND_HINTS: Partial<Record<AddressEntry['kind'], string[]>> = {
-  station: ['tren', 'renfe', 'cercanias', 'ave'],
-  hospital: ['hospital', 'clinica', 'urgencias'],
-};
+/** One line with single spaces, and with each accented letter one character, so that spans hold when it is folded. */
+const onOneLine = (text: string) =>
+  text
+    .normalize()
+    .trim()
+    .replace(/\s{2,}|[^\S ]/g, (gap) => (gap.includes('\n') ? ', ' : ' '));
 
-/** A station or an airport also goes by each part of its name: `Madrid-Chamartín-Clara Campoamor`. */
-function namesOf({ kind, name, town, aliases = [] }: AddressEntry): string[] {
-  const parts = kind === 'station' || kind === 'airport' ? name.split(/ ?[-–] ?/) : [];
-  return [name, ...aliases, ...parts.filter((part) => part !== name && part !== town)];
-}
-
-/** The address matcher. It indexes streets, not doors, and finds the door once it has the street. */
+/** The address matcher. It works out what kind of thing was typed, and asks the index for that kind. */
 export class Gazetteer {
-  private readonly vocabulary = new Vocabulary();
-  private readonly names = new NameIndex<Site>(this.vocabulary);
-  private readonly towns = new Towns(this.vocabulary);
+  private readonly sites = new Sites();
   private readonly roads = new Roads();
-  private readonly sites = new Map<string, Site>();
-  private readonly townSites = new Map<AddressEntry, Site>();
+  private readonly whereabouts = new Whereabouts(this.sites.towns, this.roads, this.sites.streets);
 
-  /** An entry replaces an earlier one with its id, as imported data does the starter places. */
-  add(entry: AddressEntry): void {
-    if (entry.kind === 'road') return this.roads.add(entry);
-    const id = entryId(entry);
-    const isNamedAfterTown = entry.kind === 'station' && keyOf(entry.name) === keyOf(entry.town);
-    const isSquare = SQUARE_TYPES.has(wordsOf(entry.name)[0] ?? '');
-    const town = this.towns.register(entry);
-    const fresh = { id, name: fullName(entry), entry: inOneShape(entry), town, isNamedAfterTown, isSquare };
-    const site = Object.assign(this.sites.get(id) ?? fresh, fresh);
-    this.sites.set(id, site);
-    if (entry.kind === 'town') this.townSites.set(entry, site);
-    const hints = KIND_HINTS[entry.kind] ?? [];
-    for (const name of namesOf(entry)) {
-      this.names.add([...wordsOf(fullName({ kind: entry.kind, name })), ...hints], site);
-    }
+  /** An entry replaces an earlier one with its id, as imported data does the starter places. Gives the copy kept. */
+  add(entry: AddressEntry, id?: string): AddressEntry {
+    if (entry.kind !== 'road') return this.sites.add(entry, id);
+    this.roads.add(entry);
+    return entry;
+  }
+
+  remove(entry: AddressEntry): void {
+    (entry.kind === 'road' ? this.roads : this.sites).remove(entry);
   }
 
   /** Suggestions, best first. Among equal names, those around `area` win. */
   search(query: string, area?: Point): Suggestion[] {
-    const text = query.slice(0, MAX_QUERY_LENGTH);
-    const { position, address = '' } = isLink(text) ? parseMapLink(text) : { address: text };
-    const typed = address.slice(0, MAX_ADDRESS_LENGTH);
-    const point = position ?? parseCoordinates(typed);
-    if (point) {
-      const label = `${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}`;
-      return [{ id: `point/${point.lat},${point.lng}`, label, ...point, precision: 'coordinates' }];
+    const text = onOneLine(query.slice(0, MAX_QUERY_LENGTH));
+    const link = parseMapLink(text);
+    const found = link ? this.searchLink(link, leftover(text, [link]), area) : this.searchText(text, area);
+    return found.slice(0, MAX_SUGGESTIONS);
+  }
+
+  private searchLink({ places, view }: MapLink, words: string, area?: Point): Suggestion[] {
+    const found = places.map((place) =>
+      typeof place === 'string'
+        ? this.searchText(onOneLine(place), view ?? area)
+        : [this.whereabouts.suggest(place)],
+    );
+    // Directions do not say at which of their ends the caller is.
+    const linked = found.length > 1 ? found.flatMap(([end]) => (end ? asGuess(end) : [])) : found.flat();
+    const own = linked.length > 0 ? [] : this.searchText(words, view ?? area);
+    const middle: Suggestion[] =
+      view && !linked.some(({ guess }) => !guess)
+        ? [{ ...this.whereabouts.suggest(view), precision: 'approximate', guess: true }]
+        : [];
+    const all = [...own, ...[...linked, ...middle].map((place) => withDetail(place, words))];
+    return all.filter(({ id }, at) => all.findIndex((other) => other.id === id) === at);
+  }
+
+  private searchText(text: string, area?: Point): Suggestion[] {
+    const typed = text.slice(0, MAX_ADDRESS_LENGTH);
+    const coordinates = findCoordinates(typed);
+    if (coordinates) {
+      const words = leftover(typed, [coordinates]);
+      return this.whereabouts.suggestTyped(coordinates).map((place) => withDetail(place, words));
     }
+    const plusCode = findPlusCode(typed);
+    if (plusCode) return this.searchPlusCode(plusCode, leftover(typed, [plusCode]), area);
     const road = parseRoadQuery(typed);
-    const onRoad = road && this.roads.locate(road);
-    if (onRoad) return [onRoad];
-    const suggestions = this.searchNames(toQuery(typed), area);
+    const onRoad = road ? this.searchRoad(road, leftover(typed, road.spans), area) : [];
+    if (onRoad.length > 0) return onRoad;
+
+    const query = toQuery(typed);
+    const suggestions = this.sites.search(query, area);
     const precision = suggestions[0]?.precision;
     const hasDoor = precision === 'door' || precision === 'interpolated';
     // A kilometre that cannot be placed is refused: some other point of that road would only mislead.
     const namesRoad = road?.codes.some((code) => road.saysKm || this.roads.has(code));
     if (namesRoad ? precision !== 'door' : road?.saysKm && !hasDoor) return [];
-    const corner = hasDoor ? undefined : this.searchCorner(typed, area);
-    return corner ? [corner, ...suggestions.slice(0, MAX_SUGGESTIONS - 1)] : suggestions;
+    const streets = hasDoor ? undefined : splitCorner(typed);
+    const corner = streets && this.sites.searchCorner(toQuery(streets[0]), toQuery(streets[1]), area);
+    if (corner) return [corner, ...suggestions];
+    return suggestions.some(({ guess }) => !guess)
+      ? suggestions
+      : [...this.searchPostcode(query), ...suggestions];
   }
 
-  private surroundingsOf({ postcode, lastPart }: Query, area: Point | undefined): Surroundings {
-    return { area, home: area && this.towns.around(area), postcode, province: lastPart };
+  private searchPlusCode(code: PlusCode, words: string, area?: Point): Suggestion[] {
+    const town = code.isShort ? this.townIn(words, area) : undefined;
+    const reference = code.isShort ? (town ?? area) : { lat: 0, lng: 0 };
+    const point = reference && code.pointNear(reference);
+    if (!point) return [];
+    const place = withDetail(this.whereabouts.suggest(point), words);
+    return [code.isShort && (town?.guess ?? true) ? asGuess(place) : place];
   }
 
-  private searchCorner(text: string, area: Point | undefined): Suggestion | undefined {
-    const [first, second] = splitCorner(text)?.map(toQuery) ?? [];
-    if (!first || !second) return undefined;
-    const matchesOf = (street: Query) => this.match(street, 'withSlips');
-    return findCorner(matchesOf(first), matchesOf(second), this.surroundingsOf(second, area));
+  /** Where a kilometre is in several places, a town typed beside it or the organisation's area says which. */
+  private searchRoad(road: RoadQuery, words: string, area?: Point): Suggestion[] {
+    const places = this.roads.locate(road);
+    if (places.length <= 1 && !places[0]?.guess) return places.map((place) => withDetail(place, words));
+    const hint = this.townIn(words.replace(DIRECTION, ''), area) ?? area;
+    const kmOff = (place: Point) => (hint ? distanceKm(hint, place) : NEIGHBOURHOOD_KM);
+    const near = places.filter((place) => kmOff(place) < NEIGHBOURHOOD_KM);
+    return places
+      .sort((a, b) => kmOff(a) - kmOff(b))
+      .map((place) => {
+        const town = this.sites.towns.nearest(place, NEIGHBOURHOOD_KM)?.entry;
+        const label = town ? `${place.label}, ${townLabel(town)}` : place.label;
+        const guess = place.guess || near.length > 1 || near[0] !== place;
+        return withDetail({ ...place, label, guess }, words);
+      });
   }
 
-  private searchNames(query: Query, area: Point | undefined): Suggestion[] {
-    const surroundings = this.surroundingsOf(query, area);
-    const matches = this.match(query, 'asTyped');
-    const asTyped = rank(matches, surroundings);
-    const hasNumber = query.tokens.some(({ kind }) => kind === 'number');
-    if (asTyped.cost <= (hasNumber ? GOOD_DOOR_COST : GOOD_NAME_COST)) return asTyped.suggestions;
-
-    const respaced = respacings(query.tokens, this.vocabulary)
-      .flatMap((tokens) => this.match({ ...query, tokens }, 'asTyped'))
-      .map((match) => ({ ...match, cost: match.cost + RESPACING_COST }));
-    return rank([...respaced, ...this.match(query, 'withSlips')], surroundings).suggestions;
+  private searchPostcode({ postcode, text, fillers }: Query): Suggestion[] {
+    if (postcode === undefined) return [];
+    const code = postcodeText(postcode);
+    const words = leftover(text, fillers);
+    const known = this.sites.withPostcode(postcode);
+    const capital = known ? undefined : capitalOf(postcode);
+    const town = capital && this.townIn(capital.name);
+    const place = known ?? town;
+    if (!place) return [];
+    // Beside a town that was typed and not found, a capital would only mislead.
+    if (words && capital?.isItsOwn === false) return [];
+    const name = town?.label ?? known?.town;
+    const label = capital?.isItsOwn === false ? `${name}` : `${code} ${name}`.trim();
+    const guess = capital?.isItsOwn === false;
+    const { lat, lng } = place;
+    return [withDetail({ id: `postcode/${code}`, label, lat, lng, precision: 'town', guess }, words)];
   }
 
-  private match(query: Query, tolerance: Tolerance): Match[] {
-    const matches: Match[] = [];
-
-    for (const reading of readingsOf(toTerms(query, this.vocabulary, tolerance), this.towns)) {
-      for (const { values, cost } of this.names.search(reading.name, tolerance === 'withSlips')) {
-        if (reading.cost + cost <= MAX_TEXT_COST)
-          matches.push({ sites: values, reading, cost: reading.cost + cost });
-      }
-      // An unknown street in a known town still gets the pin to the town.
-      if (reading.door ?? (reading.name[0]?.role === 'type' || query.tokens.at(-1)?.part)) {
-        for (const mention of reading.towns) {
-          const site = isExact(mention) && mention.entry && this.townSites.get(mention.entry);
-          if (site)
-            matches.push({ sites: [site], reading: TOWN_ALONE, cost: TOWN_ALONE_COST + reading.cost });
-        }
-      }
-    }
-    return matches;
+  private townIn(words: string, area?: Point): Suggestion | undefined {
+    return this.sites.search(toQuery(words), area).find(({ precision }) => precision === 'town');
   }
 }

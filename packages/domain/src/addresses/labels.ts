@@ -1,6 +1,6 @@
 import type { Point } from '../common/geo';
 import type { Door, DoorPosition } from './doors';
-import type { AddressEntry, PlaceKind } from './entry';
+import { postcodeText, type AddressEntry, type PlaceKind } from './entry';
 import type { Site } from './site-cost';
 import type { Precision, Suggestion } from './suggestion';
 import { fold } from './text/spelling';
@@ -23,7 +23,7 @@ export function formatDoor({ number, letter }: Door): string {
 }
 
 function withTown(address: string, town: string, postcode: number | undefined): string {
-  const locality = postcode ? `${String(postcode).padStart(5, '0')} ${town}`.trim() : town;
+  const locality = postcode ? `${postcodeText(postcode)} ${town}`.trim() : town;
   return locality ? `${address}, ${locality}` : address;
 }
 
@@ -39,9 +39,9 @@ export function entrySuggestion(id: string, entry: AddressEntry, name: string, d
   const precision = precisionOf(entry);
   if (door && entry.kind === 'street') {
     const label = withTown(`${name} ${formatDoor(door)}`, town, entry.postcode);
-    return { id: `${id}/${door.number}${door.letter}`, label, lat, lng, precision };
+    return { id: `${id}/${door.number}${door.letter}`, label, lat, lng, precision, guess: false };
   }
-  if (entry.record) return { ...entry.record, lat, lng, precision };
+  if (entry.record) return { ...entry.record, lat, lng, precision, guess: false };
   const region = entry.kind === 'town' && name === town ? province : town;
   return {
     id,
@@ -49,6 +49,7 @@ export function entrySuggestion(id: string, entry: AddressEntry, name: string, d
     lat,
     lng,
     precision,
+    guess: false,
   };
 }
 
@@ -69,6 +70,7 @@ export function doorSuggestion(
     lat: point.lat,
     lng: point.lng,
     precision,
+    guess: false,
   };
 }
 
@@ -80,5 +82,39 @@ export function cornerSuggestion(
 ): Suggestion {
   const address = door ? `${first.name} ${formatDoor(door)}` : first.name;
   const label = withTown(`${address} con ${second.name}`, first.entry.town, undefined);
-  return { id: `${first.id}+${second.id}`, label, lat, lng, precision: 'corner' };
+  return { id: `${first.id}+${second.id}`, label, lat, lng, precision: 'corner', guess: false };
+}
+
+export function townLabel(town: AddressEntry): string {
+  return entrySuggestion('', town, town.name).label;
+}
+
+function saysAllOf(label: string, text: string): boolean {
+  const said = wordsOf(label);
+  return wordsOf(text).every((word) => said.includes(word));
+}
+
+/** A guess names its province, so that one far away is seen to be. */
+export function asGuess(suggestion: Suggestion, province = ''): Suggestion {
+  const { label } = suggestion;
+  const locality = suggestion.precision === 'town' ? label : label.slice(label.indexOf(', ') + 1);
+  return {
+    ...suggestion,
+    label: saysAllOf(locality, province) ? label : `${label}, ${province}`,
+    guess: true,
+  };
+}
+
+/** The first comma outside brackets, after which a label names the town. */
+const BEFORE_TOWN = /, (?![^(]*\))|$/;
+
+/** Gives a suggestion the other words that were typed, between the street and the town. */
+export function withDetail(suggestion: Suggestion, typed: string): Suggestion {
+  const { label, precision, address = label } = suggestion;
+  if (!typed || (precision === 'coordinates' && saysAllOf(label, typed))) return suggestion;
+  const whole =
+    precision === 'town'
+      ? `${typed.charAt(0).toUpperCase()}${typed.slice(1)}${/ (del?|en)$/i.test(typed) ? '' : ','} ${address}`
+      : address.replace(BEFORE_TOWN, (comma) => `, ${typed}${comma}`);
+  return { ...suggestion, address: whole };
 }

@@ -4,7 +4,9 @@ type Landmark = [kind: AddressEntry['kind'], name: string, lat: number, lng: num
 
 const barajasTerminal = (number: number) =>
   [`T${number}`, `Terminal ${number}`].flatMap((terminal) => [
+    `Aeropuerto ${terminal}`,
     `Aeropuerto de Barajas ${terminal}`,
+    `Aeropuerto de Madrid Barajas ${terminal}`,
     `${terminal} del Aeropuerto de Barajas`,
   ]);
 
@@ -49,8 +51,8 @@ const LANDMARKS: Landmark[] = [
   ['metro', 'Gregorio Marañón', 40.4382, -3.6915],
   ['metro', 'Diego de León', 40.4347, -3.675],
   ['metro', 'Feria de Madrid', 40.464, -3.616, 'IFEMA'],
-  ['metro', 'Aeropuerto T1-T2-T3', 40.469, -3.57, ...[1, 2, 3].flatMap(barajasTerminal)],
-  ['metro', 'Aeropuerto T-4', 40.492, -3.593, ...barajasTerminal(4)],
+  ['airport', 'Aeropuerto de Barajas T1, T2 y T3', 40.468, -3.5705, ...[1, 2, 3].flatMap(barajasTerminal)],
+  ['airport', 'Aeropuerto de Barajas T4', 40.4914, -3.5918, ...barajasTerminal(4)],
   ['hospital', 'Hospital Universitario La Paz', 40.481, -3.6872],
   [
     'hospital',

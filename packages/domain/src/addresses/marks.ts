@@ -6,7 +6,7 @@ export function markAt({ lats, lngs }: Marks, index: number): Point {
 }
 
 /** The index of the first of the sorted numbers that is not below `number`; their length if all are. */
-export function firstAtOrAfter(numbers: readonly number[], number: number): number {
+export function firstAtOrAfter(numbers: ArrayLike<number>, number: number): number {
   let low = 0;
   let high = numbers.length;
   while (low < high) {

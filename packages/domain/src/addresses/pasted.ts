@@ -1,48 +1,85 @@
 import type { Point } from '../common/geo';
 import { roundDegrees } from './marks';
+import { spanOf, type Span } from './text/leftover';
 
 const DECIMAL = String.raw`([-+]?\d{1,3}\.\d+)`;
 const PAIR = String.raw`${DECIMAL}[ ,+~]{1,4}${DECIMAL}`;
+const patterns = (...sources: string[]) => sources.map((source) => new RegExp(source));
 
-/** From the pin that a link marks down to the mere centre of its view. */
-const LINK_PATTERNS = [
+const PINS = patterns(
   String.raw`!3d${DECIMAL}!4d${DECIMAL}`,
   String.raw`[?&]mlat=${DECIMAL}&mlon=${DECIMAL}`,
-  String.raw`[?&](?:q|query|destination|daddr|coordinate|to)=(?:loc:|ll\.)?${PAIR}`,
-  String.raw`/(?:place|search|dir/[^/]*)/${PAIR}`,
+  String.raw`[?&](?:q|query|coordinate)=(?:loc:)?${PAIR}`,
+  String.raw`/(?:place|search)/${PAIR}`,
   String.raw`^geo:${PAIR}`,
-  String.raw`[?&](?:ll|latlng|center|cp)=${PAIR}`,
+  String.raw`^(?!.*google\.).*[?&](?:ll|latlng)=${PAIR}`,
+);
+const VIEWS = patterns(
+  String.raw`[?&](?:s?ll|center|cp)=${PAIR}`,
   String.raw`@${PAIR}`,
-  String.raw`#map=\d+/${DECIMAL}/${DECIMAL}`,
-].map((pattern) => new RegExp(pattern));
-
-const LINK = /(?:https?:\/\/|geo:|\b(?:www|maps)\.[a-z]+\.)\S+/i;
-const LINK_TEXT = /(?:[?&](?:q|query|address|destination|daddr)=|\/(?:place|search)\/)([^&/?#]+)/;
-
-const ANGLE = String.raw`([NSEWO])? ?([-+]?\d{1,3}(?:[.,]\d+)?) ?(?:[°º] ?(?:(\d{1,2}(?:[.,]\d+)?) ?['′’] ?(?:(\d{1,2}(?:[.,]\d+)?) ?(?:["″”]|''))?)?)? ?([NSEWO](?! ?\d+[.,°º]\d+\W*$)|[NSEWO](?= .*[EWO]\W*$))?`;
-const COORDINATES = new RegExp(
-  String.raw`^[([]?(?:LAT[A-Z]*[:= ]+)?${ANGLE}[ ,;/]+(?:L(?:ON|NG)[A-Z]*[:= ]+)?${ANGLE}[)\]]?$`,
+  String.raw`#map=[\d.]+/${DECIMAL}/${DECIMAL}`,
 );
 
-/** Most addresses are spared the full pattern. */
-const TWO_ANGLES = /\d\s*[.,°º].*\d\s*[.,°º]/s;
+const LINK =
+  /(?:https?:\/\/|geo:|\b(?:www|maps)\.[a-z]+\.|\b[a-z]+\.[a-z.]{2,6}\/(?:maps|ul|live-map)\b)\S*/i;
+const SEARCHED = /(?:[?&](?:q|query|address)=|\/(?:place|search)\/)([^&/?#@]+)/;
+const DESTINATION = /[?&](?:destination|daddr|to)=(?:ll\.)?([^&#]+)/;
+const ORIGIN = /[?&](?:origin|saddr|source|from)=(?:ll\.)?([^&#]+)/;
+const STOPS = /\/dir\/(.*?)\/?(?:\/@|\/data=|\?|$)/;
+const STOP_POSITIONS = new RegExp(`!1d${DECIMAL}!2d${DECIMAL}`, 'g');
+const ONLY_A_PAIR = new RegExp(`^${PAIR}$`);
+
+/** A position, or an address that is still to be found. */
+export type LinkedPlace = Point | string;
+
+export interface MapLink extends Span {
+  /** Its pin or what it searches for; for directions, the destination and then the start. */
+  places: LinkedPlace[];
+  /** The middle of the map, which is only where someone was looking. */
+  view?: Point;
+}
 
 export function isLink(text: string): boolean {
   return LINK.test(text);
 }
 
-/**
- * What a pasted map link holds: a position, or failing that the address that it searches for.
- * Nothing is fetched, so a shortened link holds neither.
- */
-export function parseMapLink(text: string): { position?: Point; address?: string } {
-  const link = unescape(LINK.exec(text)?.[0] ?? '');
-  for (const pattern of LINK_PATTERNS) {
+function firstPosition(link: string, among: RegExp[]): Point | undefined {
+  for (const pattern of among) {
     const [, lat, lng] = pattern.exec(link) ?? [];
     const position = onEarth(Number(lat), Number(lng));
-    if (position && (position.lat || position.lng)) return { position };
+    if (position && (position.lat || position.lng)) return position;
   }
-  return { address: LINK_TEXT.exec(link)?.[1]?.replaceAll('+', ' ') };
+  return undefined;
+}
+
+const placeIn = (text = ''): LinkedPlace =>
+  firstPosition(text, [ONLY_A_PAIR]) ?? text.replaceAll('+', ' ').trim();
+
+function endsOfDirections(link: string): LinkedPlace[] {
+  const stops = STOPS.exec(link)?.[1]?.split('/').map(placeIn) ?? [];
+  // The stops that have names are placed further on in the link, in order and longitude first.
+  const positions = [...link.matchAll(STOP_POSITIONS)].map(([, lng, lat]) =>
+    onEarth(Number(lat), Number(lng)),
+  );
+  const isNamed = (stop: LinkedPlace) => typeof stop === 'string' && stop !== '' && stop !== "''";
+  const placed =
+    positions.length === stops.filter(isNamed).length
+      ? stops.map((stop) => (isNamed(stop) && positions.shift()) || stop)
+      : stops;
+  const destination = placeIn(DESTINATION.exec(link)?.[1]) || placed.at(-1);
+  const origin = placeIn(ORIGIN.exec(link)?.[1]) || (placed.length > 1 && placed[0]);
+  return [destination, origin].flatMap((end) => (end && end !== "''" ? end : []));
+}
+
+/** What a pasted map link holds. Nothing is fetched, so a shortened link holds nothing. */
+export function parseMapLink(text: string): MapLink | undefined {
+  const found = LINK.exec(text);
+  if (!found) return undefined;
+  const link = unescape(found[0]);
+  const ends = endsOfDirections(link);
+  const place = firstPosition(link, PINS) ?? placeIn(SEARCHED.exec(link)?.[1]);
+  const places = ends.length > 0 || !place ? ends : [place];
+  return { ...spanOf(found), places, view: firstPosition(link, VIEWS) };
 }
 
 function unescape(link: string): string {
@@ -54,25 +91,7 @@ function unescape(link: string): string {
   }
 }
 
-/** Decimal degrees with a point or a comma, or degrees, minutes and seconds. */
-export function parseCoordinates(text: string): Point | undefined {
-  if (!TWO_ANGLES.test(text)) return undefined;
-  const match = COORDINATES.exec(text.toUpperCase().replace(/\s+/g, ' ').replaceAll('−', '-').trim());
-  if (!match) return undefined;
-  const first = toDegrees(match.slice(1, 6));
-  const second = toDegrees(match.slice(6, 11));
-  // Mapping tools copy longitude first, which read as given would put a Spanish pickup in East Africa.
-  return isInSpain({ lat: second, lng: first }) ? onEarth(second, first) : onEarth(first, second);
-}
-
-function toDegrees([sideBefore, degrees = '', minutes, seconds, sideAfter]: (string | undefined)[]): number {
-  if (minutes === undefined && !/[.,]\d{2}/.test(degrees)) return NaN;
-  const value = (text = '0') => Math.abs(Number(text.replace(',', '.')));
-  const isNegative = degrees.startsWith('-') || /[SWO]/.test(sideBefore ?? sideAfter ?? '');
-  return (isNegative ? -1 : 1) * (value(degrees) + value(minutes) / 60 + value(seconds) / 3600);
-}
-
-function onEarth(lat: number, lng: number): Point | undefined {
+export function onEarth(lat: number, lng: number): Point | undefined {
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180
     ? { lat: roundDegrees(lat), lng: roundDegrees(lng) }
     : undefined;

@@ -1,21 +1,29 @@
 import { distanceKm } from '../common/geo';
+import { isSure, type Resolved } from './certainty';
 import { locateDoor } from './doors';
-import { doorSuggestion, entrySuggestion } from './labels';
+import { asGuess, doorSuggestion, entrySuggestion, withDetail } from './labels';
+import type { Word } from './names/vocabulary';
 import type { Reading } from './readings/readings';
 import { fitCost, whereCost, type Site, type Surroundings } from './site-cost';
 import { MAX_SUGGESTIONS, type Precision, type Suggestion } from './suggestion';
+import type { Query } from './text/query';
+import { keyOf } from './text/tokens';
 import type { Town } from './towns';
+import { unusedWords } from './unused-words';
 
 /** Everything of one name, and how well a reading of the query spells that name. */
 export interface Match {
   sites: readonly Site[];
+  /** Missing where only the town of what was typed is known. */
+  words: readonly Word[] | undefined;
   reading: Reading;
   cost: number;
 }
 
-interface Candidate {
+export interface Candidate extends Pick<Match, 'words' | 'reading'> {
   site: Site;
-  reading: Reading;
+  /** The part of the cost that does not depend on where it is. */
+  textCost: number;
   cost: number;
 }
 
@@ -58,13 +66,19 @@ function largestTown(matches: readonly Match[], surroundings: Surroundings): Tow
 function shortlist(matches: readonly Match[], surroundings: Surroundings): Candidate[] {
   const best: Candidate[] = [];
   let limit = MAX_COST;
-  for (const { sites, reading, cost: nameCost } of matches) {
+  for (const { sites, words, reading, cost: nameCost } of matches) {
     if (nameCost >= limit) break;
     for (const site of sites) {
-      let cost = nameCost + fitCost(site, reading, surroundings);
-      if (cost < limit) cost += whereCost(site, reading, surroundings);
+      const textCost = nameCost + fitCost(site, reading, surroundings);
+      const cost = textCost < limit ? textCost + whereCost(site, reading, surroundings) : textCost;
       if (cost >= limit) continue;
-      best.splice(best.findLastIndex((other) => other.cost <= cost) + 1, 0, { site, reading, cost });
+      best.splice(best.findLastIndex((other) => other.cost <= cost) + 1, 0, {
+        site,
+        words,
+        reading,
+        textCost,
+        cost,
+      });
       best.length = Math.min(best.length, SHORTLIST);
       limit = Math.min(limit, cost + COST_WINDOW, best[SHORTLIST - 1]?.cost ?? Infinity);
     }
@@ -75,32 +89,57 @@ function shortlist(matches: readonly Match[], surroundings: Surroundings): Candi
 /** The likeliest sites, best first, before any door is looked up. */
 export function candidatesOf(matches: readonly Match[], surroundings: Surroundings): Candidate[] {
   const ordered = [...matches].sort(byCost);
-  const { area, postcode, province, home = largestTown(ordered, surroundings) } = surroundings;
-  return shortlist(ordered, { area, home, postcode, province });
+  const {
+    area,
+    postcode,
+    postcodeCentre,
+    province,
+    home = largestTown(ordered, surroundings),
+  } = surroundings;
+  return shortlist(ordered, { area, home, postcode, postcodeCentre, province });
 }
 
-function resolve({ site, reading: { door }, cost }: Candidate) {
+function resolve({ site, words, reading, textCost, cost }: Candidate): Resolved {
   const { id, name, entry, isSquare } = site;
-  if (!door || entry.kind !== 'street') return { site, cost, suggestion: entrySuggestion(id, entry, name) };
-  const suggestion = entry.marks
-    ? doorSuggestion(id, entry, door, locateDoor(entry.marks, door, isSquare))
-    : entrySuggestion(id, entry, name, door);
-  return { site, cost: cost + (DOOR_COST[suggestion.precision] ?? UNPLACED_DOOR_COST), suggestion };
+  const door = entry.kind === 'street' ? reading.door : undefined;
+  const suggestion =
+    door && entry.marks
+      ? doorSuggestion(id, entry, door, locateDoor(entry.marks, door, isSquare))
+      : entrySuggestion(id, entry, name, door);
+  const doorCost = door ? (DOOR_COST[suggestion.precision] ?? UNPLACED_DOOR_COST) : 0;
+  return { site, words, reading, textCost, cost: cost + doorCost, suggestion };
 }
 
-/** The suggestions, and the whole cost of the first. */
-export function rank(
-  matches: readonly Match[],
+/** The likeliest sites with their doors, best first. */
+export function rank(matches: readonly Match[], surroundings: Surroundings): Resolved[] {
+  return candidatesOf(matches, surroundings).map(resolve).sort(byCost);
+}
+
+/** One place, read in two ways or known from two sources. */
+function isRepeat(a: Resolved, b: Resolved): boolean {
+  if (a.site === b.site) return true;
+  if (distanceKm(a.suggestion, b.suggestion) >= SAME_PLACE_KM) return false;
+  return a.site.town === b.site.town && keyOf(a.site.name) === keyOf(b.site.name);
+}
+
+export function suggestionsOf(
+  ranked: readonly Resolved[],
+  query: Query,
   surroundings: Surroundings,
-): { suggestions: Suggestion[]; cost: number } {
-  const resolved = candidatesOf(matches, surroundings).map(resolve).sort(byCost);
-  const suggestions: Suggestion[] = [];
-  resolved.forEach(({ site, suggestion }, at) => {
-    const repeats = (other: Suggestion) =>
-      other.label === suggestion.label && distanceKm(other, suggestion) < SAME_PLACE_KM;
-    const isFirstOfSite = resolved.findIndex((other) => other.site === site) === at;
-    if (suggestions.length < MAX_SUGGESTIONS && isFirstOfSite && !suggestions.some(repeats))
-      suggestions.push(suggestion);
+): Suggestion[] {
+  const [best] = ranked;
+  // The town that was typed is worth more than a place elsewhere that shares a word.
+  const town = best?.reading.towns.length && ranked.find(({ words }) => !words);
+  const distinct =
+    town && !isSure(best, ranked, surroundings) && town.site.town !== best.site.town ? [town] : [];
+  for (const each of ranked) {
+    if (distinct.length < MAX_SUGGESTIONS && !distinct.some((other) => isRepeat(other, each)))
+      distinct.push(each);
+  }
+  return distinct.map((each) => {
+    const { suggestion, site } = each;
+    if (isSure(each, ranked, surroundings)) return withDetail(suggestion, unusedWords(each, query));
+    const province = site.entry.province ?? site.town.municipality?.province;
+    return withDetail(asGuess(suggestion, province), unusedWords(each, query, { isGuess: true }));
   });
-  return { suggestions, cost: resolved[0]?.cost ?? Infinity };
 }

@@ -1,8 +1,9 @@
 import { distanceKm, type Point } from '../common/geo';
 import type { AddressEntry } from './entry';
+import { KM_PER_DEGREE } from './grid';
 import type { Reading } from './readings/readings';
 import { keyOf } from './text/tokens';
-import { isExact, type Town } from './towns';
+import { isExact, type Town, type TownMention } from './towns';
 
 /** An entry as the index holds it. */
 export interface Site {
@@ -19,6 +20,7 @@ export interface Surroundings {
   area?: Point;
   home?: Town;
   postcode?: number;
+  postcodeCentre?: Point;
   /** The key of a province that the query may name. */
   province?: string;
 }
@@ -28,8 +30,11 @@ const OTHER_TOWN_COST = 0.22;
 const NEARBY_POSTCODE_COST = 0.05;
 const DISTANT_POSTCODE_COST = 0.25;
 const WRONG_TOWN_COST = 1.3;
-const NEIGHBOURHOOD_KM = 50;
-const KM_PER_DEGREE_OF_LATITUDE = 111;
+export const NEIGHBOURHOOD_KM = 50;
+/** A postcode reaches about this far from its middle. */
+const POSTCODE_KM = 5;
+/** Among the namesakes of one municipality, the one in the village that was typed. */
+const OTHER_VILLAGE_COST_PER_KM = 0.02;
 
 /** What a bare name most often means: `Atocha` is the railway station before the metro, and the street last. */
 const KIND_COST: Record<AddressEntry['kind'], number> = {
@@ -57,29 +62,43 @@ export function fitCost(
   let cost = entry.kind === 'street' && asksForStreet ? 0 : KIND_COST[entry.kind];
   if (entry.kind === 'town' && entry.name !== entry.town) cost += DISTRICT_COST;
   if (entry.approximate) cost += APPROXIMATE_COST;
-  if (door && entry.kind !== 'street') cost += entry.kind === 'town' ? Infinity : DOOR_ON_A_PLACE_COST;
+  const hasNoDoors = entry.kind === 'town' || entry.kind === 'airport';
+  if (door && entry.kind !== 'street') cost += hasNoDoors ? Infinity : DOOR_ON_A_PLACE_COST;
   if (towns.length === 0 || isIn(province, entry)) return cost;
   const mention = towns.find((candidate) => candidate.town === town);
-  if (mention) return cost + mention.cost / 2;
+  if (mention) return cost + mention.cost / 2 + villageCost(mention, entry);
   // A half-typed or misspelled town is weak evidence against a street elsewhere.
   if (!towns.some(isExact)) return cost + 0.4;
   // Callers give the province or the nearest city for a town, an airport or a hospital.
   const isNeighbour = towns.some((candidate) => kmIfNear(candidate.town, entry) < NEIGHBOURHOOD_KM);
   const inProvince =
-    entry.province && towns.some((candidate) => candidate.entry?.province === entry.province);
+    entry.province && towns.some((candidate) => candidate.site?.entry.province === entry.province);
   const namesAPlace = !asksForStreet && entry.kind !== 'street' && name.some(({ role }) => role === 'plain');
   if (namesAPlace && (isNeighbour || inProvince)) return inProvince ? cost : cost + 0.15;
   // A namesake street nearby stays on the list, but below the town that was asked for.
   return isNeighbour ? cost + WRONG_TOWN_COST : Infinity;
 }
 
-function isIn(province: string | undefined, entry: AddressEntry): boolean {
+function villageCost({ site }: TownMention, entry: AddressEntry): number {
+  if (!site || site.entry.name === site.entry.town) return 0;
+  return Math.min(OTHER_TOWN_COST, OTHER_VILLAGE_COST_PER_KM * distanceKm(site.entry, entry));
+}
+
+/** As listed or, for an entry that lists none, by lying where the postcode is. */
+export function hasTypedPostcode(entry: AddressEntry, { postcode, postcodeCentre }: Surroundings): boolean {
+  if (postcode === undefined) return false;
+  if (entry.postcode ?? entry.marks?.postcodes)
+    return entry.postcode === postcode || !!entry.marks?.postcodes?.includes(postcode);
+  return !!postcodeCentre && kmIfNear(postcodeCentre, entry) < POSTCODE_KM;
+}
+
+export function isIn(province: string | undefined, entry: AddressEntry): boolean {
   return !!province && !!entry.province && keyOf(entry.province) === province;
 }
 
 /** Spares the trigonometry for the thousands of namesakes that are plainly far away. */
 function kmIfNear(a: Point, b: Point): number {
-  return Math.abs(a.lat - b.lat) * KM_PER_DEGREE_OF_LATITUDE < NEIGHBOURHOOD_KM ? distanceKm(a, b) : Infinity;
+  return Math.abs(a.lat - b.lat) * KM_PER_DEGREE < NEIGHBOURHOOD_KM ? distanceKm(a, b) : Infinity;
 }
 
 /** From 0 for the capital to 1 for a hamlet. */
@@ -98,11 +117,10 @@ function otherPostcodeCost(typed: number, { postcode = typed }: AddressEntry): n
 export function whereCost(
   { entry, town, isNamedAfterTown }: Site,
   reading: Reading,
-  { area, home, postcode, province }: Surroundings,
+  surroundings: Surroundings,
 ): number {
-  if (isIn(province, entry)) return 0;
-  if (postcode !== undefined && (entry.postcode === postcode || entry.marks?.postcodes?.includes(postcode)))
-    return 0;
+  const { area, home, postcode, province } = surroundings;
+  if (isIn(province, entry) || hasTypedPostcode(entry, surroundings)) return 0;
   const unpinned = postcode === undefined ? 0 : otherPostcodeCost(postcode, entry);
   const km = area ? kmIfNear(area, entry) : Infinity;
   const remoteness = km < NEIGHBOURHOOD_KM ? km / NEIGHBOURHOOD_KM : 1 + smallness(town.population);

@@ -19,6 +19,15 @@ export const Suggestion = z.object({
   lat: z.number(),
   lng: z.number(),
   precision: Precision,
+  guess: z
+    .boolean()
+    .describe('Its name is not the one typed, or others have it too, and nothing else bears it out.'),
+  address: z
+    .string()
+    .optional()
+    .describe(
+      'The label with the other words that were typed, such as a floor or a direction, if there were any.',
+    ),
 });
 export type Suggestion = z.infer<typeof Suggestion>;
 

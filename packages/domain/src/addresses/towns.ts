@@ -1,20 +1,25 @@
 import { distanceKm, type Point } from '../common/geo';
 import type { AddressEntry } from './entry';
+import { Grid } from './grid';
 import { NameIndex } from './names/name-index';
 import type { Term } from './names/terms';
 import type { Vocabulary, Word } from './names/vocabulary';
+import type { Site } from './site-cost';
 import { keyOf, wordsOf } from './text/tokens';
 
 /** A municipality, shared by everything that lies in it. */
 export interface Town extends Point {
+  name: string;
   population: number;
+  /** Its own entry, with its province and other names. */
+  municipality: AddressEntry | undefined;
 }
 
 /** A municipality, or one of its districts or villages, as a query names it. */
 export interface TownMention {
   town: Town;
   /** Missing when the town is known only from the streets that lie in it. */
-  entry?: AddressEntry;
+  site?: Site;
   cost: number;
 }
 
@@ -28,10 +33,12 @@ const MAX_MENTION_COST = 0.75;
 const SAME_TOWN_KM = 40;
 const REMEMBERED_AREAS = 10_000;
 
+const namesOf = ({ name, aliases = [] }: AddressEntry) => [name, ...aliases];
+
 export class Towns {
   private readonly byKey = new Map<string, Town[]>();
-  private readonly names: NameIndex<Omit<TownMention, 'cost'>>;
-  private readonly centres: { centre: Point; town: Town }[] = [];
+  private readonly names: NameIndex<Site | { town: Town }>;
+  private readonly centres = new Grid<Site>(0.1, ({ entry }) => entry);
   private readonly homes = new Map<string, Town | undefined>();
 
   constructor(vocabulary: Vocabulary) {
@@ -47,21 +54,31 @@ export class Towns {
       .flatMap((key) => this.byKey.get(key) ?? [])
       .find((namesake) => distanceKm(namesake, entry) < SAME_TOWN_KM);
     if (!town) {
-      town = { lat: entry.lat, lng: entry.lng, population: 0 };
+      town = { name: entry.town, lat: entry.lat, lng: entry.lng, population: 0, municipality: undefined };
       for (const key of keys) this.remember(key, town);
       if (!isTown) for (const spelling of spellings) this.names.add(wordsOf(spelling), { town });
     }
-    if (isTown) {
-      const isMunicipality = entry.name === entry.town;
-      const mention = { town, entry };
-      town.population = Math.max(town.population, entry.population ?? 0);
-      this.centres.push({ centre: entry, town });
-      for (const name of [entry.name, ...(entry.aliases ?? [])]) {
-        this.names.add(wordsOf(name), mention);
-        if (isMunicipality) this.remember(keyOf(name), town);
-      }
+    if (isTown) town.population = Math.max(town.population, entry.population ?? 0);
+    if (isTown && entry.name === entry.town) {
+      town.municipality ??= entry;
+      for (const name of namesOf(entry)) this.remember(keyOf(name), town);
     }
     return town;
+  }
+
+  list(site: Site): void {
+    this.centres.add(site);
+    for (const name of namesOf(site.entry)) this.names.add(wordsOf(name), site);
+  }
+
+  unlist(site: Site): void {
+    this.centres.remove(site);
+    for (const name of namesOf(site.entry)) this.names.remove(wordsOf(name), site);
+  }
+
+  /** The nearest town, village or district. */
+  nearest(point: Point, withinKm: number): Site | undefined {
+    return this.centres.nearest(point, withinKm);
   }
 
   mentionedBy(terms: readonly Term[]): TownMention[] {
@@ -78,7 +95,9 @@ export class Towns {
     const least = matches.reduce((limit, { cost }) => Math.min(limit, cost + 0.1), MAX_MENTION_COST);
     const mentions: TownMention[] = [];
     for (const { values, cost } of matches) {
-      if (cost <= least) for (const { town, entry } of values) mentions.push({ town, entry, cost });
+      if (cost <= least)
+        for (const value of values)
+          mentions.push({ town: value.town, site: 'id' in value ? value : undefined, cost });
     }
     return mentions;
   }
@@ -88,12 +107,7 @@ export class Towns {
     const key = `${area.lat},${area.lng}`;
     if (!this.homes.has(key)) {
       if (this.homes.size >= REMEMBERED_AREAS) this.homes.clear();
-      let nearest = { km: SAME_TOWN_KM, town: undefined as Town | undefined };
-      for (const { centre, town } of this.centres) {
-        const km = distanceKm(centre, area);
-        if (km < nearest.km) nearest = { km, town };
-      }
-      this.homes.set(key, nearest.town);
+      this.homes.set(key, this.nearest(area, SAME_TOWN_KM)?.town);
     }
     return this.homes.get(key);
   }

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { keepingTyped, placeNamedIn } from './typed-town';
 
-const town = (label: string) => ({ id: label, label, lat: 40, lng: -3, precision: 'town' as const });
+const town = (label: string) => ({ id: label, label, lat: 40, lng: -3, precision: 'town' as const, guess: false });
 
 test.each([
   ['calle real 5 segovia', 'Segovia', 'Calle real 5, Segovia'],
@@ -21,7 +21,7 @@ test.each([
 });
 
 test('a match finer than a town is left as it is', () => {
-  const door = { ...town('Calle de Goya 48, Madrid'), precision: 'door' as const };
+  const door = { ...town('Calle de Goya 48, Madrid'), precision: 'door' as const, guess: false };
   expect(keepingTyped('goya 48 junto al metro', door)).toBe(door);
 });
 

@@ -19,7 +19,7 @@ export const tilesOf = (graph: string) => join(graph, 'tiles');
 const extractsOf = (graph: string) => join(graph, 'extracts');
 
 /** `madrid-latest.osm.pbf` and `madrid-270105.osm.pbf` are editions of one extract. */
-const extractName = (file: string) => basename(file).replace(/(-latest|-\d{6})?(\.osm)?\.pbf$/, '.osm.pbf');
+export const extractName = (file: string) => basename(file).replace(/(-latest|-\d{6})?(\.osm)?\.pbf$/, '');
 
 /** Null where the optional package is missing, or has no build that runs on this system. */
 function tileBuilder(): string | null {
@@ -47,25 +47,39 @@ async function buildTiles(program: string, graph: string): Promise<void> {
     throw new OperatorError(`The road graph could not be built (${signal ?? code}): ${lastWords.trim()}`);
 }
 
+interface Building {
+  /** Whether an extract of an earlier import stays, by its name. */
+  keeps?: (name: string) => boolean;
+  /** Runs once the graph is built. If it fails, the old graph stays in use. */
+  beforeUse?: () => Promise<unknown>;
+}
+
 /**
  * Builds one graph from these extracts and those of earlier imports, since graphs cannot be joined.
  * A running server takes it up within seconds. False where Valhalla cannot run, and distances stay estimates.
  */
-export async function buildRoadGraph(roadsFolder: string, extracts: readonly string[]): Promise<boolean> {
+export async function buildRoadGraph(
+  roadsFolder: string,
+  extracts: readonly string[],
+  { keeps = () => true, beforeUse }: Building = {},
+): Promise<boolean> {
   const program = tileBuilder();
   if (!program) return false;
 
   const previous = await currentGraph(roadsFolder);
   const kept = previous
-    ? (await readdir(extractsOf(previous))).map((name) => join(extractsOf(previous), name))
+    ? (await readdir(extractsOf(previous)))
+        .filter((name) => keeps(extractName(name)))
+        .map((name) => join(extractsOf(previous), name))
     : [];
   await mkdir(roadsFolder, { recursive: true });
   const graph = await mkdtemp(join(roadsFolder, 'graph-'));
   try {
     await Promise.all([mkdir(extractsOf(graph)), mkdir(tilesOf(graph))]);
     for (const [name, file] of new Map([...kept, ...extracts].map((file) => [extractName(file), file])))
-      await copyFile(file, join(extractsOf(graph), name), constants.COPYFILE_FICLONE);
+      await copyFile(file, join(extractsOf(graph), `${name}.osm.pbf`), constants.COPYFILE_FICLONE);
     await buildTiles(program, graph);
+    await beforeUse?.();
     await writeFile(join(graph, POINTER), basename(graph));
     await rename(join(graph, POINTER), join(roadsFolder, POINTER));
   } catch (error) {

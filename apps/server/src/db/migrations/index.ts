@@ -12,6 +12,7 @@ import { sql as strangers } from './010-strangers';
 import { sql as lateRides } from './011-late-rides';
 import { sql as quotes } from './012-quotes';
 import { sql as pushRefusals } from './013-push-refusals';
+import { sql as mapExtracts } from './014-map-extracts';
 
 /** In order. A released migration is never edited: add another. */
 export const migrations: Migration[] = [
@@ -28,4 +29,5 @@ export const migrations: Migration[] = [
   { name: '011-late-rides', sql: lateRides },
   { name: '012-quotes', sql: quotes },
   { name: '013-push-refusals', sql: pushRefusals },
+  { name: '014-map-extracts', sql: mapExtracts },
 ];

@@ -7,7 +7,7 @@ import { foundOrganisation, type Staff } from '../../../test/builders';
 import { startTestServer, type TestServer } from '../../../test/server';
 import { temporaryFolder } from '../../../test/temporary-folder';
 import { importAddresses } from './import';
-import { saveImport } from './import/save-import';
+import { batchesOf, saveImports } from './import/save-import';
 import { LiveIndex } from './live-index';
 import { cutRegion, MAX_REGION_WEIGHT } from './regions';
 
@@ -56,7 +56,7 @@ test('a running server answers with an imported record, under its own id and lab
   };
   expect(await search('Calle Ejemplo 5')).toEqual([]);
   await importFiles([JSON.stringify([record])], 'Open Streets, CC BY 4.0');
-  expect(await search('c/ ejemplo 5')).toEqual([{ ...record, precision: 'door' }]);
+  expect(await search('c/ ejemplo 5')).toEqual([{ ...record, precision: 'door', guess: false }]);
   expect(await operator.call(geocodeApi.credits)).toEqual(['Open Streets, CC BY 4.0']);
 });
 
@@ -95,12 +95,13 @@ test('an import changes nothing if a later file is bad, if saving breaks off, or
   await expect(importFiles([doors('40.4,-3.7,2,Calle del Quejigo,Madrid'), 'a,b\n1,2'])).rejects.toThrow(
     'Nothing was imported',
   );
-  await expect(
-    saveImport(server.context.db, { revision: 99, credit: null, entries: breakingOff() }),
-  ).rejects.toThrow('disk');
-  await expect(
-    saveImport(server.context.db, { revision: 1, credit: null, entries: [entry] }),
-  ).rejects.toThrow('another import');
+  const save = (after: number, entries) =>
+    saveImports(server.context.db, {
+      after,
+      imports: [{ credit: null, extract: null, batches: () => batchesOf(entries) }],
+    });
+  await expect(save(99, breakingOff())).rejects.toThrow('disk');
+  await expect(save(0, [entry])).rejects.toThrow('another import');
   expect(await storedRows()).toEqual(rows);
 });
 

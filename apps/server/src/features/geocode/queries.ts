@@ -11,7 +11,7 @@ const ROWS_PER_READ = 1000;
 export function importsAfter({ sql }: Executor, revision: number): Promise<AddressImport[]> {
   return sql
     .selectFrom('addressImports')
-    .select(['id', 'revision'])
+    .select(['id', 'revision', 'extract'])
     .where('revision', '>', revision)
     .orderBy('revision')
     .$narrowType<{ revision: number }>()

@@ -35,7 +35,12 @@ const pointsOf = (entry: AddressEntry) => [
 
 describe.skipIf(!files)('on real open data', () => {
   const gazetteer = new Gazetteer();
-  const first = (query: string) => gazetteer.search(query)[0];
+  /** What Tab takes. */
+  const first = (query: string) =>
+    gazetteer
+      .search(query)
+      .slice(0, 1)
+      .find(({ guess }) => !guess);
   let entries: AddressEntry[];
   beforeAll(async () => {
     entries = await entriesOf(files!);
@@ -65,11 +70,14 @@ describe.skipIf(!files)('on real open data', () => {
       .filter(({ town }) => town === 'Madrid')
       .map((entry) => ({ entry, words: keyOf(entry.name).split('-') }));
     const strays = MADRID_LANDMARKS.filter((landmark) => {
-      const words = keyOf(landmark.name).split('-');
+      // Open data has Barajas's terminals only as their stations.
+      const isTerminal = landmark.kind === 'airport';
+      const words = keyOf(isTerminal ? landmark.name.replace(/ de Barajas|,.*/g, '') : landmark.name).split(
+        '-',
+      );
+      const kind = isTerminal ? 'metro' : landmark.kind;
       return !inMadrid
-        .filter(
-          (known) => known.entry.kind === landmark.kind && words.every((word) => known.words.includes(word)),
-        )
+        .filter((known) => known.entry.kind === kind && words.every((word) => known.words.includes(word)))
         .some(({ entry }) => pointsOf(entry).some((point) => distanceKm(point, landmark) <= 0.3));
     });
     expect(strays.map(({ name }) => name)).toEqual([]);

@@ -8,6 +8,7 @@ declare module '../../db/tables' {
       id: string;
       revision: number | null;
       credit: string | null;
+      extract: string | null;
       createdAt: Generated<Instant>;
     };
     addresses: { importId: string; id: string; entry: AddressEntry };
@@ -17,4 +18,6 @@ declare module '../../db/tables' {
 export interface AddressImport {
   id: string;
   revision: number;
+  /** The name of a map extract, or null for address files. */
+  extract: string | null;
 }

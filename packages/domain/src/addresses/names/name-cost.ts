@@ -98,3 +98,49 @@ export function nameCost(terms: readonly Term[], { words, bits }: Spelling, mayS
   // A stray word is forgiven only beside a whole name that is long enough to be no coincidence.
   return extra && (omitted || matched < 2) ? Infinity : cost;
 }
+
+export function isMatched(term: Term, words: readonly Word[]): boolean {
+  return words.some((word) => costAs(term, word) < Infinity);
+}
+
+const LIKENESSES = [
+  'same',
+  /** Or with another article: `La Calahorra` is not Calahorra. */
+  'soundsAlike',
+  /** Word for word, with slips or with the last word cut short. */
+  'misspelt',
+  /** A word of the name was left out. */
+  'shorter',
+  /** A word was typed that the name lacks. */
+  'longer',
+  /** A street or a hospital was typed, and the name is not that of one. */
+  'otherKind',
+] as const;
+export type Likeness = (typeof LIKENESSES)[number];
+
+const ARTICLE = /^(el|l[aeo]s?|els|[aol])$/;
+
+/** The worst way in which the typed terms differ from a name. */
+export function likenessOf(terms: readonly Term[], words: readonly Word[]): Likeness {
+  const unused = new Set(words);
+  const found = new Set<Likeness>(['same']);
+  for (const term of terms) {
+    const costs = words.map((word) => costAs(term, word));
+    const least = Math.min(...costs);
+    const word = least < Infinity ? words[costs.indexOf(least)] : undefined;
+    if (word) unused.delete(word);
+    if (term.role === 'particle') {
+      const { start, end, typed } = term.token;
+      // A word that was cut in two to find this name.
+      if (end - start > typed.length + 1) found.add('misspelt');
+      else if (!word && term === terms[0]) found.add('soundsAlike');
+    } else if (!word) found.add(term.role === 'type' || term.role === 'descriptor' ? 'otherKind' : 'longer');
+    else if (least > GUESS_COST.sameSound) found.add('misspelt');
+    else if (least === GUESS_COST.sameSound) found.add('soundsAlike');
+  }
+  for (const { role, text } of unused) {
+    if (role === 'plain' || role === 'title') found.add('shorter');
+    else if (text === words[0]?.text && ARTICLE.test(text)) found.add('soundsAlike');
+  }
+  return LIKENESSES.findLast((likeness) => found.has(likeness)) ?? 'same';
+}

@@ -39,6 +39,11 @@ export class NameIndex<Value> {
     for (const word of new Set(filedUnder)) append(this.namesByWord, word, name);
   }
 
+  remove(texts: readonly string[], value: Value): void {
+    const values = this.names.get(texts.join(' '))?.values ?? [];
+    if (values.includes(value)) values.splice(values.indexOf(value), 1);
+  }
+
   /** With `allowStrayWord`, one typed word may be missing from the name. */
   search(terms: readonly Term[], allowStrayWord: boolean): NameMatch<Value>[] {
     const matches: NameMatch<Value>[] = [];

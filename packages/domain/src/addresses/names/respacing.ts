@@ -13,6 +13,7 @@ export function respacings(tokens: readonly Token[], vocabulary: Vocabulary): To
     const replace = (count: number, ...texts: string[]) => {
       const words = texts.map((text) => ({
         ...token,
+        end: tokens[at + count - 1]?.end ?? token.end,
         text: SYNONYMS.get(text) ?? text,
         typed: text,
         dotted: false,

@@ -1,13 +1,18 @@
 import type { Door } from '../doors';
 import type { Term } from '../names/terms';
+import type { Span } from '../text/leftover';
 import { UNITS } from '../text/lexicon';
 import type { Token } from '../text/tokens';
 import { isAside } from './parts';
 
+export interface TypedDoor extends Door {
+  span: Span;
+}
+
 /** A number that may be the door, and the terms that it takes up. */
 export interface DoorCandidate {
   /** Missing for `0`, which offices write for "no number". */
-  door?: Door;
+  door?: TypedDoor;
   start: number;
   end: number;
 }
@@ -34,5 +39,6 @@ function doorAt(terms: readonly Term[], start: number): DoorCandidate {
   const number = Number(own?.text);
   const follower = next?.part === own?.part ? (next?.typed ?? '') : '';
   const letter = /^([a-h]|bis)$/.test(follower) && (start > 0 || follower !== 'c') ? follower : '';
-  return { door: number > 0 ? { number, letter } : undefined, start, end: start + (letter ? 2 : 1) };
+  const span = { start: own?.start ?? 0, end: (letter ? next : own)?.end ?? 0 };
+  return { door: number > 0 ? { number, letter, span } : undefined, start, end: start + (letter ? 2 : 1) };
 }

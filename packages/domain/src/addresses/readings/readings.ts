@@ -1,17 +1,20 @@
-import type { Door } from '../doors';
 import type { Term } from '../names/terms';
-import { LEADING_ABBREVIATIONS } from '../text/lexicon';
+import { BUSINESSES, LEADING_ABBREVIATIONS } from '../text/lexicon';
 import { isExact, type TownMention, type Towns } from '../towns';
 import { readContext, UNEXPLAINED_WORD_COST } from './context';
-import { doorCandidates, type DoorCandidate } from './door-candidates';
+import { doorCandidates, type DoorCandidate, type TypedDoor } from './door-candidates';
 import { endOfPart, isAside, withoutCountry } from './parts';
 
 /** One way to understand a query. `Calle 28 de Febrero 3` has three, and the data decides among them. */
 export interface Reading {
   name: readonly Term[];
-  door?: Door;
+  door?: TypedDoor;
   /** The towns that the rest of the query may mean. */
   towns: TownMention[];
+  /** The words of each town that it takes the query to name. */
+  townTerms: (readonly Term[])[];
+  /** A door or a comma parts the town from the name, so it is not the end of the name. */
+  townStandsApart: boolean;
   /** Grows with the words that this reading leaves unexplained. */
   cost: number;
 }
@@ -20,7 +23,7 @@ export interface Reading {
 interface Cut {
   name: readonly Term[];
   rest: readonly Term[];
-  door?: Door;
+  door?: TypedDoor;
   cost: number;
   /** No door marks the name's end, so a town may follow it unannounced. */
   isOpenEnded?: boolean;
@@ -32,6 +35,13 @@ const TOWN_FIRST_COST = 0.15;
 const SKIPPED_START_COST = 0.35;
 /** More than a door that cannot be placed, so that a typed number is not lost to a long remark after it. */
 const DROPPED_DOOR_COST = 0.16;
+
+/** Whether the name begins by saying what it is: a street, a hospital, a hotel. */
+export function opensWithKind({ name: [opening] }: Reading): boolean {
+  return (
+    opening?.role === 'type' || opening?.role === 'descriptor' || BUSINESSES.has(opening?.token.text ?? '')
+  );
+}
 
 export function readingsOf(terms: readonly Term[], towns: Towns): Reading[] {
   const doors = doorCandidates(terms);
@@ -109,22 +119,38 @@ function startsAddress(term: Term, previous: Term | undefined): boolean {
 function withTowns({ name, rest, door, cost: cutCost, isOpenEnded }: Cut, towns: Towns): Reading[] {
   const context = readContext(rest, towns);
   const cost = cutCost + context.cost;
-  const readings: Reading[] = [{ name, door, towns: context.towns, cost }];
   const inner = withoutCountry(name);
+  const townStandsApart = context.towns.length > 0;
+  const readings: Reading[] = [
+    { name, door, towns: context.towns, townTerms: context.townTerms, townStandsApart, cost },
+  ];
+  const addWithTownAt = (cut: number, isTownFirst: boolean, mentions: TownMention[], extraCost: number) => {
+    const [before, after] = [inner.slice(0, cut), inner.slice(cut)];
+    readings.push({
+      name: isTownFirst ? after : before,
+      door,
+      towns: mentions,
+      townTerms: [isTownFirst ? before : after, ...context.townTerms],
+      townStandsApart: before.at(-1)?.token.part !== after[0]?.token.part,
+      cost: cost + extraCost,
+    });
+  };
   const longest = Math.min(inner.length - 1, MAX_TOWN_WORDS);
   const mayEndInTown = isOpenEnded && inner.at(-1)?.token.kind === 'word';
+  let hasExactTown = false;
   for (let length = 1; mayEndInTown && length <= longest; length++) {
     // A title belongs with the word after it: `Calle San Andrés` is no `Calle San` in Andrés.
     if (inner.at(-length - 1)?.role === 'title') continue;
     const last = towns.mentionedBy(inner.slice(-length));
-    if (last.length > 0)
-      readings.push({ name: inner.slice(0, -length), door, towns: last, cost: cost + UNEXPLAINED_WORD_COST });
+    // `Hospital General de Segovia` ends in Segovia, not in a town that is nearly called `General de Segovia`.
+    const mentions: TownMention[] = hasExactTown ? last.filter(isExact) : last;
+    hasExactTown ||= mentions.some(isExact);
+    if (mentions.length > 0) addWithTownAt(-length, false, mentions, UNEXPLAINED_WORD_COST);
   }
   const mayStartWithTown = context.towns.length === 0 && inner[0]?.role !== 'type';
   for (let length = 1; mayStartWithTown && length <= longest; length++) {
     const first = towns.mentionedBy(inner.slice(0, length)).filter(isExact);
-    if (first.length > 0)
-      readings.push({ name: inner.slice(length), door, towns: first, cost: cost + TOWN_FIRST_COST });
+    if (first.length > 0) addWithTownAt(length, true, first, TOWN_FIRST_COST);
   }
   return readings;
 }

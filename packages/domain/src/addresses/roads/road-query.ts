@@ -1,3 +1,4 @@
+import { spanOf, type Span } from '../text/leftover';
 import { NUMERALS } from '../text/lexicon';
 import { fold } from '../text/spelling';
 
@@ -7,6 +8,10 @@ export interface RoadQuery {
   km: number;
   /** Whether the text says `km`, so that the number cannot be anything else. */
   saysKm: boolean;
+  /** The letter of an exit, or blank, when `km` is an exit's number. */
+  exit?: string;
+  /** Where the text says all this. */
+  spans: Span[];
 }
 
 const KM_WORD = String.raw`(?:p\.? ?k|km|kms|kilometros?|punto kilometrico)`;
@@ -19,8 +24,7 @@ const CODE_THEN_NUMBER = new RegExp(
   String.raw`^(?:(?:autovia|autopista|carretera|ctra|cr|au|la)[ .]{1,2})?(${CODE})[ ,]{1,3}${KM_VALUE}`,
 );
 
-/** Motorway exits are numbered by their kilometre. */
-const EXIT = /\bsalida (?:n\S{0,5} )?(\d{1,4})\b/;
+const EXIT = /\b(?:salida|sortida|exit) (?:n\S{0,5} )?(\d{1,4})(?:-?([a-d])| ([b-d]))?\b(?!-\d)/;
 
 /** The motorways out of Madrid, which callers name by where they go. */
 const RADIALS = new Map(
@@ -36,19 +40,19 @@ const RADIALS = new Map(
 );
 /** Other cities have roads of these names too, so the text may name no other town. */
 const NAMED_ROAD =
-  /^\W*(?:de )?(?:la )?(?:carretera|ctra|crta|autovia|autopista)\W+(?:del? )?(?:l?a )?([a-z]+)\W*(?:madrid|(?:sentido|direccion) .*)?$/;
+  /^\W*(?:de )?(?:la )?(?:carretera|ctra|crta|autovia|autopista)\W+(?:del? )?(?:l?a )?([a-z]+)(?=\W*(?:madrid|(?:sentido|direccion) .*)?$)/;
 
 function plain(text: string): string {
   return fold(text)
     .replace(/\s{2,}|[^\S ]/g, ' ')
-    .replace(/\bnacional (?=\d|[iv]+\b)/, 'n-');
+    .replace(/\bnacional (?=\d|[iv]+\b)/, (word) => 'n-'.padStart(word.length));
 }
 
-function codesIn(text: string): string[] {
-  return [...text.matchAll(CODES)].map(([, letters, digits, branch = '', roman]) =>
-    (roman ? `n-${NUMERALS.get(roman)}` : `${letters}-${Number(digits)}${branch}`).toUpperCase(),
-  );
+function codeOf([, letters, digits, branch = '', roman]: RegExpMatchArray): string {
+  return (roman ? `n-${NUMERALS.get(roman)}` : `${letters}-${Number(digits)}${branch}`).toUpperCase();
 }
+
+const codesIn = (text: string) => [...text.matchAll(CODES)].map(codeOf);
 
 /** One spelling for each road: `n ii`, `N2` and `Nacional 2` are all `N-2`. */
 export function roadCode(name: string): string | undefined {
@@ -60,12 +64,22 @@ export function parseRoadQuery(query: string): RoadQuery | undefined {
   const kilometre = KM_AFTER_WORD.exec(text) ?? KM_BEFORE_WORD.exec(text);
   const stated = kilometre ?? EXIT.exec(text);
   if (stated) {
-    const rest = text.replace(stated[0], ' , ');
-    const radial = RADIALS.get(NAMED_ROAD.exec(rest)?.[1] ?? '');
-    const km = Number(`${stated[1]}.${stated[2] ?? 0}`);
-    return { codes: radial ? [radial] : codesIn(rest), km, saysKm: !!kilometre };
+    const rest = text.replace(stated[0], ' , '.padEnd(stated[0].length));
+    const named = NAMED_ROAD.exec(rest);
+    const radial = RADIALS.get(named?.[1] ?? '');
+    const roads = [...rest.matchAll(CODES)];
+    // What looks like a code further on may be `a 200 metros`, or the road that the caller is heading for.
+    const road = radial ? named : (roads.find(({ 0: code }) => !code.startsWith('e')) ?? roads[0]);
+    return {
+      codes: radial ? [radial] : roads.map(codeOf),
+      km: Number(kilometre ? `${stated[1]}.${stated[2] ?? 0}` : stated[1]),
+      saysKm: !!kilometre,
+      exit: kilometre ? undefined : (stated[2] ?? stated[3] ?? ''),
+      spans: road ? [spanOf(stated), spanOf(road)] : [spanOf(stated)],
+    };
   }
   const bare = CODE_THEN_NUMBER.exec(text);
   if (!bare?.[1]) return undefined;
-  return { codes: codesIn(bare[1]), km: Number(`${bare.at(-2)}.${bare.at(-1) ?? 0}`), saysKm: false };
+  const km = Number(`${bare.at(-2)}.${bare.at(-1) ?? 0}`);
+  return { codes: codesIn(bare[1]), km, saysKm: false, spans: [spanOf(bare)] };
 }

@@ -17,7 +17,7 @@ export const SQUARE_TYPES = setOf('plaza plazuela glorieta rotonda');
 
 /** Short forms that are a street type only at the start of a name. */
 export const LEADING_ABBREVIATIONS = meanings({
-  calle: 'c cl ca cll clle rua',
+  calle: 'c cl ca cll clle rua rue',
   avenida: 'av avd avn',
   paseo: 'p po ps pas pg',
   plaza: 'pl pz',
@@ -84,6 +84,11 @@ export const DESCRIPTORS = setOf(`
   aeropuerto estacion hospital metro tren renfe ave cercanias universitario internacional clinica
   aparcamiento urgencias`);
 
+/** What callers are at, often with no more said than its town. */
+export const BUSINESSES = setOf(
+  'hotel hostal parador taller talleres gasolinera restaurante bar camping concesionario',
+);
+
 /** What follows one of these describes the surroundings, not the address. */
 export const ASIDES = setOf(`
   esquina esq cv junto frente fte enfrente interseccion cruce con entre semiesquina chaflan`);
@@ -98,6 +103,9 @@ export const FLOOR_WORDS = setOf('bajo puerta derecha izquierda atico');
 export const NUMBER_SIGNS = setOf('n no num nro numero portal');
 
 export const COUNTRY_NAMES = setOf('espana spain espanya es');
+
+/** The neighbours, under the names that stand in for their towns' provinces. */
+export const FOREIGN_COUNTRIES = meanings({ francia: 'francia france', portugal: 'portugal' });
 
 const ROMAN = 'i ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi xvii xviii xix xx xxi xxii xxiii';
 const CARDINAL = 'uno dos tres cuatro cinco seis siete ocho nueve diez once doce trece catorce quince';

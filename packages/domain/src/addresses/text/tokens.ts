@@ -2,6 +2,9 @@ import { LEADING_ABBREVIATIONS, PARTICLES, SYNONYMS } from './lexicon';
 import { fold } from './spelling';
 
 export interface Token {
+  /** Where it stands in the text. */
+  start: number;
+  end: number;
   /** Folded, and written out if it was a known abbreviation. */
   text: string;
   /** Folded only: `dr` may also be the start of `dracena`. */
@@ -27,13 +30,32 @@ export function tokenise(text: string): Token[] {
   // `matchAll` would compile the pattern afresh for each text.
   for (let piece = PIECES.exec(plain); piece; piece = PIECES.exec(plain)) {
     const { 1: word, 2: dot, 3: digits, 4: ordinalSign, 5: divider } = piece;
+    const [start, end] = [piece.index, PIECES.lastIndex];
     if (word) {
       const short = dot === 'º' || dot === '°' ? `${word}o` : word;
       const meaning = SYNONYMS.get(word) ?? (tokens.length ? word : LEADING_ABBREVIATIONS.get(short));
-      tokens.push({ text: meaning ?? word, typed: word, kind: 'word', part, inBrackets, dotted: !!dot });
+      tokens.push({
+        start,
+        end,
+        text: meaning ?? word,
+        typed: word,
+        kind: 'word',
+        part,
+        inBrackets,
+        dotted: !!dot,
+      });
     } else if (digits) {
       const kind = ordinalSign ? 'ordinal' : 'number';
-      tokens.push({ text: String(Number(digits)), typed: digits, kind, part, inBrackets, dotted: false });
+      tokens.push({
+        start,
+        end,
+        text: String(Number(digits)),
+        typed: digits,
+        kind,
+        part,
+        inBrackets,
+        dotted: false,
+      });
     } else {
       if (tokens.at(-1)?.part === part) part++;
       if (divider === '(' || divider === ')') inBrackets = divider === '(';

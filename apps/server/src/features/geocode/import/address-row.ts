@@ -4,7 +4,15 @@ import { parseRoadQuery, roadCode } from '@taxi/domain/addresses/roads/road-quer
 import { COUNTRY_NAMES, STREET_TYPES } from '@taxi/domain/addresses/text/lexicon';
 import { fold } from '@taxi/domain/addresses/text/spelling';
 import { keyOf, wordsOf } from '@taxi/domain/addresses/text/tokens';
-import { cleanCell, parseDoor, parseNumber, parsePostcode, withCapitals } from './cells';
+import {
+  cleanCell,
+  MAX_KM,
+  MAX_TEXT_LENGTH,
+  parseDoor,
+  parseNumber,
+  parsePostcode,
+  withCapitals,
+} from './cells';
 import type { Column, Layout, SourceRow } from './columns';
 import { municipalityAt } from './municipalities';
 import { positionOf } from './position';
@@ -15,9 +23,6 @@ export type AddressRow = Omit<AddressEntry, 'marks' | 'namesake'> & { mark?: Doo
 type Cell = (column: Column) => string;
 /** A row before it has its position, or the reason for skipping it. */
 type Description = (Omit<AddressRow, 'lat' | 'lng' | 'town'> & { town?: string }) | string;
-
-const MAX_TEXT_LENGTH = 300;
-const MAX_KM = 2000;
 
 const DOOR = String.raw`(?:n[º°] ?)?\d{1,4}(?:[ -]?(?:bis|[a-z])|-\d+)?`;
 const DOOR_ALONE = new RegExp(`^${DOOR}$`, 'i');

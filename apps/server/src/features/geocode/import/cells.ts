@@ -3,6 +3,10 @@ import { PARTICLES } from '@taxi/domain/addresses/text/lexicon';
 import type { Door } from '@taxi/domain/addresses/doors';
 import { windows1252fromString } from '@exodus/bytes/single-byte.js';
 
+export const MAX_TEXT_LENGTH = 300;
+export const MAX_KM = 2000;
+const MAX_DOOR_RANGE = 40;
+
 const BLANK = /^(null|none|n\/a|na|nan|-+)$/i;
 const ALREADY_CLEAN = /^[!-~áéíóúñ]+( [!-~áéíóúñ]+)*$/;
 /** Only these are made plain, since NFKC would also turn `1º` into `1o`. */
@@ -53,6 +57,20 @@ export function parseDoor(cell: string): Door | null | undefined {
   const [, digits, letter = ''] =
     /^(?:n[º°o.]* ?)?0*(\d{1,4})(?:[.,]0+)?(?:[ -]?(bis|[a-z])\b)?(?:$|[ ]?[-/ ])/i.exec(cell) ?? [];
   return digits ? { number: Number(digits), letter: letter.toLowerCase() } : undefined;
+}
+
+/** Every door of `36, 42`, `2 y 6` or `36;42`, and both ends of `30-32`. Undefined if there is none and no "s/n". */
+export function parseDoors(cell: string): Door[] | undefined {
+  const whole = /^\d+[.,]0+$/.test(cell) ? [cell] : cell.split(/ ?[,;] ?| [yi] /);
+  const [first, ...rest] = whole.flatMap((part) => {
+    const [, from = '', to = ''] = /^(\d+) ?- ?(\d+)$/.exec(part) ?? [];
+    // Otherwise the second number is a floor: `8-2`.
+    const span = Number(to) - Number(from);
+    return span > 0 && span <= MAX_DOOR_RANGE ? [from, to] : [part];
+  });
+  const door = parseDoor(first ?? '');
+  if (!door) return door === null ? [] : undefined;
+  return [door, ...rest.flatMap((part) => (/^\d+ ?(bis|[a-z])?$/i.test(part) && parseDoor(part)) || [])];
 }
 
 /** A spreadsheet drops the leading zero of `08001`, and may add separators. */

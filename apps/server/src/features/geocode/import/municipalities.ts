@@ -18,10 +18,34 @@ export function readBoundaries() {
   };
 }
 
-let findMunicipality: ((position: [number, number]) => { name: string } | null) | undefined;
+interface Municipality {
+  name: string;
+  province: string | undefined;
+}
+
+/** Of a bilingual name, the second. */
+export const provinceName = (official: string) => official.split('/').at(-1) ?? official;
+
+let find: ((position: [number, number]) => Municipality | null) | undefined;
+
+function lookUp({ lat, lng }: Point): Municipality | null {
+  if (!find) {
+    const { municipalities, provinces } = readBoundaries();
+    const names = new Map(
+      provinces.features.map(({ id, properties }) => [id, provinceName(properties.name)]),
+    );
+    find = whichPolygon<Municipality>({
+      ...municipalities,
+      features: municipalities.features.map((area) => ({
+        ...area,
+        properties: { name: area.properties.name, province: names.get(String(area.id).slice(0, 2)) },
+      })),
+    });
+  }
+  return find([lng, lat]);
+}
 
 /** For files that name no town, as a city's own rarely do. Blank at sea or abroad. */
-export function municipalityAt({ lat, lng }: Point): string {
-  findMunicipality ??= whichPolygon<{ name: string }>(readBoundaries().municipalities);
-  return findMunicipality([lng, lat])?.name ?? '';
-}
+export const municipalityAt = (point: Point): string => lookUp(point)?.name ?? '';
+
+export const provinceAt = (point: Point): string | undefined => lookUp(point)?.province;
