@@ -1,7 +1,8 @@
 import { Readable } from 'node:stream';
 import { buffer, text } from 'node:stream/consumers';
-import { openEntry } from '@taxi/domain/billing/ledger';
-import { lineOf, type Statement } from '@taxi/domain/billing/statement';
+import { entriesOf } from '@taxi/domain/billing/ledger';
+import { lineOf } from '@taxi/domain/billing/lines';
+import type { Statement } from '@taxi/domain/billing/statement';
 import { toCents } from '@taxi/domain/common/money';
 import type { Job } from '@taxi/domain/jobs/model';
 import { parse } from 'csv-parse/sync';
@@ -11,16 +12,18 @@ import { describe, expect, test } from 'vitest';
 import { anyEuros, completedJob, termsWith } from '../../../../../../packages/domain/test/billing';
 import { pdfPages } from '../../../../test/billing';
 import { createSummariser } from '../summary';
-import { statementCsv } from './csv';
+import { statementFile } from './file';
 import { statementJson } from './json';
 import { statementPdf } from './pdf';
-import { statementXlsx } from './xlsx';
 
 function statementWith(jobs: Job[]): Statement {
   const summariser = createSummariser('2027-01', new Map());
-  const lines = jobs.map((job) => lineOf(openEntry(job, [], null)!, job, undefined));
+  const lines = jobs.map((job) => {
+    const entries = entriesOf(job, [], null);
+    return lineOf({ job, parties: job, closedThrough: null, stored: [], entries, reviews: [] }, entries[0]!);
+  });
   lines.forEach((line, index) => summariser.add(line, jobs[index]!));
-  return { ...summariser.finish({ actor: { orgId: '', role: 'dispatcher' } }), lines };
+  return { ...summariser.finish({}), lines };
 }
 
 const anyJob = fc
@@ -33,12 +36,12 @@ const anyJob = fc
 const anyStatement = fc.array(anyJob, { minLength: 1, maxLength: 60, size: 'max' }).map(statementWith);
 
 const csvRows = async (statement: Statement, language: 'en' | 'es') =>
-  parse(await text(statementCsv(statement, language)), {
+  parse(await text(statementFile(statement, 'csv', language)), {
     bom: true,
     delimiter: language === 'es' ? ';' : ',',
   }) as string[][];
 const workbookOf = async (statement: Statement) =>
-  readWorkbook(await buffer(statementXlsx(statement, 'en') as Readable));
+  readWorkbook(await buffer(statementFile(statement, 'xlsx', 'en') as Readable));
 
 /** Each format as rows of net, VAT, tolls and total, with the totals last. */
 const AMOUNTS: Record<string, (statement: Statement) => Promise<number[][]>> = {
@@ -115,7 +118,9 @@ describe("users' text", () => {
   test.each(['en', 'es'] as const)('never starts a formula in the %s CSV', async (language) => {
     const guarded = TEXTS.map((typed) => (/^[=+\-@]/.test(typed) ? `'${typed}` : typed));
     expect((await csvRows(statement, language)).slice(1, -1).map((row) => row[2])).toEqual(guarded);
-    expect((await buffer(statementCsv(statement, language))).subarray(0, 3)).toEqual(Buffer.from('\ufeff'));
+    expect((await buffer(statementFile(statement, 'csv', language))).subarray(0, 3)).toEqual(
+      Buffer.from('\ufeff'),
+    );
   });
 
   test('keeps its letters in the PDF', async () => {
