@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOfflineAddresses } from '@/features/addresses';
@@ -8,6 +8,7 @@ import { DriverRuntime } from '@/features/driver';
 import { IncomingBell } from '@/features/inbox/IncomingBell';
 import { JobSheets } from '@/features/job/sheets/JobSheets';
 import { OfflineBar } from '@/features/offline';
+import { loadPhoneRules } from '@/platform/phone-rules';
 import { useMember } from '@/sync';
 import { makeStyles, ThemeProvider, useLayout } from '@/ui';
 import { isDetail } from './screen-access';
@@ -25,6 +26,8 @@ export function Shell() {
   const path = usePathname();
   const [showsShortcuts, setShowsShortcuts] = useState(false);
   useOfflineAddresses();
+  // Fetched ahead, so that Call works in a tunnel.
+  useEffect(() => void loadPhoneRules().catch(console.warn), []);
   const safeArea = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
 
   return (

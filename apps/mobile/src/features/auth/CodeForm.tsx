@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/i18n/use-language';
 import { api, signIn } from '@/sync';
 import { Button, Column, makeStyles, TextField, toast, toastError, useSubmit, useZodForm } from '@/ui';
+import { awaitCode, stopAwaitingCode } from './awaited-code';
 
 export function CodeForm({ email }: { email: string }) {
   const { t } = useTranslation('auth');
@@ -13,14 +14,18 @@ export function CodeForm({ email }: { email: string }) {
   const form = useZodForm(authApi.signIn.body, { email, code: '', language });
   const { submit, isSubmitting, field } = useSubmit(
     form,
-    async (body) => signIn((await api(authApi.signIn, { body })).token),
+    async (body) => {
+      await signIn((await api(authApi.signIn, { body })).token);
+      stopAwaitingCode();
+    },
     { wrong_code: 'code', rate_limited: 'code' },
   );
   const resend = useMutation({
     mutationFn: () => api(authApi.requestCode, { body: { email, language } }),
-    onSuccess: () => {
+    onSuccess: ({ delivery }) => {
       form.resetField('code');
-      toast.success(t('code.resent'));
+      awaitCode(email, delivery);
+      if (delivery === 'sent') toast.success(t('code.resent'));
     },
     onError: toastError,
   });

@@ -1,19 +1,30 @@
 import { authApi } from '@taxi/domain/api/auth';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/i18n/use-language';
-import { api } from '@/sync';
+import { api, hasCode } from '@/sync';
 import { Button, Column, TextField, useLayout, useSubmit, useZodForm } from '@/ui';
+import { awaitCode } from './awaited-code';
 
-export function EmailForm({ email, onSent }: { email: string; onSent: (email: string) => void }) {
+export function EmailForm({ email }: { email: string }) {
   const { t } = useTranslation('auth');
   const language = useLanguage();
   const { isDesk } = useLayout();
   const form = useZodForm(authApi.requestCode.body, { email });
+  // The codes already mailed to it still work.
+  const [limitedAddress, setLimitedAddress] = useState<string | null>(null);
   const { submit, isSubmitting, field } = useSubmit(
     form,
     async (typed) => {
-      await api(authApi.requestCode, { body: { ...typed, language } });
-      onSent(typed.email);
+      setLimitedAddress(null);
+      const { delivery } = await api(authApi.requestCode, { body: { ...typed, language } }).catch(
+        (error: unknown) => {
+          if (hasCode(error, 'rate_limited')) setLimitedAddress(typed.email);
+          throw error;
+        },
+      );
+      if (delivery === 'refused') form.setError('email', { message: t('code.refused', typed) });
+      else awaitCode(typed.email, delivery);
     },
     { rate_limited: 'email' },
   );
@@ -34,6 +45,7 @@ export function EmailForm({ email, onSent }: { email: string; onSent: (email: st
         loading={isSubmitting}
         onPress={submit}
       />
+      {limitedAddress && <Button label={t('email.haveCode')} onPress={() => awaitCode(limitedAddress)} />}
     </Column>
   );
 }

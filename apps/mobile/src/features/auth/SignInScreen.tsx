@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PrivacyLink } from '@/parts/PrivacyLink';
 import { useServerAddress, useSession } from '@/sync';
 import { Banner, Button, Column, ListRow, Text } from '@/ui';
+import { stopAwaitingCode, useAwaitedCode } from './awaited-code';
 import { CodeForm } from './CodeForm';
 import { DemoRoles } from './DemoRoles';
 import { EmailForm } from './EmailForm';
@@ -14,7 +15,8 @@ export function SignInScreen() {
   const { t } = useTranslation('auth');
   const { expired } = useSession();
   const server = useServerAddress();
-  const [step, setStep] = useState<'server' | 'email' | 'code'>(server.address ? 'email' : 'server');
+  const [step, setStep] = useState<'server' | 'email'>(server.address ? 'email' : 'server');
+  const { awaited } = useAwaitedCode();
   const [email, setEmail] = useState('');
 
   if (step === 'server') {
@@ -26,12 +28,25 @@ export function SignInScreen() {
     );
   }
 
-  if (step === 'code') {
+  if (awaited) {
+    const { delivery } = awaited;
+    const trouble = delivery && delivery !== 'sent' && t(`code.${delivery}`, { email: awaited.email });
     return (
-      <WelcomeLayout title={t('code.title')} lead={t('code.lead', { email })}>
-        <CodeForm email={email} />
+      <WelcomeLayout
+        title={t(delivery === 'printed' ? 'code.enter' : 'code.title')}
+        lead={trouble ? undefined : t('code.lead', { email: awaited.email })}
+      >
+        {trouble && <Banner tone="warning" message={trouble} />}
+        <CodeForm email={awaited.email} />
         <Column align="center">
-          <Button variant="ghost" label={t('code.otherAddress')} onPress={() => setStep('email')} />
+          <Button
+            variant="ghost"
+            label={t('code.otherAddress')}
+            onPress={() => {
+              setEmail(awaited.email);
+              stopAwaitingCode();
+            }}
+          />
         </Column>
       </WelcomeLayout>
     );
@@ -42,13 +57,7 @@ export function SignInScreen() {
       {expired && <Banner tone="warning" message={t('expired')} />}
       <DemoRoles />
       <Text color="textMuted">{t('email.lead')}</Text>
-      <EmailForm
-        email={email}
-        onSent={(address) => {
-          setEmail(address);
-          setStep('code');
-        }}
-      />
+      <EmailForm email={email} />
       {server.editable && (
         <ListRow title={t('server.label')} subtitle={server.address} onPress={() => setStep('server')} />
       )}

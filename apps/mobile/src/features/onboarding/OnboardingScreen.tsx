@@ -1,3 +1,5 @@
+import { useQuery } from '@tanstack/react-query';
+import { partnerInvitesApi } from '@taxi/domain/api/partner-invites';
 import type { OrganisationType } from '@taxi/domain/orgs/model';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import Headset from 'lucide-react-native/icons/headset';
@@ -7,8 +9,8 @@ import { useTranslation } from 'react-i18next';
 import { WelcomeLayout } from '@/features/auth';
 import { DeleteAccountButton } from '@/features/settings';
 import { SignOutButton } from '@/features/settings';
-import { useMe } from '@/sync';
-import { Column, Icon, ListRow, Row, Text } from '@/ui';
+import { api, useMe } from '@/sync';
+import { Banner, Button, Column, Icon, ListRow, Row, Text } from '@/ui';
 import { FoundForm } from './FoundForm';
 import { JoinForm } from './JoinForm';
 
@@ -24,12 +26,22 @@ export function OnboardingScreen() {
   const { t } = useTranslation(['onboarding', 'dispatch']);
   const { email, removedFrom } = useMe();
   const [chosen, setChosen] = useState<Path | null>(null);
+  const founding = useQuery({
+    queryKey: ['founding'],
+    queryFn: () => api(partnerInvitesApi.founding),
+    staleTime: 0,
+  });
+  const { mayFound = true, invitedBy = [] } = founding.data ?? {};
 
   if (chosen) {
     const back = () => setChosen(null);
     return (
       <WelcomeLayout title={t(`${chosen}.title`)} lead={t(`${chosen}.lead`)}>
-        {chosen === 'invite' ? <JoinForm onBack={back} /> : <FoundForm type={chosen} onBack={back} />}
+        {chosen === 'invite' ? (
+          <JoinForm onBack={back} />
+        ) : (
+          <FoundForm type={chosen} invitedBy={invitedBy} onBack={back} />
+        )}
       </WelcomeLayout>
     );
   }
@@ -37,10 +49,27 @@ export function OnboardingScreen() {
   return (
     <WelcomeLayout
       title={removedFrom ? t('dispatch:removed.title', { name: removedFrom }) : t('title')}
-      lead={removedFrom ? t('dispatch:removed.message') : t('lead')}
+      lead={removedFrom ? t('dispatch:removed.message') : mayFound ? t('lead') : undefined}
     >
+      {!mayFound && (
+        <Banner
+          tone="neutral"
+          title={t('closed.title')}
+          message={t('closed.message', { email })}
+          action={
+            <Button
+              label={t('closed.check')}
+              loading={founding.isFetching}
+              onPress={() => void founding.refetch()}
+            />
+          }
+        />
+      )}
+      {invitedBy.length > 0 && (
+        <Banner message={t('invitedBy', { names: invitedBy.map(({ name }) => name).join(', ') })} />
+      )}
       <Column>
-        {PATHS.map(({ path, icon }) => (
+        {PATHS.filter(({ path }) => mayFound || path === 'invite').map(({ path, icon }) => (
           <ListRow
             key={path}
             leading={<Icon as={icon} size={26} />}

@@ -14,6 +14,7 @@ import {
   useSubmit,
   useZodForm,
 } from '@/ui';
+import { DeliveryTrouble } from './DeliveryTrouble';
 import { refresh } from './queries';
 import { useRoleOptions } from './use-role-options';
 
@@ -33,13 +34,15 @@ export function InviteSheet({ onClose }: { onClose: () => void }) {
   );
 
   if (sent) {
+    const wasMailed = sent.delivery === 'sent';
     return (
       <Sheet
-        title={t('invite.sentTitle')}
+        title={t(wasMailed ? 'invite.sentTitle' : 'invite.unsentTitle')}
         onClose={onClose}
         footer={<Button variant="primary" label={t('common:done')} onPress={onClose} />}
       >
-        <Text>{t('invite.sent', { email: sent.email })}</Text>
+        <DeliveryTrouble delivery={sent.delivery} />
+        <Text>{t(wasMailed ? 'invite.sent' : 'invite.unsent', { email: sent.email })}</Text>
         {sent.code && <CopyableCode code={sent.code} />}
       </Sheet>
     );

@@ -8,10 +8,17 @@ import { api, useLinks, useMember } from '@/sync';
 import { Badge, Button, Column, ConfirmButton, EmptyState, ListRow, QueryPart, Section } from '@/ui';
 import { LinkCode } from './LinkCode';
 import { LinkSheet } from './LinkSheet';
+import { PartnerInvites } from './PartnerInvites';
 import { activeFirst, refresh } from './queries';
 
 export function LinksSection() {
-  return useMember().role === 'operator' ? <LinkedProviders /> : <LinkedAssistanceCompanies />;
+  const { role } = useMember();
+  return (
+    <>
+      {role === 'operator' ? <LinkedProviders /> : <LinkedAssistanceCompanies />}
+      <PartnerInvites />
+    </>
+  );
 }
 
 function LinkedProviders() {

@@ -16,11 +16,17 @@ export const auth = {
     title: 'Sign in',
     lead: 'There is no password: we e-mail you a code. If you are new, this creates your account.',
     label: 'E-mail',
+    haveCode: 'I already have a code',
     send: 'Send me a code',
   },
   code: {
     title: 'Check your mail',
     lead: 'We have sent a code to {{email}}.',
+    enter: 'Enter your code',
+    refused:
+      'The mail server refused to send to {{email}}. Check the address, or tell whoever runs this server.',
+    delayed: 'The mail to {{email}} has not gone yet. We keep trying for three minutes.',
+    printed: 'This server sends no mail. The code for {{email}} is printed on its console.',
     label: 'Code',
     hint: '8 letters and digits, valid for 10 minutes.',
     signIn: 'Sign in',

@@ -19,6 +19,14 @@ export const onboarding = {
     title: 'Join your company',
     lead: 'The code is in the invite that was mailed to you.',
   },
+  closed: {
+    title: 'This server is by invitation',
+    message:
+      'To join your company, ask its admin for an invite. To set up your own, ask a company that you work with to invite {{email}} as a partner. If you run this server, add that address to its FOUNDERS setting and restart it.',
+    check: 'Check again',
+  },
+  invitedBy: 'Invited as a partner by {{names}}.',
+  linkTo: 'Link with {{name}}',
   signedInAs: 'Signed in as {{email}}',
   yourName: 'Your name',
   yourPhone: 'Your phone',

@@ -36,6 +36,20 @@ export const team = {
     pending: '{{role}} · invited, until {{date}}',
     revoke: 'Revoke',
     revoked: 'Invite revoked',
+    unsentTitle: 'Invite made, but not mailed',
+    unsent: 'Give them this code yourself. They sign in as {{email}} and enter it. It lasts 7 days.',
+    delivery: {
+      refused: 'The mail server refused this address. Check it for mistakes.',
+      delayed: 'The mail server has not taken the mail yet. We keep trying for three minutes.',
+      printed: 'This server is not set up to send mail.',
+    },
+  },
+  partner: {
+    title: 'Partners not here yet',
+    description: 'Invite a company to set itself up on this server and link with you.',
+    open: 'Invite a partner',
+    made: 'For 7 days, whoever signs in here as {{email}} can set up their company. No code is needed.',
+    pending: 'Invited, until {{date}}',
   },
   vehicles: {
     search: 'Search by plate or model',

@@ -19,11 +19,17 @@ export const auth: Translation<typeof english> = {
     title: 'Entrar',
     lead: 'Sin contraseña: te enviamos un código por correo. Si es tu primera vez, así se crea tu cuenta.',
     label: 'Correo electrónico',
+    haveCode: 'Ya tengo un código',
     send: 'Enviarme un código',
   },
   code: {
     title: 'Mira tu correo',
     lead: 'Hemos enviado un código a {{email}}.',
+    enter: 'Escribe tu código',
+    refused:
+      'El servidor de correo se ha negado a enviar a {{email}}. Revisa la dirección o avisa a quien administra este servidor.',
+    delayed: 'El correo para {{email}} aún no ha salido. Seguimos intentándolo durante tres minutos.',
+    printed: 'Este servidor no envía correo. El código de {{email}} aparece en su consola.',
     label: 'Código',
     hint: '8 letras y cifras, válido durante 10 minutos.',
     signIn: 'Entrar',

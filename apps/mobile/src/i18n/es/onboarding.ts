@@ -22,6 +22,14 @@ export const onboarding: Translation<typeof english> = {
     title: 'Únete a tu empresa',
     lead: 'El código está en la invitación que has recibido por correo.',
   },
+  closed: {
+    title: 'Este servidor funciona por invitación',
+    message:
+      'Para unirte a tu empresa, pide una invitación a su administrador. Para dar de alta la tuya, pide a una empresa con la que trabajes que invite a {{email}} como colaborador. Si administras este servidor, añade esa dirección a su ajuste FOUNDERS y reinícialo.',
+    check: 'Comprobar de nuevo',
+  },
+  invitedBy: 'Invitación de {{names}} para colaborar.',
+  linkTo: 'Vincular con {{name}}',
   signedInAs: 'Has entrado como {{email}}',
   yourName: 'Tu nombre',
   yourPhone: 'Tu teléfono',

@@ -39,6 +39,21 @@ export const team: Translation<typeof english> = {
     pending: '{{role}} · invitación válida hasta el {{date}}',
     revoke: 'Anular',
     revoked: 'Invitación anulada',
+    unsentTitle: 'Invitación creada, pero no enviada',
+    unsent: 'Dale tú este código. Debe entrar como {{email}} y escribirlo. Dura 7 días.',
+    delivery: {
+      refused: 'El servidor de correo ha rechazado esta dirección. Comprueba que esté bien escrita.',
+      delayed:
+        'El servidor de correo aún no ha aceptado el mensaje. Seguimos intentándolo durante tres minutos.',
+      printed: 'Este servidor no está configurado para enviar correo.',
+    },
+  },
+  partner: {
+    title: 'Colaboradores que aún no están',
+    description: 'Invita a una empresa a darse de alta en este servidor y vincularse contigo.',
+    open: 'Invitar a una empresa',
+    made: 'Durante 7 días, quien entre aquí como {{email}} puede dar de alta su empresa. No necesita código.',
+    pending: 'Invitación válida hasta el {{date}}',
   },
   vehicles: {
     search: 'Buscar por matrícula o modelo',
