@@ -1,5 +1,6 @@
 import { type AlertKind, alertKindsOf, audiencesOf } from '@taxi/domain/jobs/alerts';
 import type { Job } from '@taxi/domain/jobs/model';
+import { isLostToProvider, townWithoutClient } from '@taxi/domain/privacy/provider-copy';
 import { v5 as derivedId } from 'uuid';
 import { bulkWrite } from '../db/bulk-write';
 import { type Database, type Transaction, violatedUnique } from '../db/database';
@@ -43,7 +44,10 @@ export function createAlerts({
       kind,
       jobId: job.id,
       scheduledAt: job.scheduledAt,
-      pickupAddress: job.pickupAddress,
+      pickupAddress:
+        audience.orgId === job.providerOrgId && isLostToProvider(job)
+          ? townWithoutClient(job.pickupAddress, job)
+          : job.pickupAddress,
       createdAt: clock.now(),
     }));
 

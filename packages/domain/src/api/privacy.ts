@@ -17,6 +17,7 @@ export const ClientErasure = z.object({
   clientNames: z.array(z.string()).describe('The names on the ended jobs with this phone number.'),
   endedJobs: z.int().describe('The jobs that are erased.'),
   openJobs: z.int().describe('Jobs still under way, which keep the name and phone.'),
+  keptByCompany: z.int().describe('Of the erased jobs, those that a company ordered. It keeps its own copy.'),
 });
 export type ClientErasure = z.infer<typeof ClientErasure>;
 

@@ -1,6 +1,7 @@
 import type { RefusalCode } from '../common/refusals';
 import { HOUR, type Instant, msBetween } from '../common/time';
 import type { Actor } from '../orgs/access';
+import { isErased } from '../privacy/erased';
 import type { Job } from './model';
 import { isBeforeArrival, isFinal, isHeld, isRide, type JobStatus } from './status';
 import { canSeeJob } from './visibility';
@@ -80,6 +81,7 @@ export function actionRefusal(actor: Actor, job: Job, action: JobAction, now: In
   }
 
   if (action === 'forward' && job.nextJobId !== null) return 'already_forwarded';
+  if (action === 'forward' && isErased(job)) return 'illegal_transition';
   if (
     (action === 'editCompletion' || action === 'setStepTime') &&
     msBetween(job.completion?.enteredAt ?? now, now) > COMPLETION_EDIT_WINDOW_MS

@@ -90,6 +90,7 @@ export const JOB_FIELDS: { [Name in keyof JobRecord]-?: Field<Name> } = {
 
   writtenAfterwards: { blank: false, seenBy: 'both', editedBy: 'nobody', personal: 'no' },
   completion: { blank: null, seenBy: 'both', editedBy: 'rules', personal: 'no' },
+  isErasedForProvider: { blank: false, seenBy: 'nobody', editedBy: 'rules', personal: 'no' },
   createdAt: { blank: '', seenBy: 'both', editedBy: 'nobody', personal: 'no' },
   updatedAt: { blank: '', seenBy: 'both', editedBy: 'rules', personal: 'no' },
   version: { blank: 1, seenBy: 'both', editedBy: 'rules', personal: 'no' },
@@ -120,3 +121,8 @@ export const BLANK_JOB = pickFields(
   {},
   fieldsWhere(() => true),
 ) as JobRecord;
+
+const FIELD_NAMES = fieldsWhere(() => true);
+
+/** False for a job told of by an instance from before one of its fields. */
+export const isWhole = (job: JobRecord): boolean => FIELD_NAMES.every((name) => name in job);

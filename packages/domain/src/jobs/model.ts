@@ -97,6 +97,8 @@ export type Job = z.infer<typeof Job>;
 /** A job as stored, before `jobAsSeenBy` takes out what one side may not see. */
 export interface JobRecord extends Job {
   formerDriverIds: string[];
+  /** The provider has erased the client, whom the company still knows. */
+  isErasedForProvider: boolean;
   /** The car that each former driver had, by driver. */
   formerVehicleIds: Record<string, string>;
 }
@@ -132,6 +134,7 @@ export const JobEvent = z.object({
     'step_time',
     'forward',
     'erasure',
+    'provider_erasure',
     'seen',
     'late_report',
     'report_accepted',

@@ -1,6 +1,7 @@
 import type { Actor } from '../orgs/access';
+import { providerCopy, providerCopyOfEvent } from '../privacy/provider-copy';
 import { fieldsWhere, pickFields } from './fields';
-import type { Job, JobEvent, JobRecord } from './model';
+import { type Job, JobEvent, type JobRecord } from './model';
 import { isRide } from './status';
 
 type Viewer = Pick<Actor, 'id' | 'orgId' | 'role'>;
@@ -42,7 +43,7 @@ const SEEN = { assistance: fieldsSeenBy('assistance'), provider: fieldsSeenBy('p
 export function jobAsSeenBy(side: Side, job: JobRecord): Job {
   const seen: Record<string, unknown> = { ...PUBLISHED };
   for (const name of SEEN[side]) seen[name] = job[name];
-  return seen as Job;
+  return side === 'provider' ? providerCopy(seen as Job, job) : (seen as Job);
 }
 
 /** A ride often starts at the driver's home, so the company sees where the driver is only while it lasts. */
@@ -51,7 +52,15 @@ export const canSeeDriverPosition = (viewer: Viewer, job: Parties & Pick<Job, 's
 
 const PRIVATE_EVENTS: Record<Side, readonly JobEvent['type'][]> = {
   assistance: ['forward'],
-  provider: ['pencil', 'seen', 'late_report', 'report_declined', 'hand_back', 'correction_request'],
+  provider: [
+    'pencil',
+    'seen',
+    'late_report',
+    'report_declined',
+    'hand_back',
+    'correction_request',
+    'provider_erasure',
+  ],
 };
 
 function canSeePlaceOf(viewer: Viewer, job: Job, event: JobEvent): boolean {
@@ -72,9 +81,20 @@ function canSeePlaceOf(viewer: Viewer, job: Job, event: JobEvent): boolean {
   }
 }
 
-export function timelineAsSeenBy(viewer: Viewer, job: Job, events: JobEvent[]): JobEvent[] {
-  const hidden = PRIVATE_EVENTS[sideOf(viewer) === 'provider' ? 'assistance' : 'provider'];
+/** An event that a newer instance wrote may be private, so it is shown to nobody. */
+const KNOWN_EVENTS = new Set<string>(JobEvent.shape.type.options);
+
+export function timelineAsSeenBy(viewer: Viewer, job: JobRecord, events: JobEvent[]): JobEvent[] {
+  const isProvider = sideOf(viewer) === 'provider';
+  const hidden = PRIVATE_EVENTS[isProvider ? 'assistance' : 'provider'];
   return events
-    .filter((event) => !hidden.includes(event.type))
+    .filter(({ type }) => KNOWN_EVENTS.has(type) && !hidden.includes(type))
+    .map((event) => (isProvider ? providerCopyOfEvent(event, job) : event))
     .map((event) => (canSeePlaceOf(viewer, job, event) ? event : { ...event, lat: null, lng: null }));
 }
+
+export const signatureAsSeenBy = (
+  side: Side,
+  job: JobRecord,
+  signature: string | null = null,
+): string | null => (side === 'provider' && job.isErasedForProvider ? null : signature);

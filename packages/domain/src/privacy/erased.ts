@@ -8,3 +8,6 @@ export const deletedAccountEmail = (userId: string): string => userId + DELETED_
 
 export const isDeletedAccount = ({ email }: { email: string }): boolean =>
   email.endsWith(DELETED_ACCOUNT_DOMAIN);
+
+export const isErased = (job: { clientName: string; clientPhone: string }): boolean =>
+  job.clientName === ERASED && job.clientPhone === '';

@@ -29,6 +29,8 @@ export function EraseClientSheet({ onClose }: { onClose: () => void }) {
     const consequences = [
       t('erase.consequence', { count: found.endedJobs }),
       found.openJobs > 0 && t('erase.openJobs', { count: found.openJobs }),
+      t('erase.stays'),
+      found.keptByCompany > 0 && t('erase.keptByCompany', { count: found.keptByCompany }),
     ];
     return (
       <ConfirmSheet

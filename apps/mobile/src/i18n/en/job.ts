@@ -194,6 +194,7 @@ export const job = {
     no_show: 'No-show reported',
     step_time: 'Time taken from the driver’s own tap',
     forward: 'Sent on from {{from}} to {{to}}',
+    provider_erasure: 'Client’s details erased; the company keeps its own',
     erasure: 'Client’s details erased',
     seen: 'Seen by the driver',
     late_undo: 'Late report: took back “{{step}}”',

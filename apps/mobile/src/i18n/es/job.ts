@@ -197,6 +197,7 @@ export const job: Translation<typeof english> = {
     no_show: 'Aviso de pasajero no presentado',
     step_time: 'Hora corregida con la que marcó el conductor',
     forward: 'Reenviada de {{from}} a {{to}}',
+    provider_erasure: 'Datos del cliente borrados; la compañía conserva los suyos',
     erasure: 'Datos del cliente borrados',
     seen: 'Visto por el conductor',
     late_undo: 'Parte tardío: deshizo «{{step}}»',

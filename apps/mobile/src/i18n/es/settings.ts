@@ -45,8 +45,14 @@ export const settings: Translation<typeof english> = {
     find: 'Buscar sus servicios',
     nothingFound: 'Ningún servicio terminado tiene este teléfono.',
     question: '¿Borrar a {{names}}?',
-    consequence_one: 'El nombre y el teléfono se eliminarán para siempre de {{count}} servicio.',
-    consequence_other: 'El nombre y el teléfono se eliminarán para siempre de {{count}} servicios.',
+    consequence_one:
+      'El nombre, el teléfono, las notas y la firma se eliminarán para siempre de {{count}} servicio.',
+    consequence_other:
+      'El nombre, el teléfono, las notas y la firma se eliminarán para siempre de {{count}} servicios.',
+    stays:
+      'El expediente, las direcciones, las horas, las necesidades y los importes se conservan para las hojas de ruta y las liquidaciones.',
+    keptByCompany_one: 'La compañía que pidió {{count}} de ellos conserva su copia.',
+    keptByCompany_other: 'Las compañías que pidieron {{count}} de ellos conservan su copia.',
     openJobs_one: '{{count}} servicio sigue abierto y los conserva.',
     openJobs_other: '{{count}} servicios siguen abiertos y los conservan.',
     confirm: 'Borrar',

@@ -2,7 +2,13 @@ import { found } from '@taxi/domain/common/refusals';
 import { fieldsWhere } from '@taxi/domain/jobs/fields';
 import { Completion, type Job, type JobDetail, JobEvent, type JobRecord } from '@taxi/domain/jobs/model';
 import type { HeldJob } from '@taxi/domain/jobs/vehicle-choice';
-import { canSeeJob, jobAsSeenBy, sideOf, timelineAsSeenBy } from '@taxi/domain/jobs/visibility';
+import {
+  canSeeJob,
+  jobAsSeenBy,
+  sideOf,
+  signatureAsSeenBy,
+  timelineAsSeenBy,
+} from '@taxi/domain/jobs/visibility';
 import type { Actor } from '@taxi/domain/orgs/access';
 import { anyOf, snakeCase } from '../../db/columns';
 import type { Executor } from '../../db/database';
@@ -60,7 +66,8 @@ export async function loadJobDetail(executor: Executor, actor: Actor, id: string
   const job = visibleTo(actor, await loadJob(executor, id));
   const events = timelineAsSeenBy(actor, job, await loadTimeline(executor, job));
   const signature = job.completion && (await loadSignatures(executor, [id])).get(id);
-  return { ...jobAsSeenBy(sideOf(actor), job), events, signature: signature ?? null };
+  const side = sideOf(actor);
+  return { ...jobAsSeenBy(side, job), events, signature: signatureAsSeenBy(side, job, signature) };
 }
 
 const SELECT_HELD = `select ${selectList(['id', 'status', 'scheduledAt', 'driverId', 'driverName', 'vehicleId'])}

@@ -1,6 +1,8 @@
 import { found, Refusal } from '@taxi/domain/common/refusals';
 import type { JobChange, JobPatch } from '@taxi/domain/jobs/changes/change';
+import { isWhole } from '@taxi/domain/jobs/fields';
 import type { JobRecord } from '@taxi/domain/jobs/model';
+import { keptErased } from '@taxi/domain/privacy/erase-client';
 import { LRUCache } from 'lru-cache';
 import { createSharedRead, createSharedWrite } from '../../db/shared-statement';
 import { isStale, type Rows } from '../../db/bulk-write';
@@ -50,25 +52,22 @@ export function createJobStore({ db, bus, tasks }: { db: Database; bus: Bus; tas
   const amendments: Amendment[] = [];
   const effects: Effect[] = [];
 
-  /** Keeps the newest version, and returns it. */
-  function remember(job: JobRecord): JobRecord {
-    const known = cache.get(job.id);
-    if (known && known.version >= job.version) return known;
-    cache.set(job.id, job);
-    return job;
+  function remember(job: JobRecord): void {
+    if (job.version > (cache.get(job.id)?.version ?? 0)) cache.set(job.id, job);
   }
-  bus.on('job', remember);
+  bus.on('job', (job) => (isWhole(job) ? remember(job) : cache.delete(job.id)));
   bus.on('gap', () => cache.clear());
 
   const loadBatch = createSharedRead(async (idLists: string[][]) => {
     const jobs = await loadJobs(db, idLists.flat());
-    return new Map(jobs.map((job) => [job.id, remember(job)]));
+    jobs.forEach(remember);
+    return new Map(jobs.map((job) => [job.id, job]));
   });
   const load = async (id: string) => (await loadBatch([id])).get(id);
   const writeBatch = createSharedWrite(db, (executor, writes: JobWrite[]) => writeJobs(executor, writes));
 
   async function prepare(executor: Executor, decided: JobChange, rowsFor?: RowsFor) {
-    let change = decided;
+    let change = keptErased(decided);
     for (const amendment of amendments) {
       const amending = amendment(change, executor);
       if (!amending) continue;

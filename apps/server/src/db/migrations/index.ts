@@ -13,6 +13,7 @@ import { sql as lateRides } from './011-late-rides';
 import { sql as quotes } from './012-quotes';
 import { sql as pushRefusals } from './013-push-refusals';
 import { sql as mapExtracts } from './014-map-extracts';
+import { sql as erasureAndOrder } from './015-erasure-and-order';
 
 /** In order. A released migration is never edited: add another. */
 export const migrations: Migration[] = [
@@ -30,4 +31,5 @@ export const migrations: Migration[] = [
   { name: '012-quotes', sql: quotes },
   { name: '013-push-refusals', sql: pushRefusals },
   { name: '014-map-extracts', sql: mapExtracts },
+  { name: '015-erasure-and-order', sql: erasureAndOrder },
 ];

@@ -3,6 +3,7 @@ import { addMs, DAY } from '@taxi/domain/common/time';
 import { Alert } from '@taxi/domain/jobs/alerts';
 import type { Context } from '../../context';
 import { expireRows } from '../../db/table-slices';
+import { alertsAsKeptBy } from '../../core/jobs/provider-copies';
 import { pageFrom, readCursor, TimeAndId } from '../../db/paging';
 
 const LISTED_MS = DAY;
@@ -36,7 +37,10 @@ export function registerAlerts({ api, db, clock, background }: Context): void {
       .orderBy('createdAt', 'desc')
       .orderBy('id', 'desc')
       .execute();
-    return pageFrom(rows, limit, ({ createdAt, id }) => [createdAt, id]);
+    return pageFrom(await alertsAsKeptBy(db, actor.orgId, rows), limit, ({ createdAt, id }) => [
+      createdAt,
+      id,
+    ]);
   });
 
   background.addChore('expire alerts', () =>

@@ -3,6 +3,8 @@ import { entriesOf } from '@taxi/domain/billing/ledger';
 import { BILLED_FIELDS, type BilledJob } from '@taxi/domain/billing/line-facts';
 import type { Ledger } from '@taxi/domain/billing/lines';
 import { toInstant } from '@taxi/domain/common/time';
+import type { Side } from '@taxi/domain/jobs/visibility';
+import { ERASED } from '@taxi/domain/privacy/erased';
 import { CompiledQuery } from 'kysely';
 import { snakeCase } from '../../db/columns';
 import type { Executor, Transaction } from '../../db/database';
@@ -47,6 +49,7 @@ const OVERLAPS = `coalesce((
 // One JSON value, since the embedded database's driver is slow at rows of many columns.
 const SELECT_LEDGERS = `select json_agg(ledger) as ledgers from (
   select ${columns('jobs', BILLED_FIELDS)}, ${COMPLETION}, ${OVERLAPS} as "overlaps",
+    jobs.is_erased_for_provider as "isErasedForProvider",
     ${ofTheJob('json_agg', 'statement_entries', ENTRY_FIELDS)} as stored,
     ${ofTheJob('json_agg', 'statement_reviews', REVIEW_FIELDS)} as reviews,
     closed_months.closed_through as "closedThrough"
@@ -58,8 +61,9 @@ const SELECT_LEDGERS = `select json_agg(ledger) as ledgers from (
 const SELECT_FIRMS = `select id, name, tax_id as "taxId" from organisations where id = any($1::uuid[])
   union all select id, name, tax_id from customers where id = any($1::uuid[])`;
 
-type Row = BilledJob &
-  Pick<Ledger, 'closedThrough'> & { [List in 'stored' | 'reviews']: Ledger[List] | null };
+type Row = BilledJob & { isErasedForProvider: boolean } & Pick<Ledger, 'closedThrough'> & {
+    [List in 'stored' | 'reviews']: Ledger[List] | null;
+  };
 
 export interface Firm {
   id: string;
@@ -96,6 +100,7 @@ function ledgerOf(job: Row, firms: Map<string | null, Firm>): Ledger {
 /** Pass the same `firms` with every batch of one statement, so that it names each firm one way. */
 export async function loadLedgers(
   executor: Executor,
+  side: Side,
   jobIds: string[],
   firms = new Map<string | null, Firm>(),
 ): Promise<Ledger[]> {
@@ -104,6 +109,9 @@ export async function loadLedgers(
     CompiledQuery.raw(SELECT_LEDGERS, [jobIds]),
   );
   const jobs = rows[0]?.ledgers ?? [];
+  for (const job of jobs)
+    if (side === 'provider' && job.isErasedForProvider)
+      Object.assign(job, { clientName: ERASED, clientPhone: '' });
   const unknown = jobs
     .flatMap((job) => [job.providerOrgId, payerOf(job)])
     .filter((id): id is string => id !== null && !firms.has(id));

@@ -6,6 +6,7 @@ import { type JobLines, type StatementLine, totalsOf } from '@taxi/domain/billin
 import { enforce, found, Refusal } from '@taxi/domain/common/refusals';
 import { canSeeJob } from '@taxi/domain/jobs/visibility';
 import type { Actor } from '@taxi/domain/orgs/access';
+import { sideOf } from '@taxi/domain/jobs/visibility';
 import type { Context } from '../../context';
 import { bulkWrite } from '../../db/bulk-write';
 import type { Executor, Transaction } from '../../db/database';
@@ -17,7 +18,7 @@ import { saveReviews, type Verdict } from './reviews';
 import { inOrder } from './statements';
 
 async function findLedger(executor: Executor, actor: Actor, jobId: string) {
-  const [ledger] = await loadLedgers(executor, [jobId]);
+  const [ledger] = await loadLedgers(executor, sideOf(actor), [jobId]);
   return ledger && canSeeJob(actor, ledger.job) ? ledger : undefined;
 }
 

@@ -1,7 +1,7 @@
 import { payerOf } from '@taxi/domain/billing/charge';
 import { PHONE_IN } from '@taxi/domain/billing/statement';
 import type { Job } from '@taxi/domain/jobs/model';
-import { sideOf } from '@taxi/domain/jobs/visibility';
+import { type Side, sideOf } from '@taxi/domain/jobs/visibility';
 import type { Actor } from '@taxi/domain/orgs/access';
 import { sql } from 'kysely';
 import type { Executor } from '../../db/database';
@@ -12,6 +12,8 @@ export interface Scope {
   /** Companies and saved customers, or null for the phone-in jobs that have neither. */
   payerIds?: [string, ...string[]] | null;
   driverId?: string;
+  /** Who reads them: the provider, unless set. */
+  side?: Side;
   /** Told how many jobs are about to be read, and may refuse. */
   admit?: (jobs: number) => void;
 }
@@ -29,7 +31,11 @@ export async function scopeOf(
   const { orgId } = actor;
   if (sideOf(actor) === 'assistance') {
     // A company is no provider, so it finds nothing under its own id.
-    return { payerIds: [orgId], providerOrgId: counterpart === PHONE_IN ? orgId : counterpart };
+    return {
+      side: 'assistance',
+      payerIds: [orgId],
+      providerOrgId: counterpart === PHONE_IN ? orgId : counterpart,
+    };
   }
   if (counterpart === undefined) return { providerOrgId: orgId };
   if (counterpart === PHONE_IN) return { providerOrgId: orgId, payerIds: null };

@@ -6,6 +6,7 @@ import { hasDifferences, type Statement, type StatementLine } from '@taxi/domain
 import { found, Refusal } from '@taxi/domain/common/refusals';
 import type { Actor } from '@taxi/domain/orgs/access';
 import type { FastifyReply } from 'fastify';
+import { sideOf } from '@taxi/domain/jobs/visibility';
 import type { Context } from '../../context';
 import { bulkWrite } from '../../db/bulk-write';
 import type { Call } from '../../http/api';
@@ -40,7 +41,8 @@ export function registerStatementRoutes({ api, db, bus, idempotently, organisati
 
   api.handle(statementsApi.get, async (call) => {
     const { format } = call.query;
-    const sheets = format === 'pdf' && call.query.sheets === 'true' ? collectSheets(db) : undefined;
+    const sheets =
+      format === 'pdf' && call.query.sheets === 'true' ? collectSheets(db, sideOf(call.actor)) : undefined;
     const statement = await read(call, call.query, sheets?.visit);
     if (format === 'json') return Readable.from(statementJson(statement), { objectMode: false });
 

@@ -23,7 +23,7 @@ export async function forEachEntry(
   scope.admit?.(jobIds.length);
   const firms = new Map<string | null, Firm>();
   for await (const slice of inSlices(jobIds)) {
-    for (const ledger of await loadLedgers(executor, slice, firms)) {
+    for (const ledger of await loadLedgers(executor, scope.side ?? 'provider', slice, firms)) {
       if (!isInScope(scope, ledger.job)) continue;
       for (const entry of ledger.entries) {
         if (entry.month >= months.from && entry.month <= months.to) visit(entry, ledger);

@@ -1,21 +1,26 @@
 import type { JobChange } from '@taxi/domain/jobs/changes/change';
-import type { Job } from '@taxi/domain/jobs/model';
+import type { Job, JobRecord } from '@taxi/domain/jobs/model';
 import { SEARCHED_FIELDS, searchTerms } from '@taxi/domain/jobs/search';
+import { providerCopy, providerKnowsClient } from '@taxi/domain/privacy/provider-copy';
 import type { Rows } from '../../db/bulk-write';
 import type { Consequences } from '../../core/jobs/store';
 
 /** Each term begins with the end of its organisation's id, so a search reads only that part of the index. */
 const lexeme = (orgId: string, term: string) => `'${orgId.slice(-4)}${term}'`;
 
-export function searchRows(job: Job): Rows {
-  const orgIds = job.assistanceOrgId ? [job.providerOrgId, job.assistanceOrgId] : [job.providerOrgId];
-  const terms = searchTerms(job).flatMap((term) => orgIds.map((orgId) => lexeme(orgId, term)));
+export function searchRows(job: JobRecord): Rows {
+  const all = searchTerms(job);
+  const copy: Job = providerCopy(job, job);
+  const terms = (copy === job ? all : searchTerms(copy)).map((term) => lexeme(job.providerOrgId, term));
+  const { assistanceOrgId } = job;
+  if (assistanceOrgId) terms.push(...all.map((term) => lexeme(assistanceOrgId, term)));
   return { jobSearch: [{ jobId: job.id, terms: terms.join(' ') }] };
 }
 
 export function indexForSearch({ before, after }: JobChange): Consequences | undefined {
   const isUnchanged =
     before &&
+    providerKnowsClient(before) === providerKnowsClient(after) &&
     SEARCHED_FIELDS.every((field) => before[field] === after[field]) &&
     before.customerName === after.customerName;
   return isUnchanged ? undefined : { rows: searchRows(after) };

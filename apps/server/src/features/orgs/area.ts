@@ -4,8 +4,10 @@ import type { Context } from '../../context';
 
 const RECENT_JOBS = 200;
 
+// To about a kilometre, since the median of a few pickups is one client's door.
 const updateArea = (column: string) => `update organisations set (area_lat, area_lng) = (
-    select percentile_disc(0.5) within group (order by pickup_lat), percentile_disc(0.5) within group (order by pickup_lng)
+    select round((percentile_disc(0.5) within group (order by pickup_lat))::numeric, 2),
+      round((percentile_disc(0.5) within group (order by pickup_lng))::numeric, 2)
     from (select pickup_lat, pickup_lng from jobs where ${column} = $1 order by created_at desc limit ${RECENT_JOBS}) recent
   ) where id = $1`;
 

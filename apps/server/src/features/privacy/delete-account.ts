@@ -8,6 +8,7 @@ import type { Transaction } from '../../db/database';
 import { newToken } from '../../runtime/secrets';
 import { changeMember } from '../orgs';
 import { selectMembers } from '../../core/organisations';
+import { createPositionErasure } from './erase-positions';
 
 async function isLastMember(tx: Transaction, { id, orgId }: Member): Promise<boolean> {
   const colleagues = await selectMembers(tx)
@@ -51,18 +52,9 @@ async function closeOrganisation({ callers, bus }: Context, tx: Transaction, org
   );
 }
 
-async function erasePositions({ sql }: Transaction, memberId: string) {
-  await sql.deleteFrom('locationPings').where('memberId', '=', memberId).execute();
-  await sql
-    .updateTable('jobEvents')
-    .set({ lat: null, lng: null })
-    .where('lat', 'is not', null)
-    .where('actorId', '=', memberId)
-    .execute();
-}
-
 /** Past jobs are their organisations' records, and keep the name that they were made with. All else goes. */
 export function registerAccountDeletion(context: Context): void {
+  const erasePositions = createPositionErasure(context);
   context.api.write(privacyApi.deleteAccount, async ({ tx, caller: { userId }, now }) => {
     const { sql } = tx;
     for (const member of await selectMembers(tx).where('userId', '=', userId).execute()) {
@@ -70,7 +62,7 @@ export function registerAccountDeletion(context: Context): void {
         await closeOrganisation(context, tx, member.orgId, now);
       const leaving = member.active ? { active: false, onDuty: false } : {};
       await changeMember(context, tx, member, { ...leaving, isAdmin: false, displayName: ERASED, phone: '' });
-      await erasePositions(tx, member.id);
+      await erasePositions(tx, member);
     }
 
     const email = sql.selectFrom('users').select('email').where('id', '=', userId);

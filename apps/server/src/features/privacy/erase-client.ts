@@ -1,80 +1,108 @@
-import { privacyApi } from '@taxi/domain/api/privacy';
+import { type ClientErasure, privacyApi } from '@taxi/domain/api/privacy';
+import { isSamePhone, phoneNumbers, requirePhone } from '@taxi/domain/common/phone';
+import { found } from '@taxi/domain/common/refusals';
+import type { Act } from '@taxi/domain/jobs/changes/change';
 import type { JobRecord } from '@taxi/domain/jobs/model';
 import { isFinal } from '@taxi/domain/jobs/status';
-import { canSeeJob } from '@taxi/domain/jobs/visibility';
+import { canSeeJob, sideOf } from '@taxi/domain/jobs/visibility';
 import type { Actor } from '@taxi/domain/orgs/access';
-import { eraseClient, eventWithoutClient, withoutClient } from '@taxi/domain/privacy/erase-client';
-import { isSamePhone, MIN_NATIONAL_DIGITS, phoneDigits } from '@taxi/domain/privacy/phone';
+import { eraseClient, erasesForBoth } from '@taxi/domain/privacy/erase-client';
+import { isErased } from '@taxi/domain/privacy/erased';
+import { providerKnowsClient } from '@taxi/domain/privacy/provider-copy';
+import type { Client } from '@taxi/domain/privacy/without-client';
 import type { Context } from '../../context';
-import type { Transaction } from '../../db/database';
 import { loadJobs } from '../../core/jobs/queries';
+import type { Database } from '../../db/database';
+import { inSlices } from '../../runtime/slices';
 import { searchQuery } from '../jobs';
-import { loadTimelines } from './timelines';
+import { eraseCopies, eraseFromReasons } from './copies';
 
-async function findClientsJobs(tx: Transaction, admin: Actor, phone: string): Promise<JobRecord[]> {
-  const ending = phoneDigits(phone).slice(-MIN_NATIONAL_DIGITS);
-  if (!ending) return [];
-  const candidates = await tx.prepared<{ id: string }>(
+/** Each slice is a statement or a transaction of its own, so that others' writes get turns in between. */
+const JOBS_PER_READ = 100;
+const JOBS_PER_TRANSACTION = 10;
+
+type Match = Client & Pick<JobRecord, 'id' | 'status' | 'assistanceOrgId'>;
+
+/** The jobs with this phone and, for a company, the same requests at other providers, whatever phone those have. */
+async function findClientsJobs(db: Database, admin: Actor, phone: string): Promise<Match[]> {
+  const anyNumber = phoneNumbers(phone).map(({ national }) => `(${searchQuery(admin.orgId, [national])})`);
+  const candidates = await db.prepared<{ id: string }>(
     'select job_id as id from job_search where terms @@ $1::tsquery',
-    [searchQuery(admin.orgId, [ending])],
+    [anyNumber.join(' | ')],
   );
-  const jobs = await loadJobs(
-    tx,
-    candidates.map(({ id }) => id),
-  );
-  return jobs.filter((job) => canSeeJob(admin, job) && isSamePhone(job.clientPhone, phone));
-}
+  const isCompany = sideOf(admin) === 'assistance';
+  const matches = new Map<string, Match>();
 
-/** The copies that the job store does not write: in past events, statement reasons and the drawn signature. */
-async function eraseCopies(tx: Transaction, jobs: JobRecord[]) {
-  const timelines = await loadTimelines(tx, jobs);
-  for (const job of jobs) {
-    for (const event of timelines.get(job.id) ?? []) {
-      if (!event.reason && !event.details && event.type !== 'pickup_suggestion') continue;
-      await tx.sql
-        .updateTable('jobEvents')
-        .set(eventWithoutClient(event, job))
-        .where((row) => row.and({ jobId: job.id, id: event.id }))
-        .execute();
-    }
-    for (const table of ['statementEntries', 'statementReviews'] as const) {
-      const reasons = await tx.sql.selectFrom(table).select('reason').where('jobId', '=', job.id).execute();
-      for (const { reason } of reasons) {
-        if (!reason) continue;
-        await tx.sql
-          .updateTable(table)
-          .set({ reason: withoutClient(reason, job) })
-          .where('jobId', '=', job.id)
-          .where('reason', '=', reason)
-          .execute();
+  async function add(ids: string[], isTheirs: (job: JobRecord) => boolean) {
+    const forwarded: string[] = [];
+    for await (const slice of inSlices(ids, JOBS_PER_READ)) {
+      for (const job of await loadJobs(db, slice)) {
+        if (!canSeeJob(admin, job) || !(isCompany || providerKnowsClient(job)) || !isTheirs(job)) continue;
+        const { id, status, assistanceOrgId, clientName, clientPhone } = job;
+        matches.set(id, { id, status, assistanceOrgId, clientName, clientPhone });
+        if (isCompany)
+          forwarded.push(...[job.previousJobId, job.nextJobId].filter((other) => other !== null));
       }
     }
-    await tx.sql.updateTable('completions').set({ signature: null }).where('jobId', '=', job.id).execute();
+    const unseen = forwarded.filter((id) => !matches.has(id));
+    if (unseen.length > 0) await add(unseen, () => true);
+  }
+  await add(
+    candidates.map(({ id }) => id),
+    ({ clientPhone }) => isSamePhone(clientPhone, phone),
+  );
+  return [...matches.values()].filter((job) => !isErased(job));
+}
+
+const distinct = (texts: string[]) => [...new Set(texts)].sort();
+
+/** If it is cut short, asking again finds the rest: the jobs that bear the phone go last. */
+async function erase({ db, jobs }: Context, act: Act, matches: Match[], phone: string) {
+  const client = {
+    clientName: distinct(matches.map(({ clientName }) => clientName)).join(' '),
+    clientPhone: distinct(matches.map(({ clientPhone }) => clientPhone)).join(' '),
+  };
+  const phones = distinct(matches.map(({ clientPhone }) => clientPhone));
+  const asked = new Set(phones.filter((other) => isSamePhone(other, phone)));
+  const ids = matches
+    .toSorted((a, b) => Number(asked.has(a.clientPhone)) - Number(asked.has(b.clientPhone)))
+    .map(({ id }) => id);
+
+  for await (const slice of inSlices(ids, JOBS_PER_TRANSACTION)) {
+    await db.transaction(async (tx) => {
+      const ended = await loadJobs(tx, slice);
+      await eraseFromReasons(tx, ended, client);
+      // Before the change, whose own webhooks must not be deleted.
+      await eraseCopies(
+        tx,
+        ended.filter((job) => erasesForBoth(act.actor, job)),
+        client,
+      );
+      await jobs.commitIn(
+        tx,
+        ended.map((job) => eraseClient(act, job, client)),
+      );
+    });
   }
 }
 
-export function registerClientErasure({ api, jobs }: Context): void {
-  api.write(
-    privacyApi.eraseClient,
-    async ({ tx, actor, body, now }) => {
-      const found = await findClientsJobs(tx, actor, body.clientPhone);
-      const ended = found.filter(({ status }) => isFinal(status));
-      if (!body.preview && ended.length > 0) {
-        // Their bodies hold the job as it was. The erasure itself is delivered like any other change.
-        for (const { id } of ended)
-          await tx.sql.deleteFrom('webhookDeliveries').where('jobId', '=', id).execute();
-        await jobs.commitIn(
-          tx,
-          ended.map((job) => eraseClient({ actor, now }, job)),
-        );
-        await eraseCopies(tx, ended);
-      }
-      return {
-        clientNames: [...new Set(ended.map(({ clientName }) => clientName))].sort(),
+export function registerClientErasure(context: Context): void {
+  const outcomes = new WeakMap<object, ClientErasure>();
+
+  context.api.write(privacyApi.eraseClient, ({ request }) => Promise.resolve(found(outcomes.get(request))), {
+    isConfidential: true,
+    // Too long for one transaction, so the route's own stores only the receipt.
+    async before({ request, actor, body: { clientPhone, preview }, now }) {
+      requirePhone('clientPhone', clientPhone);
+      const matches = await findClientsJobs(context.db, actor, clientPhone);
+      const ended = matches.filter(({ status }) => isFinal(status));
+      if (!preview) await erase(context, { actor, now }, ended, clientPhone);
+      outcomes.set(request, {
+        clientNames: distinct(ended.map(({ clientName }) => clientName)),
         endedJobs: ended.length,
-        openJobs: found.length - ended.length,
-      };
+        openJobs: matches.length - ended.length,
+        keptByCompany: ended.filter((job) => !erasesForBoth(actor, job)).length,
+      });
     },
-    { isConfidential: true },
-  );
+  });
 }

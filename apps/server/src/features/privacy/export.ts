@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { privacyApi } from '@taxi/domain/api/privacy';
 import type { Instant } from '@taxi/domain/common/time';
 import type { JobDetail } from '@taxi/domain/jobs/model';
-import { jobAsSeenBy, sideOf, timelineAsSeenBy } from '@taxi/domain/jobs/visibility';
+import { jobAsSeenBy, sideOf, signatureAsSeenBy, timelineAsSeenBy } from '@taxi/domain/jobs/visibility';
 import type { Actor } from '@taxi/domain/orgs/access';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
@@ -67,7 +67,7 @@ async function* jobBatches(db: Database, admin: Actor): AsyncGenerator<JobDetail
     yield jobs.map((job) => ({
       ...jobAsSeenBy(sideOf(admin), job),
       events: timelineAsSeenBy(admin, job, timelines.get(job.id) ?? []),
-      signature: signatures.get(job.id) ?? null,
+      signature: signatureAsSeenBy(sideOf(admin), job, signatures.get(job.id)),
     }));
     page = own.where((row) => row(row.refTuple('createdAt', 'id'), '>', row.tuple(last.createdAt, last.id)));
   }

@@ -5,8 +5,19 @@ import { locationApi } from '@taxi/domain/api/location';
 import { linksApi, membersApi } from '@taxi/domain/api/orgs';
 import { apiKeysApi, webhooksApi } from '@taxi/domain/api/partners';
 import { privacyApi } from '@taxi/domain/api/privacy';
+import { routeSheetsApi } from '@taxi/domain/api/route-sheets';
+import { wallClock } from '@taxi/domain/common/time';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { addMember, advance, buildWorld, completionData, jobIn, signIn } from '../../../test/builders';
+import {
+  addMember,
+  advance,
+  buildWorld,
+  completionData,
+  foundOrganisation,
+  jobIn,
+  link,
+  signIn,
+} from '../../../test/builders';
 import { createClient } from '../../../test/client';
 import { startReceiver } from '../../../test/outside/loopback';
 import { startTestServer, type TestServer } from '../../../test/server';
@@ -98,7 +109,7 @@ describe('erasing a client', () => {
     );
     await server.context.tasks.settle();
     const traces = 'zenobia|quir[oó]s|655 ?987 ?654|M1 1L9';
-    const expected = { clientNames: ['Zenobia Quirós'], endedJobs: 2, openJobs: 0 };
+    const expected = { clientNames: ['Zenobia Quirós'], endedJobs: 2, openJobs: 0, keptByCompany: 0 };
 
     expect(
       await operator.call(privacyApi.eraseClient, { body: { clientPhone: '655-987-654', preview: true } }),
@@ -113,6 +124,86 @@ describe('erasing a client', () => {
     expect(job).toMatchObject({ clientName: '—', completion: { fareEur: 60 } });
     expect(job.events.at(-1)).toMatchObject({ type: 'erasure', actorId: operator.id });
     expect(JSON.stringify(await dispatcher.call(jobsApi.list))).not.toContain('Zenobia');
+
+    await driver.call(jobsApi.lateReport, {
+      params,
+      body: { completion: typed, signature: 'M1 1L9 9', reason: 'Zenobia left' },
+    });
+    await dispatcher.call(jobsApi.editCompletion, {
+      params,
+      body: { version: job.version, signedBy: 'Zenobia' },
+    });
+    expect(await tablesHolding(traces)).toEqual([]);
+  });
+
+  test('takes a forwarded copy with it, whichever phone that has', async () => {
+    const world = await buildWorld(server);
+    const { operator } = world;
+    const next = await foundOrganisation(server, 'provider');
+    await link(operator, next);
+    const first = await jobIn(world, 'rejected', { clientName: 'Eudoxia Prat', clientPhone: '622 000 111' });
+    const second = await operator.call(jobsApi.forward, {
+      params: first,
+      body: { providerOrgId: next.orgId, version: first.version },
+    });
+    const body = { clientPhone: '622 000 999' };
+    const corrected = await operator.call(jobsApi.edit, {
+      params: second,
+      body: { ...body, version: second.version },
+    });
+    await advance(operator, corrected, 'cancelled', { reason: 'Repaired' });
+    expect(await operator.call(privacyApi.eraseClient, { body })).toMatchObject({ endedJobs: 2 });
+    expect(await tablesHolding('eudoxia|622 000')).toEqual([]);
+  });
+
+  test("by a provider takes all that it sees of the client, and none of the company's", async () => {
+    const world = await buildWorld(server);
+    const { operator, dispatcher, driver } = world;
+    const client = { clientName: 'Fermín Otxoa', clientPhone: '633 000 111', notes: 'Fermín limps' };
+    const rejected = await jobIn(world, 'rejected', client);
+    const boarded = await jobIn(world, 'passenger_on_board', client);
+    const ridden = await driver.call(jobsApi.complete, {
+      params: boarded,
+      body: {
+        ...completionData(boarded, { signedBy: 'Otxoa' }),
+        signature: 'M7 7L8 8',
+        version: boarded.version,
+      },
+    });
+    expect(
+      await dispatcher.call(privacyApi.eraseClient, { body: { clientPhone: '633000111' } }),
+    ).toMatchObject({
+      endedJobs: 1,
+      keptByCompany: 1,
+    });
+
+    const { date } = wallClock(ridden.scheduledAt, ridden.timeZone);
+    const seenBy = async (who) =>
+      JSON.stringify([
+        await who.call(privacyApi.export),
+        await who.call(jobsApi.get, { params: ridden }),
+        await who.call(statementsApi.get, { query: { month: date.slice(0, 7) } }),
+        await (await who.send(routeSheetsApi.ofJob, { params: ridden })).text(),
+        await (await who.send(routeSheetsApi.ofDay, { query: { day: date } })).text(),
+      ]);
+    expect(await seenBy(dispatcher)).not.toMatch(/Fermín|Otxoa|633 000|M7 7/);
+    expect((await dispatcher.call(jobsApi.list, { query: { q: 'otxoa' } })).items).toEqual([]);
+    expect(await seenBy(operator)).toContain('M7 7');
+    const { items } = await operator.call(jobsApi.list, { query: { q: 'otxoa' } });
+    expect(items).toMatchObject([
+      { id: ridden.id, ...client },
+      { id: rejected.id, ...client },
+    ]);
+  });
+
+  test.each(['+34 6', '+34 600 11'])('refuses the half-typed number %s', async (clientPhone) => {
+    const admin = await foundOrganisation(server, 'assistance');
+    expect(
+      await admin.refusal(privacyApi.eraseClient, { body: { clientPhone, preview: true } }),
+    ).toMatchObject({
+      status: 400,
+      errors: [{ field: 'clientPhone' }],
+    });
   });
 
   test("touches no open job, no other client and no other organisation's job", async () => {
@@ -127,11 +218,12 @@ describe('erasing a client', () => {
       clientNames: [],
       endedJobs: 0,
       openJobs: 1,
+      keptByCompany: 0,
     });
     for (const { job, owner } of kept) {
       expect(await owner.call(jobsApi.get, { params: { id: job.id } })).toMatchObject({
         version: job.version,
-        clientName: job.clientName,
+        clientName: 'Lucía Ortega',
       });
     }
   });

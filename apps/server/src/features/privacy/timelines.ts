@@ -1,4 +1,4 @@
-import type { Job, JobEvent } from '@taxi/domain/jobs/model';
+import { type Job, JobEvent } from '@taxi/domain/jobs/model';
 import type { Executor } from '../../db/database';
 
 /** Many jobs' timelines in one query, each oldest first and as of the version given. */
@@ -10,7 +10,7 @@ export async function loadTimelines(
   const timelines = new Map<string, JobEvent[]>(jobs.map(({ id }) => [id, []]));
   const rows = await sql
     .selectFrom('jobEvents')
-    .selectAll()
+    .select([...JobEvent.keyof().options, 'jobVersion'])
     .where((row) => row('jobId', '=', row.fn.any(row.val([...versions.keys()]))))
     .orderBy('jobVersion')
     .orderBy('id')

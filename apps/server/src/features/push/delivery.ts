@@ -3,6 +3,7 @@ import type { Language } from '@taxi/domain/common/fields';
 import { addMs, HOUR, type Instant } from '@taxi/domain/common/time';
 import { type Alert, alertText } from '@taxi/domain/jobs/alerts';
 import type { Context } from '../../context';
+import { alertsAsKeptBy } from '../../core/jobs/provider-copies';
 import { createSharedWrite } from '../../db/shared-statement';
 import { bulkWrite } from '../../db/bulk-write';
 import type { PushGateway } from './gateway';
@@ -23,7 +24,7 @@ const FIND_PUSHES = `select alerts.id as "alertId", session_id as "sessionId", d
 // Asked again at each attempt, since the member or the device may have gone meanwhile.
 const LOAD_PUSH = `select alerts.id, kind, job_id as "jobId", scheduled_at as "scheduledAt",
     pickup_address as "pickupAddress", alerts.created_at as "createdAt", token, device, refused_at as "refusedAt",
-    language, time_zone as "timeZone"
+    alerts.org_id as "orgId", language, time_zone as "timeZone"
   from ${ALERTS_WITH_DEVICES}
   join users on users.id = members.user_id
   join organisations on organisations.id = alerts.org_id
@@ -35,6 +36,7 @@ interface PushIds {
 }
 
 type Push = Alert & {
+  orgId: string;
   token: string;
   refusedAt: Instant | null;
   device: PushDevice;
@@ -51,8 +53,9 @@ export function registerDelivery({ db, tasks, alerts, clock, log }: Context, gat
     if (clock.now() >= expiresAt) return undefined;
 
     const { device, language, timeZone, jobId, kind } = push;
+    const [alert = push] = await alertsAsKeptBy(db, push.orgId, [push]);
     const message = {
-      ...alertText(push, language, timeZone),
+      ...alertText(alert, language, timeZone),
       data: { alertId, jobId, kind },
       expiresAt: new Date(expiresAt),
     };

@@ -1,4 +1,5 @@
-import { addMs, type Instant, SECOND } from '@taxi/domain/common/time';
+import { type Instant, SECOND } from '@taxi/domain/common/time';
+import { isWhole } from '@taxi/domain/jobs/fields';
 import type { JobRecord } from '@taxi/domain/jobs/model';
 import { canSeeJob, type Side, sideOf } from '@taxi/domain/jobs/visibility';
 import { LRUCache } from 'lru-cache';
@@ -7,13 +8,19 @@ import { jobJson } from '../../core/jobs/json';
 import { frameOf, roomToSend, send, type Subscriber, type Subscribers } from './subscribers';
 
 const SWEEP_INTERVAL_MS = 5 * SECOND;
-/** A change can commit this long after the time that it carries, or on an instance whose clock lags. */
-const OVERLAP_MS = 15 * SECOND;
+/** A change can commit this long after the time that it carries. */
+const OVERLAP = `interval '15 seconds'`;
 const LOAD_SIZE = 500;
 
-const CHANGED_SINCE = `select job_id as id, max(job_version) as version from job_events where received_at > $1 group by job_id`;
+// Instances' clocks differ, so these go by `stored_at`, which the database sets.
+const CHANGED_LATELY = `select job_id as id, max(job_version) as version from job_events
+  where stored_at > now() - $1 * interval '1 millisecond' - ${OVERLAP} group by job_id`;
+// `since` may be a job's `updatedAt` from a clock that is ahead: then it counts from when that change was stored.
+const STORED_SINCE = `least($1::timestamptz, (select min(stored_at) from (select stored_at from job_events where received_at >= $1 offset 0) later))`;
 const CHANGED_SINCE_FOR = `select id, version from jobs
-  where id in (select job_id from job_events where received_at > $1) and $2 in (provider_org_id, assistance_org_id)`;
+  where id in (
+    select job_id from job_events where stored_at > ${STORED_SINCE} - ${OVERLAP} or received_at > $1::timestamptz - ${OVERLAP}
+  ) and $2 in (provider_org_id, assistance_org_id)`;
 
 const FRAME_START = Buffer.from('{"type":"job","job":');
 const FRAME_END = Buffer.from('}');
@@ -33,12 +40,12 @@ export const watchersOf = (subscribers: Subscribers, job: JobRecord): Subscriber
  * events finds those whose instance died before it could tell, or that came while this one was not listening.
  */
 export function createJobFeed(
-  { db, bus, clock, jobs, background }: Context,
+  { db, bus, jobs, background }: Context,
   subscribers: Subscribers,
   canSend: () => boolean,
 ) {
   const sentVersions = new LRUCache<string, number>({ max: 200_000 });
-  let sweptUntil = clock.now();
+  let sweptUntil = performance.now();
 
   function sendRemoval({ socket, actor }: Subscriber, job: JobRecord) {
     if (!canSeeJob(actor, job)) send(socket, frameOf({ type: 'job_removed', jobId: job.id }));
@@ -70,10 +77,10 @@ export function createJobFeed(
 
   async function sweep() {
     if (!canSend()) return;
-    const startedAt = clock.now();
+    const startedAt = performance.now();
     if (subscribers.all.size > 0) {
-      const changed = await db.prepared<{ id: string; version: number }>(CHANGED_SINCE, [
-        addMs(sweptUntil, -OVERLAP_MS),
+      const changed = await db.prepared<{ id: string; version: number }>(CHANGED_LATELY, [
+        startedAt - sweptUntil,
       ]);
       const unsent = changed.filter(({ id, version }) => (sentVersions.get(id) ?? 0) < version);
       for await (const job of loadInBatches(unsent)) broadcast(job);
@@ -81,7 +88,13 @@ export function createJobFeed(
     if (canSend()) sweptUntil = startedAt;
   }
 
-  bus.on('job', broadcast);
+  bus.on('job', (job) => {
+    if (isWhole(job)) broadcast(job);
+    else
+      background.start("read an older instance's job", async () =>
+        (await jobs.atLeast([job])).forEach(broadcast),
+      );
+  });
   background.every(SWEEP_INTERVAL_MS, 'sweep for missed changes', sweep);
 
   return {
@@ -90,7 +103,7 @@ export function createJobFeed(
     async replay(subscriber: Subscriber, since: Instant): Promise<void> {
       const { socket, actor } = subscriber;
       const changed = await db.prepared<{ id: string; version: number }>(CHANGED_SINCE_FOR, [
-        addMs(since, -OVERLAP_MS),
+        since,
         actor.orgId,
       ]);
       for await (const job of loadInBatches(changed)) {

@@ -57,6 +57,6 @@ export function registerRouteSheet({ api, db, organisations }: Context): void {
   api.handle(routeSheetsApi.ofDay, async (call) => {
     const ids = await jobsOfDay(db, found(await organisations.get(call.actor.orgId)), call.query.day);
     if (ids.length === 0) throw new Refusal('not_found', { detail: 'No job of that day has a route sheet.' });
-    return send(call, sheetJobs(db, ids), call.query.day);
+    return send(call, sheetJobs(db, 'provider', ids), call.query.day);
   });
 }

@@ -1,6 +1,7 @@
 import { MAX_SHEETS_PER_FILE } from '@taxi/domain/api/route-sheets';
 import { Refusal } from '@taxi/domain/common/refusals';
 import { addMs, DAY, fromWallClock } from '@taxi/domain/common/time';
+import { jobAsSeenBy, type Side, signatureAsSeenBy } from '@taxi/domain/jobs/visibility';
 import type { Organisation } from '@taxi/domain/orgs/model';
 import type { SheetJob } from '@taxi/domain/route-sheet/template';
 import type { Executor } from '../../db/database';
@@ -10,7 +11,7 @@ import { loadJobs, loadSignatures } from '../../core/jobs/queries';
 const JOBS_PER_READ = 50;
 
 /** These jobs in this order, read as they are needed. Too many are refused at once, before any is sent. */
-export function sheetJobs(executor: Executor, ids: string[]): AsyncIterable<SheetJob> {
+export function sheetJobs(executor: Executor, side: Side, ids: string[]): AsyncIterable<SheetJob> {
   if (ids.length > MAX_SHEETS_PER_FILE) {
     throw new Refusal('too_large', { detail: `A file holds at most ${MAX_SHEETS_PER_FILE} route sheets.` });
   }
@@ -19,7 +20,10 @@ export function sheetJobs(executor: Executor, ids: string[]): AsyncIterable<Shee
       const jobs = await loadJobs(executor, batch);
       const signatures = await loadSignatures(executor, batch);
       jobs.sort((a, b) => batch.indexOf(a.id) - batch.indexOf(b.id));
-      yield* jobs.map((job) => ({ ...job, signature: signatures.get(job.id) }));
+      yield* jobs.map((job) => ({
+        ...jobAsSeenBy(side, job),
+        signature: signatureAsSeenBy(side, job, signatures.get(job.id)),
+      }));
     }
   })();
 }

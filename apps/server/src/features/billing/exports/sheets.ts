@@ -3,13 +3,14 @@ import { chargeAt, isAdjustment } from '@taxi/domain/billing/ledger';
 import { jobAsBilled, type LineFacts } from '@taxi/domain/billing/line-facts';
 import { factsIn } from '@taxi/domain/billing/lines';
 import type { Statement } from '@taxi/domain/billing/statement';
+import type { Side } from '@taxi/domain/jobs/visibility';
 import type { SheetJob } from '@taxi/domain/route-sheet/template';
 import type { Executor } from '../../../db/database';
 import { sheetJobs } from '../../route-sheet';
 import type { Visitor } from '../statements';
 
 /** Notes each job's figures while its statement is read, so that its route sheet agrees with its line. */
-export function collectSheets(executor: Executor) {
+export function collectSheets(executor: Executor, side: Side) {
   const billed = new Map<string, [Charge, LineFacts]>();
 
   const visit: Visitor = (entry, ledger) =>
@@ -24,7 +25,7 @@ export function collectSheets(executor: Executor) {
 
   function of({ lines }: Statement): AsyncIterable<SheetJob> {
     const jobIds = new Set(lines.map(({ jobId }) => jobId).filter((id) => billed.has(id)));
-    return asBilled(sheetJobs(executor, [...jobIds]));
+    return asBilled(sheetJobs(executor, side, [...jobIds]));
   }
 
   return { visit, of };

@@ -1,5 +1,6 @@
 import { addMs, type Instant, msBetween } from '@taxi/domain/common/time';
 import type { Context } from '../../../context';
+import { webhookBodyFor } from '../../../core/jobs/provider-copies';
 import type { Transaction } from '../../../db/database';
 import type { GuardedClient } from '../../../outbound/guarded-client';
 import type { TaskRow } from '../../../runtime/tasks';
@@ -61,7 +62,7 @@ export function defineSendTask(
 
     const { responseStatus, failure, askedWaitMs } = await attemptDelivery(
       client,
-      pending,
+      { ...pending, body: await webhookBodyFor(db, pending.orgId, pending.body) },
       new Date(clock.now()),
     );
     const isGone = responseStatus === GONE;
