@@ -57,6 +57,7 @@ export const TOUR: Record<TourRole, Record<string, Stop>> = {
     'my-jobs': { path: '/my-jobs' },
     job: { path: '/jobs/{passenger_on_board}' },
     completion: { path: '/jobs/{passenger_on_board}/completion', press: ['Sign with a finger'] },
+    'phone-check': { path: '/phone-check', press: ['Play the sound'] },
     'not-sent': { path: '/not-sent' },
     settings: { path: '/settings' },
   },

@@ -10,6 +10,7 @@ import { NotificationWarning } from '@/features/alerts';
 import { JobWorkspace } from '@/features/job';
 import { useInstant } from '@/parts/use-instant';
 import { NeedsConnection } from '@/features/offline';
+import { useUnreachableReady } from '@/parts/use-unreachable';
 import { useJobs } from '@/sync';
 import { Button, IconButton, Screen, TabStrip, useLayout, useShortcut, useTheme } from '@/ui';
 import { PrintDaySheet } from './PrintDaySheet';
@@ -22,6 +23,7 @@ export function InboxLayout() {
   const { colors } = useTheme();
   const { isWide } = useLayout();
   const [isPrinting, setPrinting] = useState(false);
+  useUnreachableReady();
   const HeaderButton = isWide ? Button : IconButton;
   return (
     <Screen

@@ -9,6 +9,7 @@ import { isFresh } from '@taxi/domain/location/positions';
 import { useInstant } from '@/parts/use-instant';
 import { useFormat } from '@/i18n/use-format';
 import { callPhone } from '@/platform/links';
+import { useUnreachable } from '@/parts/use-unreachable';
 import { useJobs } from '@/sync';
 import { Column, IconButton, makeStyles, Row, Text, Touchable } from '@/ui';
 import { stateOf } from './driver-state';
@@ -85,6 +86,7 @@ const DriverRow = memo(function DriverRow({ driver, job, isSelected, onSelect }:
   const now = useInstant();
   const { memberId, displayName: name, phone, jobId, position } = driver;
   const state = stateOf(driver);
+  const obstacle = useUnreachable()(memberId);
   return (
     <Row testID={`driver-${memberId}`} gap="xxs" style={[styles.row, isSelected && styles.selected]}>
       <Touchable
@@ -101,6 +103,11 @@ const DriverRow = memo(function DriverRow({ driver, job, isSelected, onSelect }:
           <Text variant="small" color={position && !isFresh(position, now) ? 'warning' : 'textMuted'}>
             {[t(`state.${state}`), position && format.ago(position.at, now)].filter(Boolean).join(' · ')}
           </Text>
+          {obstacle && (
+            <Text variant="small" color="warning">
+              {obstacle}
+            </Text>
+          )}
           {job && (
             <Text variant="small" numberOfLines={1}>
               {job.status === 'passenger_on_board' ? job.destAddress : job.pickupAddress}

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUnreachable } from '@/parts/use-unreachable';
 import { useMember, useMembers, useVehicles } from '@/sync';
 import { Avatar, Badge, Button, Column, ListRow, Plate, QueryPart, Row, Section, useLayout } from '@/ui';
 import { AddDriverSheet } from './AddDriverSheet';
@@ -53,12 +54,13 @@ function MemberRow({ member, onPress }: { member: Member; onPress: () => void })
   const { data: vehicles } = useVehicles(useMember().role !== 'operator');
   const vehicle = vehicles?.find(({ id }) => id === member.defaultVehicleId);
   const { isPhone } = useLayout();
+  const unreachable = useUnreachable();
   const Stack = isPhone ? Column : Row;
   const facts = [
     t(`common:role.${member.role}`),
     member.role === 'dispatcher' && member.drives && t('common:role.driver'),
     member.isAdmin && t('members.admin'),
-    !hasAccount(member) && t('dispatch:driver.noApp'),
+    hasAccount(member) ? unreachable(member.id) : t('dispatch:driver.noApp'),
   ];
   return (
     <ListRow

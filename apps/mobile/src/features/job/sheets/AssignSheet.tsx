@@ -137,6 +137,7 @@ function useDriverDescription(job: Job) {
   const { t } = useTranslation(['job', 'roads']);
   const format = useFormat();
   const { isDesk } = useLayout();
+  const unreachable = useUnreachable();
   return ({ id, displayName, distanceKm, roadMin, jobCount, refusal }: DriverOption): OptionContent => {
     const distance = distanceKm === null ? t('assign.positionUnknown') : format.km(distanceKm);
     const load = jobCount === 0 ? t('assign.free') : t('assign.jobs', { count: jobCount });
@@ -151,6 +152,7 @@ function useDriverDescription(job: Job) {
         distance,
         roadMin !== null && t('roads:byRoad', { duration: format.duration(roadMin) }),
         load,
+        !refusal && unreachable(id),
       ]
         .filter(Boolean)
         .join(' · '),
