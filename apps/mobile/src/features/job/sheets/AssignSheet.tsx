@@ -4,6 +4,7 @@ import type { DriverOption } from '@taxi/domain/jobs/assignment';
 import { isBooking } from '@taxi/domain/jobs/attention';
 import type { Job } from '@taxi/domain/jobs/model';
 import { useFormat } from '@/i18n/use-format';
+import { useUnreachable } from '@/parts/use-unreachable';
 import { DutySheet } from '@/features/team';
 import {
   Badge,
