@@ -215,6 +215,7 @@ async function visitPartners(tour: Tour) {
   await visit(operator, linksApi.preview, { query: code });
   await visit(operator, linksApi.create, { body: code });
   await visit(operator, linksApi.list);
+  await visit(operator, jobsApi.noTaxiNeeded, on(await jobIn(tour, 'rejected')));
   const forwarded = await visit(
     operator,
     jobsApi.forward,

@@ -1,3 +1,4 @@
+import { pickupTimeZone } from '@taxi/domain/common/zones';
 import { type AlertKind, alertKindsOf, audiencesOf } from '@taxi/domain/jobs/alerts';
 import type { Job } from '@taxi/domain/jobs/model';
 import { isLostToProvider, townWithoutClient } from '@taxi/domain/privacy/provider-copy';
@@ -44,6 +45,7 @@ export function createAlerts({
       kind,
       jobId: job.id,
       scheduledAt: job.scheduledAt,
+      pickupTimeZone: pickupTimeZone(job),
       pickupAddress:
         audience.orgId === job.providerOrgId && isLostToProvider(job)
           ? townWithoutClient(job.pickupAddress, job)

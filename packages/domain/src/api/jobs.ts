@@ -11,7 +11,7 @@ export const JobFilter = z.object({
     .enum(['incoming', 'active', 'done', 'open'])
     .optional()
     .describe(
-      '`active` lists jobs without a driver first, then by scheduled time; `done` the last ended first; the rest newest first. `open` is incoming and active.',
+      '`active` lists jobs without a driver first, then by scheduled time; `done` the last ended first; the rest newest first. `open` is incoming and active, and for a company those that still need a taxi.',
     ),
   q: optionalText(200).optional().describe('Part of a case reference, client, phone, plate or address.'),
   from: Timestamp.optional().describe('Scheduled at or after.'),
@@ -120,6 +120,12 @@ export const jobsApi = {
     'POST',
     '/suggested-pickup',
     "Move the pickup to the passenger's position",
+    input.Versioned,
+  ),
+  noTaxiNeeded: change(
+    'POST',
+    '/no-taxi-needed',
+    'Take a request that its provider rejected or dropped off the open list',
     input.Versioned,
   ),
   forward: change(

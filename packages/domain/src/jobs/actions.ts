@@ -55,7 +55,8 @@ const RULES = {
   declineCancel: { dispatcher: (job) => whileOpen(job) && job.cancelRequestReason !== null },
   edit: { operator: whileOpen, dispatcher: whileOpen },
   movePickup: { operator: untilArrival, dispatcher: acceptedUntilArrival },
-  forward: { operator: whenIn('received', 'rejected') },
+  forward: { operator: (job) => job.needsTaxi || whenIn('received', 'accepted', 'rejected')(job) },
+  noTaxiNeeded: { operator: (job) => job.needsTaxi },
   shareTracking: { operator: whileOpen, dispatcher: whileOpen },
 } as const satisfies Record<string, Rule>;
 

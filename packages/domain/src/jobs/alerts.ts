@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { Id, type Language, Timestamp } from '../common/fields';
 import { wallClock } from '../common/time';
+import { clocksAgree, zoneName } from '../common/zones';
 import type { Actor } from '../orgs/access';
 import type { Job, JobEvent } from './model';
 
@@ -18,6 +19,7 @@ const KINDS = {
     en: 'Cancelled by the provider',
     es: 'Cancelado por el proveedor',
   },
+  cancel_agreed: { to: ['operators'], en: 'Cancelled as you asked', es: 'Cancelado, como pediste' },
   edited: { to: ['driver', 'dispatchers'], en: 'Job changed', es: 'Servicio modificado' },
   vehicle_changed: { to: ['driver'], en: 'Vehicle changed', es: 'Cambio de vehículo' },
   cancel_requested: { to: ['dispatchers'], en: 'Cancellation requested', es: 'Piden cancelar un servicio' },
@@ -78,6 +80,7 @@ export const Alert = z.object({
   jobId: Id,
   scheduledAt: Timestamp,
   pickupAddress: z.string(),
+  pickupTimeZone: z.string().nullable(),
   createdAt: Timestamp,
 });
 export type Alert = z.infer<typeof Alert>;
@@ -149,6 +152,7 @@ export function alertKindsOf(
   if (event.toValue === 'received') return ['new_job'];
   if (event.toValue === 'rejected') return ['rejected'];
   if (event.toValue !== 'cancelled') return [];
+  if (before?.cancelRequestReason) return ['cancelled', 'cancel_agreed'];
   return after.cancelledBy === 'dispatcher' ? ['cancelled', 'cancelled_by_provider'] : ['cancelled'];
 }
 
@@ -158,10 +162,17 @@ const PICKUP: Record<Language, string> = { en: 'Pickup', es: 'Recogida' };
 export function alertText(
   alert: Alert,
   language: Language,
-  timeZone: string,
+  readerZone: string,
 ): { title: string; body: string } {
+  const timeZone = alert.pickupTimeZone ?? readerZone;
+  const note = clocksAgree(timeZone, readerZone, alert.scheduledAt)
+    ? ''
+    : ` (${zoneName(timeZone, language)})`;
   const { date, time } = wallClock(alert.scheduledAt, timeZone);
   const isToday = date === wallClock(alert.createdAt, timeZone).date;
   const when = isToday ? time : `${date.slice(8)}/${date.slice(5, 7)} ${time}`;
-  return { title: KINDS[alert.kind][language], body: `${PICKUP[language]} ${when} – ${alert.pickupAddress}` };
+  return {
+    title: KINDS[alert.kind][language],
+    body: `${PICKUP[language]} ${when}${note} – ${alert.pickupAddress}`,
+  };
 }

@@ -30,11 +30,12 @@ export function unansweredAt(job: Job, minutes: number): Instant {
   );
 }
 
-export type Urgency = 'cancel_requested' | 'no_show' | 'unanswered' | 'late' | 'due_without_driver';
+export type Urgency =
+  'needs_taxi' | 'cancel_requested' | 'no_show' | 'unanswered' | 'late' | 'due_without_driver';
 
 /** Why a job needs someone now, or null. */
 export function urgencyOf(job: Job, now: Instant): Urgency | null {
-  if (isFinal(job.status)) return null;
+  if (isFinal(job.status)) return job.needsTaxi ? 'needs_taxi' : null;
   if (job.cancelRequestReason !== null) return 'cancel_requested';
   if (job.noShowAt !== null && job.status === 'on_site') return 'no_show';
 

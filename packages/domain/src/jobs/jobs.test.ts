@@ -200,6 +200,9 @@ test("an alert gives the pickup in the organisation's time and the reader's lang
     title: 'New job',
     body: 'Pickup 10:30 – Av. Example 12',
   });
+  expect(alertText({ ...alert, pickupTimeZone: 'Atlantic/Canary' }, 'en', 'Europe/Madrid').body).toBe(
+    'Pickup 09:30 (Canary time) – Av. Example 12',
+  );
   expect(alertText({ ...alert, scheduledAt: '2027-01-08T09:30:00.000Z' }, 'es', 'Atlantic/Canary').body).toBe(
     'Recogida 08/01 09:30 – Av. Example 12',
   );

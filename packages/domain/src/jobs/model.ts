@@ -84,6 +84,11 @@ export const Job = z.object({
     'The same request at an earlier provider. Shown to the company only.',
   ),
   nextJobId: Id.nullable().describe('The same request at the next provider. Shown to the company only.'),
+  needsTaxi: z
+    .boolean()
+    .describe(
+      'Its provider rejected or dropped it, and nobody has sent it on or said that no taxi is needed. Shown to the company only.',
+    ),
   triedProviderIds: z.array(Id).describe('Earlier providers of this request. Shown to the company only.'),
 
   writtenAfterwards: z.boolean().describe('The office entered the whole ride once it was over.'),
@@ -133,6 +138,7 @@ export const JobEvent = z.object({
     'no_show',
     'step_time',
     'forward',
+    'no_taxi_needed',
     'erasure',
     'provider_erasure',
     'seen',

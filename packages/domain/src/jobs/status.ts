@@ -35,6 +35,10 @@ export const isBeforeArrival = (status: JobStatus): boolean =>
 export const isFinal = (status: JobStatus): boolean =>
   status === 'completed' || status === 'rejected' || status === 'cancelled';
 
+/** In the Open list: a request that ended without a taxi stays there until its company has dealt with it. */
+export const isInSight = (job: { status: JobStatus; needsTaxi: boolean }): boolean =>
+  job.needsTaxi || !isFinal(job.status);
+
 export function stageOf(status: JobStatus): Stage {
   if (status === 'received') return 'incoming';
   return isFinal(status) ? 'done' : 'active';

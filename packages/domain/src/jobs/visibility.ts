@@ -51,7 +51,7 @@ export const canSeeDriverPosition = (viewer: Viewer, job: Parties & Pick<Job, 's
   canSeeJob(viewer, job) && (sideOf(viewer) === 'provider' || isRide(job.status));
 
 const PRIVATE_EVENTS: Record<Side, readonly JobEvent['type'][]> = {
-  assistance: ['forward'],
+  assistance: ['forward', 'no_taxi_needed'],
   provider: [
     'pencil',
     'seen',

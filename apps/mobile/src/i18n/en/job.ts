@@ -26,6 +26,7 @@ export const job = {
     assign: 'Assign',
     reassign: 'Reassign',
     forward: 'Send to another provider',
+    noTaxiNeeded: 'No taxi needed',
     print: 'Print',
     pencil: 'Pencil in',
     promise: 'Promise arrival',
@@ -45,6 +46,7 @@ export const job = {
     luggage: 'Luggage',
   },
   urgency: {
+    needs_taxi: 'Has no taxi',
     cancel_requested: 'Asked to cancel',
     no_show: 'No-show',
     unanswered: 'Unanswered',
@@ -193,6 +195,7 @@ export const job = {
     cancel_request_declined: 'Cancellation declined',
     no_show: 'No-show reported',
     step_time: 'Time taken from the driver’s own tap',
+    no_taxi_needed: 'No taxi needed',
     forward: 'Sent on from {{from}} to {{to}}',
     provider_erasure: 'Client’s details erased; the company keeps its own',
     erasure: 'Client’s details erased',

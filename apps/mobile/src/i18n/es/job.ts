@@ -29,6 +29,7 @@ export const job: Translation<typeof english> = {
     assign: 'Asignar',
     reassign: 'Reasignar',
     forward: 'Enviar a otro proveedor',
+    noTaxiNeeded: 'Ya no hace falta',
     print: 'Imprimir',
     pencil: 'Preasignar',
     promise: 'Indicar llegada',
@@ -48,6 +49,7 @@ export const job: Translation<typeof english> = {
     luggage: 'Equipaje',
   },
   urgency: {
+    needs_taxi: 'Sin taxi',
     cancel_requested: 'Piden cancelar',
     no_show: 'No se presenta',
     unanswered: 'Sin respuesta',
@@ -196,6 +198,7 @@ export const job: Translation<typeof english> = {
     cancel_request_declined: 'Cancelación no aceptada',
     no_show: 'Aviso de pasajero no presentado',
     step_time: 'Hora corregida con la que marcó el conductor',
+    no_taxi_needed: 'Ya no hace falta taxi',
     forward: 'Reenviada de {{from}} a {{to}}',
     provider_erasure: 'Datos del cliente borrados; la compañía conserva los suyos',
     erasure: 'Datos del cliente borrados',

@@ -36,7 +36,8 @@ test.each<[keyof typeof actors, Partial<Job>, number, string[]]>([
   ['dispatcher', { status: 'en_route' }, 0, []],
   ['operator', { ...unassigned, status: 'received' }, 1, []],
   ['operator', { ...unassigned, status: 'received' }, 2, ['forward']],
-  ['operator', { ...unassigned, status: 'rejected' }, 0, ['forward']],
+  ['operator', { ...unassigned, status: 'rejected', needsTaxi: true }, 0, ['forward', 'noTaxiNeeded']],
+  ['operator', { ...unassigned, status: 'rejected' }, 0, []],
   ['operator', { ...unassigned, status: 'rejected', nextJobId: done.id }, 0, []],
   ['driver', {}, 0, ['print']],
 ])('case %#: what a job awaits from the %s', (who, job, minutesOld, next) => {

@@ -13,6 +13,7 @@ const COMMANDS = [
   'assign',
   'reassign',
   'forward',
+  'noTaxiNeeded',
   'pencil',
   'promise',
   'changeVehicle',
@@ -51,7 +52,8 @@ export function isOffered(command: Command, actor: Actor, job: Job, now: Instant
 
 function isNext(command: Command, job: Job, now: Instant): boolean {
   if (command === 'print') return job.status === 'completed';
-  if (command === 'forward') return job.status === 'rejected' || urgencyOf(job, now) === 'unanswered';
+  if (command === 'noTaxiNeeded') return true;
+  if (command === 'forward') return job.needsTaxi || urgencyOf(job, now) === 'unanswered';
   return command === 'take' || command === 'accept' || command === 'reject' || command === 'assign';
 }
 

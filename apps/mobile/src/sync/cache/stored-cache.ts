@@ -1,6 +1,6 @@
 import { DAY, SECOND } from '@taxi/domain/common/time';
 import { Job } from '@taxi/domain/jobs/model';
-import { isFinal } from '@taxi/domain/jobs/status';
+import { isInSight } from '@taxi/domain/jobs/status';
 import {
   dehydrateQuery,
   hydrate,
@@ -36,10 +36,8 @@ interface Dependencies {
 
 function jobsWorthKeeping(jobStore: JobStore) {
   const jobs = [...jobStore.state.getState().jobs.values()];
-  const ended = jobs
-    .filter((job) => isFinal(job.status))
-    .sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1));
-  return [...jobs.filter((job) => !isFinal(job.status)), ...ended.slice(0, ENDED_JOBS_KEPT)];
+  const ended = jobs.filter((job) => !isInSight(job)).sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1));
+  return [...jobs.filter(isInSight), ...ended.slice(0, ENDED_JOBS_KEPT)];
 }
 
 function queriesWorthKeeping(queryClient: QueryClient) {

@@ -1,5 +1,5 @@
 import type { Job } from '@taxi/domain/jobs/model';
-import { isFinal } from '@taxi/domain/jobs/status';
+import { isInSight } from '@taxi/domain/jobs/status';
 import { createStore } from 'zustand/vanilla';
 
 export type JobsById = ReadonlyMap<string, Job>;
@@ -69,8 +69,8 @@ export function createJobStore(onChange?: (before: Job | undefined, after: Job |
         foundAllOpen(jobs: Job[]) {
           const listed = new Set(jobs.map((job) => job.id));
           write(winners(jobs));
-          for (const { id, status } of state.getState().jobs.values()) {
-            if (!isFinal(status) && !listed.has(id) && isUntouched(id)) announce(id, undefined);
+          for (const job of state.getState().jobs.values()) {
+            if (isInSight(job) && !listed.has(job.id) && isUntouched(job.id)) announce(job.id, undefined);
           }
         },
       };

@@ -1,6 +1,6 @@
 import type { JobFilter } from '@taxi/domain/api/jobs';
 import type { Job } from '@taxi/domain/jobs/model';
-import { stageOf } from '@taxi/domain/jobs/status';
+import { isInSight, stageOf } from '@taxi/domain/jobs/status';
 
 const compareText = (a: string, b: string) => Number(a > b) - Number(a < b);
 
@@ -16,9 +16,7 @@ export function openView(jobs: Job[], { view, driverId }: JobFilter): Job[] {
   return jobs
     .filter((job) => {
       const stage = stageOf(job.status);
-      return (
-        (view === 'open' ? stage !== 'done' : stage === view) && (!driverId || job.driverId === driverId)
-      );
+      return (view === 'open' ? isInSight(job) : stage === view) && (!driverId || job.driverId === driverId);
     })
     .sort(view === 'active' ? driverlessFirst : newestFirst);
 }

@@ -14,6 +14,7 @@ import { sql as quotes } from './012-quotes';
 import { sql as pushRefusals } from './013-push-refusals';
 import { sql as mapExtracts } from './014-map-extracts';
 import { sql as erasureAndOrder } from './015-erasure-and-order';
+import { sql as needsTaxi } from './016-needs-taxi';
 
 /** In order. A released migration is never edited: add another. */
 export const migrations: Migration[] = [
@@ -32,4 +33,5 @@ export const migrations: Migration[] = [
   { name: '013-push-refusals', sql: pushRefusals },
   { name: '014-map-extracts', sql: mapExtracts },
   { name: '015-erasure-and-order', sql: erasureAndOrder },
+  { name: '016-needs-taxi', sql: needsTaxi },
 ];

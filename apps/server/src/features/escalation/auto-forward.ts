@@ -34,7 +34,7 @@ export function registerForwardOnRejection(context: Context): void {
   const { jobs, tasks } = context;
   const afterRejection = tasks.define<{ jobId: string }>('escalation.rejected', async ({ jobId }) => {
     const job = await jobs.load(jobId);
-    return job && forwardAutomatically(context, job);
+    return job?.needsTaxi ? forwardAutomatically(context, job) : undefined;
   });
 
   jobs.addEffect(({ before, after }) =>

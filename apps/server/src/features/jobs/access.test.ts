@@ -74,8 +74,9 @@ const ACTIONS = {
   forward: [
     jobsApi.forward,
     () => ({ providerOrgId: secondProvider.orgId }),
-    { operator: ['received', 'rejected'] },
+    { operator: ['received', 'accepted', 'rejected', 'cancelled'] },
   ],
+  noTaxiNeeded: [jobsApi.noTaxiNeeded, () => ({}), { operator: ['rejected', 'cancelled'] }],
 };
 
 function expectedStatus(role, status, allowed) {

@@ -29,6 +29,7 @@ const VIEWS = {
   active: { where: `stage = 'active'`, ...ORDERS.driverlessThenSoonest },
   done: { where: `stage = 'done'`, ...ORDERS.lastEnded },
 };
+const IN_OPERATORS_SIGHT = `(stage <> 'done' or needs_taxi)`;
 
 /** Two sizes of page keep the statements few and their plans reusable. */
 const rowsToRead = (limit: number) => (limit <= 50 ? 51 : 501);
@@ -48,7 +49,7 @@ function conditions(actor: Actor, filter: JobFilter & PageQuery) {
 
   const where = [
     actor.role === 'driver' ? `driver_id = ${bind(actor.id)}` : `${snakeCase(own)} = ${bind(actor.orgId)}`,
-    view.where,
+    filter.view === 'open' && actor.role === 'operator' ? IN_OPERATORS_SIGHT : view.where,
   ];
   if (filter.driverId) where.push(`driver_id = ${bind(filter.driverId)}`);
   if (filter.with) where.push(`${snakeCase(other)} = ${bind(filter.with)}`);

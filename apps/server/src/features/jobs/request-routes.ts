@@ -1,5 +1,5 @@
 import { jobsApi } from '@taxi/domain/api/jobs';
-import { createJob } from '@taxi/domain/jobs/changes/create';
+import { createJob, noTaxiNeeded } from '@taxi/domain/jobs/changes/create';
 import {
   acceptPickup,
   declineCancel,
@@ -54,5 +54,6 @@ export function registerRequestRoutes(context: Context): void {
   route.decided(jobsApi.requestCancel, (call, job) =>
     requestCancel(call, job, call.body.reason, call.body.version),
   );
+  route.decided(jobsApi.noTaxiNeeded, (call, job) => noTaxiNeeded(call, job, call.body.version));
   route.decided(jobsApi.declineCancel, (call, job) => declineCancel(call, job, call.body.version));
 }

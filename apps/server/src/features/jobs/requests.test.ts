@@ -1,7 +1,7 @@
-import { jobsApi } from '@taxi/domain/api/jobs';
+import { alertsApi, jobsApi } from '@taxi/domain/api/jobs';
 import { addMs, DAY, HOUR } from '@taxi/domain/common/time';
 import { afterAll, describe, expect, test } from 'vitest';
-import { buildWorld, jobIn, requestDetails } from '../../../test/builders';
+import { advance, buildWorld, foundOrganisation, jobIn, link, requestDetails } from '../../../test/builders';
 import { startTestServer } from '../../../test/server';
 
 const server = await startTestServer();
@@ -45,3 +45,48 @@ test.each(['0034 677', '+34 677 11', '677112233', '07700 900123', '+44 7700'])(
     expect((await operator.call(jobsApi.list, { query: { q } })).items[0]?.id).toBe(job.id);
   },
 );
+
+describe('a client with no taxi', async () => {
+  const other = await foundOrganisation(server, 'provider');
+  await link(operator, other);
+  const isOpenFor = async (who, job) =>
+    (await who.call(jobsApi.list, { query: { view: 'open', limit: 500 } })).items.some(
+      ({ id }) => id === job.id,
+    );
+  const sendOn = (job) => operator.call(jobsApi.forward, on(job, { providerOrgId: other.orgId }));
+
+  test.each(['rejected', 'cancelled'])(
+    'stays open once %s, until it is sent on or let go',
+    async (status) => {
+      for (const settle of [sendOn, (job) => operator.call(jobsApi.noTaxiNeeded, on(job))]) {
+        const job = await jobIn(world, status);
+        expect([await isOpenFor(operator, job), await isOpenFor(dispatcher, job), job.needsTaxi]).toEqual([
+          true,
+          false,
+          false,
+        ]);
+        await settle(job);
+        expect(await isOpenFor(operator, job)).toBe(false);
+        expect((await operator.call(jobsApi.get, { params: job })).status).toBe(status);
+      }
+    },
+  );
+
+  test('is taken from a provider that accepted and has no driver, unless one is assigned first', async () => {
+    const job = await jobIn(world, 'accepted');
+    expect(await sendOn(job)).toMatchObject({ status: 'received', providerOrgId: other.orgId });
+    expect(await dispatcher.call(jobsApi.get, { params: job })).toMatchObject({ status: 'cancelled' });
+    await expect(sendOn(await jobIn(world, 'assigned'))).rejects.toThrow('illegal_transition');
+  });
+
+  test("is not one whose operator asked to cancel, which is announced as the operator's", async () => {
+    const asked = await operator.call(
+      jobsApi.requestCancel,
+      on(await jobIn(world, 'en_route'), { reason: 'Repaired' }),
+    );
+    const job = await advance(dispatcher, asked, 'cancelled', { reason: 'Repaired' });
+    expect([job.cancelledBy, await isOpenFor(operator, job)]).toEqual(['operator', false]);
+    const alerts = (await operator.call(alertsApi.list)).items.filter(({ jobId }) => jobId === job.id);
+    expect(alerts.map(({ kind }) => kind)).toEqual(['cancel_agreed']);
+  });
+});

@@ -23,7 +23,8 @@ const FIND_PUSHES = `select alerts.id as "alertId", session_id as "sessionId", d
 
 // Asked again at each attempt, since the member or the device may have gone meanwhile.
 const LOAD_PUSH = `select alerts.id, kind, job_id as "jobId", scheduled_at as "scheduledAt",
-    pickup_address as "pickupAddress", alerts.created_at as "createdAt", token, device, refused_at as "refusedAt",
+    pickup_address as "pickupAddress", pickup_time_zone as "pickupTimeZone",
+    alerts.created_at as "createdAt", token, device, refused_at as "refusedAt",
     alerts.org_id as "orgId", language, time_zone as "timeZone"
   from ${ALERTS_WITH_DEVICES}
   join users on users.id = members.user_id

@@ -26,7 +26,7 @@ function reject(act: Act, job: JobRecord, input: Advance): JobChange {
   permit(act, job, 'reject', input.version);
   const reason = reasonOf(input);
   const { event, patch } = moveTo(act, job, 'rejected', { ...officeTap(act, job, input), reason });
-  return changed(act, job, { ...patch, rejectReason: reason }, event);
+  return changed(act, job, { ...patch, rejectReason: reason, needsTaxi: true }, event);
 }
 
 function cancel(act: Act, job: JobRecord, input: Advance): JobChange {
@@ -38,7 +38,10 @@ function cancel(act: Act, job: JobRecord, input: Advance): JobChange {
   if (cancelOutcome && act.actor.role !== 'dispatcher') throw new Refusal('forbidden');
 
   const { event, patch } = moveTo(act, job, 'cancelled', { ...officeTap(act, job, input), reason });
-  const cancellation = { cancelReason: reason, cancelledBy: act.actor.role, cancelOutcome, cancelChargeEur };
+  // A dispatcher who grants the operator's request is not the one who called it off.
+  const cancelledBy = job.cancelRequestReason === null ? act.actor.role : 'operator';
+  const needsTaxi = cancelledBy === 'dispatcher' && !cancelOutcome && job.assistanceOrgId !== null;
+  const cancellation = { cancelReason: reason, cancelledBy, cancelOutcome, cancelChargeEur, needsTaxi };
   return changed(act, job, { ...patch, ...cancellation }, event);
 }
 

@@ -6,6 +6,7 @@ import type { Organisation } from '../../orgs/model';
 import { BLANK_JOB, pickFields, REQUEST_FIELDS } from '../fields';
 import type { RequestDetails } from '../inputs';
 import type { JobRecord } from '../model';
+import { isFinal } from '../status';
 import { type Act, changed, eventOf, type JobChange, moveTo, permit } from './change';
 
 export interface Order {
@@ -65,20 +66,24 @@ export function forwardJob(
   if (order.provider.id === job.providerOrgId) throw badFields(fieldError('providerOrgId', 'invalid'));
 
   const forwarded = eventOf(act, 'forward', { fromValue: job.providerName, toValue: order.provider.name });
-  const link = { nextJobId: order.id };
+  const link = { nextJobId: order.id, needsTaxi: false };
   const withdrawal = moveTo(act, job, 'cancelled', { reason: WITHDRAWN, at: later(act.now, job.statusAt) });
-  const ended =
-    job.status === 'rejected'
-      ? changed(act, job, link, forwarded)
-      : changed(
-          act,
-          job,
-          { ...link, ...withdrawal.patch, cancelReason: WITHDRAWN, cancelledBy: 'operator' },
-          withdrawal.event,
-          forwarded,
-        );
+  const ended = isFinal(job.status)
+    ? changed(act, job, link, forwarded)
+    : changed(
+        act,
+        job,
+        { ...link, ...withdrawal.patch, cancelReason: WITHDRAWN, cancelledBy: 'operator' },
+        withdrawal.event,
+        forwarded,
+      );
 
   const opened = createJob(act, order, { ...job, scheduledAt: later(job.scheduledAt, act.now) });
   const chain = { previousJobId: job.id, triedProviderIds: [...job.triedProviderIds, job.providerOrgId] };
   return [ended, { ...opened, after: { ...opened.after, ...chain }, events: [...opened.events, forwarded] }];
+}
+
+export function noTaxiNeeded(act: Act, job: JobRecord, version: number): JobChange {
+  permit(act, job, 'noTaxiNeeded', version);
+  return changed(act, job, { needsTaxi: false }, eventOf(act, 'no_taxi_needed'));
 }

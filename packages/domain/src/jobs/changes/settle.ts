@@ -99,6 +99,7 @@ function acceptRide(
     cancelChargeEur: null,
     completion,
     lateAcceptedAt: act.now,
+    needsTaxi: false,
   };
 
   const { driverName, cancelChargeEur } = patch;
@@ -134,6 +135,7 @@ function acceptNoShow(
     cancelOutcome: 'no_show',
     cancelChargeEur: chargeEur,
     lateAcceptedAt: act.now,
+    needsTaxi: false,
   };
   const changes = differences(job, { driverName: patch.driverName, cancelChargeEur: chargeEur });
   return changed(act, job, patch, acceptance(act, report, 'no_show', { changes }), ...end.events);
@@ -181,6 +183,11 @@ export function declineReport(
 export function addCharge(act: Act, job: JobRecord, { outcome, chargeEur, version }: LateCharge): JobChange {
   permit(act, job, 'addCharge', version);
   const details = { changes: differences(job, { cancelChargeEur: chargeEur }) };
-  const patch = { cancelOutcome: outcome, cancelChargeEur: chargeEur, lateAcceptedAt: act.now };
+  const patch = {
+    cancelOutcome: outcome,
+    cancelChargeEur: chargeEur,
+    lateAcceptedAt: act.now,
+    needsTaxi: false,
+  };
   return changed(act, job, patch, eventOf(act, 'late_charge', { toValue: outcome, details }));
 }

@@ -107,7 +107,7 @@ function Ending({ job }: { job: Job }) {
   const name = job.cancelledBy === 'operator' ? job.customerName : job.providerName;
   return (
     <Banner
-      tone={job.status === 'rejected' && !job.nextJobId ? 'danger' : 'neutral'}
+      tone={job.needsTaxi ? 'danger' : 'neutral'}
       title={t(job.status === 'rejected' ? 'reject.by' : 'cancel.by', { name })}
       message={words.filter(Boolean).join(' · ')}
       action={job.nextJobId && <Button label={t('forward.openNext')} href={`/jobs/${job.nextJobId}`} />}

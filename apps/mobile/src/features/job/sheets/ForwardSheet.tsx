@@ -1,6 +1,7 @@
 import Forward from 'lucide-react-native/icons/forward';
 import { useTranslation } from 'react-i18next';
 import { jobsApi } from '@taxi/domain/api/jobs';
+import { isFinal } from '@taxi/domain/jobs/status';
 import { useLinks } from '@/sync';
 import { Badge, Banner, Column, ListRow, QueryPart, Sheet, Text, toast } from '@/ui';
 import { useJobSummary } from '../use-job-summary';
@@ -20,7 +21,7 @@ export function ForwardSheet({ job, onClose }: JobSheetProps) {
   const wasTried = (providerOrgId: string) => job.triedProviderIds.includes(providerOrgId);
   return (
     <Sheet title={t('action.forward')} subtitle={useJobSummary(job)} onClose={onClose}>
-      {job.status === 'received' && (
+      {!isFinal(job.status) && (
         <Text color="textMuted">{t('forward.explanation', { name: job.providerName })}</Text>
       )}
       <QueryPart query={links}>

@@ -17,7 +17,10 @@ export function DuplicateCaseWarning({
   const typed = searchKey(useWatch({ control, name: 'caseRef' }));
   const openJobs = useJobs({ view: 'open' }).data;
   const twin =
-    typed && openJobs?.find(({ id, caseRef }) => id !== exceptJobId && searchKey(caseRef) === typed);
+    typed &&
+    openJobs?.find(
+      ({ id, caseRef, needsTaxi }) => id !== exceptJobId && !needsTaxi && searchKey(caseRef) === typed,
+    );
   if (!twin) return null;
   return (
     <Banner
