@@ -26,8 +26,8 @@ export function Ride({ view, language }: RideProps) {
           </dl>
         )}
         <div className="actions">
-          {view.phone && (
-            <a className="button primary" href={`tel:${view.phone.replace(/[^\d+]/g, '')}`}>
+          {view.dial && (
+            <a className="button primary" href={`tel:${view.dial}`}>
               {texts.call} {view.phone}
             </a>
           )}

@@ -26,6 +26,7 @@ export const PassengerView = z.object({
     .nullable()
     .describe('The taxi, during the ride only.'),
   phone: z.string().nullable().describe('Whom the call button rings.'),
+  dial: z.string().optional().describe('The same as a dialler takes it: one number, with no extension.'),
   canSendPosition: z.boolean(),
   now: Timestamp.describe("The server's time, as the passenger's clock may be wrong."),
 });

@@ -1,4 +1,5 @@
 import { trackingApi } from '@taxi/domain/api/tracking';
+import { numberToDial } from '@taxi/domain/common/phone';
 import { enforce } from '@taxi/domain/common/refusals';
 import { MINUTE } from '@taxi/domain/common/time';
 import { suggestPickup } from '@taxi/domain/jobs/changes/edit';
@@ -30,7 +31,8 @@ export function registerPassenger({ api, db, jobs, organisations }: Context): vo
       driver: driver?.phone ?? '',
     };
 
-    return passengerView(job, fix, phones, now);
+    const view = passengerView(job, fix, phones, now);
+    return view.phone ? { ...view, dial: numberToDial(view.phone) } : view;
   });
 
   api.write(trackingApi.sendPosition, async ({ tx, params, body, now }) => {
