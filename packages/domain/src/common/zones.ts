@@ -1,7 +1,6 @@
 import type { Language } from './fields';
 import type { Point } from './geo';
-// Longitude and latitude in turn: the border from Natural Earth (public domain), closed out at sea.
-import PORTUGAL from './portugal.json';
+import { PORTUGAL } from './portugal';
 import { type Instant, wallClock } from './time';
 
 type Box = [zone: string, south: number, north: number, west: number, east: number];
