@@ -1,8 +1,8 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 import type { z } from 'zod';
-import { CompletionDraft } from '@/features/completion/typed-completion';
 import { RequestDraft } from '@/features/requests/form/values';
 import { storedDraft } from '@/parts/drafts/stored-draft';
+import { CompletionDraft } from '@/parts/job/typed-completion';
 import { storage } from '@/platform/storage';
 import { recordingOf, RELEASES } from '../../../simulation/releases/recordings';
 

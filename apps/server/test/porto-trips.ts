@@ -22,9 +22,10 @@ export function measurePortoTrips(path: string, accuracyM?: number) {
       }));
       const steps = fixes.slice(1).map((fix, index) => distanceKm(fixes[index]!, fix));
       const jumps = steps.filter((km) => km > JUMP_KM);
+      const ends = { from: fixes[0]!, to: fixes.at(-1)! };
       return {
         trip,
-        km: measureTrace(fixes, 0, steps.length * STEP_MS),
+        km: measureTrace(fixes, 0, steps.length * STEP_MS, ends)?.km ?? null,
         plainKm: sum(steps),
         jumps: jumps.length,
         jumpedKm: sum(jumps),

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOfflineAddresses } from '@/features/addresses';
 import { AlertsRuntime } from '@/features/alerts';
-import { DriverRuntime } from '@/features/driver';
+import { CancelledNotices, DriverRuntime } from '@/features/driver';
 import { IncomingBell } from '@/features/inbox/IncomingBell';
 import { JobSheets } from '@/features/job/sheets/JobSheets';
 import { OfflineBar } from '@/features/offline';
@@ -22,7 +22,7 @@ export function Shell() {
   const styles = useStyles();
   const { isWide } = useLayout();
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const { role } = useMember();
+  const { role, drives } = useMember();
   const path = usePathname();
   const [showsShortcuts, setShowsShortcuts] = useState(false);
   useOfflineAddresses();
@@ -39,6 +39,7 @@ export function Shell() {
       )}
       <KeyboardAvoidingView role="main" behavior="padding" style={styles.page}>
         <OfflineBar />
+        {drives && <CancelledNotices />}
         <ScreenStack />
       </KeyboardAvoidingView>
       {!isWide && !isDetail(path) && <TabBar />}

@@ -1,7 +1,7 @@
 import { distanceKm, type Point } from '../common/geo';
 import { HOUR, SECOND } from '../common/time';
+import { TOP_SPEED_KMH } from '../location/wild-fixes';
 
-const TOP_SPEED_KMH = 200;
 /** Less movement than this, or than the fixes' own error, is a standing taxi's jitter. */
 const MIN_MOVE_KM = 0.003;
 const JITTER_PER_ERROR = 1.5;
@@ -9,6 +9,8 @@ const JITTER_PER_ERROR = 1.5;
 const MAX_ERROR_M = 75;
 /** A trace has a hole when it loses the taxi for this long and finds it this far away. */
 const HOLE = { ms: 90 * SECOND, km: 0.5 };
+/** Roads are longer than the straight line across a hole. */
+const DETOUR = 1.25;
 /** A jump that lasts this long is not going to be undone. */
 const MAX_STRAY_MS = 60 * SECOND;
 
@@ -24,6 +26,8 @@ interface Track {
   /** Where distance was last counted. */
   anchor: Fix;
   last: Fix;
+  /** Missing from what an earlier version stored. */
+  first?: Fix;
 }
 
 /** Plain JSON of a fixed size, so that a phone can store it after each fix. */
@@ -32,6 +36,7 @@ export interface Odometer {
   track: Track | null;
   /** The fixes since a jump, until it is known whether they or `track` are right. */
   stray: Track | null;
+  /** Part of the way was not seen, so the distance is an estimate. */
   hasHole: boolean;
 }
 
@@ -42,7 +47,7 @@ export const startOdometer = (startedAt: number): Odometer => ({
   hasHole: false,
 });
 
-const trackFrom = (fix: Fix): Track => ({ km: 0, anchor: fix, last: fix });
+const trackFrom = (fix: Fix): Track => ({ km: 0, anchor: fix, last: fix, first: fix });
 const errorKm = (a: Fix, b: Fix) => ((a.accuracyM ?? 0) + (b.accuracyM ?? 0)) / 1000;
 
 const isJump = (from: Fix, to: Fix) =>
@@ -53,7 +58,8 @@ const isHole = (from: Fix, to: Fix) => to.time - from.time > HOLE.ms && distance
 function extend(track: Track, fix: Fix): Track {
   const moved = distanceKm(track.anchor, fix);
   const isJitter = moved < Math.max(MIN_MOVE_KM, JITTER_PER_ERROR * errorKm(track.anchor, fix));
-  return isJitter ? { ...track, last: fix } : { km: track.km + moved, anchor: fix, last: fix };
+  if (isJitter) return { ...track, last: fix };
+  return { ...track, km: track.km + moved * (isHole(track.last, fix) ? DETOUR : 1), anchor: fix, last: fix };
 }
 
 /** Goes on from the stray fixes, leaving out the jump that led to them. */
@@ -62,7 +68,7 @@ function followStray(odometer: Odometer, track: Track, stray: Track): Odometer {
   const uncountedKm = distanceKm(track.last, stray.last) - stray.km;
   return {
     ...odometer,
-    track: { ...stray, km: track.km + stray.km },
+    track: { ...stray, km: track.km + stray.km, first: firstFixWasWrong ? stray.first : track.first },
     stray: null,
     hasHole: odometer.hasHole || (!firstFixWasWrong && uncountedKm > HOLE.km),
   };
@@ -74,7 +80,7 @@ export function addFix(odometer: Odometer, fix: Fix): Odometer {
   const previous = (stray ?? track)?.last;
   const isNew = previous ? fix.time > previous.time : fix.time >= odometer.startedAt;
   if (!isNew || (fix.accuracyM ?? 0) > MAX_ERROR_M) return odometer;
-  if (!track) return { ...odometer, track: trackFrom(fix), hasHole: fix.time - odometer.startedAt > HOLE.ms };
+  if (!track) return { ...odometer, track: trackFrom(fix) };
 
   const isNearerStray = stray && distanceKm(stray.last, fix) < distanceKm(track.last, fix);
   if (!isNearerStray && !isJump(track.last, fix)) {
@@ -85,18 +91,45 @@ export function addFix(odometer: Odometer, fix: Fix): Odometer {
   const strayed = stray && !isJump(stray.last, fix) ? extend(stray, fix) : trackFrom(fix);
   const hasHole = odometer.hasHole || isHole((stray ?? track).last, fix);
   const next = { ...odometer, stray: strayed, hasHole };
-  return fix.time - track.last.time > MAX_STRAY_MS ? followStray(next, track, strayed) : next;
+  const strayedForMs = fix.time - (strayed.first ?? track.last).time;
+  return strayedForMs >= MAX_STRAY_MS ? followStray(next, track, strayed) : next;
 }
 
-/** The kilometres driven until `endedAt`, to 10 m. Null when the trace has a hole, at its ends too. */
-export function odometerKm({ track, hasHole }: Odometer, endedAt: number): number | null {
-  if (!track || hasHole || endedAt - track.last.time > HOLE.ms) return null;
-  // A taxi that was never seen moving has not been measured.
-  return track.km === 0 ? null : Math.round(track.km * 100) / 100;
+export interface Measure {
+  /** To 10 m. */
+  km: number;
+  /** A hole in the trace was bridged. */
+  isEstimate: boolean;
+}
+
+/** Where the ride was meant to start and end, which stand in for fixes that are missing there. */
+export interface Ends {
+  from: Point;
+  to: Point;
+}
+
+/** The distance driven until `endedAt`. Null for a taxi that was never seen moving. */
+export function readOdometer(
+  { startedAt, track, hasHole }: Odometer,
+  endedAt: number,
+  ends: Ends,
+): Measure | null {
+  if (!track || track.km === 0) return null;
+  const bridge = (from: Fix, to: Fix) =>
+    isHole(from, to) && !isJump(from, to) ? DETOUR * distanceKm(from, to) : 0;
+  const bridgedKm =
+    (track.first ? bridge({ ...ends.from, time: startedAt }, track.first) : 0) +
+    bridge(track.last, { ...ends.to, time: endedAt });
+  return { km: Math.round((track.km + bridgedKm) * 100) / 100, isEstimate: hasHole || bridgedKm > 0 };
 }
 
 /** The same measure over stored fixes, in any order. */
-export function measureTrace(fixes: readonly Fix[], startedAt: number, endedAt: number): number | null {
+export function measureTrace(
+  fixes: readonly Fix[],
+  startedAt: number,
+  endedAt: number,
+  ends: Ends,
+): Measure | null {
   const inOrder = fixes.filter((fix) => fix.time <= endedAt).sort((a, b) => a.time - b.time);
-  return odometerKm(inOrder.reduce(addFix, startOdometer(startedAt)), endedAt);
+  return readOdometer(inOrder.reduce(addFix, startOdometer(startedAt)), endedAt, ends);
 }

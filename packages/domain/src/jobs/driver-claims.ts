@@ -43,7 +43,7 @@ function claimOf<Event extends JobEvent>(job: Job, event: Event, after: Event[])
 
   const figures = CompletionData.safeParse(event.details?.report?.completion).data;
   if (figures) {
-    const signsFor = event.details?.report?.signature && job.lateAcceptedAt === null;
+    const signsFor = event.details?.report?.signature && job.completion?.enteredBy !== event.actorId;
     return hasFigures(job, figures) && !signsFor ? null : { ...claim, kind: 'ride', figures };
   }
   const passengerTurnedUp = after.some(

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { i18n } from '@/i18n';
 import type { PushMessage } from '@/platform/push/message';
+import { currentMe } from '@/sync';
 import { toast } from '@/ui';
 
 const DURATION_MS = 15_000;
@@ -10,8 +11,10 @@ const announcedJobs = new Set<string>();
 export const openJob = (jobId: string) => router.navigate(`/jobs/${jobId}`);
 
 /** A job's latest news replaces its earlier. */
-export function showAlertToast({ title, body, data: { jobId } }: PushMessage) {
+export function showAlertToast({ title, body, data: { jobId, kind } }: PushMessage) {
   if (!jobId) return void toast.info(title, { description: body });
+  // A driver gets a notice that stays instead.
+  if (kind === 'cancelled' && currentMe()?.member?.role === 'driver') return;
   announcedJobs.add(jobId);
   toast.info(title, {
     id: jobId,

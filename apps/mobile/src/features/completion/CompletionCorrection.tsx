@@ -11,7 +11,12 @@ import { Banner, showSaveError, TextField, toast } from '@/ui';
 import { CompletionFields } from './CompletionFields';
 import { CompletionFrame, leaveCompletion, UnfilledFrame } from './CompletionFrame';
 import { Total } from './Total';
-import { CompletionDraft, toFormValues, type FormResult, type FormValues } from './typed-completion';
+import {
+  CompletionDraft,
+  toFormValues,
+  type FormResult,
+  type FormValues,
+} from '@/parts/job/typed-completion';
 import { useCompletionForm } from './use-completion-form';
 
 interface Props {
@@ -36,6 +41,8 @@ function Form({ job, completion, onConflict, draft }: Props & { draft: Draft<For
   const { dateTime } = useFormat();
   const saved = toFormValues(completion, i18n.language);
   const form = useCompletionForm(job, { ...saved, ...draft.query.data });
+  const { gpsKm, gpsEstimated = false } = completion;
+  const measure = gpsKm === null ? null : { km: gpsKm, isEstimate: gpsEstimated };
   const keptDraft = useKeepDraft(form, draft, saved);
   const { change, isPending } = useJobChange();
 
@@ -70,7 +77,7 @@ function Form({ job, completion, onConflict, draft }: Props & { draft: Draft<For
         message={t('editUntil', { time: dateTime(addMs(completion.enteredAt, COMPLETION_EDIT_WINDOW_MS)) })}
       />
       <DraftNotice {...keptDraft} />
-      <CompletionFields job={job} form={form} gpsKm={completion.gpsKm} />
+      <CompletionFields job={job} form={form} measure={measure} />
       <TextField control={form.control} name="notes" label={t('notes')} optional multiline />
       <TextField control={form.control} name="reason" label={t('reason')} optional />
     </CompletionFrame>

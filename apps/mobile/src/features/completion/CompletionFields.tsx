@@ -1,21 +1,21 @@
-import type { Job } from '@taxi/domain/jobs/model';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FareSum } from '@/parts/job/FareSum';
 import { useFormat } from '@/i18n/use-format';
 import { asTyped } from '@/i18n/typed-number';
+import type { FormJob, KeptForm } from '@/sync';
 import { Banner, Button, Column, DateTimeField, Row, TextField, useLayout } from '@/ui';
-import { figuresOf } from './typed-completion';
+import { figuresOf } from '@/parts/job/typed-completion';
 import type { CompletionForm } from './use-completion-form';
 
 interface Props {
-  job: Job;
+  job: FormJob;
   form: CompletionForm;
 }
 
 /** What a completion and its correction have in common. */
-export function CompletionFields({ job, form, gpsKm }: Props & { gpsKm: number | null }) {
-  const { t } = useTranslation('completion');
+export function CompletionFields({ job, form, measure }: Props & Pick<KeptForm, 'measure'>) {
+  const { t } = useTranslation(['completion', 'rides']);
   const { number } = useFormat();
   const { isDesk } = useLayout();
   const field = (name: 'distanceKm' | 'waitingMin' | 'fareEur' | 'tollsEur') =>
@@ -30,7 +30,11 @@ export function CompletionFields({ job, form, gpsKm }: Props & { gpsKm: number |
           autoFocus={isDesk || form.formState.defaultValues?.distanceKm === ''}
           kind="decimal"
           unit="km"
-          hint={gpsKm === null ? t('notMeasured') : t('measured', { km: `${number(gpsKm)} km` })}
+          hint={
+            measure
+              ? t(measure.isEstimate ? 'rides:gpsEstimate' : 'measured', { km: `${number(measure.km)} km` })
+              : t('notMeasured')
+          }
         />
         <TextField {...field('waitingMin')} kind="integer" unit="min" />
       </Row>

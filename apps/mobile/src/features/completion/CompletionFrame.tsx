@@ -1,12 +1,12 @@
-import type { Job } from '@taxi/domain/jobs/model';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import type { FormJob } from '@/sync';
 import { Column, ErrorState, goBack, Screen } from '@/ui';
 
 export const leaveCompletion = (jobId: string) => goBack(`/jobs/${jobId}`);
 
 interface FrameProps {
-  job: Job;
+  job: FormJob;
   title: string;
 }
 

@@ -4,10 +4,10 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BesideJobMap } from '@/features/driver';
-import { now, useJob, useMember } from '@/sync';
+import { now, useJob, useKeptForm, useMember, type KeptForm } from '@/sync';
 import { Button, EmptyState, QueryView, Screen } from '@/ui';
 import { CompletionCorrection } from './CompletionCorrection';
-import { NewCompletion } from './NewCompletion';
+import { CompletionForm, NewCompletion } from './NewCompletion';
 
 export function CompletionScreen({ jobId }: { jobId: string }) {
   const { t } = useTranslation('completion');
@@ -18,8 +18,17 @@ export function CompletionScreen({ jobId }: { jobId: string }) {
 
   // Once a form is open it stays, with what was typed, whatever happens to the job beneath it.
   const [opened, setOpened] = useState<Job>();
-  if (!opened && job && (mayComplete || mayDo(member, job, 'editCompletion', now()))) setOpened(job);
+  const [orphan, setOrphan] = useState<KeptForm>();
+  const kept = useKeptForm(jobId);
+  const wasCutShort =
+    job?.driverId === member.id && job.status === 'cancelled' && !!job.boardedAt && !job.completion;
+  if (!opened && !orphan) {
+    if (kept && !mayComplete && (job || query.error)) setOrphan(kept);
+    else if (job && (mayComplete || wasCutShort || mayDo(member, job, 'editCompletion', now())))
+      setOpened(job);
+  }
 
+  if (orphan) return <CompletionForm opening={orphan} job={orphan.job} />;
   if (opened) {
     return (
       <BesideJobMap jobId={jobId}>

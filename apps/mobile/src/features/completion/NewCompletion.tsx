@@ -1,86 +1,131 @@
-import { draftCompletion } from '@taxi/domain/billing/completion-draft';
 import type { FieldError } from '@taxi/domain/common/field-errors';
-import type { Job } from '@taxi/domain/jobs/model';
+import { MINUTE, msBetween } from '@taxi/domain/common/time';
+import { asTyped } from '@taxi/domain/common/typed-number';
+import { destinationOf, pickupOf, type Job } from '@taxi/domain/jobs/model';
 import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDraft, useKeepDraft, type Draft } from '@/parts/drafts';
-import { afterPaint, refuseTap, useGuardedPress } from '@/features/driver';
-import { recorder } from '@/features/driver';
+import { afterPaint, recorder, refuseTap, useGuardedPress } from '@/features/driver';
+import { useFormat } from '@/i18n/use-format';
+import { useDraft } from '@/parts/drafts';
+import {
+  CompletionDraft,
+  toCompletion,
+  type FormResult,
+  type FormValues,
+} from '@/parts/job/typed-completion';
 import { haptics } from '@/platform/haptics';
-import { now, queueCompletion, useRefusedCompletion } from '@/sync';
-import { Banner, MainButton, showSaveError, TextField, toast } from '@/ui';
+import {
+  keepForm,
+  now,
+  queueCompletion,
+  useKeptForm,
+  useMember,
+  useRefusedCompletion,
+  type KeptForm,
+} from '@/sync';
+import { Banner, Button, MainButton, showSaveError, TextField, toast, toastError } from '@/ui';
 import { CompletionFields } from './CompletionFields';
 import { CompletionFrame, leaveCompletion, UnfilledFrame } from './CompletionFrame';
+import { openingForm } from './opening-form';
 import { SignatureField } from './SignatureField';
 import { Total } from './Total';
-import { CompletionDraft, toFormValues, type FormResult, type FormValues } from './typed-completion';
 import { useCompletionForm } from './use-completion-form';
 
-interface Props {
-  job: Job;
-  /** False once the job has been cancelled, reassigned or completed beneath the open form. */
-  stillApplies: boolean;
-}
+/** A form that is opened again after this long may have been opened too early the first time. */
+const REOPENED_AFTER_MS = 2 * MINUTE;
 
-interface Start {
-  filledIn: FormValues;
-  gpsKm: number | null;
-  errors?: FieldError[];
-}
+const measureRide = (job: Job) => recorder.measure(job.id, { from: pickupOf(job), to: destinationOf(job) });
 
-/** The form, filled in from a refused attempt, or else from the ride and whatever was typed before. */
-export function NewCompletion({ job, stillApplies }: Props) {
+/** The form of a job that is in sight, as `openingForm` fills it in. */
+export function NewCompletion({ job, stillApplies }: { job: Job; stillApplies: boolean }) {
   const { t, i18n } = useTranslation('completion');
+  const member = useMember();
   const draft = useDraft<FormValues>({ slot: 'completion', origin: job.id, schema: CompletionDraft });
+  const kept = useKeptForm(job.id);
   const refused = useRefusedCompletion(job.id);
   const start = useQuery({
     queryKey: ['completion-start', job.id],
+    networkMode: 'always',
     gcTime: 0,
     staleTime: 'static',
-    async queryFn(): Promise<Start> {
-      if (refused) {
-        const { completion, errors } = refused;
-        return {
-          filledIn: toFormValues(completion, i18n.language),
-          gpsKm: completion.gpsKm ?? null,
-          errors,
-        };
-      }
-      const gpsKm = await recorder.measuredKm(job.id);
-      const filledIn = toFormValues(draftCompletion(job, { now: now(), gpsKm }), i18n.language);
-      return { filledIn, gpsKm };
+    async queryFn() {
+      const [measure, typed] = await Promise.all([measureRide(job), draft.read()]);
+      const sources = {
+        now: now(),
+        language: i18n.language,
+        measure,
+        kept,
+        refused: refused?.completion,
+        draft: typed,
+      };
+      const opening = openingForm(job, sources);
+      // A dispatcher who only looks in has nothing to keep, and a refused form is in the queue.
+      if (opening.isTouched || (job.driverId === member.id && !refused)) await keepForm(opening);
+      if (typed) await draft.erase();
+      return { opening, errors: refused?.errors };
     },
   });
-  if (!start.data || !draft.query.isSuccess)
-    return <UnfilledFrame job={job} title={t('title')} query={start.data ? draft.query : start} />;
-  return <Form {...{ job, stillApplies, draft }} start={start.data} />;
+  if (!start.data) return <UnfilledFrame job={job} title={t('title')} query={start} />;
+  return <CompletionForm {...start.data} job={job} onRide={stillApplies ? job : undefined} />;
 }
 
-function Form({ job, stillApplies, start, draft }: Props & { start: Start; draft: Draft<FormValues> }) {
-  const { t } = useTranslation('completion');
-  const { filledIn, gpsKm, errors } = start;
-  const form = useCompletionForm(job, { ...filledIn, ...draft.query.data });
-  useKeepDraft(form, draft, filledIn);
-  const { isSubmitting } = useFormState({ control: form.control });
+interface FormProps {
+  opening: KeptForm;
+  job: KeptForm['job'];
+  /** Left out once the job has been cancelled, reassigned or completed beneath the form. */
+  onRide?: Job;
+  errors?: FieldError[];
+}
 
+export function CompletionForm({ opening, job, onRide, errors }: FormProps) {
+  const { t, i18n } = useTranslation(['completion', 'rides']);
+  const { time } = useFormat();
+  const form = useCompletionForm(job, opening.values as FormValues);
+  const { isSubmitting } = useFormState({ control: form.control });
+  const [{ measure, takenAt }, setTaken] = useState<Pick<KeptForm, 'measure' | 'takenAt'>>(opening);
+  const [openedAt] = useState(now);
+  const isSent = useRef(false);
+
+  function keep(taken = { measure, takenAt }) {
+    const values = form.getValues() as KeptForm['values'];
+    if (!isSent.current) keepForm({ job, values, ...taken, isTouched: true }).catch(toastError);
+  }
+  const onEdit = useEffectEvent(() => keep());
+  // Only an edit names a field.
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: ({ name }) => name && onEdit() }),
+    [form],
+  );
   useEffect(() => errors && showSaveError(form, { errors }), [form, errors]);
 
-  async function complete({ reason: _reason, signature, ...completion }: FormResult) {
-    const declared = { ...completion, gpsKm, signature: signature || null };
+  async function takeNow(ride: Job) {
+    const taken = { measure: await measureRide(ride), takenAt: now() };
+    setTaken(taken);
+    form.setValue('dropoffAt', taken.takenAt);
+    if (taken.measure) form.setValue('distanceKm', asTyped(taken.measure.km, i18n.language));
+    keep(taken);
+  }
+
+  async function complete(result: FormResult) {
+    const completion = toCompletion(result, measure);
+    isSent.current = true;
     try {
-      await queueCompletion(job, declared, recorder.tapPosition());
+      await queueCompletion(job, completion, recorder.tapPosition());
     } catch (error) {
+      isSent.current = false;
       refuseTap();
       showSaveError(form, error);
       return;
     }
     haptics.success();
-    if (stillApplies) toast.success(t('completed'));
-    leaveCompletion(job.id);
-    await draft.erase();
+    if (onRide) {
+      toast.success(t('completed'));
+      leaveCompletion(job.id);
+    } else router.replace('/not-sent');
   }
 
   return (
@@ -90,12 +135,20 @@ function Form({ job, stillApplies, start, draft }: Props & { start: Start; draft
       footer={
         <>
           <Total job={job} form={form} />
-          <CompleteButton onPress={form.handleSubmit(complete, refuseTap)} loading={isSubmitting} />
+          <CompleteButton onPress={() => form.handleSubmit(complete, refuseTap)()} loading={isSubmitting} />
         </>
       }
     >
-      {!stillApplies && !isSubmitting && <Banner tone="warning" message={t('changedMeanwhile')} />}
-      <CompletionFields job={job} form={form} gpsKm={gpsKm} />
+      {!onRide && !isSubmitting && <Banner tone="warning" message={t('changedMeanwhile')} />}
+      {onRide && msBetween(takenAt, openedAt) > REOPENED_AFTER_MS && (
+        <Banner
+          message={t('rides:takenEarlier', { time: time(takenAt) })}
+          action={
+            <Button label={t('rides:takeNow')} onPress={() => void takeNow(onRide).catch(toastError)} />
+          }
+        />
+      )}
+      <CompletionFields job={job} form={form} measure={measure} />
       <SignatureField form={form} />
       <TextField control={form.control} name="notes" label={t('notes')} optional multiline />
     </CompletionFrame>

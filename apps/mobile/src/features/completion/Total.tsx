@@ -1,13 +1,13 @@
-import type { Job } from '@taxi/domain/jobs/model';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
+import type { FormJob } from '@/sync';
 import { Row, Text } from '@/ui';
-import { figuresOf } from './typed-completion';
+import { figuresOf } from '@/parts/job/typed-completion';
 import type { CompletionForm } from './use-completion-form';
 
 /** Stays beside the button, so that nobody sends an amount that they have not seen. */
-export function Total({ job, form }: { job: Job; form: CompletionForm }) {
+export function Total({ job, form }: { job: FormJob; form: CompletionForm }) {
   const { t } = useTranslation('completion');
   const { euros } = useFormat();
   const { totalEur } = figuresOf(job, useWatch({ control: form.control }));

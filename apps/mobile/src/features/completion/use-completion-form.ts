@@ -1,13 +1,12 @@
-import type { Job } from '@taxi/domain/jobs/model';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { asTyped } from '@/i18n/typed-number';
-import { now } from '@/sync';
+import { now, type FormJob } from '@/sync';
 import { useZodForm } from '@/ui';
-import { completionFormSchema, figuresOf, type FormValues } from './typed-completion';
+import { completionFormSchema, figuresOf, type FormValues } from '@/parts/job/typed-completion';
 
 /** The form's state. Its fare follows the tariff for as long as nobody types another. */
-export function useCompletionForm(job: Job, startValues: FormValues) {
+export function useCompletionForm(job: FormJob, startValues: FormValues) {
   const { language } = useTranslation().i18n;
   const form = useZodForm(completionFormSchema(job, now), startValues);
 

@@ -10,3 +10,5 @@ export { afterPaint, refuseTap, useGuardedPress } from './tap-guard';
 export { recorder } from './tracking/device';
 export { askForLocation, checkLocationAccess, givesFixes, useLocationAccess } from './tracking/access';
 export { endBackgroundTrial, startBackgroundTrial, useBackgroundTrial } from './tracking/trial';
+export { CancelledNotices } from './CancelledNotices';
+export { UndoButton } from './UndoButton';

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { onFingerLift } from '@/platform/finger-lift';
 import { haptics } from '@/platform/haptics';
+import { toastError } from '@/ui';
 
 const REST_MS = 1000;
 
@@ -16,6 +17,11 @@ function endRest() {
 export function refuseTap() {
   endRest();
   haptics.refusal();
+}
+
+export function tapFailed(error: unknown) {
+  refuseTap();
+  toastError(error);
 }
 
 /** The props of a ride's button: it fades in the frame of its tap, and for a moment no such button answers. */

@@ -1,28 +1,48 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useTranslation } from 'react-i18next';
-import { useQueuedActions } from '@/sync';
-import { Column, EmptyState, Screen } from '@/ui';
+import { useQueuedActions, useUnsentForms } from '@/sync';
+import { Column, EmptyState, Screen, Section } from '@/ui';
 import { UnsentAction } from './UnsentAction';
+import { UnsentForm } from './UnsentForm';
+
+const useIsAllSent = () => useQueuedActions().length + useUnsentForms().length === 0;
 
 export function NotSentScreen() {
   const { t } = useTranslation('sync', { keyPrefix: 'notSent' });
-  const actions = useQueuedActions();
+  const isAllSent = useIsAllSent();
   return (
-    <Screen
-      title={t('title')}
-      subtitle={t('subtitle')}
-      back="/"
-      layout={actions.length === 0 ? 'page' : 'form'}
-    >
-      {actions.length === 0 ? (
+    <Screen title={t('title')} subtitle={t('subtitle')} back="/" layout={isAllSent ? 'page' : 'form'}>
+      {isAllSent ? (
         <EmptyState icon={CheckCheck} title={t('emptyTitle')} message={t('emptyMessage')} />
       ) : (
-        <Column role="list" gap="lg">
-          {actions.map((action) => (
-            <UnsentAction key={action.id} action={action} />
-          ))}
-        </Column>
+        <UnsentList />
       )}
     </Screen>
+  );
+}
+
+/** For someone who is no longer a member, and so cannot open the screen. */
+export function NotSentSection() {
+  const { t } = useTranslation('sync', { keyPrefix: 'notSent' });
+  if (useIsAllSent()) return null;
+  return (
+    <Section title={t('title')}>
+      <UnsentList />
+    </Section>
+  );
+}
+
+function UnsentList() {
+  const forms = useUnsentForms();
+  const actions = useQueuedActions();
+  return (
+    <Column role="list" gap="lg">
+      {forms.map((form) => (
+        <UnsentForm key={form.job.id} form={form} />
+      ))}
+      {actions.map((action) => (
+        <UnsentAction key={action.id} action={action} />
+      ))}
+    </Column>
   );
 }

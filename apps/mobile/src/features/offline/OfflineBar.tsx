@@ -1,10 +1,18 @@
+import { usePathname } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isPending, useIsQueueStalled, useOnline, useOutdated, useQueuedActions } from '@/sync';
+import {
+  isPending,
+  useIsQueueStalled,
+  useOnline,
+  useOutdated,
+  useQueuedActions,
+  useUnsentForms,
+} from '@/sync';
 import { Icon, makeStyles, Text, Touchable, useTheme, type IconSource } from '@/ui';
 
 /** Shows while anything stands between the user's taps and the server. Each line leads to "Not sent". */
@@ -15,7 +23,9 @@ export function OfflineBar() {
   const isStalled = useIsQueueStalled();
   const actions = useQueuedActions();
   const pending = actions.filter(isPending).length;
-  const notSent = actions.length - pending;
+  const path = usePathname();
+  const formsLeft = useUnsentForms().filter(({ job }) => path !== `/jobs/${job.id}/completion`);
+  const notSent = actions.length - pending + formsLeft.length;
   return (
     <View role="status">
       {!online && <Line tone="warning" icon={WifiOff} text={t('offline', { count: pending })} />}

@@ -1,43 +1,29 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
-import { dismissParked, now, type QueuedAction, type TypedCompletion } from '@/sync';
-import { Banner, Button, Column, Fact, makeStyles, RouteLine, Row, Text, toastError } from '@/ui';
+import { dismissParked, now, reportAgain, useMe, type QueuedAction, type TypedCompletion } from '@/sync';
+import { Banner, Button, ConfirmButton, Fact, Row, toastError } from '@/ui';
+import { DrawnSignature, UnsentItem } from './UnsentItem';
 
 /** One tap or form that has not been applied: what it was, what was typed, and what becomes of it. */
 export function UnsentAction({ action }: { action: QueuedAction }) {
   const { t } = useTranslation(['sync', 'common']);
-  const format = useFormat();
-  const styles = useStyles();
   const { job, intent, at } = action;
-  const name =
-    intent.kind === 'step'
-      ? t(`common:status.${intent.toStatus}`)
-      : intent.kind === 'undo'
-        ? t('notSent.undo', { step: t(`common:status.${intent.step}`) })
-        : t(intent.kind === 'completion' ? 'notSent.completion' : 'notSent.noShow');
+
+  function name() {
+    if (intent.kind === 'step') return t(`common:status.${intent.toStatus}`);
+    if (intent.kind === 'undo') return t('notSent.undo', { step: t(`common:status.${intent.step}`) });
+    return t(intent.kind === 'completion' ? 'notSent.completion' : 'notSent.noShow');
+  }
+
   return (
-    <Column role="listitem" gap="md" style={styles.action}>
-      <Column>
-        <Row wrap gap="md" align="baseline">
-          <Text variant="figure">{format.when(at, now())}</Text>
-          <Text variant="heading" level={2}>
-            {name}
-          </Text>
-        </Row>
-        {!!job.caseRef && (
-          <Text variant="small" color="textMuted">
-            {t('notSent.caseRef', { caseRef: job.caseRef })}
-          </Text>
-        )}
-      </Column>
-      <RouteLine from={job.pickupAddress} to={job.destAddress} />
+    <UnsentItem job={job} at={at} name={name()}>
       {intent.kind === 'completion' && <TypedFigures completion={intent.completion} />}
       {intent.kind === 'no_show' && !!intent.reason && (
         <Fact label={t('notSent.notes')}>{intent.reason}</Fact>
       )}
       <Fate action={action} />
-    </Column>
+    </UnsentItem>
   );
 }
 
@@ -55,11 +41,14 @@ function TypedFigures({ completion }: { completion: TypedCompletion }) {
       </Row>
       <Fact label={t('signedBy')}>{completion.signedBy}</Fact>
       {!!completion.notes && <Fact label={t('notes')}>{completion.notes}</Fact>}
+      <DrawnSignature path={completion.signature} />
     </>
   );
 }
 
-function Fate({ action: { id, job, state } }: { action: QueuedAction }) {
+function Fate({ action }: { action: QueuedAction }) {
+  const { job, state } = action;
+  const { member } = useMe();
   const { t } = useTranslation('sync', { keyPrefix: 'notSent' });
   switch (state.is) {
     case 'pending':
@@ -72,22 +61,45 @@ function Fate({ action: { id, job, state } }: { action: QueuedAction }) {
           action={<Button variant="secondary" label={t('correct')} href={`/jobs/${job.id}/completion`} />}
         />
       );
-    case 'parked': {
-      const dismiss = () => void dismissParked(id).catch(toastError);
+    case 'parked':
       return (
         <Banner
           tone="warning"
-          title={t(`reason.${state.reason}`)}
+          title={t(`reason.${member ? state.reason : 'no_access'}`)}
           message={t(`report.${state.report}`)}
           action={
-            state.report !== 'due' && <Button variant="secondary" label={t('dismiss')} onPress={dismiss} />
+            state.report !== 'due' && (
+              <ParkedButtons action={action} isOnlyCopy={state.report === 'refused'} />
+            )
           }
         />
       );
-    }
   }
 }
 
-const useStyles = makeStyles(({ colors, space }) => ({
-  action: { paddingBottom: space.lg, borderBottomWidth: 1, borderColor: colors.rule },
-}));
+function ParkedButtons({
+  action: { id, intent },
+  isOnlyCopy,
+}: {
+  action: QueuedAction;
+  isOnlyCopy: boolean;
+}) {
+  const { t } = useTranslation('sync', { keyPrefix: 'notSent' });
+  return (
+    <Row wrap>
+      {isOnlyCopy && (
+        <Button label={t('reportAgain')} onPress={() => void reportAgain(id).catch(toastError)} />
+      )}
+      {isOnlyCopy || intent.kind === 'completion' ? (
+        <ConfirmButton
+          label={t('dismiss')}
+          question={t('deleteQuestion')}
+          consequence={t(isOnlyCopy ? 'onlyCopy' : 'lastCopy')}
+          onConfirm={() => dismissParked(id)}
+        />
+      ) : (
+        <Button label={t('dismiss')} onPress={() => void dismissParked(id).catch(toastError)} />
+      )}
+    </Row>
+  );
+}

@@ -1,3 +1,3 @@
 export { NeedsConnection } from './NeedsConnection';
-export { NotSentScreen } from './NotSentScreen';
+export { NotSentScreen, NotSentSection } from './NotSentScreen';
 export { OfflineBar } from './OfflineBar';

@@ -7,6 +7,7 @@ import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WelcomeLayout } from '@/features/auth';
+import { NotSentSection } from '@/features/offline';
 import { DeleteAccountButton } from '@/features/settings';
 import { SignOutButton } from '@/features/settings';
 import { api, useMe } from '@/sync';
@@ -79,6 +80,7 @@ export function OnboardingScreen() {
           />
         ))}
       </Column>
+      <NotSentSection />
       <Column gap="sm">
         <Text variant="small" color="textMuted">
           {t('signedInAs', { email })}

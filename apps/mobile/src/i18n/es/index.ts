@@ -15,6 +15,7 @@ export { partners } from './partners';
 export { phoneCheck } from './phone-check';
 export { requests } from './requests';
 export { roads } from './roads';
+export { rides } from './rides';
 export { settings } from './settings';
 export { shell } from './shell';
 export { sync } from './sync';

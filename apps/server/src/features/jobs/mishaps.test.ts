@@ -157,7 +157,9 @@ describe('a ride reported late', () => {
       completion: { ...figures, gpsKm: 119 },
       signature: SIGNATURE,
     });
-    expect(await billed()).toMatchObject([{ jobId: job.id, kind: 'ride', fareEur: 150 }]);
+    expect(await billed()).toMatchObject([
+      { jobId: job.id, kind: 'ride', fareEur: 150, warnings: ['late_report'] },
+    ]);
     expect(await openClaims()).toEqual([]);
     await expect(
       world.dispatcher.call(ridesApi.acceptReport, on(accepted, { eventId: claim!.id })),

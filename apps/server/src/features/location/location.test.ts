@@ -28,10 +28,10 @@ test('the newest fix is the position: late batches, repeats and impossible dates
   clock.advance(5 * MINUTE);
 
   const late = [
-    [1, ago(4 * MINUTE)],
-    [2, ago(3 * MINUTE)],
+    [40.01, ago(4 * MINUTE)],
+    [40.02, ago(3 * MINUTE)],
   ];
-  await ping(world.driver, job, [5]);
+  await ping(world.driver, job, [40.05]);
   await ping(world.driver, job, ...late);
   await ping(world.driver, job, ...late);
   expect(await ping(world.driver, job, [8, '2003-05-01T10:00:00Z'], [9, ago(-7 * DAY)])).toEqual({
@@ -39,13 +39,31 @@ test('the newest fix is the position: late batches, repeats and impossible dates
     ignored: 2,
   });
 
-  expect(await markerOf(world)).toBe(5);
+  expect(await markerOf(world)).toBe(40.05);
   expect(
     (await world.dispatcher.call(locationApi.trace, { params: job })).points.map(({ lat }) => lat),
-  ).toEqual([1, 2, 5]);
+  ).toEqual([40.01, 40.02, 40.05]);
   await socket.flush();
-  expect(socket.all('position').map(({ position }) => position.lat)).toEqual([5]);
+  expect(socket.all('position').map(({ position }) => position.lat)).toEqual([40.05]);
   expect((await world.dispatcher.call(jobsApi.get, { params: job })).version).toBe(job.version);
+});
+
+test('a wild fix 130 km off is never the position, live or stored, and is not in the trace', async () => {
+  const world = await buildWorld(server);
+  const job = await jobIn(world, 'en_route');
+  const socket = await subscribe(world.dispatcher);
+  const markers = [];
+  for (const lat of [40.01, 40.02, 41.2, 40.03]) {
+    clock.advance(MINUTE);
+    await ping(world.driver, job, [lat]);
+    markers.push(await markerOf(world));
+  }
+
+  expect(markers).toEqual([40.01, 40.02, 40.02, 40.03]);
+  const { points } = await world.operator.call(locationApi.trace, { params: job });
+  expect(points.map(({ lat }) => lat)).toEqual([40.01, 40.02, 40.03]);
+  await socket.flush();
+  expect(socket.all('position').map(({ position }) => position.lat)).toEqual([40.01, 40.02, 40.03]);
 });
 
 test('a driver with two rides is followed on both, though each fix has one time', async () => {
@@ -54,16 +72,16 @@ test('a driver with two rides is followed on both, though each fix has one time'
   const socket = await subscribe(world.operator);
   const fixesAt = (lat, at = clock.now()) => rides.map(({ id }) => ({ jobId: id, lat, lng: -3.7, at }));
 
-  await world.driver.call(locationApi.ping, { body: { pings: fixesAt(1) } });
+  await world.driver.call(locationApi.ping, { body: { pings: fixesAt(40.01) } });
   clock.advance(MINUTE);
-  for (const fix of fixesAt(2)) await world.driver.call(locationApi.ping, { body: { pings: [fix] } });
+  for (const fix of fixesAt(40.02)) await world.driver.call(locationApi.ping, { body: { pings: [fix] } });
 
   await socket.flush();
   for (const job of rides) {
     const { points } = await world.operator.call(locationApi.trace, { params: job });
     const live = socket.all('position').filter(({ position }) => position.jobId === job.id);
-    expect(points.map(({ lat }) => lat)).toEqual([1, 2]);
-    expect(live.map(({ position }) => position.lat)).toEqual([1, 2]);
+    expect(points.map(({ lat }) => lat)).toEqual([40.01, 40.02]);
+    expect(live.map(({ position }) => position.lat)).toEqual([40.01, 40.02]);
   }
 });
 

@@ -1,6 +1,7 @@
 import { locationApi } from '@taxi/domain/api/location';
 import { canSeeDriverPosition } from '@taxi/domain/jobs/visibility';
-import { isPlausibleFix, newerPosition, type Position, spacedOut } from '@taxi/domain/location/positions';
+import { isPlausibleFix, type Position, spacedOut } from '@taxi/domain/location/positions';
+import { FIXES_TO_JUDGE, withoutWildFixes } from '@taxi/domain/location/wild-fixes';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import { createSharedWrite } from '../../db/shared-statement';
@@ -26,23 +27,30 @@ function watchersOf(providerOrgId: string, position: Position, job: Ride | undef
   return isFollowed ? [providerOrgId, companyId] : [providerOrgId];
 }
 
-/** The newest fix, once for each ride that it was sent for. */
-function newestByJob(positions: Position[]): Map<string | null, Position> {
-  const { at } = positions.reduce(newerPosition);
-  return new Map(positions.filter((fix) => fix.at === at).map((fix) => [fix.jobId, fix]));
-}
-
 export function registerPings({ api, db, bus, jobs }: Context): void {
   const rides = createRides({ db, bus });
   const store = createSharedWrite(db, storePings);
 
-  const newestSent = new LRUCache<string, string>({ max: 120_000 });
-  bus.on('position', ({ position }) => newestSent.set(position.memberId, position.at));
+  const recent = new LRUCache<string, Position[]>({ max: 120_000 });
+  bus.on('position', ({ position }) => {
+    const known = recent.get(position.memberId) ?? [];
+    if (position.at > (known.at(-1)?.at ?? '')) recent.set(position.memberId, [...known.slice(-1), position]);
+  });
 
-  function share(providerOrgId: string, position: Position, job: Ride | undefined) {
-    if (position.at < (newestSent.get(position.memberId) ?? '')) return;
-    bus.publish('position', { position, orgIds: watchersOf(providerOrgId, position, job) });
+  /** A member's newest fix that is neither wild nor overtaken, once for each ride that it was sent for. */
+  function worthSharing(memberId: string, fixes: Position[]): Position[] {
+    const known = recent.get(memberId) ?? [];
+    const fresh = fixes.filter(({ at }) => at >= (known.at(-1)?.at ?? ''));
+    // A driver with two rides sends each fix twice, which must not count as bearing it out.
+    const byTime = new Map([...known, ...fresh].map((fix) => [fix.at, fix]));
+    const all = [...byTime.values()].sort((a, b) => (a.at < b.at ? -1 : 1));
+    const believed = withoutWildFixes(all);
+    recent.set(memberId, believed.at(-1) === all.at(-1) ? believed.slice(-2) : all.slice(-FIXES_TO_JUDGE));
+    return fresh.filter(({ at }) => at === believed.at(-1)?.at);
   }
+
+  const share = (providerOrgId: string, position: Position, job: Ride | undefined) =>
+    bus.publish('position', { position, orgIds: watchersOf(providerOrgId, position, job) });
 
   api.handle(locationApi.ping, async ({ actor, body: { pings }, now }) => {
     const heldJobs = await rides.heldBy(actor.id, new Set(pings.flatMap(({ jobId }) => jobId ?? [])));
@@ -59,7 +67,8 @@ export function registerPings({ api, db, bus, jobs }: Context): void {
     const positions = spacedOut(fixes);
     if (positions.length > 0) {
       await store(positions);
-      for (const [jobId, position] of newestByJob(positions)) {
+      for (const position of worthSharing(actor.id, positions)) {
+        const { jobId } = position;
         // The job may have ended while the pings were being stored.
         share(actor.orgId, position, jobId ? (rides.known(jobId) ?? heldJobs.get(jobId)) : undefined);
       }
@@ -84,7 +93,8 @@ export function registerPings({ api, db, bus, jobs }: Context): void {
     if (!isPlausibleFix(position, tap.receivedAt)) return undefined;
     return {
       rows: { locationPings: [{ ...position, isTap: true }] },
-      afterCommit: () => share(job.providerOrgId, position, job),
+      afterCommit: () =>
+        worthSharing(position.memberId, [position]).forEach((fix) => share(job.providerOrgId, fix, job)),
     };
   });
 }

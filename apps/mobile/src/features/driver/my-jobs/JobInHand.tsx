@@ -12,6 +12,7 @@ import { correctedTime, useHasPending, useIsQueueStalled } from '@/sync';
 import { Badge, Banner, Column, Fact, makeStyles, Plate, Row, StatusChip, Text, useNow } from '@/ui';
 import { ContactButtons } from '../ContactButtons';
 import { NoShowButton } from '../NoShowButton';
+import { UndoButton } from '../UndoButton';
 import { ScheduledTime } from './ScheduledTime';
 import { StepsTaken } from './StepsTaken';
 
@@ -19,7 +20,6 @@ import { StepsTaken } from './StepsTaken';
 export function JobInHand({ job }: { job: Job }) {
   const { t } = useTranslation(['driver', 'common']);
   const styles = useStyles();
-  const { time } = useJobFormat(job);
   // These buttons look the same at every step, so a tap's frame does not wait for them.
   const jobOfButtons = useDeferredValue(job);
   const isOnBoard = job.status === 'passenger_on_board';
@@ -33,11 +33,14 @@ export function JobInHand({ job }: { job: Job }) {
         </Row>
       </Row>
       <StepsTaken status={job.status} />
+      {job.status !== 'assigned' && (
+        <Row>
+          <UndoButton job={job} />
+        </Row>
+      )}
 
       {job.cancelRequestReason !== null && <Banner tone="warning" message={t('cancelRequested')} />}
-      {job.noShowAt && job.status === 'on_site' && (
-        <Banner message={t('noShow.reported', { time: time(job.noShowAt) })} />
-      )}
+      {job.noShowAt && job.status === 'on_site' && <NoShowBanner job={job} at={job.noShowAt} />}
 
       <Fact label={t(isOnBoard ? 'driveTo' : 'pickUpAt')}>
         <Text variant="title" level={2} selectable>
@@ -66,6 +69,16 @@ export function JobInHand({ job }: { job: Job }) {
         <CommandButton command="changeVehicle" job={jobOfButtons} variant="ghost" />
       </Row>
     </Column>
+  );
+}
+
+function NoShowBanner({ job, at }: { job: Job; at: string }) {
+  const { t } = useTranslation(['driver', 'rides']);
+  const { time } = useJobFormat(job);
+  return useHasPending(job.id, 'no_show') ? (
+    <Banner tone="warning" icon={CloudUpload} message={t('rides:noShowUnsent')} />
+  ) : (
+    <Banner message={t('noShow.reported', { time: time(at) })} />
   );
 }
 

@@ -14,7 +14,7 @@ export function RecentlyCompleted() {
   const member = useMember();
   const now = useNow();
   const { data: done = [] } = useJobs({ view: 'done', driverId: member.id });
-  const sent = done.filter((job) => job.status === 'completed' && now - Date.parse(job.statusAt) < DAY);
+  const sent = done.filter((job) => job.completion && now - Date.parse(job.statusAt) < DAY);
   const unsentIds = useUnsentCompletions().filter((id) => !sent.some((job) => job.id === id));
   if (sent.length + unsentIds.length === 0) return null;
 

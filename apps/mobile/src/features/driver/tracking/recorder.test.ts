@@ -132,6 +132,8 @@ describe('pings', () => {
 });
 
 describe('kilometres', () => {
+  const ends = { from: { lat: 0, lng: 0 }, to: { lat: 0, lng: 0 } };
+
   test('count from boarding, through a restart and a sign-out', async () => {
     const { launch, drive } = phone();
     const first = launch();
@@ -143,16 +145,16 @@ describe('kilometres', () => {
     const second = launch();
     await second.follow(onBoard);
     await drive([second], 202, 500);
-    expect(await second.measuredKm('job')).toBe(10);
+    expect(await second.measure('job', ends)).toEqual({ km: 10, isEstimate: false });
   });
 
-  test('are not offered after a stretch with no fixes', async () => {
+  test('are an estimate after a stretch with no fixes', async () => {
     const { launch, drive } = phone();
     const recorder = launch();
     await recorder.follow(onBoard);
     await drive([recorder], 0, 100);
     await drive([recorder], 400, 500);
-    expect(await recorder.measuredKm('job')).toBeNull();
+    expect(await recorder.measure('job', ends)).toEqual({ km: 11.5, isEstimate: true });
   });
 });
 

@@ -1,4 +1,4 @@
-import { addFix, odometerKm, startOdometer, type Odometer } from '@taxi/domain/billing/odometer';
+import { addFix, readOdometer, startOdometer, type Ends, type Odometer } from '@taxi/domain/billing/odometer';
 import type { Point } from '@taxi/domain/common/geo';
 import { HOUR, MINUTE, SECOND, toInstant } from '@taxi/domain/common/time';
 import { CLOCK_TOLERANCE_MS, PING_INTERVAL_MS, type Ping } from '@taxi/domain/location/positions';
@@ -123,10 +123,10 @@ export function createRecorder({ storage, correct, sendPings, stopTracking }: De
 
     sendOnce: (fix: Fix) => sendPings([toPing(timed(fix), null)]),
 
-    /** The kilometres since boarding, or null when this device has no whole trace of them. */
-    async measuredKm(jobId: string): Promise<number | null> {
+    /** The kilometres since boarding, or null when this device has not seen the taxi move. */
+    async measure(jobId: string, ends: Ends) {
       const odometer = parse(await storage.getItem(STORAGE_KEY)).odometers[jobId];
-      return odometer ? odometerKm(odometer, now()) : null;
+      return odometer ? readOdometer(odometer, now(), ends) : null;
     },
   };
 }

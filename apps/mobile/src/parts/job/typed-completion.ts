@@ -7,7 +7,9 @@ import { CompletionData, CompletionEdit } from '@taxi/domain/jobs/inputs';
 import type { Job } from '@taxi/domain/jobs/model';
 import { dropoffError } from '@taxi/domain/jobs/timing';
 import { z } from 'zod';
-import { asTyped, typedNumber } from '@/i18n/typed-number';
+import { asTyped, typedNumber } from '@taxi/domain/common/typed-number';
+import type { TypedCompletion } from '@/sync/queue/action';
+import type { FormJob, KeptForm } from '@/sync/queue/kept-forms';
 
 const { shape } = CompletionData;
 
@@ -56,8 +58,18 @@ export const toFormValues = (known: Known, language: string): FormValues => ({
   reason: '',
 });
 
+export const toCompletion = (
+  { reason: _reason, signature, ...figures }: FormResult,
+  measure: KeptForm['measure'],
+): TypedCompletion => ({
+  ...figures,
+  gpsKm: measure?.km ?? null,
+  gpsEstimated: measure?.isEstimate,
+  signature: signature || null,
+});
+
 /** What follows from the figures typed so far. Each part is null while a figure that it needs is not valid. */
-export function figuresOf(job: Job, values: Partial<FormValues>) {
+export function figuresOf(job: FormJob, values: Partial<FormValues>) {
   const read = (name: keyof typeof Figures.shape) => Figures.shape[name].safeParse(values[name]).data ?? null;
   const [distanceKm, waitingMin, tollsEur, fareEur] = [
     read('distanceKm'),

@@ -1,0 +1,28 @@
+import { BLANK_JOB } from '@taxi/domain/jobs/fields';
+import { expect, test } from 'vitest';
+import { openingForm } from './opening-form';
+
+const at = (time: string) => `2027-01-12T${time}:00.000Z`;
+const job = { ...BLANK_JOB, scheduledAt: at('09:00'), boardedAt: at('10:00'), clientName: 'Carmen' };
+const open = (time: string, km: number, more = {}, onJob = job) =>
+  openingForm(onJob, { now: at(time), language: 'es', measure: { km, isEstimate: false }, ...more });
+
+const first = open('11:00', 60);
+const kept = { ...first, values: { ...first.values, fareEur: '80', signature: 'M1 1' }, isTouched: true };
+
+test('reopening the form after driving on changes nothing in it', () => {
+  expect(first.values).toMatchObject({ distanceKm: '60', dropoffAt: at('11:00') });
+  expect(open('11:20', 72, { kept })).toEqual(kept);
+});
+
+test('after boarding again, the ride is measured anew and the signature stays', () => {
+  const { values } = open('12:00', 5, { kept }, { ...job, boardedAt: at('11:30') });
+  expect(values).toMatchObject({ distanceKm: '5', fareEur: '', dropoffAt: at('12:00'), signature: 'M1 1' });
+});
+
+test('a draft of the first release is taken over', () => {
+  expect(open('11:00', 60, { draft: { signature: 'M2 2' } })).toMatchObject({
+    values: { distanceKm: '60', signature: 'M2 2' },
+    isTouched: true,
+  });
+});

@@ -1,0 +1,48 @@
+import { draftCompletion } from '@taxi/domain/billing/completion-draft';
+import type { Instant } from '@taxi/domain/common/time';
+import type { Job } from '@taxi/domain/jobs/model';
+import { toFormValues } from '@/parts/job/typed-completion';
+import type { TypedCompletion } from '@/sync/queue/action';
+import type { KeptForm } from '@/sync/queue/kept-forms';
+
+interface Sources {
+  now: Instant;
+  language: string;
+  measure: KeptForm['measure'];
+  kept?: KeptForm;
+  refused?: TypedCompletion;
+  /** What release 0.1.0 stored of this form: only the fields that were changed. */
+  draft?: Partial<KeptForm['values']> | null;
+}
+
+/**
+ * What the completion form opens with. The distance, the fare and the drop-off are taken together, the first time
+ * that it opens, so that coming back to it after driving on changes none of them.
+ */
+export function openingForm(job: Job, { now, language, measure, kept, refused, draft }: Sources): KeptForm {
+  const hasBoardedSince = kept && job.boardedAt !== null && job.boardedAt > kept.takenAt;
+  if (kept && !hasBoardedSince) return { ...kept, job };
+
+  if (refused) {
+    const { gpsKm: km, gpsEstimated: isEstimate = false } = refused;
+    const values = toFormValues(refused, language) as KeptForm['values'];
+    return { job, values, measure: km ? { km, isEstimate } : null, takenAt: now, isTouched: false };
+  }
+
+  const fresh = toFormValues(draftCompletion(job, { now, gpsKm: measure?.km ?? null }), language);
+  const typed = kept?.isTouched ? pickUnmeasured(kept.values) : draft;
+  return {
+    job,
+    values: { ...fresh, ...typed } as KeptForm['values'],
+    measure,
+    takenAt: now,
+    isTouched: Boolean(typed),
+  };
+}
+
+const pickUnmeasured = ({ tollsEur, signedBy, notes, signature }: KeptForm['values']) => ({
+  tollsEur,
+  signedBy,
+  notes,
+  signature,
+});
