@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 import { verifyBackup } from '../backup/format';
 import { restore } from '../backup/restore';
 import type { Config } from '../config';
-import type { Driver } from '../db/driver';
+import { type Driver, withConnection } from '../db/driver';
 import { databaseFolder } from '../db/embedded';
 import { FolderInUse } from '../db/embedded/folder-lock';
 import { refuseNewer } from '../db/migrate';
@@ -68,6 +68,8 @@ export async function restoreCommand(config: Config, file: string): Promise<stri
   refuseNewer('The backup', header.migrations, migrations);
   return using(openDriver(config), async (driver) => {
     const rows = await restore(driver, file, header, migrations);
+    // Otherwise the server's first vacuum would read every table whole, while everyone waits.
+    if (driver.kind === 'embedded') await withConnection(driver, (connection) => connection.query('vacuum'));
     return `Restored ${rows.toLocaleString('en')} rows from the backup of ${header.createdAt}.`;
   });
 }

@@ -6,6 +6,8 @@ export interface Connection {
   query: pg.ClientBase['query'];
   /** Pass `true` when the session's state is unknown, such as after a failed rollback. */
   release(broken?: boolean): void;
+  /** After the release: a pause, if this caller has kept everyone else out for long. */
+  giveWay?(): Promise<void> | undefined;
 }
 
 /** What the embedded database and PostgreSQL have in common. Both speak through `pg`. */
@@ -55,6 +57,7 @@ export async function withConnection<T>(driver: Driver, work: (connection: Conne
   try {
     const result = await work(connection);
     connection.release();
+    if (connection.giveWay) await connection.giveWay();
     return result;
   } catch (error) {
     connection.release(isUnavailable(error));
@@ -77,6 +80,7 @@ export async function withTransaction<T>(
     if (command !== 'COMMIT')
       throw new Error('The transaction was rolled back, because a statement in it failed.');
     connection.release();
+    if (connection.giveWay) await connection.giveWay();
     return result;
   } catch (error) {
     const isReusable =

@@ -6,7 +6,7 @@ import { openControlSocket } from '../cli/control-socket';
 import type { Context } from '../context';
 import { databaseFolder } from '../db/embedded';
 import { bytesToCopy, copyLiveFolder } from '../db/embedded/live-copy';
-import { runUpkeep, UPKEEP_INTERVAL_MS } from '../db/embedded/upkeep';
+import { isUpkeepDue, runUpkeep, UPKEEP_CHECK_MS } from '../db/embedded/upkeep';
 
 /** What PostgreSQL's own processes and its operator would do. Returns the function that stops it. */
 export async function careForEmbedded(
@@ -23,7 +23,9 @@ export async function careForEmbedded(
     previous = done.catch(() => undefined);
     return done;
   }
-  background.every(UPKEEP_INTERVAL_MS, 'database upkeep', () => oneAtATime(() => runUpkeep(driver)));
+  background.every(UPKEEP_CHECK_MS, 'database upkeep', async () => {
+    if (await isUpkeepDue(driver)) await oneAtATime(() => runUpkeep(driver));
+  });
 
   const copyTo = (target: string) => oneAtATime(() => copyLiveFolder(driver, folder, databaseFolder(target)));
   const backUp = async (file: string) =>

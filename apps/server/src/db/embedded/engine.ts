@@ -9,6 +9,8 @@ import { DurableFS, syncPath } from './durable-fs';
 const POSTGRES_MAJOR = '18';
 const SETTINGS = [
   ...SESSION_SETTINGS,
+  // `analyze` reads 1,500 rows of a table, not 30,000, which would take seconds.
+  'default_statistics_target=5',
   'fsync=on',
   'wal_sync_method=fsync',
   // Its timer would keep the memory of every failed start alive.

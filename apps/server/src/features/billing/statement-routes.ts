@@ -32,7 +32,7 @@ export function registerStatementRoutes({ api, db, bus, idempotently, organisati
     const scope = await scopeOf(db, actor, query.with);
     // A caller who hangs up does not stop the reading, so the jobs are held until both have ended.
     const admit = (jobs: number) => {
-      const giveBack = take(jobs);
+      const giveBack = take(actor.orgId, jobs);
       void Promise.allSettled([reading, finished(reply.raw)]).then(giveBack);
     };
     const reading = readStatement(db, { ...scope, admit }, query.month, visit);

@@ -5,6 +5,7 @@ import type { JobDetail } from '@taxi/domain/jobs/model';
 import { jobAsSeenBy, sideOf, signatureAsSeenBy, timelineAsSeenBy } from '@taxi/domain/jobs/visibility';
 import type { Actor } from '@taxi/domain/orgs/access';
 import type { Context } from '../../context';
+import { anyOf } from '../../db/columns';
 import type { Database } from '../../db/database';
 import { selectVehicles } from '../../core/vehicles';
 import { loadJobs, loadSignatures } from '../../core/jobs/queries';
@@ -12,15 +13,14 @@ import { selectLinks } from '../orgs';
 import { selectMembers } from '../../core/organisations';
 import { loadTimelines } from './timelines';
 
-const JOBS_PER_BATCH = 200;
+const JOBS_PER_BATCH = 100;
 
 const ownColumn = (admin: Actor) => (sideOf(admin) === 'assistance' ? 'assistanceOrgId' : 'providerOrgId');
 
-async function everythingButJobs({ db, organisations }: Context, admin: Actor, now: Instant) {
+async function shortLists({ db, organisations }: Context, admin: Actor, now: Instant) {
   const { sql } = db;
   const { orgId } = admin;
   const own = ownColumn(admin);
-  const ownJobIds = sql.selectFrom('jobs').select('id').where(own, '=', orgId);
   return {
     exportedAt: now,
     organisation: await organisations.get(orgId),
@@ -38,17 +38,11 @@ async function everythingButJobs({ db, organisations }: Context, admin: Actor, n
       .where('assistanceOrgId', '=', orgId)
       .execute(),
     tariffs: await sql.selectFrom('tariffs').selectAll().where(own, '=', orgId).execute(),
-    statementEntries: await sql.selectFrom('statementEntries').selectAll().where(own, '=', orgId).execute(),
-    statementReviews: await sql
-      .selectFrom('statementReviews')
-      .selectAll()
-      .where('jobId', 'in', ownJobIds)
-      .execute(),
   };
 }
 
-/** Oldest first, each exactly as this admin sees it in the app. */
-async function* jobBatches(db: Database, admin: Actor): AsyncGenerator<JobDetail[]> {
+/** Oldest first. */
+async function* jobIdBatches(db: Database, admin: Actor): AsyncGenerator<string[]> {
   const own = db.sql
     .selectFrom('jobs')
     .select(['createdAt', 'id'])
@@ -60,34 +54,55 @@ async function* jobBatches(db: Database, admin: Actor): AsyncGenerator<JobDetail
     const listed = await page.execute();
     const last = listed.at(-1);
     if (!last) return;
-    const ids = listed.map(({ id }) => id);
-    const jobs = (await loadJobs(db, ids)).sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
-    const timelines = await loadTimelines(db, jobs);
-    const signatures = await loadSignatures(db, ids);
-    yield jobs.map((job) => ({
-      ...jobAsSeenBy(sideOf(admin), job),
-      events: timelineAsSeenBy(admin, job, timelines.get(job.id) ?? []),
-      signature: signatureAsSeenBy(sideOf(admin), job, signatures.get(job.id)),
-    }));
+    yield listed.map(({ id }) => id);
     page = own.where((row) => row(row.refTuple('createdAt', 'id'), '>', row.tuple(last.createdAt, last.id)));
   }
 }
 
+/** Each exactly as this admin sees it in the app. */
+async function jobDetails(db: Database, admin: Actor, ids: string[]): Promise<JobDetail[]> {
+  const jobs = (await loadJobs(db, ids)).sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  const timelines = await loadTimelines(db, jobs);
+  const signatures = await loadSignatures(db, ids);
+  return jobs.map((job) => ({
+    ...jobAsSeenBy(sideOf(admin), job),
+    events: timelineAsSeenBy(admin, job, timelines.get(job.id) ?? []),
+    signature: signatureAsSeenBy(sideOf(admin), job, signatures.get(job.id)),
+  }));
+}
+
+/** The lists that grow with the jobs, each read for a few jobs at a time. */
+function longLists(db: Database, admin: Actor): Record<string, (jobIds: string[]) => Promise<object[]>> {
+  const rowsOf = (table: 'statementEntries' | 'statementReviews') => (jobIds: string[]) =>
+    db.sql.selectFrom(table).selectAll().where('jobId', '=', anyOf(jobIds)).execute();
+  return {
+    statementEntries: rowsOf('statementEntries'),
+    statementReviews: rowsOf('statementReviews'),
+    jobs: (ids) => jobDetails(db, admin, ids),
+  };
+}
+
 /** Years of jobs need not fit in memory, so the file is written as it is read. */
-async function* exportJson(head: object, batches: AsyncIterable<JobDetail[]>) {
-  yield `${JSON.stringify(head).slice(0, -1)},"jobs":[`;
-  let separator = '\n';
-  for await (const jobs of batches) {
-    yield separator + jobs.map((job) => JSON.stringify(job)).join(',\n');
-    separator = ',\n';
+async function* exportJson(db: Database, admin: Actor, head: object) {
+  yield JSON.stringify(head).slice(0, -1);
+  for (const [name, read] of Object.entries(longLists(db, admin))) {
+    yield `,"${name}":[`;
+    let separator = '\n';
+    for await (const jobIds of jobIdBatches(db, admin)) {
+      const items = await read(jobIds);
+      // A space keeps the download from being taken for a stalled one.
+      yield items.length > 0 ? separator + items.map((item) => JSON.stringify(item)).join(',\n') : ' ';
+      if (items.length > 0) separator = ',\n';
+    }
+    yield '\n]';
   }
-  yield '\n]}\n';
+  yield '}\n';
 }
 
 export function registerExport(context: Context): void {
   context.api.handle(privacyApi.export, async ({ actor, now, reply }) => {
-    const head = await everythingButJobs(context, actor, now);
+    const head = await shortLists(context, actor, now);
     reply.header('content-disposition', `attachment; filename="taxi-dispatch-${now.slice(0, 10)}.json"`);
-    return Readable.from(exportJson(head, jobBatches(context.db, actor)), { objectMode: false });
+    return Readable.from(exportJson(context.db, actor, head), { objectMode: false });
   });
 }

@@ -3,13 +3,12 @@ import { ClientMessage, SOCKET_CLOSE } from '@taxi/domain/api/socket';
 import { DAY, MINUTE, msBetween, SECOND } from '@taxi/domain/common/time';
 import type { Context } from '../../context';
 import type { createJobFeed } from './job-feed';
-import { frameOf, send, type Subscriber, type Subscribers } from './subscribers';
+import { frameOf, send, type Subscriber, type Subscribers, TRY_AGAIN_LATER } from './subscribers';
 
 const SUBSCRIBE_WITHIN_MS = 10 * SECOND;
 const MAX_SOCKETS_PER_TOKEN = 50;
 const MAX_MESSAGES_A_MINUTE = 120;
 const MAX_REPLAY_MS = DAY;
-const TRY_AGAIN_LATER = 1013;
 
 const PONG = frameOf({ type: 'pong' });
 const SUBSCRIBED = frameOf({ type: 'subscribed' });

@@ -5,22 +5,16 @@ import { canSeeJob, type Side, sideOf } from '@taxi/domain/jobs/visibility';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import { jobJson } from '../../core/jobs/json';
-import { frameOf, roomToSend, send, type Subscriber, type Subscribers } from './subscribers';
+import { inSlices } from '../../runtime/slices';
+import { createCatchUp, OVERLAP } from './catch-up';
+import { frameOf, send, type Subscriber, type Subscribers, TRY_AGAIN_LATER } from './subscribers';
 
 const SWEEP_INTERVAL_MS = 5 * SECOND;
-/** A change can commit this long after the time that it carries. */
-const OVERLAP = `interval '15 seconds'`;
-const LOAD_SIZE = 500;
+const LOAD_SIZE = 100;
 
 // Instances' clocks differ, so these go by `stored_at`, which the database sets.
 const CHANGED_LATELY = `select job_id as id, max(job_version) as version from job_events
   where stored_at > now() - $1 * interval '1 millisecond' - ${OVERLAP} group by job_id`;
-// `since` may be a job's `updatedAt` from a clock that is ahead: then it counts from when that change was stored.
-const STORED_SINCE = `least($1::timestamptz, (select min(stored_at) from (select stored_at from job_events where received_at >= $1 offset 0) later))`;
-const CHANGED_SINCE_FOR = `select id, version from jobs
-  where id in (
-    select job_id from job_events where stored_at > ${STORED_SINCE} - ${OVERLAP} or received_at > $1::timestamptz - ${OVERLAP}
-  ) and $2 in (provider_org_id, assistance_org_id)`;
 
 const FRAME_START = Buffer.from('{"type":"job","job":');
 const FRAME_END = Buffer.from('}');
@@ -45,6 +39,7 @@ export function createJobFeed(
   canSend: () => boolean,
 ) {
   const sentVersions = new LRUCache<string, number>({ max: 200_000 });
+  const catchUp = createCatchUp({ db, jobs });
   let sweptUntil = performance.now();
 
   function sendRemoval({ socket, actor }: Subscriber, job: JobRecord) {
@@ -69,12 +64,6 @@ export function createJobFeed(
     }
   }
 
-  async function* loadInBatches(wanted: { id: string; version: number }[]) {
-    for (let start = 0; start < wanted.length; start += LOAD_SIZE) {
-      yield* await jobs.atLeast(wanted.slice(start, start + LOAD_SIZE));
-    }
-  }
-
   async function sweep() {
     if (!canSend()) return;
     const startedAt = performance.now();
@@ -83,7 +72,7 @@ export function createJobFeed(
         startedAt - sweptUntil,
       ]);
       const unsent = changed.filter(({ id, version }) => (sentVersions.get(id) ?? 0) < version);
-      for await (const job of loadInBatches(unsent)) broadcast(job);
+      for await (const slice of inSlices(unsent, LOAD_SIZE)) (await jobs.atLeast(slice)).forEach(broadcast);
     }
     if (canSend()) sweptUntil = startedAt;
   }
@@ -100,18 +89,14 @@ export function createJobFeed(
   return {
     sweep,
     /** Sends one subscriber what changed while it was away. */
-    async replay(subscriber: Subscriber, since: Instant): Promise<void> {
-      const { socket, actor } = subscriber;
-      const changed = await db.prepared<{ id: string; version: number }>(CHANGED_SINCE_FOR, [
-        since,
-        actor.orgId,
-      ]);
-      for await (const job of loadInBatches(changed)) {
-        await roomToSend(socket);
+    replay: (subscriber: Subscriber, since: Instant): Promise<void> =>
+      catchUp(subscriber, since, (job) => {
+        const { socket, actor } = subscriber;
         if (!subscribers.all.has(subscriber)) return;
-        if (canSeeJob(actor, job)) send(socket, jobFrame(sideOf(actor), job));
+        // Its access is in doubt, so it must come back and ask again.
+        if (!bus.isCurrent) subscribers.expel(subscriber, TRY_AGAIN_LATER);
+        else if (canSeeJob(actor, job)) send(socket, jobFrame(sideOf(actor), job));
         else if (job.formerDriverIds.includes(actor.id)) sendRemoval(subscriber, job);
-      }
-    },
+      }),
   };
 }

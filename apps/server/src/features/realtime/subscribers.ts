@@ -4,6 +4,7 @@ import type { Actor } from '@taxi/domain/orgs/access';
 
 /** A client that falls this far behind is dropped; it catches up when it reconnects. */
 export const MAX_BUFFERED_BYTES = 4 * 1024 * 1024;
+export const TRY_AGAIN_LATER = 1013;
 
 export interface Subscriber {
   socket: WebSocket;
