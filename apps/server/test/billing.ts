@@ -1,11 +1,12 @@
 import { statementsApi, tariffsApi } from '@taxi/domain/api/billing';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import type { NewTariff } from '@taxi/domain/billing/tariff';
+import type { FinishedRide } from '@taxi/domain/jobs/changes/finished';
 import type { CompletionData, NewRequest } from '@taxi/domain/jobs/inputs';
 import type { Job } from '@taxi/domain/jobs/model';
 import { extractText } from 'unpdf';
 import { termsWith } from '../../../packages/domain/test/billing';
-import { complete, jobIn, type World } from './builders';
+import { complete, completionData, jobIn, requestDetails, type World } from './builders';
 import type { Client } from './client';
 
 export const setTariff = (admin: Client, tariff: Partial<NewTariff> = {}) =>
@@ -35,3 +36,20 @@ export async function pdfPages(bytes: Uint8Array): Promise<string[]> {
   const { text } = await extractText(new Uint8Array(bytes));
   return text.map((page) => page.replace(/\s+/g, ' '));
 }
+
+/** The body of `POST /jobs/finished`. */
+export const finishedRide = (
+  { driver, vehicle }: World,
+  boardedAt: string,
+  overrides: Partial<FinishedRide> = {},
+) => ({
+  ...requestDetails(),
+  customerName: 'Hotel Sol',
+  driverId: driver.id,
+  vehicleId: vehicle.id,
+  boardedAt,
+  ...completionData({ boardedAt } as Job),
+  ...overrides,
+});
+
+export const SMALL_PDF = Buffer.from('%PDF-1.4\n%\xe2\xe3\xcf\xd3\n%%EOF\n', 'latin1').toString('base64');

@@ -1,12 +1,13 @@
 import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import { simpleParser } from 'mailparser';
+import { type Attachment, simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
 export interface ReceivedMail {
   to: string;
   subject: string;
   text: string;
+  attachments: Attachment[];
 }
 
 export type Mailbox = Awaited<ReturnType<typeof startMailbox>>;
@@ -27,8 +28,8 @@ export async function startMailbox() {
       done(responseCode ? Object.assign(new Error('Not taken'), { responseCode }) : undefined);
     },
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ subject = '', text = '' }) => {
-        unread.push(...envelope.rcptTo.map(({ address }) => ({ to: address, subject, text })));
+      simpleParser(stream).then(({ subject = '', text = '', attachments }) => {
+        unread.push(...envelope.rcptTo.map(({ address }) => ({ to: address, subject, text, attachments })));
         arrivals.emit('mail');
         done();
       }, done);

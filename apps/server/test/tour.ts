@@ -33,6 +33,7 @@ import {
   type World,
 } from './builders';
 import { type Client, createClient, type Input } from './client';
+import { visitAccounts } from './tour-accounts';
 
 /** Makes the call and gives its answer, doing whatever else it likes around it. */
 export type Visit = <E extends Endpoint>(
@@ -240,4 +241,5 @@ export async function tourApi(site: Site, world: World, visit: Visit): Promise<v
   await visitBilling(tour, await visitRide(tour));
   await visitMishaps(tour);
   await visitPartners(tour);
+  await visitAccounts(tour);
 }

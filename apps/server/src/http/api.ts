@@ -118,6 +118,7 @@ export function createApi({ http, db, clock, callers, idempotently, rateLimit }:
       method: endpoint.method,
       url: endpoint.path,
       schema: routeSchema(endpoint),
+      bodyLimit: endpoint.maxBodyBytes,
       // Before the body is read, so that strangers cannot make the server parse anything.
       onRequest: (request) => admit(request, endpoint, options),
       async handler(request, reply) {

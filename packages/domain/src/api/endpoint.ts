@@ -14,6 +14,8 @@ export interface Endpoint {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** For a body that holds a file. */
+  maxBodyBytes?: number;
   /** `NoContent` answers 204. */
   response: z.ZodType;
   /** 200 unless set. */

@@ -23,6 +23,10 @@ const MESSAGES = {
   private_host: 'must be a public https address',
   already_past: 'must not be in the past',
   after_hand_over: 'must not be later than escalateAfterMin',
+  over_a_year_past: 'must not be more than a year ago',
+  not_yet: 'must not be after today',
+  before_issue: "must not be before the invoice's date",
+  not_a_pdf: 'must be a PDF file',
   before_boarding: 'must not be before the passenger boarded',
   in_future: 'must not be more than {limit} minutes ahead',
 } as const;

@@ -62,10 +62,14 @@ const RULES = {
 
 export type JobAction = keyof typeof RULES;
 
+/** Typed in by the provider, though it may since be billed to a company. */
+export const isPhonedIn = (job: Pick<Job, 'assistanceOrgId' | 'customerId'>): boolean =>
+  job.assistanceOrgId === null || job.customerId !== null;
+
 function playsPart(actor: Actor, job: Job, part: Part, action: JobAction): boolean {
   if (part === 'driver') return actor.id !== null && actor.id === job.driverId;
   // A company's request is the company's to edit.
-  if (action === 'edit' && part === 'dispatcher' && job.assistanceOrgId !== null) return false;
+  if (action === 'edit' && part === 'dispatcher' && !isPhonedIn(job)) return false;
   if (action === 'take' && !actor.drives) return false;
   return actor.role === part;
 }

@@ -48,7 +48,8 @@ export const NewRequest = RequestDetails.extend({ providerOrgId: Id });
 export type NewRequest = z.infer<typeof NewRequest>;
 
 export const PhoneInJob = RequestDetails.extend({
-  customerName: text(200),
+  customerId: Id.nullish().describe('A saved customer.'),
+  customerName: text(200).optional().describe('Required without `customerId`.'),
   caseRef: optionalText(80).default(''),
 });
 export type PhoneInJob = z.infer<typeof PhoneInJob>;

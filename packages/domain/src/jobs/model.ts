@@ -149,6 +149,7 @@ export const JobEvent = z.object({
     'undo',
     'hand_back',
     'correction_request',
+    'customer',
     'pickup_suggestion',
   ]),
   fromValue: maybeText.describe("A status, a driver's name, a plate or a time, by type."),

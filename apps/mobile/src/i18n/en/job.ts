@@ -190,6 +190,7 @@ export const job = {
     promise: 'Arrival promised by {{time}}',
     promiseWithdrawn: 'Arrival time withdrawn',
     pencil: 'Pencilled in for {{to}}',
+    customer: 'Billed to {{to}}',
     pencilRubbedOut: 'No longer pencilled in',
     cancel_request: 'Cancellation requested',
     cancel_request_declined: 'Cancellation declined',

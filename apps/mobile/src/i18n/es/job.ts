@@ -193,6 +193,7 @@ export const job: Translation<typeof english> = {
     promise: 'Llegada prevista: {{time}}',
     promiseWithdrawn: 'Hora de llegada retirada',
     pencil: 'Preasignado a {{to}}',
+    customer: 'Se liquida a {{to}}',
     pencilRubbedOut: 'Preasignación retirada',
     cancel_request: 'Cancelación solicitada',
     cancel_request_declined: 'Cancelación no aceptada',

@@ -1,5 +1,5 @@
 import type { Instant } from '@taxi/domain/common/time';
-import { mayDo, type JobAction } from '@taxi/domain/jobs/actions';
+import { isPhonedIn, mayDo, type JobAction } from '@taxi/domain/jobs/actions';
 import { isBooking, urgencyOf } from '@taxi/domain/jobs/attention';
 import type { Job } from '@taxi/domain/jobs/model';
 import type { Actor } from '@taxi/domain/orgs/access';
@@ -42,7 +42,7 @@ export function isOffered(command: Command, actor: Actor, job: Job, now: Instant
     case 'copy':
     case 'returnTrip':
       // A provider's copy is a phone-in job, which would cut the company out of its own request.
-      return actor.role === 'operator' || (actor.role === 'dispatcher' && job.assistanceOrgId === null);
+      return actor.role === 'operator' || (actor.role === 'dispatcher' && isPhonedIn(job));
     case 'cancel':
       return may('cancel') && !may('reject');
     default:

@@ -11,6 +11,8 @@ export interface Mail {
   to: string;
   subject: string;
   text: string;
+  replyTo?: string;
+  attachments?: { filename: string; content: Buffer }[];
 }
 
 export interface Mailer {

@@ -15,6 +15,7 @@ create index on customers (provider_org_id, id);
 alter table jobs
   add column customer_id uuid references customers,
   add column written_afterwards boolean not null default false;
+create index on jobs (customer_id) where customer_id is not null and assistance_org_id is null;
 
 alter table tariffs
   add column customer_id uuid references customers,

@@ -1,12 +1,16 @@
 import { overviewApi } from '@taxi/domain/api/billing';
 import type { Context } from '../../context';
 import { indexCharge } from './charge-indexes';
+import { registerCustomerRoutes } from './customer-routes';
+import { registerDriverMonths } from './driver-months';
+import { registerInvoiceRoutes } from './invoice-routes';
 import { registerLineRoutes } from './line-routes';
 import { readOverview } from './overview';
 import { registerStatementRoutes } from './statement-routes';
 import { registerTariffRoutes } from './tariff-routes';
 import { repriceMovedJob } from './tariffs';
 
+export { payerFor, requireCustomer } from './customers';
 export { saveTariff, tariffFor } from './tariffs';
 
 export function registerBilling(context: Context): void {
@@ -15,5 +19,8 @@ export function registerBilling(context: Context): void {
   registerTariffRoutes(context);
   registerStatementRoutes(context);
   registerLineRoutes(context);
+  registerCustomerRoutes(context);
+  registerInvoiceRoutes(context);
+  registerDriverMonths(context);
   context.api.handle(overviewApi.get, ({ actor, query }) => readOverview(context.db, actor, query));
 }

@@ -1,4 +1,5 @@
 import type { Customer } from '@taxi/domain/billing/customer';
+import type { Invoice, Payment } from '@taxi/domain/billing/invoice';
 import type { Entry } from '@taxi/domain/billing/ledger';
 import type { Month } from '@taxi/domain/billing/month';
 import type { Review } from '@taxi/domain/billing/lines';
@@ -14,6 +15,13 @@ interface Parties {
 declare module '../../db/tables' {
   interface Tables {
     customers: Customer;
+    invoices: Parties &
+      Pick<Invoice, 'id' | 'month' | 'number' | 'issuedOn' | 'dueOn' | 'rates' | 'totalEur'> & {
+        parties: Pick<Invoice, `${'provider' | 'customer'}${'Name' | 'TaxId'}` | 'customerAddress'>;
+      };
+    invoiceFiles: { invoiceId: string; pdf: Buffer };
+    payments: Payment & { invoiceId: string };
+    driverShares: { driverId: string; fromMonth: Month; percent: number };
     tariffs: Parties & { id: string; startsOn: string; terms: TariffTerms };
     /** `closedAt` is when the last closing began to read the jobs. */
     closedMonths: { providerOrgId: string; closedThrough: Month; closedAt: Instant };

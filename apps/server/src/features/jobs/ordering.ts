@@ -1,12 +1,16 @@
-import { enforce, found } from '@taxi/domain/common/refusals';
+import { payerOf } from '@taxi/domain/billing/charge';
+import { fieldError } from '@taxi/domain/common/field-errors';
+import { badFields, enforce, found } from '@taxi/domain/common/refusals';
 import { type Instant, later } from '@taxi/domain/common/time';
 import { type Act, permit } from '@taxi/domain/jobs/changes/change';
 import { forwardJob, type Order } from '@taxi/domain/jobs/changes/create';
+import type { Payer } from '@taxi/domain/jobs/changes/customer';
+import type { PhoneInJob } from '@taxi/domain/jobs/inputs';
 import type { JobRecord } from '@taxi/domain/jobs/model';
 import type { Context } from '../../context';
 import type { Executor } from '../../db/database';
 import { newId } from '../../runtime/secrets';
-import { tariffFor } from '../billing';
+import { payerFor, requireCustomer, tariffFor } from '../billing';
 import { isLinked } from '../../core/organisations';
 
 type Dependencies = Pick<Context, 'organisations'>;
@@ -27,18 +31,28 @@ export async function companyOrder(
   };
 }
 
+type Caller = Pick<PhoneInJob, 'customerId' | 'customerName'>;
+
+async function payerWhoPhoned(executor: Executor, providerOrgId: string, caller: Caller): Promise<Payer> {
+  const { customerId, customerName } = caller;
+  if (customerId) return payerFor(executor, await requireCustomer(executor, providerOrgId, customerId));
+  if (!customerName) throw badFields(fieldError('customerName', 'required'));
+  return { assistanceOrgId: null, customerId: null, customerName, customerTaxId: '' };
+}
+
 export async function phoneInOrder(
   { organisations }: Dependencies,
   executor: Executor,
-  customerName: string,
+  caller: Caller,
   providerOrgId: string,
   scheduledAt: Instant,
 ): Promise<Order> {
+  const customer = await payerWhoPhoned(executor, providerOrgId, caller);
   return {
     id: newId(),
-    customer: customerName,
+    customer,
     provider: found(await organisations.get(providerOrgId, executor)),
-    tariff: await tariffFor(executor, providerOrgId, null, scheduledAt),
+    tariff: await tariffFor(executor, providerOrgId, payerOf(customer), scheduledAt),
   };
 }
 

@@ -1,3 +1,4 @@
+import { customersApi } from '@taxi/domain/api/accounts';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { createJob, noTaxiNeeded } from '@taxi/domain/jobs/changes/create';
 import {
@@ -7,7 +8,9 @@ import {
   promiseArrival,
   requestCancel,
 } from '@taxi/domain/jobs/changes/edit';
+import { writeDownRide } from '@taxi/domain/jobs/changes/finished';
 import type { Context } from '../../context';
+import { selectMembers } from '../../core/organisations';
 import { requireSensible } from '../../core/jobs/sensible-request';
 import { findVehicle } from '../../core/vehicles';
 import { jobChangeRoutes } from './change-route';
@@ -29,8 +32,20 @@ export function registerRequestRoutes(context: Context): void {
   route.custom(jobsApi.phoneIn, async (call, receipt) => {
     const { actor, body, now } = call;
     requireSensible(body, now);
-    const order = await phoneInOrder(context, db, body.customerName, actor.orgId, body.scheduledAt ?? now);
+    const order = await phoneInOrder(context, db, body, actor.orgId, body.scheduledAt ?? now);
     return jobs.commit(createJob(call, order, body), receipt);
+  });
+
+  route.custom(customersApi.finishedRide, async (call, receipt) => {
+    const { actor, body, now } = call;
+    requireSensible({ ...body, scheduledAt: null }, now);
+    const order = await phoneInOrder(context, db, body, actor.orgId, body.scheduledAt ?? body.boardedAt);
+    const member = selectMembers(db).where((row) => row.and({ id: body.driverId, orgId: actor.orgId }));
+    const crew = {
+      driver: await member.executeTakeFirst(),
+      vehicle: await findVehicle(db, actor.orgId, body.vehicleId),
+    };
+    return jobs.commit(writeDownRide(call, order, crew, body), receipt);
   });
 
   route.transacted(jobsApi.forward, (call, job, tx) => forwarding(context, tx, call, job, call.body));

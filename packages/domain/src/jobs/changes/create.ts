@@ -8,12 +8,13 @@ import type { RequestDetails } from '../inputs';
 import type { JobRecord } from '../model';
 import { isFinal } from '../status';
 import { type Act, changed, eventOf, type JobChange, moveTo, permit } from './change';
+import type { Payer } from './customer';
 
 export interface Order {
   id: string;
   provider: Organisation;
-  /** An assistance company, or the name of whoever phoned the provider. */
-  customer: Organisation | string;
+  /** An assistance company, or whoever phoned the provider. */
+  customer: Organisation | Payer;
   tariff: TariffTerms | null;
 }
 
@@ -23,14 +24,14 @@ export function createJob(
   details: RequestDetails,
 ): JobChange {
   const { now } = act;
-  const phonedIn = typeof customer === 'string';
+  const phonedIn = 'customerId' in customer;
   const job: JobRecord = {
     ...BLANK_JOB,
     ...pickFields(details, REQUEST_FIELDS),
     id,
-    assistanceOrgId: phonedIn ? null : customer.id,
-    customerName: phonedIn ? customer : customer.name,
-    customerTaxId: phonedIn ? '' : customer.taxId,
+    ...(phonedIn
+      ? customer
+      : { assistanceOrgId: customer.id, customerName: customer.name, customerTaxId: customer.taxId }),
     providerOrgId: provider.id,
     providerName: provider.name,
     providerTaxId: provider.taxId,

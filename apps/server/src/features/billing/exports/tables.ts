@@ -33,7 +33,7 @@ export function columnsOf<Row>() {
 
 type Sums = Omit<StatementTotals, 'jobs'>;
 
-export function sumColumns<Row>(words: Words, totals: Sums, sumsOf: (row: Row) => Sums): Column<Row>[] {
+function sumColumns<Row>(words: Words, totals: Sums, sumsOf: (row: Row) => Sums): Column<Row>[] {
   const titles = {
     netEur: words.net,
     vatEur: words.vat,

@@ -1,0 +1,68 @@
+import type { z } from 'zod';
+import { fieldError } from '../../common/field-errors';
+import { Id, Timestamp } from '../../common/fields';
+import { badFields, Refusal } from '../../common/refusals';
+import { addMs, DAY, later } from '../../common/time';
+import type { Member, Vehicle } from '../../orgs/model';
+import { CompletionData, PhoneInJob } from '../inputs';
+import type { JobRecord } from '../model';
+import { dropoffError } from '../timing';
+import { type Act, eventOf, type JobChange } from './change';
+import { completeJob } from './complete';
+import { createJob, type Order } from './create';
+
+const MAX_DAYS_BACK = 366;
+
+export const FinishedRide = PhoneInJob.extend({
+  scheduledAt: Timestamp.nullish().describe('Left out means when the passenger boarded.'),
+  driverId: Id,
+  vehicleId: Id,
+  boardedAt: Timestamp,
+  ...CompletionData.omit({ notes: true }).shape,
+});
+export type FinishedRide = z.infer<typeof FinishedRide>;
+
+/**
+ * A job that is born completed. It has happened, so nothing is asked of the driver or the car as they are
+ * today, and its timeline has none of the events that alert anyone.
+ */
+export function writeDownRide(
+  act: Act,
+  order: Order,
+  { driver, vehicle }: { driver: Member | undefined; vehicle: Vehicle | undefined },
+  ride: FinishedRide,
+): JobChange {
+  const { boardedAt, dropoffAt } = ride;
+  if (!driver?.drives) throw new Refusal('driver_unavailable');
+  if (!vehicle) throw new Refusal('vehicle_unavailable');
+  const notYet = dropoffError(boardedAt, { boardedAt: null }, act.now);
+  if (notYet) throw badFields(fieldError('boardedAt', notYet.code, notYet.limit));
+  if (boardedAt < addMs(act.now, -MAX_DAYS_BACK * DAY))
+    throw badFields(fieldError('boardedAt', 'over_a_year_past'));
+
+  const { after: ordered } = createJob(act, order, { ...ride, scheduledAt: ride.scheduledAt ?? boardedAt });
+  const riding: JobRecord = {
+    ...ordered,
+    writtenAfterwards: true,
+    status: 'passenger_on_board',
+    statusAt: boardedAt,
+    createdAt: boardedAt,
+    acceptedAt: boardedAt,
+    assignedAt: boardedAt,
+    boardedAt,
+    driverId: driver.id,
+    driverName: driver.displayName,
+    vehicleId: vehicle.id,
+    vehiclePlate: vehicle.plate,
+    vehicleModel: vehicle.model,
+  };
+  const boarding = eventOf(act, 'status', { toValue: riding.status, at: boardedAt, onBehalf: true });
+  const figures = { ...ride, notes: '', at: later(dropoffAt, boardedAt), version: riding.version };
+  const { after, events } = completeJob(act, riding, figures);
+  return {
+    before: null,
+    after: { ...after, version: ordered.version },
+    patch: null,
+    events: [boarding, ...events],
+  };
+}
