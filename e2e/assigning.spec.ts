@@ -33,7 +33,7 @@ test('keys pass to the next request, and a search chooses the driver that it fin
   await search.fill('nobody');
   await expect(button(page.getByRole('dialog'), 'Assign')).toBeDisabled();
   await search.fill('ana');
-  await expect(page.getByRole('radio', { name: '1234-ABC' })).toContainText('In use by Marta Ruiz');
+  await expect(page.getByRole('radio', { name: '1234-ABC' })).toContainText('In use by another driver');
   await search.press('Enter');
   await page.keyboard.press('Control+Enter');
 

@@ -51,7 +51,6 @@ const jobWith = (fields = {}) => ({
 const holds = (driverId, vehicleId, dueInMin = 0, status = 'assigned') => ({
   id: `${driverId} ${vehicleId} ${dueInMin}`,
   driverId,
-  driverName: driverId,
   vehicleId,
   status,
   scheduledAt: minutes(dueInMin),

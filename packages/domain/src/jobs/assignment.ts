@@ -51,8 +51,8 @@ export type DriverOption = z.infer<typeof DriverOption>;
 export const VehicleOption = Vehicle.extend({
   refusal: z.enum(['vehicle_unavailable', 'not_enough_seats']).nullable(),
   usedBy: z
-    .array(z.object({ driverId: Id.nullable(), driverName: z.string().nullable() }))
-    .describe('Who needs it at the same time as this job. Any other driver is refused it.'),
+    .array(Id.nullable())
+    .describe('The drivers who need it at the same time as this job. Any other is refused it.'),
   missingEquipment: z.array(Equipment).describe('What the job needs and the vehicle lacks.'),
 });
 export type VehicleOption = z.infer<typeof VehicleOption>;
@@ -70,8 +70,8 @@ export function vehicleOptions(
   now: Instant,
 ): VehicleOption[] {
   const users = new Map<string | null, VehicleOption['usedBy']>();
-  for (const { vehicleId, driverId, driverName } of competingJobs(job, held, now))
-    users.set(vehicleId, [...(users.get(vehicleId) ?? []), { driverId, driverName }]);
+  for (const { vehicleId, driverId } of competingJobs(job, held, now))
+    users.set(vehicleId, [...(users.get(vehicleId) ?? []), driverId]);
   return vehicles.map((vehicle) => ({
     ...vehicle,
     refusal: vehicleRefusal(vehicle, job),

@@ -4,7 +4,7 @@ import type { Job } from './model';
 import { isHeld, isRide } from './status';
 
 /** As much of a job as says who has which car, and when. */
-export type HeldJob = Pick<Job, 'id' | 'status' | 'scheduledAt' | 'driverId' | 'driverName' | 'vehicleId'>;
+export type HeldJob = Pick<Job, 'id' | 'status' | 'scheduledAt' | 'driverId' | 'vehicleId'>;
 
 /** Under way, or due within the hour. Only such jobs compete for a car: later bookings may share it. */
 export const needsCarNow = (job: Pick<Job, 'status' | 'scheduledAt'>, now: Instant): boolean =>

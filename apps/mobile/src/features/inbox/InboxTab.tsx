@@ -4,8 +4,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import { useTranslation } from 'react-i18next';
 import type { Stage } from '@taxi/domain/jobs/status';
 import { JobList } from '@/features/job';
-import { FirstSteps } from '@/features/team';
-import { useNeedsFirstSteps } from '@/features/team';
+import { FirstSteps, useNeedsFirstSteps } from '@/features/team';
 import { useJobs } from '@/sync';
 import { EmptyState } from '@/ui';
 

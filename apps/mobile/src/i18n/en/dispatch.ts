@@ -8,7 +8,7 @@ export const dispatch = {
     cancel: 'No active vehicle has enough seats. An admin can add one; otherwise cancel in good time.',
   },
   vehicle: {
-    usedBy: 'In use by {{name}}',
+    inUse: 'In use by another driver',
     lacks: { wheelchair: 'No wheelchair access', child_seat: 'No child seat', pet: 'Not marked for pets' },
     wheelchairWarning:
       'This job needs wheelchair access, and this vehicle has none. Use it only if the chair folds.',

@@ -12,7 +12,7 @@ export const dispatch: Translation<typeof english> = {
       'Ningún vehículo activo tiene plazas suficientes. Un administrador puede añadir uno; si no, cancela con tiempo.',
   },
   vehicle: {
-    usedBy: 'Lo usa {{name}}',
+    inUse: 'Lo usa otro conductor',
     lacks: {
       wheelchair: 'No adaptado',
       child_seat: 'Sin silla infantil',

@@ -70,7 +70,7 @@ export async function loadJobDetail(executor: Executor, actor: Actor, id: string
   return { ...jobAsSeenBy(side, job), events, signature: signatureAsSeenBy(side, job, signature) };
 }
 
-const SELECT_HELD = `select ${selectList(['id', 'status', 'scheduledAt', 'driverId', 'driverName', 'vehicleId'])}
+const SELECT_HELD = `select ${selectList(['id', 'status', 'scheduledAt', 'driverId', 'vehicleId'])}
   from jobs where stage = 'active' and driver_id is not null`;
 
 /** The assigned and active jobs of these vehicles. */

@@ -67,9 +67,7 @@ describe('one car, one driver', () => {
     });
     expect((await problemOf(change)).code).toBe('vehicle_in_use');
     const { vehicles } = await world.driver.call(jobsApi.vehicleOptions, { params: job });
-    expect(vehicles.find(({ id }) => id === world.vehicle.id).usedBy).toMatchObject([
-      { driverId: other.driver.id },
-    ]);
+    expect(vehicles.find(({ id }) => id === world.vehicle.id).usedBy).toMatchObject([other.driver.id]);
   });
 
   test('of six drivers given one car at once, by assigning or by changing to it, one gets it', async () => {

@@ -14,8 +14,8 @@ type Props = {
   autoFocus?: boolean;
 };
 
-export const otherUserOf = ({ usedBy }: VehicleOption, driverId: string | null | undefined) =>
-  usedBy.find((user) => user.driverId !== driverId);
+export const isTakenFrom = (driverId: string | null | undefined, { usedBy }: VehicleOption) =>
+  driverId !== undefined && usedBy.some((user) => user !== driverId);
 
 /** The same for every driver, so that the list stays still as the choice of driver changes. */
 const bestFirst = (a: VehicleOption, b: VehicleOption) =>
@@ -29,8 +29,7 @@ export function VehicleOptions({ vehicles, driverId, leavingId, value, ...choice
   function obstacleOf(vehicle: VehicleOption) {
     if (vehicle.id === leavingId) return t('assign.currentVehicle');
     if (vehicle.refusal) return t('assign.notEnoughSeats');
-    const user = otherUserOf(vehicle, driverId);
-    return user && t('dispatch:vehicle.usedBy', { name: user.driverName ?? '' });
+    return isTakenFrom(driverId, vehicle) && t('dispatch:vehicle.inUse');
   }
   const lacksOf = ({ missingEquipment }: VehicleOption) =>
     missingEquipment.map((item) => t(`dispatch:vehicle.lacks.${item}`));

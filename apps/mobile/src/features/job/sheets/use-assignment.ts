@@ -10,7 +10,7 @@ import { useJobWrite } from '@/parts/job/use-job-write';
 import { api, useJobsWhere } from '@/sync';
 import { toast } from '@/ui';
 import { inMinutes } from './ArrivalChips';
-import { otherUserOf } from './VehicleOptions';
+import { isTakenFrom } from './VehicleOptions';
 
 const NOTICE_MS = 20_000;
 
@@ -56,7 +56,7 @@ export function useAssignment(job: Job, onClose: () => void) {
   );
   const wantedVehicleId = vehicleId === undefined ? driver?.vehicleId : vehicleId;
   const vehicle = options.data?.vehicles.find(
-    (one) => one.id === wantedVehicleId && !otherUserOf(one, driver?.id),
+    (one) => one.id === wantedVehicleId && !isTakenFrom(driver?.id, one),
   );
 
   // When the answer is lost, the socket may still show that the assignment was made.
@@ -82,7 +82,10 @@ export function useAssignment(job: Job, onClose: () => void) {
     // The same request again gets the first one's outcome.
     const promisedAt = minutes === null ? undefined : (failed?.promisedAt ?? inMinutes(minutes));
     const assigned = await write(jobsApi.assign, { driverId: driver.id, vehicleId: vehicle.id, promisedAt });
-    if (assigned) return announce(job, assigned, driver);
+    if (assigned) {
+      announce(job, assigned, driver);
+      return;
+    }
     setFailed({ driver, vehicleId: vehicle.id, promisedAt });
     void options.refetch();
   }
