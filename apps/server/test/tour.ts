@@ -3,6 +3,7 @@ import { overviewApi, statementsApi, tariffsApi } from '@taxi/domain/api/billing
 import type { Endpoint, ResponseOf } from '@taxi/domain/api/endpoint';
 import { escalationApi } from '@taxi/domain/api/escalation';
 import { geocodeApi } from '@taxi/domain/api/geocode';
+import { placesApi } from '@taxi/domain/api/places';
 import { alertsApi, jobsApi } from '@taxi/domain/api/jobs';
 import { locationApi } from '@taxi/domain/api/location';
 import { pushApi } from '@taxi/domain/api/notifications';
@@ -208,6 +209,13 @@ async function visitPartners(tour: Tour) {
   await visit(operator, geocodeApi.search, { query: { q: 'atocha' } });
   await visit(operator, geocodeApi.credits);
   await visit(operator, geocodeApi.region);
+  await visit(operator, geocodeApi.map);
+  const depot = await visit(operator, placesApi.create, {
+    body: { name: 'Depósito', address: 'Calle Ejemplo 5, Madrid', lat: 40.42, lng: -3.7 },
+  });
+  await visit(operator, placesApi.update, { params: depot, body: { name: 'Depósito norte' } });
+  await visit(operator, placesApi.list);
+  await visit(operator, placesApi.remove, { params: depot });
 
   // The server's own address is a receiver that is sure to be on loopback.
   const webhook = await visit(operator, webhooksApi.create, { body: { url: `${site.url}/nowhere` } });

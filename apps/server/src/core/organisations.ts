@@ -60,7 +60,7 @@ export async function isLinked(
 /** The route option for a path whose `:id` names a row that an organisation owns. */
 export const ownedIn = (
   { sql }: Executor,
-  table: 'members' | 'vehicles' | 'invites' | 'partnerInvites' | 'apiKeys' | 'webhooks',
+  table: 'members' | 'vehicles' | 'invites' | 'partnerInvites' | 'apiKeys' | 'webhooks' | 'savedPlaces',
 ) => ({
   isVisible: async ({ orgId }: Actor, id: string) =>
     Boolean(

@@ -26,6 +26,13 @@ export const geocodeApi = {
     permission: 'actor',
     response: z.array(z.string()),
   }),
+  map: endpoint({
+    method: 'GET',
+    path: '/geocode/map',
+    summary: 'List the OpenStreetMap extracts that have been imported',
+    permission: 'actor',
+    response: z.object({ extracts: z.array(z.string()) }),
+  }),
   region: endpoint({
     method: 'GET',
     path: '/geocode/region',

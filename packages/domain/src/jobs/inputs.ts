@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { Precision } from '../addresses/suggestion';
 import { Euros, Id, Latitude, Longitude, optionalText, Phone, text, Timestamp } from '../common/fields';
 import { MAX_SEATS } from '../orgs/model';
 import { DriverStep, JobStatus } from './status';
@@ -18,6 +19,9 @@ const Kilometres = z
   .max(MAX_DISTANCE_KM)
   .overwrite((km) => Math.round(km * 1000) / 1000);
 const Notes = optionalText(4000);
+const PinPrecision = Precision.nullish().describe(
+  'As `GET /geocode` gave it, so that a rough pin is marked for the driver. Moving the pin without it clears it.',
+);
 const Reason = text(500);
 const version = z.int32().min(0).describe("The job's version when the caller last saw it.");
 
@@ -32,9 +36,11 @@ export const RequestDetails = z.object({
   pickupAddress: text(500),
   pickupLat: Latitude,
   pickupLng: Longitude,
+  pickupPrecision: PinPrecision,
   destAddress: text(500),
   destLat: Latitude,
   destLng: Longitude,
+  destPrecision: PinPrecision,
   passengers: z.int().min(1).max(MAX_SEATS),
   scheduledAt: Timestamp.nullish().describe('Left out means now.'),
   notes: Notes.optional(),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { Precision } from '../addresses/suggestion';
 import { TariffTerms } from '../billing/tariff';
 import { Id, Timestamp } from '../common/fields';
 import { Role } from '../orgs/model';
@@ -43,9 +44,11 @@ export const Job = z.object({
   pickupAddress: z.string(),
   pickupLat: z.number(),
   pickupLng: z.number(),
+  pickupPrecision: Precision.nullable().describe('How exact the pin is, if whoever asked said so.'),
   destAddress: z.string(),
   destLat: z.number(),
   destLng: z.number(),
+  destPrecision: Precision.nullable(),
   scheduledAt: Timestamp,
   passengers: z.int(),
   notes: z.string(),

@@ -8,6 +8,7 @@ import { Button, Input, makeStyles, Row, Text, type InputHandle } from '@/ui';
 import { useBringToTop, type ViewHandle } from './AddressScrollView';
 import { optionId, SuggestionList } from './SuggestionList';
 import { useAddressList, type AddressListOptions } from './use-address-list';
+import { IMPORT_MAP_COMMAND, useLacksMap } from './use-lacks-map';
 import { useOfflineAddresses, useWarmGazetteer } from './use-offline-addresses';
 
 export interface AddressFieldProps extends AddressListOptions {
@@ -21,19 +22,29 @@ export interface AddressFieldProps extends AddressListOptions {
 
 const keepsFocusInField = { onMouseDown: (event: { preventDefault(): void }) => event.preventDefault() };
 
-export function AddressField({ onChangeText, onPick, onNotFound, recent, ...input }: AddressFieldProps) {
+export function AddressField({
+  onChangeText,
+  onPick,
+  onNotFound,
+  recent,
+  listRef,
+  ...input
+}: AddressFieldProps) {
   const { t } = useTranslation('addresses');
   const styles = useStyles();
   const listId = useId();
   const field = useRef<ViewHandle>(null);
   const bringToTop = useBringToTop();
-  const list = useAddressList({ value: input.value, onChangeText, onPick, onNotFound, recent });
+  const list = useAddressList({ value: input.value, onChangeText, onPick, onNotFound, recent, listRef });
   const { search, places, highlighted, inputHandlers } = list;
   useOfflineAddresses();
   useWarmGazetteer();
+  const lacksMap = useLacksMap();
+  const hasNothingSure = search.isCurrent && places.every(({ guess }) => guess);
 
   function note() {
     if (search.isError) return t('unavailable');
+    if (places[0]?.guess) return t('onlyGuesses');
     if (places.length > 0) return search.found?.isFromDevice && t('fromDevice');
     if (!search.isCurrent) return t('searching');
     return t(isLink(input.value) ? 'shortLink' : 'notFound');
@@ -92,6 +103,11 @@ export function AddressField({ onChangeText, onPick, onNotFound, recent, ...inpu
               )}
             </Row>
           )}
+          {search.isSearching && lacksMap && hasNothingSure && (
+            <Text variant="small" color="textMuted" style={styles.advice}>
+              {t('noMap', { command: IMPORT_MAP_COMMAND })}
+            </Text>
+          )}
         </View>
       )}
     </View>
@@ -107,5 +123,6 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     backgroundColor: colors.surface,
   },
   footer: { paddingLeft: space.md },
+  advice: { paddingHorizontal: space.md, paddingBottom: space.sm },
   note: { flexShrink: 1, paddingVertical: space.sm },
 }));

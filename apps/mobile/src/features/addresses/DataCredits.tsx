@@ -3,7 +3,8 @@ import { geocodeApi } from '@taxi/domain/api/geocode';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { api } from '@/sync';
-import { Fact, Section } from '@/ui';
+import { Banner, Button, copyAndSay, Fact, Section } from '@/ui';
+import { IMPORT_MAP_COMMAND, useLacksMap } from './use-lacks-map';
 
 export function DataCredits() {
   const { t } = useTranslation('addresses');
@@ -11,8 +12,15 @@ export function DataCredits() {
     queryKey: ['address-credits'],
     queryFn: () => api(geocodeApi.credits),
   });
+  const lacksMap = useLacksMap();
   return (
     <Section title={t('credits.title')}>
+      {lacksMap && (
+        <Banner
+          message={t('noMap', { command: IMPORT_MAP_COMMAND })}
+          action={<Button label={t('copyCommand')} onPress={() => copyAndSay(IMPORT_MAP_COMMAND)} />}
+        />
+      )}
       {STARTER_DATA_CREDITS.map(({ covers, source, licence, site }) => (
         <Fact key={covers} label={t(`credits.${covers}`)}>
           {`${source} (${site}), ${licence ?? t('credits.publicDomain')}`}

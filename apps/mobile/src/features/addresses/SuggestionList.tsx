@@ -1,5 +1,6 @@
 import { needsPinConfirmation, type Precision } from '@taxi/domain/addresses/suggestion';
 import Building from 'lucide-react-native/icons/building';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import History from 'lucide-react-native/icons/history';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -9,14 +10,7 @@ import Signpost from 'lucide-react-native/icons/signpost';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column, Icon, makeStyles, Text, Touchable, type IconSource } from '@/ui';
-
-export interface Place {
-  label: string;
-  lat: number;
-  lng: number;
-  /** Missing for a recent place, whose pin has been used before. */
-  precision?: Precision;
-}
+import { addressOf, type Place } from './place';
 
 const ICONS: Record<Precision, IconSource> = {
   door: MapPin,
@@ -41,7 +35,6 @@ interface SuggestionListProps {
 }
 
 export function SuggestionList({ id, label, places, highlighted, onPick }: SuggestionListProps) {
-  const { t } = useTranslation('addresses');
   const styles = useStyles();
   // React Native's types lack this role, which the web build passes on and phones ignore.
   const listbox = { role: 'listbox' as 'list' };
@@ -57,18 +50,33 @@ export function SuggestionList({ id, label, places, highlighted, onPick }: Sugge
           onPress={() => onPick(place)}
           style={[styles.option, index === highlighted && styles.highlighted]}
         >
-          <Icon as={place.precision ? ICONS[place.precision] : History} size={16} color="textMuted" />
-          <Column grow>
-            <Text variant="bodyStrong">{place.label}</Text>
-            {place.precision && needsPinConfirmation(place.precision) && (
-              <Text variant="small" color="textMuted">
-                {t(`precision.${place.precision}`)}
-              </Text>
-            )}
-          </Column>
+          <PlaceOption place={place} />
         </Touchable>
       ))}
     </View>
+  );
+}
+
+function PlaceOption({ place }: { place: Place }) {
+  const { t } = useTranslation('addresses');
+  const { precision, guess } = place;
+  const icon = guess ? CircleQuestionMark : precision ? ICONS[precision] : History;
+  const notes = [
+    guess && t('guess'),
+    precision && needsPinConfirmation(precision) && t(`precision.${precision}`),
+  ];
+  return (
+    <>
+      <Icon as={icon} size={16} color={guess ? 'warning' : 'textMuted'} />
+      <Column grow>
+        <Text variant="bodyStrong">{guess ? place.label : addressOf(place)}</Text>
+        {notes.some(Boolean) && (
+          <Text variant="small" color={guess ? 'warning' : 'textMuted'}>
+            {notes.filter(Boolean).join(' · ')}
+          </Text>
+        )}
+      </Column>
+    </>
   );
 }
 

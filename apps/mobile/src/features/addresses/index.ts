@@ -1,6 +1,8 @@
 export { AddressField } from './AddressField';
 export { AddressScrollView } from './AddressScrollView';
 export { DataCredits } from './DataCredits';
-export type { Place } from './SuggestionList';
+export type { Place } from './place';
+export { SavedPlacesSection } from './SavedPlacesSection';
+export type { AddressListHandle } from './use-address-list';
 export { useOfflineAddresses } from './use-offline-addresses';
 export { useRoughPlace } from './use-address-search';

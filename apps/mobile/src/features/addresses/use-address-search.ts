@@ -1,9 +1,11 @@
+import { savedPlaceMatcher } from '@taxi/domain/addresses/saved-places';
 import type { Suggestion } from '@taxi/domain/addresses/suggestion';
 import { geocodeApi } from '@taxi/domain/api/geocode';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { api, queryClient, useMe, useOnline } from '@/sync';
 import { deviceGazetteer } from './device-gazetteer';
-import { keepingTyped, placeNamedIn } from './typed-town';
+import { placeNamedIn } from './rough-place';
+import { useSavedPlaces } from './use-saved-places';
 
 /** With a caller on the line, the device's own addresses are better than a longer wait. */
 const SERVER_PATIENCE_MS = 3000;
@@ -22,6 +24,7 @@ export function useAddressSearch() {
   const isOnline = useOnline();
   const { areaLat: lat = null, areaLng: lng = null } = useMe().organisation ?? {};
   const area = lat === null || lng === null ? undefined : { lat, lng };
+  const saved = useSavedPlaces().data;
 
   async function search(q: string): Promise<Found> {
     const answer =
@@ -29,8 +32,9 @@ export function useAddressSearch() {
       (await api(geocodeApi.search, { query: { q } }, { timeoutMs: SERVER_PATIENCE_MS }).catch(
         () => false as const,
       ));
-    const found = answer || (await deviceGazetteer()).search(q, area);
-    return { suggestions: found.map((place) => keepingTyped(q, place)), isFromDevice: !answer };
+    if (answer) return { suggestions: answer, isFromDevice: false };
+    const found = (await deviceGazetteer()).search(q, area);
+    return { suggestions: savedPlaceMatcher(saved ?? [])(q, found), isFromDevice: true };
   }
 
   return (q: string) =>

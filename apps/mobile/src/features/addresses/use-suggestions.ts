@@ -19,11 +19,11 @@ export function useSuggestions(text: string, isWanted: boolean) {
     found: isSearching ? data : undefined,
     /** False while the list still shows what an earlier keystroke found. */
     isCurrent: isError || (!!data && !isPlaceholderData),
-    /** The best match for the text as it is now, however fast it was typed. */
-    best: () =>
+    /** The suggestions for the text as it is now, however fast it was typed. */
+    latest: () =>
       queryClient.query(options).then(
-        ({ suggestions }) => suggestions[0],
-        () => undefined,
+        ({ suggestions }) => suggestions,
+        () => [],
       ),
   };
 }

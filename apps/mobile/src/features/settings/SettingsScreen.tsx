@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { DataCredits } from '@/features/addresses';
+import { DataCredits, SavedPlacesSection } from '@/features/addresses';
 import { NotificationSettings } from '@/features/alerts';
 import { DriverSettings } from '@/features/driver';
 import { Columns, Screen } from '@/ui';
@@ -20,6 +20,7 @@ export function SettingsScreen() {
   );
   const occasional = (
     <>
+      <SavedPlacesSection />
       <SessionsSection />
       <DataSection />
       <DataCredits />

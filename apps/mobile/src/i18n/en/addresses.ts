@@ -5,7 +5,13 @@ export const addresses = {
   searching: 'Searching…',
   notFound: 'No such place found.',
   unavailable: 'Addresses cannot be searched just now.',
-  shortLink: 'This link holds no position. Open it, and copy the full address from the browser.',
+  shortLink:
+    'This link holds no position. Ask the caller to press and hold their spot on the map, and read out or send the two numbers that appear.',
+  guess: 'A guess',
+  onlyGuesses: 'Nothing is certain. Choose one, add the town, or place a pin.',
+  noMap:
+    'This server has no map yet, so it knows towns but not streets or kilometres. Run on it: {{command}}',
+  copyCommand: 'Copy the command',
   fromDevice: 'From the addresses kept on this device.',
   placeByHand: 'Place a pin',
   precision: {
@@ -18,6 +24,28 @@ export const addresses = {
     approximate: 'Approximate position',
     street: 'Street only, not the door',
     town: 'Town centre only',
+  },
+  roughPin: {
+    pickup: 'Rough pickup pin: {{how}}',
+    dest: 'Rough destination pin: {{how}}',
+    kilometre: 'estimated along the road',
+    approximate: 'approximate',
+    street: 'street only',
+    town: 'town centre only',
+  },
+  saved: {
+    title: 'Saved places',
+    none: 'Save a tow depot or a garage, and everyone in the office finds it by its name.',
+    add: 'Add a place',
+    edit: 'Edit the place',
+    name: 'Name',
+    address: 'Address',
+    howToPlace: 'Tap the entrance on the map.',
+    howToMove: 'Drivers are sent to this pin. Tap the map to move it.',
+    mapLabel: 'Map. Arrow keys move it, and Enter places the pin in the middle.',
+    remove: 'Delete the place',
+    removeQuestion: 'Delete {{name}}?',
+    removeConsequence: 'It will no longer be suggested. Jobs that use it do not change.',
   },
   credits: {
     title: 'Address data',

@@ -15,6 +15,7 @@ import { sql as pushRefusals } from './013-push-refusals';
 import { sql as mapExtracts } from './014-map-extracts';
 import { sql as erasureAndOrder } from './015-erasure-and-order';
 import { sql as needsTaxi } from './016-needs-taxi';
+import { sql as places } from './017-places';
 
 /** In order. A released migration is never edited: add another. */
 export const migrations: Migration[] = [
@@ -34,4 +35,5 @@ export const migrations: Migration[] = [
   { name: '014-map-extracts', sql: mapExtracts },
   { name: '015-erasure-and-order', sql: erasureAndOrder },
   { name: '016-needs-taxi', sql: needsTaxi },
+  { name: '017-places', sql: places },
 ];

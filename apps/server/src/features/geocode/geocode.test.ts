@@ -2,8 +2,10 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { MAX_QUERY_LENGTH } from '@taxi/domain/addresses/suggestion';
 import { geocodeApi } from '@taxi/domain/api/geocode';
+import { jobsApi } from '@taxi/domain/api/jobs';
+import { placesApi } from '@taxi/domain/api/places';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { foundOrganisation, type Staff } from '../../../test/builders';
+import { buildWorld, foundOrganisation, requestDetails, type Staff } from '../../../test/builders';
 import { startTestServer, type TestServer } from '../../../test/server';
 import { temporaryFolder } from '../../../test/temporary-folder';
 import { importAddresses } from './import';
@@ -152,5 +154,34 @@ test('a country too large for a device is cut to its roads and what is nearest',
   expect({ isWhole, names: pages.flat().map(({ name }) => name) }).toEqual({
     isWhole: false,
     names: ['A-7', 'near'],
+  });
+});
+
+test('a saved place is found by its own organisation alone, and does not take the place of its town', async () => {
+  const stranger = await foundOrganisation(server, 'assistance');
+  const body = { name: 'Depósito de Segovia', address: 'Polígono El Cerro, nave 4', lat: 40.93, lng: -4.11 };
+  const label = 'Depósito de Segovia, Polígono El Cerro, nave 4';
+  const labels = async (q: string, who = operator) => (await search(q, who)).map((found) => found.label);
+  expect(await labels('deposito segovia')).not.toContain(label);
+  const place = await operator.call(placesApi.create, { body });
+  expect((await search('deposito segovia'))[0]).toMatchObject({ label, lat: 40.93, guess: false });
+  expect((await labels('segovia')).slice(0, 2)).toEqual(['Segovia', label]);
+  expect(await labels('deposito segovia', stranger)).not.toContain(label);
+  await operator.call(placesApi.remove, { params: place });
+  expect(await labels('deposito segovia')).not.toContain(label);
+});
+
+test('a rough pin is marked for the provider until it is moved', async () => {
+  const world = await buildWorld(server);
+  const body = { ...requestDetails(), providerOrgId: world.dispatcher.orgId };
+  const job = await world.operator.call(jobsApi.create, {
+    body: { ...body, pickupPrecision: 'town', destPrecision: 'street' },
+  });
+  const rough = { pickupPrecision: 'town', destPrecision: 'street' };
+  expect(await world.dispatcher.call(jobsApi.get, { params: job })).toMatchObject(rough);
+  const edit = { version: job.version, pickupLat: job.pickupLat + 0.01, destLat: job.destLat };
+  expect(await world.operator.call(jobsApi.edit, { params: job, body: edit })).toMatchObject({
+    ...rough,
+    pickupPrecision: null,
   });
 });

@@ -2,13 +2,17 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { geocodeApi, type RegionPage } from '@taxi/domain/api/geocode';
 import type { Point } from '@taxi/domain/common/geo';
+import { isPermitted } from '@taxi/domain/orgs/access';
 import type { Context } from '../../context';
 import { backToBack } from './back-to-back';
 import { LiveIndex } from './live-index';
 import { importsAfter, listCredits } from './queries';
 import { createRegions } from './regions';
+import { registerSavedPlaces } from './saved-places';
 
-export function registerGeocode({ api, db, organisations, background }: Context): void {
+export function registerGeocode(context: Context): void {
+  const { api, db, organisations, background } = context;
+  const savedPlaces = registerSavedPlaces(context);
   const index = new LiveIndex(db);
   const regionAround = createRegions(index);
   const withOthers = backToBack();
@@ -26,10 +30,17 @@ export function registerGeocode({ api, db, organisations, background }: Context)
   api.handle(geocodeApi.search, async ({ query, actor }) => {
     await index.readyToSearch();
     const area = actor ? await areaOf(actor.orgId) : undefined;
-    return withOthers(() => index.gazetteer.search(query.q, area));
+    const withSaved =
+      actor && isPermitted({ userId: null, actor }, 'office') && (await savedPlaces.get(actor.orgId));
+    const found = await withOthers(() => index.gazetteer.search(query.q, area));
+    return withSaved ? withSaved(query.q, found) : found;
   });
 
   api.handle(geocodeApi.credits, () => listCredits(db));
+
+  api.handle(geocodeApi.map, async () => ({
+    extracts: (await importsAfter(db, 0)).flatMap(({ extract }) => extract ?? []),
+  }));
 
   api.handle(geocodeApi.region, async ({ query, actor, request, reply }) => {
     const { revision, pages } = await regionAround(await areaOf(actor.orgId));

@@ -1,4 +1,5 @@
 import type { AddressEntry } from '@taxi/domain/addresses/entry';
+import type { SavedPlace } from '@taxi/domain/addresses/saved-places';
 import type { Instant } from '@taxi/domain/common/time';
 import type { Generated } from 'kysely';
 
@@ -11,6 +12,7 @@ declare module '../../db/tables' {
       extract: string | null;
       createdAt: Generated<Instant>;
     };
+    savedPlaces: SavedPlace & { orgId: string };
     addresses: { importId: string; id: string; entry: AddressEntry };
   }
 }

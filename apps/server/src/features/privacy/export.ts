@@ -26,6 +26,7 @@ async function shortLists({ db, organisations }: Context, admin: Actor, now: Ins
     organisation: await organisations.get(orgId),
     members: await selectMembers(db).where('orgId', '=', orgId).execute(),
     vehicles: await selectVehicles(db, orgId).execute(),
+    savedPlaces: await sql.selectFrom('savedPlaces').selectAll().where('orgId', '=', orgId).execute(),
     links: await selectLinks(db, admin).execute(),
     webhooks: await sql
       .selectFrom('webhooks')

@@ -26,6 +26,18 @@ function edited(act: Act, job: JobRecord, changes: FieldChange[]): JobChange {
   );
 }
 
+/** What was said of a pin does not hold once it has moved. */
+function withoutStalePrecision<Fields extends Omit<RequestEdit, 'version'>>(
+  job: JobRecord,
+  fields: Fields,
+): Fields {
+  const moved = (['pickup', 'dest'] as const).filter((stop) =>
+    ([`${stop}Lat`, `${stop}Lng`] as const).some((axis) => (fields[axis] ?? job[axis]) !== job[axis]),
+  );
+  const precisions = moved.map((stop) => [`${stop}Precision`, fields[`${stop}Precision`] ?? null] as const);
+  return { ...fields, ...Object.fromEntries(precisions) };
+}
+
 /** `seats` are those of the job's vehicle, when it has one. */
 export function editRequest(
   act: Act,
@@ -42,7 +54,11 @@ export function editRequest(
   return edited(
     act,
     job,
-    differences(job, { ...fields, scheduledAt, needs: fields.needs && [...new Set(fields.needs)] }),
+    differences(job, {
+      ...withoutStalePrecision(job, fields),
+      scheduledAt,
+      needs: fields.needs && [...new Set(fields.needs)],
+    }),
   );
 }
 
@@ -53,7 +69,11 @@ export const suggestPickup = (now: Instant, job: JobRecord, { lat, lng }: Point)
 export function acceptPickup(act: Act, job: JobRecord, suggestion: Point | null, version: number): JobChange {
   permit(act, job, 'movePickup', version);
   if (!suggestion) throw new Refusal('illegal_transition');
-  return edited(act, job, differences(job, { pickupLat: suggestion.lat, pickupLng: suggestion.lng }));
+  return edited(
+    act,
+    job,
+    differences(job, { pickupLat: suggestion.lat, pickupLng: suggestion.lng, pickupPrecision: null }),
+  );
 }
 
 export function promiseArrival(

@@ -6,6 +6,7 @@ import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CommandButton } from '@/parts/job/CommandButton';
 import { CapBadges, NeedBadges } from '@/parts/job/JobMarks';
+import { RoughPinBadges } from '@/parts/job/RoughPins';
 import { TripBadge } from '@/parts/roads/TripMarks';
 import { useJobFormat } from '@/i18n/use-format';
 import { correctedTime, useHasPending, useIsQueueStalled } from '@/sync';
@@ -56,6 +57,7 @@ export function JobInHand({ job }: { job: Job }) {
         <Row wrap gap="xs" style={styles.badges}>
           <Badge label={t('common:passengers', { count: job.passengers })} />
           <TripBadge job={job} />
+          <RoughPinBadges job={job} />
           <NeedBadges needs={job.needs} />
           <CapBadges job={job} />
         </Row>

@@ -5,6 +5,7 @@ import { isBeforeArrival, isFinal } from '@taxi/domain/jobs/status';
 import { useJobFormat } from '@/i18n/use-format';
 import { Badge, Column, RouteLine, Row, StatusChip, Text } from '@/ui';
 import { CapBadges, NeedBadges, UrgencyBadge } from '@/parts/job/JobMarks';
+import { RoughPinBadges } from '@/parts/job/RoughPins';
 import { FareBadge, TripBadge } from '@/parts/roads/TripMarks';
 import { useInstant } from '@/parts/use-instant';
 import { JobProgress } from './JobProgress';
@@ -34,6 +35,7 @@ export function JobHeader({ job }: { job: Job }) {
         <Badge label={t('common:passengers', { count: job.passengers })} />
         <TripBadge job={job} />
         {!isFinal(job.status) && <FareBadge job={job} />}
+        {!isFinal(job.status) && <RoughPinBadges job={job} />}
         <NeedBadges needs={job.needs} />
         <CapBadges job={job} />
         {job.promisedAt && isBeforeArrival(job.status) && (

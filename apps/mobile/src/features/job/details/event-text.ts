@@ -32,7 +32,7 @@ const fieldText = (field: string, t: Translate) => (isNamedField(field) ? t(`fie
 
 function changeText({ field, from, to }: FieldChange, words: Words): string {
   const { t } = words;
-  if (/L(at|ng)$/.test(field))
+  if (/(Lat|Lng|Precision)$/.test(field))
     return t(field.startsWith('pickup') ? 'timeline.pickupPin' : 'timeline.destPin');
   // The timeline never holds a client's name or phone.
   if (from === null && to === null) return fieldText(field, t);

@@ -1,29 +1,38 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useMemo } from 'react';
+import { useMemo, type Ref } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { needsPinConfirmation } from '@taxi/domain/addresses/suggestion';
-import { AddressField } from '@/features/addresses';
+import { isRough, needsPinConfirmation, type Precision } from '@taxi/domain/addresses/suggestion';
+import { AddressField, type AddressListHandle } from '@/features/addresses';
 import { useJobs } from '@/sync';
 import { Banner, Button, Column, Icon, makeStyles, space, Text, Touchable } from '@/ui';
 import { recentPlaces } from './recent-places';
 import type { Doubt, RequestControl, Stop } from './values';
 
-export type Pin = { lat: number | null; lng: number | null; doubt: Doubt | null };
+export type Pin = {
+  lat: number | null;
+  lng: number | null;
+  precision: Precision | null;
+  doubt: Doubt | null;
+};
 
 type Props = {
   control: RequestControl;
   stop: Stop;
   onPin: (pin: Pin) => void;
   onOpenMap: () => void;
+  listRef: Ref<AddressListHandle>;
 };
 
-export function PlaceField({ control, stop, onPin, onOpenMap }: Props) {
+export function PlaceField({ control, stop, onPin, onOpenMap, listRef }: Props) {
   const { t } = useTranslation(['requests', 'addresses', 'common']);
   const styles = useStyles();
   const { field, fieldState } = useController({ control, name: `${stop}Address` });
   const { ref, value: address, onChange: setAddress } = field;
-  const [lat, lng, doubt] = useWatch({ control, name: [`${stop}Lat`, `${stop}Lng`, `${stop}Doubt`] });
+  const [lat, lng, precision, doubt] = useWatch({
+    control,
+    name: [`${stop}Lat`, `${stop}Lng`, `${stop}Precision`, `${stop}Doubt`],
+  });
   const { submitCount } = useFormState({ control });
   const lacksPin = submitCount > 0 && address !== '' && lat === null;
   const jobs = useJobs().data;
@@ -32,7 +41,11 @@ export function PlaceField({ control, stop, onPin, onOpenMap }: Props) {
   function type(text: string) {
     // Adding a floor or a landmark may leave the pin right; any other change makes it another place.
     const keepsPin = lat !== null && text.startsWith(address);
-    onPin(keepsPin ? { lat, lng, doubt: 'retyped' } : { lat: null, lng: null, doubt: null });
+    onPin(
+      keepsPin
+        ? { lat, lng, precision, doubt: 'retyped' }
+        : { lat: null, lng: null, precision: null, doubt: null },
+    );
     setAddress(text);
   }
 
@@ -44,10 +57,20 @@ export function PlaceField({ control, stop, onPin, onOpenMap }: Props) {
         label={t(stop === 'pickup' ? 'common:pickup' : 'common:destination')}
         value={address}
         recent={recent}
+        listRef={listRef}
+        hint={
+          !doubt && isRough(precision)
+            ? t(`addresses:roughPin.${stop}`, { how: t(`addresses:roughPin.${precision}`) })
+            : undefined
+        }
         error={fieldState.error?.message ?? (lacksPin ? t('pin.missing') : undefined)}
         onChangeText={type}
-        onPick={({ label, precision, ...point }) => {
-          onPin({ ...point, doubt: precision && needsPinConfirmation(precision) ? precision : null });
+        onPick={({ label, precision: found = 'door', ...point }) => {
+          onPin({
+            ...point,
+            precision: isRough(found) ? found : null,
+            doubt: needsPinConfirmation(found) ? found : null,
+          });
           setAddress(label);
         }}
         onNotFound={onOpenMap}

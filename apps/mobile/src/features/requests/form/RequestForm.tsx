@@ -99,6 +99,7 @@ export function RequestForm<Output extends RequestDetails>({
                 stop={stop}
                 onPin={(pin) => request.setPin(stop, pin)}
                 onOpenMap={() => request.openMap(stop)}
+                listRef={(list) => request.keepList(stop, list)}
               />
             ),
           )}

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import type { z } from 'zod';
 import type { Point } from '@taxi/domain/common/geo';
@@ -12,8 +12,17 @@ import { isConflict, now } from '@/sync';
 import { showSaveError, useZodForm } from '@/ui';
 import type { PastTime } from './PastTimeSheet';
 import { useQuestion } from './use-question';
+import type { AddressListHandle } from '@/features/addresses';
 import type { Pin } from './PlaceField';
-import { pickupZoneOf, sameClockTime, STOPS, type RequestValues, type Stop, type Unanswered } from './values';
+import {
+  pickupZoneOf,
+  pointOf,
+  sameClockTime,
+  STOPS,
+  type RequestValues,
+  type Stop,
+  type Unanswered,
+} from './values';
 
 /** The form's memory of sends that got no answer. */
 export interface Tries {
@@ -46,10 +55,11 @@ export function useRequestForm<Output extends RequestDetails>({
   const usualZone = editing?.job.timeZone ?? deviceZone;
   const zoneNow = () => pickupZoneOf(form.getValues(), usualZone);
 
-  function setPin(stop: Stop, { lat, lng, doubt }: Pin) {
+  function setPin(stop: Stop, { lat, lng, precision, doubt }: Pin) {
     const zoneBefore = zoneNow();
     form.setValue(`${stop}Lat`, lat);
     form.setValue(`${stop}Lng`, lng);
+    form.setValue(`${stop}Precision`, precision);
     form.setValue(`${stop}Doubt`, doubt);
     // 08:30 typed before the pickup was chosen still means 08:30 there.
     const at = form.getValues('scheduledAt');
@@ -69,7 +79,12 @@ export function useRequestForm<Output extends RequestDetails>({
       return;
     setUnusedPickup(pickupAddress);
     setPinning(null);
-    setPin('pickup', { lat: initial.pickupLat, lng: initial.pickupLng, doubt: null });
+    setPin('pickup', {
+      lat: initial.pickupLat,
+      lng: initial.pickupLng,
+      precision: initial.pickupPrecision,
+      doubt: null,
+    });
     form.setValue('pickupAddress', initial.pickupAddress);
   });
   const isPickupLocked = editing?.isPickupLocked;
@@ -126,15 +141,37 @@ export function useRequestForm<Output extends RequestDetails>({
 
   const submit = form.handleSubmit(saveIfPinsAreSure, showMissingPin);
 
+  const lists = useRef<Partial<Record<Stop, AddressListHandle | null>>>({});
+  const isTaking = useRef(false);
+  /** Ctrl+Enter in an address field first takes its highlighted suggestion. */
+  async function takeAndSubmit() {
+    if (isTaking.current) return;
+    const taking = lists.current.pickup?.takeHighlighted() ?? lists.current.dest?.takeHighlighted();
+    if (taking) {
+      isTaking.current = true;
+      await taking;
+      isTaking.current = false;
+    }
+    await submit();
+  }
+
   return {
     form,
-    submit: () => void submit(),
+    submit: () => void takeAndSubmit(),
+    keepList: (stop: Stop, list: AddressListHandle | null) => void (lists.current[stop] = list),
     setPin,
     pinnedStop: pinning?.stop,
     openMap: (stop: Stop) => setPinning({ stop, thenSave: false }),
     closeMap: () => setPinning(null),
     confirmPin: (stop: Stop, point: Point) => {
-      setPin(stop, { ...point, doubt: null });
+      const before = pointOf(form.getValues(), stop);
+      // Confirming a town's centre where it lies does not make it the spot.
+      const isUnmoved = before?.lat === point.lat && before.lng === point.lng;
+      setPin(stop, {
+        ...point,
+        precision: isUnmoved ? form.getValues(`${stop}Precision`) : null,
+        doubt: null,
+      });
       setPinning(null);
       if (pinning?.thenSave) void submit();
     },

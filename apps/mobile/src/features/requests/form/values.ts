@@ -1,6 +1,6 @@
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
-import { Precision } from '@taxi/domain/addresses/suggestion';
+import { isRough, Precision } from '@taxi/domain/addresses/suggestion';
 import { Timestamp } from '@taxi/domain/common/fields';
 import type { Point } from '@taxi/domain/common/geo';
 import { addMs, fromWallClock, msBetween, startOfMinute, wallClock } from '@taxi/domain/common/time';
@@ -27,10 +27,12 @@ export const RequestValues = z.object({
   pickupAddress: z.string(),
   pickupLat: z.number().nullable(),
   pickupLng: z.number().nullable(),
+  pickupPrecision: Precision.nullable(),
   pickupDoubt: Doubt.nullable(),
   destAddress: z.string(),
   destLat: z.number().nullable(),
   destLng: z.number().nullable(),
+  destPrecision: Precision.nullable(),
   destDoubt: Doubt.nullable(),
   isForLater: z.boolean(),
   scheduledAt: z.string().nullable(),
@@ -60,10 +62,12 @@ export const BLANK_REQUEST: RequestValues = {
   pickupAddress: '',
   pickupLat: null,
   pickupLng: null,
+  pickupPrecision: null,
   pickupDoubt: null,
   destAddress: '',
   destLat: null,
   destLng: null,
+  destPrecision: null,
   destDoubt: null,
   isForLater: false,
   scheduledAt: null,
@@ -84,8 +88,13 @@ export const valuesOf = (job: Job, language: string): RequestValues =>
     capKm: asTyped(job.capKm, language),
   });
 
+/** A rough pin is asked about again each time that it is used. */
+const doubtAbout = (precision: Precision | null) => (isRough(precision) ? precision : null);
+
 export const copyOf = (job: Job, language: string): RequestValues => ({
   ...valuesOf(job, language),
+  pickupDoubt: doubtAbout(job.pickupPrecision),
+  destDoubt: doubtAbout(job.destPrecision),
   isForLater: false,
   scheduledAt: null,
 });
@@ -95,9 +104,13 @@ export const returnTripOf = (job: Job, language: string): RequestValues => ({
   pickupAddress: job.destAddress,
   pickupLat: job.destLat,
   pickupLng: job.destLng,
+  pickupPrecision: job.destPrecision,
+  pickupDoubt: doubtAbout(job.destPrecision),
   destAddress: job.pickupAddress,
   destLat: job.pickupLat,
   destLng: job.pickupLng,
+  destPrecision: job.pickupPrecision,
+  destDoubt: doubtAbout(job.pickupPrecision),
 });
 
 const typedFields = {
@@ -135,7 +148,13 @@ export const REQUEST_SCHEMAS = {
 export function changedDetails(before: RequestDetails, after: RequestDetails): Partial<RequestDetails> {
   const isChanged = ([field, value]: [string, unknown]) =>
     JSON.stringify(value) !== JSON.stringify(before[field as keyof RequestDetails]);
-  return Object.fromEntries(Object.entries(after).filter(isChanged));
+  const changes: Partial<RequestDetails> = Object.fromEntries(Object.entries(after).filter(isChanged));
+  // The server takes a pin that moves for exact, unless it is told otherwise.
+  for (const stop of STOPS) {
+    if (`${stop}Lat` in changes || `${stop}Lng` in changes)
+      changes[`${stop}Precision`] = after[`${stop}Precision`];
+  }
+  return changes;
 }
 
 export function pointOf(values: Partial<RequestValues>, stop: Stop): Point | null {

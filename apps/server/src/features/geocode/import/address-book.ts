@@ -1,4 +1,4 @@
-import { entryKey, type AddressEntry } from '@taxi/domain/addresses/entry';
+import { entryKey, isPostcode, type AddressEntry } from '@taxi/domain/addresses/entry';
 import { wordsOf } from '@taxi/domain/addresses/text/tokens';
 import { distanceKm } from '@taxi/domain/common/geo';
 import type { AddressRow } from './address-row';
@@ -8,6 +8,7 @@ import { Draft, type Outcome } from './draft';
 const SAME_DOOR_KM = 1;
 /** `Calle Río` is `Calle del Río` only if it lies this close to it. */
 const SAME_STREET_KM = 1;
+const OTHER_ROAD_KM = 100;
 export const MAX_NAMESAKES = 200;
 
 /** Merges the rows of an import into the entries that are already stored. */
@@ -25,11 +26,16 @@ export class AddressBook {
 
   take(row: AddressRow): Outcome {
     const namesakes = this.namesakesOf(row);
-    let draft = row.kind === 'road' ? namesakes[0] : nearestFitting(namesakes, row);
+    let draft = isPostcode(row)
+      ? namesakes[0]
+      : (row.kind === 'road' ? fittingRoad : nearestFitting)(namesakes, row);
     if (!draft) {
       if (namesakes.length >= MAX_NAMESAKES) return 'overLimit';
-      const { kind, name, town, lat, lng } = row;
-      draft = new Draft({ kind, name, town, lat, lng, namesake: namesakes.length || undefined }, true);
+      const { kind, name, town, province, lat, lng } = row;
+      draft = new Draft(
+        { kind, name, town, province, lat, lng, namesake: namesakes.length || undefined },
+        true,
+      );
       namesakes.push(draft);
     }
     return draft.take(row);
@@ -57,6 +63,13 @@ export class AddressBook {
     this.drafts.set(key, namesakes);
     return namesakes;
   }
+}
+
+/** One import that gives a kilometre in two distant places means two roads of one code, as Andalusia and Aragon have. */
+function fittingRoad(namesakes: readonly Draft[], row: AddressRow): Draft | undefined {
+  return namesakes.find(
+    (draft) => !draft.hasTaken(row) || distanceKm(draft.positionOf(row) ?? row, row) < OTHER_ROAD_KM,
+  );
 }
 
 function nearestFitting(namesakes: readonly Draft[], row: AddressRow): Draft | undefined {

@@ -1,28 +1,31 @@
-import type { AddressEntry, PlaceKind } from '@taxi/domain/addresses/entry';
+import { postcodeEntry, type AddressEntry, type PlaceKind } from '@taxi/domain/addresses/entry';
 import type { Door } from '@taxi/domain/addresses/doors';
 import { parseRoadQuery, roadCode } from '@taxi/domain/addresses/roads/road-query';
 import { COUNTRY_NAMES, STREET_TYPES } from '@taxi/domain/addresses/text/lexicon';
 import { fold } from '@taxi/domain/addresses/text/spelling';
 import { keyOf, wordsOf } from '@taxi/domain/addresses/text/tokens';
+import type { Point } from '@taxi/domain/common/geo';
 import {
   cleanCell,
   MAX_KM,
   MAX_TEXT_LENGTH,
-  parseDoor,
+  parseDoors,
   parseNumber,
   parsePostcode,
   withCapitals,
 } from './cells';
 import type { Column, Layout, SourceRow } from './columns';
-import { municipalityAt } from './municipalities';
+import { municipalityAt, provinceAt } from './municipalities';
 import { positionOf } from './position';
+import { isStarterTown } from './starter-towns';
 
 /** What one row says: an entry, or one door or kilometre point of it. */
 export type AddressRow = Omit<AddressEntry, 'marks' | 'namesake'> & { mark?: Door };
 
 type Cell = (column: Column) => string;
 /** A row before it has its position, or the reason for skipping it. */
-type Description = (Omit<AddressRow, 'lat' | 'lng' | 'town'> & { town?: string }) | string;
+type Description =
+  (Omit<AddressRow, 'lat' | 'lng' | 'town'> & { town?: string; furtherDoors?: Door[] }) | string;
 
 const DOOR = String.raw`(?:n[º°] ?)?\d{1,4}(?:[ -]?(?:bis|[a-z])|-\d+)?`;
 const DOOR_ALONE = new RegExp(`^${DOOR}$`, 'i');
@@ -30,6 +33,8 @@ const STREET_AND_DOOR = new RegExp(`^(.+?) (${DOOR})$`, 'i');
 
 /** Official lists write `Escorial, El` or `Escorial (El)`. */
 const TOWN_WITH_ARTICLE_LAST = /^(.+?)(?:, | \()(el|l?[ao]s?|les|els)\)?$/i;
+
+const withArticleFirst = (town: string) => town.replace(TOWN_WITH_ARTICLE_LAST, '$2 $1');
 
 const PLACE_KINDS: [RegExp, PlaceKind][] = [
   [/aeropuerto/, 'airport'],
@@ -46,9 +51,13 @@ function kilometrePoint(road: string, km: number): Description {
 }
 
 function door(cell: Cell): Description {
+  // CartoCiudad lists kilometre posts among its doors.
+  if (/^p\.?k\.?$/i.test(cell('type')) || cell('pointKind') === '2')
+    return kilometrePoint(cell('street'), parseNumber(cell('number')));
   if (/^k/i.test(cell('numberKind'))) return 'the number is a kilometre, not a door';
-  const mark = parseDoor(cell('number'));
-  if (mark === undefined) return 'the door number is not valid';
+  const doors = parseDoors(cell('number'));
+  if (!doors) return 'the door number is not valid';
+  const [mark, ...furtherDoors] = doors;
   if (!cell('street')) return 'no street';
   const name = [cell('streetType'), cell('particle'), uninverted(cell('street'))].filter(Boolean).join(' ');
   const letter = /^([a-z]|bis)$/i.test(cell('letter')) ? cell('letter').toLowerCase() : undefined;
@@ -57,6 +66,7 @@ function door(cell: Cell): Description {
     name: withCapitals(name),
     postcode: parsePostcode(cell('postcode')),
     mark: mark ? { number: mark.number, letter: letter ?? mark.letter } : undefined,
+    furtherDoors,
   };
 }
 
@@ -96,7 +106,7 @@ function labelled(cell: Cell): Description {
   // The door ends the first part, or is a part of its own: `Calle de Goya, 48`.
   const doorPart = DOOR_ALONE.test(rest[0] ?? '') ? ` ${rest[0]}` : '';
   const [, street = first, number = ''] = STREET_AND_DOOR.exec(first + doorPart) ?? [];
-  const mark = parseDoor(number) ?? undefined;
+  const mark = parseDoors(number)?.[0];
   const locality = rest.filter((part) => !COUNTRY_NAMES.has(keyOf(part)));
   const [, postcode = '', townAfterPostcode] = /\b(\d{5}),? ?([^,]*)/.exec(locality.join(', ')) ?? [];
   return {
@@ -109,15 +119,26 @@ function labelled(cell: Cell): Description {
   };
 }
 
-const DESCRIBE: Record<Layout, (cell: Cell) => Description> = {
+/** A row of GeoNames is a postcode, and a village that has it: `Ermida, A (Viana)`. */
+function postcodeRows(cell: Cell, position: Point): AddressRow[] | string {
+  const postcode = parsePostcode(cell('postcode'));
+  if (!postcode) return 'the postcode is not valid';
+  const town = municipalityAt(position) || withArticleFirst(cell('town'));
+  const code = postcodeEntry(postcode, { town, ...position });
+  const name = withCapitals(withArticleFirst(cell('name').replace(/ ?\(.*/, '')).toLowerCase());
+  if (!/[a-z]/.test(fold(name)) || isStarterTown([name], position)) return [code];
+  return [code, { kind: 'town', name, town: town || name, province: provinceAt(position), ...position }];
+}
+
+const DESCRIBE: Record<Exclude<Layout, 'postcodes'>, (cell: Cell) => Description> = {
   kilometres: (cell) => kilometrePoint(cell('road'), parseNumber(cell('km'))),
   doors: door,
   places: place,
   labels: labelled,
 };
 
-/** The address in a row of any known layout, or the reason for skipping the row. */
-export function toAddressRow({ header, cells }: SourceRow): AddressRow | string {
+/** The addresses in a row of any known layout, or the reason for skipping the row. */
+export function toAddressRows({ header, cells }: SourceRow): AddressRow[] | string {
   if (cells.slice(header.width).some((extra) => extra.trim())) return 'more cells than the header has';
   if (Object.values(header.positions).some((at) => (cells[at]?.length ?? 0) > MAX_TEXT_LENGTH)) {
     return `a cell is over ${MAX_TEXT_LENGTH} characters`;
@@ -128,11 +149,13 @@ export function toAddressRow({ header, cells }: SourceRow): AddressRow | string 
   };
   const position = positionOf(cell);
   if (typeof position === 'string') return position;
+  if (header.layout === 'postcodes') return postcodeRows(cell, position);
   const description = DESCRIBE[header.layout](cell);
   if (typeof description === 'string') return description;
   if (!/[a-z\d]/i.test(fold(description.name))) return 'the name has no Latin letters to search by';
-  const town = (description.town ?? cell('town')).replace(TOWN_WITH_ARTICLE_LAST, '$2 $1');
-  return Object.assign(description, position, {
+  const town = withArticleFirst(description.town ?? cell('town'));
+  const row = Object.assign(description, position, {
     town: description.kind === 'road' ? '' : withCapitals(town) || municipalityAt(position),
   });
+  return [row, ...(row.furtherDoors ?? []).map((mark) => ({ ...row, mark }))];
 }

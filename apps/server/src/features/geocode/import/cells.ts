@@ -52,7 +52,7 @@ export function parseNumber(cell: string): number {
 }
 
 /** `5`, `5B`, `5 bis` or the first of `5-7`. Null for "no number", undefined for something else. */
-export function parseDoor(cell: string): Door | null | undefined {
+function parseDoor(cell: string): Door | null | undefined {
   if (/^(0*|s\.?\/?n\.?)$/i.test(cell)) return null;
   const [, digits, letter = ''] =
     /^(?:n[º°o.]* ?)?0*(\d{1,4})(?:[.,]0+)?(?:[ -]?(bis|[a-z])\b)?(?:$|[ ]?[-/ ])/i.exec(cell) ?? [];

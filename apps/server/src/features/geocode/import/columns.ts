@@ -10,11 +10,12 @@ const HEADINGS = {
   id: 'id',
   label: 'label direccioncompleta',
   street: 'street vianombreacentos vianombre nombrevia calle direccion address',
-  streetType: 'viaclase clasevial tipodecalle tipovia tipodevia',
+  streetType: 'viaclase clasevial tipodecalle tipovia tipovial tipodevia',
   particle: 'viapar',
   number: 'number numero numerofinca num no n',
   numberKind: 'tiponumero claseapp',
-  letter: 'calificador',
+  pointKind: 'tipoporpk',
+  letter: 'calificador extension',
   town: 'city town municipio localidad poblacion',
   postcode: 'postcode codigopostal codpostal cp',
   name: 'name nombre',
@@ -25,7 +26,7 @@ const HEADINGS = {
 };
 
 export type Column = keyof typeof HEADINGS;
-export type Layout = 'kilometres' | 'doors' | 'labels' | 'places';
+export type Layout = 'kilometres' | 'doors' | 'labels' | 'places' | 'postcodes';
 
 export interface Header {
   layout: Layout;
@@ -42,6 +43,19 @@ export interface SourceRow {
 
 export const EXPECTED_COLUMNS =
   'a position (lat and lng, or UTM x and y) and one of: label; street and number; name; road and km';
+
+/** The file is not one of addresses, as opposed to a faulty one. */
+export class UnknownColumns extends Error {}
+
+/** GeoNames's postcode files have no header, so their first row shows what they are. */
+export function recogniseGeoNames(cells: readonly string[]): Header | undefined {
+  const [country = '', postcode = ''] = cells;
+  const hasPosition =
+    cells.slice(9, 11).filter((cell) => /^[-−]?\d+([.,]\d+)?$/.test(cell.trim())).length === 2;
+  if (!/^[A-Z]{2}$/i.test(country.trim()) || !/^\d{4,5}$/.test(postcode.trim()) || !hasPosition)
+    return undefined;
+  return { layout: 'postcodes', positions: { postcode: 1, name: 2, town: 7, lat: 9, lng: 10 }, width: 12 };
+}
 
 function layoutOf(has: (column: Column) => boolean): Layout | undefined {
   if (!(has('lat') && has('lng')) && !(has('x') && has('y'))) return undefined;

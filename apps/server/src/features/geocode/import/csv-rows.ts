@@ -1,7 +1,14 @@
-import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream';
 import { parse, type Options } from 'csv-parse';
 import { parse as parseAll } from 'csv-parse/sync';
-import { EXPECTED_COLUMNS, recogniseHeader, type Header, type SourceRow } from './columns';
+import {
+  EXPECTED_COLUMNS,
+  recogniseGeoNames,
+  recogniseHeader,
+  UnknownColumns,
+  type Header,
+  type SourceRow,
+} from './columns';
 
 const MAX_LINES_ABOVE_HEADER = 30;
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -13,9 +20,13 @@ const CSV_OPTIONS: Options = {
   max_record_size: 100_000,
 };
 
-export async function* csvRows(start: string, chunks: Iterable<string>): AsyncGenerator<SourceRow> {
+export async function* csvRows(start: string, chunks: AsyncIterable<string>): AsyncGenerator<SourceRow> {
   const { header, delimiter, line: headerLine } = findHeader(start);
-  const parser = Readable.from(chunks).pipe(parse({ ...CSV_OPTIONS, delimiter, from_line: headerLine + 1 }));
+  const parser = pipeline(
+    chunks,
+    parse({ ...CSV_OPTIONS, delimiter, from_line: headerLine + 1 }),
+    () => undefined,
+  );
   let row = headerLine;
   for await (const cells of parser as AsyncIterable<string[]>) {
     row++;
@@ -31,9 +42,11 @@ function findHeader(text: string): { header: Header; delimiter: string; line: nu
       const [cells = []] = parseAll(line, { ...CSV_OPTIONS, delimiter, skip_records_with_error: true });
       const header = recogniseHeader(cells);
       if (header) return { header, delimiter, line: index + 1 };
+      const headless = recogniseGeoNames(cells);
+      if (headless) return { header: headless, delimiter, line: index };
     }
   }
-  throw new Error(
+  throw new UnknownColumns(
     text.trim() ? `its columns are not recognised; it needs ${EXPECTED_COLUMNS}` : 'it is empty',
   );
 }

@@ -48,6 +48,12 @@ export class Draft {
     return at < 0 ? undefined : this.marks.get(at);
   }
 
+  /** Whether this import has had a row for the same door or kilometre. */
+  hasTaken({ mark }: Pick<AddressRow, 'mark'>): boolean {
+    const at = mark ? this.marks.indexOf(mark) : -1;
+    return at >= this.storedMarks || this.retaken.has(at);
+  }
+
   take(row: AddressRow): Outcome {
     const outcome = row.mark ? this.takeMark(row, row.mark) : this.takeOwnRow(row);
     this.isChanged ||= outcome === 'added' || outcome === 'updated';

@@ -5,6 +5,7 @@ const SKIP_REASONS = {
   repeated: 'repeats an earlier row',
   overLimit: `past ${MAX_MARKS} points on one street or road, or ${MAX_NAMESAKES} namesakes in one town`,
 };
+const BY_WEIGHT: Outcome[] = ['added', 'updated', 'unchanged', 'overLimit', 'repeated'];
 const count = (rows: number) => rows.toLocaleString('en');
 
 /** What became of the rows of one file. */
@@ -15,7 +16,9 @@ export class FileReport {
 
   constructor(private readonly name: string) {}
 
-  record(outcome: Outcome, where: string): void {
+  /** A row that says several things counts by the one that changed most. */
+  record(outcomes: Outcome[], where: string): void {
+    const outcome = BY_WEIGHT.find((each) => outcomes.includes(each)) ?? 'unchanged';
     if (outcome === 'repeated' || outcome === 'overLimit') {
       this.skip(SKIP_REASONS[outcome], where);
     } else {

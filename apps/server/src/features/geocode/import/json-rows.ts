@@ -1,14 +1,24 @@
 import { createInterface } from 'node:readline';
 import { Readable } from 'node:stream';
+import { text } from 'node:stream/consumers';
 import { recogniseHeader, type Header, type SourceRow } from './columns';
 
 type JsonRecord = [where: string, record: unknown];
 
+/** One document is parsed whole. */
+const MAX_DOCUMENT_MB = 400;
+
 export const isJson = (start: string) => /^\s*(\{\s*"|\[\s*[{\]])/.test(start);
 
 /** The records of a JSON array, a JSON Lines file or GeoJSON, as rows whose columns are their keys. */
-export async function* jsonRows(start: string, chunks: Iterable<string>): AsyncGenerator<SourceRow> {
+export async function* jsonRows(
+  start: string,
+  chunks: AsyncIterable<string>,
+  bytes: number,
+): AsyncGenerator<SourceRow> {
   const isJsonLines = /^\s*\{.*\}[ \t]*[\r\n]\s*\{/.test(start);
+  if (!isJsonLines && bytes > MAX_DOCUMENT_MB * 1e6)
+    throw new Error(`it is over ${MAX_DOCUMENT_MB} MB; split it, or save it as JSON Lines or CSV`);
   let last: { keys: string; header: Header } | undefined;
   for await (const [where, record] of isJsonLines ? recordsByLine(chunks) : recordsOfDocument(chunks)) {
     const fields = fieldsOf(record);
@@ -25,15 +35,15 @@ export async function* jsonRows(start: string, chunks: Iterable<string>): AsyncG
   }
 }
 
-function* recordsOfDocument(chunks: Iterable<string>): Generator<JsonRecord> {
-  const document: unknown = JSON.parse([...chunks].join(''));
+async function* recordsOfDocument(chunks: AsyncIterable<string>): AsyncGenerator<JsonRecord> {
+  const document: unknown = JSON.parse(await text(chunks));
   const list =
     isObject(document) && !Array.isArray(document) ? (document.features ?? document.items) : document;
   for (const [index, record] of (Array.isArray(list) ? list : [document]).entries())
     yield [`record ${index + 1}`, record];
 }
 
-async function* recordsByLine(chunks: Iterable<string>): AsyncGenerator<JsonRecord> {
+async function* recordsByLine(chunks: AsyncIterable<string>): AsyncGenerator<JsonRecord> {
   let number = 0;
   for await (const line of createInterface({ input: Readable.from(chunks), crlfDelay: Infinity })) {
     const where = `line ${++number}`;

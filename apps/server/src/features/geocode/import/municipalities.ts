@@ -3,6 +3,7 @@ import type { Point } from '@taxi/domain/common/geo';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 import whichPolygon from 'which-polygon';
+import { nearestStarterTown } from './starter-towns';
 
 type Areas = GeometryCollection<{ name: string }>;
 
@@ -48,4 +49,5 @@ function lookUp({ lat, lng }: Point): Municipality | null {
 /** For files that name no town, as a city's own rarely do. Blank at sea or abroad. */
 export const municipalityAt = (point: Point): string => lookUp(point)?.name ?? '';
 
-export const provinceAt = (point: Point): string | undefined => lookUp(point)?.province;
+export const provinceAt = (point: Point): string | undefined =>
+  (lookUp(point) ?? nearestStarterTown(point))?.province;

@@ -1,4 +1,7 @@
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
+import sqlite from 'node-sqlite3-wasm';
+import { ZipFile } from 'yazl';
 import { join } from 'node:path';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
@@ -117,7 +120,8 @@ test('skipped rows are counted by reason, with where to look', async () => {
 test.each([
   ['', 'it is empty'],
   ['name,price\nA,1\n', 'its columns are not recognised'],
-  ['PK\x03\x04\0\0', 'it is not text'],
+  ['PK\x03\x04\0\0', 'it is a damaged zip'],
+  ['\x1f\x8b\0\0', 'it is not text'],
   ['road,km,lat,lng\nA-6,x,40,-3\n', 'no usable row; 1 × the kilometre is not valid (first at row 2)'],
   [`${CLEAN}2.1,41.3,7,"Calle Cortada`, 'Quote Not Closed'],
   ['{"label":"a"}\n{"label":', 'line 2 is not valid JSON'],
@@ -142,4 +146,79 @@ test('a coordinate reads the same in Spanish and English notation', () => {
 
 test.each(['-3,7', '−3.7', '(3.7)', '3,7-'])('%s is west of Greenwich', (text) => {
   expect(parseNumber(text)).toBe(-3.7);
+});
+
+function zipOf(files: Record<string, string | Buffer>) {
+  const zip = new ZipFile();
+  for (const [name, content] of Object.entries(files)) zip.addBuffer(Buffer.from(content), name);
+  zip.end();
+  return buffer(zip.outputStream);
+}
+
+test('a zip gives its address files, and passes over the notes beside them', async () => {
+  const zip = await zipOf({ 'README.txt': 'Open data', 'es/doors.csv': CLEAN, '__MACOSX/._doors.csv': '\0' });
+  expect((await read(zip)).entries).toEqual([PEÑA]);
+  await expect(read(await zipOf({ 'a.csv': 'name,price\nA,1' }))).rejects.toThrow('a.csv: its columns');
+  await expect(read(await zipOf({ 'a.shp': '' }))).rejects.toThrow('it holds no CSV');
+});
+
+test.each(['delete', 'wal'])('CartoCiudad is read as downloaded, in journal mode %s', async (mode) => {
+  const path = join(temporaryFolder(), 'madrid.gpkg');
+  const database = new sqlite.Database(path);
+  database.exec(`pragma locking_mode = exclusive; pragma journal_mode = ${mode};
+    create table gpkg_geometry_columns (table_name, column_name, geometry_type_name, srs_id);
+    insert into gpkg_geometry_columns values ('manzana', 'geom', 'MULTIPOLYGON', 4258), ('portalpk_publi', 'geom', 'POINT', 4258);
+    create table portalpk_publi (fid integer primary key, geom, tipo, tipo_vial, nombre_via, numero, extension,
+      cod_postal, poblacion, municipio, ine_mun, provincia)`);
+  const point = (x: number, y: number) =>
+    Buffer.concat([
+      Buffer.from('47500001a21000000101000000', 'hex'),
+      Buffer.from(Float64Array.of(x, y).buffer),
+    ]);
+  for (const row of [
+    [point(-3.7, 40.42), 'Portal', 'CALLE', 'EJEMPLO', '5', 'B', '28001'],
+    [point(-4, 40.6), 'PK', 'AUTOVIA', 'A-6', '38', null, null],
+    [null, 'Portal', 'CALLE', 'EJEMPLO', '7', null, '28001'],
+  ])
+    database.run(
+      "insert into portalpk_publi values (null, ?, ?, ?, ?, ?, ?, ?, 'EL BARRIO', 'MADRID', '28079', 'Madrid')",
+      row,
+    );
+  database.close();
+
+  const { entries, summary } = await read(await zipOf({ 'MADRID/madrid.gpkg': readFileSync(path) }));
+  expect(entries).toMatchObject([
+    { name: 'Calle Ejemplo', town: 'Madrid', lat: 40.42, lng: -3.7, marks: { numbers: [5], letters: ['b'] } },
+    { kind: 'road', name: 'A-6', marks: { numbers: [38], lats: [40.6] } },
+  ]);
+  expect(summary).toContain('1 × no position (first at MADRID/madrid.gpkg, portalpk_publi row 3)');
+});
+
+test("GeoNames's postcodes give the codes, and the villages that are not built in", async () => {
+  const row = (code: string, name: string) =>
+    `ES\t${code}\t${name}\tCyL\tCL\tSegovia\tSG\tSegovia\t40194\t40.95\t-4.12\t4\n`;
+  const { entries } = await read(row('40001', 'Segovia') + row('40196', 'Venta Del Ejemplo, La (Barrio)'));
+  expect(entries).toMatchObject([
+    { postcode: 40001, town: 'Segovia' },
+    { postcode: 40196 },
+    { kind: 'town', name: 'La Venta del Ejemplo', town: 'Segovia', province: 'Segovia' },
+  ]);
+});
+
+test.each([
+  ['36, 42', [36, 42]],
+  ['36;42', [36, 42]],
+  ['2 y 6', [2, 6]],
+  ['30-32', [30, 32]],
+  ['8-2', [8]],
+  ['14, 2º B', [14]],
+  ['5,0', [5]],
+])('the door "%s" gives %j', async (number, numbers) => {
+  const { entries } = await read(CLEAN.replace(',5,', `,"${number}",`));
+  expect(entries[0]?.marks?.numbers).toEqual(numbers);
+});
+
+test('one kilometre in two regions is on two roads', async () => {
+  const { entries } = await read('road,km,lat,lng\nA-123,5,37,-4\nA-123,5,42,-1\nA-123,5,37.001,-4');
+  expect(entries.map(({ marks }) => marks?.lats)).toEqual([[37], [42]]);
 });

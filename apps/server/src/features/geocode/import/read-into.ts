@@ -2,7 +2,7 @@ import { basename } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 import { hasErrorCode, messageOf, OperatorError } from '../../../operator-error';
 import type { AddressBook } from './address-book';
-import { toAddressRow } from './address-row';
+import { toAddressRows } from './address-row';
 import { FileReport } from './file-report';
 import { readRows } from './read-file';
 
@@ -17,10 +17,14 @@ export async function readInto(
 ): Promise<string> {
   const report = new FileReport(basename(path));
   try {
-    for await (const source of await readRows(path)) {
-      const row = toAddressRow(source);
-      if (typeof row === 'string') report.skip(row, source.where);
-      else report.record(book.take(row), source.where);
+    for await (const source of readRows(path)) {
+      const rows = toAddressRows(source);
+      if (typeof rows === 'string') report.skip(rows, source.where);
+      else
+        report.record(
+          rows.map((row) => book.take(row)),
+          source.where,
+        );
       // An import can run inside a server that is answering requests.
       if (report.rows % ROWS_BETWEEN_PAUSES === 0) await setImmediate();
       if (report.rows % ROWS_BETWEEN_PROGRESS === 0) onProgress(report.progress);

@@ -3,6 +3,8 @@ import { basename } from 'node:path';
 import { entryId, postcodeEntry, type AddressEntry } from '@taxi/domain/addresses/entry';
 import type { Point } from '@taxi/domain/common/geo';
 import { hasErrorCode, messageOf, OperatorError } from '../../../operator-error';
+import { provinceAt } from '../import/municipalities';
+import { isStarterTown } from '../import/starter-towns';
 import { Localities } from './localities';
 import { PbfFile } from './pbf-file';
 import { inTenths, type Report } from './progress';
@@ -29,8 +31,8 @@ function* placeEntries({ places, shapes }: Survey, localities: Localities): Gene
     if (!point) continue;
     const town = localities.townAt(point);
     if (place.kind !== 'town') yield { ...place, town, ...point };
-    else if (!localities.isStarterTown([place.name, ...(place.aliases ?? [])], point))
-      yield { ...place, town: town || place.name, province: localities.provinceAt(point), ...point };
+    else if (!isStarterTown([place.name, ...(place.aliases ?? [])], point))
+      yield { ...place, town: town || place.name, province: provinceAt(point), ...point };
   }
 }
 
