@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'preact/hooks';
+import { Ended } from './Ended';
 import { Ride } from './Ride';
 import { preferredLanguage, TEXTS } from './texts';
 import { useRide } from './useRide';
@@ -29,9 +30,13 @@ export function Page() {
           {texts.offline}
         </p>
       )}
-      {view ? (
-        <Ride view={view} language={language} />
-      ) : (
+      {view &&
+        ('pickup' in view ? (
+          <Ride view={view} language={language} />
+        ) : (
+          <Ended view={view} language={language} />
+        ))}
+      {!view && (
         <main className="notice" aria-live="polite">
           <span className="chequer" />
           <h1>{link === 'expired' ? texts.expired : texts.loading}</h1>

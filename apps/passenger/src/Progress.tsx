@@ -9,9 +9,6 @@ const COUNTDOWN_FROM_MIN = 60;
 /** Where the arrival time no longer matters, a sentence takes its place. */
 const SENTENCES: Partial<Record<JobStatus, (texts: Texts) => string>> = {
   on_site: (texts) => texts.lookForPlate,
-  completed: (texts) => texts.thanks,
-  rejected: (texts) => texts.callForAnother,
-  cancelled: (texts) => texts.callForAnother,
 };
 
 function ArrivalTime({ view: { promisedAt, scheduledAt, now }, language }: RideProps) {
@@ -34,20 +31,18 @@ function ArrivalTime({ view: { promisedAt, scheduledAt, now }, language }: RideP
 
 export function Progress({ view, language }: RideProps) {
   const texts = TEXTS[language];
-  const reached = view.status === 'completed' ? STEPS.length : STEPS.indexOf(view.status);
+  const reached = STEPS.indexOf(view.status);
   const sentence = SENTENCES[view.status]?.(texts);
   return (
     <section className={`progress ${view.status}`}>
       <h1 aria-live="polite">{texts.headline[view.status]}</h1>
       {sentence && <p>{sentence}</p>}
       {view.canSendPosition && <ArrivalTime view={view} language={language} />}
-      {reached >= 0 && (
-        <div className="steps">
-          {STEPS.map((step, index) => (
-            <span key={step} className={index <= reached ? 'reached' : undefined} />
-          ))}
-        </div>
-      )}
+      <div className="steps">
+        {STEPS.map((step, index) => (
+          <span key={step} className={index <= reached ? 'reached' : undefined} />
+        ))}
+      </div>
     </section>
   );
 }

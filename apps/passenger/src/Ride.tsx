@@ -1,8 +1,16 @@
+import type { PassengerView } from '@taxi/domain/tracking/passenger-view';
 import { Progress } from './Progress';
 import type { RideProps } from './ride-props';
 import { RideMap } from './RideMap';
 import { SendPosition } from './SendPosition';
-import { TEXTS } from './texts';
+import { TEXTS, type Texts } from './texts';
+
+export const CallButton = ({ view: { phone, dial }, texts }: { view: PassengerView; texts: Texts }) =>
+  dial ? (
+    <a className="button primary" href={`tel:${dial}`}>
+      {texts.call} {phone}
+    </a>
+  ) : null;
 
 export function Ride({ view, language }: RideProps) {
   const texts = TEXTS[language];
@@ -26,11 +34,7 @@ export function Ride({ view, language }: RideProps) {
           </dl>
         )}
         <div className="actions">
-          {view.dial && (
-            <a className="button primary" href={`tel:${view.dial}`}>
-              {texts.call} {view.phone}
-            </a>
-          )}
+          <CallButton view={view} texts={texts} />
           {view.canSendPosition && <SendPosition texts={texts} />}
         </div>
         <dl className="route">

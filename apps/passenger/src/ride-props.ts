@@ -1,7 +1,7 @@
 import type { Language } from '@taxi/domain/common/fields';
-import type { PassengerView } from '@taxi/domain/tracking/passenger-view';
+import type { RideView } from '@taxi/domain/tracking/passenger-view';
 
 export interface RideProps {
-  view: PassengerView;
+  view: RideView;
   language: Language;
 }

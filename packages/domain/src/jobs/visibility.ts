@@ -1,3 +1,4 @@
+import type { Instant } from '../common/time';
 import type { Actor } from '../orgs/access';
 import { providerCopy, providerCopyOfEvent } from '../privacy/provider-copy';
 import { fieldsWhere, pickFields } from './fields';
@@ -46,7 +47,17 @@ export function jobAsSeenBy(side: Side, job: JobRecord): Job {
   return side === 'provider' ? providerCopy(seen as Job, job) : (seen as Job);
 }
 
-/** A ride often starts at the driver's home, so the company sees where the driver is only while it lasts. */
+/**
+ * A ride often starts at the driver's home. So outside the provider, to the company and the passenger, a position
+ * is shown only while the ride lasts, and only one of its present driver since they set off.
+ */
+export const isShownOutside = (
+  job: Pick<Job, 'status' | 'driverId' | 'enRouteAt'>,
+  { memberId, at }: { memberId: string | null; at: Instant },
+): boolean =>
+  isRide(job.status) && memberId === job.driverId && job.enRouteAt !== null && at >= job.enRouteAt;
+
+/** Whether there may be any position to show. */
 export const canSeeDriverPosition = (viewer: Viewer, job: Parties & Pick<Job, 'status'>): boolean =>
   canSeeJob(viewer, job) && (sideOf(viewer) === 'provider' || isRide(job.status));
 
@@ -69,13 +80,7 @@ function canSeePlaceOf(viewer: Viewer, job: Job, event: JobEvent): boolean {
     case 'dispatcher':
       return event.actorRole !== 'operator';
     case 'operator':
-      return (
-        canSeeDriverPosition(viewer, job) &&
-        event.actorId === job.driverId &&
-        job.enRouteAt !== null &&
-        event.at >= job.enRouteAt &&
-        event.toValue !== 'accepted'
-      );
+      return isShownOutside(job, { memberId: event.actorId, at: event.at }) && event.toValue !== 'accepted';
     case 'driver':
       return false;
   }

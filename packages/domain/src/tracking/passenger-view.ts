@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { Timestamp } from '../common/fields';
 import { addMs, DAY, type Instant, later, MINUTE } from '../common/time';
 import { destinationOf, type Job, pickupOf } from '../jobs/model';
-import { isBeforeArrival, isHeld, isRide, JobStatus } from '../jobs/status';
+import { isBeforeArrival, isFinal, isHeld, isRide, JobStatus } from '../jobs/status';
+import { isShownOutside } from '../jobs/visibility';
 import type { Position } from '../location/positions';
 
 const LINK_LIFE_AFTER_RIDE_MS = 30 * MINUTE;
@@ -12,7 +13,7 @@ const LINK_LIFE_WHEN_IDLE_MS = DAY;
 const Place = z.object({ address: z.string(), lat: z.number(), lng: z.number() });
 
 /** All that a tracking link tells. Anyone may hold one, so it has no price, notes, case or client. */
-export const PassengerView = z.object({
+const RideView = z.object({
   status: JobStatus,
   scheduledAt: Timestamp,
   promisedAt: Timestamp.nullable(),
@@ -30,6 +31,13 @@ export const PassengerView = z.object({
   canSendPosition: z.boolean(),
   now: Timestamp.describe("The server's time, as the passenger's clock may be wrong."),
 });
+export type RideView = z.infer<typeof RideView>;
+
+/** A link outlives its ride in chats and browsers, so afterwards it tells nothing of it. */
+const EndedView = RideView.pick({ status: true, phone: true, dial: true });
+export type EndedView = z.infer<typeof EndedView>;
+
+export const PassengerView = z.union([RideView, EndedView]);
 export type PassengerView = z.infer<typeof PassengerView>;
 
 export const linkExpiry = (job: Job): Instant =>
@@ -55,12 +63,15 @@ const firstNameOf = (name: string | null) => (name && /^[\p{L}\p{M}'’]+/u.exec
 
 export function passengerView(
   job: Job,
-  fix: Pick<Position, 'lat' | 'lng' | 'at'> | null,
+  fix: Pick<Position, 'memberId' | 'lat' | 'lng' | 'at'> | null,
   phones: Phones,
   now: Instant,
 ): PassengerView {
-  const hasTaxi = isHeld(job.status) || job.status === 'completed';
-  const isDuringRide = fix && isRide(job.status) && job.enRouteAt !== null && fix.at >= job.enRouteAt;
+  if (isFinal(job.status))
+    return { status: job.status, phone: job.status === 'completed' ? null : phoneToCall(job, phones) };
+
+  const hasTaxi = isHeld(job.status);
+  const isDuringRide = fix && isShownOutside(job, fix);
   return {
     status: job.status,
     scheduledAt: job.scheduledAt,

@@ -1,5 +1,3 @@
-import { trackingApi } from '@taxi/domain/api/tracking';
-
 import type { Job } from '@taxi/domain/jobs/model';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
@@ -8,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { LANGUAGES, useLanguage } from '@/i18n/use-language';
 import { openLink } from '@/platform/links';
 import { loadPhoneRules } from '@/platform/phone-rules';
-import { api } from '@/sync';
-import { Button, ChipGroup, ConfirmButton, Field, Input, Row, Sheet, Text, toast } from '@/ui';
+import { Button, ChipGroup, Field, Input, Row, Sheet, Text, toast } from '@/ui';
 import { CopyButton } from './CopyButton';
 import { smsLink, whatsAppLink } from './message-links';
+import { RevokeLinksButton } from './RevokeLinksButton';
 
 const SHARE_THE_ROW = { flexGrow: 1 };
 
@@ -25,12 +23,6 @@ export function TrackingLinkSheet({ job, url, onClose }: TrackingLinkSheetProps)
   const { t } = useTranslation('partners');
   const [language, setLanguage] = useState(useLanguage());
 
-  async function revoke() {
-    await api(trackingApi.revokeLinks, { params: { id: job.id } });
-    toast.success(t('tracking.revoked'));
-    onClose();
-  }
-
   async function send(linkTo: typeof smsLink) {
     const message = t('tracking.message', { url, lng: language });
     const number = (await loadPhoneRules()).internationalNumber(job.clientPhone);
@@ -43,13 +35,7 @@ export function TrackingLinkSheet({ job, url, onClose }: TrackingLinkSheetProps)
       onClose={onClose}
       footer={
         <>
-          <ConfirmButton
-            variant="ghost"
-            label={t('tracking.revoke')}
-            question={t('tracking.revokeQuestion')}
-            consequence={t('tracking.revokeMessage')}
-            onConfirm={revoke}
-          />
+          <RevokeLinksButton variant="ghost" jobId={job.id} onRevoked={onClose} />
           <CopyButton text={url} label={t('tracking.copy')} />
         </>
       }

@@ -1,1 +1,2 @@
 export { TrackingLinkButton } from './TrackingLinkButton';
+export { RevokeLinksButton } from './RevokeLinksButton';

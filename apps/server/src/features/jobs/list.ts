@@ -1,6 +1,7 @@
 import type { Page, PageQuery } from '@taxi/domain/api/endpoint';
 import type { JobFilter } from '@taxi/domain/api/jobs';
 import { Id, Timestamp } from '@taxi/domain/common/fields';
+import { LIST_ORDERS, type ListView, placeInList, type SortKey } from '@taxi/domain/jobs/list-order';
 import type { JobRecord } from '@taxi/domain/jobs/model';
 import { queryWords } from '@taxi/domain/jobs/search';
 import { canSeeJob, partyFields } from '@taxi/domain/jobs/visibility';
@@ -12,22 +13,26 @@ import { snakeCase } from '../../db/columns';
 import { readCursor, writeCursor } from '../../db/paging';
 import { searchQuery, tellingWords } from './search';
 
-const ORDERS = {
-  newest: { keys: ['created_at', 'id'], direction: 'desc', position: z.tuple([Timestamp, Id]) },
-  lastEnded: { keys: ['closed_at', 'id'], direction: 'desc', position: z.tuple([Timestamp, Id]) },
-  driverlessThenSoonest: {
-    keys: ['(driver_id is not null)', 'scheduled_at', 'id'],
-    direction: 'asc',
-    position: z.tuple([z.boolean(), Timestamp, Id]),
-  },
-} as const;
+const SORT_KEYS: Record<SortKey, { sql: string; inCursor: z.ZodType }> = {
+  createdAt: { sql: 'created_at', inCursor: Timestamp },
+  closedAt: { sql: 'closed_at', inCursor: Timestamp },
+  scheduledAt: { sql: 'scheduled_at', inCursor: Timestamp },
+  hasDriver: { sql: '(driver_id is not null)', inCursor: z.boolean() },
+  id: { sql: 'id', inCursor: Id },
+};
+
+function orderOf(view: ListView) {
+  const { keys, direction } = LIST_ORDERS[view];
+  const position = z.tuple(keys.map((key) => SORT_KEYS[key].inCursor) as [z.ZodType]);
+  return { keys: keys.map((key) => SORT_KEYS[key].sql), direction, position };
+}
 
 const VIEWS = {
-  all: { where: 'true', ...ORDERS.newest },
-  open: { where: `(stage = 'incoming' or stage = 'active')`, ...ORDERS.newest },
-  incoming: { where: `stage = 'incoming'`, ...ORDERS.newest },
-  active: { where: `stage = 'active'`, ...ORDERS.driverlessThenSoonest },
-  done: { where: `stage = 'done'`, ...ORDERS.lastEnded },
+  all: { where: 'true', ...orderOf('all') },
+  open: { where: `(stage = 'incoming' or stage = 'active')`, ...orderOf('open') },
+  incoming: { where: `stage = 'incoming'`, ...orderOf('incoming') },
+  active: { where: `stage = 'active'`, ...orderOf('active') },
+  done: { where: `stage = 'done'`, ...orderOf('done') },
 };
 const IN_OPERATORS_SIGHT = `(stage <> 'done' or needs_taxi)`;
 
@@ -161,13 +166,4 @@ export async function listJobs(
   };
 }
 
-function cursorAfter(job: JobRecord, filter: JobFilter): string {
-  const values: Record<string, unknown> = {
-    id: job.id,
-    created_at: job.createdAt,
-    closed_at: job.closedAt,
-    scheduled_at: job.scheduledAt,
-    '(driver_id is not null)': job.driverId !== null,
-  };
-  return writeCursor(VIEWS[filter.view ?? 'all'].keys.map((key) => values[key]));
-}
+const cursorAfter = (job: JobRecord, { view }: JobFilter) => writeCursor(placeInList(view ?? 'all', job));

@@ -61,25 +61,29 @@ test('a link shows the ride and nothing of the case, until half an hour after it
   expect((await viewOf(shared)).position).toMatchObject({ lat: 40.3 });
 
   job = await advance(driver, await advance(driver, job, 'on_site'), 'passenger_on_board');
-  await complete(driver, job, { fareEur: 66.66 });
-  const ended = await viewOf(shared);
-  expect(ended).toMatchObject({ status: 'completed', position: null });
-  for (const secret of [
-    job.id,
-    job.caseRef,
-    job.clientName,
-    job.clientPhone,
-    'insulin',
-    '77.77',
-    '66.66',
-    'Ruiz',
-  ]) {
-    expect(JSON.stringify(ended)).not.toContain(secret);
+  const onBoard = await viewOf(shared);
+  for (const secret of [job.id, job.caseRef, job.clientName, job.clientPhone, 'insulin', '77.77', 'Ruiz']) {
+    expect(JSON.stringify(onBoard)).not.toContain(secret);
   }
+
+  await complete(driver, job);
+  expect(await viewOf(shared)).toEqual({ status: 'completed', phone: null });
 
   server.clock.advance(29 * MINUTE);
   expect(await works(shared)).toBe(true);
   server.clock.advance(MINUTE);
+  expect(await works(shared)).toBe(false);
+});
+
+test('the link of a cancelled ride says only that and whom to ring, and can still be revoked', async () => {
+  const world = await buildWorld(server);
+  const { operator } = world;
+  await operator.call(orgsApi.update, { body: { phone: '900 100 200' } });
+  const job = await jobIn(world, 'assigned');
+  const shared = await share(operator, job);
+  await advance(operator, job, 'cancelled', { reason: 'Repaired' });
+  expect(await viewOf(shared)).toEqual({ status: 'cancelled', phone: '900 100 200', dial: '+34900100200' });
+  await operator.call(trackingApi.revokeLinks, { params: job });
   expect(await works(shared)).toBe(false);
 });
 

@@ -1,9 +1,10 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 import { mayDo } from '@taxi/domain/jobs/actions';
 import type { Job } from '@taxi/domain/jobs/model';
-import { isHeld } from '@taxi/domain/jobs/status';
+import { isFinal, isHeld } from '@taxi/domain/jobs/status';
+import { linkExpiry } from '@taxi/domain/tracking/passenger-view';
 import { ContactButtons, LocationBanner, NextStepButton, NoShowButton, ReportSeen } from '@/features/driver';
-import { TrackingLinkButton } from '@/features/partners';
+import { RevokeLinksButton, TrackingLinkButton } from '@/features/partners';
 import { useMember } from '@/sync';
 import { Column, makeStyles, Row } from '@/ui';
 import { CommandButton } from '@/parts/job/CommandButton';
@@ -48,6 +49,7 @@ export function OtherCommands({ job }: { job: Job }) {
   const now = useInstant();
   const { others } = commandsFor(member, job, now);
   const sharesTracking = mayDo(member, job, 'shareTracking', now);
+  const hasEndedLinks = isFinal(job.status) && member.role !== 'driver' && now < linkExpiry(job);
   const entry = (command: Command) => (
     <CommandButton
       key={command}
@@ -68,10 +70,13 @@ export function OtherCommands({ job }: { job: Job }) {
         </>
       )}
       <NoShowButton job={job} />
-      {(others.length > 0 || sharesTracking) && (
+      {(others.length > 0 || sharesTracking || hasEndedLinks) && (
         <Row wrap align="stretch" style={styles.list}>
           {others.filter((command) => !isEnding(command)).map(entry)}
           {sharesTracking && <TrackingLinkButton job={job} style={styles.entry} />}
+          {hasEndedLinks && (
+            <RevokeLinksButton listed variant="secondary" jobId={job.id} style={styles.entry} />
+          )}
           {others.filter(isEnding).map(entry)}
         </Row>
       )}
