@@ -12,13 +12,17 @@ export function waitingMinutes({ scheduledAt, onSiteAt, boardedAt }: Timeline): 
   return Math.floor(Math.min(Math.max(waited, 0), DAY) / MINUTE);
 }
 
+/** An estimate is never offered: it would be billed as if it had been measured. */
+export const roadKmOf = ({ quote }: Pick<Job, 'quote'>): number | null =>
+  quote?.source === 'roads' && quote.distanceKm <= MAX_DISTANCE_KM ? quote.distanceKm : null;
+
 /** What the completion form opens with. Null is left for the driver to type. */
 export function draftCompletion(
-  job: Timeline & PricedJob & Pick<Job, 'clientName'>,
+  job: Timeline & PricedJob & Pick<Job, 'clientName' | 'quote'>,
   { now, gpsKm }: { now: Instant; gpsKm: number | null },
 ) {
   const waitingMin = waitingMinutes(job);
-  const distanceKm = gpsKm !== null && gpsKm <= MAX_DISTANCE_KM ? gpsKm : null;
+  const distanceKm = gpsKm !== null && gpsKm <= MAX_DISTANCE_KM ? gpsKm : roadKmOf(job);
   return {
     dropoffAt: later(now, job.boardedAt ?? now),
     distanceKm,

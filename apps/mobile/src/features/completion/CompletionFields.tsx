@@ -18,6 +18,9 @@ export function CompletionFields({ job, form, measure }: Props & Pick<KeptForm, 
   const { t } = useTranslation(['completion', 'rides']);
   const { number } = useFormat();
   const { isDesk } = useLayout();
+  const roadKm = roadKmOf(job);
+  const unmeasured =
+    roadKm === null ? t('notMeasured') : t('roads:offered', { distance: `${number(roadKm)} km` });
   const field = (name: 'distanceKm' | 'waitingMin' | 'fareEur' | 'tollsEur') =>
     ({ control: form.control, name, label: t(name), grow: true, selectTextOnFocus: true }) as const;
 
@@ -33,7 +36,7 @@ export function CompletionFields({ job, form, measure }: Props & Pick<KeptForm, 
           hint={
             measure
               ? t(measure.isEstimate ? 'rides:gpsEstimate' : 'measured', { km: `${number(measure.km)} km` })
-              : t('notMeasured')
+              : unmeasured
           }
         />
         <TextField {...field('waitingMin')} kind="integer" unit="min" />
@@ -50,7 +53,7 @@ export function CompletionFields({ job, form, measure }: Props & Pick<KeptForm, 
 }
 
 function FareChecks({ job, form }: Props) {
-  const { t, i18n } = useTranslation('completion');
+  const { t, i18n } = useTranslation(['completion', 'roads']);
   const { euros, km } = useFormat();
   const { quote, fareEur, excess } = figuresOf(job, useWatch({ control: form.control }));
 

@@ -15,5 +15,4 @@ export const roads = {
   willBeLate: 'Will be late: {{time}}',
   byRoad: '{{duration}} by road',
   offered: 'No GPS measure. By road it is {{distance}}.',
-  route: { roads: 'Route: {{distance}}', estimate: 'Route, estimated: {{distance}}' },
 };

@@ -18,5 +18,4 @@ export const roads: Translation<typeof english> = {
   willBeLate: 'Llegará tarde: {{time}}',
   byRoad: '{{duration}} por carretera',
   offered: 'Sin medida del GPS. Por carretera son {{distance}}.',
-  route: { roads: 'Ruta: {{distance}}', estimate: 'Ruta estimada: {{distance}}' },
 };
