@@ -14,10 +14,6 @@ export const job = {
   cap: 'Cap {{amount}}',
   taken: 'The job is yours',
   needsConnection: 'This needs a connection.',
-  distanceTo: {
-    pickup: '{{distance}} from the pickup, in a straight line',
-    destination: '{{distance}} from the destination, in a straight line',
-  },
   action: {
     take: 'Accept and take it',
     takeAccepted: 'Take it',

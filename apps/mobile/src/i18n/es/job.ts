@@ -17,10 +17,6 @@ export const job: Translation<typeof english> = {
   cap: 'Límite {{amount}}',
   taken: 'El servicio es tuyo',
   needsConnection: 'Hace falta conexión.',
-  distanceTo: {
-    pickup: 'A {{distance}} de la recogida, en línea recta',
-    destination: 'A {{distance}} del destino, en línea recta',
-  },
   action: {
     take: 'Aceptar y hacerlo yo',
     takeAccepted: 'Hacerlo yo',
