@@ -1,6 +1,7 @@
 import type { Job } from '../jobs/model';
 import { CHARGE_FIELDS, type Charge, type ChargedJob, payerOf } from './charge';
 import { checkCompletion, type Warning } from './checks';
+import { tripWarnings } from './trip-checks';
 import type { Entry } from './ledger';
 
 const PARTY_FIELDS = ['providerName', 'providerTaxId', 'customerName', 'customerTaxId'] as const;
@@ -18,6 +19,12 @@ export const BILLED_FIELDS = [
   'clientPhone',
   'pickupAddress',
   'destAddress',
+  'pickupLat',
+  'pickupLng',
+  'destLat',
+  'destLng',
+  'quote',
+  'scheduledAt',
   'driverId',
   'driverName',
   'vehiclePlate',
@@ -50,7 +57,7 @@ export interface LineFacts {
 type Checks = Pick<LineFacts, 'gpsKm' | 'gpsEstimated' | 'tariffFareEur' | 'warnings'>;
 export const UNCHECKED: Checks = { gpsKm: null, gpsEstimated: false, tariffFareEur: null, warnings: [] };
 
-function checksOf({ kind, distanceKm, waitingMin, fareEur }: Entry, job: BilledJob): Checks {
+function checksOf({ kind, at, distanceKm, waitingMin, fareEur, tollsEur }: Entry, job: BilledJob): Checks {
   if (kind === 'no_show' && job.tariff) {
     const tariffFareEur = job.tariff.noShowFeeEur;
     return { ...UNCHECKED, tariffFareEur, warnings: fareEur > tariffFareEur ? ['fare_differs'] : [] };
@@ -59,6 +66,7 @@ function checksOf({ kind, distanceKm, waitingMin, fareEur }: Entry, job: BilledJ
 
   const gpsKm = job.completion?.gpsKm ?? null;
   const { quote, warnings } = checkCompletion(job, { distanceKm, waitingMin, fareEur, gpsKm });
+  warnings.push(...tripWarnings(job, { distanceKm, waitingMin, tollsEur, dropoffAt: at }));
   if (job.overlaps) warnings.push('overlaps');
   if (job.writtenAfterwards) warnings.push('written_afterwards');
   const gpsEstimated = job.completion?.gpsEstimated ?? false;

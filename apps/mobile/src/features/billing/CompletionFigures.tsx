@@ -1,9 +1,10 @@
 import { checkCompletion } from '@taxi/domain/billing/checks';
+import { tripWarnings } from '@taxi/domain/billing/trip-checks';
 import type { Job } from '@taxi/domain/jobs/model';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
-import { Banner, Column, Fact } from '@/ui';
-import { DeclaredFigures } from './DeclaredFigures';
+import { Banner, Column, Fact, Row } from '@/ui';
+import { DeclaredFigures, WarningBadge } from './DeclaredFigures';
 import { FactGrid } from './FactGrid';
 import { FareSum } from '@/parts/job/FareSum';
 
@@ -24,6 +25,11 @@ export function CompletionFigures({ job }: { job: Job }) {
   return (
     <Column gap="md">
       <DeclaredFigures {...completion} tariffFareEur={quote?.fareEur ?? null} warnings={warnings} />
+      <Row wrap gap="xs">
+        {tripWarnings(job, completion).map((warning) => (
+          <WarningBadge key={warning} warning={warning} />
+        ))}
+      </Row>
       {capWarning(excess.eur, job.capEur, euros)}
       {capWarning(excess.km, job.capKm, km)}
       {quote && <FareSum quote={quote} />}

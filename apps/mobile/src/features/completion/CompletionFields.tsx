@@ -1,3 +1,4 @@
+import { roadKmOf } from '@taxi/domain/billing/completion-draft';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FareSum } from '@/parts/job/FareSum';
@@ -15,7 +16,7 @@ interface Props {
 
 /** What a completion and its correction have in common. */
 export function CompletionFields({ job, form, measure }: Props & Pick<KeptForm, 'measure'>) {
-  const { t } = useTranslation(['completion', 'rides']);
+  const { t } = useTranslation(['completion', 'rides', 'roads']);
   const { number } = useFormat();
   const { isDesk } = useLayout();
   const roadKm = roadKmOf(job);
@@ -53,7 +54,7 @@ export function CompletionFields({ job, form, measure }: Props & Pick<KeptForm, 
 }
 
 function FareChecks({ job, form }: Props) {
-  const { t, i18n } = useTranslation(['completion', 'roads']);
+  const { t, i18n } = useTranslation('completion');
   const { euros, km } = useFormat();
   const { quote, fareEur, excess } = figuresOf(job, useWatch({ control: form.control }));
 
