@@ -1,4 +1,5 @@
 import type { TariffTerms } from '@taxi/domain/billing/tariff';
+import { Trip } from '@taxi/domain/roads/trip';
 import { z } from 'zod';
 import type { DeviceStorage } from '@/platform/storage/types';
 import { storedList } from '../stored-list';
@@ -13,6 +14,7 @@ const FormJob = TappedJob.extend({
   tariff: z.custom<TariffTerms | null>(),
   capEur: z.number().nullable(),
   capKm: z.number().nullable(),
+  quote: Trip.nullable().catch(null),
 });
 export type FormJob = z.infer<typeof FormJob>;
 
