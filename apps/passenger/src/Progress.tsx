@@ -11,18 +11,21 @@ const SENTENCES: Partial<Record<JobStatus, (texts: Texts) => string>> = {
   on_site: (texts) => texts.lookForPlate,
 };
 
-function ArrivalTime({ view: { promisedAt, scheduledAt, now }, language }: RideProps) {
+function ArrivalTime({ view: { arrival, promisedAt, scheduledAt, now }, language }: RideProps) {
   const texts = TEXTS[language];
-  const at = promisedAt ?? scheduledAt;
+  const expectedAt = arrival?.at ?? promisedAt;
+  const at = expectedAt ?? scheduledAt;
   const minutes = minutesBetween(now, at);
-  // A call for now has no time worth showing until one is promised.
-  if (!promisedAt && minutes <= 0) return null;
+  // A call for now has no time worth showing until one is promised or the taxi sets off.
+  if (!expectedAt && minutes <= 0) return null;
 
   const promiseLabel = minutes < 0 ? texts.expectedAt : texts.arrives;
   const isClose = minutes > 0 && minutes < COUNTDOWN_FROM_MIN;
   return (
     <p className="arrival">
-      <span className="label">{promisedAt ? promiseLabel : texts.bookedFor}</span>
+      <span className="label">
+        {arrival ? texts.arrivesAbout : promisedAt ? promiseLabel : texts.bookedFor}
+      </span>
       <time dateTime={at}>{clockTime(at, language)}</time>
       <span>{isClose ? texts.inMinutes(minutes) : otherDay(at, now, language)}</span>
     </p>
@@ -37,7 +40,7 @@ export function Progress({ view, language }: RideProps) {
     <section className={`progress ${view.status}`}>
       <h1 aria-live="polite">{texts.headline[view.status]}</h1>
       {sentence && <p>{sentence}</p>}
-      {view.canSendPosition && <ArrivalTime view={view} language={language} />}
+      {(view.canSendPosition || view.arrival) && <ArrivalTime view={view} language={language} />}
       <div className="steps">
         {STEPS.map((step, index) => (
           <span key={step} className={index <= reached ? 'reached' : undefined} />

@@ -35,7 +35,16 @@ function Marker({ kind, label, at, camera }: { kind: string; label: string; at: 
   );
 }
 
-/** A dashed, plainly straight line: nobody here knows the route that the taxi will take. */
+function Way({ line, camera }: { line: Point[]; camera: Camera }) {
+  const points = line.map((point) => offsetOf(point, camera)).map(({ x, y }) => `${x},${y}`);
+  return (
+    <svg className="way" aria-hidden="true">
+      <polyline points={points.join(' ')} />
+    </svg>
+  );
+}
+
+/** Dashed and plainly straight, for when the way by road is not known. */
 function StraightLine({ from, to, camera }: { from: Point; to: Point; camera: Camera }) {
   const [start, end] = [offsetOf(from, camera), offsetOf(to, camera)];
   const angle = Math.atan2(end.y - start.y, end.x - start.x);
@@ -57,7 +66,11 @@ export function RideMap({ view, language }: RideProps) {
       {camera && (
         <>
           <Streets camera={camera} />
-          <StraightLine from={target} to={taxi ?? pickup} camera={camera} />
+          {view.line.length > 0 ? (
+            <Way line={view.line} camera={camera} />
+          ) : (
+            <StraightLine from={target} to={taxi ?? pickup} camera={camera} />
+          )}
           {target === destination && (
             <Marker kind="destination" label={texts.destination} at={destination} camera={camera} />
           )}
@@ -71,7 +84,9 @@ export function RideMap({ view, language }: RideProps) {
         <figcaption>
           {ageMin >= STALE_AFTER_MIN
             ? texts.lastSeen(ageMin)
-            : texts.away(distanceText(distanceKm(taxi, target), language))}
+            : view.arrival?.source === 'roads'
+              ? texts.awayByRoad(distanceText(view.arrival.distanceKm, language))
+              : texts.away(distanceText(distanceKm(taxi, target), language))}
         </figcaption>
       )}
     </figure>

@@ -48,7 +48,8 @@
 }
 
 .marker,
-.line {
+.line,
+.way {
   position: absolute;
   top: 50%;
   left: 50%;
@@ -65,6 +66,14 @@
   margin-top: -1px;
   border-top: 2px dashed var(--muted);
   transform-origin: 0 50%;
+}
+
+.way {
+  overflow: visible;
+  fill: none;
+  stroke: var(--muted);
+  stroke-width: 4;
+  stroke-linejoin: round;
 }
 
 .marker::before {

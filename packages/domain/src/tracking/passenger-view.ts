@@ -5,6 +5,8 @@ import { destinationOf, type Job, pickupOf } from '../jobs/model';
 import { isBeforeArrival, isFinal, isHeld, isRide, JobStatus } from '../jobs/status';
 import { isShownOutside } from '../jobs/visibility';
 import type { Position } from '../location/positions';
+import { Arrival } from '../roads/arrival';
+import { RouteLine } from '../roads/trip';
 
 const LINK_LIFE_AFTER_RIDE_MS = 30 * MINUTE;
 /** For a job that nobody ever closes. */
@@ -26,6 +28,10 @@ const RideView = z.object({
     .object({ lat: z.number(), lng: z.number(), at: Timestamp })
     .nullable()
     .describe('The taxi, during the ride only.'),
+  arrival: Arrival.pick({ at: true, distanceKm: true, source: true })
+    .nullable()
+    .describe('Where the taxi is heading, from its last position.'),
+  line: RouteLine,
   phone: z.string().nullable().describe('Whom the call button rings.'),
   dial: z.string().optional().describe('The same as a dialler takes it: one number, with no extension.'),
   canSendPosition: z.boolean(),
@@ -66,6 +72,7 @@ export function passengerView(
   fix: Pick<Position, 'memberId' | 'lat' | 'lng' | 'at'> | null,
   phones: Phones,
   now: Instant,
+  { arrival, line }: Pick<RideView, 'arrival' | 'line'> = { arrival: null, line: [] },
 ): PassengerView {
   if (isFinal(job.status))
     return { status: job.status, phone: job.status === 'completed' ? null : phoneToCall(job, phones) };
@@ -82,6 +89,8 @@ export function passengerView(
     model: hasTaxi ? job.vehicleModel : null,
     driverFirstName: hasTaxi ? firstNameOf(job.driverName) : null,
     position: isDuringRide ? { lat: fix.lat, lng: fix.lng, at: fix.at } : null,
+    arrival: arrival && { at: arrival.at, distanceKm: arrival.distanceKm, source: arrival.source },
+    line,
     phone: phoneToCall(job, phones),
     canSendPosition: isBeforeArrival(job.status),
     now,

@@ -6,7 +6,7 @@ import { isBeforeArrival } from '@taxi/domain/jobs/status';
 import { partyFields } from '@taxi/domain/jobs/visibility';
 import type { Context } from '../../context';
 import { latestPositions } from '../../core/positions';
-import { forecastArrival } from '../../core/roads/arrival';
+import { forecast } from '../../core/roads/forecast';
 
 /** No taxi that is sent for a pickup is further away than this. */
 const WATCHED_FROM_MS = 3 * HOUR;
@@ -17,15 +17,15 @@ const occasionOf = (job: Job | null): string | null =>
   job?.driverId && isBeforeArrival(job.status) ? `${job.driverId} ${arrivalDueAt(job)}` : null;
 
 export function registerArrivals({ api, db, jobs, roads, tasks, alerts, clock }: Context): void {
-  async function forecast(underWay: Job[], now: Instant) {
+  async function arrivalsOf(underWay: Job[], now: Instant) {
     const positions = await latestPositions(
       db,
       underWay.flatMap(({ driverId }) => driverId ?? []),
     );
-    const arrivals = await Promise.all(
-      underWay.map((job) => forecastArrival(roads, job, positions.get(job.driverId ?? ''), now)),
+    const forecasts = await Promise.all(
+      underWay.map((job) => forecast(roads, job, positions.get(job.driverId ?? ''), now)),
     );
-    return arrivals.filter((arrival) => arrival !== null);
+    return forecasts.flatMap(({ arrival }) => arrival ?? []);
   }
 
   api.handle(roadsApi.arrivals, async ({ actor, now }) => {
@@ -36,7 +36,7 @@ export function registerArrivals({ api, db, jobs, roads, tasks, alerts, clock }:
       .where('stage', '=', 'active')
       .where('status', 'in', ['en_route', 'passenger_on_board'])
       .execute();
-    return { items: await forecast(await jobs.atLeast(versions), now) };
+    return { items: await arrivalsOf(await jobs.atLeast(versions), now) };
   });
 
   const watch = tasks.define<{ jobId: string; occasion: string }>(
@@ -46,7 +46,7 @@ export function registerArrivals({ api, db, jobs, roads, tasks, alerts, clock }:
       const job = await jobs.load(jobId);
       // Once it is late, it is no longer a forecast.
       if (!job || occasionOf(job) !== occasion || now > arrivalDueAt(job)) return undefined;
-      const [arrival] = await forecast([job], now);
+      const [arrival] = await arrivalsOf([job], now);
       if (!arrival?.willBeLate) return { retryAfterMs: LOOK_EVERY_MS };
       await alerts.raiseOnce('will_be_late', job, occasion);
       return undefined;

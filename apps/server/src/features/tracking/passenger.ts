@@ -8,13 +8,14 @@ import { passengerView } from '@taxi/domain/tracking/passenger-view';
 import type { Context } from '../../context';
 import { spend } from '../../runtime/limits';
 import { rideTrace } from '../../core/positions';
+import { forecast } from '../../core/roads/forecast';
 import { trackedJob } from './links';
 
 /** Each one rings two offices. */
 const POSITIONS_PER_JOB = { name: 'passenger positions', max: 5, perMs: 10 * MINUTE };
 
 /** What whoever holds a link may see and do. */
-export function registerPassenger({ api, db, jobs, organisations }: Context): void {
+export function registerPassenger({ api, db, jobs, organisations, roads }: Context): void {
   const phoneOf = async (orgId: string | null) => (orgId && (await organisations.get(orgId))?.phone) ?? '';
 
   api.handle(trackingApi.view, async ({ params, now }) => {
@@ -31,7 +32,7 @@ export function registerPassenger({ api, db, jobs, organisations }: Context): vo
       driver: driver?.phone ?? '',
     };
 
-    const view = passengerView(job, fix, phones, now);
+    const view = passengerView(job, fix, phones, now, await forecast(roads, job, fix, now));
     return view.phone ? { ...view, dial: numberToDial(view.phone) } : view;
   });
 
