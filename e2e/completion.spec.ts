@@ -99,6 +99,7 @@ test('a completion that the server refuses reopens with what was typed', async (
   await page.clock.fastForward('30:00');
   await tap(page, 'Back');
   await tap(page, 'Finish the ride');
+  await tap(page, 'The ride ended just now');
   await tap(page, 'Complete job');
   await expect(page.getByText('No jobs right now')).toBeVisible();
   await page.context().setOffline(false);

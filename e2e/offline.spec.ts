@@ -153,8 +153,7 @@ test('a completion for a job that was cancelled meanwhile is kept under Not sent
   await expect(page.getByText('Offline – 1 action pending')).toBeVisible();
 
   line.set('open');
-  // A toast lies over the bar for a while.
-  await page.getByRole('link', { name: '1 action not sent' }).press('Enter');
+  await page.getByRole('link', { name: '1 action not sent' }).click();
   const kept = page.getByRole('listitem').filter({ hasText: '€128.40' });
   await expect(kept).toContainText('The job was cancelled before this arrived.');
   await expect(kept).toContainText('Your dispatcher has it as a late report.');
@@ -165,6 +164,7 @@ test('a completion for a job that was cancelled meanwhile is kept under Not sent
   });
 
   await button(page, 'Dismiss').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Dismiss' }).click();
   await expect(page.getByText('Everything has been sent')).toBeVisible();
 });
 

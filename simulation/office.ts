@@ -1,5 +1,7 @@
 import { jobsApi } from '@taxi/domain/api/jobs';
-import { isFinal, nextStep } from '@taxi/domain/jobs/status';
+import { membersApi } from '@taxi/domain/api/orgs';
+import { ridesApi } from '@taxi/domain/api/rides';
+import { isHeld, isRide, nextStep } from '@taxi/domain/jobs/status';
 import type { Job } from '@taxi/domain/jobs/model';
 import type { Vehicle } from '@taxi/domain/orgs/model';
 import {
@@ -9,6 +11,7 @@ import {
   assign,
   buildWorld,
   complete,
+  jobIn,
   type Site,
   type Staff,
   type World,
@@ -55,19 +58,43 @@ export function changeVehicle(fleet: Fleet, job: Job) {
 export const cancel = ({ dispatcher }: World, job: Job) =>
   advance(dispatcher, job, 'cancelled', { reason: 'The client found a lift' });
 
+export const setActive = ({ dispatcher, driver }: World, active: boolean) =>
+  dispatcher.call(membersApi.update, {
+    params: { id: driver.id },
+    body: active ? { active, onDuty: true } : { active },
+  });
+
+/** The dispatcher accepts every late ride and no-show that is waiting. */
+export async function acceptLateReports(fleet: Fleet, { id: onlyJobId }: Pick<Job, 'id'>) {
+  for (;;) {
+    const { items } = await fleet.dispatcher.call(ridesApi.openClaims);
+    const claim = items.find(({ jobId }) => jobId === onlyJobId);
+    if (!claim) return;
+    const { id, version } = await currentJob(fleet, { id: claim.jobId });
+    await fleet.dispatcher.call(ridesApi.acceptReport, {
+      params: { id },
+      body: { eventId: claim.id, version, chargeEur: 15 },
+    });
+  }
+}
+
 export interface Meddling {
   appliesTo(job: Job): boolean;
   /** A tap on the job may rightly be parked after it. */
   takesJobAway?: true;
+  /** The rules may turn it down with one of these. */
+  mayMeet?: string[];
   make(fleet: Fleet, job: Job): Promise<unknown>;
 }
 
-const isOpen = (job: Job) => !isFinal(job.status);
+const isOpen = (job: Job) => isHeld(job.status);
 const isBeforeBoarding = (job: Job) => isOpen(job) && job.status !== 'passenger_on_board';
+
+const CLASHES = ['vehicle_in_use', 'driver_unavailable', 'driver_at_limit', 'same_vehicle'];
 
 /** What an office does to a job while its driver cannot see. */
 export const MEDDLINGS: Meddling[] = [
-  { appliesTo: isOpen, make: changeVehicle },
+  { appliesTo: isOpen, mayMeet: CLASHES, make: changeVehicle },
   {
     appliesTo: isOpen,
     make: ({ operator }, { id, version }) =>
@@ -81,11 +108,13 @@ export const MEDDLINGS: Meddling[] = [
   {
     appliesTo: isBeforeBoarding,
     takesJobAway: true,
+    mayMeet: CLASHES,
     make: (fleet, job) => (job.driverId === fleet.driver.id ? giveToColleague : assign)(fleet, job),
   },
   {
     // Assigning to the same driver changes only the car, so no tap may be parked for it.
     appliesTo: isBeforeBoarding,
+    mayMeet: CLASHES,
     make: (fleet, job) =>
       assign(
         {
@@ -100,5 +129,22 @@ export const MEDDLINGS: Meddling[] = [
     appliesTo: (job) => job.status === 'passenger_on_board',
     takesJobAway: true,
     make: ({ dispatcher }, job) => complete(dispatcher, job, { fareEur: 1 }),
+  },
+  {
+    appliesTo: (job) => isRide(job.status),
+    takesJobAway: true,
+    make: ({ dispatcher }, { id, version }) =>
+      dispatcher.call(ridesApi.undo, { params: { id }, body: { reason: 'A slip', version } }),
+  },
+  { appliesTo: (job) => job.status === 'accepted', mayMeet: CLASHES, make: giveToColleague },
+  { appliesTo: () => true, takesJobAway: true, make: acceptLateReports },
+  {
+    // Another request comes in, and a tired dispatcher gives the colleague the car that this job has.
+    appliesTo: isOpen,
+    mayMeet: CLASHES,
+    async make(fleet, { vehicleId }) {
+      const vehicle = { ...fleet.vehicle, id: vehicleId! };
+      await assign({ ...fleet, driver: fleet.colleague, vehicle }, await jobIn(fleet, 'accepted'));
+    },
   },
 ];

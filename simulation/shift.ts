@@ -1,12 +1,15 @@
+import { jobsApi } from '@taxi/domain/api/jobs';
+import { ridesApi } from '@taxi/domain/api/rides';
 import { HOUR, MINUTE, SECOND, type Instant } from '@taxi/domain/common/time';
 import type { Job } from '@taxi/domain/jobs/model';
-import { isFinal, nextStep } from '@taxi/domain/jobs/status';
+import { isFinal, isRide, nextStep } from '@taxi/domain/jobs/status';
 import type { Intent, QueuedAction } from '@/sync/queue/action';
 import { jobIn } from '../apps/server/test/builders';
 import type { TestServer } from '../apps/server/test/server';
+import { Refused } from '../apps/server/test/client';
 import { createDice } from './dice';
 import { clear, FAULTS, noCoverage, type Weather } from './network';
-import { cancel, currentJob, MEDDLINGS, type Fleet } from './office';
+import { acceptLateReports, cancel, currentJob, MEDDLINGS, setActive, type Fleet } from './office';
 import { createPhone } from './phone';
 
 export interface Tap {
@@ -41,6 +44,11 @@ export async function workShift(server: TestServer, fleet: Fleet, seed: number) 
   const taps: Tap[] = [];
   const takenAway = new Set<string>();
   const verdicts: string[] = [];
+  const mishaps: string[] = [];
+  /** The provider's active jobs after each move of its office. */
+  const boards: Job[][] = [];
+  const rejected = dice.chance(0.3) ? [await jobIn(fleet, 'rejected')] : [];
+  let isActive = true;
 
   phone.clockOffMs = dice.pick(CLOCK_ERRORS_MS);
   let isClockKnown = true;
@@ -52,7 +60,35 @@ export async function workShift(server: TestServer, fleet: Fleet, seed: number) 
     const meddling = dice.pick(MEDDLINGS);
     if (!meddling.appliesTo(job)) return;
     if (meddling.takesJobAway) takenAway.add(job.id);
-    await meddling.make(fleet, job);
+    try {
+      await meddling.make(fleet, job);
+    } catch (error) {
+      if (!(error instanceof Refused && meddling.mayMeet?.includes(error.problem.code))) throw error;
+      mishaps.push(error.problem.code);
+    }
+    boards.push(await activeJobs());
+  }
+
+  const activeJobs = async () =>
+    (await fleet.dispatcher.call(jobsApi.list, { query: { view: 'active' } })).items;
+
+  async function deactivate() {
+    if (!isActive || !dice.chance(0.3)) return;
+    isActive = false;
+    for (const { id } of jobs) takenAway.add(id);
+    mishaps.push('deactivated');
+    await setActive(fleet, false);
+  }
+
+  /** It needs a connection, so with none it simply does not happen. */
+  async function handBack() {
+    const job = app.shown(dice.pick(jobs).id);
+    if (!job) return;
+    const request = { params: { id: job.id }, body: { reason: 'Unwell', version: job.version } };
+    await app.api(ridesApi.handBack, request).catch(() => {});
+    if (!(await currentJob(fleet, job)).events.some(({ type }) => type === 'hand_back')) return;
+    takenAway.add(job.id);
+    mishaps.push('handed back');
   }
 
   const patchy: Weather = async () => {
@@ -93,14 +129,16 @@ export async function workShift(server: TestServer, fleet: Fleet, seed: number) 
       tollsEur: 0,
       fareEur: dice.between(500, 30_000) / 100,
     };
-    await tap(job, { kind: 'completion', completion: { ...figures, dropoffAt, signedBy: 'Lucía Ortega' } });
+    const signed = { signedBy: 'Lucía Ortega', signature: `M${seed} ${taps.length}L30 40` };
+    await tap(job, { kind: 'completion', completion: { ...figures, ...signed, dropoffAt } });
   }
 
   async function pressBigButton() {
     const job = app.shown(dice.pick(jobs).id);
     const toStatus = job && nextStep(job.status);
     if (!job || !toStatus) return;
-    if (toStatus === 'completed') await complete(job, refusedFor(job.id));
+    if (isRide(job.status) && dice.chance(0.1)) await tap(job, { kind: 'undo', step: job.status });
+    else if (toStatus === 'completed') await complete(job, refusedFor(job.id));
     else if (job.status === 'on_site' && !job.noShowAt && dice.chance(0.2))
       await tap(job, { kind: 'no_show' });
     else await tap(job, { kind: 'step', toStatus });
@@ -121,12 +159,14 @@ export async function workShift(server: TestServer, fleet: Fleet, seed: number) 
   const changeCoverage = () => (phone.weather = dice.pick([clear, patchy, patchy, noCoverage, noCoverage]));
   const often = <Event>(times: number, event: Event) => Array<Event>(times).fill(event);
   const events = [
-    ...often(20, pressBigButton),
+    ...often(26, pressBigButton),
     ...often(5, changeCoverage),
-    ...often(6, meddle),
+    ...often(8, meddle),
     ...often(3, refresh),
     ...often(2, restart),
     setClock,
+    handBack,
+    deactivate,
   ];
 
   changeCoverage();
@@ -143,15 +183,28 @@ export async function workShift(server: TestServer, fleet: Fleet, seed: number) 
   for (const { id } of jobs) {
     server.clock.advance(10 * MINUTE);
     const refused = refusedFor(id);
-    if (refused) await complete(app.shown(id)!, refused);
+    const job = app.shown(id);
+    if (refused && job) await complete(job, refused);
     await app.queue.send();
   }
   await restart();
   app.kill();
 
-  const ended = await Promise.all(jobs.map((job) => currentJob(fleet, job)));
-  for (const job of ended) if (!isFinal(job.status)) await cancel(fleet, job);
-  return { taps, jobs: ended, takenAway, leftOnPhone: app.seen.actions, verdicts };
+  const lookAtJobs = () => Promise.all(jobs.map((job) => currentJob(fleet, job)));
+  const ended = await lookAtJobs();
+  const inSight = {
+    dispatcher: await activeJobs(),
+    operator: (await fleet.operator.call(jobsApi.list, { query: { view: 'open' } })).items,
+  };
+
+  for (const job of jobs) await acceptLateReports(fleet, job);
+  const settled = await lookAtJobs();
+  for (const job of await activeJobs()) await cancel(fleet, job);
+  if (!isActive) await setActive(fleet, true);
+
+  const unserved = [...ended.filter(({ status }) => !isFinal(status)), ...rejected];
+  const leftOnPhone = app.seen.actions;
+  return { taps, jobs: ended, settled, takenAway, leftOnPhone, verdicts, mishaps, boards, inSight, unserved };
 }
 
 export type Shift = Awaited<ReturnType<typeof workShift>>;

@@ -2,6 +2,7 @@ import { toInstant } from '@taxi/domain/common/time';
 import { expect, onTestFinished, test } from 'vitest';
 import { startTestServer, type TestClock } from '../apps/server/test/server';
 import { audit } from './audit';
+import { checkBooks } from './books';
 import { buildFleet } from './office';
 import { workShift } from './shift';
 
@@ -19,7 +20,7 @@ function stoppedClock(): TestClock {
 }
 
 test(
-  `through ${SHIFTS} shifts, every tap is applied once with its time or parked with its data`,
+  `through ${SHIFTS} shifts, every tap is applied once with its time or parked with its data, and the books are right`,
   { timeout: 120_000 + SHIFTS * 10_000 },
   async () => {
     const server = await startTestServer({ clock: stoppedClock() });
@@ -31,18 +32,30 @@ test(
       try {
         const shift = await workShift(server, fleet, seed);
         const resends = shift.verdicts.filter((verdict) => verdict === 'resend');
-        for (const outcome of [...audit(shift, fleet.driver.id), ...resends])
+        const billedLate = shift.settled.filter((job) => job.lateAcceptedAt).map(() => 'billed late');
+        await checkBooks(fleet, shift);
+        for (const outcome of [...audit(shift, fleet.driver.id), ...resends, ...shift.mishaps, ...billedLate])
           tally[outcome] = (tally[outcome] ?? 0) + 1;
       } catch (cause) {
         throw new Error(`Repeat this shift with SEED=${seed} SHIFTS=1`, { cause });
       }
     }
 
-    console.info(`Taps in ${SHIFTS} shifts:`, tally);
+    console.info(`Taps and mishaps in ${SHIFTS} shifts:`, tally);
     // A run that never met the hard cases would prove nothing.
     if (SHIFTS >= 25)
       expect(Object.keys(tally)).toEqual(
-        expect.arrayContaining(['applied', 'parked', 'made for them', 'resend']),
+        expect.arrayContaining([
+          'applied',
+          'parked',
+          'made for them',
+          'resend',
+          'taken back',
+          'billed late',
+          'handed back',
+          'deactivated',
+          'vehicle_in_use',
+        ]),
       );
   },
 );

@@ -13,6 +13,7 @@ import { NeedsConnection } from '@/features/offline';
 import { useUnreachableReady } from '@/parts/use-unreachable';
 import { useJobs } from '@/sync';
 import { Button, IconButton, Screen, TabStrip, useLayout, useShortcut, useTheme } from '@/ui';
+import { OpenClaims } from './OpenClaims';
 import { PrintDaySheet } from './PrintDaySheet';
 import { SilenceNotice } from './SilenceNotice';
 
@@ -44,6 +45,7 @@ export function InboxLayout() {
     >
       <NotificationWarning bleeds />
       <NeedsConnection />
+      <OpenClaims />
       <StageWorkspace>
         <Tabs
           tabBar={({ state }) => <StageTabs stage={STAGES[state.index] ?? 'incoming'} />}

@@ -3,8 +3,10 @@ import Ban from 'lucide-react-native/icons/ban';
 import Car from 'lucide-react-native/icons/car';
 import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
+import Euro from 'lucide-react-native/icons/euro';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Forward from 'lucide-react-native/icons/forward';
+import Hand from 'lucide-react-native/icons/hand';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -33,6 +35,11 @@ const LOOKS: Record<Command, { icon?: IconSource; key?: string; worksOffline?: t
   pencil: { icon: Pencil },
   promise: { icon: Clock },
   changeVehicle: { icon: Car, key: 'v' },
+  undo: { icon: Undo2 },
+  setStepTime: { icon: Clock },
+  handBack: { icon: Hand },
+  askForCorrection: { icon: Pencil },
+  addCharge: { icon: Euro },
   editCompletion: { icon: Pencil, key: 'e' },
   edit: { icon: Pencil, key: 'e' },
   sharePdf: { icon: FileDown, worksOffline: true },
@@ -73,6 +80,11 @@ function useCommand(command: Command, job: Job) {
     pencil: sheet('pencil'),
     promise: sheet('promise'),
     changeVehicle: sheet('changeVehicle'),
+    undo: sheet('undo'),
+    setStepTime: sheet('setStepTime'),
+    handBack: sheet('handBack'),
+    askForCorrection: sheet('askForCorrection'),
+    addCharge: sheet('addCharge'),
     requestCancel: sheet('requestCancel'),
     cancel: sheet(role === 'dispatcher' ? 'cancel' : 'withdraw'),
     print: () => routeSheet.print(job),

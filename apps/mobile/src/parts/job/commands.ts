@@ -17,12 +17,17 @@ const COMMANDS = [
   'pencil',
   'promise',
   'changeVehicle',
+  'undo',
+  'setStepTime',
   'editCompletion',
+  'askForCorrection',
+  'addCharge',
   'edit',
   'copy',
   'returnTrip',
   'print',
   'sharePdf',
+  'handBack',
   'requestCancel',
   'cancel',
 ] as const;
@@ -36,6 +41,11 @@ export function isOffered(command: Command, actor: Actor, job: Job, now: Instant
       return may('assign') && (job.driverId === null) === (command === 'assign');
     case 'pencil':
       return may('pencil') && isBooking(job);
+    case 'undo':
+      // The driver's own button asks for no reason, and works with no connection.
+      return may('undo') && job.driverId !== actor.id;
+    case 'askForCorrection':
+      return may('askForCorrection') && actor.role === 'driver';
     case 'print':
     case 'sharePdf':
       return hasRouteSheet(job);

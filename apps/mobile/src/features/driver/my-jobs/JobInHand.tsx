@@ -69,6 +69,7 @@ export function JobInHand({ job }: { job: Job }) {
       <Row wrap justify="space-between">
         {job.vehiclePlate && <Plate plate={job.vehiclePlate} />}
         <CommandButton command="changeVehicle" job={jobOfButtons} variant="ghost" />
+        {!isOnBoard && <CommandButton command="handBack" job={jobOfButtons} variant="ghost" />}
       </Row>
     </Column>
   );

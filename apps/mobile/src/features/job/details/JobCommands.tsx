@@ -3,7 +3,14 @@ import { mayDo } from '@taxi/domain/jobs/actions';
 import type { Job } from '@taxi/domain/jobs/model';
 import { isFinal, isHeld } from '@taxi/domain/jobs/status';
 import { linkExpiry } from '@taxi/domain/tracking/passenger-view';
-import { ContactButtons, LocationBanner, NextStepButton, NoShowButton, ReportSeen } from '@/features/driver';
+import {
+  ContactButtons,
+  LocationBanner,
+  NextStepButton,
+  NoShowButton,
+  ReportSeen,
+  UndoButton,
+} from '@/features/driver';
 import { RevokeLinksButton, TrackingLinkButton } from '@/features/partners';
 import { useMember } from '@/sync';
 import { Column, makeStyles, Row } from '@/ui';
@@ -70,6 +77,7 @@ export function OtherCommands({ job }: { job: Job }) {
         </>
       )}
       <NoShowButton job={job} />
+      <UndoButton job={job} />
       {(others.length > 0 || sharesTracking || hasEndedLinks) && (
         <Row wrap align="stretch" style={styles.list}>
           {others.filter((command) => !isEnding(command)).map(entry)}

@@ -5,18 +5,20 @@ import { mayDo, type JobAction } from '@taxi/domain/jobs/actions';
 import { urgencyOf } from '@taxi/domain/jobs/attention';
 import type { Job, JobDetail } from '@taxi/domain/jobs/model';
 import { useJobFormat } from '@/i18n/use-format';
-import { useMember } from '@/sync';
+import { useHasPending, useMember } from '@/sync';
 import { Banner, Button, Row } from '@/ui';
 import { openJobSheet } from '@/parts/job/open-sheet';
 import { useInstant } from '@/parts/use-instant';
 import { useJobWrite } from '@/parts/job/use-job-write';
+import { DriverClaims } from './DriverClaims';
 import { reasonText } from './event-text';
 import { suggestedPickup } from '@/parts/job/suggested-pickup';
 import { StrandedNotice } from './StrandedNotice';
 
 /** Whatever about the job is out of the ordinary, with the button that answers it. */
 export function JobNotices({ job }: { job: JobDetail }) {
-  const { t } = useTranslation('job');
+  const { t } = useTranslation(['job', 'rides']);
+  const isNoShowUnsent = useHasPending(job.id, 'no_show');
   const format = useJobFormat(job);
   const member = useMember();
   const now = useInstant();
@@ -59,7 +61,11 @@ export function JobNotices({ job }: { job: JobDetail }) {
       {job.noShowAt !== null && urgencyOf(job, now) === 'no_show' && (
         <Banner
           tone="warning"
-          message={t('noShow.reported', { time: format.when(job.noShowAt, now) })}
+          message={
+            isNoShowUnsent
+              ? t('rides:noShowUnsent')
+              : t('noShow.reported', { time: format.when(job.noShowAt, now) })
+          }
           action={may('cancel') && <Button variant="danger" label={t('noShow.cancel')} onPress={cancel} />}
         />
       )}
@@ -83,6 +89,7 @@ export function JobNotices({ job }: { job: JobDetail }) {
           }
         />
       )}
+      <DriverClaims job={job} />
       <Ending job={job} />
       {job.previousJobId && (
         <Banner

@@ -4,6 +4,13 @@ import { CancelSheet } from './CancelSheet';
 import { ChangeVehicleSheet } from './ChangeVehicleSheet';
 import { ForwardSheet } from './ForwardSheet';
 import { closeJobSheet, useOpenSheet, type JobSheetProps, type SheetKind } from '@/parts/job/open-sheet';
+import {
+  AddChargeSheet,
+  AskForCorrectionSheet,
+  HandBackSheet,
+  StepTimeSheet,
+  UndoSheet,
+} from './MishapSheets';
 import { PencilSheet } from './PencilSheet';
 import { PromiseSheet } from './PromiseSheet';
 import { RejectSheet, RequestCancelSheet, WithdrawSheet } from './ReasonSheets';
@@ -13,6 +20,11 @@ const SHEETS: Record<SheetKind, ComponentType<JobSheetProps>> = {
   pencil: PencilSheet,
   promise: PromiseSheet,
   changeVehicle: ChangeVehicleSheet,
+  undo: UndoSheet,
+  setStepTime: StepTimeSheet,
+  handBack: HandBackSheet,
+  askForCorrection: AskForCorrectionSheet,
+  addCharge: AddChargeSheet,
   reject: RejectSheet,
   cancel: CancelSheet,
   withdraw: WithdrawSheet,
