@@ -1,5 +1,5 @@
 import { locationApi } from '@taxi/domain/api/location';
-import { canSeeDriverPosition } from '@taxi/domain/jobs/visibility';
+import { isShownOutside } from '@taxi/domain/jobs/visibility';
 import { isPlausibleFix, type Position, spacedOut } from '@taxi/domain/location/positions';
 import { FIXES_TO_JUDGE, withoutWildFixes } from '@taxi/domain/location/wild-fixes';
 import { LRUCache } from 'lru-cache';

@@ -128,8 +128,8 @@ const HOW_LONG: NoticeSection = {
       es: `La cuenta se conserva hasta que la elimines. Una sesión termina tras ${SESSION_DAYS} días sin uso.`,
     },
     {
-      en: 'Jobs are the firms’ business records, and have no end date. A passenger’s name, phone, notes and signature are erased on request; addresses, case references and amounts stay.',
-      es: 'Los servicios son registros de las empresas y no caducan. El nombre, el teléfono, las observaciones y la firma de un pasajero se borran si lo pide; quedan las direcciones, los expedientes y los importes.',
+      en: 'Jobs are the firms’ business records, and have no end date. A passenger’s name, phone, notes and signature are erased on request; addresses, case references and amounts stay. A taxi firm that does not take a request keeps only its case, time and towns.',
+      es: 'Los servicios son registros de las empresas y no caducan. El nombre, el teléfono, las observaciones y la firma de un pasajero se borran si lo pide; quedan las direcciones, los expedientes y los importes. La empresa de taxi que no acepta una solicitud solo conserva el expediente, la hora y los municipios.',
     },
     {
       en: 'What is erased stays in backups until they are replaced.',
