@@ -15,17 +15,10 @@ declare module '../../runtime/bus' {
   }
 }
 
-/** The company follows only the present driver of its own job, and only from when they set off. */
-function watchersOf(providerOrgId: string, position: Position, job: Ride | undefined): string[] {
-  const companyId = job?.assistanceOrgId;
-  const isFollowed =
-    companyId &&
-    job.driverId === position.memberId &&
-    job.enRouteAt !== null &&
-    position.at >= job.enRouteAt &&
-    canSeeDriverPosition({ id: null, orgId: companyId, role: 'operator' }, job);
-  return isFollowed ? [providerOrgId, companyId] : [providerOrgId];
-}
+const watchersOf = (providerOrgId: string, position: Position, job: Ride | undefined): string[] =>
+  job?.assistanceOrgId && isShownOutside(job, position)
+    ? [providerOrgId, job.assistanceOrgId]
+    : [providerOrgId];
 
 export function registerPings({ api, db, bus, jobs }: Context): void {
   const rides = createRides({ db, bus });
