@@ -5,6 +5,7 @@ import { startTestServer } from '../../../test/server';
 import { addMember, advance, assign, buildWorld, jobIn, signIn } from '../../../test/builders';
 import { createClient } from '../../../test/client';
 import { subscribe } from '../../../test/socket';
+import { createCatchUp } from './catch-up';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -62,6 +63,33 @@ test('a catch-up several times the size of what a socket may buffer arrives whol
   const socket = await subscribe(world.operator, { since });
   const arrived = socket.receive('job', (_message, index) => index === 799);
   expect(await Promise.race([arrived, socket.closed])).toMatchObject({ type: 'job' });
+});
+
+test('those who return together each get their own jobs, from their own time', async () => {
+  const [one, other] = [await buildWorld(server), await buildWorld(server)];
+  const since = server.clock.now();
+  const [driven, waiting, foreign] = [
+    await jobIn(one, 'assigned'),
+    await jobIn(one, 'received'),
+    await jobIn(other, 'received'),
+  ];
+  const catchUp = createCatchUp(server.context);
+  async function missed({ member }, from) {
+    const ids = [];
+    await catchUp({ actor: member, socket: { bufferedAmount: 0, readyState: 1, OPEN: 1 } }, from, ({ id }) =>
+      ids.push(id),
+    );
+    return ids.sort();
+  }
+
+  expect(
+    await Promise.all([
+      missed(one.operator, addMs(since, DAY)),
+      missed(one.dispatcher, since),
+      missed(one.driver, since),
+      missed(other.operator, since),
+    ]),
+  ).toEqual([[], [driven.id, waiting.id], [driven.id], [foreign.id]]);
 });
 
 test('a client that was away too long to catch up is told so', async () => {
