@@ -9,6 +9,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
 
 /** The navigation, in order. `keys` is each one's shortcut. */
 export const DESTINATIONS = [
@@ -19,6 +20,7 @@ export const DESTINATIONS = [
   { name: 'search', href: '/search', group: 'work', icon: Search, keys: '/' },
   { name: 'overview', href: '/overview', group: 'accounts', icon: ChartColumn, keys: 'g o' },
   { name: 'statements', href: '/statements', group: 'accounts', icon: ReceiptText, keys: 'g b' },
+  { name: 'my-month', href: '/my-month', group: 'accounts', icon: Wallet, keys: 'g w' },
   { name: 'tariffs', href: '/tariffs', group: 'accounts', icon: Euro, keys: 'g h' },
   { name: 'team', href: '/team', group: 'company', icon: Users, keys: 'g u' },
   { name: 'integrations', href: '/integrations', group: 'company', icon: Plug, keys: 'g x' },

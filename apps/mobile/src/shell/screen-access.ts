@@ -8,6 +8,7 @@ const SCREEN_PERMISSIONS: [pathPrefix: string, Permission][] = [
   ['/inbox', 'dispatcher'],
   ['/map', 'dispatcher'],
   ['/my-jobs', 'driver'],
+  ['/my-month', 'driver'],
   ['/search', 'office'],
   ['/overview', 'office'],
   ['/statements', 'office'],

@@ -1,3 +1,4 @@
+import { isPermitted } from '@taxi/domain/orgs/access';
 import { usePathname } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useJobs, useMember } from '@/sync';
@@ -11,7 +12,11 @@ export function useNavigationItems() {
   const path = usePathname();
   const incoming = useJobs({ view: 'incoming' }).data?.length ?? 0;
 
-  const destinations = DESTINATIONS.filter(({ href }) => mayOpen(member, href));
+  // Whoever keeps the accounts finds their own month among the drivers'.
+  const keepsAccounts = isPermitted({ userId: member.userId, actor: member }, 'billing');
+  const destinations = DESTINATIONS.filter(
+    ({ name, href }) => mayOpen(member, href) && !(name === 'my-month' && keepsAccounts),
+  );
   // A job has no place of its own in the navigation, and belongs with the role's list of them.
   const currentHref = destinations.find(({ name }) => path.startsWith(`/${name}`))?.href ?? homeOf(member);
 

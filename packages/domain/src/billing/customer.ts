@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { Email, Id, optionalText, text } from '../common/fields';
+import type { ProviderLink } from '../orgs/model';
 
 export const MAX_CUSTOMERS = 5000;
 /** Spanish law's term where none is agreed. */
@@ -34,3 +35,12 @@ export const taxIdKey = (taxId: string): string =>
     .toUpperCase()
     .replace(/[^A-Z\d]/g, '')
     .replace(/^ES(?=.{9}$)/, '');
+
+/** A reason to ask the provider, and no proof: a company types its own name and tax ID. */
+export const isLikelySame = (
+  { name, taxId }: Pick<Customer, 'name' | 'taxId'>,
+  link: Pick<ProviderLink, 'assistanceName' | 'assistanceTaxId'>,
+): boolean =>
+  taxId === ''
+    ? name.toLowerCase() === link.assistanceName.toLowerCase()
+    : taxIdKey(taxId) === taxIdKey(link.assistanceTaxId);

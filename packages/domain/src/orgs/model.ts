@@ -78,6 +78,7 @@ export type Vehicle = z.infer<typeof Vehicle>;
 export const ProviderLink = z.object({
   assistanceOrgId: Id,
   assistanceName: z.string(),
+  assistanceTaxId: z.string(),
   assistancePhone: z.string(),
   providerOrgId: Id,
   providerName: z.string(),

@@ -1,1 +1,1 @@
-export { StatementsScreen as default } from '@/features/billing/statements/StatementsScreen';
+export { AccountsScreen as default } from '@/features/billing/AccountsScreen';

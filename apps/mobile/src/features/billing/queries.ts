@@ -1,3 +1,4 @@
+import { customersApi, driverMonthsApi, invoicesApi } from '@taxi/domain/api/accounts';
 import {
   type OverviewQuery,
   overviewApi,
@@ -15,7 +16,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { allPages, api, KEPT_OFFLINE, now, onServerMessage, refetchAfterChange, useMe } from '@/sync';
 
 /** The server's `billing` topic refetches everything under this key. */
-export const BILLING = 'billing';
+const BILLING = 'billing';
 const REFRESH_PAUSE = { leastMs: 3 * SECOND, msPerJob: 10 };
 /** A national company's month takes longer than the usual ten seconds to arrive. */
 export const SLOW_ANSWER_MS = MINUTE;
@@ -55,6 +56,31 @@ export const useOverview = (query: OverviewQuery) =>
     placeholderData: keepPreviousData,
   });
 
+/** By name. Only a provider's office has any. */
+export const useCustomers = () =>
+  useQuery({
+    enabled: useMay(customersApi.list),
+    queryKey: [BILLING, 'customers'],
+    queryFn: async () => (await allPages(customersApi.list)).sort((a, b) => a.name.localeCompare(b.name)),
+  });
+
+export const useInvoices = (month: string, enabled: boolean) =>
+  useQuery({
+    enabled,
+    queryKey: [BILLING, 'invoices', month],
+    queryFn: () => allPages(invoicesApi.list, { month }),
+  });
+
+export const useBalances = () =>
+  useQuery({ queryKey: [BILLING, 'balances'], queryFn: () => api(invoicesApi.balances) });
+
+export const useDriverMonths = (month: string, driverId?: string) =>
+  useQuery({
+    queryKey: [BILLING, 'drivers', month, driverId],
+    queryFn: ({ signal }) =>
+      api(driverMonthsApi.get, { query: { month, driverId } }, { signal, timeoutMs: SLOW_ANSWER_MS }),
+  });
+
 /** A write that refreshes what is shown, after a refusal too: most mean that it was out of date. */
 export const useBillingChange = <Input, Answer>(write: (input: Input) => Promise<Answer>) =>
   useMutation({ mutationFn: write, onSettled: () => void refresh() });
@@ -88,3 +114,5 @@ export function useMay({ permission }: Endpoint) {
   const { userId, member } = useMe();
   return isPermitted({ userId, actor: member }, permission);
 }
+
+export const useHasBillingRight = () => useMay(invoicesApi.pay);

@@ -12,7 +12,8 @@ import { OpenJobsWarning } from './OpenJobsWarning';
 import { useVehicleChoices } from './use-vehicle-choices';
 
 function changesTo(member: Member, edited: MemberPatch): MemberPatch {
-  const wanted = edited.role === 'driver' ? { ...edited, drives: true, isAdmin: false } : edited;
+  const wanted =
+    edited.role === 'driver' ? { ...edited, drives: true, isAdmin: false, canBill: false } : edited;
   return changedFields(
     member,
     wanted.active && wanted.drives ? wanted : { ...wanted, onDuty: member.onDuty },
@@ -20,12 +21,15 @@ function changesTo(member: Member, edited: MemberPatch): MemberPatch {
 }
 
 export function MemberSheet({ member, onClose }: { member: Member; onClose: () => void }) {
-  const { t } = useTranslation(['team', 'dispatch', 'common']);
+  const { t } = useTranslation(['team', 'accounts', 'dispatch', 'common']);
   const roles = useRoleOptions();
   const vehicles = useVehicleChoices(member.defaultVehicleId);
   const form = useZodForm(membersApi.update.body, member);
   const { control } = form;
-  const [role, drives, active, onDuty] = useWatch({ control, name: ['role', 'drives', 'active', 'onDuty'] });
+  const [role, drives, active, onDuty, isAdmin] = useWatch({
+    control,
+    name: ['role', 'drives', 'active', 'onDuty', 'isAdmin'],
+  });
   const { submit, field } = useSubmit(form, async (edited) => {
     await api(membersApi.update, { params: { id: member.id }, body: changesTo(member, edited) });
     await Promise.all([refresh('members'), refreshMe()]);
@@ -74,6 +78,14 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
             name="isAdmin"
             label={t('members.admin')}
             hint={t('members.adminHint')}
+          />
+        )}
+        {role !== 'driver' && !isAdmin && (
+          <SwitchField
+            control={control}
+            name="canBill"
+            label={t('accounts:right.label')}
+            hint={t(role === 'operator' ? 'accounts:right.assistance' : 'accounts:right.provider')}
           />
         )}
         <SwitchField control={control} name="active" label={t('active')} hint={t('members.activeHint')} />

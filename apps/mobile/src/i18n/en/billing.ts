@@ -35,7 +35,7 @@ export const billing = {
     edit: 'Edit tariff',
     copy: 'New prices',
     default: 'Default tariff',
-    defaultHint: 'For phone-in jobs, and for every company without a tariff of its own.',
+    defaultHint: 'For every company and customer without a tariff of its own.',
     emptyTitle: 'No tariffs yet',
     emptyProvider: 'Set your prices once, and the fare works itself out at the end of every ride.',
     emptyDispatcher: 'Once an admin sets your prices, the fare works itself out at the end of every ride.',

@@ -3,6 +3,7 @@ export const shell = {
     inbox: 'Inbox',
     requests: 'Requests',
     'my-jobs': 'My jobs',
+    'my-month': 'My month',
     map: 'Live map',
     search: 'Search',
     overview: 'Overview',

@@ -38,7 +38,7 @@ export const billing: Translation<typeof english> = {
     edit: 'Editar tarifa',
     copy: 'Nuevos precios',
     default: 'Tarifa general',
-    defaultHint: 'Para los servicios por teléfono y las compañías sin tarifa propia.',
+    defaultHint: 'Para las compañías y los clientes sin tarifa propia.',
     emptyTitle: 'Aún no hay tarifas',
     emptyProvider: 'Pon tus precios una vez y el importe se calculará solo al final de cada viaje.',
     emptyDispatcher:

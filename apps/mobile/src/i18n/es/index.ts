@@ -1,3 +1,4 @@
+export { accounts } from './accounts';
 export { addresses } from './addresses';
 export { alerts } from './alerts';
 export { auth } from './auth';

@@ -6,6 +6,7 @@ export const shell: Translation<typeof english> = {
     inbox: 'Bandeja',
     requests: 'Solicitudes',
     'my-jobs': 'Mis servicios',
+    'my-month': 'Mi mes',
     map: 'Mapa',
     search: 'Buscar',
     overview: 'Resumen',

@@ -20,6 +20,7 @@ export const selectLinks = ({ sql }: Executor, actor: Actor) =>
     .select([
       'assistanceOrgId',
       'assistance.name as assistanceName',
+      'assistance.taxId as assistanceTaxId',
       'assistance.phone as assistancePhone',
       'providerOrgId',
       'provider.name as providerName',

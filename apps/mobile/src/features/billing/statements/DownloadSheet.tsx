@@ -1,14 +1,13 @@
-import { EXPORT_TYPES, type StatementScope, statementsApi } from '@taxi/domain/api/billing';
+import { type StatementScope, statementsApi } from '@taxi/domain/api/billing';
 import { MINUTE } from '@taxi/domain/common/time';
-import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useFormat } from '@/i18n/use-format';
-import { shareFile } from '@/platform/share';
 import { apiFile } from '@/sync';
-import { ListRow, Sheet, Text, toastError, useTheme } from '@/ui';
+import { ListRow, Sheet, Text, useTheme } from '@/ui';
 import { useLanguage } from '@/i18n/use-language';
+import { useDownload } from '../use-download';
 
 const FILES = [
   { name: 'xlsx', format: 'xlsx' },
@@ -25,23 +24,13 @@ export function DownloadSheet({ scope, onClose }: { scope: StatementScope; onClo
   const { month } = useFormat();
   const { colors } = useTheme();
   const language = useLanguage();
-  const download = useMutation({
-    async mutationFn({ name: _name, ...file }: (typeof FILES)[number]) {
-      const query = { ...scope, ...file, language };
-      const { bytes, filename } = await apiFile(
-        statementsApi.get,
-        { query },
-        { timeoutMs: DOWNLOAD_TIMEOUT_MS },
-      );
-      await shareFile({
-        name: filename ?? `${scope.month}.${file.format}`,
-        mimeType: EXPORT_TYPES[file.format],
-        bytes,
-      });
-    },
-    onSuccess: onClose,
-    onError: toastError,
-  });
+  const download = useDownload(({ name: _name, ...file }: (typeof FILES)[number]) =>
+    apiFile(
+      statementsApi.get,
+      { query: { ...scope, ...file, language } },
+      { timeoutMs: DOWNLOAD_TIMEOUT_MS },
+    ),
+  );
 
   return (
     <Sheet title={t('statements.downloadTitle')} subtitle={month(scope.month)} onClose={onClose}>
@@ -56,7 +45,7 @@ export function DownloadSheet({ scope, onClose }: { scope: StatementScope; onClo
               download.variables === file && <ActivityIndicator aria-hidden color={colors.text} />
             }
             icon={Download}
-            onPress={() => download.isPending || download.mutate(file)}
+            onPress={() => download.isPending || download.mutate(file, { onSuccess: onClose })}
           />
         ))}
       </View>

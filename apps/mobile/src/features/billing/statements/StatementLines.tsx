@@ -7,7 +7,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '@/sync';
 import { Column, EmptyState, makeStyles, Row, TabStrip, useLayout, useTabParam } from '@/ui';
+import { MergeOffers } from '../customers/MergeOffers';
 import { useMay } from '../queries';
+import { AccountActions } from './AccountActions';
 import { LineHeadings, LineRow } from './LineRow';
 import { LineSheet } from './LineSheet';
 import { ReviewAll } from './ReviewAll';
@@ -39,6 +41,7 @@ export function StatementLines({ scope, statement, header, action }: StatementLi
   const [filter, showFilter] = useTabParam('show', FILTER_NAMES, 'all');
   const [opened, setOpened] = useState<StatementLine | null>(null);
   const { month, lines, accounts } = statement;
+  const [only, another] = accounts;
 
   const shown = lines.filter(FILTERS[filter]);
   const { list, moveTo, idToFocus, onFocused } = useLineCursor(shown);
@@ -63,12 +66,14 @@ export function StatementLines({ scope, statement, header, action }: StatementLi
   const head = (
     <>
       <Column gap="lg" style={styles.top}>
+        <MergeOffers />
         {header}
         <Row wrap gap="lg" align="flex-end" justify="space-between">
           <Totals totals={statement.totals} />
           {mayReview && <ReviewAll scope={scope} statement={statement} />}
           {action}
         </Row>
+        {only && !another && <AccountActions statement={statement} account={only} />}
       </Column>
       <TabStrip tabs={tabs} value={filter} onChange={changeFilter} />
       {isDesk && shown.length > 0 && <LineHeadings />}

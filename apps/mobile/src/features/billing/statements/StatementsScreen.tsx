@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { Button, Column, EmptyState, QueryView, Row, Screen, useLayout } from '@/ui';
+import { AccountsTabs } from '../AccountsTabs';
 import { MonthSwitch } from '../MonthSwitch';
 import {
   useMay,
@@ -100,7 +101,12 @@ export function StatementsScreen() {
       layout="fill"
       title={t('statements.title')}
       actions={actions}
-      toolbar={<MonthSwitch month={scope.month} closed={statementQuery.data?.closed} />}
+      toolbar={
+        <>
+          <AccountsTabs />
+          <MonthSwitch month={scope.month} closed={statementQuery.data?.closed} />
+        </>
+      }
     >
       <QueryView
         query={summaryQuery}

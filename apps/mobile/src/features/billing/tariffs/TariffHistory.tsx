@@ -1,3 +1,4 @@
+import { payerOf } from '@taxi/domain/billing/charge';
 import { type Tariff, tariffInForce } from '@taxi/domain/billing/tariff';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -14,8 +15,8 @@ export interface TariffGroup {
   key: string;
   title: string;
   description?: string;
-  /** The company whose jobs they price; null for the default. */
-  assistanceOrgId: string | null;
+  /** The company or customer whose jobs they price; null for the default. */
+  payerId: string | null;
   tariffs: Tariff[];
 }
 
@@ -31,7 +32,7 @@ export function TariffHistory({ group, today, actions }: TariffHistoryProps) {
   const { t } = useTranslation(['billing', 'common']);
   const calendar = useCalendar();
   const [showsPast, setShowsPast] = useState(false);
-  const current = tariffInForce(group.tariffs, group.assistanceOrgId, today);
+  const current = tariffInForce(group.tariffs, group.payerId, today);
   const stateOf = (tariff: Tariff) =>
     tariff === current ? 'current' : tariff.startsOn > today ? 'future' : 'past';
   const latestFirst = [...group.tariffs].sort((a, b) => b.startsOn.localeCompare(a.startsOn));
@@ -56,7 +57,7 @@ export function TariffHistory({ group, today, actions }: TariffHistoryProps) {
               <Row grow wrap>
                 <Text variant="bodyStrong">{from}</Text>
                 <Badge tone={TONES[stateOf(tariff)]} label={t(`tariffs.state.${stateOf(tariff)}`)} />
-                {tariff.assistanceOrgId !== group.assistanceOrgId && <Badge label={t('tariffs.default')} />}
+                {payerOf(tariff) !== group.payerId && <Badge label={t('tariffs.default')} />}
               </Row>
               {actions && (
                 <>

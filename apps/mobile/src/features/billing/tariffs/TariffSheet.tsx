@@ -1,4 +1,6 @@
 import { tariffsApi } from '@taxi/domain/api/billing';
+import { payerOf } from '@taxi/domain/billing/charge';
+import { billedTo } from '@taxi/domain/billing/customer';
 import { quoteAtBand } from '@taxi/domain/billing/fare';
 import { type NewTariff, type Tariff, TariffTerms } from '@taxi/domain/billing/tariff';
 import { type Control, useWatch } from 'react-hook-form';
@@ -20,7 +22,7 @@ import {
   useZodForm,
 } from '@/ui';
 import { FareSum } from '@/parts/job/FareSum';
-import { useBillingChange } from '../queries';
+import { useBillingChange, useCustomers } from '../queries';
 import { useLanguage } from '@/i18n/use-language';
 import { Holidays, WeekendDays } from './NightDays';
 import { TariffForm, type TariffValues, valuesOf } from './tariff-form';
@@ -50,14 +52,16 @@ export function TariffSheet({ tariff, editing, existing, onClose }: TariffSheetP
   const { t } = useTranslation(['billing', 'common']);
   const { isDesk } = useLayout();
   const links = useLinks().data ?? [];
+  const customers = useCustomers().data?.filter(({ assistanceOrgId }) => assistanceOrgId === null) ?? [];
   const form = useZodForm(TariffForm, valuesOf(tariff, useLanguage()));
   const { control } = form;
   const [company, startsOn] = useWatch({ control, name: ['assistanceOrgId', 'startsOn'] });
-  const replaces = existing.some((other) => other.assistanceOrgId === company && other.startsOn === startsOn);
+  const replaces = existing.some((other) => payerOf(other) === company && other.startsOn === startsOn);
   const save = useBillingChange((body: NewTariff) => api(tariffsApi.save, { body }));
 
   const { submit } = useSubmit(form, async (values) => {
-    await save.mutateAsync(values);
+    const customer = customers.find(({ id }) => id === values.assistanceOrgId);
+    await save.mutateAsync({ ...values, customerId: null, ...(customer && billedTo(customer)) });
     toast.success(t('tariffs.saved'));
     onClose();
   });
@@ -67,6 +71,7 @@ export function TariffSheet({ tariff, editing, existing, onClose }: TariffSheetP
     ...links
       .filter((link) => link.active)
       .map((link) => ({ value: link.assistanceOrgId, label: link.assistanceName })),
+    ...customers.filter(({ active }) => active).map(({ id, name }) => ({ value: id, label: name })),
   ];
   const bases = TariffTerms.shape.distanceBasis.options.map((value) => ({
     value,

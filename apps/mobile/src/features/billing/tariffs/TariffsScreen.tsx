@@ -1,4 +1,5 @@
 import { tariffsApi } from '@taxi/domain/api/billing';
+import { payerOf } from '@taxi/domain/billing/charge';
 import type { Tariff } from '@taxi/domain/billing/tariff';
 import { sideOf } from '@taxi/domain/jobs/visibility';
 import type { ProviderLink } from '@taxi/domain/orgs/model';
@@ -8,13 +9,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api, useLinks, useMember } from '@/sync';
 import { Button, ConfirmSheet, EmptyState, QueryView, Screen, toastError } from '@/ui';
-import { useBillingChange, useMay, useOrganisationDay, useTariffs } from '../queries';
+import { useBillingChange, useCustomers, useMay, useOrganisationDay, useTariffs } from '../queries';
 import { blankTerms } from './tariff-form';
 import { TariffSkeleton } from './TariffFacts';
 import { type TariffGroup, TariffHistory } from './TariffHistory';
 import { type TariffDraft, TariffSheet } from './TariffSheet';
 
-/** A provider sees its default and then each company's; a company sees each provider's. */
+/** A provider sees its default and then each company's and customer's; a company sees each provider's. */
 function useTariffGroups(tariffs: Tariff[], links: ProviderLink[]): TariffGroup[] {
   const { t } = useTranslation('billing');
   const isProvider = sideOf(useMember()) === 'provider';
@@ -22,18 +23,24 @@ function useTariffGroups(tariffs: Tariff[], links: ProviderLink[]): TariffGroup[
     key: 'default',
     title: t('tariffs.default'),
     description: t('tariffs.defaultHint'),
-    assistanceOrgId: null,
-    tariffs: tariffs.filter((tariff) => isProvider && tariff.assistanceOrgId === null),
+    payerId: null,
+    tariffs: tariffs.filter((tariff) => isProvider && payerOf(tariff) === null),
   };
   const linked = links.map(({ assistanceOrgId, assistanceName, providerOrgId, providerName }) => ({
     key: assistanceOrgId + providerOrgId,
     title: isProvider ? assistanceName : providerName,
-    assistanceOrgId,
+    payerId: assistanceOrgId,
     tariffs: tariffs.filter((tariff) =>
       isProvider ? tariff.assistanceOrgId === assistanceOrgId : tariff.providerOrgId === providerOrgId,
     ),
   }));
-  return [defaults, ...linked].filter((group) => group.tariffs.length > 0);
+  const ofCustomers = (useCustomers().data ?? []).map(({ id, name }) => ({
+    key: id,
+    title: name,
+    payerId: id,
+    tariffs: tariffs.filter(({ customerId }) => customerId === id),
+  }));
+  return [defaults, ...linked, ...ofCustomers].filter((group) => group.tariffs.length > 0);
 }
 
 export function TariffsScreen() {

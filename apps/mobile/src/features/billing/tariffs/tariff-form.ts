@@ -1,3 +1,4 @@
+import { payerOf } from '@taxi/domain/billing/charge';
 import { NewTariff, type TariffTerms } from '@taxi/domain/billing/tariff';
 import { usualVatPercent } from '@taxi/domain/billing/vat';
 import { because, type Language } from '@taxi/domain/common/fields';
@@ -54,6 +55,8 @@ export function valuesOf(tariff: NewTariff, language: Language): TariffValues {
   return {
     ...tariff,
     typedHolidays: '',
+    // One field chooses among companies and customers alike.
+    assistanceOrgId: payerOf(tariff),
     startEur: price(tariff.startEur),
     minimumEur: price(tariff.minimumEur),
     dayRateEur: price(tariff.dayRateEur),

@@ -1,0 +1,1 @@
+export { MyMonthScreen as default } from '@/features/billing/drivers/DriversScreen';

@@ -1,0 +1,58 @@
+import { customersApi, invoicesApi } from '@taxi/domain/api/accounts';
+import { payerOf } from '@taxi/domain/billing/charge';
+import type { Account, Statement } from '@taxi/domain/billing/statement';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Row } from '@/ui';
+import { GiveJobsSheet } from '../customers/GiveJobsSheet';
+import { MailStatement } from '../customers/MailStatement';
+import { InvoiceForm } from '../invoices/InvoiceForm';
+import { InvoiceRow } from '../invoices/InvoiceRow';
+import { InvoiceSheet } from '../invoices/InvoiceSheet';
+import { useCustomers, useInvoices, useMay } from '../queries';
+
+/** What comes next for one customer's month: its jobs, its mail, its invoice. */
+export function AccountActions({ statement, account }: { statement: Statement; account: Account }) {
+  const { t } = useTranslation('accounts');
+  const { month } = statement;
+  const payerId = payerOf(account);
+  const mayBill = useMay(invoicesApi.save);
+  const mayGive = useMay(customersApi.giveJobs) && payerId === null && !account.closed;
+  const customer = useCustomers().data?.find(
+    (one) => one.id === payerId || (payerId && one.assistanceOrgId === payerId),
+  );
+  const invoices = useInvoices(month, account.closed).data;
+  const invoice = invoices?.find(
+    (one) => one.providerOrgId === account.providerOrgId && payerOf(one) === payerId,
+  );
+  const [sheet, setSheet] = useState<'give' | 'record' | 'invoice' | null>(null);
+  const close = () => setSheet(null);
+
+  const mayRecord = mayBill && payerId !== null && account.closed && invoices !== undefined && !invoice;
+  const mayMail = mayBill && customer !== undefined;
+  return (
+    <>
+      {(mayGive || mayRecord || mayMail) && (
+        <Row wrap>
+          {mayGive && <Button label={t('give.title')} onPress={() => setSheet('give')} />}
+          {mayRecord && (
+            <Button icon={FileText} label={t('invoice.record')} onPress={() => setSheet('record')} />
+          )}
+          {mayMail && <MailStatement customer={customer} month={month} />}
+        </Row>
+      )}
+      {invoice && (
+        <View>
+          <InvoiceRow invoice={invoice} onPress={() => setSheet('invoice')} />
+        </View>
+      )}
+      {sheet === 'give' && <GiveJobsSheet lines={statement.lines} onClose={close} />}
+      {sheet === 'record' && (
+        <InvoiceForm of={{ ...account, month, totalEur: account.totals.totalEur }} onClose={close} />
+      )}
+      {sheet === 'invoice' && invoice && <InvoiceSheet invoice={invoice} onClose={close} />}
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+export interface PickedFile {
+  name: string;
+  size: number;
+  base64: () => Promise<string>;
+}
