@@ -1,4 +1,4 @@
 export { CompletionFigures } from './CompletionFigures';
 export { JobCharges } from './JobCharges';
 export { CustomerChips } from './customers/CustomerChips';
-export { useCustomers, useTariffs } from './queries';
+export { usePhoneInPrices } from './use-phone-in-prices';

@@ -23,8 +23,13 @@ export const SLOW_ANSWER_MS = MINUTE;
 
 const refresh = () => refetchAfterChange([BILLING]);
 
-export const useTariffs = () =>
-  useQuery({ queryKey: [BILLING, 'tariffs'], queryFn: () => allPages(tariffsApi.list), meta: KEPT_OFFLINE });
+export const useTariffs = (enabled = true) =>
+  useQuery({
+    enabled,
+    queryKey: [BILLING, 'tariffs'],
+    queryFn: () => allPages(tariffsApi.list),
+    meta: KEPT_OFFLINE,
+  });
 
 export const useStatementSummary = (month: string, enabled: boolean) =>
   useQuery({

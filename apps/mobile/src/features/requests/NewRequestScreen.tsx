@@ -3,14 +3,17 @@ import Link2 from 'lucide-react-native/icons/link-2';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { customersApi } from '@taxi/domain/api/accounts';
 import { jobsApi } from '@taxi/domain/api/jobs';
+import type { FinishedRide } from '@taxi/domain/jobs/changes/finished';
 import type { NewRequest, PhoneInJob } from '@taxi/domain/jobs/inputs';
 import { useDraft, type Draft } from '@/parts/drafts';
 import type { DraftPlace } from '@/parts/drafts/stored-draft';
 import { openJobSheet } from '@/parts/job/open-sheet';
 import { storage } from '@/platform/storage';
 import { changeJob, useJob, useLinks, useMember } from '@/sync';
-import { Button, ChoiceField, EmptyState, QueryView, Screen, TextField, toast } from '@/ui';
+import { Button, ChoiceField, EmptyState, QueryView, Screen, toast } from '@/ui';
+import { CustomerField } from './form/CustomerField';
 import { RequestForm, RequestFormSkeleton } from './form/RequestForm';
 import { BLANK_REQUEST, copyOf, REQUEST_SCHEMAS, returnTripOf, type RequestValues } from './form/values';
 import { useOrder } from './use-order';
@@ -131,28 +134,23 @@ function ProviderRequestForm({ initial, ...form }: FormProps) {
 
 function PhoneInForm(props: FormProps) {
   const { t } = useTranslation('requests');
-  const { order, sheet } = useOrder<PhoneInJob>((body, idempotencyKey) =>
-    changeJob(jobsApi.phoneIn, { body }, { idempotencyKey }),
+  const { order, sheet } = useOrder<PhoneInJob | FinishedRide>((body, idempotencyKey) =>
+    'boardedAt' in body
+      ? changeJob(customersApi.finishedRide, { body }, { idempotencyKey })
+      : changeJob(jobsApi.phoneIn, { body }, { idempotencyKey }),
   );
   return (
     <RequestForm
       {...props}
       schema={REQUEST_SCHEMAS.phoneIn}
       submitLabel={t('phoneIn.save')}
-      partyField={(control) => (
-        <TextField
-          control={control}
-          name="customerName"
-          kind="name"
-          label={t('phoneIn.customer')}
-          hint={t('phoneIn.customerHint')}
-          optional
-        />
-      )}
+      partyField={(control) => <CustomerField control={control} />}
       sheet={sheet}
       save={async (body, tries) => {
         const job = await order(body, tries);
         if (!job) return null;
+        if (job.completion)
+          return () => router.dismissTo({ pathname: '/inbox/done', params: { job: job.id } });
         return () => {
           router.dismissTo({ pathname: '/inbox/active', params: { job: job.id } });
           openJobSheet('assign', job);

@@ -130,7 +130,6 @@ export const accounts = {
     driver: 'Driver',
     vehicle: 'Vehicle',
     boardedAt: 'Passenger boarded',
-    byTariff: 'By the tariff: {{fare}}',
     signedByHint: 'Leave it empty for the client’s name.',
   },
   right: {

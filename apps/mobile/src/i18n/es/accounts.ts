@@ -133,7 +133,6 @@ export const accounts: Translation<typeof english> = {
     driver: 'Conductor',
     vehicle: 'Vehículo',
     boardedAt: 'Subida del pasajero',
-    byTariff: 'Según tarifa: {{fare}}',
     signedByHint: 'Si lo dejas vacío, se usa el nombre del cliente.',
   },
   right: {

@@ -11,6 +11,7 @@ import { registerTariffRoutes } from './tariff-routes';
 import { repriceMovedJob } from './tariffs';
 
 export { payerFor, requireCustomer } from './customers';
+export { accountRecords } from './records';
 export { saveTariff, tariffFor } from './tariffs';
 
 export function registerBilling(context: Context): void {

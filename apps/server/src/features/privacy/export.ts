@@ -9,6 +9,7 @@ import { anyOf } from '../../db/columns';
 import type { Database } from '../../db/database';
 import { selectVehicles } from '../../core/vehicles';
 import { loadJobs, loadSignatures } from '../../core/jobs/queries';
+import { accountRecords } from '../billing';
 import { selectLinks } from '../orgs';
 import { selectMembers } from '../../core/organisations';
 import { loadTimelines } from './timelines';
@@ -39,6 +40,7 @@ async function shortLists({ db, organisations }: Context, admin: Actor, now: Ins
       .where('assistanceOrgId', '=', orgId)
       .execute(),
     tariffs: await sql.selectFrom('tariffs').selectAll().where(own, '=', orgId).execute(),
+    ...(await accountRecords(db, admin)),
   };
 }
 

@@ -4,9 +4,11 @@ import { z } from 'zod';
 import { capExcess } from '@taxi/domain/billing/checks';
 import type { Job } from '@taxi/domain/jobs/model';
 import { expectedFareEur } from '@taxi/domain/roads/quote';
+import { usePhoneInPrices } from '@/features/billing';
 import { typedNumber } from '@/i18n/typed-number';
 import { useFormat } from '@/i18n/use-format';
 import { useTripText } from '@/parts/roads/TripMarks';
+import { useInstant } from '@/parts/use-instant';
 import { Banner, Column, Row, Text } from '@/ui';
 import { useQuote } from './use-quote';
 import type { RequestControl } from './values';
@@ -19,18 +21,21 @@ export function QuoteSummary({ control, job }: { control: RequestControl; job?: 
   const { euros, km } = useFormat();
   const tripText = useTripText();
   const { quote, isStale, isLoading } = useQuote(control);
-  const [providerOrgId, typedEur, typedKm, scheduledAt] = useWatch({
+  const [providerOrgId, typedEur, typedKm, scheduledAt, customerId] = useWatch({
     control,
-    name: ['providerOrgId', 'capEur', 'capKm', 'scheduledAt'],
+    name: ['providerOrgId', 'capEur', 'capKm', 'scheduledAt', 'customerId'],
   });
+  const now = useInstant();
+  const customersPrices = usePhoneInPrices(customerId, scheduledAt || null, customerId !== null);
   if (isLoading) return <Text color="textMuted">{t('calculating')}</Text>;
   if (!quote) return null;
 
   const offer = quote.providers.find(
     (provider) => !providerOrgId || provider.providerOrgId === providerOrgId,
   );
-  const fareEur = job
-    ? expectedFareEur({ ...job, scheduledAt: scheduledAt || job.scheduledAt }, quote)
+  const priced = job ?? (customerId === null ? undefined : { ...customersPrices, scheduledAt: now });
+  const fareEur = priced
+    ? expectedFareEur({ ...priced, scheduledAt: scheduledAt || priced.scheduledAt }, quote)
     : (offer?.fareEur ?? null);
   const cap = { capEur: TypedCap.parse(typedEur), capKm: TypedCap.parse(typedKm) };
   const excess = capExcess(cap, { fareEur: fareEur ?? 0, distanceKm: quote.distanceKm });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { RequestDetails } from '@taxi/domain/jobs/inputs';
 import { AddressScrollView } from '@/features/addresses';
@@ -45,13 +45,14 @@ export function RequestForm<Output extends RequestDetails>({
   sheet,
   ...options
 }: Props<Output>) {
-  const { t } = useTranslation(['requests', 'job', 'common']);
+  const { t } = useTranslation(['requests', 'job', 'accounts', 'common']);
   const styles = useStyles();
   const { isDesk, isPhone } = useLayout();
   const { editing } = options;
   const { form, submit, pinnedStop, ...request } = useRequestForm(options);
   const control = form.control as RequestControl;
   const { isSubmitting } = useFormState({ control });
+  const isFinished = useWatch({ control, name: 'isFinished' });
   const isPhonedIn = useMember().role === 'dispatcher';
   // Half a phone's width has no room for a label and "Optional".
   const sharesLine = !useIsCramped() && !(isPhone && isPhonedIn);
@@ -107,11 +108,16 @@ export function RequestForm<Output extends RequestDetails>({
           <TripFields control={control} isNew={!editing} usualZone={request.usualZone} />
         </AddressScrollView>
         <Column gap="sm" style={styles.footer}>
-          <QuoteSummary control={control} job={editing?.job} />
+          {!isFinished && <QuoteSummary control={control} job={editing?.job} />}
           {request.unusedPickup !== null && (
             <Banner tone="warning" message={t('pickupNotMoved', { typed: request.unusedPickup })} />
           )}
-          <SubmitButton size="large" label={submitLabel} loading={isSubmitting} onPress={submit} />
+          <SubmitButton
+            size="large"
+            label={isFinished ? t('accounts:finished.save') : submitLabel}
+            loading={isSubmitting}
+            onPress={submit}
+          />
         </Column>
       </Column>
       {isDesk && <RoutePreview control={control} />}

@@ -4,7 +4,9 @@ import { Need } from '@taxi/domain/jobs/inputs';
 import { MAX_SEATS } from '@taxi/domain/orgs/model';
 import { NEED_ICONS } from '@/parts/job/JobMarks';
 import { useInstant } from '@/parts/use-instant';
-import { Chip, ChoiceField, Column, DateTimeField, Field, Row, TextField, useLayout } from '@/ui';
+import { useMember } from '@/sync';
+import { Chip, ChipGroup, ChoiceField, Column, DateTimeField, Field, Row, TextField, useLayout } from '@/ui';
+import { FinishedFields } from './FinishedFields';
 import { pickupZoneOf, type RequestControl } from './values';
 
 const PASSENGER_COUNTS = Array.from({ length: MAX_SEATS }, (_, index) => ({
@@ -21,9 +23,9 @@ export function TripFields({ control, isNew, usualZone }: Props) {
   const { isPhone } = useLayout();
   const Pair = isPhone ? Column : Row;
   const now = useInstant();
-  const [isForLater, scheduledAt, pickupLat, pickupLng] = useWatch({
+  const [isFinished, isForLater, scheduledAt, pickupLat, pickupLng] = useWatch({
     control,
-    name: ['isForLater', 'scheduledAt', 'pickupLat', 'pickupLng'],
+    name: ['isFinished', 'isForLater', 'scheduledAt', 'pickupLat', 'pickupLng'],
   });
   return (
     <>
@@ -35,18 +37,7 @@ export function TripFields({ control, isNew, usualZone }: Props) {
           label={t('job:field.passengers')}
           options={PASSENGER_COUNTS}
         />
-        {isNew && (
-          <ChoiceField
-            layout="bar"
-            control={control}
-            name="isForLater"
-            label={t('when.label')}
-            options={[
-              { value: false, label: t('when.now') },
-              { value: true, label: t('when.later') },
-            ]}
-          />
-        )}
+        {isNew && <WhenField control={control} />}
       </Pair>
       {isForLater && (
         <DateTimeField
@@ -56,6 +47,9 @@ export function TripFields({ control, isNew, usualZone }: Props) {
           label={t('job:field.scheduledAt')}
           hint={isNew && scheduledAt !== null && scheduledAt < now ? t('when.past') : undefined}
         />
+      )}
+      {isFinished && (
+        <FinishedFields control={control} timeZone={pickupZoneOf({ pickupLat, pickupLng }, usualZone)} />
       )}
       <NeedsField control={control} />
       <Row gap="md" align="flex-start">
@@ -87,6 +81,32 @@ export function TripFields({ control, isNew, usualZone }: Props) {
         optional
       />
     </>
+  );
+}
+
+/** A provider can also write down a ride that is over. */
+function WhenField({ control }: { control: RequestControl }) {
+  const { t } = useTranslation(['requests', 'accounts']);
+  const later = useController({ control, name: 'isForLater' }).field;
+  const finished = useController({ control, name: 'isFinished' }).field;
+  const options = [
+    { value: 'now', label: t('when.now') },
+    { value: 'later', label: t('when.later') },
+    ...(useMember().role === 'dispatcher' ? [{ value: 'over', label: t('accounts:finished.when') }] : []),
+  ];
+  return (
+    <Field label={t('when.label')}>
+      <ChipGroup
+        layout="bar"
+        label={t('when.label')}
+        options={options}
+        value={finished.value ? 'over' : later.value ? 'later' : 'now'}
+        onChange={(when) => {
+          later.onChange(when === 'later');
+          finished.onChange(when === 'over');
+        }}
+      />
+    </Field>
   );
 }
 

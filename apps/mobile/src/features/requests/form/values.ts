@@ -5,9 +5,11 @@ import { Timestamp } from '@taxi/domain/common/fields';
 import type { Point } from '@taxi/domain/common/geo';
 import { addMs, fromWallClock, msBetween, startOfMinute, wallClock } from '@taxi/domain/common/time';
 import { timeZoneAt } from '@taxi/domain/common/zones';
+import { FinishedRide } from '@taxi/domain/jobs/changes/finished';
 import { Need, NewRequest, PhoneInJob, RequestDetails } from '@taxi/domain/jobs/inputs';
 import type { Job } from '@taxi/domain/jobs/model';
 import { asTyped, typedNumber } from '@/i18n/typed-number';
+import { FinishedValues, NOT_FINISHED, TYPED_FIGURES } from './finished-values';
 
 /** Why a pin has to be confirmed. */
 const Doubt = z.enum([...Precision.options, 'retyped']);
@@ -20,6 +22,7 @@ export type Unanswered = z.infer<typeof Unanswered>;
 /** The form as typed, which is also what a draft stores. */
 export const RequestValues = z.object({
   providerOrgId: z.string().nullable(),
+  customerId: z.string().nullable(),
   customerName: z.string(),
   clientName: z.string(),
   clientPhone: z.string(),
@@ -42,6 +45,7 @@ export const RequestValues = z.object({
   capKm: z.string(),
   notes: z.string(),
   unanswered: Unanswered.nullable(),
+  ...FinishedValues.shape,
 });
 export type RequestValues = z.infer<typeof RequestValues>;
 
@@ -55,6 +59,7 @@ export const STOPS: Stop[] = ['pickup', 'dest'];
 
 export const BLANK_REQUEST: RequestValues = {
   providerOrgId: null,
+  customerId: null,
   customerName: '',
   clientName: '',
   clientPhone: '',
@@ -77,12 +82,14 @@ export const BLANK_REQUEST: RequestValues = {
   capKm: '',
   notes: '',
   unanswered: null,
+  ...NOT_FINISHED,
 };
 
 export const valuesOf = (job: Job, language: string): RequestValues =>
   RequestValues.parse({
     ...BLANK_REQUEST,
     ...job,
+    ...NOT_FINISHED,
     isForLater: true,
     capEur: asTyped(job.capEur, language),
     capKm: asTyped(job.capKm, language),
@@ -136,12 +143,16 @@ export const REQUEST_SCHEMAS = {
       (values: RequestValues) => ({
         ...values,
         customerName: values.customerName.trim() || values.clientName,
+        signedBy: values.signedBy.trim() || values.clientName,
       }),
-      PhonedIn,
+      z.discriminatedUnion('isFinished', [
+        PhonedIn.extend({ isFinished: z.literal(false) }),
+        FinishedRide.extend({ ...typedFields, ...TYPED_FIGURES, isFinished: z.literal(true) }),
+      ]),
     ),
   ),
   editRequest: fromForm(RequestDetails.extend(typedFields)),
-  editPhoneIn: fromForm(PhonedIn.omit({ customerName: true })),
+  editPhoneIn: fromForm(PhonedIn.omit({ customerId: true, customerName: true })),
 };
 
 /** Only what the user changed, so that an edit does not undo someone else's or trip the lock on the pickup. */

@@ -62,6 +62,10 @@ const WHAT_IS_STORED: NoticeSection = {
       es: 'Si eres pasajero: tu nombre, teléfono y expediente, el trayecto y su hora, tus necesidades (como silla de ruedas o silla infantil) y observaciones, tu firma y tu ubicación si decides enviarla.',
     },
     {
+      en: 'If a taxi firm bills you: your name, tax ID, address and e-mail address, and its invoices and your payments. If you drive for one: your share of your takings.',
+      es: 'Si una empresa de taxi te factura: tu nombre, NIF, dirección y correo, sus facturas y tus pagos. Si conduces para ella: tu porcentaje de la recaudación.',
+    },
+    {
       en: 'The server logs each request with its network address and account. Your device keeps your jobs and unsent work, so that the app works without coverage. There are no cookies.',
       es: 'El servidor registra cada petición con su dirección de red y su cuenta. Tu dispositivo guarda tus servicios y lo pendiente de enviar, para funcionar sin cobertura. No se usan cookies.',
     },

@@ -1,0 +1,18 @@
+import type { Actor } from '@taxi/domain/orgs/access';
+import type { Executor } from '../../db/database';
+import { selectCustomers } from './customers';
+import { invoiceOf, selectInvoices } from './invoices';
+
+/** An organisation's part of the accounts, for its export. Invoices' PDFs are downloaded one by one. */
+export async function accountRecords(executor: Executor, admin: Actor) {
+  return {
+    customers: await selectCustomers(executor, admin.orgId).execute(),
+    invoices: (await selectInvoices(executor, admin).execute()).map(invoiceOf),
+    driverShares: await executor.sql
+      .selectFrom('driverShares')
+      .innerJoin('members', 'members.id', 'driverId')
+      .select(['driverId', 'fromMonth', 'percent'])
+      .where('orgId', '=', admin.orgId)
+      .execute(),
+  };
+}
