@@ -192,7 +192,7 @@ describe('automatic forwarding', () => {
     const company = await companyWithList(false);
     await jobIn(company, 'rejected');
     await wait(10);
-    expect(await company.live()).toEqual([]);
+    expect(await company.live()).toMatchObject([{ status: 'rejected', needsTaxi: true, nextJobId: null }]);
   });
 
   test('leaves one live job when the first provider accepts at that instant', async () => {

@@ -41,7 +41,7 @@ test.each([
   ['dispatcher', { view: 'incoming' }, ['theirs', 'new']],
   ['dispatcher', { view: 'active' }, ['driverless', 'sooner', 'later']],
   ['dispatcher', { view: 'done' }, ['rejected', 'done']],
-  ['operator', { view: 'open' }, ['new', 'driverless', 'sooner', 'later']],
+  ['operator', { view: 'open' }, ['new', 'rejected', 'driverless', 'sooner', 'later']],
   ['driver', {}, ['sooner', 'later', 'done']],
   ['driver', { view: 'active' }, ['sooner', 'later']],
   ['driver', { view: 'incoming' }, []],
@@ -66,7 +66,13 @@ test('a search pages through every match in a long list, whether the word is com
   const { context, clock } = server;
   const spacings = { common: 5, scarce: 20, rare: 500 };
   const numbers = Array.from({ length: 2700 }, (_, index) => index + 1);
-  const order = await phoneInOrder(context, context.db, 'Hotel Sol', busy.orgId, clock.now());
+  const order = await phoneInOrder(
+    context,
+    context.db,
+    { customerName: 'Hotel Sol' },
+    busy.orgId,
+    clock.now(),
+  );
   await Promise.all(
     numbers.map((number) => {
       const words = Object.keys(spacings).filter((word) => number % spacings[word] === 0);
