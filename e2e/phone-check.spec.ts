@@ -51,7 +51,7 @@ test('a fresh Inbox says that it cannot ring yet, and shows which driver no aler
     .first()
     .click();
   await expect(notice).toHaveCount(0);
-  await expect(page.getByRole('radio', { name: /Marta Ruiz/ })).toContainText(
+  await expect(page.getByRole('radio', { name: /^Marta Ruiz/ })).toContainText(
     'Alerts not set up on the server',
   );
 });

@@ -89,7 +89,7 @@ test('5. Driver job limit', async () => {
   const job = await team.job('accepted');
   await launch(team.dispatcher, `/jobs/${job.id}`);
   await tap('Assign');
-  const driver = () => inFront('radio', /Marta Ruiz/);
+  const driver = () => inFront('radio', /^Marta Ruiz/);
   await shows(driver, /At the job limit/);
   expect(driver()).toBeDisabled();
 });
@@ -216,7 +216,7 @@ test('12. Concurrent edit', async () => {
   const job = await team.job('accepted');
   await launch(team.dispatcher, `/jobs/${job.id}`);
   await tap('Assign');
-  await tap(/Marta Ruiz/, 'radio');
+  await tap(/^Marta Ruiz/, 'radio');
 
   await colleague.api(jobsApi.assign, {
     params: { id: job.id },

@@ -3,7 +3,7 @@ import { jobsApi } from '@taxi/domain/api/jobs';
 import { locationApi } from '@taxi/domain/api/location';
 import { SECOND } from '@taxi/domain/common/time';
 import { cleanup, waitFor } from '@testing-library/react-native';
-import { signOut } from '@/sync';
+import { currentMe, signOut } from '@/sync';
 import { readJob, reaches } from '../../../e2e/support/job-on-server';
 import { northOfPickup, setFlatTariff } from '../../../e2e/support/taxi';
 import { deliverFixes, isTracking } from './device/gps';
@@ -70,7 +70,7 @@ test("a fix's task ends with its ping stored, though the network hangs", async (
   const [, request] = hanging.mock.calls.find(([url]) => String(url).endsWith('/pings'))!;
   hanging.mockRestore();
   expect(request?.signal?.aborted).toBe(false);
-  expect([...disk].find(([key]) => key.startsWith('pings:'))?.[1]).toContain('"accuracyM":5');
+  expect(disk.get(`pings:${currentMe()?.userId}`)).toContain('"accuracyM":5');
   giveUp();
 });
 

@@ -8,12 +8,16 @@ import { sharedValues } from './device/animations';
 import { appState, moveApp } from './device/app-state';
 import { resetGps } from './device/gps';
 import { phoneFetch, PhoneSocket, setAirplaneMode } from './device/network';
+import { tray } from './device/notifications';
 import { printDialogs } from './device/printer';
 
 Object.assign(jest.requireMock<object>('react-native-reanimated'), sharedValues);
 
-// Only a native view has a handle.
-jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+// Only a native view has a handle, and each bottom sheet would say so.
+const { warn } = console;
+console.warn = (...words: unknown[]) => {
+  if (!String(words[0]).includes('scrollable node handle')) warn(...words);
+};
 
 jest.mock(
   'react-native-safe-area-context',
@@ -42,5 +46,6 @@ afterEach(async () => {
   await cleanup();
   moveApp('active');
   resetGps();
+  tray.length = 0;
   printDialogs.length = 0;
 });

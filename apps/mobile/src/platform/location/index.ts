@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { openSystemSettings } from '../system-settings';
@@ -10,6 +11,9 @@ const DENSE_INTERVAL_MS = 2_000;
 const SPARSE_INTERVAL_MS = 10_000;
 // Android's "Location Accuracy" dialog would come back with each fix, however often it was declined.
 const ONE_FIX = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
+
+// The screen and the background task both stop tracking, and stopping it twice is an error.
+const switching = new Mutex();
 
 async function accessFrom(permission: Location.LocationPermissionResponse): Promise<LocationAccess> {
   if (permission.status === Location.PermissionStatus.UNDETERMINED) return 'undecided';
@@ -35,23 +39,27 @@ export const locator: Locator = {
   },
 
   startTracking: ({ dense, notice }) =>
-    Location.startLocationUpdatesAsync(TASK, {
-      accuracy: dense ? Location.Accuracy.BestForNavigation : Location.Accuracy.High,
-      timeInterval: dense ? DENSE_INTERVAL_MS : SPARSE_INTERVAL_MS,
-      // Either default would silence a taxi that is standing still.
-      distanceInterval: 0,
-      pausesUpdatesAutomatically: false,
-      activityType: Location.ActivityType.AutomotiveNavigation,
-      showsBackgroundLocationIndicator: true,
-      foregroundService: { notificationTitle: notice.title, notificationBody: notice.body },
-    })
+    switching
+      .runExclusive(() =>
+        Location.startLocationUpdatesAsync(TASK, {
+          accuracy: dense ? Location.Accuracy.BestForNavigation : Location.Accuracy.High,
+          timeInterval: dense ? DENSE_INTERVAL_MS : SPARSE_INTERVAL_MS,
+          // Either default would silence a taxi that is standing still.
+          distanceInterval: 0,
+          pausesUpdatesAutomatically: false,
+          activityType: Location.ActivityType.AutomotiveNavigation,
+          showsBackgroundLocationIndicator: true,
+          foregroundService: { notificationTitle: notice.title, notificationBody: notice.body },
+        }),
+      )
       // Android refuses if the app has just left the screen. Each return to it tries again.
       .catch(() => undefined),
 
-  async stopTracking() {
-    // Unlike `hasStartedLocationUpdatesAsync`, this needs no location permission.
-    if (await TaskManager.isTaskRegisteredAsync(TASK)) await Location.stopLocationUpdatesAsync(TASK);
-  },
+  stopTracking: () =>
+    switching.runExclusive(async () => {
+      // Unlike `hasStartedLocationUpdatesAsync`, this needs no location permission.
+      if (await TaskManager.isTaskRegisteredAsync(TASK)) await Location.stopLocationUpdatesAsync(TASK);
+    }),
 
   openSettings: async () =>
     openSystemSettings?.((await Location.hasServicesEnabledAsync()) ? 'app' : 'location'),

@@ -27,6 +27,7 @@ export function JobsToDo() {
     <Column gap="md">
       {isLoaded && (!inHand || !onDuty) && <DutySwitch />}
       {inRide && <LocationBanner isBrief />}
+      {isLoaded && !inHand && <PhoneCheckOffer />}
       <QueryView query={query} loading={<JobInHandSkeleton />}>
         {(jobs) =>
           inHand ? (
@@ -50,7 +51,7 @@ export function JobsToDo() {
       {isBetweenRides && inHand && <DutySwitch />}
       {isBetweenRides && <LocationBanner />}
       {isBetweenRides && <NotificationWarning />}
-      {isLoaded && !inRide && <PhoneCheckOffer />}
+      {isLoaded && inHand && !inRide && <PhoneCheckOffer />}
     </Column>
   );
 }

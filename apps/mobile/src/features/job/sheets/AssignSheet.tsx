@@ -1,3 +1,4 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DriverOption } from '@taxi/domain/jobs/assignment';
@@ -11,6 +12,7 @@ import {
   Banner,
   Button,
   Column,
+  Icon,
   Plate,
   QueryPart,
   Row,
@@ -146,6 +148,7 @@ function useDriverDescription(job: Job) {
       (refusal && t(`assign.refusal.${refusal}`)) ||
       (id === job.pencilledDriverId && t('assign.pencilled')) ||
       (id === job.driverId && t('assign.currentDriver'));
+    const obstacle = !refusal && unreachable(id);
     return {
       title: displayName,
       subtitle: [
@@ -153,12 +156,17 @@ function useDriverDescription(job: Job) {
         distance,
         roadMin !== null && t('roads:byRoad', { duration: format.duration(roadMin) }),
         load,
-        !refusal && unreachable(id),
+        obstacle,
       ]
         .filter(Boolean)
         .join(' · '),
       disabled: refusal !== null,
-      trailing: isDesk && note && <Badge label={note} tone={refusal ? 'neutral' : 'info'} />,
+      trailing:
+        isDesk && note ? (
+          <Badge label={note} tone={refusal ? 'neutral' : 'info'} />
+        ) : (
+          obstacle && <Icon as={BellOff} color="warning" />
+        ),
     };
   };
 }
