@@ -1,6 +1,6 @@
+import { asTyped } from '@taxi/domain/common/typed-number';
 import { errors } from './en/errors';
 import { i18n } from './index';
-import { asTyped } from './typed-number';
 import { currentFormats } from './use-format';
 
 const isKeyOf = <Catalogue extends object>(catalogue: Catalogue, key: unknown): key is keyof Catalogue =>

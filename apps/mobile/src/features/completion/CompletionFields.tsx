@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FareSum } from '@/parts/job/FareSum';
 import { useFormat } from '@/i18n/use-format';
-import { asTyped } from '@/i18n/typed-number';
+import { asTyped } from '@taxi/domain/common/typed-number';
 import type { FormJob, KeptForm } from '@/sync';
 import { Banner, Button, Column, DateTimeField, Row, TextField, useLayout } from '@/ui';
 import { figuresOf } from '@/parts/job/typed-completion';

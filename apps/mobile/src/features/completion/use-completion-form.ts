@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { asTyped } from '@/i18n/typed-number';
+import { asTyped } from '@taxi/domain/common/typed-number';
 import { now, type FormJob } from '@/sync';
 import { useZodForm } from '@/ui';
 import { completionFormSchema, figuresOf, type FormValues } from '@/parts/job/typed-completion';

@@ -3,7 +3,7 @@ import { type Customer, CustomerDetails, USUAL_PAYMENT_DAYS } from '@taxi/domain
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { typedNumber } from '@/i18n/typed-number';
+import { typedNumber } from '@taxi/domain/common/typed-number';
 import { api } from '@/sync';
 import { FormSheet, SwitchField, TextField, useSubmit, useZodForm } from '@/ui';
 import { useBillingChange } from '../queries';

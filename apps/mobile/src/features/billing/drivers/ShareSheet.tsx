@@ -2,7 +2,7 @@ import { driverMonthsApi, DriverShare } from '@taxi/domain/api/accounts';
 import type { DriverMonth } from '@taxi/domain/billing/driver-month';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { asTyped, typedNumber } from '@/i18n/typed-number';
+import { asTyped, typedNumber } from '@taxi/domain/common/typed-number';
 import { useFormat } from '@/i18n/use-format';
 import { useLanguage } from '@/i18n/use-language';
 import { api } from '@/sync';

@@ -2,7 +2,7 @@ import { invoicesApi } from '@taxi/domain/api/accounts';
 import { type Invoice, NewPayment } from '@taxi/domain/billing/invoice';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { asTyped, typedNumber } from '@/i18n/typed-number';
+import { asTyped, typedNumber } from '@taxi/domain/common/typed-number';
 import { useFormat } from '@/i18n/use-format';
 import { useLanguage } from '@/i18n/use-language';
 import { api } from '@/sync';

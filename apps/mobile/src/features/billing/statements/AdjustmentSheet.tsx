@@ -5,7 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useFormat } from '@/i18n/use-format';
-import { typedNumber } from '@/i18n/typed-number';
+import { typedNumber } from '@taxi/domain/common/typed-number';
 import { api } from '@/sync';
 import { Banner, ChoiceField, Row, FormSheet, useSubmit, Text, TextField, toast, useZodForm } from '@/ui';
 import { JobCharges } from '../JobCharges';

@@ -4,7 +4,7 @@ import { usualVatPercent } from '@taxi/domain/billing/vat';
 import { because, type Language } from '@taxi/domain/common/fields';
 import { z } from 'zod';
 import { currentCalendar } from '@/i18n/use-calendar';
-import { asTyped, typedNumber } from '@/i18n/typed-number';
+import { asTyped, typedNumber } from '@taxi/domain/common/typed-number';
 
 const { shape } = NewTariff;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { Advance, CancelOutcome, CancelRequest } from '@taxi/domain/jobs/inputs';
-import { asTyped, typedNumber } from '@/i18n/typed-number';
+import { asTyped, typedNumber } from '@taxi/domain/common/typed-number';
 import { ChoiceField, TextField, useZodForm } from '@/ui';
 import type { JobSheetProps } from '@/parts/job/open-sheet';
 import { ReasonedSheet } from './ReasonedSheet';

@@ -6,7 +6,7 @@ import {
 } from '@taxi/domain/escalation/settings';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { typedNumber } from '@/i18n/typed-number';
+import { typedNumber } from '@taxi/domain/common/typed-number';
 import { FormSheet, SwitchField, TextField, useZodForm } from '@/ui';
 
 const WaitsForm = z

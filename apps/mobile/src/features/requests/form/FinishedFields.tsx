@@ -3,7 +3,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { quoteJob } from '@taxi/domain/billing/fare';
 import { usePhoneInPrices } from '@/features/billing';
-import { asTyped } from '@/i18n/typed-number';
+import { asTyped } from '@taxi/domain/common/typed-number';
 import { useFormat } from '@/i18n/use-format';
 import { useLanguage } from '@/i18n/use-language';
 import { useMembers, useVehicles } from '@/sync';

@@ -5,7 +5,7 @@ import { capExcess } from '@taxi/domain/billing/checks';
 import type { Job } from '@taxi/domain/jobs/model';
 import { expectedFareEur } from '@taxi/domain/roads/quote';
 import { usePhoneInPrices } from '@/features/billing';
-import { typedNumber } from '@/i18n/typed-number';
+import { typedNumber } from '@taxi/domain/common/typed-number';
 import { useFormat } from '@/i18n/use-format';
 import { useTripText } from '@/parts/roads/TripMarks';
 import { useInstant } from '@/parts/use-instant';

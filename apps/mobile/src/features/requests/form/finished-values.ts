@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { FinishedRide } from '@taxi/domain/jobs/changes/finished';
-import { typedNumber } from '@/i18n/typed-number';
+import { typedNumber } from '@taxi/domain/common/typed-number';
 
 /** What is typed on top of a phone-in job when its ride is already over. */
 export const FinishedValues = z.object({

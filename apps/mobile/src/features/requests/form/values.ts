@@ -8,7 +8,7 @@ import { timeZoneAt } from '@taxi/domain/common/zones';
 import { FinishedRide } from '@taxi/domain/jobs/changes/finished';
 import { Need, NewRequest, PhoneInJob, RequestDetails } from '@taxi/domain/jobs/inputs';
 import type { Job } from '@taxi/domain/jobs/model';
-import { asTyped, typedNumber } from '@/i18n/typed-number';
+import { asTyped, typedNumber } from '@taxi/domain/common/typed-number';
 import { FinishedValues, NOT_FINISHED, TYPED_FIGURES } from './finished-values';
 
 /** Why a pin has to be confirmed. */

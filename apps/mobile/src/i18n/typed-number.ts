@@ -1,1 +1,0 @@
-export { asTyped, typedNumber } from '@taxi/domain/common/typed-number';
