@@ -6,6 +6,8 @@ import { listSequences, listTables } from './catalogue';
 import { writeEntries, type Entry } from './format';
 
 const BATCH_ROWS = 1000;
+/** A row that holds a file can be megabytes long. */
+const BATCH_FILES = 2;
 const asText = { getTypeParser: () => String };
 
 /** Writes everything as it was at one moment, holding one connection until it is done. Gives the number of rows. */
@@ -23,12 +25,14 @@ async function save(connection: Connection, file: string) {
   );
   let total = 0;
 
-  async function* rowsOf(table: string, columns: string[]): AsyncGenerator<Entry> {
+  async function* rowsOf(table: string, columnTypes: Record<string, string>): AsyncGenerator<Entry> {
+    const columns = Object.keys(columnTypes);
+    const batch = Object.values(columnTypes).includes('bytea') ? BATCH_FILES : BATCH_ROWS;
     await connection.query(
       `declare backup no scroll cursor for
        select ${columns.map(pg.escapeIdentifier).join()} from ${pg.escapeIdentifier(table)}`,
     );
-    const fetch = { text: `fetch ${BATCH_ROWS} from backup`, rowMode: 'array', types: asText } as const;
+    const fetch = { text: `fetch ${batch} from backup`, rowMode: 'array', types: asText } as const;
     for (;;) {
       const { rows } = await connection.query<(string | null)[]>({ ...fetch });
       if (rows.length === 0) break;
@@ -40,7 +44,7 @@ async function save(connection: Connection, file: string) {
 
   async function* entries(): AsyncGenerator<Entry> {
     yield { kind: 'taxi-dispatch-backup', createdAt: new Date().toISOString(), migrations };
-    for (const { name, columnTypes } of tables) yield* rowsOf(name, Object.keys(columnTypes));
+    for (const { name, columnTypes } of tables) yield* rowsOf(name, columnTypes);
     for (const sequence of await listSequences(connection)) yield { kind: 'sequence', ...sequence };
     yield { kind: 'end', rows: total };
   }

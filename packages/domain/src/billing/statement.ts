@@ -95,16 +95,23 @@ export const Statement = StatementSummary.extend({ lines: z.array(StatementLine)
 export type Statement = z.infer<typeof Statement>;
 
 /** VAT is rounded on each line and never again, so the lines add up to the totals. */
-export function totalsOf(lines: readonly StatementLine[]): StatementTotals {
-  return {
-    jobs: lines.filter(isFirstCharge).length,
-    fareEur: sumOf(lines, (line) => line.fareEur),
-    netEur: sumOf(lines, (line) => line.netEur),
-    vatEur: sumOf(lines, (line) => line.vatEur),
-    tollsEur: sumOf(lines, (line) => line.tollsEur),
-    totalEur: sumOf(lines, (line) => line.totalEur),
-  };
-}
+const sumsOf = (parts: readonly z.infer<typeof Sums>[]) => ({
+  fareEur: sumOf(parts, (part) => part.fareEur),
+  netEur: sumOf(parts, (part) => part.netEur),
+  vatEur: sumOf(parts, (part) => part.vatEur),
+  tollsEur: sumOf(parts, (part) => part.tollsEur),
+  totalEur: sumOf(parts, (part) => part.totalEur),
+});
+
+export const totalsOf = (lines: readonly StatementLine[]): StatementTotals => ({
+  jobs: lines.filter(isFirstCharge).length,
+  ...sumsOf(lines),
+});
+
+export const addTotals = (parts: readonly StatementTotals[]): StatementTotals => ({
+  jobs: sumOf(parts, (part) => part.jobs),
+  ...sumsOf(parts),
+});
 
 /** The line belongs to a month that was closed before it arrived. */
 export const isCarried = (line: Pick<StatementLine, 'date'>, month: Month): boolean => line.date < month;

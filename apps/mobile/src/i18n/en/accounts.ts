@@ -113,7 +113,7 @@ export const accounts = {
   drivers: {
     takings: 'Takings',
     share: 'Share',
-    collected: 'Collected from clients',
+    collected: 'Collected',
     balance: 'To be paid',
     tolls: '{{amount}} in tolls',
     rides_one: '{{count}} ride',

@@ -116,7 +116,7 @@ export const accounts: Translation<typeof english> = {
   drivers: {
     takings: 'Recaudación',
     share: 'Participación',
-    collected: 'Cobrado a clientes',
+    collected: 'Cobrado',
     balance: 'A pagar',
     tolls: '{{amount}} en peajes',
     rides_one: '{{count}} viaje',

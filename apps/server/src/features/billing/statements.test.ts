@@ -39,7 +39,7 @@ describe('a statement', () => {
     expect(brief(statement)).toEqual(['ride 110', 'no_show 15']);
     expect(statement.lines[0]).toMatchObject({
       tariffFareEur: 98.55,
-      warnings: ['fare_differs', 'over_cap'],
+      warnings: ['fare_differs', 'over_cap', 'far_from_route'],
     });
     expect(statement.totals).toEqual({
       jobs: 2,

@@ -5,6 +5,7 @@ import type { Parties } from '@taxi/domain/billing/line-facts';
 import type { Month } from '@taxi/domain/billing/month';
 import {
   type Account,
+  addTotals,
   type StatementLine,
   type StatementSummary,
   totalsOf,
@@ -14,11 +15,10 @@ import type { Scope } from './scope';
 export const accountKey = (account: Pick<Account, 'providerOrgId' | 'assistanceOrgId' | 'customerId'>) =>
   `${account.providerOrgId} ${payerOf(account)}`;
 
-interface Group {
+interface Group extends Pick<Account, 'pending' | 'disputed' | 'totals'> {
   /** The line whose names and tax IDs head the account: the latest charge, or failing that an adjustment. */
   heading: StatementLine;
   parties: Partial<Parties>;
-  lines: StatementLine[];
 }
 
 const rankOf = (line: StatementLine) => `${Number(!isAdjustment(line))}${line.at}`;
@@ -36,13 +36,13 @@ export function createRevision() {
   };
 }
 
-/** Gathers a month's lines into an account for each provider and payer. */
+/** Gathers a month's lines into an account for each provider and payer. It adds as it goes, so finishing is quick. */
 export function createSummariser(month: Month, closedThrough: Map<string, Month>) {
   const groups = new Map<string, Group>();
   const revision = createRevision();
   const hasClosed = (providerOrgId: string) => (closedThrough.get(providerOrgId) ?? '') >= month;
 
-  function accountOf({ heading, parties, lines }: Group): Account {
+  function accountOf({ heading, parties, ...sums }: Group): Account {
     const { providerOrgId, assistanceOrgId, customerId } = heading;
     const { providerName = '', providerTaxId = '', customerName = '', customerTaxId = '' } = parties;
     return {
@@ -54,18 +54,23 @@ export function createSummariser(month: Month, closedThrough: Map<string, Month>
       customerName,
       customerTaxId,
       closed: hasClosed(providerOrgId),
-      pending: lines.filter(({ review }) => review === 'pending').length,
-      disputed: lines.filter(({ review }) => review === 'disputed').length,
-      totals: totalsOf(lines),
+      ...sums,
     };
   }
 
   return {
     add(line: StatementLine, parties: Partial<Parties>): void {
       const key = accountKey(line);
-      const group = groups.get(key) ?? { heading: line, parties, lines: [] };
+      const group = groups.get(key) ?? {
+        heading: line,
+        parties,
+        pending: 0,
+        disputed: 0,
+        totals: totalsOf([]),
+      };
       if (rankOf(line) > rankOf(group.heading)) Object.assign(group, { heading: line, parties });
-      group.lines.push(line);
+      if (line.review === 'pending' || line.review === 'disputed') group[line.review] += 1;
+      group.totals = addTotals([group.totals, totalsOf([line])]);
       groups.set(key, group);
       revision.add(line);
     },
@@ -78,7 +83,7 @@ export function createSummariser(month: Month, closedThrough: Map<string, Month>
         accounts.length > 0
           ? accounts.every((account) => account.closed)
           : hasClosed(scope.providerOrgId ?? '');
-      const totals = totalsOf([...groups.values()].flatMap(({ lines }) => lines));
+      const totals = addTotals(accounts.map((account) => account.totals));
       return { month, closed, revision: revision.value(), accounts, totals };
     },
   };
