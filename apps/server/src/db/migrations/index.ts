@@ -16,6 +16,7 @@ import { sql as mapExtracts } from './014-map-extracts';
 import { sql as erasureAndOrder } from './015-erasure-and-order';
 import { sql as needsTaxi } from './016-needs-taxi';
 import { sql as places } from './017-places';
+import { sql as directory } from './018-directory';
 
 /** In order. A released migration is never edited: add another. */
 export const migrations: Migration[] = [
@@ -36,4 +37,5 @@ export const migrations: Migration[] = [
   { name: '015-erasure-and-order', sql: erasureAndOrder },
   { name: '016-needs-taxi', sql: needsTaxi },
   { name: '017-places', sql: places },
+  { name: '018-directory', sql: directory },
 ];
