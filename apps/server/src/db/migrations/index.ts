@@ -17,6 +17,7 @@ import { sql as erasureAndOrder } from './015-erasure-and-order';
 import { sql as needsTaxi } from './016-needs-taxi';
 import { sql as places } from './017-places';
 import { sql as directory } from './018-directory';
+import { sql as textsAndCalls } from './019-texts-and-calls';
 
 /** In order. A released migration is never edited: add another. */
 export const migrations: Migration[] = [
@@ -38,4 +39,5 @@ export const migrations: Migration[] = [
   { name: '016-needs-taxi', sql: needsTaxi },
   { name: '017-places', sql: places },
   { name: '018-directory', sql: directory },
+  { name: '019-texts-and-calls', sql: textsAndCalls },
 ];
