@@ -18,6 +18,7 @@ import { sql as needsTaxi } from './016-needs-taxi';
 import { sql as places } from './017-places';
 import { sql as directory } from './018-directory';
 import { sql as textsAndCalls } from './019-texts-and-calls';
+import { sql as agreedPrices } from './020-agreed-prices';
 
 /** In order. A released migration is never edited: add another. */
 export const migrations: Migration[] = [
@@ -40,4 +41,5 @@ export const migrations: Migration[] = [
   { name: '017-places', sql: places },
   { name: '018-directory', sql: directory },
   { name: '019-texts-and-calls', sql: textsAndCalls },
+  { name: '020-agreed-prices', sql: agreedPrices },
 ];
