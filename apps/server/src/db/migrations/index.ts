@@ -19,6 +19,7 @@ import { sql as places } from './017-places';
 import { sql as directory } from './018-directory';
 import { sql as textsAndCalls } from './019-texts-and-calls';
 import { sql as agreedPrices } from './020-agreed-prices';
+import { sql as officialTariffs } from './021-official-tariffs';
 
 /** In order. A released migration is never edited: add another. */
 export const migrations: Migration[] = [
@@ -42,4 +43,5 @@ export const migrations: Migration[] = [
   { name: '018-directory', sql: directory },
   { name: '019-texts-and-calls', sql: textsAndCalls },
   { name: '020-agreed-prices', sql: agreedPrices },
+  { name: '021-official-tariffs', sql: officialTariffs },
 ];
