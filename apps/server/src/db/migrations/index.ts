@@ -20,6 +20,7 @@ import { sql as directory } from './018-directory';
 import { sql as textsAndCalls } from './019-texts-and-calls';
 import { sql as agreedPrices } from './020-agreed-prices';
 import { sql as officialTariffs } from './021-official-tariffs';
+import { sql as trips } from './022-trips';
 
 /** In order. A released migration is never edited: add another. */
 export const migrations: Migration[] = [
@@ -44,4 +45,5 @@ export const migrations: Migration[] = [
   { name: '019-texts-and-calls', sql: textsAndCalls },
   { name: '020-agreed-prices', sql: agreedPrices },
   { name: '021-official-tariffs', sql: officialTariffs },
+  { name: '022-trips', sql: trips },
 ];
