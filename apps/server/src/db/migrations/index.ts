@@ -21,6 +21,7 @@ import { sql as textsAndCalls } from './019-texts-and-calls';
 import { sql as agreedPrices } from './020-agreed-prices';
 import { sql as officialTariffs } from './021-official-tariffs';
 import { sql as trips } from './022-trips';
+import { sql as messagesAndPhotos } from './023-messages-and-photos';
 
 /** In order. A released migration is never edited: add another. */
 export const migrations: Migration[] = [
@@ -46,4 +47,5 @@ export const migrations: Migration[] = [
   { name: '020-agreed-prices', sql: agreedPrices },
   { name: '021-official-tariffs', sql: officialTariffs },
   { name: '022-trips', sql: trips },
+  { name: '023-messages-and-photos', sql: messagesAndPhotos },
 ];
