@@ -1,5 +1,6 @@
 import { deepStrictEqual } from 'node:assert';
 import {
+  encodedBody,
   type Endpoint,
   pathOf,
   type Problem,
@@ -33,11 +34,12 @@ export function createClient(url: string, token?: string) {
     const search = new URLSearchParams(
       Object.entries(query).filter(([, value]) => value !== undefined),
     ).toString();
+    const sent = encodedBody(endpoint, body);
     return fetch(`${url}${path}${search && `?${search}`}`, {
       method: endpoint.method,
-      body: body && JSON.stringify(body),
+      body: sent?.content,
       headers: {
-        ...(body && { 'content-type': 'application/json' }),
+        ...(sent && { 'content-type': sent.type }),
         ...(token && { authorization: `Bearer ${token}` }),
         ...(key && { 'idempotency-key': String(key) }),
         ...headers,

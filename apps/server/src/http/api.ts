@@ -5,7 +5,7 @@ import { Refusal } from '@taxi/domain/common/refusals';
 import type { Instant } from '@taxi/domain/common/time';
 import { type Actor, isPermitted, type Permission } from '@taxi/domain/orgs/access';
 import type { Member } from '@taxi/domain/orgs/model';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions as FastifyRoute } from 'fastify';
 import { bulkWrite } from '../db/bulk-write';
 import type { Database, Transaction } from '../db/database';
 import type { Caller, Callers } from '../core/callers';
@@ -15,6 +15,7 @@ import { seal, unseal } from '../runtime/secrets';
 import { createDownloads } from './downloads';
 import { type Idempotency, IDEMPOTENCY_KEY_HEADER } from './idempotency';
 import { routeSchema, successStatus } from './openapi';
+import { addUploadRoute, bodyText } from './uploads';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -114,7 +115,7 @@ export function createApi({ http, db, clock, callers, idempotently, rateLimit }:
   ): void {
     endpoints.push(endpoint);
     const status = successStatus(endpoint);
-    http.route({
+    const route: FastifyRoute = {
       method: endpoint.method,
       url: endpoint.path,
       schema: routeSchema(endpoint),
@@ -132,7 +133,9 @@ export function createApi({ http, db, clock, callers, idempotently, rateLimit }:
           await asDownload(reply, { callerId, orgId: caller?.actor?.orgId ?? callerId }, answer),
         );
       },
-    });
+    };
+    if (endpoint.consumes) addUploadRoute(http, route, endpoint.consumes);
+    else http.route(route);
   }
 
   /**
@@ -146,7 +149,7 @@ export function createApi({ http, db, clock, callers, idempotently, rateLimit }:
   ): void {
     const runOnce = (call: Call<E>) => {
       const { request } = call;
-      const asked = `${request.url} ${JSON.stringify(request.body)}`;
+      const asked = `${request.url} ${bodyText(request)}`;
       const { authorization, [IDEMPOTENCY_KEY_HEADER]: key } = request.headers;
       const secret = JSON.stringify([key, asked, options.isConfidential && authorization]);
       // An organisation's answers belong to the membership, so they do not follow a person who leaves it.

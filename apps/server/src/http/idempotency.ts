@@ -10,6 +10,7 @@ import { expireRows } from '../db/table-slices';
 import type { Background } from '../runtime/background';
 import type { Clock } from '../runtime/clock';
 import { hashSecret } from '../runtime/secrets';
+import { bodyText } from './uploads';
 
 export const IDEMPOTENCY_KEY_HEADER = 'idempotency-key';
 export const IdempotencyKey = z.string().min(1).max(255);
@@ -57,7 +58,7 @@ export function createIdempotency(db: Database, clock: Clock, background: Backgr
   ): Promise<Answer> {
     const id = idFrom(hashSecret(scopedKey));
     const fingerprint = idFrom(
-      hashSecret(`${scopedKey} ${request.method} ${request.url} ${JSON.stringify(request.body)}`),
+      hashSecret(`${scopedKey} ${request.method} ${request.url} ${bodyText(request)}`),
     );
     const row = (rowId: string, outcome: Stored['outcome']) => ({
       id: rowId,

@@ -81,6 +81,12 @@ export function routeSchema(endpoint: Endpoint): FastifySchema {
   };
 }
 
+const describedWrite = (schema: FastifySchema = {}): FastifySchema => ({
+  ...schema,
+  headers: WriteHeaders,
+  ...(schema.consumes && { body: z.string().meta({ format: 'binary', description: "The file's bytes." }) }),
+});
+
 /** Call it before any route is added. */
 export async function registerOpenApi(http: FastifyInstance): Promise<void> {
   const schemaRegistry = z.registry<{ id: string }>();
@@ -94,11 +100,7 @@ export async function registerOpenApi(http: FastifyInstance): Promise<void> {
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
     transform: (route) =>
-      toJsonSchema(
-        route.route.method === 'GET'
-          ? route
-          : { ...route, schema: { ...route.schema, headers: WriteHeaders } },
-      ),
+      toJsonSchema(route.route.method === 'GET' ? route : { ...route, schema: describedWrite(route.schema) }),
     transformObject: createJsonSchemaTransformObject({ schemaRegistry }),
   });
 

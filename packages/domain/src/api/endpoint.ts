@@ -16,6 +16,8 @@ export interface Endpoint {
   body?: z.ZodType;
   /** For a body that holds a file. */
   maxBodyBytes?: number;
+  /** Media types, for a body that is `Bytes`. The handler judges a file by its content, whatever its label. */
+  consumes?: readonly string[];
   /** `NoContent` answers 204. */
   response: z.ZodType;
   /** 200 unless set. */
@@ -35,6 +37,7 @@ export type ParsedRequestOf<E extends Endpoint> = { [P in Part & keyof E]: z.out
 export type ResponseOf<E extends Endpoint> = z.output<E['response']>;
 
 export const NoContent = z.void();
+export const Bytes = z.custom<Uint8Array<ArrayBuffer>>((value) => ArrayBuffer.isView(value));
 export const ById = z.object({ id: Id });
 
 export const MAX_PAGE_SIZE = 500;
@@ -74,3 +77,12 @@ export const pathOf = ({ path }: Endpoint, params: object = {}): string =>
   path.replace(/:(\w+)/g, (_, name: string) =>
     encodeURIComponent((params as Record<string, string>)[name] ?? ''),
   );
+
+/** A request's body as it is sent, and its media type. */
+export function encodedBody({ consumes }: Endpoint, body: unknown) {
+  if (body === undefined) return undefined;
+  const [fileType] = consumes ?? [];
+  return fileType
+    ? { type: fileType, content: body as z.infer<typeof Bytes> }
+    : { type: 'application/json', content: JSON.stringify(body) };
+}

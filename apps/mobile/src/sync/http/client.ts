@@ -1,4 +1,10 @@
-import { Problem, type Endpoint, type RequestOf, type ResponseOf } from '@taxi/domain/api/endpoint';
+import {
+  encodedBody,
+  Problem,
+  type Endpoint,
+  type RequestOf,
+  type ResponseOf,
+} from '@taxi/domain/api/endpoint';
 import { APP_GENERATION, APP_GENERATION_HEADER } from '@taxi/domain/api/system';
 import { isFieldErrorCode } from '@taxi/domain/common/field-errors';
 import { MINUTE, SECOND } from '@taxi/domain/common/time';
@@ -121,19 +127,25 @@ export function createApiClient(dependencies: ClientDependencies) {
   ): Promise<Result> {
     const { method } = endpoint;
     const url = address() + pathOf(endpoint, request);
-    const body = request.body === undefined ? undefined : JSON.stringify(request.body);
+    const body = encodedBody(endpoint, request.body);
     const bearer = endpoint.permission === 'public' ? null : await token();
-    const needsKey = method !== 'GET' && options.idempotencyKey === undefined;
-    const key = needsKey ? keyFor(`${method} ${url} ${body}`) : options.idempotencyKey;
+    const needsKey = method !== 'GET' && !endpoint.consumes && options.idempotencyKey === undefined;
+    const key = needsKey ? keyFor(`${method} ${url} ${String(body?.content)}`) : options.idempotencyKey;
     const headers = {
       [APP_GENERATION_HEADER]: String(APP_GENERATION),
       ...(bearer && { authorization: `Bearer ${bearer}` }),
-      ...(body && { 'content-type': 'application/json' }),
+      ...(body && { 'content-type': body.type }),
       ...(key && { 'idempotency-key': key }),
     };
 
     const learnServerTime = clock.compare();
-    const { response, outcome } = await exchange(url, { method, headers, body }, options, read);
+    const patience = endpoint.consumes ? { timeoutMs: FILE_TIMEOUT_MS, ...options } : options;
+    const { response, outcome } = await exchange(
+      url,
+      { method, headers, body: body?.content },
+      patience,
+      read,
+    );
     const isSettled = response.status < 500 && !hasCode(outcome, 'unreadable');
     if (isSettled && unsettledWrite?.key === key) unsettledWrite = undefined;
     // A cached answer keeps the date of its first download.

@@ -47,7 +47,7 @@ export function routesOf(document: { paths: Record<string, Record<string, Operat
         .map((name) => ({ name, fields: parameters.filter((parameter) => parameter.in === name) }))
         .filter(({ fields }) => fields.length > 0)
         .map(({ name, fields }) => ({ name, schema: objectOf(fields) }));
-      if (requestBody) parts.push({ name: 'body', schema: requestBody.content['application/json']!.schema });
+      if (requestBody) parts.push({ name: 'body', schema: Object.values(requestBody.content)[0]!.schema });
       const input = resolve(objectOf(parts.map((part) => ({ ...part, required: true })))) as Schema;
       return { method: method.toUpperCase(), path, input };
     }),
