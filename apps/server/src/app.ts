@@ -8,6 +8,7 @@ import { registerAlerts } from './features/alerts';
 import { createAlerts } from './core/alerts';
 import { registerAuth } from './features/auth';
 import { createCallers } from './core/callers';
+import { registerDirectory } from './features/directory';
 import { registerFleet } from './features/fleet';
 import { registerJobs } from './features/jobs';
 import { createJobStore } from './core/jobs/store';
@@ -41,6 +42,7 @@ const FEATURES: ((context: Context) => unknown)[] = [
   registerRealtime,
   registerAuth,
   registerOrgs,
+  registerDirectory,
   registerFleet,
   registerJobs,
   registerLocation,

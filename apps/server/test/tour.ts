@@ -35,6 +35,7 @@ import {
 } from './builders';
 import { type Client, createClient, type Input } from './client';
 import { visitAccounts } from './tour-accounts';
+import { visitDirectory } from './tour-directory';
 
 /** Makes the call and gives its answer, doing whatever else it likes around it. */
 export type Visit = <E extends Endpoint>(
@@ -249,5 +250,6 @@ export async function tourApi(site: Site, world: World, visit: Visit): Promise<v
   await visitBilling(tour, await visitRide(tour));
   await visitMishaps(tour);
   await visitPartners(tour);
+  await visitDirectory(tour);
   await visitAccounts(tour);
 }

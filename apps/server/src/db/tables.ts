@@ -1,5 +1,6 @@
 import type { Language } from '@taxi/domain/common/fields';
 import type { Instant } from '@taxi/domain/common/time';
+import type { OwnProfile, Standing } from '@taxi/domain/directory/provider';
 import type { Alert, Audience } from '@taxi/domain/jobs/alerts';
 import type { Completion, JobEvent, JobRecord } from '@taxi/domain/jobs/model';
 import type { Stage } from '@taxi/domain/jobs/status';
@@ -25,8 +26,13 @@ export interface Tables {
     createdAt: Instant;
     lastUsedAt: Instant;
   };
-  organisations: Organisation & { linkCode: string | null };
-  providerLinks: { assistanceOrgId: string; providerOrgId: string; active: boolean };
+  organisations: Organisation & {
+    linkCode: string | null;
+    /** The company that keeps this provider's record. Null once it has an account. */
+    listedBy?: string | null;
+  };
+  providerLinks: { assistanceOrgId: string; providerOrgId: string; active: boolean } & Partial<Standing>;
+  providerProfiles: OwnProfile & { providerOrgId: string };
   vehicles: Vehicle & { plateKey: string };
   members: Omit<Member, 'email'>;
   invites: Omit<Invite, 'code'> & { codeHash: string };

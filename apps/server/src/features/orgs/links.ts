@@ -37,6 +37,7 @@ async function findProvider({ sql }: Executor, code: string) {
     .selectFrom('organisations')
     .select(['id as providerOrgId', 'name as providerName'])
     .where('linkCode', '=', code)
+    .where('listedBy', 'is', null)
     .executeTakeFirst();
   if (!provider) throw new Refusal('invalid_link_code');
   return provider;

@@ -1,0 +1,47 @@
+import { BLANK_PROFILE, OwnProfile, type Provider } from '@taxi/domain/directory/provider';
+import type { Executor } from '../db/database';
+
+/** The columns of a `Provider`, for a query over `PROVIDERS_OF_COMPANY`. */
+export const PROVIDER_COLUMNS = `link.provider_org_id as "providerOrgId", link.paused, link.preference,
+  org.name, org.tax_id as "taxId", org.phone, org.time_zone as "timeZone", org.listed_by is null as "hasAccount",
+  coalesce(profile.contact_name, '') as "contactName", coalesce(profile.email, '') as email,
+  coalesce(profile.language, '${BLANK_PROFILE.language}') as language, coalesce(profile.base_label, '') as "baseLabel",
+  profile.base_lat as "baseLat", profile.base_lng as "baseLng", profile.radius_km as "radiusKm",
+  coalesce(profile.hours, '[]') as hours, profile.closed_until as "closedUntil",
+  greatest(profile.seats, (select max(seats) from vehicles where org_id = org.id and active)) as seats,
+  array(select unnest(profile.equipment) union
+        select unnest(equipment) from vehicles where org_id = org.id and active order by 1) as equipment`;
+
+/** `$1` is the company. */
+export const PROVIDERS_OF_COMPANY = `provider_links link
+  join organisations org on org.id = link.provider_org_id and link.assistance_org_id = $1 and link.active
+  left join provider_profiles profile on profile.provider_org_id = org.id`;
+
+export const loadDirectory = (executor: Executor, companyId: string): Promise<Provider[]> =>
+  executor.prepared(
+    `select ${PROVIDER_COLUMNS} from ${PROVIDERS_OF_COMPANY} order by lower(org.name), org.id`,
+    [companyId],
+  );
+
+/** Undefined unless the provider is in that company's directory. */
+export async function loadProvider(
+  executor: Executor,
+  companyId: string,
+  providerOrgId: string,
+): Promise<Provider | undefined> {
+  const [provider] = await executor.prepared<Provider>(
+    `select ${PROVIDER_COLUMNS} from ${PROVIDERS_OF_COMPANY} where org.id = $2`,
+    [companyId, providerOrgId],
+  );
+  return provider;
+}
+
+/** A provider that has said nothing of itself has no row. */
+export async function loadProfile({ sql }: Executor, providerOrgId: string): Promise<OwnProfile> {
+  const profile = await sql
+    .selectFrom('providerProfiles')
+    .select(OwnProfile.keyof().options)
+    .where('providerOrgId', '=', providerOrgId)
+    .executeTakeFirst();
+  return profile ?? { ...BLANK_PROFILE, closedUntil: null };
+}

@@ -1,0 +1,121 @@
+import { fieldError } from '@taxi/domain/common/field-errors';
+import { requirePhone } from '@taxi/domain/common/phone';
+import { badFields, Refusal } from '@taxi/domain/common/refusals';
+import type { Instant } from '@taxi/domain/common/time';
+import { timeZoneAt } from '@taxi/domain/common/zones';
+import {
+  BLANK_PROFILE,
+  DEFAULT_RADIUS_KM,
+  MAX_PROVIDERS,
+  type NewProvider,
+  type OwnProfile,
+  type ProviderChanges,
+  type ProviderDetails,
+  ProviderProfile,
+  type Standing,
+} from '@taxi/domain/directory/provider';
+import { DEFAULT_TIME_ZONE } from '@taxi/domain/orgs/model';
+import { bulkWrite } from '../../db/bulk-write';
+import type { Transaction } from '../../db/database';
+import { newCode, newId } from '../../runtime/secrets';
+
+/** A base has both coordinates and a radius, or none of them. */
+export function withWholeArea<P extends ProviderProfile>(profile: P): P {
+  const { baseLat, baseLng, radiusKm } = profile;
+  if ((baseLat === null) !== (baseLng === null))
+    throw badFields(fieldError(baseLat === null ? 'baseLat' : 'baseLng', 'required'));
+  if (baseLat === 0 && baseLng === 0) throw badFields(fieldError('baseLat', 'no_place'));
+  return { ...profile, radiusKm: baseLat === null ? null : (radiusKm ?? DEFAULT_RADIUS_KM) };
+}
+
+export function changed<P extends ProviderDetails>(provider: P, changes: ProviderChanges): P {
+  if (changes.phone) requirePhone('phone', changes.phone);
+  return withWholeArea({ ...provider, ...changes });
+}
+
+export const detailsOf = (provider: NewProvider): ProviderDetails =>
+  changed<ProviderDetails>(
+    { ...BLANK_PROFILE, name: '', taxId: '', phone: '', preference: 'normal', paused: false },
+    provider,
+  );
+
+const zoneOf = ({ baseLat: lat, baseLng: lng }: ProviderProfile) =>
+  (lat === null || lng === null ? null : timeZoneAt({ lat, lng })) ?? DEFAULT_TIME_ZONE;
+
+export function requireRoom(providers: number): void {
+  if (providers > MAX_PROVIDERS)
+    throw new Refusal('limit_reached', { detail: `A directory holds at most ${MAX_PROVIDERS} providers.` });
+}
+
+/** Lists providers with no account, and answers with their ids. The caller holds the company's lock. */
+export async function addProviders(
+  tx: Transaction,
+  companyId: string,
+  providers: ProviderDetails[],
+  now: Instant,
+): Promise<string[]> {
+  const [listed] = await tx.prepared<{ count: number }>(
+    'select count(*)::int from provider_links where assistance_org_id = $1 and active',
+    [companyId],
+  );
+  requireRoom((listed?.count ?? 0) + providers.length);
+
+  const added = providers.map((provider) => ({ ...provider, id: newId() }));
+  await bulkWrite(
+    tx,
+    added.map(({ id, name, taxId, phone, preference, paused, ...profile }) => ({
+      organisations: [
+        {
+          id,
+          type: 'provider',
+          name,
+          taxId,
+          phone,
+          timeZone: zoneOf(profile),
+          linkCode: newCode(),
+          areaLat: profile.baseLat,
+          areaLng: profile.baseLng,
+          listedBy: companyId,
+          createdAt: now,
+        },
+      ],
+      providerProfiles: [{ ...profile, providerOrgId: id, closedUntil: null }],
+      providerLinks: [{ assistanceOrgId: companyId, providerOrgId: id, active: true, preference, paused }],
+    })),
+  );
+  return added.map(({ id }) => id);
+}
+
+export async function saveProfile({ sql }: Transaction, providerOrgId: string, profile: OwnProfile) {
+  // The driver would send a list as an SQL array.
+  const row = { ...profile, hours: JSON.stringify(profile.hours) as never };
+  await sql
+    .insertInto('providerProfiles')
+    .values({ ...row, providerOrgId })
+    .onConflict((conflict) => conflict.column('providerOrgId').doUpdateSet(row))
+    .execute();
+}
+
+/** For a provider with no account. */
+export async function saveDetails(tx: Transaction, providerOrgId: string, details: ProviderDetails) {
+  const { name, taxId, phone } = details;
+  await tx.sql
+    .updateTable('organisations')
+    .set({ name, taxId, phone, timeZone: zoneOf(details) })
+    .where('id', '=', providerOrgId)
+    .execute();
+  await saveProfile(tx, providerOrgId, { ...ProviderProfile.parse(details), closedUntil: null });
+}
+
+export async function saveStanding(
+  { sql }: Transaction,
+  assistanceOrgId: string,
+  providerOrgId: string,
+  { preference, paused }: Standing,
+) {
+  await sql
+    .updateTable('providerLinks')
+    .set({ preference, paused })
+    .where((row) => row.and({ assistanceOrgId, providerOrgId }))
+    .execute();
+}
