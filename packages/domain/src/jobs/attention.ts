@@ -14,6 +14,11 @@ const UNPROMISED_ARRIVAL_MS = 30 * MINUTE;
 export const isBooking = (job: Pick<Job, 'createdAt' | 'scheduledAt'>): boolean =>
   msBetween(job.createdAt, job.scheduledAt) > BOOKING_NOTICE_MS;
 
+/** A booking that has its provider and is still over an hour away. Lists set these apart. */
+export const isForLater = (job: Job, now: Instant): boolean =>
+  (job.status === 'accepted' || job.status === 'assigned') &&
+  msBetween(now, job.scheduledAt) > BOOKING_NOTICE_MS;
+
 export const dueSoonAt = (job: Job): Instant => addMs(job.scheduledAt, -DUE_SOON_MS);
 
 /** The taxi is late for the pickup after this. */

@@ -1,6 +1,7 @@
 export { accounts } from './accounts';
 export { addresses } from './addresses';
 export { alerts } from './alerts';
+export { attention } from './attention';
 export { auth } from './auth';
 export { billing } from './billing';
 export { common } from './common';

@@ -1,0 +1,12 @@
+/** Why a job needs attention. A stranded one says what it has lost instead. */
+export const attention = {
+  needs_taxi: 'Has no taxi',
+  late: 'Late',
+  unanswered: 'Unanswered',
+  cancel_requested: 'Asked to cancel',
+  no_show: 'No-show',
+  due_without_driver: 'Needs a driver',
+  will_be_late: 'Will be late',
+  new_request: 'New request',
+  late_report: 'Driver’s report',
+} as const;

@@ -1,0 +1,14 @@
+import type { attention as en } from '../en/attention';
+import type { Translation } from '../translation';
+
+export const attention: Translation<typeof en> = {
+  needs_taxi: 'Sin taxi',
+  late: 'Con retraso',
+  unanswered: 'Sin respuesta',
+  cancel_requested: 'Piden cancelar',
+  no_show: 'No se presenta',
+  due_without_driver: 'Falta conductor',
+  will_be_late: 'Llegará tarde',
+  new_request: 'Nueva solicitud',
+  late_report: 'Parte del conductor',
+};

@@ -1,0 +1,111 @@
+import type { Instant } from '../common/time';
+import type { Actor } from '../orgs/access';
+import { type JobAction, mayDo } from './actions';
+import type { Alert, AlertKind } from './alerts';
+import { arrivalDueAt, isForLater, type Urgency, urgencyOf } from './attention';
+import type { Job } from './model';
+import { isHeld } from './status';
+import { type Fleet, strandedBy, type Stranding } from './stranded';
+
+interface Case {
+  job: Job;
+  urgency: Urgency | null;
+  stranding: Stranding | null;
+  isLater: boolean;
+}
+
+/** `open` is for what must be read on the job before it is answered. */
+export type NextAction = JobAction | 'call' | 'open';
+
+interface Rule {
+  /** For what the job itself shows. A rule with neither this nor `alerts` holds for the jobs flagged with it. */
+  when?: (given: Case) => boolean;
+  /** It holds until these alerts have been dealt with. */
+  alerts?: readonly AlertKind[];
+  /** Each desk's next action. A desk that has none is not troubled. */
+  operator?: NextAction;
+  dispatcher?: NextAction | ((given: Case) => NextAction);
+}
+
+const is = (wanted: Urgency) => (given: Case) => given.urgency === wanted;
+
+export const WAYS_OUT = {
+  driver: 'assign',
+  driver_off_duty: 'assign',
+  vehicle: 'changeVehicle',
+  vehicle_too_small: 'changeVehicle',
+  vehicle_shared: 'changeVehicle',
+  pencilled_driver: 'pencil',
+  pencilled_off_duty: 'pencil',
+  no_vehicle: 'cancel',
+} as const satisfies Record<Stranding, JobAction>;
+
+const getItMoving = ({ job, stranding }: Case): NextAction =>
+  stranding ? WAYS_OUT[stranding] : job.driverId === null ? 'assign' : 'call';
+
+/** Most urgent first: a client with no taxi, then one kept waiting, then questions, then paperwork. */
+const REASONS = {
+  needs_taxi: { when: is('needs_taxi'), operator: 'forward' },
+  stranded: { when: ({ stranding, isLater }) => stranding !== null && !isLater, dispatcher: getItMoving },
+  late: { when: is('late'), operator: 'call', dispatcher: getItMoving },
+  unanswered: { when: is('unanswered'), operator: 'forward', dispatcher: 'accept' },
+  cancel_requested: { when: is('cancel_requested'), operator: 'call', dispatcher: 'open' },
+  no_show: { when: is('no_show'), operator: 'call', dispatcher: 'call' },
+  due_without_driver: { when: is('due_without_driver'), operator: 'call', dispatcher: getItMoving },
+  will_be_late: { operator: 'call', dispatcher: getItMoving },
+  new_request: { when: ({ job }) => job.status === 'received', dispatcher: 'accept' },
+  stranded_booking: { when: ({ stranding }) => stranding !== null, dispatcher: getItMoving },
+  late_report: { dispatcher: 'open' },
+} as const satisfies Record<string, Rule>;
+
+export type AttentionReason = keyof typeof REASONS;
+const RULES = Object.entries(REASONS) as [AttentionReason, Rule][];
+
+/** What a desk knows beyond the jobs themselves. */
+export interface DeskFacts {
+  /** Empty for a company. */
+  fleet: Omit<Fleet, 'held'>;
+  /** Those not yet dealt with. */
+  alerts: readonly Pick<Alert, 'jobId' | 'kind'>[];
+  /** Job ids, by reason. */
+  flagged: Partial<Record<AttentionReason, readonly string[]>>;
+}
+
+export interface Attention {
+  job: Job;
+  reason: AttentionReason;
+  stranding: Stranding | null;
+  action: NextAction;
+}
+
+/** The jobs that need this desk, most urgent first, each with its most pressing reason and one next action. */
+export function needsAttention(actor: Actor, jobs: Job[], facts: DeskFacts, now: Instant): Attention[] {
+  const desk = actor.role;
+  if (desk === 'driver') return [];
+
+  const rules = RULES.flatMap(([reason, { when, alerts, [desk]: next }]) => {
+    const alerted = facts.alerts.filter(({ kind }) => alerts?.includes(kind)).map(({ jobId }) => jobId);
+    return next ? { reason, when, next, ids: new Set([...alerted, ...(facts.flagged[reason] ?? [])]) } : [];
+  });
+  const heldByVehicle = new Map<string | null, Job[]>();
+  for (const job of jobs) {
+    if (job.vehicleId && isHeld(job.status))
+      heldByVehicle.set(job.vehicleId, [...(heldByVehicle.get(job.vehicleId) ?? []), job]);
+  }
+
+  return jobs
+    .flatMap((job) => {
+      const held = heldByVehicle.get(job.vehicleId) ?? [];
+      const stranding = desk === 'dispatcher' ? strandedBy(job, { ...facts.fleet, held }, now) : null;
+      const given = { job, stranding, urgency: urgencyOf(job, now), isLater: isForLater(job, now) };
+      const rank = rules.findIndex(({ when, ids }) => ids.has(job.id) || when?.(given));
+      const rule = rules[rank];
+      if (!rule) return [];
+      const wanted = typeof rule.next === 'function' ? rule.next(given) : rule.next;
+      const isPossible = wanted === 'call' || wanted === 'open' || mayDo(actor, job, wanted, now);
+      const row: Attention = { job, stranding, reason: rule.reason, action: isPossible ? wanted : 'open' };
+      return { row, rank, due: `${arrivalDueAt(job)} ${job.id}` };
+    })
+    .sort((a, b) => a.rank - b.rank || (a.due < b.due ? -1 : 1))
+    .map(({ row }) => row);
+}
