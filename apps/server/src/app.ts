@@ -29,6 +29,7 @@ import { registerAppLinks } from './features/app-links';
 import { registerReview } from './features/demo/review';
 import { registerPrivacy } from './features/privacy';
 import { createRoads } from './core/roads';
+import { createTexts } from './core/texts';
 import { createApi } from './http/api';
 import { createIdempotency } from './http/idempotency';
 import { registerOpenApi } from './http/openapi';
@@ -94,6 +95,7 @@ async function createContext({
     jobs,
     api: createApi({ http, db, clock, callers, idempotently, rateLimit: config.rateLimit }),
     mailer: createMailer(base),
+    texts: await createTexts({ ...base, jobs }),
     roads: await createRoads(base),
     organisations: createOrganisations(base),
     alerts: createAlerts({ ...base, jobs }),

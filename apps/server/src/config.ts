@@ -5,6 +5,8 @@ import { DEFAULT_POOL_SIZE } from './db/postgres';
 import { phoneAppSettings } from './settings/phone-apps';
 import { privacySettings } from './settings/privacy';
 import { pushSettings } from './settings/push';
+import { wholeNumber } from './settings/numbers';
+import { textSettings } from './settings/texts';
 import { OperatorError } from './operator-error';
 import { allowedHostsSetting } from './outbound/destination-guard';
 import { defaultFounders, foundersSetting } from './settings/founders';
@@ -12,10 +14,6 @@ import { defaultFounders, foundersSetting } from './settings/founders';
 const DEFAULT_MAP_STYLE = 'https://tiles.openfreemap.org/styles/liberty';
 
 // Each message completes the sentence that begins with the variable's name.
-const wholeNumber = (min: number, max: number) => {
-  const error = `must be a whole number from ${min} to ${max}`;
-  return z.string().regex(/^\d+$/, error).transform(Number).pipe(z.number().min(min, error).max(max, error));
-};
 const address = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `must be an address like ${example}` });
 const webAddress = (example: string) => address(/^https?$/, example);
@@ -118,6 +116,7 @@ export function readConfig(environment: Environment) {
     rateLimit: data.RATE_LIMIT,
     webhookAllowHosts: data.WEBHOOK_ALLOW_HOSTS,
     push: parse(pushSettings, environment),
+    texts: parse(textSettings, environment),
     phoneApps: parse(phoneAppSettings, environment),
     privacy: parse(privacySettings, environment),
     routingUrl: data.ROUTING_URL?.replace(/\/+$/, ''),

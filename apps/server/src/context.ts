@@ -7,6 +7,7 @@ import type { JobStore } from './core/jobs/store';
 import type { Mailer } from './core/mail/mailer';
 import type { Organisations } from './core/organisations';
 import type { Roads } from './core/roads';
+import type { Texts } from './core/texts';
 import type { Api } from './http/api';
 import type { Idempotency } from './http/idempotency';
 import type { Background } from './runtime/background';
@@ -24,6 +25,7 @@ export interface Context {
   background: Background;
   tasks: Tasks;
   mailer: Mailer;
+  texts: Texts;
 
   http: FastifyInstance;
   api: Api;

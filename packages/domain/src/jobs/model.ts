@@ -145,6 +145,7 @@ export const JobEvent = z.object({
     'erasure',
     'provider_erasure',
     'seen',
+    'text_or_call',
     'late_report',
     'report_accepted',
     'report_declined',

@@ -22,3 +22,4 @@ export { settings } from './settings';
 export { shell } from './shell';
 export { sync } from './sync';
 export { team } from './team';
+export { texts } from './texts';

@@ -4,6 +4,7 @@ import { NOBODY_THERE } from '@taxi/domain/jobs/changes/settle';
 import { Need } from '@taxi/domain/jobs/inputs';
 import type { FieldChange, JobEvent } from '@taxi/domain/jobs/model';
 import { JobStatus } from '@taxi/domain/jobs/status';
+import { type TextReport, textReportOf } from '@taxi/domain/texts/outcomes';
 import { job as english } from '@/i18n/en/job';
 import type { Formats } from '@/i18n/formats';
 
@@ -39,6 +40,13 @@ function changeText({ field, from, to }: FieldChange, words: Words): string {
   return `${fieldText(field, t)}: ${valueText(field, from, words)} → ${valueText(field, to, words)}`;
 }
 
+export const textReportText = ({ purpose, outcome }: TextReport, t: Translate): string =>
+  t('report', {
+    ns: 'texts',
+    purpose: t(`purpose.${purpose}`, { ns: 'texts' }),
+    outcome: t(`outcome.${outcome}`, { ns: 'texts' }),
+  });
+
 function titleOf({ type, fromValue, toValue, details }: JobEvent, { t, format }: Words): string {
   const values = { from: fromValue ?? '', to: toValue ?? '' };
   switch (type) {
@@ -50,6 +58,10 @@ function titleOf({ type, fromValue, toValue, details }: JobEvent, { t, format }:
       return toValue ? t('event.promise', { time: format.time(toValue) }) : t('event.promiseWithdrawn');
     case 'pencil':
       return toValue ? t('event.pencil', values) : t('event.pencilRubbedOut');
+    case 'text_or_call': {
+      const report = textReportOf({ type, fromValue, toValue });
+      return report ? textReportText(report, t) : '';
+    }
     case 'undo':
       return t('event.undo', { step: statusText(fromValue, t) });
     case 'late_report':
