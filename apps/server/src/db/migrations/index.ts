@@ -22,6 +22,7 @@ import { sql as agreedPrices } from './020-agreed-prices';
 import { sql as officialTariffs } from './021-official-tariffs';
 import { sql as trips } from './022-trips';
 import { sql as messagesAndPhotos } from './023-messages-and-photos';
+import { sql as ownersAndOpenAlerts } from './024-owners-and-open-alerts';
 
 /** In order. A released migration is never edited: add another. */
 export const migrations: Migration[] = [
@@ -48,4 +49,5 @@ export const migrations: Migration[] = [
   { name: '021-official-tariffs', sql: officialTariffs },
   { name: '022-trips', sql: trips },
   { name: '023-messages-and-photos', sql: messagesAndPhotos },
+  { name: '024-owners-and-open-alerts', sql: ownersAndOpenAlerts },
 ];
