@@ -7,7 +7,7 @@ import { brotliCompress, gzip } from 'node:zlib';
 import { installIfStale } from './install.mjs';
 import { progress, projectRoot, setUpStep } from './run.mjs';
 
-const COMMON_SOURCES = ['package.json', 'package-lock.json', 'scripts/build.mjs', 'packages/domain/src'];
+const COMMON_SOURCES = ['package.json', 'package-lock.json', 'scripts/build.mjs', 'packages'];
 const NOT_SOURCE =
   /^(\.|(node_modules|dist|test|android|ios|expo-env\.d\.ts|maplibre-gl-worker\.mjs|outline)$)|\.test\.tsx?$/;
 const COMPRESSIBLE = /\.(m?js|css|json|webmanifest|svg|ttf|otf|ico)$/;

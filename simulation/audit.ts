@@ -3,7 +3,7 @@ import type { JobDetail, JobEvent } from '@taxi/domain/jobs/model';
 import { isFinal, type JobStatus } from '@taxi/domain/jobs/status';
 import { CLOCK_TOLERANCE_MS } from '@taxi/domain/location/positions';
 import { expect } from 'vitest';
-import { targetOf } from '@/sync/queue/action';
+import { targetOf } from '@taxi/client/queue/action';
 import type { Shift, Tap } from './shift';
 
 export type Fate = 'applied' | 'taken back' | 'made for them' | 'parked' | 'corrected';

@@ -2,7 +2,7 @@ import { locationApi } from '@taxi/domain/api/location';
 import { addMs, DAY, SECOND } from '@taxi/domain/common/time';
 import { PING_INTERVAL_MS } from '@taxi/domain/location/positions';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { MAX_STORED_PINGS, pingsKey } from '@/sync/pings/ping-queue';
+import { MAX_STORED_PINGS, pingsKey } from '@taxi/client/pings/ping-queue';
 import { buildWorld, jobIn } from '../apps/server/test/builders';
 import { startTestServer, type TestServer } from '../apps/server/test/server';
 import { clear, noCoverage } from './network';

@@ -3,7 +3,7 @@ import { ridesApi } from '@taxi/domain/api/rides';
 import { HOUR, MINUTE, SECOND, type Instant } from '@taxi/domain/common/time';
 import type { Job } from '@taxi/domain/jobs/model';
 import { isFinal, isRide, nextStep } from '@taxi/domain/jobs/status';
-import type { Intent, QueuedAction } from '@/sync/queue/action';
+import type { Intent, QueuedAction } from '@taxi/client/queue/action';
 import { jobIn } from '../apps/server/test/builders';
 import type { TestServer } from '../apps/server/test/server';
 import { Refused } from '../apps/server/test/client';

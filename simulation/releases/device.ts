@@ -1,4 +1,4 @@
-import { createMemoryDevice } from '@/platform/storage/memory';
+import { createMemoryDevice } from '@taxi/client/storage/memory';
 
 type Device = ReturnType<typeof createMemoryDevice>;
 

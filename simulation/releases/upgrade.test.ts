@@ -5,7 +5,7 @@ import { locationApi } from '@taxi/domain/api/location';
 import { trackingApi } from '@taxi/domain/api/tracking';
 import { QueryClient } from '@tanstack/react-query';
 import { describe, expect, test } from 'vitest';
-import { createMemoryDevice } from '@/platform/storage/memory';
+import { createMemoryDevice } from '@taxi/client/storage/memory';
 import { openStoredCache } from '@/sync/cache/stored-cache';
 import { createJobStore } from '@/sync/jobs/job-store';
 import { createSession } from '@/sync/session/session';

@@ -2,12 +2,12 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import type { z } from 'zod';
 import { RequestDraft } from '@/features/requests/form/values';
 import { storedDraft } from '@/parts/drafts/stored-draft';
-import { CompletionDraft } from '@/parts/job/typed-completion';
+import { CompletionDraft } from '@taxi/client/completion/typed-completion';
 import { storage } from '@/platform/storage';
 import { recordingOf, RELEASES } from '../../../simulation/releases/recordings';
 
 vi.mock('@/platform/storage', async () => ({
-  storage: (await import('@/platform/storage/memory')).createMemoryDevice().open(),
+  storage: (await import('@taxi/client/storage/memory')).createMemoryDevice().open(),
 }));
 
 const SCHEMAS: Record<string, z.ZodType<object>> = { completion: CompletionDraft, request: RequestDraft };

@@ -5,14 +5,14 @@ import { createStore } from 'zustand/vanilla';
 import { storage } from '@/platform/storage';
 import { queryClient } from './cache/query-client';
 import { openStoredCache } from './cache/stored-cache';
-import type { Api } from './http/client';
+import type { Api } from '@taxi/client/http/client';
 import { jobStore } from './jobs/app-jobs';
 import { newId } from './new-id';
-import { createPingQueue } from './pings/ping-queue';
-import type { QueuedAction } from './queue/action';
-import { createActionQueue } from './queue/action-queue';
+import { createPingQueue } from '@taxi/client/pings/ping-queue';
+import type { QueuedAction } from '@taxi/client/queue/action';
+import { createActionQueue } from '@taxi/client/queue/action-queue';
 import { explainSetback } from './queue/explain-setback';
-import { createKeptForms, type KeptForm } from './queue/kept-forms';
+import { createKeptForms, type KeptForm } from '@taxi/client/queue/kept-forms';
 
 /** What a person may see changes with their membership and role, so each has a cache of its own. */
 export const scopeOf = ({ userId, member }: Me) => `${userId} ${member?.id} ${member?.role}`;

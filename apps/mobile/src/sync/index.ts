@@ -3,13 +3,13 @@ import { catchUps, ownChanges, serverMessages } from './live/messages';
 
 export { KEPT_OFFLINE, queryClient, refetchAfterChange } from './cache/query-client';
 export { api, apiFile, currentMe } from './device';
-export { ApiError, hasCode, isConflict } from './http/api-error';
+export { ApiError, hasCode, isConflict } from '@taxi/client/http/api-error';
 export { changeJob, useJobChange } from './jobs/change-job';
 export { useJob, useJobs, useKnownJobs, useJobsWhere, type ShownJobDetail } from './jobs/hooks';
 export { allPages, useLinks, useMembers, useVehicles } from './lists';
 export { usePositions, useTrace } from './live/positions';
 export { catchUp, POLL_INTERVAL_MS } from './live/stay-current';
-export { isPending, type QueuedAction, type TypedCompletion } from './queue/action';
+export { isPending, type QueuedAction, type TypedCompletion } from '@taxi/client/queue/action';
 export {
   deleteForm,
   dismissParked,
@@ -31,8 +31,8 @@ export {
   useUnsentCount,
   useUnsentForms,
 } from './queue/hooks';
-export type { FormJob, KeptForm } from './queue/kept-forms';
-export type { TimelineEvent } from './queue/overlay';
+export type { FormJob, KeptForm } from '@taxi/client/queue/kept-forms';
+export type { TimelineEvent } from '@taxi/client/queue/overlay';
 export { refreshMe, setServerAddress, signOut, updateMe } from './session/commands';
 export { useMe, useMember, useOnline, useOutdated, useServerAddress, useSession } from './session/hooks';
 export { SyncProvider } from './SyncProvider';

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { expect, test, vi } from 'vitest';
 import type { SystemNotifications } from '@/platform/push/types';
-import { createMemoryDevice } from '@/platform/storage/memory';
+import { createMemoryDevice } from '@taxi/client/storage/memory';
 import { startAlertCentre } from './alert-centre';
 import type { MessageListener } from './channels';
 

@@ -1,6 +1,6 @@
 import { claimAlert, type PushMessage } from '@/platform/push/message';
 import { showsNotifications, type SystemNotifications } from '@/platform/push/types';
-import type { DeviceStorage } from '@/platform/storage/types';
+import type { DeviceStorage } from '@taxi/client/storage/types';
 import type { PushChannel } from './channels';
 
 interface Dependencies {

@@ -8,8 +8,8 @@ import {
   type NotificationPermission,
   type SystemNotifications,
 } from '@/platform/push/types';
-import type { DeviceStorage } from '@/platform/storage/types';
-import type { Api } from '@/sync/http/client';
+import type { DeviceStorage } from '@taxi/client/storage/types';
+import type { Api } from '@taxi/client/http/client';
 
 /** `wasMissed` marks a message that was found by asking, some time after it was sent. */
 export type MessageListener = (message: PushMessage, wasMissed: boolean) => void;

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { shareFile } from '@/platform/share';
-import type { ApiFile } from '@/sync/http/client';
+import type { ApiFile } from '@taxi/client/http/client';
 import { toastError } from '@/ui';
 
 /** Fetches a file and hands it to the user. */

@@ -16,7 +16,7 @@ import {
   toFormValues,
   type FormResult,
   type FormValues,
-} from '@/parts/job/typed-completion';
+} from '@taxi/client/completion/typed-completion';
 import { useCompletionForm } from './use-completion-form';
 
 interface Props {

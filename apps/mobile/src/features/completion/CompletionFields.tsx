@@ -6,7 +6,7 @@ import { useFormat } from '@/i18n/use-format';
 import { asTyped } from '@taxi/domain/common/typed-number';
 import type { FormJob, KeptForm } from '@/sync';
 import { Banner, Button, Column, DateTimeField, Row, TextField, useLayout } from '@/ui';
-import { figuresOf } from '@/parts/job/typed-completion';
+import { figuresOf } from '@taxi/client/completion/typed-completion';
 import type { CompletionForm } from './use-completion-form';
 
 interface Props {

@@ -16,7 +16,7 @@ import {
   toCompletion,
   type FormResult,
   type FormValues,
-} from '@/parts/job/typed-completion';
+} from '@taxi/client/completion/typed-completion';
 import { haptics } from '@/platform/haptics';
 import {
   keepForm,
@@ -30,7 +30,7 @@ import {
 import { Banner, Button, MainButton, showSaveError, TextField, toast, toastError } from '@/ui';
 import { CompletionFields } from './CompletionFields';
 import { CompletionFrame, leaveCompletion, UnfilledFrame } from './CompletionFrame';
-import { openingForm } from './opening-form';
+import { openingForm } from '@taxi/client/completion/opening-form';
 import { SignatureField } from './SignatureField';
 import { Total } from './Total';
 import { useCompletionForm } from './use-completion-form';

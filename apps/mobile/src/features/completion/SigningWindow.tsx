@@ -4,7 +4,7 @@ import { View, type GestureResponderEvent } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { BrowserExits, Button, Column, makeStyles, Overlay, Row, Text } from '@/ui';
 import { Ink } from '@/parts/job/Signature';
-import { addInk, fittedPath, pathOf, type InkPoint } from './signature-path';
+import { addInk, fittedPath, pathOf, type InkPoint } from '@taxi/client/completion/signature-path';
 
 /** A window of its own: a sheet or a scrolling form would take the finger's strokes for its gestures. */
 export function SigningWindow({

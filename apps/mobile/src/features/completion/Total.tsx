@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import type { FormJob } from '@/sync';
 import { Row, Text } from '@/ui';
-import { figuresOf } from '@/parts/job/typed-completion';
+import { figuresOf } from '@taxi/client/completion/typed-completion';
 import type { CompletionForm } from './use-completion-form';
 
 /** Stays beside the button, so that nobody sends an amount that they have not seen. */

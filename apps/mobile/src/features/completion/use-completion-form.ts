@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { asTyped } from '@taxi/domain/common/typed-number';
 import { now, type FormJob } from '@/sync';
 import { useZodForm } from '@/ui';
-import { completionFormSchema, figuresOf, type FormValues } from '@/parts/job/typed-completion';
+import { completionFormSchema, figuresOf, type FormValues } from '@taxi/client/completion/typed-completion';
 
 /** The form's state. Its fare follows the tariff for as long as nobody types another. */
 export function useCompletionForm(job: FormJob, startValues: FormValues) {

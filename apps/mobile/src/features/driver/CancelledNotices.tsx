@@ -9,7 +9,7 @@ import { useJobFormat } from '@/i18n/use-format';
 import { storage } from '@/platform/storage';
 import { correctedTime, onOwnChange, useJobs, useKnownJobs, useMember } from '@/sync';
 import { jobStore } from '@/sync/jobs/app-jobs';
-import { storedList } from '@/sync/stored-list';
+import { storedList } from '@taxi/client/stored-list';
 import { Banner, Button, Row, toastError, useNow } from '@/ui';
 
 const acknowledged = storedList(storage, 'acknowledged-cancellations', z.string());

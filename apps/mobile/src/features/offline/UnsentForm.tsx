@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { completionFormSchema, toCompletion } from '@/parts/job/typed-completion';
+import { completionFormSchema, toCompletion } from '@taxi/client/completion/typed-completion';
 import { deleteForm, now, queueCompletion, useMe, type KeptForm } from '@/sync';
 import { Banner, Button, ConfirmButton, Fact, Row, toastError } from '@/ui';
 import { DrawnSignature, UnsentItem } from './UnsentItem';

@@ -12,7 +12,7 @@ import { showsNotifications } from '@/platform/push/types';
 import { ring } from '@/platform/ring';
 import { storage } from '@/platform/storage';
 import { api, now } from '@/sync';
-import { awaitBriefly } from '@/sync/await-briefly';
+import { awaitBriefly } from '@taxi/client/await-briefly';
 import { connection } from '@/sync/device';
 import type { Finding } from './types';
 

@@ -1,5 +1,5 @@
 import type { Job } from '@taxi/domain/jobs/model';
-import { hasCode, isRefusal } from '@/sync/http/api-error';
+import { hasCode, isRefusal } from '@taxi/client/http/api-error';
 import { newId } from '@/sync/new-id';
 import type { Unanswered } from './form/values';
 

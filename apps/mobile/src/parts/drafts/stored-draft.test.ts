@@ -6,7 +6,7 @@ import { draftKey, eraseDrafts } from '@/sync/session/drafts';
 import { storedDraft } from './stored-draft';
 
 vi.mock('@/platform/storage', async () => ({
-  storage: (await import('@/platform/storage/memory')).createMemoryDevice().open(),
+  storage: (await import('@taxi/client/storage/memory')).createMemoryDevice().open(),
 }));
 
 const schema = z.object({ fare: z.string(), notes: z.string(), needs: z.array(z.string()) }).partial();

@@ -2,7 +2,7 @@ import { DAY } from '@taxi/domain/common/time';
 import { z } from 'zod';
 import { storage } from '@/platform/storage';
 import { draftKey } from '@/sync/session/drafts';
-import { storedList } from '@/sync/stored-list';
+import { storedList } from '@taxi/client/stored-list';
 
 export interface DraftPlace<Values> {
   /** The kind of form. */

@@ -1,4 +1,4 @@
-import { promised } from '../promised';
+import { promised } from '@taxi/client/promised';
 import { fixInTime, toFix } from './fix';
 import type { Fix, LocationAccess, Locator } from './types';
 

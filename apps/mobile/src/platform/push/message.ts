@@ -1,4 +1,4 @@
-import type { DeviceStorage } from '../storage/types';
+import type { DeviceStorage } from '@taxi/client/storage/types';
 
 // Shared with the service worker, so it imports nothing that runs.
 

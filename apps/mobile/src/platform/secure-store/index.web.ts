@@ -1,4 +1,4 @@
-import { promised } from '../promised';
+import { promised } from '@taxi/client/promised';
 import type { TokenStore } from './types';
 
 const TOKEN_KEY = 'taxi-dispatch.session-token';

@@ -1,4 +1,4 @@
-import { promised } from '../promised';
+import { promised } from '@taxi/client/promised';
 import type { SharedFile } from './types';
 
 /** Browsers read the address some time after the click. */

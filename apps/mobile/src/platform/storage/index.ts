@@ -1,6 +1,6 @@
 import store from 'expo-sqlite/kv-store';
-import { promised } from '../promised';
-import type { DeviceStorage } from './types';
+import { promised } from '@taxi/client/promised';
+import type { DeviceStorage } from '@taxi/client/storage/types';
 
 // The store's asynchronous update opens a second connection, on which any other write fails with
 // "database is locked". Its synchronous calls share one.

@@ -1,6 +1,6 @@
 import { DAY, SECOND } from '@taxi/domain/common/time';
 import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
-import { isRefusal } from '../http/api-error';
+import { isRefusal } from '@taxi/client/http/api-error';
 
 const RETRY_INTERVAL_MS = 20 * SECOND;
 

@@ -1,7 +1,7 @@
 import { DAY } from '@taxi/domain/common/time';
 import { QueryClient } from '@tanstack/react-query';
 import { expect, test } from 'vitest';
-import { createMemoryDevice } from '@/platform/storage/memory';
+import { createMemoryDevice } from '@taxi/client/storage/memory';
 import { createJobStore } from '../jobs/job-store';
 import { KEPT_OFFLINE } from './query-client';
 import { openStoredCache } from './stored-cache';

@@ -9,11 +9,11 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 import { z } from 'zod';
-import type { DeviceStorage } from '@/platform/storage/types';
+import type { DeviceStorage } from '@taxi/client/storage/types';
 import { version as appVersion } from '../../../package.json';
 import { jobKeys } from '../jobs/app-jobs';
 import type { JobStore } from '../jobs/job-store';
-import { readJson } from '../parse-json';
+import { readJson } from '@taxi/client/parse-json';
 
 const SAVE_INTERVAL_MS = SECOND;
 const ENDED_JOBS_KEPT = 100;

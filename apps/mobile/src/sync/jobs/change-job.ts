@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { toastError } from '@/ui';
 import { refetchAfterChange } from '../cache/query-client';
 import { api } from '../device';
-import { isConflict } from '../http/api-error';
-import type { CallOptions } from '../http/client';
+import { isConflict } from '@taxi/client/http/api-error';
+import type { CallOptions } from '@taxi/client/http/client';
 import { ownChanges } from '../live/messages';
 import { jobKeys, jobStore } from './app-jobs';
 

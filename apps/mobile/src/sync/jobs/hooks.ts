@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { usePendingOn } from '../queue/hooks';
-import { withPendingActions, type TimelineEvent } from '../queue/overlay';
+import { withPendingActions, type TimelineEvent } from '@taxi/client/queue/overlay';
 import { useMember } from '../session/hooks';
 import { jobStore } from './app-jobs';
 import { openView } from './open-views';

@@ -3,7 +3,7 @@ import { MINUTE } from '@taxi/domain/common/time';
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import { KEPT_OFFLINE } from '../cache/query-client';
 import { api } from '../device';
-import { hasCode } from '../http/api-error';
+import { hasCode } from '@taxi/client/http/api-error';
 import { readAllPages } from '../http/pages';
 import { jobKeys, jobStore } from './app-jobs';
 

@@ -1,8 +1,8 @@
 import { ServerMessage, SOCKET_PATH, type ClientMessage } from '@taxi/domain/api/socket';
 import { SECOND } from '@taxi/domain/common/time';
-import { REQUEST_TIMEOUT_MS } from '../http/client';
-import { backoffMs } from '../retry-loop';
-import { readJson } from '../parse-json';
+import { REQUEST_TIMEOUT_MS } from '@taxi/client/http/client';
+import { backoffMs } from '@taxi/client/retry-loop';
+import { readJson } from '@taxi/client/parse-json';
 
 export const HEARTBEAT_MS = 25 * SECOND;
 

@@ -7,7 +7,7 @@ import { queryClient, refetchAfterChange, refetchInCase } from '../cache/query-c
 import { connection, currentAddress, currentMe, currentToken } from '../device';
 import { jobKeys, jobStore } from '../jobs/app-jobs';
 import { openJobsQuery } from '../jobs/queries';
-import { createRetryLoop } from '../retry-loop';
+import { createRetryLoop } from '@taxi/client/retry-loop';
 import { refreshMe } from '../session/commands';
 import { catchUps, serverMessages } from './messages';
 import { connectSocket } from './socket';

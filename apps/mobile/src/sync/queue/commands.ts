@@ -2,10 +2,10 @@ import type { Point } from '@taxi/domain/common/geo';
 import type { DriverStep } from '@taxi/domain/jobs/status';
 import type { Ping } from '@taxi/domain/location/positions';
 import { currentAccount, currentMe } from '../device';
-import { ApiError } from '../http/api-error';
+import { ApiError } from '@taxi/client/http/api-error';
 import { ownChanges } from '../live/messages';
-import type { Intent, TappedJob, TypedCompletion } from './action';
-import type { KeptForm } from './kept-forms';
+import type { Intent, TappedJob, TypedCompletion } from '@taxi/client/queue/action';
+import type { KeptForm } from '@taxi/client/queue/kept-forms';
 
 async function queue(job: TappedJob, intent: Intent, place?: Point | null) {
   const account = await currentAccount();

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { i18n } from '@/i18n';
 import { toast, toastError } from '@/ui';
-import type { QueuedAction } from './action';
-import type { Verdict } from './delivery';
+import type { QueuedAction } from '@taxi/client/queue/action';
+import type { Verdict } from '@taxi/client/queue/delivery';
 
 /** Tells the user when an action did not simply go through. */
 export function explainSetback({ job }: QueuedAction, verdict: Verdict) {

@@ -4,7 +4,7 @@ import type { Account } from '../account';
 import { signedIn } from '../device';
 import { jobStore } from '../jobs/app-jobs';
 import { useLastPresent } from '../session/hooks';
-import { isPending, type Intent } from './action';
+import { isPending, type Intent } from '@taxi/client/queue/action';
 
 function useUnsent<Selected>(select: (unsent: ReturnType<Account['unsent']['getState']>) => Selected) {
   const account = useLastPresent(

@@ -1,6 +1,6 @@
 import type { Me } from '@taxi/domain/api/auth';
 import { expect, test } from 'vitest';
-import { createMemoryDevice } from '@/platform/storage/memory';
+import { createMemoryDevice } from '@taxi/client/storage/memory';
 import { createSession } from './session';
 
 const person = (email: string): Me => ({

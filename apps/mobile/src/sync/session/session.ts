@@ -2,9 +2,9 @@ import { Me } from '@taxi/domain/api/auth';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import type { TokenStore } from '@/platform/secure-store/types';
-import type { DeviceStorage } from '@/platform/storage/types';
-import { ApiError } from '../http/api-error';
-import { readJson } from '../parse-json';
+import type { DeviceStorage } from '@taxi/client/storage/types';
+import { ApiError } from '@taxi/client/http/api-error';
+import { readJson } from '@taxi/client/parse-json';
 
 export interface SessionState {
   status: 'loading' | 'signedOut' | 'signedIn';

@@ -2,7 +2,7 @@ import { DAY, HOUR, MINUTE, SECOND, toInstant } from '@taxi/domain/common/time';
 import type { Ping } from '@taxi/domain/location/positions';
 import fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import { createMemoryDevice } from '@/platform/storage/memory';
+import { createMemoryDevice } from '@taxi/client/storage/memory';
 import { trackingPlan } from './plan';
 import { createRecorder } from './recorder';
 

@@ -3,7 +3,7 @@ import type { Point } from '@taxi/domain/common/geo';
 import { HOUR, MINUTE, SECOND, toInstant } from '@taxi/domain/common/time';
 import { CLOCK_TOLERANCE_MS, PING_INTERVAL_MS, type Ping } from '@taxi/domain/location/positions';
 import type { Fix } from '@/platform/location/types';
-import type { DeviceStorage } from '@/platform/storage/types';
+import type { DeviceStorage } from '@taxi/client/storage/types';
 import type { TrackingPlan } from './plan';
 
 const STORAGE_KEY = 'driver-tracking';

@@ -1,6 +1,6 @@
 import { locationApi } from '@taxi/domain/api/location';
 import { MAX_PINGS_PER_BATCH, Ping } from '@taxi/domain/location/positions';
-import type { DeviceStorage } from '@/platform/storage/types';
+import type { DeviceStorage } from '../storage/types';
 import { awaitBriefly } from '../await-briefly';
 import { isRefusal } from '../http/api-error';
 import type { Api } from '../http/client';

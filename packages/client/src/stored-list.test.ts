@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
-import { createMemoryDevice } from '@/platform/storage/memory';
+import { createMemoryDevice } from './storage/memory';
 import { storedList } from './stored-list';
 
 test('any text comes back as it was stored, line breaks included', async () => {

@@ -1,7 +1,7 @@
 import type { TariffTerms } from '@taxi/domain/billing/tariff';
 import { Trip } from '@taxi/domain/roads/trip';
 import { z } from 'zod';
-import type { DeviceStorage } from '@/platform/storage/types';
+import type { DeviceStorage } from '../storage/types';
 import { storedList } from '../stored-list';
 import { TappedJob } from './action';
 

@@ -1,9 +1,9 @@
 import { draftCompletion } from '@taxi/domain/billing/completion-draft';
 import type { Instant } from '@taxi/domain/common/time';
 import type { Job } from '@taxi/domain/jobs/model';
-import { toFormValues } from '@/parts/job/typed-completion';
-import type { TypedCompletion } from '@/sync/queue/action';
-import type { KeptForm } from '@/sync/queue/kept-forms';
+import { toFormValues } from './typed-completion';
+import type { TypedCompletion } from '../queue/action';
+import type { KeptForm } from '../queue/kept-forms';
 
 interface Sources {
   now: Instant;

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { DeviceStorage } from '@/platform/storage/types';
+import type { DeviceStorage } from './storage/types';
 import { parseJson } from './parse-json';
 
 /**

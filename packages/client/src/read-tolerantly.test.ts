@@ -4,7 +4,7 @@ import { JOB_FIELDS } from '@taxi/domain/jobs/fields';
 import { Job } from '@taxi/domain/jobs/model';
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
-import { completedJob } from '../../../../packages/domain/test/billing';
+import { completedJob } from '../../domain/test/billing';
 import { readTolerantly } from './read-tolerantly';
 
 const job = Job.parse(completedJob());

@@ -8,8 +8,8 @@ import type { Job } from '@taxi/domain/jobs/model';
 import { dropoffError } from '@taxi/domain/jobs/timing';
 import { z } from 'zod';
 import { asTyped, typedNumber } from '@taxi/domain/common/typed-number';
-import type { TypedCompletion } from '@/sync/queue/action';
-import type { FormJob, KeptForm } from '@/sync/queue/kept-forms';
+import type { TypedCompletion } from '../queue/action';
+import type { FormJob, KeptForm } from '../queue/kept-forms';
 
 const { shape } = CompletionData;
 

@@ -3,7 +3,7 @@ import type { Point } from '@taxi/domain/common/geo';
 import type { Instant } from '@taxi/domain/common/time';
 import type { Job } from '@taxi/domain/jobs/model';
 import { z } from 'zod';
-import type { DeviceStorage } from '@/platform/storage/types';
+import type { DeviceStorage } from '../storage/types';
 import { hasCode, type ApiError } from '../http/api-error';
 import type { Api } from '../http/client';
 import { createRetryLoop } from '../retry-loop';

@@ -1,6 +1,6 @@
 import { HOUR, MINUTE, SECOND } from '@taxi/domain/common/time';
 import { expect, test } from 'vitest';
-import { createMemoryDevice } from '@/platform/storage/memory';
+import { createMemoryDevice } from '../storage/memory';
 import { createClock } from './clock';
 
 const NOON = '2027-01-06T12:00:00.000Z';

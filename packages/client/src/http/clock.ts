@@ -1,6 +1,6 @@
 import { SECOND, toInstant, type Instant } from '@taxi/domain/common/time';
 import { CLOCK_TOLERANCE_MS } from '@taxi/domain/location/positions';
-import type { DeviceStorage } from '@/platform/storage/types';
+import type { DeviceStorage } from '../storage/types';
 
 const OFFSET_KEY = 'clock-offset';
 /** A `Date` header counts whole seconds and takes time to arrive, so it is no more exact than this. */
