@@ -23,6 +23,7 @@ import { sql as officialTariffs } from './021-official-tariffs';
 import { sql as trips } from './022-trips';
 import { sql as messagesAndPhotos } from './023-messages-and-photos';
 import { sql as ownersAndOpenAlerts } from './024-owners-and-open-alerts';
+import { sql as jobLinks } from './025-job-links';
 
 /** In order. A released migration is never edited: add another. */
 export const migrations: Migration[] = [
@@ -50,4 +51,5 @@ export const migrations: Migration[] = [
   { name: '022-trips', sql: trips },
   { name: '023-messages-and-photos', sql: messagesAndPhotos },
   { name: '024-owners-and-open-alerts', sql: ownersAndOpenAlerts },
+  { name: '025-job-links', sql: jobLinks },
 ];
