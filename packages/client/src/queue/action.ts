@@ -11,6 +11,7 @@ const TypedCompletion = z.object({
   dropoffAt: z.string(),
   distanceKm: z.number(),
   waitingMin: z.number(),
+  supplements: z.array(z.string()).optional(),
   tollsEur: z.number(),
   fareEur: z.number(),
   signedBy: z.string(),

@@ -1,3 +1,4 @@
+import { BaseLegs } from '@taxi/domain/billing/base-legs';
 import type { TariffTerms } from '@taxi/domain/billing/tariff';
 import { Trip } from '@taxi/domain/roads/trip';
 import { z } from 'zod';
@@ -12,6 +13,8 @@ const FormJob = TappedJob.extend({
   timeZone: z.string(),
   boardedAt: z.string().nullable(),
   tariff: z.custom<TariffTerms | null>(),
+  baseLegs: BaseLegs.nullable().catch(null),
+  passengers: z.number().catch(1),
   capEur: z.number().nullable(),
   capKm: z.number().nullable(),
   quote: Trip.nullable().catch(null),

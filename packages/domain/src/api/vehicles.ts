@@ -6,6 +6,8 @@ import { ById, endpoint, pageOf, PageQuery } from './endpoint';
 const VehicleDetails = z.object({
   plate: text(20).refine((plate) => plateKey(plate) !== '', because('required')),
   model: optionalText(120).optional(),
+  licenceNumber: optionalText(20).optional(),
+  licenceTown: optionalText(80).optional(),
   seats: z.int().min(1).max(MAX_SEATS),
   equipment: z.array(Equipment).max(Equipment.options.length).optional(),
   active: z.boolean().optional(),

@@ -26,6 +26,7 @@ export const CHARGE_COMPLETION_FIELDS = [
   'gpsKm',
   'gpsEstimated',
   'waitingMin',
+  'supplements',
   ...AMOUNTS,
 ] as const;
 

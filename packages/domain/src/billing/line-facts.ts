@@ -31,6 +31,8 @@ export const BILLED_FIELDS = [
   'capEur',
   'capKm',
   'tariff',
+  'baseLegs',
+  'passengers',
   'enRouteAt',
   'onSiteAt',
   'boardedAt',
@@ -65,7 +67,8 @@ function checksOf({ kind, at, distanceKm, waitingMin, fareEur, tollsEur }: Entry
   if (distanceKm === null || waitingMin === null) return UNCHECKED;
 
   const gpsKm = job.completion?.gpsKm ?? null;
-  const { quote, warnings } = checkCompletion(job, { distanceKm, waitingMin, fareEur, gpsKm });
+  const supplements = job.completion?.supplements;
+  const { quote, warnings } = checkCompletion(job, { distanceKm, waitingMin, supplements, fareEur, gpsKm });
   warnings.push(...tripWarnings(job, { distanceKm, waitingMin, tollsEur, dropoffAt: at }));
   if (job.overlaps) warnings.push('overlaps');
   if (job.writtenAfterwards) warnings.push('written_afterwards');

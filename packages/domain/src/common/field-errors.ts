@@ -8,6 +8,7 @@ const MESSAGES = {
   too_long: 'must have at most {limit} characters',
   too_many: 'must have at most {limit} items',
   too_many_decimals: 'must have at most {limit} decimals',
+  same_name: 'must differ from the other names',
   not_a_number: 'must be a number',
   ambiguous_number: 'could mean {limit} or a thousandth of it',
   out_of_order: 'must lie between the steps before and after it',

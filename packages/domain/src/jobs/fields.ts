@@ -57,6 +57,7 @@ export const JOB_FIELDS: { [Name in keyof JobRecord]-?: Field<Name> } = {
   capEur: { blank: null, seenBy: 'both', editedBy: 'requester', personal: 'trip' },
   capKm: { blank: null, seenBy: 'both', editedBy: 'requester', personal: 'trip' },
   quote: { blank: null, seenBy: 'both', editedBy: 'rules', personal: 'trip' },
+  baseLegs: { blank: null, seenBy: 'both', editedBy: 'rules', personal: 'trip' },
   tariff: { blank: null, seenBy: 'both', editedBy: 'rules', personal: 'no' },
 
   status: { blank: 'received', seenBy: 'both', editedBy: 'rules', personal: 'no' },
@@ -66,6 +67,8 @@ export const JOB_FIELDS: { [Name in keyof JobRecord]-?: Field<Name> } = {
   vehicleId: { blank: null, seenBy: 'both', editedBy: 'rules', personal: 'no' },
   vehiclePlate: { blank: null, seenBy: 'both', editedBy: 'rules', personal: 'no' },
   vehicleModel: { blank: null, seenBy: 'both', editedBy: 'rules', personal: 'no' },
+  licenceNumber: { blank: null, seenBy: 'both', editedBy: 'rules', personal: 'no' },
+  licenceTown: { blank: null, seenBy: 'both', editedBy: 'rules', personal: 'no' },
   pencilledDriverId: { blank: null, seenBy: 'provider', editedBy: 'rules', personal: 'no' },
   formerDriverIds: { blank: [], seenBy: 'nobody', editedBy: 'rules', personal: 'no' },
   formerVehicleIds: { blank: {}, seenBy: 'nobody', editedBy: 'rules', personal: 'no' },

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { Precision } from '../addresses/suggestion';
+import { MAX_SUPPLEMENTS, Supplement } from '../billing/tariff';
 import { Euros, Id, Latitude, Longitude, optionalText, Phone, text, Timestamp } from '../common/fields';
 import { MAX_SEATS } from '../orgs/model';
 import { DriverStep, JobStatus } from './status';
@@ -112,6 +113,11 @@ export const CompletionData = z.object({
   dropoffAt: Timestamp,
   distanceKm: Kilometres,
   waitingMin: z.int().min(0).max(1440),
+  supplements: z
+    .array(Supplement.shape.name)
+    .max(MAX_SUPPLEMENTS)
+    .optional()
+    .describe("Names of the tariff's supplements that have no condition and are part of `fareEur`."),
   tollsEur: Euros,
   fareEur: Euros.describe('Includes waiting and VAT, not tolls.'),
   signedBy: text(200),

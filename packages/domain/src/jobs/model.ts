@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { Precision } from '../addresses/suggestion';
+import { BaseLegs } from '../billing/base-legs';
 import { TariffTerms } from '../billing/tariff';
 import { Id, Timestamp } from '../common/fields';
 import { Role } from '../orgs/model';
@@ -14,6 +15,7 @@ export const Completion = z.object({
   gpsKm: z.number().nullable(),
   gpsEstimated: z.boolean().optional().describe('Part of `gpsKm` bridges a stretch with no GPS.'),
   waitingMin: z.int(),
+  supplements: z.array(z.string()).optional().describe("The tariff's that were ticked, by name."),
   tollsEur: z.number(),
   fareEur: z.number(),
   signedBy: z.string(),
@@ -56,6 +58,7 @@ export const Job = z.object({
   capEur: z.number().nullable(),
   capKm: z.number().nullable(),
   tariff: TariffTerms.nullable(),
+  baseLegs: BaseLegs.nullable().describe('Null unless the tariff charges them and the provider has a base.'),
   quote: Trip.nullable().describe('The distance and time as ordered, renewed when a place is edited.'),
 
   status: JobStatus,
@@ -65,6 +68,8 @@ export const Job = z.object({
   vehicleId: Id.nullable(),
   vehiclePlate: maybeText,
   vehicleModel: maybeText,
+  licenceNumber: maybeText.describe("The vehicle's taxi licence."),
+  licenceTown: maybeText,
   pencilledDriverId: Id.nullable().describe('Shown to the provider only.'),
   promisedAt: maybeTime,
   acceptedAt: maybeTime,

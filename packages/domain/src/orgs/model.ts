@@ -69,6 +69,8 @@ export const Vehicle = z.object({
   orgId: Id,
   plate: z.string(),
   model: z.string(),
+  licenceNumber: z.string().describe('Of its taxi licence.'),
+  licenceTown: z.string().describe('The town that granted the licence.'),
   seats: z.int().describe('Passenger seats.'),
   equipment: z.array(Equipment).describe('The needs of a job that it is fitted for.'),
   active: z.boolean(),

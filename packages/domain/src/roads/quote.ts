@@ -1,4 +1,4 @@
-import { bandAt, quoteAtBand } from '../billing/fare';
+import { type PricedJob, quoteJob } from '../billing/fare';
 import { type Job, placesOf } from '../jobs/model';
 import { estimateTrip, type Trip } from './trip';
 
@@ -8,12 +8,8 @@ export type QuotedJob = Pick<Job, 'quote'> & Parameters<typeof placesOf>[0];
 export const tripOf = (job: QuotedJob): Trip => job.quote ?? estimateTrip(placesOf(job));
 
 /** The fare for the trip with no waiting, at the rate of its scheduled time. Null without a tariff. */
-export function expectedFareEur(
-  { tariff, scheduledAt, timeZone }: Pick<Job, 'tariff' | 'scheduledAt' | 'timeZone'>,
+export const expectedFareEur = (
+  job: Omit<PricedJob, 'boardedAt'> & Pick<Job, 'scheduledAt'>,
   { distanceKm }: Pick<Trip, 'distanceKm'>,
-): number | null {
-  return (
-    tariff &&
-    quoteAtBand(tariff, bandAt(tariff, scheduledAt, timeZone), { distanceKm, waitingMin: 0 }).fareEur
-  );
-}
+): number | null =>
+  quoteJob({ ...job, boardedAt: job.scheduledAt }, { distanceKm, waitingMin: 0 })?.fareEur ?? null;

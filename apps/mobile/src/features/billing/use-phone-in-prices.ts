@@ -12,6 +12,8 @@ export function usePhoneInPrices(customerId: string | null, at: Instant | null, 
   const day = at ? wallClock(at, timeZone).date : today;
   return {
     timeZone,
+    passengers: 1,
+    baseLegs: null,
     tariff: tariffInForce(tariffs, customer ? payerOf(billedTo(customer)) : null, day) ?? null,
   };
 }

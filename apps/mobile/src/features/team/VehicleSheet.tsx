@@ -29,7 +29,7 @@ export function VehicleSheet({ vehicle, onClose }: { vehicle?: Vehicle; onClose:
   const { t } = useTranslation(['team', 'dispatch', 'job', 'common']);
   const form = useZodForm(
     vehiclesApi.create.body,
-    vehicle ?? { plate: '', model: '', seats: 4, equipment: [] },
+    vehicle ?? { plate: '', model: '', licenceNumber: '', licenceTown: '', seats: 4, equipment: [] },
   );
   const { control } = form;
   const { value: equipment = [], onChange: setEquipment } = useController({
@@ -60,6 +60,14 @@ export function VehicleSheet({ vehicle, onClose }: { vehicle?: Vehicle; onClose:
     >
       <TextField {...field('plate')} kind="code" label={t('vehicles.plate')} autoFocus={!vehicle} />
       <TextField {...field('model')} kind="name" label={t('vehicles.model')} optional />
+      <TextField
+        {...field('licenceNumber')}
+        kind="code"
+        label={t('vehicles.licenceNumber')}
+        hint={t('vehicles.licenceHint')}
+        optional
+      />
+      <TextField {...field('licenceTown')} kind="name" label={t('vehicles.licenceTown')} optional />
       <ChoiceField
         control={control}
         name="seats"

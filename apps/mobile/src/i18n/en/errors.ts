@@ -59,6 +59,7 @@ export const errors = {
     too_big: 'Enter {{limit}} or less.',
     too_long: 'Use at most {{limit}} characters.',
     too_many: 'Choose at most {{limit}}.',
+    same_name: 'Another one has this name.',
     too_many_decimals: 'Use at most {{limit}} decimals.',
     not_a_number: 'Enter a number.',
     ambiguous_number: 'Do you mean {{whole}} or {{decimal}}? Type the one that you mean.',

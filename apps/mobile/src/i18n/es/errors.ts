@@ -59,6 +59,7 @@ export const errors: Translation<typeof english> = {
     too_big: 'El máximo es {{limit}}.',
     too_long: 'Usa {{limit}} caracteres como máximo.',
     too_many: 'Elige {{limit}} como máximo.',
+    same_name: 'Ya hay otro con este nombre.',
     too_many_decimals: 'Usa {{limit}} decimales como máximo.',
     not_a_number: 'Escribe un número.',
     ambiguous_number: '¿Quieres decir {{whole}} o {{decimal}}? Escribe el que sea.',

@@ -1,3 +1,11 @@
+import {
+  type BaseLegs,
+  baseLegsOf,
+  chargedLegs,
+  chargesBaseLegs,
+  type Ends,
+} from '@taxi/domain/billing/base-legs';
+import type { TariffTerms } from '@taxi/domain/billing/tariff';
 import { distanceKm, type Point } from '@taxi/domain/common/geo';
 import { HOUR, SECOND } from '@taxi/domain/common/time';
 import { estimateTrip, type Trip } from '@taxi/domain/roads/trip';
@@ -96,6 +104,13 @@ export async function createRoads({
     async trip(places: readonly Point[], patienceMs: number): Promise<Trip> {
       const { line: _line, ...trip } = await route(places, patienceMs);
       return trip;
+    },
+
+    /** Null for a tariff that charges neither the way from the base nor the way back. */
+    async baseLegs(terms: TariffTerms | null, ends: Ends, patienceMs: number): Promise<BaseLegs | null> {
+      if (!chargesBaseLegs(terms)) return null;
+      const trips = chargedLegs(terms, ends).map(async (leg) => leg && route(leg, patienceMs));
+      return baseLegsOf(ends.base, await Promise.all(trips));
     },
 
     /** From each of the origins to the target, in their order: the nearest by road, the rest estimated. */

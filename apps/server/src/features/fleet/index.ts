@@ -41,6 +41,8 @@ export function registerFleet({ api, db, bus, jobs, alerts }: Context): void {
       .insertInto('vehicles')
       .values({
         model: '',
+        licenceNumber: '',
+        licenceTown: '',
         equipment: [],
         ...body,
         id: newId(),

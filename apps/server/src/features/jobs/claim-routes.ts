@@ -12,6 +12,7 @@ import {
 import { claimsOn } from '@taxi/domain/jobs/driver-claims';
 import type { JobEvent, JobRecord } from '@taxi/domain/jobs/model';
 import type { Context } from '../../context';
+import { VEHICLE_FIELDS } from '../../core/vehicles';
 import { loadJobs, loadSignatures, loadTimeline } from '../../core/jobs/queries';
 import type { Executor } from '../../db/database';
 import { pageFrom, readCursor, TimeAndId } from '../../db/paging';
@@ -44,7 +45,7 @@ async function loadReporter(tx: Executor, job: JobRecord, report: JobEvent): Pro
   if (!driver) return undefined;
   const vehicle = await tx.sql
     .selectFrom('vehicles')
-    .select(['id', 'plate', 'model'])
+    .select(VEHICLE_FIELDS)
     .where('id', '=', job.formerVehicleIds[driver.id] ?? driver.defaultVehicleId ?? job.vehicleId)
     .executeTakeFirst();
   return { driver, vehicle, signature: (await loadSignatures(tx, [job.id])).get(job.id) ?? null };

@@ -39,7 +39,10 @@ export function registerQuotes({ api, db, roads }: Context): void {
     const quotes = await Promise.all(
       providers.map(async ({ id, name, timeZone }) => {
         const tariff = await tariffFor(db, id, companyId, scheduledAt);
-        const fareEur = expectedFareEur({ tariff, scheduledAt, timeZone }, route);
+        const fareEur = expectedFareEur(
+          { tariff, scheduledAt, timeZone, passengers: body.passengers, baseLegs: null },
+          route,
+        );
         return { providerOrgId: id, name, approachKm: null, fareEur };
       }),
     );

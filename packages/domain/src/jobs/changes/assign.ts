@@ -39,10 +39,13 @@ export interface Crew {
   tariff: TariffTerms | null;
 }
 
-const vehicleFields = ({ id, plate, model }: Vehicle) => ({
+/** What a job copies from its car. */
+export const vehicleFields = ({ id, plate, model, licenceNumber, licenceTown }: Vehicle) => ({
   vehicleId: id,
   vehiclePlate: plate,
   vehicleModel: model,
+  licenceNumber: licenceNumber || null,
+  licenceTown: licenceTown || null,
 });
 
 function usable(
@@ -154,7 +157,7 @@ export function changeVehicle(
   return changed(act, job, vehicleFields(vehicle), vehicleChange(act, job, vehicle, reason));
 }
 
-/** An open job follows a correction of its car's plate or model. */
+/** An open job follows a correction of its car's plate, model or licence. */
 export function followVehicle(act: Act, job: JobRecord, vehicle: Vehicle): JobChange[] {
   const fields = vehicleFields(vehicle);
   const changes = differences(job, fields);

@@ -32,6 +32,7 @@ export const completionOf = (
   gpsKm: input.gpsKm ?? null,
   gpsEstimated: input.gpsEstimated ?? false,
   waitingMin: input.waitingMin,
+  supplements: input.supplements ?? [],
   tollsEur: input.tollsEur,
   fareEur: input.fareEur,
   signedBy: input.signedBy,

@@ -35,7 +35,15 @@ export function markSeen(act: Act, job: JobRecord, timeline: JobEvent[]): JobCha
 export function handBack(act: Act, job: JobRecord, input: { reason: string; version: number }): JobChange {
   permit(act, job, 'handBack', input.version);
   const { event, patch } = moveTo(act, job, 'accepted', stepTime(null, job.statusAt, act.now));
-  const crew = { driverId: null, driverName: null, vehicleId: null, vehiclePlate: null, vehicleModel: null };
+  const crew = {
+    driverId: null,
+    driverName: null,
+    vehicleId: null,
+    vehiclePlate: null,
+    vehicleModel: null,
+    licenceNumber: null,
+    licenceTown: null,
+  };
   const times = { promisedAt: null, assignedAt: null, enRouteAt: null, onSiteAt: null, noShowAt: null };
   const explanation = eventOf(act, 'hand_back', { fromValue: job.driverName, reason: input.reason });
   return changed(act, job, { ...patch, ...crew, ...times }, explanation, event);

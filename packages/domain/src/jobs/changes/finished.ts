@@ -7,6 +7,7 @@ import type { Member, Vehicle } from '../../orgs/model';
 import { CompletionData, PhoneInJob } from '../inputs';
 import type { JobRecord } from '../model';
 import { dropoffError } from '../timing';
+import { vehicleFields } from './assign';
 import { type Act, eventOf, type JobChange } from './change';
 import { completeJob } from './complete';
 import { createJob, type Order } from './create';
@@ -52,9 +53,7 @@ export function writeDownRide(
     boardedAt,
     driverId: driver.id,
     driverName: driver.displayName,
-    vehicleId: vehicle.id,
-    vehiclePlate: vehicle.plate,
-    vehicleModel: vehicle.model,
+    ...vehicleFields(vehicle),
   };
   const boarding = eventOf(act, 'status', { toValue: riding.status, at: boardedAt, onBehalf: true });
   const figures = { ...ride, notes: '', at: later(dropoffAt, boardedAt), version: riding.version };

@@ -6,6 +6,7 @@ import { type ClaimAcceptance, type ClaimRefusal, CompletionData, type LateCharg
 import type { JobEvent, JobRecord } from '../model';
 import { DriverStep, isFinal, STEP_TIME } from '../status';
 import { dropoffError } from '../timing';
+import { vehicleFields } from './assign';
 import {
   type Act,
   changed,
@@ -27,7 +28,7 @@ export const NOBODY_THERE = 'Nobody there';
 export interface Reporter {
   driver: Pick<Member, 'id' | 'displayName'>;
   /** The car that they had for this job. */
-  vehicle: Pick<Vehicle, 'id' | 'plate' | 'model'> | undefined;
+  vehicle: Vehicle | undefined;
   /** The signature now on the job. */
   signature: string | null;
 }
@@ -35,8 +36,7 @@ export interface Reporter {
 function crewOf(job: JobRecord, { driver, vehicle }: Reporter): JobPatch {
   if (driver.id === job.driverId) return {};
   if (!vehicle) throw new Refusal('vehicle_unavailable');
-  const { id: vehicleId, plate: vehiclePlate, model: vehicleModel } = vehicle;
-  return { driverId: driver.id, driverName: driver.displayName, vehicleId, vehiclePlate, vehicleModel };
+  return { driverId: driver.id, driverName: driver.displayName, ...vehicleFields(vehicle) };
 }
 
 /** When the reporter took each step, whether it arrived in time or late. One that is out of order is left blank. */

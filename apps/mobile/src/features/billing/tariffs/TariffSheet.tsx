@@ -78,7 +78,10 @@ export function TariffSheet({ tariff, editing, existing, onClose }: TariffSheetP
     label: t(`tariffs.basis.${value}`),
   }));
   const amount = (
-    name: `${string}${'Eur' | 'Min' | 'Percent'}` & keyof TariffValues,
+    name: Exclude<
+      `${string}${'Eur' | 'Min' | 'Percent'}` & keyof TariffValues,
+      'nightStartEur' | 'nightMinimumEur' | 'nightWaitingRateEur' | 'waitingBlockMin'
+    >,
     unit: string,
     hint?: string,
   ) => (

@@ -21,7 +21,8 @@ function statusText(value: string | null, t: Translate): string {
 
 function valueText(field: string, value: FieldChange['to'] | undefined, { t, format }: Words): string {
   if (value === null || value === undefined || value === '') return '—';
-  if (Array.isArray(value)) return value.map((need) => t(`need.${Need.parse(need)}`)).join(', ') || '—';
+  if (Array.isArray(value))
+    return value.map((item) => (field === 'needs' ? t(`need.${Need.parse(item)}`) : item)).join(', ') || '—';
   if (typeof value === 'string') return field.endsWith('At') ? format.dateTime(value) : value;
   if (field.endsWith('Eur')) return format.euros(value);
   return field.endsWith('Km') ? format.km(value) : format.number(value);
