@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { Id } from '../common/fields';
-import { RequestDetails } from '../jobs/inputs';
+import { MAX_STOPS, NewStop, RequestDetails } from '../jobs/inputs';
 import { Arrival } from '../roads/arrival';
 import { RouteLine, Trip } from '../roads/trip';
 import { ById, endpoint } from './endpoint';
@@ -13,6 +13,11 @@ export const QuoteRequest = RequestDetails.pick({
   passengers: true,
   needs: true,
   scheduledAt: true,
+}).extend({
+  stops: z
+    .array(NewStop.pick({ lat: true, lng: true }))
+    .max(MAX_STOPS)
+    .optional(),
 });
 export type QuoteRequest = z.infer<typeof QuoteRequest>;
 

@@ -18,6 +18,8 @@ const MESSAGES = {
   bad_phone: 'must be a whole phone number, with its country code unless it is Spanish',
   no_place: 'must be a real position, not 0, 0',
   too_far_apart: 'must be within {limit} km of the other end of the trip',
+  stop_reached: 'must keep the stops that the taxi has reached',
+  same_destination: 'is already the destination',
   over_a_day_past: 'must not be more than a day ago',
   over_a_year_ahead: 'must not be more than a year ahead',
   bad_time_zone: 'must be a time zone such as Europe/Madrid',

@@ -22,6 +22,7 @@ const whileOpen: Condition = (job) => !isFinal(job.status);
 const whileHeld: Condition = (job) => isHeld(job.status);
 const untilArrival: Condition = (job) => isBeforeArrival(job.status);
 const acceptedUntilArrival: Condition = (job) => job.status !== 'received' && untilArrival(job);
+const whileProposed: Condition = (job) => whileOpen(job) && !!job.proposedDest;
 const driverOrOnBehalf = (when: Condition) => ({ driver: when, dispatcher: when });
 
 /** Who may do what to a job, and when. Whatever is not listed is forbidden. */
@@ -55,6 +56,14 @@ const RULES = {
   declineCancel: { dispatcher: (job) => whileOpen(job) && job.cancelRequestReason !== null },
   edit: { operator: whileOpen, dispatcher: whileOpen },
   movePickup: { operator: untilArrival, dispatcher: acceptedUntilArrival },
+  reachStop: driverOrOnBehalf(whenIn('passenger_on_board')),
+  clientMoved: { operator: whenIn('on_site'), ...driverOrOnBehalf(whenIn('on_site')) },
+  proposeDestination: {
+    driver: whileHeld,
+    dispatcher: (job) => whileOpen(job) && job.status !== 'received' && !isPhonedIn(job),
+  },
+  approveDestination: { operator: whileProposed, dispatcher: whileProposed },
+  dropProposal: { operator: whileProposed, ...driverOrOnBehalf(whileProposed) },
   forward: { operator: (job) => job.needsTaxi || whenIn('received', 'accepted', 'rejected')(job) },
   noTaxiNeeded: { operator: (job) => job.needsTaxi },
   shareTracking: { operator: whileOpen, dispatcher: whileOpen },
@@ -69,7 +78,8 @@ export const isPhonedIn = (job: Pick<Job, 'assistanceOrgId' | 'customerId'>): bo
 function playsPart(actor: Actor, job: Job, part: Part, action: JobAction): boolean {
   if (part === 'driver') return actor.id !== null && actor.id === job.driverId;
   // A company's request is the company's to edit.
-  if (action === 'edit' && part === 'dispatcher' && !isPhonedIn(job)) return false;
+  if ((action === 'edit' || action === 'approveDestination') && part === 'dispatcher' && !isPhonedIn(job))
+    return false;
   if (action === 'take' && !actor.drives) return false;
   return actor.role === part;
 }

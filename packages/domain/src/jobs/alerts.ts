@@ -21,6 +21,26 @@ const KINDS = {
   },
   cancel_agreed: { to: ['operators'], en: 'Cancelled as you asked', es: 'Cancelado, como pediste' },
   edited: { to: ['driver', 'dispatchers'], en: 'Job changed', es: 'Servicio modificado' },
+  client_moved: {
+    to: ['driver', 'dispatchers', 'operators'],
+    en: 'The client has moved',
+    es: 'El cliente se ha movido',
+  },
+  destination_proposed: {
+    to: ['operators', 'dispatchers'],
+    en: 'Another destination proposed',
+    es: 'Proponen otro destino',
+  },
+  destination_approved: {
+    to: ['driver', 'dispatchers'],
+    en: 'New destination approved',
+    es: 'Nuevo destino aprobado',
+  },
+  destination_declined: {
+    to: ['driver', 'dispatchers'],
+    en: 'New destination declined',
+    es: 'Nuevo destino denegado',
+  },
   vehicle_changed: { to: ['driver'], en: 'Vehicle changed', es: 'Cambio de vehículo' },
   cancel_requested: { to: ['dispatchers'], en: 'Cancellation requested', es: 'Piden cancelar un servicio' },
   cancel_declined: { to: ['operators'], en: 'Cancellation declined', es: 'Cancelación denegada' },
@@ -127,6 +147,10 @@ export function audiencesOf(
 
 const KINDS_BY_EVENT: Partial<Record<JobEvent['type'], AlertKind[]>> = {
   edit: ['edited'],
+  client_moved: ['client_moved'],
+  destination_proposed: ['destination_proposed'],
+  destination_approved: ['destination_approved'],
+  destination_declined: ['destination_declined'],
   vehicle_change: ['vehicle_changed'],
   cancel_request: ['cancel_requested'],
   cancel_request_declined: ['cancel_declined'],

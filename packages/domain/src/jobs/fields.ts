@@ -25,6 +25,8 @@ interface Field<Name extends keyof JobRecord> {
    */
   editedBy: Name extends keyof RequestDetails ? 'requester' | 'pickup' : 'requester' | 'rules' | 'nobody';
   personal: Personal;
+  /** Left out of the API while it is blank, so that a plain job stays plain. */
+  isRare?: true;
 }
 
 /** Every field of a job. Creating, showing, editing, storing, exporting and erasing one all follow this table. */
@@ -50,6 +52,11 @@ export const JOB_FIELDS: { [Name in keyof JobRecord]-?: Field<Name> } = {
   destLat: { blank: 0, seenBy: 'both', editedBy: 'requester', personal: 'coordinate' },
   destLng: { blank: 0, seenBy: 'both', editedBy: 'requester', personal: 'coordinate' },
   destPrecision: { blank: null, seenBy: 'both', editedBy: 'requester', personal: 'no' },
+  destProvisional: { blank: false, seenBy: 'both', editedBy: 'requester', personal: 'no', isRare: true },
+  proposedDest: { blank: null, seenBy: 'both', editedBy: 'rules', personal: 'detail', isRare: true },
+  stops: { blank: [], seenBy: 'both', editedBy: 'requester', personal: 'trip', isRare: true },
+  stopTimes: { blank: [], seenBy: 'both', editedBy: 'rules', personal: 'no', isRare: true },
+  pickupMovedAt: { blank: null, seenBy: 'both', editedBy: 'rules', personal: 'no', isRare: true },
   scheduledAt: { blank: '', seenBy: 'both', editedBy: 'requester', personal: 'no' },
   passengers: { blank: 1, seenBy: 'both', editedBy: 'requester', personal: 'no' },
   notes: { blank: '', seenBy: 'both', editedBy: 'requester', personal: 'detail' },

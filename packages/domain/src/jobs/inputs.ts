@@ -30,6 +30,18 @@ const version = z.int32().min(0).describe("The job's version when the caller las
 const tap = { at: Timestamp.nullish(), lat: Latitude.nullish(), lng: Longitude.nullish() };
 export type Tap = z.infer<z.ZodObject<typeof tap>>;
 
+export const MAX_STOPS = 4;
+export const NewStop = z.object({
+  address: text(500),
+  lat: Latitude,
+  lng: Longitude,
+  precision: Precision.nullish(),
+});
+const StopIndex = z
+  .int()
+  .min(0)
+  .max(MAX_STOPS - 1);
+
 export const RequestDetails = z.object({
   caseRef: text(80),
   clientName: text(200),
@@ -42,6 +54,15 @@ export const RequestDetails = z.object({
   destLat: Latitude,
   destLng: Longitude,
   destPrecision: PinPrecision,
+  destProvisional: z
+    .boolean()
+    .optional()
+    .describe('The destination may still change. Edit it to false to settle it.'),
+  stops: z
+    .array(NewStop)
+    .max(MAX_STOPS)
+    .optional()
+    .describe('Between the pickup and the destination, in order.'),
   passengers: z.int().min(1).max(MAX_SEATS),
   scheduledAt: Timestamp.nullish().describe('Left out means now.'),
   notes: Notes.optional(),
@@ -104,6 +125,33 @@ export const Undo = z.object({
 });
 export type Undo = z.infer<typeof Undo>;
 
+export const StopTap = z.object({
+  index: StopIndex.describe('Its place in `stops`, from 0.'),
+  undo: z.boolean().optional(),
+  version,
+  ...tap,
+});
+export type StopTap = z.infer<typeof StopTap>;
+
+export const ClientMove = RequestDetails.pick({
+  pickupAddress: true,
+  pickupLat: true,
+  pickupLng: true,
+  pickupPrecision: true,
+}).extend({ version });
+export type ClientMove = z.infer<typeof ClientMove>;
+
+export const ProposalRefusal = z.object({ reason: optionalText(500).nullish(), version });
+export type ProposalRefusal = z.infer<typeof ProposalRefusal>;
+
+export const DestinationProposal = RequestDetails.pick({
+  destAddress: true,
+  destLat: true,
+  destLng: true,
+  destPrecision: true,
+}).extend(ProposalRefusal.shape);
+export type DestinationProposal = z.infer<typeof DestinationProposal>;
+
 export const HandBack = z.object({ reason: Reason, version });
 export const CorrectionRequest = z.object({
   reason: Reason.describe('What is wrong, and what it should be.'),
@@ -149,6 +197,7 @@ export type CompletionEdit = z.infer<typeof CompletionEdit>;
 export const LateReport = z.object({
   toStatus: JobStatus.optional().describe('The step that was tapped.'),
   noShow: z.boolean().optional(),
+  stop: StopIndex.optional().describe('The stop that was marked as reached.'),
   undo: z.boolean().optional().describe('That step was taken back.'),
   ...tap,
   reason: optionalText(500).nullish(),

@@ -3,6 +3,7 @@ import { Precision } from '../addresses/suggestion';
 import { BaseLegs } from '../billing/base-legs';
 import { TariffTerms } from '../billing/tariff';
 import { Id, Timestamp } from '../common/fields';
+import type { Point } from '../common/geo';
 import { Role } from '../orgs/model';
 import { CancelOutcome, CompletionData, LateReport, Need } from './inputs';
 import { Trip } from '../roads/trip';
@@ -28,6 +29,21 @@ export type Completion = z.infer<typeof Completion>;
 const maybeText = z.string().nullable();
 const maybeTime = Timestamp.nullable();
 
+const Stop = z.object({
+  address: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  precision: Precision.nullish(),
+});
+
+const ProposedDestination = Stop.extend({
+  precision: Precision.nullable(),
+  reason: maybeText,
+  by: z.string().describe('The name of whoever proposed it.'),
+  at: Timestamp,
+  quote: Trip.describe('The whole trip, were it approved.'),
+});
+
 /** Names, tax IDs, the plate and the tariff are copies: later edits elsewhere rewrite no job. */
 export const Job = z.object({
   id: Id,
@@ -51,6 +67,13 @@ export const Job = z.object({
   destLat: z.number(),
   destLng: z.number(),
   destPrecision: Precision.nullable(),
+  destProvisional: z.boolean().optional().describe('Present while the destination may still change.'),
+  proposedDest: ProposedDestination.nullish().describe(
+    "Present while another destination awaits the company's answer.",
+  ),
+  stops: z.array(Stop).optional().describe('Between the pickup and the destination. Present if it has any.'),
+  stopTimes: z.array(Timestamp).optional().describe('When each stop was reached. Present from the first.'),
+  pickupMovedAt: Timestamp.nullish().describe('Present if the client moved with the driver on site.'),
   scheduledAt: Timestamp,
   passengers: z.int(),
   notes: z.string(),
@@ -123,6 +146,7 @@ export type FieldChange = z.infer<typeof FieldChange>;
 
 const Report = LateReport.pick({
   noShow: true,
+  stop: true,
   undo: true,
   gpsKm: true,
   gpsEstimated: true,
@@ -160,6 +184,13 @@ export const JobEvent = z.object({
     'correction_request',
     'customer',
     'pickup_suggestion',
+    'stop_reached',
+    'stop_undone',
+    'client_moved',
+    'destination_proposed',
+    'destination_approved',
+    'destination_declined',
+    'destination_withdrawn',
   ]),
   fromValue: maybeText.describe("A status, a driver's name, a plate or a time, by type."),
   toValue: maybeText,
@@ -200,7 +231,6 @@ export const destinationOf = (job: Pick<Job, 'destLat' | 'destLng'>) => ({
 });
 
 /** Where the ride goes, in order. */
-export const placesOf = (job: Pick<Job, 'pickupLat' | 'pickupLng' | 'destLat' | 'destLng'>) => [
-  pickupOf(job),
-  destinationOf(job),
-];
+export const placesOf = (
+  job: Pick<Job, 'pickupLat' | 'pickupLng' | 'destLat' | 'destLng'> & { stops?: Point[] },
+): Point[] => [pickupOf(job), ...(job.stops ?? []).map(({ lat, lng }) => ({ lat, lng })), destinationOf(job)];

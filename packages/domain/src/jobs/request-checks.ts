@@ -2,22 +2,31 @@ import { type FieldError, fieldError } from '../common/field-errors';
 import { distanceKm, type Point } from '../common/geo';
 import { DAY, type Instant, msBetween } from '../common/time';
 import { MAX_DISTANCE_KM, type RequestDetails } from './inputs';
-import { destinationOf, pickupOf } from './model';
+import { destinationOf, pickupOf, placesOf } from './model';
 
 const MAX_MS_PAST = DAY;
 const MAX_MS_AHEAD = 366 * DAY;
 const MIDDLE_OF_SPAIN = { lat: 40, lng: -4 };
 
-type Ends = Pick<RequestDetails, 'pickupLat' | 'pickupLng' | 'destLat' | 'destLng'>;
+type Ends = Pick<RequestDetails, 'pickupLat' | 'pickupLng' | 'destLat' | 'destLng'> & { stops?: Point[] };
 
 /** What a program sends when it has no position. */
 const isNowhere = ({ lat, lng }: Point) => lat === 0 && lng === 0;
+
+const stopErrors = (pickup: Point, stops: Point[] = []): FieldError[] =>
+  stops.flatMap((stop, index) => {
+    const field = `stops.${index}.lat`;
+    if (isNowhere(stop)) return fieldError(field, 'no_place');
+    return distanceKm(pickup, stop) > MAX_DISTANCE_KM
+      ? fieldError(field, 'too_far_apart', MAX_DISTANCE_KM)
+      : [];
+  });
 
 export function placeErrors(ends: Ends): FieldError[] {
   const [pickup, destination] = [pickupOf(ends), destinationOf(ends)];
   if (isNowhere(pickup)) return [fieldError('pickupLat', 'no_place')];
   if (isNowhere(destination)) return [fieldError('destLat', 'no_place')];
-  if (distanceKm(pickup, destination) <= MAX_DISTANCE_KM) return [];
+  if (distanceKm(pickup, destination) <= MAX_DISTANCE_KM) return stopErrors(pickup, ends.stops);
   // The end that is further from home is the likelier mistake.
   const isPickupAstray = distanceKm(pickup, MIDDLE_OF_SPAIN) > distanceKm(destination, MIDDLE_OF_SPAIN);
   return [fieldError(isPickupAstray ? 'pickupLat' : 'destLat', 'too_far_apart', MAX_DISTANCE_KM)];
@@ -35,9 +44,7 @@ export function requestErrors(
   now: Instant,
   before?: Ends & Pick<RequestDetails, 'scheduledAt'>,
 ): FieldError[] {
-  const isMoved = (['pickupLat', 'pickupLng', 'destLat', 'destLng'] as const).some(
-    (field) => request[field] !== before?.[field],
-  );
+  const isMoved = !before || JSON.stringify(placesOf(request)) !== JSON.stringify(placesOf(before));
   const { scheduledAt } = request;
   return [
     ...(isMoved ? placeErrors(request) : []),

@@ -37,6 +37,7 @@ export const SEARCHED_FIELDS = [
   'vehiclePlate',
   'pickupAddress',
   'destAddress',
+  'stops',
 ] as const;
 
 /** A job matches when every word of the query begins one of these. */
@@ -47,6 +48,7 @@ export function searchTerms(
     job.clientName,
     job.pickupAddress,
     job.destAddress,
+    ...(job.stops ?? []).map(({ address }) => address),
     job.assistanceOrgId ? '' : job.customerName,
   ];
   const terms = [

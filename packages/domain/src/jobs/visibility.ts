@@ -40,11 +40,16 @@ const PUBLISHED = pickFields(
 const fieldsSeenBy = (side: Side) => fieldsWhere(({ seenBy }) => seenBy === 'both' || seenBy === side);
 const SEEN = { assistance: fieldsSeenBy('assistance'), provider: fieldsSeenBy('provider') };
 
+const RARE = fieldsWhere(({ isRare }) => isRare === true);
+const isBlank = (value: unknown) => !value || (Array.isArray(value) && value.length === 0);
+
 /** Providers never learn of each other, and a provider's planning is its own. */
 export function jobAsSeenBy(side: Side, job: JobRecord): Job {
   const seen: Record<string, unknown> = { ...PUBLISHED };
   for (const name of SEEN[side]) seen[name] = job[name];
-  return side === 'provider' ? providerCopy(seen as Job, job) : (seen as Job);
+  const copy: Record<string, unknown> = side === 'provider' ? providerCopy(seen as Job, job) : seen;
+  for (const name of RARE) if (isBlank(copy[name])) copy[name] = undefined;
+  return copy as Job;
 }
 
 /**

@@ -4,8 +4,9 @@ import { PRINT_FORMAT, printInstant } from '../billing/print-format';
 import { vatPercentOf } from '../billing/vat';
 import type { Language } from '../common/fields';
 import { toCents, toEuros } from '../common/money';
-import type { Instant } from '../common/time';
+import { type Instant, wallClock } from '../common/time';
 import type { Job } from '../jobs/model';
+import { stopsOf } from '../jobs/stops';
 import { SHEET_WORDS } from './words';
 
 export type SheetJob = Job & { signature?: string | null };
@@ -63,6 +64,13 @@ function requestSections(job: Job, language: Language): SheetSection[] {
   const { euros, km } = PRINT_FORMAT[language];
   const time = (label: string, at: Instant | null | undefined) =>
     field(label, at ? printInstant(at, job.timeZone) : '');
+  // Side by side, so that four of them still leave the sheet on one page.
+  const stops = stopsOf(job).map(({ index, address, reachedAt }) =>
+    field(
+      `${words.stop} ${index + 1}${reachedAt ? ` · ${wallClock(reachedAt, job.timeZone).time}` : ''}`,
+      address,
+    ),
+  );
   const needs = job.needs.map((need) => words.need[need]).join(', ');
   const caps = [job.capEur !== null && euros(job.capEur), job.capKm !== null && km(job.capKm)];
   const cap = caps.filter(Boolean).join(' · ');
@@ -96,7 +104,8 @@ function requestSections(job: Job, language: Language): SheetSection[] {
       title: words.route,
       rows: [
         [field(words.pickup, job.pickupAddress)],
-        [field(words.destination, job.destAddress)],
+        ...(stops.length > 0 ? [stops] : []),
+        [field(job.destProvisional ? words.provisionalDestination : words.destination, job.destAddress)],
         [
           time(words.scheduledAt, job.scheduledAt),
           time(words.enRouteAt, job.enRouteAt),

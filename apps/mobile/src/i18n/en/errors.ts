@@ -70,6 +70,8 @@ export const errors = {
     bad_phone: 'Enter the whole number, with its country code if it is not Spanish.',
     no_place: 'This has no real position. Choose the place again.',
     too_far_apart: 'This is over {{limit}} km from the other end of the trip.',
+    stop_reached: 'The taxi has already reached a stop that you changed.',
+    same_destination: 'This is already the destination.',
     over_a_day_past: 'This was more than a day ago. Check the date.',
     over_a_year_ahead: 'This is more than a year away. Check the date.',
     bad_time_zone: 'Enter a time zone, like Europe/Madrid.',

@@ -70,6 +70,8 @@ export const errors: Translation<typeof english> = {
     bad_phone: 'Escribe el número completo, con su prefijo si no es español.',
     no_place: 'No tiene una posición real. Elige el lugar de nuevo.',
     too_far_apart: 'Está a más de {{limit}} km del otro extremo del viaje.',
+    stop_reached: 'El taxi ya ha llegado a una parada que has cambiado.',
+    same_destination: 'Este ya es el destino.',
     over_a_day_past: 'Fue hace más de un día. Revisa la fecha.',
     over_a_year_ahead: 'Falta más de un año. Revisa la fecha.',
     bad_time_zone: 'Escribe una zona horaria, como Europe/Madrid.',

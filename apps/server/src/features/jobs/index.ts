@@ -10,6 +10,7 @@ import { loadJobDetail } from '../../core/jobs/queries';
 import { registerRequestRoutes } from './request-routes';
 import { registerRideRoutes } from './ride-routes';
 import { indexForSearch } from './search';
+import { registerTripRoutes } from './trip-routes';
 
 export { forwarding } from './ordering';
 export { searchRows, searchQuery } from './search';
@@ -28,5 +29,6 @@ export function registerJobs(context: Context): void {
   registerAssignmentRoutes(context);
   registerBookings(context);
   registerRideRoutes(context);
+  registerTripRoutes(context);
   registerClaimRoutes(context);
 }

@@ -77,7 +77,12 @@ export function moveTo(act: Act, job: JobRecord, status: JobStatus, fields: Part
   const event = eventOf(act, 'status', { fromValue: job.status, toValue: status, ...fields });
   const patch: JobPatch = { status, statusAt: event.at };
   if (isFinal(status))
-    Object.assign(patch, { closedAt: act.now, cancelRequestReason: null, pencilledDriverId: null });
+    Object.assign(patch, {
+      closedAt: act.now,
+      cancelRequestReason: null,
+      pencilledDriverId: null,
+      proposedDest: null,
+    });
   return { event, patch };
 }
 

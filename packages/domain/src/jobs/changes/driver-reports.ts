@@ -60,7 +60,7 @@ export function reportLate(act: Act, job: JobRecord, report: LateReport): JobCha
   if (actor.id === null || !onceHeld(actor.id, job))
     enforce(canSeeJob(actor, job) ? 'forbidden' : 'not_found');
 
-  const { toStatus, noShow, undo, at, lat, lng, reason, completion: nested, ...atTheTop } = report;
+  const { toStatus, noShow, stop, undo, at, lat, lng, reason, completion: nested, ...atTheTop } = report;
   const { gpsKm, gpsEstimated, signature, ...typed } = { ...atTheTop, ...nested };
   const completion = Object.keys(typed).length > 0 ? typed : undefined;
   const event = eventOf(act, 'late_report', {
@@ -68,7 +68,9 @@ export function reportLate(act: Act, job: JobRecord, report: LateReport): JobCha
     ...placeOf({ lat, lng }),
     toValue: toStatus ?? (completion ? 'completed' : null),
     reason: reason || null,
-    details: { report: { noShow, undo, completion, gpsKm, gpsEstimated, signature: signature || undefined } },
+    details: {
+      report: { noShow, stop, undo, completion, gpsKm, gpsEstimated, signature: signature || undefined },
+    },
   });
   return noted(job, event);
 }

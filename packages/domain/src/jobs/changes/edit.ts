@@ -1,17 +1,29 @@
+import { fieldError } from '../../common/field-errors';
 import type { Point } from '../../common/geo';
-import { enforce, Refusal } from '../../common/refusals';
+import { badFields, enforce, Refusal } from '../../common/refusals';
 import type { Instant } from '../../common/time';
 import { fieldNamed } from '../fields';
 import type { RequestEdit } from '../inputs';
 import type { FieldChange, JobRecord } from '../model';
-import { type Act, changed, differences, eventOf, type JobChange, noted, permit, valuesOf } from './change';
+import { isSameSpot, stopsOf } from '../stops';
+import {
+  type Act,
+  type JobPatch,
+  changed,
+  differences,
+  eventOf,
+  type JobChange,
+  noted,
+  permit,
+  valuesOf,
+} from './change';
 import { checkedPromise, promiseEvents } from './promise';
 
 /** The timeline says that these changed but not to what, so erasing a client leaves nothing behind. */
 const withoutClientDetails = (change: FieldChange): FieldChange =>
   fieldNamed(change.field)?.personal === 'identity' ? { ...change, from: null, to: null } : change;
 
-function edited(act: Act, job: JobRecord, changes: FieldChange[]): JobChange {
+function edited(act: Act, job: JobRecord, changes: FieldChange[], patch: JobPatch = {}): JobChange {
   if (changes.length === 0) return noted(job);
   if (changes.some(({ field }) => fieldNamed(field)?.editedBy === 'pickup')) permit(act, job, 'movePickup');
   const event = eventOf(act, 'edit', { details: { changes: changes.map(withoutClientDetails) } });
@@ -20,7 +32,7 @@ function edited(act: Act, job: JobRecord, changes: FieldChange[]): JobChange {
   return changed(
     act,
     job,
-    { ...valuesOf(changes, 'to'), promisedAt },
+    { ...valuesOf(changes, 'to'), ...patch, promisedAt },
     event,
     ...promiseEvents(act, job, promisedAt),
   );
@@ -38,6 +50,26 @@ function withoutStalePrecision<Fields extends Omit<RequestEdit, 'version'>>(
   return { ...fields, ...Object.fromEntries(precisions) };
 }
 
+const stopsText = (stops: JobRecord['stops'] = []) => stops.map(({ address }) => address).join(' · ');
+const stopsKey = (stops: JobRecord['stops'] = []) =>
+  JSON.stringify(stops.map(({ address, lat, lng, precision }) => [address, lat, lng, precision]));
+const certainty = (isProvisional?: boolean) => (isProvisional ? 'provisional' : 'settled');
+
+/** These two go into the timeline as words. */
+function tripChanges(job: JobRecord, { stops, destProvisional }: JobPatch): FieldChange[] {
+  if (stopsOf(job).some((stop) => stop.reachedAt && !isSameSpot(stop, stops?.[stop.index])))
+    throw badFields(fieldError('stops', 'stop_reached'));
+  return [
+    ...(stopsKey(stops) === stopsKey(job.stops)
+      ? []
+      : [{ field: 'stops', from: stopsText(job.stops), to: stopsText(stops) }]),
+    ...differences(
+      { destProvisional: certainty(job.destProvisional) },
+      { destProvisional: certainty(destProvisional) },
+    ),
+  ];
+}
+
 /** `seats` are those of the job's vehicle, when it has one. */
 export function editRequest(
   act: Act,
@@ -45,21 +77,21 @@ export function editRequest(
   seats: number | undefined,
   input: RequestEdit,
 ): JobChange {
-  const { version, ...fields } = input;
+  const { version, stops = job.stops, destProvisional = job.destProvisional, ...fields } = input;
   permit(act, job, 'edit', version);
   const addsPassengers = fields.passengers !== undefined && fields.passengers > job.passengers;
   enforce(addsPassengers && (fields.passengers ?? 0) > (seats ?? Infinity) ? 'not_enough_seats' : null);
 
   const scheduledAt = fields.scheduledAt === null ? act.now : fields.scheduledAt;
-  return edited(
-    act,
-    job,
-    differences(job, {
-      ...withoutStalePrecision(job, fields),
-      scheduledAt,
-      needs: fields.needs && [...new Set(fields.needs)],
-    }),
-  );
+  const changes = differences(job, {
+    ...withoutStalePrecision(job, fields),
+    scheduledAt,
+    needs: fields.needs && [...new Set(fields.needs)],
+  });
+  const trip: JobPatch = { stops, destProvisional };
+  // Choosing a destination answers a proposal of another.
+  if (changes.some(({ field }) => field === 'destLat' || field === 'destLng')) trip.proposedDest = null;
+  return edited(act, job, [...changes, ...tripChanges(job, trip)], trip);
 }
 
 /** The passenger offers their exact position; the pickup moves only when the office takes it. */

@@ -27,6 +27,7 @@ export function undoStep(act: Act, job: JobRecord, { version, at, reason }: Undo
   const patch: JobPatch = { status, statusAt: timeOfStatus(job, status) ?? job.statusAt };
   patch[STEP_TIME[job.status]] = null;
   if (job.status === 'on_site') patch.noShowAt = null;
+  if (job.status === 'passenger_on_board') patch.stopTimes = [];
   const fields = { fromValue: job.status, toValue: status, reason: reason || null };
   return changed(act, job, patch, eventOf(act, 'undo', { ...driverTap(act, job, { at }), ...fields }));
 }
