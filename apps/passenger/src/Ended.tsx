@@ -1,9 +1,9 @@
-import type { Language } from '@taxi/domain/common/fields';
+import type { PassengerLanguage } from '@taxi/domain/tracking/languages';
 import type { EndedView } from '@taxi/domain/tracking/passenger-view';
 import { CallButton } from './Ride';
 import { TEXTS } from './texts';
 
-export function Ended({ view, language }: { view: EndedView; language: Language }) {
+export function Ended({ view, language }: { view: EndedView; language: PassengerLanguage }) {
   const { status } = view;
   const texts = TEXTS[language];
   return (

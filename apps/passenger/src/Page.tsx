@@ -1,14 +1,14 @@
+import { PASSENGER_LANGUAGES, preferredLanguage } from '@taxi/domain/tracking/languages';
 import { useEffect, useState } from 'preact/hooks';
 import { Ended } from './Ended';
 import { Ride } from './Ride';
-import { preferredLanguage, TEXTS } from './texts';
+import { TEXTS } from './texts';
 import { useRide } from './useRide';
 
 export function Page() {
   const [language, setLanguage] = useState(() => preferredLanguage(navigator.languages));
   const { view, link } = useRide();
   const texts = TEXTS[language];
-  const other = language === 'en' ? 'es' : 'en';
   const title = view ? texts.headline[view.status] : texts.title;
 
   useEffect(() => {
@@ -21,9 +21,17 @@ export function Page() {
       <header>
         <span className="chequer" />
         <strong>{texts.title}</strong>
-        <button lang={other} onClick={() => setLanguage(other)}>
-          {texts.otherLanguage}
-        </button>
+        <select
+          aria-label={texts.language}
+          value={language}
+          onChange={({ currentTarget }) => setLanguage(preferredLanguage([currentTarget.value]))}
+        >
+          {Object.entries(PASSENGER_LANGUAGES).map(([code, name]) => (
+            <option key={code} value={code} lang={code}>
+              {name}
+            </option>
+          ))}
+        </select>
       </header>
       {link === 'offline' && (
         <p className="offline" role="alert">

@@ -11,7 +11,7 @@ const SENTENCES: Partial<Record<JobStatus, (texts: Texts) => string>> = {
   on_site: (texts) => texts.lookForPlate,
 };
 
-function ArrivalTime({ view: { arrival, promisedAt, scheduledAt, now }, language }: RideProps) {
+function ArrivalTime({ view: { arrival, promisedAt, scheduledAt, now, timeZone }, language }: RideProps) {
   const texts = TEXTS[language];
   const expectedAt = arrival?.at ?? promisedAt;
   const at = expectedAt ?? scheduledAt;
@@ -21,13 +21,19 @@ function ArrivalTime({ view: { arrival, promisedAt, scheduledAt, now }, language
 
   const promiseLabel = minutes < 0 ? texts.expectedAt : texts.arrives;
   const isClose = minutes > 0 && minutes < COUNTDOWN_FROM_MIN;
+  const time = clockTime(at, language, timeZone);
+  const notes = [
+    // A visitor's phone may still be on the clock of home.
+    time !== clockTime(at, language) && texts.localTime,
+    isClose ? texts.inMinutes(minutes) : otherDay(at, now, language, timeZone),
+  ];
   return (
     <p className="arrival">
       <span className="label">
         {arrival ? texts.arrivesAbout : promisedAt ? promiseLabel : texts.bookedFor}
       </span>
-      <time dateTime={at}>{clockTime(at, language)}</time>
-      <span>{isClose ? texts.inMinutes(minutes) : otherDay(at, now, language)}</span>
+      <time dateTime={at}>{time}</time>
+      <span>{notes.filter(Boolean).join(' · ')}</span>
     </p>
   );
 }

@@ -14,6 +14,9 @@
     <noscript>
       <p>Turn on JavaScript to follow your taxi.</p>
       <p lang="es">Activa JavaScript para seguir tu taxi.</p>
+      <p lang="fr">Activez JavaScript pour suivre votre taxi.</p>
+      <p lang="de">Aktivieren Sie JavaScript, um Ihr Taxi zu verfolgen.</p>
+      <p lang="pt">Ative o JavaScript para acompanhar o seu táxi.</p>
     </noscript>
   </body>
 </html>

@@ -1,7 +1,7 @@
-import type { Language } from '@taxi/domain/common/fields';
+import type { PassengerLanguage } from '@taxi/domain/tracking/languages';
 import type { RideView } from '@taxi/domain/tracking/passenger-view';
 
 export interface RideProps {
   view: RideView;
-  language: Language;
+  language: PassengerLanguage;
 }

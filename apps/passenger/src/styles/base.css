@@ -77,15 +77,23 @@ header strong {
   font: 800 1rem var(--heavy);
 }
 
-header button {
+header button,
+header select {
   min-height: 44px;
   padding: 0 12px;
   border: 0;
-  background: none;
+  background: var(--frame);
   color: inherit;
   font: inherit;
   text-decoration: underline;
   cursor: pointer;
+}
+
+header select {
+  margin-right: 8px;
+  padding: 0 4px;
+  text-align: right;
+  text-decoration: none;
 }
 
 .chequer {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { Timestamp } from '../common/fields';
 import { addMs, DAY, type Instant, later, MINUTE } from '../common/time';
+import { pickupTimeZone } from '../common/zones';
 import { destinationOf, type Job, pickupOf } from '../jobs/model';
 import { isBeforeArrival, isFinal, isHeld, isRide, JobStatus } from '../jobs/status';
 import { isShownOutside } from '../jobs/visibility';
@@ -19,6 +20,7 @@ const RideView = z.object({
   status: JobStatus,
   scheduledAt: Timestamp,
   promisedAt: Timestamp.nullable(),
+  timeZone: z.string().describe("The pickup's, in which the times are told."),
   pickup: Place,
   destination: Place,
   plate: z.string().nullable(),
@@ -83,6 +85,7 @@ export function passengerView(
     status: job.status,
     scheduledAt: job.scheduledAt,
     promisedAt: job.promisedAt,
+    timeZone: pickupTimeZone(job),
     pickup: { address: job.pickupAddress, ...pickupOf(job) },
     destination: { address: job.destAddress, ...destinationOf(job) },
     plate: hasTaxi ? job.vehiclePlate : null,
