@@ -12,6 +12,8 @@ import { registerDirectory } from './features/directory';
 import { registerFleet } from './features/fleet';
 import { registerJobs } from './features/jobs';
 import { createJobStore } from './core/jobs/store';
+import { registerMessages } from './features/messages';
+import { registerPhotos } from './features/photos';
 import { registerLocation } from './features/location';
 import { createMailer } from './core/mail/mailer';
 import { registerOrgs } from './features/orgs';
@@ -46,6 +48,8 @@ const FEATURES: ((context: Context) => unknown)[] = [
   registerDirectory,
   registerFleet,
   registerJobs,
+  registerMessages,
+  registerPhotos,
   registerLocation,
   registerRoads,
   registerAlerts,

@@ -44,6 +44,7 @@ const variables = z.object({
     .optional(),
   FOUNDERS: foundersSetting.optional(),
   TRUST_PROXY: proxyCount.default(0),
+  PHOTOS_MB: wholeNumber(0, 100_000_000).default(2000),
   RATE_LIMIT: wholeNumber(0, 100_000_000).default(1200),
   WEBHOOK_ALLOW_HOSTS: allowedHostsSetting,
   MAP_STYLE_URL: z
@@ -113,6 +114,7 @@ export function readConfig(environment: Environment) {
     founders: data.FOUNDERS ?? defaultFounders(data.HOST, data.PUBLIC_URL),
     /** How many proxies' entries in X-Forwarded-For to believe. Trusting all would let callers name themselves. */
     trustProxy: data.TRUST_PROXY,
+    photoBytesPerOrganisation: data.PHOTOS_MB * 1_000_000,
     rateLimit: data.RATE_LIMIT,
     webhookAllowHosts: data.WEBHOOK_ALLOW_HOSTS,
     push: parse(pushSettings, environment),

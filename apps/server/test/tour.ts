@@ -34,6 +34,7 @@ import {
   type World,
 } from './builders';
 import { type Client, createClient, type Input } from './client';
+import { visitMessages } from './tour-messages';
 import { visitAccounts } from './tour-accounts';
 import { visitDirectory } from './tour-directory';
 
@@ -248,6 +249,7 @@ export async function tourApi(site: Site, world: World, visit: Visit): Promise<v
   const tour = { ...world, site, visit };
   await visitPeople(tour);
   await visitBilling(tour, await visitRide(tour));
+  await visitMessages(tour);
   await visitMishaps(tour);
   await visitPartners(tour);
   await visitDirectory(tour);

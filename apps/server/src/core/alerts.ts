@@ -72,8 +72,13 @@ export function createAlerts({
     addDelivery: (deliver: (alert: AlertRow) => TaskRow[]): void => void deliveries.push(deliver),
 
     /** For what happens to jobs without changing them. */
-    async raiseIn(tx: Transaction, kind: AlertKind, about: Job[]): Promise<void> {
-      const { rows, afterCommit } = raising(about.flatMap((job) => alertsOf(kind, job)));
+    async raiseIn(
+      tx: Transaction,
+      kind: AlertKind,
+      about: Job[],
+      cause?: { causedBy: string },
+    ): Promise<void> {
+      const { rows, afterCommit } = raising(about.flatMap((job) => alertsOf(kind, job, cause)));
       await bulkWrite(tx, [rows]);
       tx.afterCommit(afterCommit);
       tx.afterCommit(() => tasks.wakeFor(rows.tasks));

@@ -67,6 +67,11 @@ interface Dependencies {
 const MIN_REQUESTS_PER_ADDRESS = 1200;
 const SHOWN_ONCE = 'This was done, and its answer is repeated only to the session that asked for it.';
 
+function ownerOf({ caller, ip }: FastifyRequest) {
+  const callerId = caller?.id ?? ip;
+  return { callerId, orgId: caller?.actor?.orgId ?? callerId };
+}
+
 export type Api = ReturnType<typeof createApi>;
 
 /** The only way to add an API route, so none can skip its permission. */
@@ -75,6 +80,10 @@ export function createApi({ http, db, clock, callers, idempotently, rateLimit }:
   const limitCaller = perMinuteLimiter(rateLimit);
   const limitAddress = perMinuteLimiter(rateLimit && Math.max(rateLimit, MIN_REQUESTS_PER_ADDRESS));
   const asDownload = createDownloads();
+  // A file that is coming in takes memory as one going out does, so it has the same limits, counted apart.
+  const asUpload = createDownloads();
+  const takeUploadTurn = (request: FastifyRequest, reply: FastifyReply) =>
+    asUpload(reply, ownerOf(request), () => undefined);
   http.decorateRequest('caller', null);
 
   async function admit(
@@ -121,17 +130,17 @@ export function createApi({ http, db, clock, callers, idempotently, rateLimit }:
       schema: routeSchema(endpoint),
       bodyLimit: endpoint.maxBodyBytes,
       // Before the body is read, so that strangers cannot make the server parse anything.
-      onRequest: (request) => admit(request, endpoint, options),
+      onRequest: [
+        (request) => admit(request, endpoint, options),
+        ...(endpoint.consumes ? [takeUploadTurn] : []),
+      ],
       async handler(request, reply) {
         const { params, query, body, caller } = request;
         reply.code(status).type('application/json; charset=utf-8');
         const call = { params, query, body, caller, actor: caller?.actor, now: clock.now(), request, reply };
         const answer = () => handler(call as unknown as Call<E>);
         if (!endpoint.produces) return reply.send(await answer());
-        const callerId = caller?.id ?? request.ip;
-        return reply.send(
-          await asDownload(reply, { callerId, orgId: caller?.actor?.orgId ?? callerId }, answer),
-        );
+        return reply.send(await asDownload(reply, ownerOf(request), answer));
       },
     };
     if (endpoint.consumes) addUploadRoute(http, route, endpoint.consumes);

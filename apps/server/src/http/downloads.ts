@@ -20,7 +20,7 @@ interface Download {
   response: ServerResponse;
 }
 
-const TOO_MANY = 'Too many downloads at once: let the others finish.';
+const TOO_MANY = 'Too many files at once: let the others finish.';
 
 /** A file takes memory until its last byte has been read, so these are the limits on files under way. */
 export function createDownloads(limits = DOWNLOAD_LIMITS) {

@@ -28,7 +28,16 @@ export const ClientMessage = z.discriminatedUnion('type', [
 export type ClientMessage = z.infer<typeof ClientMessage>;
 
 /** Lists other than jobs that a client should fetch again; `all` follows a gap on the server's side. */
-export const Topic = z.enum(['members', 'vehicles', 'links', 'organisation', 'bookings', 'billing', 'all']);
+export const Topic = z.enum([
+  'members',
+  'vehicles',
+  'links',
+  'organisation',
+  'bookings',
+  'conversations',
+  'billing',
+  'all',
+]);
 export type Topic = z.infer<typeof Topic>;
 
 export const ServerMessage = z.discriminatedUnion('type', [
@@ -38,6 +47,8 @@ export const ServerMessage = z.discriminatedUnion('type', [
   z.object({ type: z.literal('job_removed'), jobId: Id }),
   /** The timeline grew while the job itself, and so its version, stayed the same. */
   z.object({ type: z.literal('timeline'), jobId: Id }),
+  z.object({ type: z.literal('messages'), jobId: Id }),
+  z.object({ type: z.literal('photos'), jobId: Id }),
   z.object({ type: z.literal('alert'), alert: Alert }),
   z.object({ type: z.literal('position'), position: Position }),
   z.object({ type: z.literal('changed'), topic: Topic }),

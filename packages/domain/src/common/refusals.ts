@@ -17,6 +17,13 @@ export const REFUSALS = {
   idempotency_key_reused: [422, 'This Idempotency-Key was used for a different request.'],
   limit_reached: [422, 'No more of these can be added.'],
 
+  not_a_picture: [400, 'The body is not a whole JPEG, PNG or WebP picture.'],
+  too_many_pixels: [413, 'The picture has too many pixels.'],
+  too_many_photos: [422, 'Your organisation has added the most photos that one job can take.'],
+  photo_storage_full: [413, "Your organisation's space for photos is full."],
+  client_erased: [422, "The client's details are no longer kept on this job, so this cannot be added."],
+  already_resolved: [422, 'That complaint has already been resolved.'],
+
   already_member: [422, 'This person already belongs to an organisation.'],
   invalid_invite: [422, 'That invite is wrong, used, expired or for another address.'],
   invalid_link_code: [422, 'No provider has that link code.'],

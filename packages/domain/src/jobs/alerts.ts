@@ -62,6 +62,33 @@ const KINDS = {
     en: 'The passenger sent their position',
     es: 'El pasajero ha enviado su ubicación',
   },
+  operator_message: {
+    to: ['dispatchers', 'driver'],
+    en: 'Message from the company',
+    es: 'Mensaje de la compañía',
+  },
+  dispatcher_message: {
+    to: ['operators', 'driver'],
+    en: 'Message from the dispatcher',
+    es: 'Mensaje del coordinador',
+  },
+  driver_message: {
+    to: ['dispatchers', 'operators'],
+    en: 'Message from the driver',
+    es: 'Mensaje del conductor',
+  },
+  operator_note: { to: ['operators'], en: 'Note from a colleague', es: 'Nota de un compañero' },
+  dispatcher_note: { to: ['dispatchers'], en: 'Note from a colleague', es: 'Nota de un compañero' },
+  complaint: {
+    to: ['dispatchers', 'operators'],
+    en: 'Complaint about a job',
+    es: 'Reclamación sobre un servicio',
+  },
+  complaint_resolved: {
+    to: ['dispatchers', 'operators'],
+    en: 'Complaint resolved',
+    es: 'Reclamación resuelta',
+  },
   still_waiting: { to: ['dispatchers'], en: 'A job is still waiting', es: 'Un servicio sigue esperando' },
   unanswered: { to: ['operators'], en: 'No answer from the provider', es: 'El proveedor no responde' },
   due_without_driver: {

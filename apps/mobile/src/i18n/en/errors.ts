@@ -20,6 +20,13 @@ export const errors = {
     unavailable: 'The service is unavailable. Try again shortly.',
     idempotency_key_reused: 'This was already sent with other details. Reload and try again.',
     limit_reached: 'No more of these can be added.',
+    not_a_picture: 'That file is not a picture that can be read. Choose a JPEG, PNG or WebP.',
+    too_many_pixels: 'That picture is too large. Choose a smaller one.',
+    too_many_photos: 'This job has all the photos that it can take. Remove one first.',
+    photo_storage_full:
+      'Your company’s space for photos is full. Remove some, or ask whoever runs the service for more.',
+    client_erased: 'The client’s details are no longer kept on this job, so this cannot be added.',
+    already_resolved: 'Someone has already resolved this complaint.',
     already_member: 'This person already belongs to a company.',
     invalid_invite: 'That invite is wrong, used, expired or for another e-mail address.',
     invalid_link_code: 'No provider has that link code.',

@@ -20,6 +20,13 @@ export const errors: Translation<typeof english> = {
     unavailable: 'El servidor no está disponible. Inténtalo en un momento.',
     idempotency_key_reused: 'Ya se envió con otros datos. Recarga e inténtalo de nuevo.',
     limit_reached: 'No se pueden añadir más.',
+    not_a_picture: 'Ese archivo no es una imagen que se pueda leer. Elige un JPEG, PNG o WebP.',
+    too_many_pixels: 'Esa imagen es demasiado grande. Elige una más pequeña.',
+    too_many_photos: 'Este servicio ya no admite más fotos. Quita una antes.',
+    photo_storage_full:
+      'El espacio de tu empresa para fotos está lleno. Quita algunas o pide más a quien gestiona el servicio.',
+    client_erased: 'Este servicio ya no conserva los datos del cliente, así que no se puede añadir.',
+    already_resolved: 'Alguien ha resuelto ya esta reclamación.',
     already_member: 'Esta persona ya pertenece a una empresa.',
     invalid_invite: 'La invitación es incorrecta, ya se ha usado, ha caducado o es para otro correo.',
     invalid_link_code: 'Ningún proveedor tiene ese código de vinculación.',

@@ -1,4 +1,6 @@
 import type { JobEvent, JobRecord } from '@taxi/domain/jobs/model';
+import type { Actor } from '@taxi/domain/orgs/access';
+import { erasesForBoth } from '@taxi/domain/privacy/erase-client';
 import { type Client, eventWithoutClient, withoutClient } from '@taxi/domain/privacy/without-client';
 import { anyOf, asColumns } from '../../db/columns';
 import type { Transaction } from '../../db/database';
@@ -42,4 +44,18 @@ export async function eraseCopies(tx: Transaction, jobs: JobRecord[], client: Cl
 
   for (const table of DELETED) await tx.sql.deleteFrom(table).where('jobId', '=', anyOf(ids)).execute();
   await tx.sql.updateTable('completions').set({ signature: null }).where('jobId', '=', anyOf(ids)).execute();
+}
+
+/** Call it once the jobs' rows are locked, so that nothing is added behind it. */
+export async function eraseMessagesAndPhotos({ sql }: Transaction, admin: Actor, jobs: JobRecord[]) {
+  const all = anyOf(jobs.map(({ id }) => id));
+  const forBoth = anyOf(jobs.filter((job) => erasesForBoth(admin, job)).map(({ id }) => id));
+  await sql.deleteFrom('jobPhotos').where('jobId', '=', forBoth).execute();
+  await sql
+    .deleteFrom('jobMessages')
+    .where('jobId', '=', all)
+    .where((row) => row('jobId', '=', forBoth).or('assistanceOrgId', 'is', null))
+    .execute();
+  // What is left is the company's own copy.
+  await sql.updateTable('jobMessages').set({ providerOrgId: null }).where('jobId', '=', all).execute();
 }

@@ -15,7 +15,7 @@ import { loadJobs } from '../../core/jobs/queries';
 import type { Database } from '../../db/database';
 import { inSlices } from '../../runtime/slices';
 import { searchQuery } from '../jobs';
-import { eraseCopies, eraseFromReasons } from './copies';
+import { eraseCopies, eraseFromReasons, eraseMessagesAndPhotos } from './copies';
 
 /** Each slice is a statement or a transaction of its own, so that others' writes get turns in between. */
 const JOBS_PER_READ = 100;
@@ -82,6 +82,7 @@ async function erase({ db, jobs }: Context, act: Act, matches: Match[], phone: s
         tx,
         ended.map((job) => eraseClient(act, job, client)),
       );
+      await eraseMessagesAndPhotos(tx, act.actor, ended);
     });
   }
 }

@@ -10,11 +10,14 @@ import type { Database } from '../../db/database';
 import { selectVehicles } from '../../core/vehicles';
 import { loadJobs, loadSignatures } from '../../core/jobs/queries';
 import { accountRecords } from '../billing';
+import { exportedMessages } from '../messages';
+import { exportedPhotos } from '../photos';
 import { selectLinks } from '../orgs';
 import { selectMembers } from '../../core/organisations';
 import { loadTimelines } from './timelines';
 
 const JOBS_PER_BATCH = 100;
+const CHUNK_LENGTH = 100_000;
 
 const ownColumn = (admin: Actor) => (sideOf(admin) === 'assistance' ? 'assistanceOrgId' : 'providerOrgId');
 
@@ -75,13 +78,18 @@ async function jobDetails(db: Database, admin: Actor, ids: string[]): Promise<Jo
 }
 
 /** The lists that grow with the jobs, each read for a few jobs at a time. */
-function longLists(db: Database, admin: Actor): Record<string, (jobIds: string[]) => Promise<object[]>> {
+function longLists(
+  db: Database,
+  admin: Actor,
+): Record<string, (jobIds: string[]) => Promise<object[]> | AsyncIterable<object>> {
   const rowsOf = (table: 'statementEntries' | 'statementReviews') => (jobIds: string[]) =>
     db.sql.selectFrom(table).selectAll().where('jobId', '=', anyOf(jobIds)).execute();
   return {
     statementEntries: rowsOf('statementEntries'),
     statementReviews: rowsOf('statementReviews'),
     jobs: (ids) => jobDetails(db, admin, ids),
+    messages: (ids) => exportedMessages(db, admin, ids),
+    photos: (ids) => exportedPhotos(db, admin, ids),
   };
 }
 
@@ -92,10 +100,16 @@ async function* exportJson(db: Database, admin: Actor, head: object) {
     yield `,"${name}":[`;
     let separator = '\n';
     for await (const jobIds of jobIdBatches(db, admin)) {
-      const items = await read(jobIds);
       // A space keeps the download from being taken for a stalled one.
-      yield items.length > 0 ? separator + items.map((item) => JSON.stringify(item)).join(',\n') : ' ';
-      if (items.length > 0) separator = ',\n';
+      let text = ' ';
+      for await (const item of await read(jobIds)) {
+        text += separator + JSON.stringify(item);
+        separator = ',\n';
+        if (text.length < CHUNK_LENGTH) continue;
+        yield text;
+        text = ' ';
+      }
+      yield text;
     }
     yield '\n]';
   }

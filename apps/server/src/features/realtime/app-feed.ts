@@ -1,5 +1,7 @@
 import type { ServerMessage, Topic } from '@taxi/domain/api/socket';
 import { isInAudience } from '@taxi/domain/jobs/alerts';
+import { canReadMessage } from '@taxi/domain/messages/rules';
+import { canSeePhotos } from '@taxi/domain/photos/photo';
 import type { Bus } from '../../runtime/bus';
 import { watchersOf } from './job-feed';
 import { frameOf, send, type Subscriber, type Subscribers } from './subscribers';
@@ -25,6 +27,18 @@ export function registerAppFeed(bus: Bus, subscribers: Subscribers, canSend: () 
     });
 
   on('timeline', (job) => sendToApps(watchersOf(subscribers, job), { type: 'timeline', jobId: job.id }));
+
+  on('messages', ({ job, readership }) => {
+    const readers = watchersOf(subscribers, job).filter(({ actor }) =>
+      canReadMessage(actor, job, readership),
+    );
+    sendToApps(readers, { type: 'messages', jobId: job.id });
+  });
+
+  on('photos', (job) => {
+    const viewers = watchersOf(subscribers, job).filter(({ actor }) => canSeePhotos(actor, job));
+    sendToApps(viewers, { type: 'photos', jobId: job.id });
+  });
 
   on('position', ({ position, orgIds }) => {
     for (const orgId of orgIds) sendToApps(subscribers.officeOf(orgId), { type: 'position', position });

@@ -62,6 +62,10 @@ const WHAT_IS_STORED: NoticeSection = {
       es: 'Si eres pasajero: tu nombre, teléfono y expediente, el trayecto y su hora, tus necesidades (como silla de ruedas o silla infantil) y observaciones, tu firma y tu ubicación si decides enviarla.',
     },
     {
+      en: 'Messages, notes and complaints written on a job, with who has read them, and its photos, such as a toll receipt or the pickup place. The app gets only the photos that you take or choose, and keeps them without their position or other hidden details.',
+      es: 'Los mensajes, las notas y las reclamaciones de un servicio, con quién los ha leído, y sus fotos, como un tique de peaje o el lugar de recogida. La aplicación solo recibe las fotos que haces o eliges, y las guarda sin su ubicación ni otros datos ocultos.',
+    },
+    {
       en: 'If a taxi firm bills you: your name, tax ID, address and e-mail address, and its invoices and your payments. If you drive for one: your share of your takings.',
       es: 'Si una empresa de taxi te factura: tu nombre, NIF, dirección y correo, sus facturas y tus pagos. Si conduces para ella: tu porcentaje de la recaudación.',
     },
@@ -132,8 +136,8 @@ const HOW_LONG: NoticeSection = {
       es: `La cuenta se conserva hasta que la elimines. Una sesión termina tras ${SESSION_DAYS} días sin uso.`,
     },
     {
-      en: 'Jobs are the firms’ business records, and have no end date. A passenger’s name, phone, notes and signature are erased on request; addresses, case references and amounts stay. A taxi firm that does not take a request keeps only its case, time and towns.',
-      es: 'Los servicios son registros de las empresas y no caducan. El nombre, el teléfono, las observaciones y la firma de un pasajero se borran si lo pide; quedan las direcciones, los expedientes y los importes. La empresa de taxi que no acepta una solicitud solo conserva el expediente, la hora y los municipios.',
+      en: 'Jobs are the firms’ business records, and have no end date. A passenger’s name, phone, notes and signature are erased on request, with their jobs’ messages and photos; addresses, case references and amounts stay. A taxi firm that does not take a request keeps only its case, time and towns.',
+      es: 'Los servicios son registros de las empresas y no caducan. El nombre, el teléfono, las observaciones y la firma de un pasajero se borran si lo pide, junto con los mensajes y las fotos de sus servicios; quedan las direcciones, los expedientes y los importes. La empresa de taxi que no acepta una solicitud solo conserva el expediente, la hora y los municipios.',
     },
     {
       en: 'What is erased stays in backups until they are replaced.',
