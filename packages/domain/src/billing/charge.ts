@@ -1,6 +1,8 @@
+import { toCents, toEuros } from '../common/money';
 import type { Instant } from '../common/time';
 import type { CancelOutcome } from '../jobs/inputs';
 import type { Completion, Job } from '../jobs/model';
+import { COVER_FIELDS, splitFare } from './split';
 
 export interface Amounts {
   fareEur: number;
@@ -16,10 +18,19 @@ export interface Charge extends Amounts {
   at: Instant;
   distanceKm: number | null;
   waitingMin: number | null;
+  /** What the client paid the driver, past the policy's cap. It is no part of `fareEur`. */
+  collectedEur: number;
 }
 
 /** All that `chargeOf` reads, and so all that the server loads for it. */
-export const CHARGE_FIELDS = ['id', 'timeZone', 'statusAt', 'cancelOutcome', 'cancelChargeEur'] as const;
+export const CHARGE_FIELDS = [
+  'id',
+  'timeZone',
+  'statusAt',
+  'cancelOutcome',
+  'cancelChargeEur',
+  ...COVER_FIELDS,
+] as const;
 export const CHARGE_COMPLETION_FIELDS = [
   'dropoffAt',
   'distanceKm',
@@ -38,20 +49,21 @@ export type ChargedJob = Pick<Job, (typeof CHARGE_FIELDS)[number]> & {
  * What is billed, and when. Statements, the overview and the drivers' month all ask here.
  * A ride that was driven is billed whatever the job's status, in place of any charge for cancelling it.
  */
-export function chargeOf({
-  completion,
-  cancelOutcome,
-  cancelChargeEur,
-  statusAt,
-}: ChargedJob): Charge | null {
+export function chargeOf(job: ChargedJob): Charge | null {
+  const { completion, cancelOutcome, cancelChargeEur, statusAt } = job;
   if (completion) {
-    const { dropoffAt: at, distanceKm, waitingMin, fareEur, tollsEur } = completion;
-    return { kind: 'ride', at, distanceKm, waitingMin, fareEur, tollsEur };
+    const { dropoffAt: at, distanceKm, waitingMin, tollsEur } = completion;
+    const { companyEur: fareEur, clientEur: collectedEur } = splitFare(job, completion);
+    return { kind: 'ride', at, distanceKm, waitingMin, fareEur, tollsEur, collectedEur };
   }
   if (!cancelOutcome || !cancelChargeEur) return null;
-  const unmeasured = { distanceKm: null, waitingMin: null, tollsEur: 0 };
+  const unmeasured = { distanceKm: null, waitingMin: null, tollsEur: 0, collectedEur: 0 };
   return { kind: cancelOutcome, at: statusAt, fareEur: cancelChargeEur, ...unmeasured };
 }
+
+/** The fare as the driver declared it. */
+export const wholeFareEur = ({ fareEur, collectedEur }: Pick<Charge, 'fareEur' | 'collectedEur'>): number =>
+  toEuros(toCents(fareEur) + toCents(collectedEur));
 
 export const hasSameAmounts = (a: Amounts, b: Amounts): boolean =>
   a.fareEur === b.fareEur && a.tollsEur === b.tollsEur;

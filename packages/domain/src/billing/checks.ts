@@ -9,6 +9,7 @@ const LARGE = { distance: { amount: 1, share: 0.1 }, fare: { amount: 1, share: 0
 export const Warning = z.enum([
   'distance_differs',
   'fare_differs',
+  'price_differs',
   'over_cap',
   'far_from_route',
   'waiting_too_long',
@@ -42,13 +43,14 @@ export function capExcess(
   };
 }
 
-/** Holds what the driver declared against the GPS, the tariff and the policy's caps. */
-export function checkCompletion(job: PricedJob & Cap, declared: Declared) {
-  const quote = quoteJob(job, declared);
+/** Holds what the driver declared against the GPS, the agreed price and the policy's caps. */
+export function checkCompletion(job: PricedJob & Cap & Pick<Job, 'fixedPriceEur'>, declared: Declared) {
+  const quote = job.fixedPriceEur === null ? quoteJob(job, declared) : null;
   const excess = capExcess(job, declared);
   const warnings: Warning[] = [];
   if (differs(declared.distanceKm, declared.gpsKm, LARGE.distance)) warnings.push('distance_differs');
   if (differs(declared.fareEur, quote?.fareEur ?? null, LARGE.fare)) warnings.push('fare_differs');
+  if ((job.fixedPriceEur ?? declared.fareEur) !== declared.fareEur) warnings.push('price_differs');
   if (excess.eur !== null || excess.km !== null) warnings.push('over_cap');
   return { quote, excess, warnings };
 }

@@ -18,7 +18,7 @@ export const roadKmOf = ({ quote }: Pick<Job, 'quote'>): number | null =>
 
 /** What the completion form opens with. Null is left for the driver to type. */
 export function draftCompletion(
-  job: Timeline & PricedJob & Pick<Job, 'clientName' | 'quote'>,
+  job: Timeline & PricedJob & Pick<Job, 'clientName' | 'quote' | 'fixedPriceEur'>,
   { now, gpsKm }: { now: Instant; gpsKm: number | null },
 ) {
   const waitingMin = waitingMinutes(job);
@@ -28,7 +28,9 @@ export function draftCompletion(
     distanceKm,
     waitingMin,
     tollsEur: 0,
-    fareEur: distanceKm === null ? null : (quoteJob(job, { distanceKm, waitingMin })?.fareEur ?? null),
+    fareEur:
+      job.fixedPriceEur ??
+      (distanceKm === null ? null : (quoteJob(job, { distanceKm, waitingMin })?.fareEur ?? null)),
     signedBy: job.clientName,
   };
 }

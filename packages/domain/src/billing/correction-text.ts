@@ -5,6 +5,7 @@ import type { StatementLine } from './statement';
 const WORDS = {
   en: {
     fareEur: 'Fare',
+    collectedEur: 'Paid by the client',
     tollsEur: 'Tolls',
     distanceKm: 'Distance',
     waitingMin: 'Waiting',
@@ -13,6 +14,7 @@ const WORDS = {
   },
   es: {
     fareEur: 'Importe',
+    collectedEur: 'Pagado por el cliente',
     tollsEur: 'Peajes',
     distanceKm: 'Distancia',
     waitingMin: 'Espera',
@@ -30,6 +32,7 @@ export function describeCorrection(
   const { euros, km } = PRINT_FORMAT[language];
   const formats = {
     fareEur: euros,
+    collectedEur: euros,
     tollsEur: euros,
     distanceKm: km,
     waitingMin: (min: number) => `${min} min`,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { Id, Timestamp } from '../common/fields';
 import { toCents, toEuros } from '../common/money';
 import { wallClock } from '../common/time';
-import { chargeOf } from './charge';
+import { wholeFareEur } from './charge';
 import { chargeAt, type Entry, EntryKind, isAdjustment, sumOf } from './ledger';
 import type { Ledger } from './lines';
 import { Month } from './month';
@@ -45,19 +45,16 @@ export type DriverMonths = z.infer<typeof DriverMonths>;
 const metresOf = (km: number | null) => Math.round((km ?? 0) * 1000);
 
 export function driverLineOf({ job, entries }: Ledger, entry: Entry): DriverLine {
-  const { id, kind, at, tollsEur } = entry;
+  const { id, kind, at, tollsEur, collectedEur } = entry;
   const { date, time } = wallClock(at, job.timeZone);
   const metresAt = (one: Entry | undefined) => (one ? metresOf(chargeAt(one, entries).distanceKm) : 0);
   const metres = isAdjustment(entry) ? 0 : metresAt(entry) - metresAt(entries[entries.indexOf(entry) - 1]);
-  // Whatever of the declared fare is not billed to the customer was the client's to pay.
-  const unbilled = toCents(job.completion?.fareEur ?? 0) - toCents(chargeOf(job)?.fareEur ?? 0);
-  const collected = kind === 'ride' ? unbilled : 0;
   const { caseRef, pickupAddress, destAddress } = job;
   return {
     ...{ id, jobId: job.id, kind, at, date, time, caseRef, pickupAddress, destAddress, tollsEur },
     distanceKm: metres / 1000,
-    takingsEur: toEuros(toCents(entry.fareEur) + collected),
-    collectedEur: toEuros(collected),
+    takingsEur: wholeFareEur(entry),
+    collectedEur,
   };
 }
 

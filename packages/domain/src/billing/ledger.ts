@@ -86,8 +86,17 @@ export function entriesOf(job: ChargedJob, stored: readonly Entry[], closedThrou
   const missing = (key: keyof Amounts) =>
     toEuros(owedCents(charge, adjustments, key) - centsOf([...charges, ...adjustments], (one) => one[key]));
   const [fareEur, tollsEur] = [missing('fareEur'), missing('tollsEur')];
-  if (fareEur !== 0 || tollsEur !== 0)
-    charges.push({ ...next(), ...UNMEASURED, kind: 'correction', declared: charge, fareEur, tollsEur });
+  const collectedEur = toEuros(toCents(charge.collectedEur) - centsOf(charges, (one) => one.collectedEur));
+  if (fareEur !== 0 || tollsEur !== 0 || collectedEur !== 0)
+    charges.push({
+      ...next(),
+      ...UNMEASURED,
+      kind: 'correction',
+      declared: charge,
+      fareEur,
+      tollsEur,
+      collectedEur,
+    });
 
   const { month, at, facts } = first;
   return [...charges, ...adjustments.map((one) => (one.follows ? { ...one, month, at, facts } : one))];
@@ -98,9 +107,9 @@ export function chargeAt(entry: Entry, entries: readonly Entry[]): Charge {
   if (entry.declared) return entry.declared;
   // A correction stored without its charge holds nothing but the difference.
   const soFar = entries.slice(0, entries.indexOf(entry) + 1);
-  const { kind, at, distanceKm, waitingMin } = soFar[0] ?? entry;
+  const { kind, at, distanceKm, waitingMin, collectedEur } = soFar[0] ?? entry;
   const [fareEur, tollsEur] = [sumOf(soFar, (one) => one.fareEur), sumOf(soFar, (one) => one.tollsEur)];
-  return { kind: kind as Charge['kind'], at, distanceKm, waitingMin, fareEur, tollsEur };
+  return { kind: kind as Charge['kind'], at, distanceKm, waitingMin, fareEur, tollsEur, collectedEur };
 }
 
 export function adjustmentRefusal(entries: readonly Entry[], adjustment: Amounts) {
@@ -124,6 +133,7 @@ export function adjustmentOf(
     ...UNMEASURED,
     fareEur,
     tollsEur,
+    collectedEur: 0,
     reason,
     declared: chargeOf(job),
     follows: stored.every(isAdjustment),

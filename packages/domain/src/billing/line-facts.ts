@@ -1,5 +1,5 @@
 import type { Job } from '../jobs/model';
-import { CHARGE_FIELDS, type Charge, type ChargedJob, payerOf } from './charge';
+import { CHARGE_FIELDS, type Charge, type ChargedJob, payerOf, wholeFareEur } from './charge';
 import { checkCompletion, type Warning } from './checks';
 import { tripWarnings } from './trip-checks';
 import type { Entry } from './ledger';
@@ -28,8 +28,7 @@ export const BILLED_FIELDS = [
   'driverId',
   'driverName',
   'vehiclePlate',
-  'capEur',
-  'capKm',
+  'fixedPriceEur',
   'tariff',
   'baseLegs',
   'passengers',
@@ -59,7 +58,9 @@ export interface LineFacts {
 type Checks = Pick<LineFacts, 'gpsKm' | 'gpsEstimated' | 'tariffFareEur' | 'warnings'>;
 export const UNCHECKED: Checks = { gpsKm: null, gpsEstimated: false, tariffFareEur: null, warnings: [] };
 
-function checksOf({ kind, at, distanceKm, waitingMin, fareEur, tollsEur }: Entry, job: BilledJob): Checks {
+function checksOf(entry: Entry, job: BilledJob): Checks {
+  const { kind, at, distanceKm, waitingMin, tollsEur } = entry;
+  const fareEur = wholeFareEur(entry);
   if (kind === 'no_show' && job.tariff) {
     const tariffFareEur = job.tariff.noShowFeeEur;
     return { ...UNCHECKED, tariffFareEur, warnings: fareEur > tariffFareEur ? ['fare_differs'] : [] };
@@ -92,7 +93,8 @@ export function factsOf(entry: Entry, job: BilledJob, parties: Parties): LineFac
 
 /** The job as a statement's route sheet shows it: with the figures of its line, whatever has changed since. */
 export function jobAsBilled<Sheet extends Job>(job: Sheet, charge: Charge, facts: LineFacts): Sheet {
-  const { kind, at, distanceKm, waitingMin, fareEur, tollsEur } = charge;
+  const { kind, at, distanceKm, waitingMin, tollsEur } = charge;
+  const fareEur = wholeFareEur(charge);
   const asStated = { ...job, ...facts.parties, ...facts.times };
   if (kind !== 'ride')
     return { ...asStated, completion: null, cancelOutcome: kind, cancelChargeEur: fareEur };

@@ -10,7 +10,7 @@ export const PHONE_IN = 'phone-in';
 export const ReviewState = z.enum(['pending', 'approved', 'disputed', 'settled']);
 export type ReviewState = z.infer<typeof ReviewState>;
 
-export const CorrectedField = z.enum(['fareEur', 'tollsEur', 'distanceKm', 'waitingMin']);
+export const CorrectedField = z.enum(['fareEur', 'collectedEur', 'tollsEur', 'distanceKm', 'waitingMin']);
 
 const Sums = z.object({
   fareEur: z.number().describe('Net plus VAT.'),
@@ -18,6 +18,9 @@ const Sums = z.object({
   vatEur: z.number(),
   tollsEur: z.number(),
   totalEur: z.number().describe('Fare plus tolls.'),
+  collectedEur: z
+    .number()
+    .describe("What clients paid the driver past the policy's cap. No part of the total."),
 });
 
 export const StatementLine = z.object({
@@ -45,6 +48,7 @@ export const StatementLine = z.object({
   gpsEstimated: z.boolean().describe('Part of `gpsKm` bridges a stretch with no GPS.'),
   waitingMin: z.int().nullable(),
   tariffFareEur: z.number().nullable(),
+  fixedPriceEur: z.number().nullable(),
   warnings: z.array(Warning),
   vatPercent: z.number(),
   ...Sums.shape,
@@ -101,6 +105,7 @@ const sumsOf = (parts: readonly z.infer<typeof Sums>[]) => ({
   vatEur: sumOf(parts, (part) => part.vatEur),
   tollsEur: sumOf(parts, (part) => part.tollsEur),
   totalEur: sumOf(parts, (part) => part.totalEur),
+  collectedEur: sumOf(parts, (part) => part.collectedEur),
 });
 
 export const totalsOf = (lines: readonly StatementLine[]): StatementTotals => ({

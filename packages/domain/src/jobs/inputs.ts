@@ -69,6 +69,9 @@ export const RequestDetails = z.object({
   needs: z.array(Need).max(Need.options.length).optional(),
   capEur: Euros.nullish().describe("The policy's cap on the fare."),
   capKm: Kilometres.nullish().describe("The policy's cap on the distance."),
+  fixedPriceEur: Euros.nullish().describe(
+    "The whole fare with VAT and without tolls, in place of the tariff's. Accepting the job agrees to it.",
+  ),
 });
 export type RequestDetails = z.infer<typeof RequestDetails>;
 

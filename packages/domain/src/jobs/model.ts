@@ -80,6 +80,14 @@ export const Job = z.object({
   needs: z.array(Need),
   capEur: z.number().nullable(),
   capKm: z.number().nullable(),
+  splitsAtCap: z
+    .boolean()
+    .describe('The client pays the driver whatever passes a cap. False for a job ordered with version 0.1.'),
+  fixedPriceEur: z.number().nullable().describe("The whole fare, in place of the tariff's."),
+  priceOffer: z
+    .object({ fixedPriceEur: z.number().nullable(), by: z.enum(['assistance', 'provider']) })
+    .nullable()
+    .describe("Another price, which awaits the other side's answer. A null price means the tariff."),
   tariff: TariffTerms.nullable(),
   baseLegs: BaseLegs.nullable().describe('Null unless the tariff charges them and the provider has a base.'),
   quote: Trip.nullable().describe('The distance and time as ordered, renewed when a place is edited.'),

@@ -19,6 +19,7 @@ export const billing = {
   warning: {
     distance_differs: 'Differs from GPS',
     fare_differs: 'Differs from tariff',
+    price_differs: 'Differs from the fixed price',
     over_cap: 'Over the cap',
     far_from_route: 'Km far from the route',
     waiting_too_long: 'More waiting than the timeline allows',

@@ -22,6 +22,7 @@ export const billing: Translation<typeof english> = {
   warning: {
     distance_differs: 'Difiere del GPS',
     fare_differs: 'Difiere de la tarifa',
+    price_differs: 'Difiere del precio cerrado',
     over_cap: 'Supera el límite',
     far_from_route: 'Km lejos de la ruta',
     waiting_too_long: 'Más espera de la que consta',

@@ -12,7 +12,7 @@ import { repriceMovedJob } from './tariffs';
 
 export { payerFor, requireCustomer } from './customers';
 export { accountRecords } from './records';
-export { saveTariff, tariffFor } from './tariffs';
+export { saveTariff, tariffFor, tariffsFor } from './tariffs';
 
 export function registerBilling(context: Context): void {
   context.jobs.addAmendment(repriceMovedJob);

@@ -19,6 +19,7 @@ export const ENTRY_FIELDS = [
   'waitingMin',
   'fareEur',
   'tollsEur',
+  'collectedEur',
   'reason',
   'declared',
   'follows',

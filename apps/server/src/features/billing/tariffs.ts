@@ -1,5 +1,5 @@
 import { payerOf } from '@taxi/domain/billing/charge';
-import { type NewTariff, type Tariff, tariffInForce, type TariffTerms } from '@taxi/domain/billing/tariff';
+import { type NewTariff, type Tariff, type TariffTerms } from '@taxi/domain/billing/tariff';
 import { type Instant, wallClock } from '@taxi/domain/common/time';
 import type { Amendment } from '../../core/jobs/store';
 import type { Executor } from '../../db/database';
@@ -7,24 +7,45 @@ import type { Tables } from '../../db/tables';
 import { newId } from '../../runtime/secrets';
 import './tables';
 
-const SELECT_CANDIDATES = `select assistance_org_id as "assistanceOrgId", customer_id as "customerId", starts_on as "startsOn", terms, time_zone as "timeZone"
-  from tariffs join organisations on organisations.id = provider_org_id
-  where provider_org_id = $1 and coalesce(assistance_org_id, customer_id, $1) in ($1, $2)`;
+// One JSON value, since the embedded database's driver is slow at many rows.
+const SELECT_IN_FORCE = `select json_object_agg(provider.id, case
+    when exists (select from agreed_tariffs where provider_org_id = provider.id and assistance_org_id = $2)
+    then (select terms from agreed_tariffs
+      where provider_org_id = provider.id and assistance_org_id = $2 and starts_on <= provider.day
+      order by starts_on desc limit 1)
+    else (select terms from tariffs
+      where provider_org_id = provider.id and starts_on <= provider.day
+        and coalesce(assistance_org_id, customer_id, provider.id) in (provider.id, $2)
+      order by coalesce(assistance_org_id, customer_id) nulls last, starts_on desc limit 1)
+  end) as terms
+  from (
+    select id, ($3::timestamptz at time zone time_zone)::date as day from organisations where id = any($1::uuid[])
+  ) as provider`;
 
-/** The terms for a job scheduled at that time; null when the provider has set none that apply. */
+type TermsByProvider = Record<string, TariffTerms | null>;
+
+/** Each provider's terms for this payer's job at that time, in one read; null where none apply. */
+export async function tariffsFor(
+  executor: Executor,
+  providerOrgIds: string[],
+  payerId: string | null,
+  at: Instant,
+): Promise<Map<string, TariffTerms | null>> {
+  const [row] = await executor.prepared<{ terms: TermsByProvider | null }>(SELECT_IN_FORCE, [
+    providerOrgIds,
+    payerId,
+    at,
+  ]);
+  return new Map(Object.entries(row?.terms ?? {}));
+}
+
 export async function tariffFor(
   executor: Executor,
   providerOrgId: string,
   payerId: string | null,
   at: Instant,
 ): Promise<TariffTerms | null> {
-  const candidates = await executor.prepared<Tables['tariffs'] & { timeZone: string }>(SELECT_CANDIDATES, [
-    providerOrgId,
-    payerId,
-  ]);
-  const timeZone = candidates[0]?.timeZone;
-  if (timeZone === undefined) return null;
-  return tariffInForce(candidates, payerId, wallClock(at, timeZone).date)?.terms ?? null;
+  return (await tariffsFor(executor, [providerOrgId], payerId, at)).get(providerOrgId) ?? null;
 }
 
 /** A job that moves to another day takes the prices of that day. */

@@ -1,5 +1,4 @@
 import { jobsApi } from '@taxi/domain/api/jobs';
-import { payerOf } from '@taxi/domain/billing/charge';
 import { enforce } from '@taxi/domain/common/refusals';
 import { assignOptions, vehicleOptions } from '@taxi/domain/jobs/assignment';
 import { permit } from '@taxi/domain/jobs/changes/change';
@@ -8,7 +7,6 @@ import { type JobRecord, pickupOf } from '@taxi/domain/jobs/model';
 import { isFresh } from '@taxi/domain/location/positions';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/database';
-import { tariffFor } from '../billing';
 import { changeMember } from '../orgs';
 import { activeVehicles, selectVehicles } from '../../core/vehicles';
 import { PATIENCE_MS } from '../../core/roads';
@@ -49,7 +47,6 @@ async function crewFor(tx: Transaction, job: JobRecord, driverId: string, vehicl
     ...vehicles,
     driver,
     held: [...(await heldJobs(tx, [driverId])), ...held.filter((other) => other.driverId !== driverId)],
-    tariff: await tariffFor(tx, job.providerOrgId, payerOf(job), job.scheduledAt),
   };
 }
 

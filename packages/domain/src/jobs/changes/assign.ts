@@ -1,4 +1,3 @@
-import type { TariffTerms } from '../../billing/tariff';
 import { enforce, Refusal } from '../../common/refusals';
 import type { Instant } from '../../common/time';
 import type { Member, Vehicle } from '../../orgs/model';
@@ -35,8 +34,6 @@ export interface Crew {
   /** The assigned and active jobs of this driver and of this vehicle. */
   held: HeldJob[];
   vehicle: Vehicle | undefined;
-  /** The tariff in force for the job's time; the first assignment fixes it. */
-  tariff: TariffTerms | null;
 }
 
 /** What a job copies from its car. */
@@ -79,7 +76,7 @@ export function assignJob(
   input: Pick<Assignment, 'version' | 'promisedAt'>,
 ): JobChange {
   permit(act, job, 'assign', input.version);
-  const { driver, held, tariff } = crew;
+  const { driver, held } = crew;
   const newPromise = checkedPromise(act, input.promisedAt);
   if (!driver) throw new Refusal('driver_unavailable');
   const otherJobs = held.filter(({ id, driverId }) => driverId === driver.id && id !== job.id);
@@ -104,7 +101,6 @@ export function assignJob(
     driverName: driver.displayName,
     pencilledDriverId: null,
     promisedAt,
-    tariff: job.driverId ? job.tariff : tariff,
     assignedAt: move.event.at,
     enRouteAt: null,
     onSiteAt: null,

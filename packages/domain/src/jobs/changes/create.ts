@@ -40,6 +40,7 @@ export function createJob(
     scheduledAt: details.scheduledAt ?? now,
     needs: [...new Set(details.needs)],
     tariff,
+    splitsAtCap: true,
 
     status: phonedIn ? 'accepted' : 'received',
     statusAt: now,

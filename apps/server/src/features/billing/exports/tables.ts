@@ -5,6 +5,7 @@ import {
   type StatementTotals,
 } from '@taxi/domain/billing/statement';
 import { describeCorrection } from '@taxi/domain/billing/correction-text';
+import { PRINT_FORMAT } from '@taxi/domain/billing/print-format';
 import type { Words } from './words';
 
 export type Cell = string | number | null;
@@ -31,7 +32,7 @@ export function columnsOf<Row>() {
     ({ type, title, width, cell, total }) satisfies Column<Row>;
 }
 
-type Sums = Omit<StatementTotals, 'jobs'>;
+type Sums = Omit<StatementTotals, 'jobs' | 'collectedEur'>;
 
 function sumColumns<Row>(words: Words, totals: Sums, sumsOf: (row: Row) => Sums): Column<Row>[] {
   const titles = {
@@ -47,10 +48,13 @@ function sumColumns<Row>(words: Words, totals: Sums, sumsOf: (row: Row) => Sums)
 }
 
 export function remarksOf(line: StatementLine, month: string, words: Words): string {
+  const { euros } = PRINT_FORMAT[words.language];
   const warnings = line.warnings.map((warning) => words.warnings[warning]);
   return [
     isCarried(line, month) && words.carried,
     describeCorrection(line, words.language),
+    line.fixedPriceEur !== null && `${words.fixedPrice}: ${euros(line.fixedPriceEur)}`,
+    line.kind === 'ride' && line.collectedEur > 0 && `${words.paidByClient}: ${euros(line.collectedEur)}`,
     line.reason,
     line.disputeReason,
     line.gpsEstimated && words.gpsEstimated,
@@ -87,6 +91,7 @@ export function linesTable({ month, lines, totals }: Statement, words: Words): T
       column('text', words.review, 13, (line) => line.review && words.reviews[line.review]),
       column('text', words.remarks, 36, (line) => remarksOf(line, month, words)),
       column('text', words.jobId, 38, (line) => line.jobId),
+      column('money', words.paidByClient, 22, (line) => line.collectedEur, totals.collectedEur),
     ],
   };
 }
@@ -106,6 +111,7 @@ export function accountsTable({ month, accounts, totals }: Statement, words: Wor
       column('text', words.state, 10, (account) => (account.closed ? words.closed : words.open)),
       column('number', words.jobs, 12, (account) => account.totals.jobs, totals.jobs),
       ...sumColumns<Account>(words, totals, (account) => account.totals),
+      column('money', words.paidByClient, 22, (account) => account.totals.collectedEur, totals.collectedEur),
     ],
   } satisfies Table<Account>;
 }

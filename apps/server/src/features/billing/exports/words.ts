@@ -31,6 +31,8 @@ const en = {
   gpsEstimated: 'GPS km partly estimated',
   waiting: 'Waiting (min)',
   tariffFare: 'By tariff',
+  fixedPrice: 'Fixed price',
+  paidByClient: 'Paid by the client',
   net: 'Net',
   vatPercent: 'VAT %',
   vat: 'VAT',
@@ -65,6 +67,7 @@ const en = {
   warnings: {
     distance_differs: 'Differs from GPS',
     fare_differs: 'Differs from tariff',
+    price_differs: 'Differs from the fixed price',
     over_cap: 'Over the cap',
     far_from_route: 'Km far from the route',
     waiting_too_long: 'More waiting than the timeline allows',
@@ -109,6 +112,8 @@ const es: Words = {
   gpsEstimated: 'Km GPS en parte estimados',
   waiting: 'Espera (min)',
   tariffFare: 'Según tarifa',
+  fixedPrice: 'Precio cerrado',
+  paidByClient: 'Pagado por el cliente',
   net: 'Base',
   vatPercent: '% IVA',
   vat: 'IVA',
@@ -143,6 +148,7 @@ const es: Words = {
   warnings: {
     distance_differs: 'Difiere del GPS',
     fare_differs: 'Difiere de la tarifa',
+    price_differs: 'Difiere del precio cerrado',
     over_cap: 'Supera el límite',
     far_from_route: 'Km lejos de la ruta',
     waiting_too_long: 'Más espera de la que consta',
