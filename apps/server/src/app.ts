@@ -25,6 +25,7 @@ import { registerRouteSheet } from './features/route-sheet';
 import { registerRoads } from './features/roads';
 import { registerPush } from './features/push';
 import { registerEscalation } from './features/escalation';
+import { registerWaking } from './features/waking';
 import { registerPartners } from './features/partners';
 import { registerTracking } from './features/tracking';
 import { registerAppLinks } from './features/app-links';
@@ -58,6 +59,7 @@ const FEATURES: ((context: Context) => unknown)[] = [
   registerRouteSheet,
   registerPush,
   registerEscalation,
+  registerWaking,
   registerPartners,
   registerTracking,
   registerPrivacy,

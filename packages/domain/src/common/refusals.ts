@@ -32,6 +32,9 @@ export const REFUSALS = {
   plate_taken: [422, 'A vehicle with that plate already exists.'],
   not_linked: [422, 'That provider is not linked to your company.'],
   on_a_ride: [422, 'A driver cannot go off duty during a ride.'],
+  cannot_be_on_call: [422, 'Only an active dispatcher with a phone number can be on call.'],
+  invalid_claim: [422, 'That code is wrong, used or expired, or the record has been claimed.'],
+  no_contact: [422, 'The code could not be sent to the contact on file.'],
 
   illegal_transition: [422, "The job's status does not allow this."],
   driver_unavailable: [422, 'That person is not an active driver of this provider.'],

@@ -100,7 +100,10 @@ export async function createTexts({
      * Registers a kind of message about a job, and returns the maker of its task rows: none with no gateway.
      * `compose` runs when it is sent, so neither number nor link is stored. How it went is added to the timeline.
      */
-    define(purpose: TextPurpose, compose: (job: JobRecord, turn: number) => Promise<Text | undefined>) {
+    define(
+      purpose: TextPurpose,
+      compose: (job: JobRecord, turn: number) => Text | Promise<Text | undefined>,
+    ) {
       const task = tasks.define<{ jobId: string; turn: number }>(
         `texts.${purpose}`,
         async ({ jobId, turn }, { attempt }) => {

@@ -1,3 +1,6 @@
 export const sql = `
-  select 1;
+create table on_call (
+  org_id uuid primary key references organisations on delete cascade,
+  member_ids uuid[] not null
+);
 `;

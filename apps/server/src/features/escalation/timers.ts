@@ -14,7 +14,7 @@ import { forwardAutomatically } from './auto-forward';
 import { loadWaits } from './settings';
 
 /** Timers are set for these, so that a change reads no settings. One that finds itself early waits on. */
-const SHORTEST_WAITS = { remindAfterMin: MIN_WAIT_MIN, escalateAfterMin: MIN_WAIT_MIN };
+export const SHORTEST_WAITS = { remindAfterMin: MIN_WAIT_MIN, escalateAfterMin: MIN_WAIT_MIN };
 
 type Timer = Pick<Deadline, 'kind' | 'occasion'> & { jobId: string };
 

@@ -40,6 +40,21 @@ export async function trackedJob(executor: Executor, token: string, now: Instant
   return found(now < linkExpiry(job) ? job : null);
 }
 
+export async function makeLink(
+  { publicUrl }: Context['config'],
+  executor: Executor,
+  jobId: string,
+  orgId: string,
+) {
+  // Hexadecimal, because messaging apps cut a trailing dash or underscore off a link.
+  const token = randomBytes(16).toString('hex');
+  await executor.sql
+    .insertInto('trackingLinks')
+    .values({ tokenHash: hashSecret(token), jobId, orgId })
+    .execute();
+  return { token, url: `${publicUrl}/t/${token}` };
+}
+
 const moveForwarded = (slice: Slice) => sql`update tracking_links set job_id = next_job_id from jobs
   where ${slice} and jobs.id = job_id and org_id = assistance_org_id and next_job_id is not null`;
 const deleteEnded = (slice: Slice, before: Instant) => sql`delete from tracking_links using jobs
@@ -59,11 +74,7 @@ export function registerLinks({ api, db, jobs, config, clock, background }: Cont
       const job = found(await loadJob(tx, params.id));
       enforce(actionRefusal(actor, job, 'shareTracking', now));
       await spend(tx, LINKS_PER_JOB, `${job.id} ${actor.orgId}`, now);
-      // Hexadecimal, because messaging apps cut a trailing dash or underscore off a link.
-      const token = randomBytes(16).toString('hex');
-      const link = { tokenHash: hashSecret(token), jobId: job.id, orgId: actor.orgId };
-      await tx.sql.insertInto('trackingLinks').values(link).execute();
-      return { token, url: `${config.publicUrl}/t/${token}` };
+      return makeLink(config, tx, job.id, actor.orgId);
     },
     { ...onJob, isConfidential: true },
   );

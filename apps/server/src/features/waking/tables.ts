@@ -1,0 +1,10 @@
+export interface OnCallRow {
+  orgId: string;
+  memberIds: string[];
+}
+
+declare module '../../db/tables' {
+  interface Tables {
+    onCall: OnCallRow;
+  }
+}
