@@ -12,6 +12,7 @@ import { partnerInvitesApi } from '@taxi/domain/api/partner-invites';
 import { apiKeysApi, webhooksApi } from '@taxi/domain/api/partners';
 import { privacyApi } from '@taxi/domain/api/privacy';
 import { ridesApi } from '@taxi/domain/api/rides';
+import { tripsApi } from '@taxi/domain/api/trips';
 import { roadsApi } from '@taxi/domain/api/roads';
 import { routeSheetsApi } from '@taxi/domain/api/route-sheets';
 import { systemApi } from '@taxi/domain/api/system';
@@ -160,6 +161,25 @@ async function visitRide(tour: Tour) {
   return job;
 }
 
+async function visitTrip(tour: Tour) {
+  const { visit, operator, dispatcher, driver } = tour;
+  const stops = [{ address: 'Atocha', lat: 40.407, lng: -3.691 }];
+  const depot = { destAddress: 'Depot', destLat: 40.3, destLng: -3.73 };
+  const bar = { pickupAddress: 'The bar opposite', pickupLat: 40.42, pickupLng: -3.7 };
+  let job = await operator.call(jobsApi.edit, on(await jobIn(tour, 'on_site'), { stops }));
+  job = await visit(operator, tripsApi.clientMoved, on(job, bar));
+  job = await visit(driver, tripsApi.proposeDestination, on(job, depot));
+  job = await visit(operator, tripsApi.dropProposal, on(job));
+  job = await driver.call(tripsApi.proposeDestination, on(job, depot));
+  job = await visit(operator, tripsApi.approveDestination, on(job));
+  job = await visit(
+    driver,
+    tripsApi.tapStop,
+    on(await advance(driver, job, 'passenger_on_board'), { index: 0 }),
+  );
+  await advance(dispatcher, job, 'cancelled', { reason: 'Picked up by family' });
+}
+
 async function visitMishaps(tour: Tour) {
   const { visit, dispatcher, driver } = tour;
   const reason = 'A slip';
@@ -251,6 +271,7 @@ export async function tourApi(site: Site, world: World, visit: Visit): Promise<v
   await visitBilling(tour, await visitRide(tour));
   await visitMessages(tour);
   await visitMishaps(tour);
+  await visitTrip(tour);
   await visitPartners(tour);
   await visitDirectory(tour);
   await visitAccounts(tour);

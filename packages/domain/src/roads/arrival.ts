@@ -5,6 +5,7 @@ import { addMs, type Instant, later, MINUTE, msBetween } from '../common/time';
 import { arrivalDueAt } from '../jobs/attention';
 import { destinationOf, type Job, pickupOf } from '../jobs/model';
 import { isBeforeArrival } from '../jobs/status';
+import { stopsAhead } from '../jobs/stops';
 import { type Trip, TripSource } from './trip';
 
 /** Less than this is within the error of any forecast. */
@@ -20,10 +21,10 @@ export const Arrival = z.object({
 });
 export type Arrival = z.infer<typeof Arrival>;
 
-/** Where the job's taxi has to drive next. Null without a driver, while it waits on site, and once it has ended. */
-export function headingOf(job: Job): Point | null {
-  if (job.status === 'passenger_on_board') return destinationOf(job);
-  return job.driverId !== null && isBeforeArrival(job.status) ? pickupOf(job) : null;
+/** The places that the taxi has to drive through to arrive. None without a driver, while it waits on site, and once it has ended. */
+export function headingOf(job: Job): Point[] {
+  if (job.status === 'passenger_on_board') return [...stopsAhead(job), destinationOf(job)];
+  return job.driverId !== null && isBeforeArrival(job.status) ? [pickupOf(job)] : [];
 }
 
 /** `trip` runs from where the taxi was at `fixAt`. One that has not set off could leave now at the earliest. */

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { Timestamp } from '../common/fields';
+import { distanceKm } from '../common/geo';
 import { addMs, DAY, type Instant, later, MINUTE } from '../common/time';
 import { pickupTimeZone } from '../common/zones';
 import { destinationOf, type Job, pickupOf } from '../jobs/model';
 import { isBeforeArrival, isFinal, isHeld, isRide, JobStatus } from '../jobs/status';
+import { hasClientMoved } from '../jobs/stops';
 import { isShownOutside } from '../jobs/visibility';
 import type { Position } from '../location/positions';
 import { Arrival } from '../roads/arrival';
@@ -12,6 +14,7 @@ import { RouteLine } from '../roads/trip';
 const LINK_LIFE_AFTER_RIDE_MS = 30 * MINUTE;
 /** For a job that nobody ever closes. */
 const LINK_LIFE_WHEN_IDLE_MS = DAY;
+const IN_SIGHT_KM = 0.2;
 
 const Place = z.object({ address: z.string(), lat: z.number(), lng: z.number() });
 
@@ -22,6 +25,7 @@ const RideView = z.object({
   promisedAt: Timestamp.nullable(),
   timeZone: z.string().describe("The pickup's, in which the times are told."),
   pickup: Place,
+  stops: z.array(Place).optional().describe('Present if the ride has any.'),
   destination: Place,
   plate: z.string().nullable(),
   model: z.string().nullable(),
@@ -81,12 +85,15 @@ export function passengerView(
 
   const hasTaxi = isHeld(job.status);
   const isDuringRide = fix && isShownOutside(job, fix);
+  // A client who has moved must not read that the taxi is there until it is.
+  const isFollowing = hasClientMoved(job) && !(isDuringRide && distanceKm(fix, pickupOf(job)) <= IN_SIGHT_KM);
   return {
-    status: job.status,
+    status: isFollowing ? 'en_route' : job.status,
     scheduledAt: job.scheduledAt,
-    promisedAt: job.promisedAt,
     timeZone: pickupTimeZone(job),
+    promisedAt: isFollowing ? null : job.promisedAt,
     pickup: { address: job.pickupAddress, ...pickupOf(job) },
+    ...(job.stops?.length && { stops: job.stops.map(({ address, lat, lng }) => ({ address, lat, lng })) }),
     destination: { address: job.destAddress, ...destinationOf(job) },
     plate: hasTaxi ? job.vehiclePlate : null,
     model: hasTaxi ? job.vehicleModel : null,

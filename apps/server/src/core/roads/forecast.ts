@@ -13,7 +13,7 @@ export async function forecast(
   now: Instant,
 ): Promise<{ arrival: Arrival | null; line: Point[] }> {
   const heading = headingOf(job);
-  if (!heading || !fix || !isFresh(fix, now)) return { arrival: null, line: [] };
-  const route = await roads.route([fix, heading], PATIENCE_MS.list);
+  if (heading.length === 0 || !fix || !isFresh(fix, now)) return { arrival: null, line: [] };
+  const route = await roads.route([fix, ...heading], PATIENCE_MS.list);
   return { arrival: arrivalOf(job, route, fix.at, now), line: route.line };
 }

@@ -11,7 +11,7 @@ import { tariffFor } from '../billing';
 export function keepQuotes({ jobs, roads }: Context): void {
   jobs.addAmendment(({ before, after, patch, events }) => {
     if (before) {
-      if (!patch || !events.some(({ type }) => type === 'edit')) return undefined;
+      if (!patch || !events.some(({ type }) => type === 'edit' || type === 'client_moved')) return undefined;
       if (before.quote?.source === 'roads' && isDeepStrictEqual(placesOf(before), placesOf(after)))
         return undefined;
     }
