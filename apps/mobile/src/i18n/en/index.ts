@@ -22,4 +22,5 @@ export { settings } from './settings';
 export { shell } from './shell';
 export { sync } from './sync';
 export { team } from './team';
+export { trips } from './trips';
 export { texts } from './texts';

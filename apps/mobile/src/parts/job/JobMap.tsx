@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { destinationOf, pickupOf, placesOf, type JobDetail } from '@taxi/domain/jobs/model';
 import { isFinal, isHeld } from '@taxi/domain/jobs/status';
+import { stopsOf } from '@taxi/domain/jobs/stops';
 import { isFresh } from '@taxi/domain/location/positions';
 import { useFormat } from '@/i18n/use-format';
 import { AppMap } from '../AppMap';
@@ -25,8 +26,18 @@ export function JobMap({ job, embedded }: { job: JobDetail; embedded?: boolean }
 
   const markers: MapMarker[] = [
     stopMarker('pickup', pickup, job.pickupAddress, colors),
+    ...stopsOf(job).map((stop) => stopMarker(stop.index, stop, stop.address, colors)),
     stopMarker('destination', destination, job.destAddress, colors),
   ];
+  if (job.proposedDest) {
+    const marker = stopMarker('destination', job.proposedDest, job.proposedDest.address, colors);
+    markers.push({
+      ...marker,
+      id: 'proposed',
+      color: MARKER_COLORS.orange,
+      caption: t('event.destination_proposed'),
+    });
+  }
   if (suggestion) {
     markers.push({
       ...suggestion,
@@ -61,7 +72,7 @@ export function JobMap({ job, embedded }: { job: JobDetail; embedded?: boolean }
       lines={lines}
       // A moving taxi must not drag the view along; its appearing, or a moved pin, does reframe it.
       frame={{
-        key: JSON.stringify([job.id, pickup, destination, markers.length, route?.source === 'roads']),
+        key: JSON.stringify([job.id, placesOf(job), markers.length, route?.source === 'roads']),
         points: [...markers, ...(route?.line ?? [])],
       }}
       embedded={embedded}

@@ -94,10 +94,10 @@ export function MapView({ markers, lines = [], frame, onSelect, onPlace, embedde
 }
 
 const NativeMarker = memo(function NativeMarker(marker: MapMarker & Pick<MapProps, 'onSelect'>) {
-  const { id, kind, color, label, caption, detail, stale, onSelect } = marker;
+  const { id, kind, number, color, label, caption, detail, stale, onSelect } = marker;
   const shared = {
     coordinate: toCoordinate(marker),
-    title: label,
+    title: number ? `${number} · ${label}` : label,
     description: [detail, caption].filter(Boolean).join(' · '),
     onPress: () => onSelect?.(id),
   };

@@ -40,4 +40,4 @@ export const MARKER_COLORS = {
   grey: '#7C7C75',
 };
 
-export const PIN_LETTER = { pickup: 'A', destination: 'B', person: '' } as const;
+export const PIN_LETTER = { pickup: 'A', stop: '', destination: 'B', person: '' } as const;

@@ -2,7 +2,9 @@ import type { Point } from '@taxi/domain/common/geo';
 
 export type MapMarker = Point & {
   id: string;
-  kind: 'pickup' | 'destination' | 'person';
+  kind: 'pickup' | 'stop' | 'destination' | 'person';
+  /** Written on a stop's pin. */
+  number?: number;
   color: string;
   /** Written beside the marker. */
   label: string;

@@ -6,6 +6,8 @@ import { makeStyles, useTheme } from '../theme/theme';
 
 interface RouteLineProps {
   from: string;
+  /** The stops on the way. */
+  via?: string[];
   to: string;
   /** Shortens each address to this many lines; by default they wrap in full. */
   numberOfLines?: number;
@@ -14,8 +16,8 @@ interface RouteLineProps {
 }
 
 /** The pickup above the destination: a hollow square joined to a full one. */
-export function RouteLine({ from, to, numberOfLines, large }: RouteLineProps) {
-  const { t } = useTranslation();
+export function RouteLine({ from, via = [], to, numberOfLines, large }: RouteLineProps) {
+  const { t } = useTranslation(['common', 'trips']);
   const styles = useStyles();
   const { space } = useTheme();
   const track = [styles.track, large && styles.largeTrack];
@@ -35,6 +37,17 @@ export function RouteLine({ from, to, numberOfLines, large }: RouteLineProps) {
           {from}
         </Text>
       </Row>
+      {via.map((stop, index) => (
+        <Row key={index} align="stretch">
+          <View role="img" aria-label={t('trips:stop.numbered', { number: index + 1 })} style={track}>
+            <View style={[styles.stop, styles.stopOnTheWay]} />
+            <View style={styles.line} />
+          </View>
+          <Text numberOfLines={numberOfLines} style={[address, { marginBottom: space.xxs }]}>
+            {stop}
+          </Text>
+        </Row>
+      ))}
       <Row align="stretch">
         <View role="img" aria-label={t('destination')} style={track}>
           <View style={[styles.stop, styles.lastStop]} />
@@ -54,6 +67,7 @@ const useStyles = makeStyles(({ colors, size, type }) => {
   return {
     track: { alignItems: 'center', paddingTop: toMiddleOfFirstLine },
     stop: { width: STOP_SIZE, height: STOP_SIZE, borderWidth: 2, borderColor: colors.text },
+    stopOnTheWay: { backgroundColor: colors.text, transform: [{ rotate: '45deg' }, { scale: 0.7 }] },
     lastStop: { backgroundColor: colors.text },
     line: { flex: 1, width: 1, marginBottom: -toMiddleOfFirstLine, backgroundColor: colors.text },
     address: { flex: 1 },

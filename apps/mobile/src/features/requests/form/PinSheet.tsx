@@ -7,19 +7,19 @@ import { stopMarker } from '@/parts/job/stop-marker';
 import { AppMap } from '@/parts/AppMap';
 import { Column, GhostBox, MainButton, Sheet, Skeleton, Text, useTheme } from '@/ui';
 import { useHomeArea } from './use-home-area';
-import { pointOf, type RequestValues, type Stop } from './values';
+import { addressOf, pointOf, type RequestValues, type Stop } from './values';
 
 type Props = { stop: Stop; values: RequestValues; onConfirm: (point: Point) => void; onClose: () => void };
 
 /** Places a pin by hand, or confirms one that is less exact than a door. */
 export function PinSheet({ stop, values, onConfirm, onClose }: Props) {
-  const { t } = useTranslation('requests');
+  const { t } = useTranslation(['requests', 'trips']);
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
   const homeArea = useHomeArea();
   const known = pointOf(values, stop);
   const [point, setPoint] = useState(known);
-  const address = values[`${stop}Address`];
+  const address = addressOf(values, stop);
   const named = useRoughPlace(address, !known);
   const nearby = known ?? named.data ?? pointOf(values, stop === 'pickup' ? 'dest' : 'pickup');
   const confirm = () => point && onConfirm(point);
@@ -28,7 +28,7 @@ export function PinSheet({ stop, values, onConfirm, onClose }: Props) {
     <Sheet
       width="wide"
       dismissible={false}
-      title={t(`pin.title.${stop}`)}
+      title={typeof stop === 'number' ? t('trips:stop.pin', { number: stop + 1 }) : t(`pin.title.${stop}`)}
       subtitle={address}
       onClose={onClose}
       footer={<MainButton label={t('pin.confirm')} disabled={!point} onPress={confirm} />}
@@ -43,9 +43,9 @@ export function PinSheet({ stop, values, onConfirm, onClose }: Props) {
           <AppMap
             accessibilityLabel={t('pin.mapLabel')}
             markers={
-              point ? [stopMarker(stop === 'pickup' ? 'pickup' : 'destination', point, address, colors)] : []
+              point ? [stopMarker(stop === 'dest' ? 'destination' : stop, point, address, colors)] : []
             }
-            frame={{ key: stop, points: nearby ? [nearby] : homeArea }}
+            frame={{ key: String(stop), points: nearby ? [nearby] : homeArea }}
             onPlace={setPoint}
           />
         )}

@@ -4,10 +4,11 @@ import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { isRough, needsPinConfirmation, type Precision } from '@taxi/domain/addresses/suggestion';
 import { AddressField, type AddressListHandle } from '@/features/addresses';
+import { useRoughPinText } from '@/parts/job/RoughPins';
 import { useJobs } from '@/sync';
 import { Banner, Button, Column, Icon, makeStyles, space, Text, Touchable } from '@/ui';
 import { recentPlaces } from './recent-places';
-import type { Doubt, RequestControl, Stop } from './values';
+import { type Doubt, fieldOf, type RequestControl, type Stop } from './values';
 
 export type Pin = {
   lat: number | null;
@@ -25,18 +26,20 @@ type Props = {
 };
 
 export function PlaceField({ control, stop, onPin, onOpenMap, listRef }: Props) {
-  const { t } = useTranslation(['requests', 'addresses', 'common']);
+  const { t } = useTranslation(['requests', 'addresses', 'common', 'trips']);
   const styles = useStyles();
-  const { field, fieldState } = useController({ control, name: `${stop}Address` });
+  const { field, fieldState } = useController({ control, name: fieldOf(stop, 'Address') });
   const { ref, value: address, onChange: setAddress } = field;
   const [lat, lng, precision, doubt] = useWatch({
     control,
-    name: [`${stop}Lat`, `${stop}Lng`, `${stop}Precision`, `${stop}Doubt`],
+    name: [fieldOf(stop, 'Lat'), fieldOf(stop, 'Lng'), fieldOf(stop, 'Precision'), fieldOf(stop, 'Doubt')],
   });
   const { submitCount } = useFormState({ control });
   const lacksPin = submitCount > 0 && address !== '' && lat === null;
+  const isEnd = typeof stop === 'string';
+  const roughPinText = useRoughPinText();
   const jobs = useJobs().data;
-  const recent = useMemo(() => recentPlaces(jobs ?? [], stop), [jobs, stop]);
+  const recent = useMemo(() => recentPlaces(jobs ?? [], stop === 'pickup' ? stop : 'dest'), [jobs, stop]);
 
   function type(text: string) {
     // Adding a floor or a landmark may leave the pin right; any other change makes it another place.
@@ -53,16 +56,16 @@ export function PlaceField({ control, stop, onPin, onOpenMap, listRef }: Props) 
     <Column gap="xs">
       <AddressField
         ref={ref}
-        testID={`${stop}-address`}
-        label={t(stop === 'pickup' ? 'common:pickup' : 'common:destination')}
+        testID={isEnd ? `${stop}-address` : `stop-${stop + 1}-address`}
+        label={
+          isEnd
+            ? t(stop === 'pickup' ? 'common:pickup' : 'common:destination')
+            : t('trips:stop.numbered', { number: stop + 1 })
+        }
         value={address}
         recent={recent}
         listRef={listRef}
-        hint={
-          !doubt && isRough(precision)
-            ? t(`addresses:roughPin.${stop}`, { how: t(`addresses:roughPin.${precision}`) })
-            : undefined
-        }
+        hint={doubt ? undefined : roughPinText(stop, precision)}
         error={fieldState.error?.message ?? (lacksPin ? t('pin.missing') : undefined)}
         onChangeText={type}
         onPick={({ label, precision: found = 'door', ...point }) => {

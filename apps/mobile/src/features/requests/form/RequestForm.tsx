@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { RequestDetails } from '@taxi/domain/jobs/inputs';
+import { stopsOf } from '@taxi/domain/jobs/stops';
 import { AddressScrollView } from '@/features/addresses';
 import { DraftNotice } from '@/parts/drafts';
 import { SubmitButton } from '@/parts/SubmitButton';
@@ -24,9 +25,10 @@ import { PinSheet } from './PinSheet';
 import { PlaceField } from './PlaceField';
 import { QuoteSummary } from './QuoteSummary';
 import { RoutePreview } from './RoutePreview';
+import { StopFields } from './StopFields';
 import { TripFields } from './TripFields';
 import { useRequestForm, type RequestFormOptions } from './use-request-form';
-import { STOPS, type RequestControl } from './values';
+import type { RequestControl, Stop } from './values';
 
 type Props<Output> = RequestFormOptions<Output> & {
   submitLabel: string;
@@ -51,12 +53,22 @@ export function RequestForm<Output extends RequestDetails>({
   const { editing } = options;
   const { form, submit, pinnedStop, ...request } = useRequestForm(options);
   const control = form.control as RequestControl;
-  const { isSubmitting } = useFormState({ control });
+  const { isSubmitting, errors } = useFormState({ control });
   const isFinished = useWatch({ control, name: 'isFinished' });
   const isPhonedIn = useMember().role === 'dispatcher';
   // Half a phone's width has no room for a label and "Optional".
   const sharesLine = !useIsCramped() && !(isPhone && isPhonedIn);
   const Pair = sharesLine ? Row : Column;
+  const reached = stopsOf(editing?.job ?? {}).filter(({ reachedAt }) => reachedAt);
+  const placeField = (stop: Stop) => (
+    <PlaceField
+      control={control}
+      stop={stop}
+      onPin={(pin) => request.setPin(stop, pin)}
+      onOpenMap={() => request.openMap(stop)}
+      listRef={(list) => request.keepList(stop, list)}
+    />
+  );
 
   return (
     <Row grow align="stretch" style={styles.columns}>
@@ -88,22 +100,16 @@ export function RequestForm<Output extends RequestDetails>({
             />
           </Pair>
           <DuplicateCaseWarning control={control} exceptJobId={editing?.job.id ?? outboundId} />
-          {STOPS.map((stop) =>
-            stop === 'pickup' && editing?.isPickupLocked ? (
-              <Fact key={stop} label={t('pickupLocked')}>
-                {editing.job.pickupAddress}
-              </Fact>
-            ) : (
-              <PlaceField
-                key={stop}
-                control={control}
-                stop={stop}
-                onPin={(pin) => request.setPin(stop, pin)}
-                onOpenMap={() => request.openMap(stop)}
-                listRef={(list) => request.keepList(stop, list)}
-              />
-            ),
+          {editing?.isPickupLocked ? (
+            <Fact label={t('pickupLocked')}>{editing.job.pickupAddress}</Fact>
+          ) : (
+            placeField('pickup')
           )}
+          <StopFields
+            control={control}
+            reached={reached.map(({ address }) => address)}
+            placeField={placeField}
+          />
           {partyField?.(control)}
           <TripFields control={control} isNew={!editing} usualZone={request.usualZone} />
         </AddressScrollView>
@@ -112,6 +118,7 @@ export function RequestForm<Output extends RequestDetails>({
           {request.unusedPickup !== null && (
             <Banner tone="warning" message={t('pickupNotMoved', { typed: request.unusedPickup })} />
           )}
+          {errors.stops?.message && <Banner tone="danger" message={errors.stops.message} />}
           <SubmitButton
             size="large"
             label={isFinished ? t('accounts:finished.save') : submitLabel}

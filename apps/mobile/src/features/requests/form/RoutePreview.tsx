@@ -6,14 +6,7 @@ import { routeLine } from '@/parts/roads/queries';
 import { useTheme } from '@/ui';
 import { useHomeArea } from './use-home-area';
 import { useQuote } from './use-quote';
-import type { RequestControl, Stop } from './values';
-
-function useStopMarkers(control: RequestControl, stop: Stop) {
-  const { colors } = useTheme();
-  const [address, lat, lng] = useWatch({ control, name: [`${stop}Address`, `${stop}Lat`, `${stop}Lng`] });
-  if (lat === null || lng === null) return [];
-  return [stopMarker(stop === 'pickup' ? 'pickup' : 'destination', { lat, lng }, address, colors)];
-}
+import { addressOf, pointOf, type RequestControl, stopsIn } from './values';
 
 /** Shows each place as it is picked, so that the wrong town is noticed while the caller is still on the line. */
 export function RoutePreview({ control }: { control: RequestControl }) {
@@ -22,7 +15,17 @@ export function RoutePreview({ control }: { control: RequestControl }) {
   const homeArea = useHomeArea();
   const { quote, isStale } = useQuote(control);
   const line = isStale ? [] : (quote?.line ?? []);
-  const markers = [...useStopMarkers(control, 'pickup'), ...useStopMarkers(control, 'dest')];
+  const pinned = useWatch({
+    control,
+    compute: (values) =>
+      stopsIn(values).flatMap((stop) => {
+        const point = pointOf(values, stop);
+        return point ? { stop, point, address: addressOf(values, stop) } : [];
+      }),
+  });
+  const markers = pinned.map(({ stop, point, address }) =>
+    stopMarker(stop === 'dest' ? 'destination' : stop, point, address, colors),
+  );
   return (
     <AppMap
       accessibilityLabel={t('map')}

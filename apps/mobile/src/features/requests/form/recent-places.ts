@@ -1,9 +1,9 @@
 import type { Job } from '@taxi/domain/jobs/model';
 import type { Place } from '@/features/addresses';
-import type { Stop } from './values';
+import type { End } from './values';
 
 /** The places of the latest jobs, newest first, with those that keep coming up ahead of the rest. */
-export function recentPlaces(newestFirst: Job[], stop: Stop) {
+export function recentPlaces(newestFirst: Job[], stop: End) {
   const places = new Map<string, Place & { uses: number }>();
   for (const job of newestFirst) {
     const label = job[`${stop}Address`];

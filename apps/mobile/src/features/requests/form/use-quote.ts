@@ -10,7 +10,11 @@ export function useQuote(control: RequestControl) {
   const body = useWatch({
     control,
     compute: ({ isForLater, scheduledAt, ...values }) =>
-      QuoteRequest.safeParse({ ...values, scheduledAt: (isForLater && scheduledAt) || null }).data ?? null,
+      QuoteRequest.safeParse({
+        ...values,
+        stops: values.stops.filter(({ lat }) => lat !== null),
+        scheduledAt: (isForLater && scheduledAt) || null,
+      }).data ?? null,
   });
   const query = useQuery({
     queryKey: ['quote', body],

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { FieldErrors } from 'react-hook-form';
+import { type FieldErrors, get } from 'react-hook-form';
 import type { z } from 'zod';
 import type { Point } from '@taxi/domain/common/geo';
 import { type Instant, startOfMinute } from '@taxi/domain/common/time';
@@ -15,10 +15,11 @@ import { useQuestion } from './use-question';
 import type { AddressListHandle } from '@/features/addresses';
 import type { Pin } from './PlaceField';
 import {
+  fieldOf,
   pickupZoneOf,
   pointOf,
   sameClockTime,
-  STOPS,
+  stopsIn,
   type RequestValues,
   type Stop,
   type Unanswered,
@@ -57,10 +58,10 @@ export function useRequestForm<Output extends RequestDetails>({
 
   function setPin(stop: Stop, { lat, lng, precision, doubt }: Pin) {
     const zoneBefore = zoneNow();
-    form.setValue(`${stop}Lat`, lat);
-    form.setValue(`${stop}Lng`, lng);
-    form.setValue(`${stop}Precision`, precision);
-    form.setValue(`${stop}Doubt`, doubt);
+    form.setValue(fieldOf(stop, 'Lat'), lat);
+    form.setValue(fieldOf(stop, 'Lng'), lng);
+    form.setValue(fieldOf(stop, 'Precision'), precision);
+    form.setValue(fieldOf(stop, 'Doubt'), doubt);
     // 08:30 typed before the pickup was chosen still means 08:30 there.
     const at = form.getValues('scheduledAt');
     if (at && zoneNow() !== zoneBefore)
@@ -110,7 +111,10 @@ export function useRequestForm<Output extends RequestDetails>({
   async function checkAndSave(typed: Output) {
     const errors = requestErrors(typed, now(), editing?.job);
     // A position has no field of its own, so its error goes beside the address.
-    const shown = errors.map((error) => ({ ...error, field: error.field.replace('Lat', 'Address') }));
+    const shown = errors.map((error) => ({
+      ...error,
+      field: error.field.replace('Lat', 'Address').replace('.lat', '.address'),
+    }));
     if (errors.length > 0) return showSaveError(form, { errors: shown });
 
     const details = await withAgreedTime(typed);
@@ -121,7 +125,7 @@ export function useRequestForm<Output extends RequestDetails>({
   }
 
   async function saveIfPinsAreSure(details: Output) {
-    const doubtful = STOPS.find((stop) => form.getValues(`${stop}Doubt`));
+    const doubtful = stopsIn(form.getValues()).find((stop) => form.getValues(fieldOf(stop, 'Doubt')));
     if (doubtful) {
       setPinning({ stop: doubtful, thenSave: true });
       return;
@@ -135,8 +139,10 @@ export function useRequestForm<Output extends RequestDetails>({
 
   // Coordinates have no field of their own for the form to scroll to.
   function showMissingPin(errors: FieldErrors<RequestValues>) {
-    const unpinned = STOPS.find((stop) => errors[`${stop}Lat`] && !errors[`${stop}Address`]);
-    if (unpinned) form.setFocus(`${unpinned}Address`);
+    const unpinned = stopsIn(form.getValues()).find(
+      (stop) => get(errors, fieldOf(stop, 'Lat')) && !get(errors, fieldOf(stop, 'Address')),
+    );
+    if (unpinned) form.setFocus(fieldOf(unpinned, 'Address'));
   }
 
   const submit = form.handleSubmit(saveIfPinsAreSure, showMissingPin);
@@ -146,7 +152,9 @@ export function useRequestForm<Output extends RequestDetails>({
   /** Ctrl+Enter in an address field first takes its highlighted suggestion. */
   async function takeAndSubmit() {
     if (isTaking.current) return;
-    const taking = lists.current.pickup?.takeHighlighted() ?? lists.current.dest?.takeHighlighted();
+    const taking = Object.values(lists.current)
+      .map((list) => list?.takeHighlighted())
+      .find(Boolean);
     if (taking) {
       isTaking.current = true;
       await taking;
@@ -169,7 +177,7 @@ export function useRequestForm<Output extends RequestDetails>({
       const isUnmoved = before?.lat === point.lat && before.lng === point.lng;
       setPin(stop, {
         ...point,
-        precision: isUnmoved ? form.getValues(`${stop}Precision`) : null,
+        precision: isUnmoved ? form.getValues(fieldOf(stop, 'Precision')) : null,
         doubt: null,
       });
       setPinning(null);

@@ -1,4 +1,4 @@
-import type { Control } from 'react-hook-form';
+import { type Control, get } from 'react-hook-form';
 import { z } from 'zod';
 import { isRough, Precision } from '@taxi/domain/addresses/suggestion';
 import { Timestamp } from '@taxi/domain/common/fields';
@@ -19,6 +19,21 @@ export type Doubt = z.infer<typeof Doubt>;
 const Unanswered = z.object({ key: z.string(), bodies: z.array(z.string()) });
 export type Unanswered = z.infer<typeof Unanswered>;
 
+const StopValues = z.object({
+  address: z.string(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  precision: Precision.nullable(),
+  doubt: Doubt.nullable(),
+});
+export const BLANK_STOP: z.infer<typeof StopValues> = {
+  address: '',
+  lat: null,
+  lng: null,
+  precision: null,
+  doubt: null,
+};
+
 /** The form as typed, which is also what a draft stores. */
 export const RequestValues = z.object({
   providerOrgId: z.string().nullable(),
@@ -37,6 +52,8 @@ export const RequestValues = z.object({
   destLng: z.number().nullable(),
   destPrecision: Precision.nullable(),
   destDoubt: Doubt.nullable(),
+  destProvisional: z.boolean(),
+  stops: z.array(StopValues),
   isForLater: z.boolean(),
   scheduledAt: z.string().nullable(),
   passengers: z.number(),
@@ -53,9 +70,19 @@ export const RequestDraft = RequestValues.partial();
 
 export type RequestControl = Control<RequestValues, unknown, RequestDetails>;
 
-/** The prefix of a place's fields. */
-export type Stop = 'pickup' | 'dest';
-export const STOPS: Stop[] = ['pickup', 'dest'];
+const ENDS = ['pickup', 'dest'] as const;
+export type End = (typeof ENDS)[number];
+/** A place of the form: one of the trip's ends, or the index of a stop between them. */
+export type Stop = End | number;
+
+export const stopsIn = ({ stops }: RequestValues): Stop[] => ['pickup', ...stops.keys(), 'dest'];
+
+export const fieldOf = <Part extends 'Address' | 'Lat' | 'Lng' | 'Precision' | 'Doubt'>(
+  stop: Stop,
+  part: Part,
+) =>
+  (typeof stop === 'number' ? `stops.${stop}.${part.toLowerCase()}` : `${stop}${part}`) as
+    `${End}${Part}` | `stops.${number}.${Lowercase<Part>}`;
 
 export const BLANK_REQUEST: RequestValues = {
   providerOrgId: null,
@@ -74,6 +101,8 @@ export const BLANK_REQUEST: RequestValues = {
   destLng: null,
   destPrecision: null,
   destDoubt: null,
+  destProvisional: false,
+  stops: [],
   isForLater: false,
   scheduledAt: null,
   passengers: 1,
@@ -85,11 +114,16 @@ export const BLANK_REQUEST: RequestValues = {
   ...NOT_FINISHED,
 };
 
+const stopValuesOf = ({ stops = [] }: Job) =>
+  stops.map((stop) => ({ ...BLANK_STOP, ...stop, precision: stop.precision ?? null }));
+
 export const valuesOf = (job: Job, language: string): RequestValues =>
   RequestValues.parse({
     ...BLANK_REQUEST,
     ...job,
     ...NOT_FINISHED,
+    destProvisional: !!job.destProvisional,
+    stops: stopValuesOf(job),
     isForLater: true,
     capEur: asTyped(job.capEur, language),
     capKm: asTyped(job.capKm, language),
@@ -98,10 +132,14 @@ export const valuesOf = (job: Job, language: string): RequestValues =>
 /** A rough pin is asked about again each time that it is used. */
 const doubtAbout = (precision: Precision | null) => (isRough(precision) ? precision : null);
 
+const copiedStops = (job: Job) =>
+  stopValuesOf(job).map((stop) => ({ ...stop, doubt: doubtAbout(stop.precision) }));
+
 export const copyOf = (job: Job, language: string): RequestValues => ({
   ...valuesOf(job, language),
   pickupDoubt: doubtAbout(job.pickupPrecision),
   destDoubt: doubtAbout(job.destPrecision),
+  stops: copiedStops(job),
   isForLater: false,
   scheduledAt: null,
 });
@@ -118,6 +156,8 @@ export const returnTripOf = (job: Job, language: string): RequestValues => ({
   destLng: job.pickupLng,
   destPrecision: job.pickupPrecision,
   destDoubt: doubtAbout(job.pickupPrecision),
+  destProvisional: false,
+  stops: copiedStops(job).reverse(),
 });
 
 const typedFields = {
@@ -161,15 +201,18 @@ export function changedDetails(before: RequestDetails, after: RequestDetails): P
     JSON.stringify(value) !== JSON.stringify(before[field as keyof RequestDetails]);
   const changes: Partial<RequestDetails> = Object.fromEntries(Object.entries(after).filter(isChanged));
   // The server takes a pin that moves for exact, unless it is told otherwise.
-  for (const stop of STOPS) {
+  for (const stop of ENDS) {
     if (`${stop}Lat` in changes || `${stop}Lng` in changes)
       changes[`${stop}Precision`] = after[`${stop}Precision`];
   }
   return changes;
 }
 
+export const addressOf = (values: RequestValues, stop: Stop) =>
+  get(values, fieldOf(stop, 'Address')) as string;
+
 export function pointOf(values: Partial<RequestValues>, stop: Stop): Point | null {
-  const [lat, lng] = [values[`${stop}Lat`], values[`${stop}Lng`]];
+  const [lat, lng] = (['Lat', 'Lng'] as const).map((axis): unknown => get(values, fieldOf(stop, axis)));
   return typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null;
 }
 

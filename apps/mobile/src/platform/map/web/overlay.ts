@@ -19,7 +19,7 @@ export const isCrowd = (markers: readonly MapMarker[]) => markers.length >= CROW
 
 export const markerFeatures = (markers: readonly MapMarker[], selectedId?: string): FeatureCollection => ({
   type: 'FeatureCollection',
-  features: markers.map(({ id, kind, color, label, caption, stale = false, lat, lng }) => ({
+  features: markers.map(({ id, kind, number, color, label, caption, stale = false, lat, lng }) => ({
     type: 'Feature',
     properties: {
       id,
@@ -28,7 +28,7 @@ export const markerFeatures = (markers: readonly MapMarker[], selectedId?: strin
       label,
       caption: caption ? `\n${caption}` : '',
       stale,
-      letter: PIN_LETTER[kind],
+      letter: number?.toString() ?? PIN_LETTER[kind],
       selected: id === selectedId,
       crowded: isCrowd(markers) && id !== selectedId,
     },
