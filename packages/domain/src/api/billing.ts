@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ProviderPrices, TariffChange } from '../billing/agreement';
 import { EntryId } from '../billing/ledger';
 import { Month } from '../billing/month';
 import { Overview, Period } from '../billing/overview';
@@ -6,6 +7,7 @@ import { JobLines, PHONE_IN, Statement, StatementLine, StatementSummary } from '
 import { Day, NewTariff, Tariff } from '../billing/tariff';
 import { because, Id, Language, optionalText, text } from '../common/fields';
 import { hasAtMostDecimals } from '../common/money';
+import { MailDelivery } from '../orgs/model';
 import { ById, endpoint, NoContent, pageOf, PageQuery } from './endpoint';
 
 export const MAX_STATEMENT_LINES = 250_000;
@@ -48,31 +50,68 @@ export const Adjustment = z.object({
 });
 export type Adjustment = z.infer<typeof Adjustment>;
 
+const onChange = {
+  method: 'POST',
+  permission: 'assistanceBilling',
+  params: ById,
+  response: NoContent,
+} as const;
+
 export const tariffsApi = {
   list: endpoint({
     method: 'GET',
     path: '/tariffs',
     summary: "A provider's tariffs, or those that apply to a company",
     permission: 'office',
-    query: PageQuery,
+    query: PageQuery.extend({
+      with: Id.optional().describe('Only those that apply between you and this firm.'),
+    }),
     response: pageOf(Tariff),
+  }),
+  inForce: endpoint({
+    method: 'GET',
+    path: '/tariffs/in-force',
+    summary: "The main prices of each of a company's providers today, by name",
+    permission: 'operator',
+    response: z.array(ProviderPrices),
   }),
   save: endpoint({
     method: 'POST',
     path: '/tariffs',
     summary: 'Set a tariff from a day on; it replaces one for the same company and day',
-    permission: 'providerAdmin',
-    body: NewTariff,
+    permission: 'admin',
+    body: NewTariff.extend({
+      providerOrgId: Id.optional().describe(
+        'Required of a company, which enters those of providers with no account.',
+      ),
+    }),
     status: 201,
     response: Tariff,
   }),
   remove: endpoint({
     method: 'DELETE',
     path: '/tariffs/:id',
-    summary: 'Delete a tariff; jobs that have a driver keep their copy',
-    permission: 'providerAdmin',
+    summary: 'Delete a tariff; its jobs, and the companies that agreed to it, keep their copy',
+    permission: 'admin',
     params: ById,
     response: NoContent,
+  }),
+  changes: endpoint({
+    method: 'GET',
+    path: '/tariffs/changes',
+    summary: 'New prices that a company has not accepted',
+    permission: 'office',
+    response: z.array(TariffChange),
+  }),
+  accept: endpoint({
+    ...onChange,
+    path: '/tariffs/:id/accept',
+    summary: "Agree to a provider's new prices, for jobs ordered from now on",
+  }),
+  decline: endpoint({
+    ...onChange,
+    path: '/tariffs/:id/decline',
+    summary: 'Keep the agreed prices; the new ones can still be accepted later',
   }),
 };
 
@@ -154,6 +193,15 @@ export const statementsApi = {
         .describe("The job's total that you read. If it has changed since, nothing is done."),
     }),
     status: 201,
+  }),
+  mailToProvider: endpoint({
+    method: 'POST',
+    path: '/providers/:id/mail-statement',
+    summary: "Mail a month's statement to a provider with no account, as a PDF and a workbook",
+    permission: 'assistanceBilling',
+    params: ById,
+    body: z.object({ month: Month }),
+    response: z.object({ delivery: MailDelivery }),
   }),
   close: endpoint({
     method: 'POST',

@@ -16,6 +16,16 @@ export const TariffChange = z.object({
 });
 export type TariffChange = z.infer<typeof TariffChange>;
 
+export const MainPrices = TariffTerms.pick({ dayRateEur: true, nightRateEur: true, distanceBasis: true });
+
+export const ProviderPrices = z.object({
+  providerOrgId: Id,
+  name: z.string(),
+  hasAccount: z.boolean(),
+  prices: MainPrices.nullable(),
+});
+export type ProviderPrices = z.infer<typeof ProviderPrices>;
+
 export interface DatedTerms {
   startsOn: string;
   terms: TariffTerms;

@@ -53,6 +53,9 @@ export const REFUSALS = {
   ],
   already_forwarded: [422, 'This request has already gone to another provider.'],
 
+  price_agreed: [422, 'The price is agreed. Offer another, for the other side to accept.'],
+  cap_locked: [422, 'A cap cannot be lowered once the passenger is on board.'],
+  not_on_offer: [422, 'Those prices are already agreed, or no longer offered.'],
   month_in_future: [422, 'That month has not begun yet.'],
   statement_changed: [422, 'The statement has changed since it was read.'],
   month_open: [422, 'An invoice is recorded once its month is closed.'],
@@ -61,7 +64,7 @@ export const REFUSALS = {
   invoice_number_taken: [422, 'Another statement has an invoice with that number and date.'],
   invoice_has_payments: [422, 'An invoice with payments cannot be removed.'],
   overpaid: [422, 'The payments would come to more than the invoice.'],
-  no_email: [422, 'That customer has no e-mail address.'],
+  no_email: [422, 'That firm has no e-mail address.'],
   credit_too_large: [422, 'An adjustment cannot take more off a job than was charged for it.'],
 } as const satisfies Record<string, readonly [number, string]>;
 

@@ -35,6 +35,8 @@ export interface Closing {
   /** The revision of the month that the provider saw. */
   revision?: string;
   now: Instant;
+  /** Runs in the transaction that closes them, with the months that have lines. */
+  onClosed?: (tx: Transaction, months: Month[]) => Promise<void>;
 }
 
 /**
@@ -52,8 +54,10 @@ export async function closeMonth(db: Database, closing: Closing): Promise<void> 
 
   const rows: EntryRow[] = [];
   const revision = createRevision();
+  const billedMonths = new Set<Month>();
   const months = { from: before ? addMonths(before, 1) : FIRST_MONTH, to: month };
   await forEachEntry(db, { providerOrgId }, months, (entry, ledger) => {
+    billedMonths.add(entry.month);
     if (entry.month === month) revision.add(entry);
     if (!ledger.stored.some(({ id }) => id === entry.id)) rows.push(entryRow(entry, ledger));
   });
@@ -73,12 +77,13 @@ export async function closeMonth(db: Database, closing: Closing): Promise<void> 
     if (!(await unlessOvertaken((tx) => tx.prepared(FREEZE, [json])))) return closeMonth(db, closing);
   }
   const mark = { closedThrough: month, closedAt: now };
-  const isClosed = await unlessOvertaken((tx) =>
-    tx.sql
+  const isClosed = await unlessOvertaken(async (tx) => {
+    await tx.sql
       .insertInto('closedMonths')
       .values({ providerOrgId, ...mark })
       .onConflict((conflict) => conflict.column('providerOrgId').doUpdateSet(mark))
-      .execute(),
-  );
+      .execute();
+    await closing.onClosed?.(tx, [...billedMonths]);
+  });
   if (!isClosed) await closeMonth(db, closing);
 }

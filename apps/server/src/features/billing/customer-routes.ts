@@ -14,6 +14,7 @@ import type { Executor, Transaction } from '../../db/database';
 import { pageById } from '../../db/paging';
 import { newId } from '../../runtime/secrets';
 import { inSlices } from '../../runtime/slices';
+import { holdAgreedTariffs } from './agreements';
 import { findCustomer, payerFor, selectCustomers } from './customers';
 import { lockLedgers } from './ledger-queries';
 import { mailStatement } from './mail-statement';
@@ -153,6 +154,7 @@ export function registerCustomerRoutes(context: Context): void {
         if ((before.assistanceOrgId ?? assistanceOrgId) !== assistanceOrgId)
           throw badFields(fieldError('assistanceOrgId', 'invalid'));
         enforce((await isLinked(tx, assistanceOrgId, orgId)) ? null : 'not_linked');
+        await holdAgreedTariffs(tx, orgId);
         await tx.prepared(MOVE_TARIFFS, [orgId, before.id, assistanceOrgId]);
         return saveCustomer(tx, { ...before, assistanceOrgId });
       });

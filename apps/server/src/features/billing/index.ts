@@ -1,15 +1,18 @@
 import { overviewApi } from '@taxi/domain/api/billing';
 import type { Context } from '../../context';
+import { registerAgreementRoutes } from './agreement-routes';
 import { indexCharge } from './charge-indexes';
 import { registerCustomerRoutes } from './customer-routes';
 import { registerDriverMonths } from './driver-months';
 import { registerInvoiceRoutes } from './invoice-routes';
 import { registerLineRoutes } from './line-routes';
 import { readOverview } from './overview';
+import { registerProviderMonths } from './provider-months';
 import { registerStatementRoutes } from './statement-routes';
 import { registerTariffRoutes } from './tariff-routes';
 import { repriceMovedJob } from './tariffs';
 
+export { holdAgreedTariffs } from './agreements';
 export { payerFor, requireCustomer } from './customers';
 export { accountRecords } from './records';
 export { saveTariff, tariffFor, tariffsFor } from './tariffs';
@@ -18,7 +21,9 @@ export function registerBilling(context: Context): void {
   context.jobs.addAmendment(repriceMovedJob);
   context.jobs.addEffect(indexCharge);
   registerTariffRoutes(context);
+  registerAgreementRoutes(context);
   registerStatementRoutes(context);
+  registerProviderMonths(context);
   registerLineRoutes(context);
   registerCustomerRoutes(context);
   registerInvoiceRoutes(context);

@@ -1,5 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import type { customersApi } from '@taxi/domain/api/accounts';
+import type { statementsApi } from '@taxi/domain/api/billing';
+import type { Month } from '@taxi/domain/billing/month';
 import { PRINT_FORMAT } from '@taxi/domain/billing/print-format';
 import type { Statement } from '@taxi/domain/billing/statement';
 import type { Language } from '@taxi/domain/common/fields';
@@ -9,6 +11,7 @@ import type { MailDelivery } from '@taxi/domain/orgs/model';
 import type { Context } from '../../context';
 import { nameForMail } from '../../core/mail/messages';
 import { bulkWrite } from '../../db/bulk-write';
+import type { Database } from '../../db/database';
 import type { Call } from '../../http/api';
 import { languageOf } from '../../http/files';
 import { networkOf, spend } from '../../runtime/limits';
@@ -16,7 +19,7 @@ import { findCustomer } from './customers';
 import { statementFile } from './exports/file';
 import { collectSheets } from './exports/sheets';
 import { WORDS } from './exports/words';
-import { scopeOf } from './scope';
+import { type Scope, scopeOf } from './scope';
 import { readStatement } from './statements';
 
 /** These keep a mail under the 10 MB that most relays take, and its making within a minute. */
@@ -27,7 +30,7 @@ const MAX_JOBS_WITH_SHEETS = 300;
 const BY_SENDER = { name: 'statement mail', max: 200, perMs: DAY };
 const BY_RECIPIENT = { name: 'statement mail to one address', max: 10, perMs: DAY };
 
-function statementMail({ month, closed, totals }: Statement, sender: string, language: Language) {
+function wordsOf({ month, closed, totals }: Statement, sender: string, language: Language) {
   const format = PRINT_FORMAT[language];
   const [name, when, total] = [nameForMail(sender), format.month(month), format.euros(totals.totalEur)];
   return {
@@ -49,42 +52,51 @@ function admit(jobs: number): void {
     });
 }
 
+/** Counts one mail that a person asked for. */
+export async function spendStatementMail(
+  db: Database,
+  { actor, request, now }: Pick<Call<typeof statementsApi.mailToProvider>, 'actor' | 'request' | 'now'>,
+  email: string,
+) {
+  if (email === '') throw new Refusal('no_email');
+  for (const sender of [actor.orgId, networkOf(request.ip)]) await spend(db, BY_SENDER, sender, now);
+  await spend(db, BY_RECIPIENT, `${actor.orgId} ${email}`, now);
+}
+
+/** The words and the files of a mail with this month's statement. */
+export async function statementMail(
+  db: Database,
+  scope: Scope,
+  month: Month,
+  { sender, language }: { sender: string; language: Language },
+) {
+  const sheets = collectSheets(db, 'provider');
+  const statement = await readStatement(db, { ...scope, admit }, month, sheets.visit);
+  if (statement.lines.length === 0)
+    throw new Refusal('not_found', { detail: 'Nothing was billed in that month.' });
+  const sheetJobs = statement.totals.jobs <= MAX_JOBS_WITH_SHEETS ? sheets.of(statement) : undefined;
+  const attachments = [];
+  for (const format of ['pdf', 'xlsx'] as const) {
+    const content = await buffer(statementFile(statement, format, language, sheetJobs));
+    attachments.push({ filename: `${WORDS[language].fileName}-${month}.${format}`, content });
+  }
+  return { ...wordsOf(statement, sender, language), attachments };
+}
+
 export function mailStatement(
   { db, mailer, organisations, idempotently }: Context,
-  { actor, caller, params, body, now, request }: Call<typeof customersApi.mailStatement>,
+  call: Call<typeof customersApi.mailStatement>,
 ) {
+  const { actor, caller, params, body, request } = call;
   return idempotently<MailDelivery, { delivery: MailDelivery }>(request, actor.id, {
     async run(receipt) {
       const { id, email } = found(await findCustomer(db, actor.orgId, params.id));
-      if (email === '') throw new Refusal('no_email');
-      for (const sender of [actor.orgId, networkOf(request.ip)]) await spend(db, BY_SENDER, sender, now);
-      await spend(db, BY_RECIPIENT, `${actor.orgId} ${email}`, now);
-
-      const sheets = collectSheets(db, 'provider');
-      const statement = await readStatement(
-        db,
-        { ...(await scopeOf(db, actor, id)), admit },
-        body.month,
-        sheets.visit,
-      );
-      if (statement.lines.length === 0)
-        throw new Refusal('not_found', { detail: 'Nothing was billed in that month.' });
-      const language = await languageOf(db, { query: body, caller });
-      const sheetJobs = statement.totals.jobs <= MAX_JOBS_WITH_SHEETS ? sheets.of(statement) : undefined;
-      const attachments = [];
-      for (const format of ['pdf', 'xlsx'] as const) {
-        const content = await buffer(statementFile(statement, format, language, sheetJobs));
-        attachments.push({ filename: `${WORDS[language].fileName}-${body.month}.${format}`, content });
-      }
-
-      const { name } = found(await organisations.get(actor.orgId));
-      const mail = {
-        ...statementMail(statement, name, language),
-        to: email,
-        replyTo: actor.email,
-        attachments,
-      };
-      const delivery = await mailer.deliver(mail);
+      await spendStatementMail(db, call, email);
+      const mail = await statementMail(db, await scopeOf(db, actor, id), body.month, {
+        sender: found(await organisations.get(actor.orgId)).name,
+        language: await languageOf(db, { query: body, caller }),
+      });
+      const delivery = await mailer.deliver({ ...mail, to: email, replyTo: actor.email });
       if (receipt) await bulkWrite(db, [receipt(delivery)]);
       return { delivery };
     },

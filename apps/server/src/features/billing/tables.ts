@@ -23,6 +23,14 @@ declare module '../../db/tables' {
     payments: Payment & { invoiceId: string };
     driverShares: { driverId: string; fromMonth: Month; percent: number };
     tariffs: Parties & { id: string; startsOn: string; terms: TariffTerms };
+    agreedTariffs: {
+      id: string;
+      providerOrgId: string;
+      assistanceOrgId: string;
+      startsOn: string;
+      terms: TariffTerms;
+    };
+    declinedTariffs: { tariffId: string; assistanceOrgId: string };
     /** `closedAt` is when the last closing began to read the jobs. */
     closedMonths: { providerOrgId: string; closedThrough: Month; closedAt: Instant };
     /** Jobs whose charge changed long after they ended, which no index of `jobs` would find. */

@@ -1,60 +1,117 @@
 import { tariffsApi } from '@taxi/domain/api/billing';
+import { MainPrices } from '@taxi/domain/billing/agreement';
 import { billedTo } from '@taxi/domain/billing/customer';
-import { MAX_TARIFFS } from '@taxi/domain/billing/tariff';
+import { MAX_TARIFFS, type NewTariff } from '@taxi/domain/billing/tariff';
 import { fieldError } from '@taxi/domain/common/field-errors';
-import { badFields, found, Refusal } from '@taxi/domain/common/refusals';
+import { badFields, enforce, found, Refusal } from '@taxi/domain/common/refusals';
 import type { Instant } from '@taxi/domain/common/time';
 import type { Actor } from '@taxi/domain/orgs/access';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
-import type { Executor } from '../../db/database';
+import { isLinked, lockOrganisation } from '../../core/organisations';
+import { loadProvider } from '../../core/providers';
+import type { Executor, Transaction } from '../../db/database';
 import { pageById } from '../../db/paging';
-import { isLinked } from '../../core/organisations';
-import { refreshLinkedScreens } from './refresh-screens';
+import type { Tables } from '../../db/tables';
+import { holdAgreedTariffs } from './agreements';
 import { requireCustomer } from './customers';
-import { saveTariff, tariffOf } from './tariffs';
+import { refreshLinkedScreens } from './refresh-screens';
+import { saveTariff, tariffOf, tariffsFor } from './tariffs';
 
-/** A company sees its own tariffs, and a linked provider's default for as long as that prices its jobs. */
-function visibleTariffs(executor: Executor, { role, orgId }: Actor, now: Instant) {
-  const tariffs = executor.sql.selectFrom('tariffs').selectAll();
-  if (role !== 'operator') return tariffs.where('providerOrgId', '=', orgId);
-  return tariffs.where(sql<boolean>`
-    provider_org_id in (select provider_org_id from provider_links where assistance_org_id = ${orgId})
-    and (assistance_org_id = ${orgId} or assistance_org_id is null and customer_id is null and exists (
-      select from provider_links link join organisations provider on provider.id = link.provider_org_id
-      where link.assistance_org_id = ${orgId} and link.provider_org_id = tariffs.provider_org_id and link.active
-        and not exists (
-          select from tariffs own
-          where own.provider_org_id = link.provider_org_id and own.assistance_org_id = ${orgId}
-            and own.starts_on <= (${now}::timestamptz at time zone provider.time_zone)::date
-        )
-    ))`);
+/** What a company has agreed to. Where it has no copies: its own tariffs, and the default while that prices its jobs. */
+function tariffsOfCompany(executor: Executor, companyId: string, now: Instant) {
+  const tariffs = sql<Tables['tariffs']>`(
+    select id, provider_org_id, assistance_org_id, null::uuid as customer_id, starts_on, terms
+    from agreed_tariffs where assistance_org_id = ${companyId}
+    union all
+    select tariffs.id, provider_org_id, tariffs.assistance_org_id, customer_id, starts_on, terms
+    from provider_links link join tariffs using (provider_org_id) join organisations provider on provider.id = provider_org_id
+    where link.assistance_org_id = ${companyId} and customer_id is null
+      and not exists (select from agreed_tariffs where provider_org_id = provider.id and assistance_org_id = ${companyId})
+      and (tariffs.assistance_org_id = ${companyId} or tariffs.assistance_org_id is null and link.active and not exists (
+        select from tariffs where provider_org_id = provider.id and assistance_org_id = ${companyId}
+          and starts_on <= (${now}::timestamptz at time zone provider.time_zone)::date
+      ))
+  )`;
+  return executor.sql.selectFrom(tariffs.as('tariffs')).selectAll();
 }
+
+function visibleTariffs(executor: Executor, { role, orgId }: Actor, now: Instant, otherId?: string) {
+  const [companyId, providerId] = role === 'operator' ? [orgId, otherId] : [otherId, orgId];
+  const tariffs = companyId
+    ? tariffsOfCompany(executor, companyId, now)
+    : executor.sql.selectFrom('tariffs').selectAll();
+  return providerId ? tariffs.where('providerOrgId', '=', providerId) : tariffs;
+}
+
+/** A provider's list is its own to change, or the company's while it has no account. */
+async function openList(tx: Transaction, { role, orgId }: Actor, providerOrgId: string): Promise<void> {
+  if (role !== 'operator') return holdAgreedTariffs(tx, orgId);
+  const provider = await loadProvider(tx, orgId, providerOrgId);
+  enforce(provider?.hasAccount === false ? null : 'forbidden');
+  await lockOrganisation(tx, providerOrgId);
+}
+
+async function payerNamed(
+  tx: Transaction,
+  { role, orgId }: Actor,
+  { assistanceOrgId, customerId }: NewTariff,
+) {
+  if (role === 'operator') return { assistanceOrgId: orgId, customerId: null };
+  if (assistanceOrgId && !(await isLinked(tx, assistanceOrgId, orgId))) throw new Refusal('not_linked');
+  if (assistanceOrgId && customerId) throw badFields(fieldError('customerId', 'invalid'));
+  return customerId ? billedTo(await requireCustomer(tx, orgId, customerId)) : {};
+}
+
+const SELECT_PROVIDERS = `select id as "providerOrgId", name, listed_by is null as "hasAccount" from organisations
+  where id in (select provider_org_id from provider_links where assistance_org_id = $1 and active)
+  order by lower(name), id`;
 
 export function registerTariffRoutes({ api, db, bus, clock }: Context): void {
   api.handle(tariffsApi.list, async ({ actor, query, now }) => {
-    const { items, nextCursor } = await pageById(visibleTariffs(db, actor, now), 'id', query);
+    const { items, nextCursor } = await pageById(visibleTariffs(db, actor, now, query.with), 'id', query);
     return { items: items.map(tariffOf), nextCursor };
   });
 
-  api.write(tariffsApi.save, async ({ tx, actor: { orgId }, body }) => {
-    if (body.assistanceOrgId && !(await isLinked(tx, body.assistanceOrgId, orgId)))
-      throw new Refusal('not_linked');
-    if (body.assistanceOrgId && body.customerId) throw badFields(fieldError('customerId', 'invalid'));
-    const payer = body.customerId ? billedTo(await requireCustomer(tx, orgId, body.customerId)) : {};
-    const tariff = await saveTariff(tx, orgId, { ...body, ...payer });
-    const kept = await tx.sql.selectFrom('tariffs').select('id').where('providerOrgId', '=', orgId).execute();
+  api.handle(tariffsApi.inForce, async ({ actor: { orgId }, now }) => {
+    type Row = { providerOrgId: string; name: string; hasAccount: boolean };
+    const providers = await db.prepared<Row>(SELECT_PROVIDERS, [orgId]);
+    const terms = await tariffsFor(
+      db,
+      providers.map((one) => one.providerOrgId),
+      orgId,
+      now,
+    );
+    const Prices = MainPrices.nullable();
+    return providers.map((provider) => ({
+      ...provider,
+      prices: Prices.parse(terms.get(provider.providerOrgId) ?? null),
+    }));
+  });
+
+  api.write(tariffsApi.save, async ({ tx, actor, body: { providerOrgId: named = actor.orgId, ...body } }) => {
+    const providerOrgId = actor.role === 'operator' ? named : actor.orgId;
+    await openList(tx, actor, providerOrgId);
+    const tariff = await saveTariff(tx, providerOrgId, { ...body, ...(await payerNamed(tx, actor, body)) });
+    const kept = await tx.sql
+      .selectFrom('tariffs')
+      .select('id')
+      .where('providerOrgId', '=', providerOrgId)
+      .execute();
     if (kept.length > MAX_TARIFFS) throw new Refusal('limit_reached');
-    tx.afterCommit(() => refreshLinkedScreens({ db, bus }, orgId));
+    tx.afterCommit(() => refreshLinkedScreens({ db, bus }, providerOrgId));
     return tariff;
   });
 
   api.write(
     tariffsApi.remove,
-    async ({ tx, actor: { orgId }, params: { id } }) => {
-      const removal = tx.sql.deleteFrom('tariffs').where((row) => row.and({ id, providerOrgId: orgId }));
-      found(await removal.returning('id').executeTakeFirst());
-      tx.afterCommit(() => refreshLinkedScreens({ db, bus }, orgId));
+    async ({ tx, actor, params: { id }, now }) => {
+      const { providerOrgId } = found(
+        await visibleTariffs(tx, actor, now).where('id', '=', id).executeTakeFirst(),
+      );
+      await openList(tx, actor, providerOrgId);
+      await tx.sql.deleteFrom('tariffs').where('id', '=', id).execute();
+      tx.afterCommit(() => refreshLinkedScreens({ db, bus }, providerOrgId));
     },
     {
       isVisible: async (actor, id) =>

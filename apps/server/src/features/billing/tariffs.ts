@@ -63,18 +63,18 @@ export const tariffOf = ({ terms, ...row }: Tables['tariffs']): Tariff => ({
   ...terms,
 });
 
-/** Replaces the tariff for the same payer and day, if there is one. */
+/** Replaces any tariff for the same payer and day, under a new id, so that accepting one never agrees to the other. */
 export async function saveTariff(
   { sql }: Executor,
   providerOrgId: string,
   tariff: NewTariff,
 ): Promise<Tariff> {
   const { assistanceOrgId, customerId, startsOn, ...terms } = tariff;
-  const row = await sql
-    .insertInto('tariffs')
-    .values({ id: newId(), providerOrgId, assistanceOrgId, customerId, startsOn, terms })
-    .onConflict((conflict) => conflict.constraint('tariffs_one_a_day').doUpdateSet({ terms }))
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  await sql
+    .deleteFrom('tariffs')
+    .where((other) => other.and({ providerOrgId, assistanceOrgId, customerId, startsOn }))
+    .execute();
+  const row = { id: newId(), providerOrgId, assistanceOrgId, customerId, startsOn, terms };
+  await sql.insertInto('tariffs').values(row).execute();
   return tariffOf(row);
 }
