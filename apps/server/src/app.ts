@@ -28,6 +28,7 @@ import { registerEscalation } from './features/escalation';
 import { registerWaking } from './features/waking';
 import { registerPartners } from './features/partners';
 import { registerTracking } from './features/tracking';
+import { registerJobLinks } from './features/job-links';
 import { registerAppLinks } from './features/app-links';
 import { registerReview } from './features/demo/review';
 import { registerPrivacy } from './features/privacy';
@@ -62,6 +63,7 @@ const FEATURES: ((context: Context) => unknown)[] = [
   registerWaking,
   registerPartners,
   registerTracking,
+  registerJobLinks,
   registerPrivacy,
   registerAppLinks,
   registerReview,

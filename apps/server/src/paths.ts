@@ -6,6 +6,7 @@ const fromServerFolder = (path: string) => fileURLToPath(new URL(`../${path}`, i
 
 export const webAppFolder = fromServerFolder('../mobile/dist/web');
 export const passengerPageFolder = fromServerFolder('../passenger/dist');
+export const providerPageFolder = fromServerFolder('../provider/dist');
 
 /** Beside this file in the source, and beside the bundle. */
 export const routingProcessFile = fileURLToPath(

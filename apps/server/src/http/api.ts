@@ -1,7 +1,7 @@
 import type { Readable } from 'node:stream';
 import type { Endpoint, ParsedRequestOf, ResponseOf } from '@taxi/domain/api/endpoint';
 import { APP_GENERATION_HEADER, OLDEST_APP_SERVED } from '@taxi/domain/api/system';
-import { Refusal } from '@taxi/domain/common/refusals';
+import { enforce, Refusal } from '@taxi/domain/common/refusals';
 import type { Instant } from '@taxi/domain/common/time';
 import { type Actor, isPermitted, type Permission } from '@taxi/domain/orgs/access';
 import type { Member } from '@taxi/domain/orgs/model';
@@ -9,6 +9,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions as Fas
 import { bulkWrite } from '../db/bulk-write';
 import type { Database, Transaction } from '../db/database';
 import type { Caller, Callers } from '../core/callers';
+import { identifyLink } from '../core/link-callers';
 import type { Clock } from '../runtime/clock';
 import { perMinuteLimiter } from '../runtime/limits';
 import { seal, unseal } from '../runtime/secrets';
@@ -32,7 +33,9 @@ type Identity<P extends Permission> = P extends 'public'
       ? { caller: Caller & { userId: string }; actor: Member | null }
       : P extends 'actor' | 'office' | 'operator' | 'billing' | 'assistanceBilling'
         ? { caller: Caller; actor: Actor & { id: string } }
-        : { caller: Caller & { userId: string }; actor: Member };
+        : P extends 'jobLink'
+          ? { caller: Caller; actor: Actor & { linkedJobId: string } }
+          : { caller: Caller & { userId: string }; actor: Member };
 
 export type Call<E extends Endpoint> = ParsedRequestOf<E> &
   Identity<E['permission']> & { now: Instant; request: FastifyRequest; reply: FastifyReply };
@@ -86,11 +89,8 @@ export function createApi({ http, db, clock, callers, idempotently, rateLimit }:
     asUpload(reply, ownerOf(request), () => undefined);
   http.decorateRequest('caller', null);
 
-  async function admit(
-    request: FastifyRequest,
-    { permission, params }: Endpoint,
-    { isVisible }: RouteOptions,
-  ) {
+  async function admit(request: FastifyRequest, endpoint: Endpoint, { isVisible }: RouteOptions) {
+    const { permission, params } = endpoint;
     if (Number(request.headers[APP_GENERATION_HEADER]) < OLDEST_APP_SERVED) throw new Refusal('app_outdated');
     if (permission === 'public') {
       limitAddress(request.ip);
@@ -98,16 +98,18 @@ export function createApi({ http, db, clock, callers, idempotently, rateLimit }:
     }
 
     const token = /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const caller = token ? await callers.identify(token) : undefined;
+    const link = token ? await identifyLink(db, token, clock) : undefined;
+    const caller = link ?? (token ? await callers.identify(token) : undefined);
     if (!caller) {
       limitAddress(request.ip);
       throw new Refusal('unauthenticated');
     }
     limitCaller(caller.credentialId);
     request.caller = caller;
+    const { id } = request.params as { id?: string };
+    if (link) enforce(link.refusalAt(endpoint, id));
     if (isPermitted(caller, permission)) return;
 
-    const { id } = request.params as { id?: string };
     if (id === undefined) throw new Refusal('forbidden');
     const maySee =
       caller.actor &&

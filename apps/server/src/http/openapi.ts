@@ -2,6 +2,7 @@ import swagger from '@fastify/swagger';
 import { Me } from '@taxi/domain/api/auth';
 import { type Endpoint, NoContent, Problem } from '@taxi/domain/api/endpoint';
 import { Completion, Job, JobDetail, JobEvent } from '@taxi/domain/jobs/model';
+import { LINK_ROUTES } from '@taxi/domain/job-links/routes';
 import type { Permission } from '@taxi/domain/orgs/access';
 import { Invite, Member, Organisation, ProviderLink, Vehicle } from '@taxi/domain/orgs/model';
 import type { FastifyInstance, FastifySchema } from 'fastify';
@@ -35,6 +36,7 @@ const WHO_MAY: Record<Permission, string> = {
   operator: 'operators and API keys',
   dispatcher: 'dispatchers',
   driver: 'drivers',
+  jobLink: "whoever holds a job's link",
   providerMember: 'dispatchers and drivers',
   admin: 'admins',
   assistanceAdmin: 'admins of an assistance company',
@@ -68,7 +70,7 @@ export function routeSchema(endpoint: Endpoint): FastifySchema {
   return {
     operationId: operationId(endpoint),
     summary: endpoint.summary,
-    description: `For ${WHO_MAY[permission]}.`,
+    description: `For ${WHO_MAY[permission]}.${permission !== 'jobLink' && LINK_ROUTES.has(endpoint) ? " It also takes the job's link." : ''}`,
     tags: endpoint.path.split('/').slice(1, 2),
     security: permission === 'public' ? [] : [{ bearer: [] }],
     ...(params && { params }),

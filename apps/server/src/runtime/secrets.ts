@@ -7,6 +7,10 @@ export { v7 as newId } from 'uuid';
 
 export const newToken = (): string => randomBytes(32).toString('base64url');
 
+/** Hexadecimal, because messaging apps cut a trailing dash or underscore off a link. */
+export const newLinkToken = (): string => randomBytes(16).toString('hex');
+export const isLinkToken = (token: string): boolean => /^[\da-f]{32}$/.test(token);
+
 export const newCode = (): string =>
   Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
 

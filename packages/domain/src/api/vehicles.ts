@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { because, optionalText, text } from '../common/fields';
-import { Equipment, MAX_SEATS, plateKey, Vehicle } from '../orgs/model';
+import { optionalText, text } from '../common/fields';
+import { Equipment, MAX_SEATS, Plate, Vehicle } from '../orgs/model';
 import { ById, endpoint, pageOf, PageQuery } from './endpoint';
 
 const VehicleDetails = z.object({
-  plate: text(20).refine((plate) => plateKey(plate) !== '', because('required')),
+  plate: Plate,
   model: optionalText(120).optional(),
   licenceNumber: optionalText(20).optional(),
   licenceTown: optionalText(80).optional(),

@@ -32,7 +32,8 @@ export function deadlinesOf(job: Job, waits: Waits): Deadline[] {
     const at = later(dueSoonAt(job), addMs(job.statusAt, TIME_TO_ASSIGN_MS));
     deadlines.push({ kind: 'due_without_driver', at, occasion: scheduledAt });
   }
-  if (status === 'assigned' && assignedAt) {
+  // A provider with no account names its own driver, and its fleet is not watched.
+  if (status === 'assigned' && assignedAt && !job.byLink) {
     deadlines.push({ kind: 'unseen', at: addMs(assignedAt, TIME_TO_SEE_MS), occasion: assignedAt });
     // A booking's driver and car are looked at again while there is time to find others.
     if (dueSoonAt(job) > assignedAt)

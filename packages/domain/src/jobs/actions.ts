@@ -8,8 +8,11 @@ import { canSeeJob } from './visibility';
 
 export const COMPLETION_EDIT_WINDOW_MS = 72 * HOUR;
 
-/** The parts that one actor can play in one job. An owner-driver plays two. */
-const PARTS = ['operator', 'dispatcher', 'driver'] as const;
+/**
+ * The parts that one actor can play in one job. An owner-driver plays two, and so does whoever holds a job's `link`.
+ * A `proxy` is an operator who records what a provider with no account tells them.
+ */
+const PARTS = ['operator', 'dispatcher', 'driver', 'link', 'proxy'] as const;
 type Part = (typeof PARTS)[number];
 type Condition = (job: Job) => boolean;
 type Rule = Partial<Record<Part, Condition>>;
@@ -23,36 +26,39 @@ const whileHeld: Condition = (job) => isHeld(job.status);
 const untilArrival: Condition = (job) => isBeforeArrival(job.status);
 const acceptedUntilArrival: Condition = (job) => job.status !== 'received' && untilArrival(job);
 const whileProposed: Condition = (job) => whileOpen(job) && !!job.proposedDest;
-const driverOrOnBehalf = (when: Condition) => ({ driver: when, dispatcher: when });
+/** A ride under way is cancelled by its dispatcher, where there is one. */
+const takesAsking: Condition = (job) => isRide(job.status) && !job.byLink;
+const officeOrProxy = (when: Condition) => ({ dispatcher: when, proxy: when });
+const driverOrOnBehalf = (when: Condition) => ({ driver: when, ...officeOrProxy(when) });
 
 /** Who may do what to a job, and when. Whatever is not listed is forbidden. */
 const RULES = {
-  accept: { dispatcher: whenIn('received') },
-  reject: { dispatcher: whenIn('received') },
+  accept: officeOrProxy(whenIn('received')),
+  reject: officeOrProxy(whenIn('received')),
   assign: { dispatcher: whenIn('accepted', 'assigned', 'en_route', 'on_site') },
   take: { dispatcher: whenIn('received', 'accepted') },
+  nameDriver: { link: whileOpen, proxy: whileOpen },
   pencil: { dispatcher: whenIn('accepted') },
-  promise: { dispatcher: acceptedUntilArrival },
+  promise: officeOrProxy(acceptedUntilArrival),
   en_route: driverOrOnBehalf(whenIn('assigned')),
   on_site: driverOrOnBehalf(whenIn('en_route')),
   passenger_on_board: driverOrOnBehalf(whenIn('on_site')),
   complete: driverOrOnBehalf(whenIn('passenger_on_board')),
-  changeVehicle: driverOrOnBehalf(whileHeld),
+  changeVehicle: { driver: whileHeld, dispatcher: whileHeld },
   reportNoShow: driverOrOnBehalf(whenIn('on_site')),
   correctStepTime: { driver: () => true },
   undo: driverOrOnBehalf((job) => isRide(job.status)),
-  setStepTime: { dispatcher: (job) => isRide(job.status) || job.completion !== null },
+  setStepTime: officeOrProxy((job) => isRide(job.status) || job.completion !== null),
   handBack: { driver: whenIn('assigned', 'en_route', 'on_site') },
   askForCorrection: { driver: (job) => job.completion !== null },
-  answerReport: { dispatcher: () => true },
-  addCharge: {
-    dispatcher: (job) =>
-      job.status === 'cancelled' && job.driverId !== null && !job.completion && !job.cancelChargeEur,
-  },
+  answerReport: officeOrProxy(() => true),
+  addCharge: officeOrProxy(
+    (job) => job.status === 'cancelled' && job.driverId !== null && !job.completion && !job.cancelChargeEur,
+  ),
   markSeen: { driver: () => true },
-  editCompletion: { dispatcher: (job) => job.completion !== null },
-  cancel: { operator: whenIn('received', 'accepted', 'assigned'), dispatcher: whileOpen },
-  requestCancel: { operator: (job) => isRide(job.status) },
+  editCompletion: officeOrProxy((job) => job.completion !== null),
+  cancel: { operator: (job) => whileOpen(job) && !takesAsking(job), dispatcher: whileOpen },
+  requestCancel: { operator: takesAsking },
   declineCancel: { dispatcher: (job) => whileOpen(job) && job.cancelRequestReason !== null },
   edit: { operator: whileOpen, dispatcher: whileOpen },
   movePickup: { operator: untilArrival, dispatcher: acceptedUntilArrival },
@@ -66,6 +72,7 @@ const RULES = {
   dropProposal: { operator: whileProposed, ...driverOrOnBehalf(whileProposed) },
   forward: { operator: (job) => job.needsTaxi || whenIn('received', 'accepted', 'rejected')(job) },
   noTaxiNeeded: { operator: (job) => job.needsTaxi },
+  shareJobLink: { operator: (job) => job.byLink === true && whileOpen(job) },
   shareTracking: { operator: whileOpen, dispatcher: whileOpen },
 } as const satisfies Record<string, Rule>;
 
@@ -75,8 +82,13 @@ export type JobAction = keyof typeof RULES;
 export const isPhonedIn = (job: Pick<Job, 'assistanceOrgId' | 'customerId'>): boolean =>
   job.assistanceOrgId === null || job.customerId !== null;
 
+export const isProxy = (actor: Actor, job: Pick<Job, 'byLink'>): boolean =>
+  job.byLink === true && actor.role === 'operator' && actor.userId !== null;
+
 function playsPart(actor: Actor, job: Job, part: Part, action: JobAction): boolean {
   if (part === 'driver') return actor.id !== null && actor.id === job.driverId;
+  if (part === 'link') return actor.linkedJobId === job.id;
+  if (part === 'proxy') return isProxy(actor, job);
   // A company's request is the company's to edit.
   if ((action === 'edit' || action === 'approveDestination') && part === 'dispatcher' && !isPhonedIn(job))
     return false;

@@ -145,6 +145,9 @@ export const isInAudience = (member: Pick<Actor, 'id' | 'orgId' | 'role'>, audie
   member.id !== audience.exceptMemberId &&
   (member.role === audience.role || member.id === audience.memberId);
 
+/** A provider with no account has no dispatcher to deal with these, so the company does. */
+const FOR_THE_PROXY: AlertKind[] = ['no_show', 'late_report', 'due_without_driver'];
+
 export function audiencesOf(
   kind: AlertKind,
   job: Job,
@@ -153,7 +156,7 @@ export function audiencesOf(
     formerDriverId = null,
   }: { causedBy?: string | null; formerDriverId?: string | null } = {},
 ): Audience[] {
-  const to: readonly Party[] = KINDS[kind].to;
+  const to: readonly Party[] = job.byLink && FOR_THE_PROXY.includes(kind) ? ['operators'] : KINDS[kind].to;
   const driverId = to.includes('formerDriver') ? formerDriverId : to.includes('driver') ? job.driverId : null;
   const memberId = driverId === causedBy ? null : driverId;
   const role = to.includes('dispatchers') ? 'dispatcher' : null;

@@ -55,6 +55,10 @@ export const Job = z.object({
   providerName: z.string(),
   providerTaxId: z.string(),
   timeZone: z.string().describe("The provider's."),
+  byLink: z
+    .boolean()
+    .optional()
+    .describe('The provider had no account when it was ordered, and does it through a link.'),
 
   caseRef: z.string(),
   clientName: z.string(),
@@ -178,6 +182,7 @@ export const JobEvent = z.object({
     'no_show',
     'step_time',
     'forward',
+    'job_link',
     'no_taxi_needed',
     'erasure',
     'provider_erasure',
@@ -206,7 +211,9 @@ export const JobEvent = z.object({
   actorId: Id.nullable().describe('Null for the server and the passenger.'),
   actorName: z.string(),
   actorRole: Role.nullable(),
-  onBehalf: z.boolean().describe('A dispatcher took this step for the driver.'),
+  onBehalf: z
+    .boolean()
+    .describe('A dispatcher took this step for the driver, or an operator for a provider with no account.'),
   at: Timestamp,
   claimedAt: maybeTime.describe("The device's own time for it."),
   receivedAt: Timestamp,

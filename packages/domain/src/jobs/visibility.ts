@@ -5,8 +5,8 @@ import { fieldsWhere, pickFields } from './fields';
 import { type Job, JobEvent, type JobRecord } from './model';
 import { isRide } from './status';
 
-type Viewer = Pick<Actor, 'id' | 'orgId' | 'role'>;
-type Parties = Pick<Job, 'assistanceOrgId' | 'providerOrgId' | 'driverId'>;
+type Viewer = Pick<Actor, 'id' | 'orgId' | 'role' | 'linkedJobId'>;
+type Parties = Pick<Job, 'assistanceOrgId' | 'providerOrgId' | 'driverId'> & { id?: string };
 
 export type Side = 'assistance' | 'provider';
 
@@ -20,6 +20,7 @@ export const partyFields = (actor: Pick<Actor, 'role'>) =>
     : ({ own: 'providerOrgId', other: 'assistanceOrgId' } as const);
 
 export function canSeeJob(viewer: Viewer, job: Parties): boolean {
+  if (viewer.linkedJobId) return job.id === viewer.linkedJobId;
   switch (viewer.role) {
     case 'operator':
       return job.assistanceOrgId === viewer.orgId;
@@ -67,7 +68,7 @@ export const canSeeDriverPosition = (viewer: Viewer, job: Parties & Pick<Job, 's
   canSeeJob(viewer, job) && (sideOf(viewer) === 'provider' || isRide(job.status));
 
 const PRIVATE_EVENTS: Record<Side, readonly JobEvent['type'][]> = {
-  assistance: ['forward', 'no_taxi_needed'],
+  assistance: ['forward', 'job_link', 'no_taxi_needed'],
   provider: [
     'pencil',
     'seen',

@@ -13,6 +13,8 @@ export interface Actor {
   canBill?: boolean;
   drives: boolean;
   displayName: string;
+  /** Set for whoever holds a job's link: the one job that they can see. */
+  linkedJobId?: string;
 }
 
 /** Whoever holds a valid token. A person has no actor before onboarding or after deactivation. */
@@ -44,6 +46,7 @@ const PERMISSIONS = {
   operator: (who) => hasRole(who, 'operator'),
   dispatcher: (who) => hasRole(who, 'dispatcher'),
   driver: ({ actor }) => actor?.drives === true,
+  jobLink: ({ actor }) => actor?.linkedJobId !== undefined,
   providerMember: (who) => hasRole(who, 'dispatcher') || hasRole(who, 'driver'),
   /** The office's people who have the billing right, and API keys. */
   billing: (who) => bills(who) && (hasRole(who, 'operator') || hasRole(who, 'dispatcher')),

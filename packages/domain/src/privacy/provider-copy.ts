@@ -1,5 +1,5 @@
 // A company and its provider share one stored job. What the provider may no longer know is taken out as it is read.
-import { fieldNamed, fieldsWhere, pickFields } from '../jobs/fields';
+import { fieldNamed, fieldsWhere, type JobField, pickFields } from '../jobs/fields';
 import type { Job, JobEvent, JobRecord } from '../jobs/model';
 import { townOf } from './town';
 import { blanked, eventWithoutClient, fieldsWithoutClient, withoutClient } from './without-client';
@@ -12,10 +12,16 @@ export const isLostToProvider = (job: Job): boolean =>
   job.cancelChargeEur === null &&
   (job.acceptedAt === null || (job.nextJobId !== null && job.driverId === null));
 
+/** A link may be forwarded or sent to a wrong number, so it shows the client only once the job is accepted. */
+const isOnOffer = (job: Job): boolean => job.byLink === true && job.status === 'received';
+
+const knowsTownsOnly = (job: Job): boolean => isLostToProvider(job) || isOnOffer(job);
+
 export const providerKnowsClient = (job: JobRecord): boolean =>
-  !job.isErasedForProvider && !isLostToProvider(job);
+  !job.isErasedForProvider && !knowsTownsOnly(job);
 
 const TRIP = fieldsWhere(({ personal }) => personal === 'trip');
+const NEEDED_TO_ANSWER: JobField[] = ['needs', 'capEur', 'capKm', 'quote'];
 const ADDRESSES = fieldsWhere(({ personal }) => personal === 'address');
 const COORDINATES = fieldsWhere(({ personal }) => personal === 'coordinate');
 
@@ -37,13 +43,18 @@ function townsOnly(job: Job): Partial<JobRecord> {
 /** What the provider may still have of `copy`, which is `job` or an earlier version of it. */
 export function providerCopy<Copy extends Job>(copy: Copy, job: JobRecord): Copy {
   if (providerKnowsClient(job)) return copy;
-  return { ...copy, ...fieldsWithoutClient(copy), ...(isLostToProvider(job) && townsOnly(copy)) };
+  return {
+    ...copy,
+    ...fieldsWithoutClient(copy),
+    ...(knowsTownsOnly(job) && townsOnly(copy)),
+    ...(isOnOffer(job) && pickFields(copy, NEEDED_TO_ANSWER)),
+  };
 }
 
 export function providerCopyOfEvent(event: JobEvent, job: JobRecord): JobEvent {
   if (providerKnowsClient(job)) return event;
   const kept = eventWithoutClient(event, job);
-  if (!isLostToProvider(job) || !kept.details?.changes) return kept;
+  if (!knowsTownsOnly(job) || !kept.details?.changes) return kept;
   const changes = kept.details.changes.map((change) =>
     fieldNamed(change.field)?.personal === 'no' ? change : blanked(change),
   );

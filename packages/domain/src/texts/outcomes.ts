@@ -1,8 +1,15 @@
 import type { Job, JobEvent } from '../jobs/model';
-import { isBeforeArrival } from '../jobs/status';
+import { isBeforeArrival, isFinal } from '../jobs/status';
 
 /** Why the server texts or phones someone about a job. It is the `fromValue` of a `text_or_call` event. */
-export const TEXT_PURPOSES = ['job_link', 'wake_text', 'wake_call', 'passenger_link'] as const;
+export const TEXT_PURPOSES = [
+  'job_link',
+  'job_changed',
+  'job_cancelled',
+  'wake_text',
+  'wake_call',
+  'passenger_link',
+] as const;
 export type TextPurpose = (typeof TEXT_PURPOSES)[number];
 
 export const TEXT_FAILURES = [
@@ -38,8 +45,13 @@ export function textReportOf({ type, fromValue, toValue }: Event): TextReport | 
 }
 
 /** Whether the job is still at the point where this message is of use. */
-export const isTextNeeded = (purpose: TextPurpose, { status }: Pick<Job, 'status'>): boolean =>
-  purpose === 'passenger_link' ? isBeforeArrival(status) || status === 'on_site' : status === 'received';
+export function isTextNeeded(purpose: TextPurpose, { status }: Pick<Job, 'status'>): boolean {
+  if (purpose === 'job_changed') return !isFinal(status);
+  if (purpose === 'job_cancelled') return status === 'cancelled';
+  return purpose === 'passenger_link'
+    ? isBeforeArrival(status) || status === 'on_site'
+    : status === 'received';
+}
 
 /** The failures that someone should make up for by hand: the last word on a message that is still needed. */
 export function standingTextFailures(job: Pick<Job, 'status'>, timeline: Event[]): TextReport[] {

@@ -1,2 +1,3 @@
 export { TrackingLinkButton } from './TrackingLinkButton';
 export { RevokeLinksButton } from './RevokeLinksButton';
+export { ProviderLinkPanel } from './ProviderLinkPanel';

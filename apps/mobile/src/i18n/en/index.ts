@@ -11,6 +11,7 @@ export { driver } from './driver';
 export { errors } from './errors';
 export { inbox } from './inbox';
 export { job } from './job';
+export { jobLink } from './job-link';
 export { map } from './map';
 export { onboarding } from './onboarding';
 export { partners } from './partners';

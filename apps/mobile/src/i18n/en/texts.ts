@@ -2,6 +2,8 @@ export const texts = {
   report: '{{purpose}}: {{outcome}}',
   purpose: {
     job_link: 'SMS with the link to the provider',
+    job_changed: 'SMS to the provider about the change',
+    job_cancelled: 'SMS to the provider about the cancellation',
     wake_text: 'SMS to whoever is on call',
     wake_call: 'Automatic call to the provider',
     passenger_link: 'SMS with the link to the passenger',

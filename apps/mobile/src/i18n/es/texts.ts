@@ -5,6 +5,8 @@ export const texts: Translation<typeof english> = {
   report: '{{purpose}}: {{outcome}}',
   purpose: {
     job_link: 'SMS con el enlace al proveedor',
+    job_changed: 'SMS al proveedor con el cambio',
+    job_cancelled: 'SMS al proveedor con la cancelación',
     wake_text: 'SMS a quien está de guardia',
     wake_call: 'Llamada automática al proveedor',
     passenger_link: 'SMS con el enlace al pasajero',

@@ -14,6 +14,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { jobsApi } from '@taxi/domain/api/jobs';
+import { isProxy } from '@taxi/domain/jobs/actions';
 import { isBooking } from '@taxi/domain/jobs/attention';
 import type { Job } from '@taxi/domain/jobs/model';
 import { useRouteSheet } from './use-route-sheet';
@@ -29,6 +30,7 @@ const LOOKS: Record<Command, { icon?: IconSource; key?: string; worksOffline?: t
   reject: { key: 'r' },
   assign: { key: 'a' },
   reassign: { icon: UserRound, key: 'a' },
+  nameDriver: { icon: UserRound, key: 'a' },
   forward: { icon: Forward, key: 'f' },
   noTaxiNeeded: {},
   print: { icon: Printer, key: 'p', worksOffline: true },
@@ -62,7 +64,7 @@ function useCommand(command: Command, job: Job) {
   const actions: Record<Command, () => unknown> = {
     async accept() {
       const accepted = await write(jobsApi.advance, { toStatus: 'accepted' });
-      if (accepted) openJobSheet('assign', accepted);
+      if (accepted) openJobSheet(role === 'operator' ? 'nameDriver' : 'assign', accepted);
     },
     async take() {
       if (!(await write(jobsApi.take, {}))) return;
@@ -75,6 +77,7 @@ function useCommand(command: Command, job: Job) {
     reject: sheet('reject'),
     assign: sheet('assign'),
     reassign: sheet('assign'),
+    nameDriver: sheet('nameDriver'),
     forward: sheet('forward'),
     noTaxiNeeded: () => write(jobsApi.noTaxiNeeded, {}),
     pencil: sheet('pencil'),
@@ -113,9 +116,10 @@ export function CommandButton({ command, job, withShortcut, iconOnly, ...button 
   const { run, isRunning } = useCommand(command, job);
   const { icon, key, worksOffline } = LOOKS[command];
   const isEnabled = useOnline() || worksOffline === true;
-  const label = t(
-    command === 'take' && job.status === 'accepted' ? 'action.takeAccepted' : `action.${command}`,
-  );
+  const isForProvider = isProxy(useMember(), job) && (command === 'accept' || command === 'reject');
+  const label = isForProvider
+    ? t(`record.${command}`, { ns: 'jobLink' })
+    : t(command === 'take' && job.status === 'accepted' ? 'action.takeAccepted' : `action.${command}`);
   const shortcut = use(AnswersKeys) && withShortcut ? key : undefined;
   useShortcut(shortcut ?? '', label, run, { enabled: isEnabled && shortcut !== undefined });
   if (iconOnly && icon) return <IconButton icon={icon} label={label} style={button.style} onPress={run} />;

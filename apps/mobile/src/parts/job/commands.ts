@@ -1,5 +1,5 @@
 import type { Instant } from '@taxi/domain/common/time';
-import { isPhonedIn, mayDo, type JobAction } from '@taxi/domain/jobs/actions';
+import { isPhonedIn, isProxy, mayDo, type JobAction } from '@taxi/domain/jobs/actions';
 import { isBooking, urgencyOf } from '@taxi/domain/jobs/attention';
 import type { Job } from '@taxi/domain/jobs/model';
 import type { Actor } from '@taxi/domain/orgs/access';
@@ -12,6 +12,7 @@ const COMMANDS = [
   'reject',
   'assign',
   'reassign',
+  'nameDriver',
   'forward',
   'noTaxiNeeded',
   'pencil',
@@ -39,6 +40,8 @@ export function isOffered(command: Command, actor: Actor, job: Job, now: Instant
     case 'assign':
     case 'reassign':
       return may('assign') && (job.driverId === null) === (command === 'assign');
+    case 'nameDriver':
+      return may('nameDriver') && job.status !== 'received';
     case 'pencil':
       return may('pencil') && isBooking(job);
     case 'undo':
@@ -54,28 +57,30 @@ export function isOffered(command: Command, actor: Actor, job: Job, now: Instant
       // A provider's copy is a phone-in job, which would cut the company out of its own request.
       return actor.role === 'operator' || (actor.role === 'dispatcher' && isPhonedIn(job));
     case 'cancel':
-      return may('cancel') && !may('reject');
+      return may('cancel') && (actor.role === 'operator' || !may('reject'));
     default:
       return may(command);
   }
 }
 
-function isNext(command: Command, job: Job, now: Instant): boolean {
+function isNext(command: Command, actor: Actor, job: Job, now: Instant): boolean {
   if (command === 'print') return job.status === 'completed';
   if (command === 'noTaxiNeeded') return true;
   if (command === 'forward') return job.needsTaxi || urgencyOf(job, now) === 'unanswered';
+  // A provider usually answers by itself, on its link.
+  if (isProxy(actor, job)) return command === 'nameDriver' && job.status === 'accepted';
   return command === 'take' || command === 'accept' || command === 'reject' || command === 'assign';
 }
 
 /** `next` is what the job is waiting for, which its row offers too, always in the same order. `main` is the one to stress. */
 export function commandsFor(actor: Actor, job: Job, now: Instant) {
   const offered = COMMANDS.filter((command) => isOffered(command, actor, job, now));
-  const next = offered.filter((command) => isNext(command, job, now));
+  const next = offered.filter((command) => isNext(command, actor, job, now));
   // Taking it oneself must not be the obvious press on a job that is promised to another driver.
   const isAnothers = job.pencilledDriverId !== null && job.pencilledDriverId !== actor.id;
   return {
     next,
     main: next.find((command) => !(isAnothers && command === 'take')),
-    others: offered.filter((command) => !isNext(command, job, now)),
+    others: offered.filter((command) => !isNext(command, actor, job, now)),
   };
 }

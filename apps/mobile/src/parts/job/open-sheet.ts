@@ -3,6 +3,7 @@ import type { Job } from '@taxi/domain/jobs/model';
 
 export type SheetKind =
   | 'assign'
+  | 'nameDriver'
   | 'pencil'
   | 'promise'
   | 'changeVehicle'

@@ -10,6 +10,8 @@ import { importsAfter, listCredits } from './queries';
 import { createRegions } from './regions';
 import { registerSavedPlaces } from './saved-places';
 
+export { municipalityAt } from './import/municipalities';
+
 export function registerGeocode(context: Context): void {
   const { api, db, organisations, background } = context;
   const savedPlaces = registerSavedPlaces(context);

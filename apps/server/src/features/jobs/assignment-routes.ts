@@ -1,8 +1,10 @@
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { enforce } from '@taxi/domain/common/refusals';
+import { isProxy } from '@taxi/domain/jobs/actions';
 import { assignOptions, vehicleOptions } from '@taxi/domain/jobs/assignment';
 import { permit } from '@taxi/domain/jobs/changes/change';
 import { assignJob, changeVehicle, pencilIn, takeJob } from '@taxi/domain/jobs/changes/assign';
+import { nameDriver } from '@taxi/domain/jobs/changes/name-driver';
 import { type JobRecord, pickupOf } from '@taxi/domain/jobs/model';
 import { isFresh } from '@taxi/domain/location/positions';
 import type { Context } from '../../context';
@@ -13,6 +15,7 @@ import { PATIENCE_MS } from '../../core/roads';
 import { latestPositions } from '../../core/positions';
 import { selectMembers } from '../../core/organisations';
 import { jobChangeRoutes } from './change-route';
+import { namedCrew } from './named-crew';
 import { heldJobs, jobsHeldAt, jobsOfVehicles, visibleTo } from '../../core/jobs/queries';
 
 /** The lock makes assignments to one driver take turns, so that each counts the ones before it. */
@@ -59,6 +62,10 @@ export function registerAssignmentRoutes(context: Context): void {
   );
 
   route.transacted(jobsApi.take, async (call, job, tx) => {
+    if (call.actor.linkedJobId || isProxy(call.actor, job)) {
+      permit(call, job, 'nameDriver', call.body.version);
+      return nameDriver(call, job, await namedCrew(context, tx, job, call.body, call.now), call.body);
+    }
     permit(call, job, 'take', call.body.version);
     const crew = await crewFor(tx, job, call.actor.id, call.body.vehicleId);
     // Whoever takes a job is at work. If the job is refused, this is rolled back with it.

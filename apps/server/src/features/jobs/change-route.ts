@@ -25,7 +25,7 @@ export function jobChangeRoutes({ api, db, jobs, idempotently }: Context) {
       const call = anyCall as JobCall<E>;
       const { actor, params, request } = call;
       const loadVisible = async (id: string) => visibleTo(actor, await jobs.load(id));
-      const job = await idempotently<Outcome, JobRecord>(request, actor.id, {
+      const job = await idempotently<Outcome, JobRecord>(request, actor.linkedJobId ?? actor.id, {
         run: (receipt) =>
           change(
             call,

@@ -1,6 +1,6 @@
 import { payerOf } from '@taxi/domain/billing/charge';
 import { fieldError } from '@taxi/domain/common/field-errors';
-import { badFields, enforce, found } from '@taxi/domain/common/refusals';
+import { badFields, found, Refusal } from '@taxi/domain/common/refusals';
 import { type Instant, later } from '@taxi/domain/common/time';
 import { type Act, permit } from '@taxi/domain/jobs/changes/change';
 import { forwardJob, type Order } from '@taxi/domain/jobs/changes/create';
@@ -11,9 +11,11 @@ import type { Context } from '../../context';
 import type { Executor } from '../../db/database';
 import { newId } from '../../runtime/secrets';
 import { payerFor, requireCustomer, tariffFor } from '../billing';
-import { isLinked } from '../../core/organisations';
 
 type Dependencies = Pick<Context, 'organisations'>;
+
+const SELECT_LINK = `select listed_by is not null as "byLink" from provider_links
+  join organisations on id = provider_org_id where assistance_org_id = $1 and provider_org_id = $2 and active`;
 
 export async function companyOrder(
   { organisations }: Dependencies,
@@ -22,8 +24,10 @@ export async function companyOrder(
   providerOrgId: string,
   scheduledAt: Instant,
 ): Promise<Order> {
-  enforce((await isLinked(executor, assistanceOrgId, providerOrgId)) ? null : 'not_linked');
+  const [link] = await executor.prepared<{ byLink: boolean }>(SELECT_LINK, [assistanceOrgId, providerOrgId]);
+  if (!link) throw new Refusal('not_linked');
   return {
+    ...link,
     id: newId(),
     customer: found(await organisations.get(assistanceOrgId, executor)),
     provider: found(await organisations.get(providerOrgId, executor)),

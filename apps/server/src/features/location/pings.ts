@@ -45,8 +45,10 @@ export function registerPings({ api, db, bus, jobs }: Context): void {
   const share = (providerOrgId: string, position: Position, job: Ride | undefined) =>
     bus.publish('position', { position, orgIds: watchersOf(providerOrgId, position, job) });
 
-  api.handle(locationApi.ping, async ({ actor, body: { pings }, now }) => {
-    const heldJobs = await rides.heldBy(actor.id, new Set(pings.flatMap(({ jobId }) => jobId ?? [])));
+  api.handle(locationApi.ping, async ({ caller, actor, body: { pings }, now }) => {
+    const linked = caller.actor?.linkedJobId;
+    const jobIds = linked ? [linked] : new Set(pings.flatMap(({ jobId }) => jobId ?? []));
+    const heldJobs = await rides.heldBy(actor.id, jobIds);
     const fixes = pings
       .filter((ping) => isPlausibleFix(ping, now) && (ping.jobId ? heldJobs.has(ping.jobId) : actor.onDuty))
       .map(({ jobId = null, lat, lng, accuracyM = null, at }) => ({

@@ -8,6 +8,7 @@ import { registerPartnerInvites } from './partner-invites';
 
 export { changeMember } from './change-member';
 export { selectLinks } from './links';
+export { addDriverWithNoAccount } from './members';
 
 export function registerOrgs(context: Context): void {
   registerOrganisations(context);

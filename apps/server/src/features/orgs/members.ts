@@ -1,9 +1,11 @@
 import { membersApi } from '@taxi/domain/api/orgs';
 import { enforce } from '@taxi/domain/common/refusals';
+import type { Instant } from '@taxi/domain/common/time';
 import { deletedAccountEmail } from '@taxi/domain/privacy/erased';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { noAccountEmail, ownedIn, selectMembers } from '../../core/organisations';
+import type { Transaction } from '../../db/database';
 import { pageById } from '../../db/paging';
 import { newId } from '../../runtime/secrets';
 import { addMember, changeMember } from './change-member';
@@ -16,6 +18,20 @@ const isWorthListing = sql<boolean>`(
   or exists (select from jobs where pencilled_driver_id = members.id)
 )`;
 
+export async function addDriverWithNoAccount(
+  context: Context,
+  tx: Transaction,
+  driver: { orgId: string; displayName?: string },
+  now: Instant,
+) {
+  const userId = newId();
+  await tx.sql
+    .insertInto('users')
+    .values({ id: userId, email: noAccountEmail(userId), language: 'es', createdAt: now })
+    .execute();
+  return addMember(context, tx, { ...driver, userId, role: 'driver' });
+}
+
 export function registerMembers(context: Context): void {
   const { api, db } = context;
 
@@ -24,12 +40,7 @@ export function registerMembers(context: Context): void {
   );
 
   api.write(membersApi.addDriver, async ({ tx, actor: { orgId }, body, now }) => {
-    const userId = newId();
-    await tx.sql
-      .insertInto('users')
-      .values({ id: userId, email: noAccountEmail(userId), language: 'es', createdAt: now })
-      .execute();
-    return changeMember(context, tx, await addMember(context, tx, { userId, orgId, role: 'driver' }), body);
+    return changeMember(context, tx, await addDriverWithNoAccount(context, tx, { orgId }, now), body);
   });
 
   api.write(

@@ -1,9 +1,19 @@
 import { fieldError } from '../../common/field-errors';
 import { badFields, Refusal } from '../../common/refusals';
+import { isProxy } from '../actions';
 import type { Advance } from '../inputs';
 import type { JobRecord } from '../model';
 import { type DriverStep, STEP_TIME } from '../status';
-import { type Act, changed, driverTap, type JobChange, moveTo, officeTap, permit } from './change';
+import {
+  type Act,
+  changed,
+  driverTap,
+  type JobChange,
+  moveTo,
+  officeTap,
+  permit,
+  providerTap,
+} from './change';
 import { checkedPromise } from './promise';
 
 function reasonOf({ reason }: Advance): string {
@@ -13,7 +23,7 @@ function reasonOf({ reason }: Advance): string {
 
 function accept(act: Act, job: JobRecord, input: Advance): JobChange {
   permit(act, job, 'accept', input.version);
-  const { event, patch } = moveTo(act, job, 'accepted', officeTap(act, job, input));
+  const { event, patch } = moveTo(act, job, 'accepted', providerTap(act, job, input));
   return changed(
     act,
     job,
@@ -25,7 +35,7 @@ function accept(act: Act, job: JobRecord, input: Advance): JobChange {
 function reject(act: Act, job: JobRecord, input: Advance): JobChange {
   permit(act, job, 'reject', input.version);
   const reason = reasonOf(input);
-  const { event, patch } = moveTo(act, job, 'rejected', { ...officeTap(act, job, input), reason });
+  const { event, patch } = moveTo(act, job, 'rejected', { ...providerTap(act, job, input), reason });
   return changed(act, job, { ...patch, rejectReason: reason, needsTaxi: true }, event);
 }
 
@@ -35,7 +45,8 @@ function cancel(act: Act, job: JobRecord, input: Advance): JobChange {
   const cancelOutcome = input.outcome ?? null;
   const cancelChargeEur = input.chargeEur ?? null;
   if (cancelChargeEur !== null && !cancelOutcome) throw badFields(fieldError('outcome', 'required'));
-  if (cancelOutcome && act.actor.role !== 'dispatcher') throw new Refusal('forbidden');
+  if (cancelOutcome && act.actor.role !== 'dispatcher' && !isProxy(act.actor, job))
+    throw new Refusal('forbidden');
 
   const { event, patch } = moveTo(act, job, 'cancelled', { ...officeTap(act, job, input), reason });
   // A dispatcher who grants the operator's request is not the one who called it off.

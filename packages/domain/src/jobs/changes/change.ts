@@ -66,11 +66,17 @@ export const officeTap = (act: Act, job: JobRecord, tap: Tap): Partial<NewEvent>
   ...placeOf(tap),
 });
 
-/** A step taken for the driver carries no position: it would be the dispatcher's. */
+/** A step taken for someone else carries no position: it would be the office's. */
+const tapOnBehalf = (act: Act, job: JobRecord, tap: Tap): Partial<NewEvent> => ({
+  ...stepTime(tap.at, job.statusAt, act.now),
+  onBehalf: true,
+});
+
+export const providerTap = (act: Act, job: JobRecord, tap: Tap): Partial<NewEvent> =>
+  act.actor.orgId === job.providerOrgId ? officeTap(act, job, tap) : tapOnBehalf(act, job, tap);
+
 export const driverTap = (act: Act, job: JobRecord, tap: Tap): Partial<NewEvent> =>
-  act.actor.id === job.driverId
-    ? officeTap(act, job, tap)
-    : { ...stepTime(tap.at, job.statusAt, act.now), onBehalf: true };
+  act.actor.id === job.driverId ? officeTap(act, job, tap) : tapOnBehalf(act, job, tap);
 
 /** The event and the fields of a move to another status. */
 export function moveTo(act: Act, job: JobRecord, status: JobStatus, fields: Partial<NewEvent>) {

@@ -13,6 +13,8 @@ import type { Payer } from './customer';
 export interface Order {
   id: string;
   provider: Organisation;
+  /** The provider has no account. */
+  byLink?: boolean;
   /** An assistance company, or whoever phoned the provider. */
   customer: Organisation | Payer;
   tariff: TariffTerms | null;
@@ -20,7 +22,7 @@ export interface Order {
 
 export function createJob(
   act: Act,
-  { id, provider, customer, tariff }: Order,
+  { id, provider, byLink = false, customer, tariff }: Order,
   details: RequestDetails,
 ): JobChange {
   const { now } = act;
@@ -36,6 +38,7 @@ export function createJob(
     providerName: provider.name,
     providerTaxId: provider.taxId,
     timeZone: provider.timeZone,
+    byLink,
 
     scheduledAt: details.scheduledAt ?? now,
     needs: [...new Set(details.needs)],

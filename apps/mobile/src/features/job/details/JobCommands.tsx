@@ -1,5 +1,5 @@
 import type { StyleProp, ViewStyle } from 'react-native';
-import { mayDo } from '@taxi/domain/jobs/actions';
+import { isProxy, mayDo } from '@taxi/domain/jobs/actions';
 import type { Job } from '@taxi/domain/jobs/model';
 import { isFinal, isHeld } from '@taxi/domain/jobs/status';
 import { linkExpiry } from '@taxi/domain/tracking/passenger-view';
@@ -22,7 +22,7 @@ import { useInstant } from '@/parts/use-instant';
 export function NextCommands({ job, style }: { job: Job; style?: StyleProp<ViewStyle> }) {
   const member = useMember();
   const { next, main } = commandsFor(member, job, useInstant());
-  const takesSteps = isHeld(job.status) && member.role !== 'operator';
+  const takesSteps = isHeld(job.status) && (member.role !== 'operator' || isProxy(member, job));
   if (next.length === 0 && !takesSteps) return null;
   return (
     <Column gap="sm" style={style}>

@@ -4,6 +4,7 @@ import { jobsApi } from '@taxi/domain/api/jobs';
 import { mayDo, type JobAction } from '@taxi/domain/jobs/actions';
 import { urgencyOf } from '@taxi/domain/jobs/attention';
 import type { Job, JobDetail } from '@taxi/domain/jobs/model';
+import { ProviderLinkPanel } from '@/features/partners';
 import { useJobFormat } from '@/i18n/use-format';
 import { useHasPending, useMember } from '@/sync';
 import { Banner, Button, Row } from '@/ui';
@@ -91,6 +92,7 @@ export function JobNotices({ job }: { job: JobDetail }) {
       )}
       <DriverClaims job={job} />
       <Ending job={job} />
+      <ProviderLinkPanel job={job} />
       {job.previousJobId && (
         <Banner
           tone="neutral"

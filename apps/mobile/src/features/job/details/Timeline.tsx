@@ -42,7 +42,11 @@ function Entry({ job, event, isLast }: { job: Job; event: TimelineEvent; isLast:
   const isMilestone = event.type === 'status' || event.type === 'assignment';
   const byline = [
     !format.isToday(event.at, now) && format.day(event.at, now),
-    event.onBehalf ? t('timeline.onBehalf', { name: event.actorName }) : event.actorName,
+    event.onBehalf
+      ? t(event.actorRole === 'operator' ? 'timeline.forProvider' : 'timeline.onBehalf', {
+          name: event.actorName,
+        })
+      : event.actorName,
     event.type === 'late_report' && t('timeline.receivedAt', { time: format.when(event.receivedAt, now) }),
   ]
     .filter(Boolean)

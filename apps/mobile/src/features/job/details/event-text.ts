@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { LINK_NEWS } from '@taxi/domain/job-links/view';
 import { WITHDRAWN } from '@taxi/domain/jobs/changes/create';
 import { NOBODY_THERE } from '@taxi/domain/jobs/changes/settle';
 import { Need } from '@taxi/domain/jobs/inputs';
@@ -62,6 +63,10 @@ function titleOf({ type, fromValue, toValue, details }: JobEvent, { t, format }:
     case 'text_or_call': {
       const report = textReportOf({ type, fromValue, toValue });
       return report ? textReportText(report, t) : '';
+    }
+    case 'job_link': {
+      const news = LINK_NEWS.find((known) => known === toValue);
+      return news ? t(`news.${news}`, { ns: 'jobLink' }) : '';
     }
     case 'undo':
       return t('event.undo', { step: statusText(fromValue, t) });

@@ -11,12 +11,14 @@ import {
   StepTimeSheet,
   UndoSheet,
 } from './MishapSheets';
+import { NameDriverSheet } from './NameDriverSheet';
 import { PencilSheet } from './PencilSheet';
 import { PromiseSheet } from './PromiseSheet';
 import { RejectSheet, RequestCancelSheet, WithdrawSheet } from './ReasonSheets';
 
 const SHEETS: Record<SheetKind, ComponentType<JobSheetProps>> = {
   assign: AssignSheet,
+  nameDriver: NameDriverSheet,
   pencil: PencilSheet,
   promise: PromiseSheet,
   changeVehicle: ChangeVehicleSheet,

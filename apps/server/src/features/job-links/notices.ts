@@ -1,0 +1,75 @@
+import { Refusal } from '@taxi/domain/common/refusals';
+import { HOUR } from '@taxi/domain/common/time';
+import type { JobChange } from '@taxi/domain/jobs/changes/change';
+import type { JobRecord } from '@taxi/domain/jobs/model';
+import { isRerouted } from '@taxi/domain/jobs/stops';
+import type { Context } from '../../context';
+import { spend } from '../../runtime/limits';
+import { linkNews, makeLink, providerContact } from './links';
+import { messageAbout, type Notice } from './messages';
+
+type Kind = Notice['kind'];
+
+/** A company types the addresses itself, so its jobs must not be a way to send mail without end. */
+const MAILS_PER_COMPANY = { name: 'job mails', max: 1000, perMs: HOUR };
+
+/** What a provider must hear of even with its page closed. */
+function noticeOf({ before, after, events }: JobChange): Kind | undefined {
+  if (!after.byLink) return undefined;
+  if (!before) return 'offer';
+  const isTheCompanys = events.some(({ actorRole }) => actorRole === 'operator');
+  if (!isTheCompanys || !before.acceptedAt || before.closedAt) return undefined;
+  if (after.status === 'cancelled') return 'cancelled';
+  const isChanged =
+    isRerouted(before, after) ||
+    before.scheduledAt !== after.scheduledAt ||
+    before.passengers < after.passengers ||
+    after.needs.some((need) => !before.needs.includes(need));
+  return isChanged ? 'changed' : undefined;
+}
+
+/** Sends a provider with no account its link, and then what changes, by e-mail and by SMS. */
+export function registerNotices(context: Context): void {
+  const { db, jobs, tasks, texts, mailer, clock } = context;
+
+  const withLink = async (kind: Kind, job: JobRecord): Promise<Notice> =>
+    kind === 'offer' ? { kind, url: (await makeLink(context, db, job.id)).url } : { kind };
+
+  const mayMail = (companyId: string) =>
+    spend(db, MAILS_PER_COMPANY, companyId, clock.now()).then(
+      () => true,
+      (error: unknown) => {
+        if (error instanceof Refusal) return false;
+        throw error;
+      },
+    );
+
+  const mail = tasks.define<{ jobId: string; kind: Kind }>('job-links.mail', async ({ jobId, kind }) => {
+    const job = await jobs.load(jobId);
+    if (!job?.assistanceOrgId || (job.closedAt && kind !== 'cancelled')) return undefined;
+    const { email, language } = await providerContact(context, db, job);
+    if (!email) return undefined;
+    const news = (await mayMail(job.assistanceOrgId))
+      ? await mailer.deliver({ to: email, ...messageAbout(job, language, await withLink(kind, job)) })
+      : 'over_limit';
+    await jobs.change(jobId, (current) => linkNews({ actor: null, now: clock.now() }, current, news));
+    return undefined;
+  });
+
+  const textAbout = (kind: Kind) => async (job: JobRecord) => {
+    const { phone, language } = await providerContact(context, db, job);
+    const write = async () => messageAbout(job, language, await withLink(kind, job)).text;
+    return phone ? { to: phone, write } : undefined;
+  };
+  const text = {
+    offer: texts.define('job_link', textAbout('offer')),
+    changed: texts.define('job_changed', textAbout('changed')),
+    cancelled: texts.define('job_cancelled', textAbout('cancelled')),
+  };
+
+  jobs.addEffect((change) => {
+    const kind = noticeOf(change);
+    const jobId = change.after.id;
+    return kind && { rows: { tasks: [mail({ jobId, kind }), ...text[kind](jobId)] } };
+  });
+}
