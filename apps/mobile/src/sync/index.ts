@@ -18,6 +18,8 @@ export {
   queueCompletion,
   queueNoShow,
   queueStep,
+  queueStop,
+  queueStopUndo,
   queueUndo,
   reportAgain,
 } from './queue/commands';

@@ -2,6 +2,7 @@ import type { FieldError } from '@taxi/domain/common/field-errors';
 import { isOpenToDriver, type JobAction } from '@taxi/domain/jobs/actions';
 import type { Job } from '@taxi/domain/jobs/model';
 import { DriverStep } from '@taxi/domain/jobs/status';
+import { isSameSpot, lastStopReached, nextStop } from '@taxi/domain/jobs/stops';
 import { z } from 'zod';
 
 // This is a format on people's phones, so it is spelled out rather than derived from the API's
@@ -25,6 +26,14 @@ export type TypedCompletion = z.infer<typeof TypedCompletion>;
 const Intent = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('step'), toStatus: DriverStep }),
   z.object({ kind: z.literal('undo'), step: DriverStep }),
+  // The position tells it from another stop that an edit has since put in its place.
+  z.object({
+    kind: z.literal('stop'),
+    index: z.number(),
+    lat: z.number(),
+    lng: z.number(),
+    undo: z.boolean(),
+  }),
   z.object({ kind: z.literal('completion'), completion: TypedCompletion }),
   z.object({ kind: z.literal('no_show'), reason: z.string().optional() }),
 ]);
@@ -65,14 +74,14 @@ export type QueuedAction = z.infer<typeof QueuedAction>;
 
 export const isPending = (action: QueuedAction) => action.state.is === 'pending';
 
-/** The status that an action leads to or takes back; a no-show report has none. */
+/** The status that an action leads to or takes back; a no-show report or a stop has none. */
 export function targetOf(intent: Intent) {
-  if (intent.kind === 'no_show') return undefined;
+  if (intent.kind === 'no_show' || intent.kind === 'stop') return undefined;
   if (intent.kind === 'undo') return intent.step;
   return intent.kind === 'step' ? intent.toStatus : 'completed';
 }
 
-const RULES = { undo: 'undo', completion: 'complete', no_show: 'reportNoShow' } as const;
+const RULES = { undo: 'undo', completion: 'complete', no_show: 'reportNoShow', stop: 'reachStop' } as const;
 
 /** The row of the domain's table of actions that decides on an intent. */
 export const ruleFor = (intent: Intent): JobAction =>
@@ -82,5 +91,9 @@ export const ruleFor = (intent: Intent): JobAction =>
 export function stillApplies({ intent, job: tapped }: QueuedAction, job: Job) {
   if (job.driverId !== tapped.driverId || (intent.kind === 'undo' && job.status !== intent.step))
     return false;
+  if (intent.kind === 'stop') {
+    const stop = intent.undo ? lastStopReached(job) : nextStop(job);
+    return stop?.index === intent.index && isSameSpot(stop, intent);
+  }
   return isOpenToDriver(job, ruleFor(intent));
 }

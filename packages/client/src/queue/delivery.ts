@@ -1,5 +1,6 @@
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { ridesApi } from '@taxi/domain/api/rides';
+import { tripsApi } from '@taxi/domain/api/trips';
 import type { FieldError } from '@taxi/domain/common/field-errors';
 import { hasFigures } from '@taxi/domain/jobs/driver-claims';
 import type { Job } from '@taxi/domain/jobs/model';
@@ -24,6 +25,12 @@ function send(api: Api, { id, job, intent, at, place, version }: QueuedAction) {
       return api(jobsApi.advance, { params, body: { toStatus: intent.toStatus, ...tap } }, options);
     case 'undo':
       return api(ridesApi.undo, { params, body: { version, at } }, options);
+    case 'stop':
+      return api(
+        tripsApi.tapStop,
+        { params, body: { index: intent.index, undo: intent.undo, ...tap } },
+        options,
+      );
     case 'completion':
       return api(jobsApi.complete, { params, body: { ...intent.completion, ...tap } }, options);
     case 'no_show':
@@ -72,6 +79,8 @@ function isAlreadyMade({ intent }: QueuedAction, job: Job, signature: string | n
   switch (intent.kind) {
     case 'step':
       return job[STEP_TIME[intent.toStatus]] !== null;
+    case 'stop':
+      return intent.undo === (job.stopTimes?.[intent.index] === undefined);
     case 'no_show':
       return job.noShowAt !== null;
     case 'undo':
@@ -104,6 +113,7 @@ export async function sendLateReport(
     at,
     ...place,
     ...(intent.kind === 'undo' && { undo: true }),
+    ...(intent.kind === 'stop' && { stop: intent.index, undo: intent.undo }),
     ...(intent.kind === 'completion' && { completion: intent.completion }),
     ...(intent.kind === 'no_show' && { noShow: true, reason: intent.reason }),
   } as const;

@@ -5,6 +5,7 @@ import type { JobChange } from '@taxi/domain/jobs/changes/change';
 import { recordCompletion } from '@taxi/domain/jobs/changes/complete';
 import { reportNoShow } from '@taxi/domain/jobs/changes/driver-reports';
 import { undoStep } from '@taxi/domain/jobs/changes/step-corrections';
+import { tapStop } from '@taxi/domain/jobs/changes/trip';
 import { BLANK_JOB } from '@taxi/domain/jobs/fields';
 import type { Job, JobEvent, JobRecord } from '@taxi/domain/jobs/model';
 import type { Actor } from '@taxi/domain/orgs/access';
@@ -21,6 +22,8 @@ function decide(job: JobRecord, { intent, at, place }: QueuedAction, actor: Acto
       return advanceJob(act, job, { toStatus: intent.toStatus, ...tap });
     case 'undo':
       return undoStep(act, job, tap);
+    case 'stop':
+      return tapStop(act, job, { index: intent.index, undo: intent.undo, ...tap });
     case 'no_show':
       return reportNoShow(act, job, { reason: intent.reason, ...tap });
     case 'completion':

@@ -85,6 +85,9 @@ export const isPhonedIn = (job: Pick<Job, 'assistanceOrgId' | 'customerId'>): bo
 export const isProxy = (actor: Actor, job: Pick<Job, 'byLink'>): boolean =>
   job.byLink === true && actor.role === 'operator' && actor.userId !== null;
 
+/** The office that answers a proposed destination. */
+export const approverOf = (job: Job): string => (isPhonedIn(job) ? job.providerName : job.customerName);
+
 function playsPart(actor: Actor, job: Job, part: Part, action: JobAction): boolean {
   if (part === 'driver') return actor.id !== null && actor.id === job.driverId;
   if (part === 'link') return actor.linkedJobId === job.id;

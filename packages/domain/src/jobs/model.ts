@@ -42,6 +42,11 @@ const ProposedDestination = Stop.extend({
   by: z.string().describe('The name of whoever proposed it.'),
   at: Timestamp,
   quote: Trip.describe('The whole trip, were it approved.'),
+  baseLegs: BaseLegs.nullable(),
+  fareEur: z
+    .number()
+    .nullable()
+    .describe('What the job would then be expected to cost. Null without a tariff.'),
 });
 
 /** Names, tax IDs, the plate and the tariff are copies: later edits elsewhere rewrite no job. */

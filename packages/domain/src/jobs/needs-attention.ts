@@ -12,6 +12,7 @@ interface Case {
   urgency: Urgency | null;
   stranding: Stranding | null;
   isLater: boolean;
+  may: (action: JobAction) => boolean;
 }
 
 /** `open` is for what must be read on the job before it is answered. */
@@ -50,6 +51,11 @@ const REASONS = {
   late: { when: is('late'), operator: 'call', dispatcher: getItMoving },
   unanswered: { when: is('unanswered'), operator: 'forward', dispatcher: 'accept' },
   cancel_requested: { when: is('cancel_requested'), operator: 'call', dispatcher: 'open' },
+  destination_proposed: {
+    when: ({ job, may }) => !!job.proposedDest && may('approveDestination'),
+    operator: 'open',
+    dispatcher: 'open',
+  },
   no_show: { when: is('no_show'), operator: 'call', dispatcher: 'call' },
   due_without_driver: { when: is('due_without_driver'), operator: 'call', dispatcher: getItMoving },
   will_be_late: { operator: 'call', dispatcher: getItMoving },
@@ -97,12 +103,13 @@ export function needsAttention(actor: Actor, jobs: Job[], facts: DeskFacts, now:
     .flatMap((job) => {
       const held = heldByVehicle.get(job.vehicleId) ?? [];
       const stranding = desk === 'dispatcher' ? strandedBy(job, { ...facts.fleet, held }, now) : null;
-      const given = { job, stranding, urgency: urgencyOf(job, now), isLater: isForLater(job, now) };
+      const may = (action: JobAction) => mayDo(actor, job, action, now);
+      const given = { job, may, stranding, urgency: urgencyOf(job, now), isLater: isForLater(job, now) };
       const rank = rules.findIndex(({ when, ids }) => ids.has(job.id) || when?.(given));
       const rule = rules[rank];
       if (!rule) return [];
       const wanted = typeof rule.next === 'function' ? rule.next(given) : rule.next;
-      const isPossible = wanted === 'call' || wanted === 'open' || mayDo(actor, job, wanted, now);
+      const isPossible = wanted === 'call' || wanted === 'open' || may(wanted);
       const row: Attention = { job, stranding, reason: rule.reason, action: isPossible ? wanted : 'open' };
       return { row, rank, due: `${arrivalDueAt(job)} ${job.id}` };
     })

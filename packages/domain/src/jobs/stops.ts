@@ -41,7 +41,12 @@ export function isRerouted(before: Job, after: Job): boolean {
 type Proposal = NonNullable<Job['proposedDest']>;
 
 /** The fields that approving a proposal gives the job. */
-export const destinationFields = ({ address, lat, lng, precision }: Omit<Proposal, 'quote'>) => ({
+export const destinationFields = ({
+  address,
+  lat,
+  lng,
+  precision,
+}: NamedPlace & Pick<Proposal, 'precision'>) => ({
   destAddress: address,
   destLat: lat,
   destLng: lng,

@@ -1,6 +1,7 @@
 export { AddressField } from './AddressField';
 export { AddressScrollView } from './AddressScrollView';
 export { DataCredits } from './DataCredits';
+export { PinnedAddressField } from './PinnedAddressField';
 export type { Place } from './place';
 export { SavedPlacesSection } from './SavedPlacesSection';
 export type { AddressListHandle } from './use-address-list';

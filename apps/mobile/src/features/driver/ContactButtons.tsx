@@ -1,4 +1,5 @@
-import { destinationOf, pickupOf, type Job } from '@taxi/domain/jobs/model';
+import type { Job } from '@taxi/domain/jobs/model';
+import { drivingTo } from '@taxi/domain/jobs/stops';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
@@ -7,7 +8,7 @@ import { callPhone, navigateWith, navigationApps, type NavigationApp } from '@/p
 import { Button, makeStyles, Row, Sheet, toast } from '@/ui';
 import { useDriverPreferences } from './preferences';
 
-/** Calls the client, and navigates to the pickup or, once the passenger is on board, to the destination. */
+/** Calls the client, and navigates to the pickup or, once the passenger is on board, to each stop and the destination. */
 export function ContactButtons({ job }: { job: Job }) {
   const { t } = useTranslation('driver');
   const styles = useStyles();
@@ -19,8 +20,7 @@ export function ContactButtons({ job }: { job: Job }) {
   function navigate(navigationApp: NavigationApp) {
     setChoosing(false);
     useDriverPreferences.setState({ navigationApp });
-    const target = job.status === 'passenger_on_board' ? destinationOf(job) : pickupOf(job);
-    void navigateWith(navigationApp, target).then(explainIfUnopened);
+    void navigateWith(navigationApp, drivingTo(job)).then(explainIfUnopened);
   }
 
   return (

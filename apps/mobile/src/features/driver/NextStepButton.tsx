@@ -2,6 +2,7 @@ import { mayDo } from '@taxi/domain/jobs/actions';
 import type { Job } from '@taxi/domain/jobs/model';
 import { doubtAboutSettingOff } from '@taxi/domain/jobs/setting-off';
 import { nextStep, type DriverStep } from '@taxi/domain/jobs/status';
+import { nextStop } from '@taxi/domain/jobs/stops';
 import { router } from 'expo-router';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import Flag from 'lucide-react-native/icons/flag';
@@ -16,6 +17,7 @@ import { ConfirmSheet } from '@/ui';
 import { noteDrivenHere } from './preferences';
 import { afterPaint, refuseTap, tapFailed } from './tap-guard';
 import { GuardedButton } from './GuardedButton';
+import { StopButton } from './StopButton';
 import { recorder } from './tracking/device';
 import { usePositionReady } from './tracking/use-position-ready';
 
@@ -55,6 +57,9 @@ export function NextStepButton({ job }: { job: Job }) {
     // After a pause, so that the second half of a double tap cannot answer the question.
     setTimeout(() => setAsked({ jobId: job.id, doubt }), DOUBLE_TAP_MS);
   }
+
+  const stop = nextStop(job);
+  if (stop) return <StopButton job={job} stop={stop} isMine={isMine} onSkip={() => openCompletion(job.id)} />;
 
   const onBehalf =
     step === 'completed' ? t('completeOnBehalf') : t('stepOnBehalf', { status: t(`common:status.${step}`) });

@@ -7,12 +7,16 @@ import { DrawnSignature, UnsentItem } from './UnsentItem';
 
 /** One tap or form that has not been applied: what it was, what was typed, and what becomes of it. */
 export function UnsentAction({ action }: { action: QueuedAction }) {
-  const { t } = useTranslation(['sync', 'common']);
+  const { t } = useTranslation(['sync', 'common', 'trips']);
   const { job, intent, at } = action;
 
   function name() {
     if (intent.kind === 'step') return t(`common:status.${intent.toStatus}`);
     if (intent.kind === 'undo') return t('notSent.undo', { step: t(`common:status.${intent.step}`) });
+    if (intent.kind === 'stop') {
+      const step = t('trips:stop.reach', { number: intent.index + 1 });
+      return intent.undo ? t('notSent.undo', { step }) : step;
+    }
     return t(intent.kind === 'completion' ? 'notSent.completion' : 'notSent.noShow');
   }
 

@@ -4,6 +4,7 @@ export const attention = {
   late: 'Late',
   unanswered: 'Unanswered',
   cancel_requested: 'Asked to cancel',
+  destination_proposed: 'Another destination',
   no_show: 'No-show',
   due_without_driver: 'Needs a driver',
   will_be_late: 'Will be late',

@@ -29,6 +29,8 @@ export const job = {
     promise: 'Promise arrival',
     changeVehicle: 'Change vehicle',
     undo: 'Undo last step',
+    clientMoved: 'The client has moved',
+    proposeDestination: 'Another destination',
     setStepTime: 'Correct a time',
     handBack: 'Hand back',
     askForCorrection: 'Ask for a correction',
@@ -181,6 +183,9 @@ export const job = {
     before_previous: 'The phone said {{time}}, before the previous step',
     in_future: 'The phone said {{time}}, a time still to come',
     pickupPin: 'Pickup pin moved',
+    provisional: 'Destination marked as provisional',
+    settled: 'Destination settled',
+    stopPin: 'A stop’s pin moved',
     destPin: 'Destination pin moved',
   },
   event: {

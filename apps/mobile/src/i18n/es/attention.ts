@@ -6,6 +6,7 @@ export const attention: Translation<typeof en> = {
   late: 'Con retraso',
   unanswered: 'Sin respuesta',
   cancel_requested: 'Piden cancelar',
+  destination_proposed: 'Proponen otro destino',
   no_show: 'No se presenta',
   due_without_driver: 'Falta conductor',
   will_be_late: 'Llegará tarde',

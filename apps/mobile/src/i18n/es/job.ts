@@ -32,6 +32,8 @@ export const job: Translation<typeof english> = {
     promise: 'Indicar llegada',
     changeVehicle: 'Cambiar vehículo',
     undo: 'Deshacer el paso',
+    clientMoved: 'El cliente se ha movido',
+    proposeDestination: 'Otro destino',
     setStepTime: 'Corregir una hora',
     handBack: 'Devolver',
     askForCorrection: 'Pedir corrección',
@@ -184,6 +186,9 @@ export const job: Translation<typeof english> = {
     before_previous: 'El móvil indicó {{time}}, antes del paso anterior',
     in_future: 'El móvil indicó {{time}}, una hora futura',
     pickupPin: 'Punto de recogida movido',
+    provisional: 'Destino marcado como provisional',
+    settled: 'Destino confirmado',
+    stopPin: 'Se ha movido el punto de una parada',
     destPin: 'Punto de destino movido',
   },
   event: {

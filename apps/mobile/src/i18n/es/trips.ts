@@ -14,7 +14,7 @@ export const trips: Translation<typeof english> = {
     roughPin: 'Parada {{number}} aproximada: {{how}}',
     reach: 'En la parada {{number}}',
     reachOnBehalf: 'Marcar la llegada a la parada {{number}}',
-    skip: 'Terminar aquí el servicio',
+    skip: 'Terminar aquí',
   },
   provisional: {
     label: 'Destino provisional',

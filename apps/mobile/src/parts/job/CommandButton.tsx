@@ -7,8 +7,10 @@ import Euro from 'lucide-react-native/icons/euro';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Forward from 'lucide-react-native/icons/forward';
 import Hand from 'lucide-react-native/icons/hand';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
+import Signpost from 'lucide-react-native/icons/signpost';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { createContext, use } from 'react';
@@ -37,6 +39,8 @@ const LOOKS: Record<Command, { icon?: IconSource; key?: string; worksOffline?: t
   pencil: { icon: Pencil },
   promise: { icon: Clock },
   changeVehicle: { icon: Car, key: 'v' },
+  clientMoved: { icon: MapPin },
+  proposeDestination: { icon: Signpost },
   undo: { icon: Undo2 },
   setStepTime: { icon: Clock },
   handBack: { icon: Hand },
@@ -83,6 +87,8 @@ function useCommand(command: Command, job: Job) {
     pencil: sheet('pencil'),
     promise: sheet('promise'),
     changeVehicle: sheet('changeVehicle'),
+    clientMoved: sheet('clientMoved'),
+    proposeDestination: sheet('proposeDestination'),
     undo: sheet('undo'),
     setStepTime: sheet('setStepTime'),
     handBack: sheet('handBack'),

@@ -18,6 +18,8 @@ const COMMANDS = [
   'pencil',
   'promise',
   'changeVehicle',
+  'clientMoved',
+  'proposeDestination',
   'undo',
   'setStepTime',
   'editCompletion',
@@ -44,6 +46,8 @@ export function isOffered(command: Command, actor: Actor, job: Job, now: Instant
       return may('nameDriver') && job.status !== 'received';
     case 'pencil':
       return may('pencil') && isBooking(job);
+    case 'proposeDestination':
+      return may('proposeDestination') && !may('edit');
     case 'undo':
       // The driver's own button asks for no reason, and works with no connection.
       return may('undo') && job.driverId !== actor.id;

@@ -1,5 +1,6 @@
 import type { Point } from '@taxi/domain/common/geo';
 import type { DriverStep } from '@taxi/domain/jobs/status';
+import type { JobStop } from '@taxi/domain/jobs/stops';
 import type { Ping } from '@taxi/domain/location/positions';
 import { currentAccount, currentMe } from '../device';
 import { ApiError } from '@taxi/client/http/api-error';
@@ -22,6 +23,12 @@ export async function queueUndo(job: TappedJob, step: DriverStep) {
   await queue(job, { kind: 'undo', step });
   await (await currentAccount())?.forms.removeUntouched(job.id);
 }
+
+export const queueStop = (job: TappedJob, { index, lat, lng }: JobStop, place?: Point | null) =>
+  queue(job, { kind: 'stop', index, lat, lng, undo: false }, place);
+
+export const queueStopUndo = (job: TappedJob, { index, lat, lng }: JobStop) =>
+  queue(job, { kind: 'stop', index, lat, lng, undo: true });
 
 /** The queue takes over from the kept form. */
 export async function queueCompletion(job: TappedJob, completion: TypedCompletion, place?: Point | null) {

@@ -48,13 +48,13 @@ export function proposeDestination(act: Act, job: JobRecord, input: DestinationP
   if (!job.destProvisional && isSameSpot(proposal, destinationOf(job)))
     throw badFields(fieldError('destAddress', 'same_destination'));
 
-  // The server puts the way by road in the estimate's place.
+  // The server puts the way by road in the estimate's place, and prices it.
   const quote = estimateTrip(placesOf({ ...job, ...destinationFields(proposal) }));
   const event = eventOf(act, 'destination_proposed', {
     reason: proposal.reason,
     details: { changes: [{ field: 'destAddress', from: job.destAddress, to: proposal.address }] },
   });
-  return changed(act, job, { proposedDest: { ...proposal, quote } }, event);
+  return changed(act, job, { proposedDest: { ...proposal, quote, baseLegs: null, fareEur: null } }, event);
 }
 
 export function approveDestination(act: Act, job: JobRecord, version: number): JobChange {

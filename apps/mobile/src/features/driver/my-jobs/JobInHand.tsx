@@ -1,15 +1,18 @@
 import { waitingMinutes } from '@taxi/domain/billing/completion-draft';
 import type { Job } from '@taxi/domain/jobs/model';
+import { drivingTo, nextStop, stopsAhead, stopsOf } from '@taxi/domain/jobs/stops';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Timer from 'lucide-react-native/icons/timer';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CommandButton } from '@/parts/job/CommandButton';
+import { isOffered } from '@/parts/job/commands';
 import { CapBadges, NeedBadges } from '@/parts/job/JobMarks';
 import { RoughPinBadges } from '@/parts/job/RoughPins';
+import { TripNotices } from '@/parts/job/TripNotices';
 import { TripBadge } from '@/parts/roads/TripMarks';
 import { useJobFormat } from '@/i18n/use-format';
-import { correctedTime, useHasPending, useIsQueueStalled } from '@/sync';
+import { correctedTime, useHasPending, useIsQueueStalled, useMember } from '@/sync';
 import { Badge, Banner, Column, Fact, makeStyles, Plate, Row, StatusChip, Text, useNow } from '@/ui';
 import { ContactButtons } from '../ContactButtons';
 import { NoShowButton } from '../NoShowButton';
@@ -19,11 +22,16 @@ import { StepsTaken } from './StepsTaken';
 
 /** The job that the big button acts on, with where to drive now in the largest type. */
 export function JobInHand({ job }: { job: Job }) {
-  const { t } = useTranslation(['driver', 'common']);
+  const { t } = useTranslation(['driver', 'common', 'trips']);
   const styles = useStyles();
+  const member = useMember();
   // These buttons look the same at every step, so a tap's frame does not wait for them.
   const jobOfButtons = useDeferredValue(job);
   const isOnBoard = job.status === 'passenger_on_board';
+  const stop = nextStop(job);
+  const afterwards = [...stopsAhead(job).map(({ address }) => address), job.destAddress].slice(
+    isOnBoard ? 1 : 0,
+  );
 
   return (
     <Column gap="md" style={styles.job}>
@@ -42,13 +50,20 @@ export function JobInHand({ job }: { job: Job }) {
 
       {job.cancelRequestReason !== null && <Banner tone="warning" message={t('cancelRequested')} />}
       {job.noShowAt && job.status === 'on_site' && <NoShowBanner job={job} at={job.noShowAt} />}
+      <TripNotices job={job} />
 
-      <Fact label={t(isOnBoard ? 'driveTo' : 'pickUpAt')}>
+      <Fact
+        label={
+          stop
+            ? t('trips:stop.of', { number: stop.index + 1, total: stopsOf(job).length })
+            : t(isOnBoard ? 'driveTo' : 'pickUpAt')
+        }
+      >
         <Text variant="title" level={2} selectable>
-          {isOnBoard ? job.destAddress : job.pickupAddress}
+          {drivingTo(job).address}
         </Text>
       </Fact>
-      {!isOnBoard && <Fact label={t('then')}>{job.destAddress}</Fact>}
+      {afterwards.length > 0 && <Fact label={t('then')}>{afterwards.join('\n')}</Fact>}
 
       <Row wrap gap="xs">
         <Text variant="bodyStrong" style={styles.client}>
@@ -64,12 +79,16 @@ export function JobInHand({ job }: { job: Job }) {
       </Row>
       <ContactButtons job={jobOfButtons} />
       {!!job.notes && <Fact label={t('notes')}>{job.notes}</Fact>}
+      {job.status === 'on_site' && <CommandButton command="clientMoved" job={job} />}
       <NoShowButton job={job} />
 
       <Row wrap justify="space-between">
         {job.vehiclePlate && <Plate plate={job.vehiclePlate} />}
         <CommandButton command="changeVehicle" job={jobOfButtons} variant="ghost" />
         {!isOnBoard && <CommandButton command="handBack" job={jobOfButtons} variant="ghost" />}
+        {isOffered('proposeDestination', member, job, job.statusAt) && (
+          <CommandButton command="proposeDestination" job={jobOfButtons} variant="ghost" />
+        )}
       </Row>
     </Column>
   );

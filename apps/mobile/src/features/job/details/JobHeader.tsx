@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { urgencyOf } from '@taxi/domain/jobs/attention';
 import type { Job } from '@taxi/domain/jobs/model';
 import { isBeforeArrival, isFinal } from '@taxi/domain/jobs/status';
+import { stopsOf } from '@taxi/domain/jobs/stops';
 import { useJobFormat } from '@/i18n/use-format';
 import { Badge, Column, RouteLine, Row, StatusChip, Text } from '@/ui';
 import { CapBadges, NeedBadges, UrgencyBadge } from '@/parts/job/JobMarks';
@@ -15,6 +16,9 @@ export function JobHeader({ job }: { job: Job }) {
   const format = useJobFormat(job);
   const now = useInstant();
   const urgency = urgencyOf(job, now);
+  const via = stopsOf(job).map(({ address, reachedAt }) =>
+    reachedAt ? `${address} · ${format.time(reachedAt)}` : address,
+  );
   return (
     <Column gap="md">
       <Row wrap justify="space-between">
@@ -30,7 +34,7 @@ export function JobHeader({ job }: { job: Job }) {
         </Row>
       </Row>
       <JobProgress job={job} />
-      <RouteLine large from={job.pickupAddress} to={job.destAddress} />
+      <RouteLine large from={job.pickupAddress} via={via} to={job.destAddress} />
       <Row wrap gap="xs">
         <Badge label={t('common:passengers', { count: job.passengers })} />
         <TripBadge job={job} />

@@ -9,6 +9,7 @@ import { useJobFormat } from '@/i18n/use-format';
 import { useHasPending, useMember } from '@/sync';
 import { Banner, Button, Row } from '@/ui';
 import { openJobSheet } from '@/parts/job/open-sheet';
+import { TripNotices } from '@/parts/job/TripNotices';
 import { useInstant } from '@/parts/use-instant';
 import { useJobWrite } from '@/parts/job/use-job-write';
 import { DriverClaims } from './DriverClaims';
@@ -71,6 +72,7 @@ export function JobNotices({ job }: { job: JobDetail }) {
         />
       )}
       <StrandedNotice job={job} />
+      <TripNotices job={job} />
       {suggestion && (
         <Banner
           icon={MapPin}

@@ -37,6 +37,8 @@ function changeText({ field, from, to }: FieldChange, words: Words): string {
   const { t } = words;
   if (/(Lat|Lng|Precision)$/.test(field))
     return t(field.startsWith('pickup') ? 'timeline.pickupPin' : 'timeline.destPin');
+  if (field === 'destProvisional') return t(to === 'settled' ? 'timeline.settled' : 'timeline.provisional');
+  if (field === 'stops' && from && from === to) return t('timeline.stopPin');
   // The timeline never holds a client's name or phone.
   if (from === null && to === null) return fieldText(field, t);
   return `${fieldText(field, t)}: ${valueText(field, from, words)} → ${valueText(field, to, words)}`;
@@ -48,6 +50,11 @@ export const textReportText = ({ purpose, outcome }: TextReport, t: Translate): 
     purpose: t(`purpose.${purpose}`, { ns: 'texts' }),
     outcome: t(`outcome.${outcome}`, { ns: 'texts' }),
   });
+
+function reportedStep(report: NonNullable<JobEvent['details']>['report'], t: Translate) {
+  if (report?.stop !== undefined) return t('event.stop_reached', { to: String(report.stop + 1) });
+  return report?.noShow ? t('outcome.no_show') : undefined;
+}
 
 function titleOf({ type, fromValue, toValue, details }: JobEvent, { t, format }: Words): string {
   const values = { from: fromValue ?? '', to: toValue ?? '' };
@@ -72,7 +79,7 @@ function titleOf({ type, fromValue, toValue, details }: JobEvent, { t, format }:
       return t('event.undo', { step: statusText(fromValue, t) });
     case 'late_report':
       return t(details?.report?.undo ? 'event.late_undo' : 'event.late_report', {
-        step: details?.report?.noShow ? t('outcome.no_show') : statusText(toValue, t),
+        step: reportedStep(details?.report, t) ?? statusText(toValue, t),
       });
     default:
       return t(`event.${type}`, values);

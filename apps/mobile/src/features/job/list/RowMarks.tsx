@@ -10,6 +10,7 @@ import { useHasPending } from '@/sync';
 import { Badge, Row } from '@/ui';
 import { CapBadges, NeedBadges, UrgencyBadge } from '@/parts/job/JobMarks';
 import { RoughPinBadges } from '@/parts/job/RoughPins';
+import { StopBadges } from '@/parts/job/StopMarks';
 import { ArrivalBadge, FareBadge, TripBadge } from '@/parts/roads/TripMarks';
 import { useCrewNotes } from '../use-crew-notes';
 
@@ -31,6 +32,7 @@ export function RowMarks({ job, urgency, now }: { job: Job; urgency: Urgency | n
       {job.status === 'en_route' && <ArrivalBadge job={job} />}
       {pencilledName && <Badge icon={Pencil} label={pencilledName} />}
       {isOpen && job.driverId === null && <Badge label={t('common:passengers', { count: job.passengers })} />}
+      {isOpen && <StopBadges job={job} />}
       {isOpen && <RoughPinBadges job={job} />}
       {isOpen && <NeedBadges needs={job.needs} />}
       {job.status === 'received' && (

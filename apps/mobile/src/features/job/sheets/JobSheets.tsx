@@ -15,6 +15,7 @@ import { NameDriverSheet } from './NameDriverSheet';
 import { PencilSheet } from './PencilSheet';
 import { PromiseSheet } from './PromiseSheet';
 import { RejectSheet, RequestCancelSheet, WithdrawSheet } from './ReasonSheets';
+import { ClientMovedSheet, ProposeDestinationSheet, SettleDestinationSheet } from './TripSheets';
 
 const SHEETS: Record<SheetKind, ComponentType<JobSheetProps>> = {
   assign: AssignSheet,
@@ -22,6 +23,9 @@ const SHEETS: Record<SheetKind, ComponentType<JobSheetProps>> = {
   pencil: PencilSheet,
   promise: PromiseSheet,
   changeVehicle: ChangeVehicleSheet,
+  clientMoved: ClientMovedSheet,
+  proposeDestination: ProposeDestinationSheet,
+  settleDestination: SettleDestinationSheet,
   undo: UndoSheet,
   setStepTime: StepTimeSheet,
   handBack: HandBackSheet,

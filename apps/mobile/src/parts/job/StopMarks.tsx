@@ -1,0 +1,16 @@
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useTranslation } from 'react-i18next';
+import type { Job } from '@taxi/domain/jobs/model';
+import { Badge } from '@/ui';
+
+/** For a row that shows only a trip's two ends. */
+export function StopBadges({ job: { stops = [], destProvisional } }: { job: Job }) {
+  const { t } = useTranslation('trips');
+  return (
+    <>
+      {stops.length > 0 && <Badge icon={MapPin} label={t('stop.count', { count: stops.length })} />}
+      {destProvisional && <Badge icon={CircleDashed} label={t('provisional.label')} />}
+    </>
+  );
+}

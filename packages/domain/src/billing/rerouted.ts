@@ -1,0 +1,17 @@
+import { fixedPriceAfter } from '../jobs/changes/price';
+import { destinationOf, type Job, pickupOf } from '../jobs/model';
+import { destinationFields } from '../jobs/stops';
+import type { Trip } from '../roads/trip';
+import { estimateBaseLegs } from './base-legs';
+
+/** The job as it would be priced with other places. `quote` is the trip through them. */
+export function reroutedJob(job: Job, places: Partial<Job>, quote: Trip): Job {
+  const moved = { ...job, ...places };
+  const ends = { pickup: pickupOf(moved), destination: destinationOf(moved) };
+  const baseLegs =
+    places.baseLegs ?? (job.baseLegs && estimateBaseLegs(job.tariff, { base: job.baseLegs.base, ...ends }));
+  return { ...moved, quote, baseLegs, fixedPriceEur: fixedPriceAfter(job, moved) };
+}
+
+export const jobIfApproved = (job: Job, proposal: NonNullable<Job['proposedDest']>): Job =>
+  reroutedJob(job, { ...destinationFields(proposal), baseLegs: proposal.baseLegs }, proposal.quote);
