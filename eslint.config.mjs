@@ -20,6 +20,8 @@ const APP_LENDERS = [
   'addresses',
   'alerts',
   'offline',
+  'messages',
+  'photos',
   'auth',
   'billing',
   'partners',

@@ -118,6 +118,14 @@ const config: ExpoConfig = {
         sounds: ['./assets/sounds/new_job.wav'],
       },
     ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: english.ios.NSCameraUsageDescription,
+        photosPermission: english.ios.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/icons/splash.png', imageWidth: 160, backgroundColor: BLACK }],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],

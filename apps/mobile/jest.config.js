@@ -4,6 +4,8 @@ const DEVICE_LIBRARIES = {
   '@react-native-community/netinfo': 'network',
   'expo-battery': 'battery',
   'expo-crypto': 'crypto',
+  'expo-image-manipulator': 'camera',
+  'expo-image-picker': 'camera',
   'expo-location': 'gps',
   'expo-notifications': 'notifications',
   'expo-print': 'printer',

@@ -37,7 +37,7 @@ afterAll(() => rmSync(project, { recursive: true }));
 describe('the iOS project', () => {
   const info = () => plist.parse(read('ios/TaxiDispatch/Info.plist'));
 
-  test('asks for the position and nothing else, in both languages', () => {
+  test('asks for the position, the camera, photos and nothing else, in both languages', () => {
     const asked = Object.entries(info()).filter(([key]) => key.includes('UsageDescription'));
     expect(Object.fromEntries(asked)).toEqual(english.ios);
     expect(Object.keys(spanish.ios)).toEqual(Object.keys(english.ios));

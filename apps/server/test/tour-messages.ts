@@ -23,6 +23,7 @@ export async function visitMessages(tour: World & { visit: Visit }) {
 
   const { id: photoId } = await visit(dispatcher, photosApi.add, { params, body: await smallJpeg() });
   await visit(operator, photosApi.list, { params });
+  await visit(operator, photosApi.counts, { query: { month: message.at.slice(0, 7) } });
   await visit(operator, photosApi.get, { params: { ...params, photoId } });
   await visit(dispatcher, photosApi.remove, { params: { ...params, photoId } });
 }

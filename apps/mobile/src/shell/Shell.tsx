@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOfflineAddresses } from '@/features/addresses';
 import { AlertsRuntime } from '@/features/alerts';
 import { CancelledNotices, DriverRuntime } from '@/features/driver';
+import { PhotoRecovery } from '@/features/photos';
 import { IncomingBell } from '@/features/inbox/IncomingBell';
 import { JobSheets } from '@/features/job/sheets/JobSheets';
 import { OfflineBar } from '@/features/offline';
@@ -45,6 +46,7 @@ export function Shell() {
       {!isWide && !isDetail(path) && <TabBar />}
       <AlertsRuntime />
       <DriverRuntime />
+      <PhotoRecovery />
       <JobSheets />
       {role === 'dispatcher' && <IncomingBell />}
       <Shortcuts isListOpen={showsShortcuts} setListOpen={setShowsShortcuts} />

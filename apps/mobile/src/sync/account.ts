@@ -8,6 +8,8 @@ import { openStoredCache } from './cache/stored-cache';
 import type { Api } from '@taxi/client/http/client';
 import { jobStore } from './jobs/app-jobs';
 import { newId } from './new-id';
+import { createOutbox, type Outgoing } from '@taxi/client/outbox/outbox';
+import { showDelivered } from './outbox/delivered';
 import { createPingQueue } from '@taxi/client/pings/ping-queue';
 import type { QueuedAction } from '@taxi/client/queue/action';
 import { createActionQueue } from '@taxi/client/queue/action-queue';
@@ -25,6 +27,7 @@ export async function openAccount(me: Me, api: Api, now: () => Instant) {
   const unsent = createStore(() => ({
     actions: [] as QueuedAction[],
     forms: [] as KeptForm[],
+    outgoing: [] as Outgoing[],
     isStalled: false,
   }));
   let isOpen = true;
@@ -49,7 +52,18 @@ export async function openAccount(me: Me, api: Api, now: () => Instant) {
     onVerdict: explainSetback,
   });
   const forms = createKeptForms(storage, userId, (all) => unsent.setState({ forms: all }));
-  await Promise.all([actions.load(), forms.load()]);
+  const outbox = createOutbox({
+    userId,
+    storage,
+    api,
+    now,
+    newId,
+    onChange: (outgoing) => unsent.setState({ outgoing }),
+    onDelivered(jobId, delivered) {
+      if (isOpen) showDelivered(jobId, delivered);
+    },
+  });
+  await Promise.all([actions.load(), forms.load(), outbox.load()]);
 
   const stopWatchingJobs = jobStore.state.subscribe(() => {
     if (unsent.getState().actions.some(({ state }) => state.is === 'refused')) void actions.send();
@@ -62,6 +76,7 @@ export async function openAccount(me: Me, api: Api, now: () => Instant) {
     actions,
     forms,
     pings,
+    outbox,
     unsent,
     /** The queues stay stored, and go on when this person next signs in. */
     async close() {
@@ -70,6 +85,7 @@ export async function openAccount(me: Me, api: Api, now: () => Instant) {
       actions.stop();
       forms.stop();
       pings.stop();
+      outbox.stop();
       await cache.closeAndErase();
     },
   };

@@ -9,6 +9,8 @@ export { useJob, useJobs, useKnownJobs, useJobsWhere, type ShownJobDetail } from
 export { allPages, useLinks, useMembers, useVehicles } from './lists';
 export { usePositions, useTrace } from './live/positions';
 export { catchUp, POLL_INTERVAL_MS } from './live/stay-current';
+export { outbox, useOutgoing, useReadHere } from './outbox';
+export { additionKeys } from './outbox/delivered';
 export { isPending, type QueuedAction, type TypedCompletion } from '@taxi/client/queue/action';
 export {
   deleteForm,

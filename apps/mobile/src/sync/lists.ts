@@ -9,9 +9,13 @@ import { readAllPages } from './http/pages';
 
 type ListEndpoint<Item> = Endpoint & { response: z.ZodType<Page<Item>> };
 
-export function allPages<Item>(endpoint: ListEndpoint<Item>, query?: object): Promise<Item[]> {
+export function allPages<Item>(
+  endpoint: ListEndpoint<Item>,
+  query?: object,
+  params?: object,
+): Promise<Item[]> {
   const call = api as (endpoint: Endpoint, request: unknown) => Promise<Page<Item>>;
-  return readAllPages((page) => call(endpoint, { query: { ...query, ...page } }));
+  return readAllPages((page) => call(endpoint, { params, query: { ...query, ...page } }));
 }
 
 const useList = <Item>(queryKey: string[], endpoint: ListEndpoint<Item>, enabled: boolean) =>

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { Month } from '../billing/month';
 import { Id } from '../common/fields';
 import { QueuedAt } from '../jobs/authorship';
 import { Photo, PHOTO_LIMITS, PHOTO_TYPES } from '../photos/photo';
@@ -37,6 +38,14 @@ export const photosApi = {
     params: ByPhoto,
     response: z.string(),
     produces: ['image/jpeg'],
+  }),
+  counts: endpoint({
+    method: 'GET',
+    path: '/photo-counts',
+    summary: 'The jobs with photos among those due in a month, or within two days of it',
+    permission: 'office',
+    query: PageQuery.extend({ month: Month }),
+    response: pageOf(z.object({ jobId: Id, photos: z.int() })),
   }),
   remove: endpoint({
     method: 'DELETE',

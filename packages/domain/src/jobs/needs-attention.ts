@@ -60,8 +60,10 @@ const REASONS = {
   due_without_driver: { when: is('due_without_driver'), operator: 'call', dispatcher: getItMoving },
   will_be_late: { operator: 'call', dispatcher: getItMoving },
   new_request: { when: ({ job }) => job.status === 'received', dispatcher: 'accept' },
+  unread_message: { operator: 'open', dispatcher: 'open' },
   stranded_booking: { when: ({ stranding }) => stranding !== null, dispatcher: getItMoving },
   late_report: { dispatcher: 'open' },
+  complaint: { operator: 'open', dispatcher: 'open' },
 } as const satisfies Record<string, Rule>;
 
 export type AttentionReason = keyof typeof REASONS;

@@ -17,7 +17,8 @@ import {
 
 export type MessageDraft = Pick<Message, 'id' | 'kind' | 'text' | 'shared'>;
 
-const reachesDriver = ({ kind, shared }: Pick<Message, 'kind' | 'shared'>) => shared && kind === 'message';
+export const reachesDriver = ({ kind, shared }: Pick<Message, 'kind' | 'shared'>) =>
+  shared && kind === 'message';
 
 /** Its readers are fixed now: a company that is given a phoned-in job later does not get what was said on it. */
 export function newMessage(addition: Addition, job: JobRecord, draft: MessageDraft): MessageRecord {

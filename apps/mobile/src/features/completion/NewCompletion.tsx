@@ -9,6 +9,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { afterPaint, recorder, refuseTap, useGuardedPress } from '@/features/driver';
+import { PhotoButton, Photos } from '@/features/photos';
 import { useFormat } from '@/i18n/use-format';
 import { useDraft } from '@/parts/drafts';
 import {
@@ -27,7 +28,7 @@ import {
   useRefusedCompletion,
   type KeptForm,
 } from '@/sync';
-import { Banner, Button, MainButton, showSaveError, TextField, toast, toastError } from '@/ui';
+import { Banner, Button, MainButton, Row, showSaveError, TextField, toast, toastError } from '@/ui';
 import { CompletionFields } from './CompletionFields';
 import { CompletionFrame, leaveCompletion, UnfilledFrame } from './CompletionFrame';
 import { openingForm } from '@taxi/client/completion/opening-form';
@@ -82,7 +83,7 @@ interface FormProps {
 }
 
 export function CompletionForm({ opening, job, onRide, errors }: FormProps) {
-  const { t, i18n } = useTranslation(['completion', 'rides']);
+  const { t, i18n } = useTranslation(['completion', 'rides', 'photos']);
   const { time } = useFormat();
   const form = useCompletionForm(job, opening.values as FormValues);
   const { isSubmitting } = useFormState({ control: form.control });
@@ -149,6 +150,10 @@ export function CompletionForm({ opening, job, onRide, errors }: FormProps) {
         />
       )}
       <CompletionFields job={job} form={form} measure={measure} />
+      <Photos jobId={job.id} />
+      <Row wrap>
+        <PhotoButton job={job} label={t('photos:ofReceipt')} />
+      </Row>
       <SignatureField form={form} />
       <TextField control={form.control} name="notes" label={t('notes')} optional multiline />
     </CompletionFrame>

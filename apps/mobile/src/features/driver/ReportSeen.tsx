@@ -4,7 +4,7 @@ import { useQueries } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useDeferredValue } from 'react';
 import { api } from '@/sync';
-import { useInForeground } from './use-in-foreground';
+import { useInForeground } from '@/parts/use-in-foreground';
 
 const ignoreResults = () => null;
 

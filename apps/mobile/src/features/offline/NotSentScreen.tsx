@@ -1,11 +1,12 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useTranslation } from 'react-i18next';
-import { useQueuedActions, useUnsentForms } from '@/sync';
+import { useOutgoing, useQueuedActions, useUnsentForms } from '@/sync';
 import { Column, EmptyState, Screen, Section } from '@/ui';
 import { UnsentAction } from './UnsentAction';
+import { UnsentAddition } from './UnsentAddition';
 import { UnsentForm } from './UnsentForm';
 
-const useIsAllSent = () => useQueuedActions().length + useUnsentForms().length === 0;
+const useIsAllSent = () => useQueuedActions().length + useUnsentForms().length + useOutgoing().length === 0;
 
 export function NotSentScreen() {
   const { t } = useTranslation('sync', { keyPrefix: 'notSent' });
@@ -35,6 +36,7 @@ export function NotSentSection() {
 function UnsentList() {
   const forms = useUnsentForms();
   const actions = useQueuedActions();
+  const outgoing = useOutgoing();
   return (
     <Column role="list" gap="lg">
       {forms.map((form) => (
@@ -42,6 +44,9 @@ function UnsentList() {
       ))}
       {actions.map((action) => (
         <UnsentAction key={action.id} action={action} />
+      ))}
+      {outgoing.map((item) => (
+        <UnsentAddition key={item.id} item={item} />
       ))}
     </Column>
   );

@@ -10,6 +10,7 @@ import {
   useIsQueueStalled,
   useOnline,
   useOutdated,
+  useOutgoing,
   useQueuedActions,
   useUnsentForms,
 } from '@/sync';
@@ -22,10 +23,11 @@ export function OfflineBar() {
   const outdated = useOutdated();
   const isStalled = useIsQueueStalled();
   const actions = useQueuedActions();
-  const pending = actions.filter(isPending).length;
+  const outgoing = useOutgoing();
+  const pending = actions.filter(isPending).length + outgoing.filter(({ refusal }) => !refusal).length;
   const path = usePathname();
   const formsLeft = useUnsentForms().filter(({ job }) => path !== `/jobs/${job.id}/completion`);
-  const notSent = actions.length - pending + formsLeft.length;
+  const notSent = actions.length + outgoing.length - pending + formsLeft.length;
   return (
     <View role="status">
       {!online && <Line tone="warning" icon={WifiOff} text={t('offline', { count: pending })} />}

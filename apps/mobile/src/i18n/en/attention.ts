@@ -9,5 +9,7 @@ export const attention = {
   due_without_driver: 'Needs a driver',
   will_be_late: 'Will be late',
   new_request: 'New request',
+  unread_message: 'Unread message',
+  complaint: 'Open complaint',
   late_report: 'Driver’s report',
 } as const;

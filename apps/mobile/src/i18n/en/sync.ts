@@ -34,6 +34,7 @@ export const sync = {
     deleteQuestion: 'Delete it from this device?',
     onlyCopy:
       'This is the only copy. Your dispatcher has not got it, and the ride cannot be paid without it.',
+    nobodyHasIt: 'This is the only copy. Nobody else has got it.',
     lastCopy: 'Your dispatcher has the report. Your own copy of the figures and the signature will be gone.',
     waiting: 'Waiting for a connection. It is sent by itself.',
     refused: 'The server did not accept one of the figures.',

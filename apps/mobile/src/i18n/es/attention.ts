@@ -11,5 +11,7 @@ export const attention: Translation<typeof en> = {
   due_without_driver: 'Falta conductor',
   will_be_late: 'Llegará tarde',
   new_request: 'Nueva solicitud',
+  unread_message: 'Mensaje sin leer',
+  complaint: 'Reclamación abierta',
   late_report: 'Parte del conductor',
 };

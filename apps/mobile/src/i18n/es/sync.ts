@@ -35,6 +35,7 @@ export const sync: Translation<typeof english> = {
     delete: 'Borrar',
     deleteQuestion: '¿Borrarlo de este dispositivo?',
     onlyCopy: 'Es la única copia. Tu coordinador no la tiene, y sin ella no se puede cobrar el servicio.',
+    nobodyHasIt: 'Es la única copia. No le ha llegado a nadie.',
     lastCopy: 'Tu coordinador tiene el parte. Perderás tu copia de las cifras y de la firma.',
     completion: 'Cierre del servicio',
     waiting: 'Esperando conexión. Se enviará sin que hagas nada.',

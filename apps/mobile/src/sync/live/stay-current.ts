@@ -8,6 +8,7 @@ import { connection, currentAddress, currentMe, currentToken } from '../device';
 import { jobKeys, jobStore } from '../jobs/app-jobs';
 import { openJobsQuery } from '../jobs/queries';
 import { createRetryLoop } from '@taxi/client/retry-loop';
+import { refetchAdditionsAfter } from '../outbox/delivered';
 import { refreshMe } from '../session/commands';
 import { catchUps, serverMessages } from './messages';
 import { connectSocket } from './socket';
@@ -26,7 +27,8 @@ export function stayCurrent(account: Account): () => void {
   // Asking who we are tells whether the server can be reached, and whether anything about us has changed.
   const probe = createRetryLoop(refreshMe, { onSettled: recoverAfterOutage });
   let wasDown = false;
-  const sendStored = () => void Promise.all([account.actions.send(), account.pings.send()]);
+  const sendStored = () =>
+    void Promise.all([account.actions.send(), account.pings.send(), account.outbox.send()]);
 
   function apply(message: ServerMessage) {
     switch (message.type) {
@@ -58,6 +60,7 @@ export function stayCurrent(account: Account): () => void {
       token: currentToken,
       onMessage(message) {
         apply(message);
+        refetchAdditionsAfter(message, currentMe()?.member?.id);
         serverMessages.emit(message);
       },
       onDown(code) {

@@ -6,7 +6,7 @@ import { jobStore } from '../jobs/app-jobs';
 import { useLastPresent } from '../session/hooks';
 import { isPending, type Intent } from '@taxi/client/queue/action';
 
-function useUnsent<Selected>(select: (unsent: ReturnType<Account['unsent']['getState']>) => Selected) {
+export function useUnsent<Selected>(select: (unsent: ReturnType<Account['unsent']['getState']>) => Selected) {
   const account = useLastPresent(
     useStore(signedIn, (state) => state.account),
     'a signed-in user',
@@ -62,10 +62,11 @@ export function useUnsentForms() {
   );
 }
 
-/** How many actions and forms the server has yet to hear of, in any form. */
+/** How many actions, forms, messages and photos the server has yet to hear of, in any form. */
 export const useUnsentCount = () =>
   useUnsent(
-    ({ actions, forms }) =>
+    ({ actions, forms, outgoing }) =>
+      outgoing.filter(({ content }) => content.kind !== 'read').length +
       actions.filter(({ state }) => state.is !== 'parked' || state.report === 'due').length +
       forms.filter(({ isTouched }) => isTouched).length,
   );

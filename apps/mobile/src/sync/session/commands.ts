@@ -20,7 +20,13 @@ export async function signOut({ erase = false } = {}) {
       .catch(() => {});
   await session.signOut();
   if (member) await eraseDrafts(member.id);
-  if (erase) await Promise.all([account?.actions.erase(), account?.forms.erase(), account?.pings.erase()]);
+  if (erase)
+    await Promise.all([
+      account?.actions.erase(),
+      account?.forms.erase(),
+      account?.pings.erase(),
+      account?.outbox.erase(),
+    ]);
 }
 
 // An answer that set out before an update must not undo it.

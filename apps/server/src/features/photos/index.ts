@@ -1,5 +1,8 @@
 import { photosApi } from '@taxi/domain/api/photos';
+import { addMonths } from '@taxi/domain/billing/month';
 import { enforce, found } from '@taxi/domain/common/refusals';
+import { addMs, DAY } from '@taxi/domain/common/time';
+import { partyFields, sideOf } from '@taxi/domain/jobs/visibility';
 import { canSeePhotos, mayRemovePhoto } from '@taxi/domain/photos/photo';
 import type { Context } from '../../context';
 import { loadJob, visibleTo } from '../../core/jobs/queries';
@@ -18,6 +21,19 @@ export function registerPhotos(context: Context): void {
     if (!canSeePhotos(actor, job)) return { items: [], nextCursor: null };
     const page = await pageById(selectPhotos(db).where('jobId', '=', job.id), 'id', query);
     return { ...page, items: page.items.map(photoFrom) };
+  });
+
+  api.handle(photosApi.counts, ({ actor, query }) => {
+    const counts = db.sql
+      .selectFrom('jobPhotos')
+      .innerJoin('jobs', 'jobs.id', 'jobId')
+      .select(({ fn }) => ['jobId', fn.countAll<number>().as('photos')])
+      .where(partyFields(actor).own, '=', actor.orgId)
+      .$if(sideOf(actor) === 'provider', (known) => known.where('isErasedForProvider', '=', false))
+      .where('scheduledAt', '>=', addMs(`${query.month}-01`, -2 * DAY))
+      .where('scheduledAt', '<', addMs(`${addMonths(query.month, 1)}-01`, 2 * DAY))
+      .groupBy('jobId');
+    return pageById(counts, 'jobId', query);
   });
 
   api.handle(photosApi.get, async ({ actor, params: { id: jobId, photoId: id }, reply }) => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { useFormat } from '@/i18n/use-format';
 import { Column, makeStyles, Row, Text, Touchable, useLayout } from '@/ui';
+import { PhotoCountBadge } from '@/features/photos';
 import { WarningBadge } from '../DeclaredFigures';
 import { useCalendar } from '@/i18n/use-calendar';
 import { useLanguage } from '@/i18n/use-language';
@@ -108,6 +109,7 @@ export const LineRow = memo(function LineRow({
         </Text>
         <Row wrap gap="xs" style={styles.badges}>
           <KindBadges line={line} month={month} />
+          <PhotoCountBadge jobId={line.jobId} month={line.date.slice(0, 7)} />
           {line.warnings.map((warning) => (
             <WarningBadge key={warning} warning={warning} />
           ))}

@@ -3,6 +3,7 @@ import type { StatementLine } from '@taxi/domain/billing/statement';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Photos } from '@/features/photos';
 import { useFormat } from '@/i18n/use-format';
 import { api } from '@/sync';
 import { Banner, Button, Fact, MainButton, RouteLine, Row, Sheet, toast, toastError } from '@/ui';
@@ -117,6 +118,7 @@ export function LineSheet({ line, month, onClose }: LineSheetProps) {
           [t('statements.total'), euros(line.totalEur)],
         ]}
       />
+      <Photos jobId={line.jobId} />
       <JobCharges jobId={line.jobId} />
     </Sheet>
   );

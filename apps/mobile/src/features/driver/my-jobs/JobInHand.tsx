@@ -5,6 +5,8 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Timer from 'lucide-react-native/icons/timer';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MessageButton } from '@/features/messages';
+import { PhotoButton } from '@/features/photos';
 import { CommandButton } from '@/parts/job/CommandButton';
 import { isOffered } from '@/parts/job/commands';
 import { CapBadges, NeedBadges } from '@/parts/job/JobMarks';
@@ -81,6 +83,10 @@ export function JobInHand({ job }: { job: Job }) {
       {!!job.notes && <Fact label={t('notes')}>{job.notes}</Fact>}
       {job.status === 'on_site' && <CommandButton command="clientMoved" job={job} />}
       <NoShowButton job={job} />
+      <Row wrap>
+        <MessageButton job={jobOfButtons} style={styles.half} />
+        <PhotoButton isBrief job={jobOfButtons} style={styles.half} />
+      </Row>
 
       <Row wrap justify="space-between">
         {job.vehiclePlate && <Plate plate={job.vehiclePlate} />}
@@ -128,6 +134,7 @@ function Progress({ job }: { job: Job }) {
 
 const useStyles = makeStyles(({ colors, space }) => ({
   job: { paddingBottom: space.sm, borderBottomWidth: 1, borderColor: colors.rule },
+  half: { flexGrow: 1, minWidth: '48%' },
   badges: { flexShrink: 1 },
   client: { flexShrink: 1, marginRight: space.xs },
 }));

@@ -2,6 +2,7 @@ import { isRide } from '@taxi/domain/jobs/status';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import { useTranslation } from 'react-i18next';
 import { NotificationWarning } from '@/features/alerts';
+import { UnreadNotices } from '@/features/messages';
 import { useMember } from '@/sync';
 import { Column, EmptyState, QueryView } from '@/ui';
 import { DutySwitch } from '../DutySwitch';
@@ -25,6 +26,7 @@ export function JobsToDo() {
 
   return (
     <Column gap="md">
+      <UnreadNotices held={query.data} />
       {isLoaded && (!inHand || !onDuty) && <DutySwitch />}
       {inRide && <LocationBanner isBrief />}
       {isLoaded && !inHand && <PhoneCheckOffer />}

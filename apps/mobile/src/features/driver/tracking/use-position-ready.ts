@@ -1,7 +1,7 @@
 import { MINUTE } from '@taxi/domain/common/time';
 import { useEffect } from 'react';
 import { locator } from '@/platform/location';
-import { useInForeground } from '../use-in-foreground';
+import { useInForeground } from '@/parts/use-in-foreground';
 import { givesFixes, useLocationAccess } from './access';
 import { recorder } from './device';
 

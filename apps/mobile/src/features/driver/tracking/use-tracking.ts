@@ -7,7 +7,7 @@ import { locator } from '@/platform/location';
 import { useMember } from '@/sync';
 import { useNow } from '@/ui';
 import { useDriverPreferences } from '../preferences';
-import { useInForeground } from '../use-in-foreground';
+import { useInForeground } from '@/parts/use-in-foreground';
 import { askForLocation, checkLocationAccess, givesFixes, useLocationAccess } from './access';
 import { recorder } from './device';
 import { trackingPlan, type TrackingPlan } from './plan';

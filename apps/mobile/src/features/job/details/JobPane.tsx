@@ -1,5 +1,8 @@
 import { useEffect, useRef, type ComponentRef } from 'react';
 import { ScrollView } from 'react-native';
+import { isErased } from '@taxi/domain/privacy/erased';
+import { Messages } from '@/features/messages';
+import { PhotoButton, Photos } from '@/features/photos';
 import { errorCode } from '@/i18n/error-text';
 import { useJob, useMember } from '@/sync';
 import { Column, QueryView, useLayout } from '@/ui';
@@ -33,6 +36,10 @@ export function JobPane({ jobId, mapBeside }: { jobId: string; mapBeside: boolea
                 <JobHeader job={job} />
                 <JobNotices key={`notices ${job.id}`} job={job} />
                 {!isPhone && <NextCommands key={`next ${job.id}`} job={job} />}
+                <Messages key={`messages ${job.id}`} job={job}>
+                  {!isErased(job) && <PhotoButton job={job} />}
+                </Messages>
+                <Photos jobId={job.id} />
                 {!mapBeside && (
                   <Column style={styles.embeddedMap}>
                     <JobMap job={job} embedded />

@@ -5,6 +5,7 @@ import type { Instant } from '@taxi/domain/common/time';
 import type { Urgency } from '@taxi/domain/jobs/attention';
 import type { Job } from '@taxi/domain/jobs/model';
 import { isFinal } from '@taxi/domain/jobs/status';
+import { ConversationBadges } from '@/features/messages';
 import { useJobFormat } from '@/i18n/use-format';
 import { useHasPending } from '@/sync';
 import { Badge, Row } from '@/ui';
@@ -26,6 +27,7 @@ export function RowMarks({ job, urgency, now }: { job: Job; urgency: Urgency | n
     <Row wrap gap="xs">
       {urgency && <UrgencyBadge urgency={urgency} />}
       {stranded && <Badge tone="danger" icon={TriangleAlert} label={t(`stranded.${stranded}`)} />}
+      <ConversationBadges jobId={job.id} />
       {isUnsent && <Badge tone="warning" label={t('timeline.pending')} />}
       {job.nextJobId && <Badge label={t('forward.sentOn')} />}
       {promisedAt && <Badge tone="info" label={t('promise.by', { time: format.when(promisedAt, now) })} />}
