@@ -1,3 +1,4 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -18,6 +19,7 @@ export const DESTINATIONS = [
   { name: 'my-jobs', href: '/my-jobs', group: 'work', icon: CarTaxiFront, keys: 'g d' },
   { name: 'map', href: '/map', group: 'work', icon: Map, keys: 'g m' },
   { name: 'search', href: '/search', group: 'work', icon: Search, keys: '/' },
+  { name: 'plan', href: '/plan', group: 'work', icon: CalendarClock, keys: 'g y' },
   { name: 'overview', href: '/overview', group: 'accounts', icon: ChartColumn, keys: 'g o' },
   { name: 'statements', href: '/statements', group: 'accounts', icon: ReceiptText, keys: 'g b' },
   { name: 'my-month', href: '/my-month', group: 'accounts', icon: Wallet, keys: 'g w' },

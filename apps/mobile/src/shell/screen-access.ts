@@ -7,6 +7,7 @@ const SCREEN_PERMISSIONS: [pathPrefix: string, Permission][] = [
   ['/requests', 'operator'],
   ['/inbox', 'dispatcher'],
   ['/map', 'dispatcher'],
+  ['/plan', 'dispatcher'],
   ['/my-jobs', 'driver'],
   ['/my-month', 'driver'],
   ['/search', 'office'],

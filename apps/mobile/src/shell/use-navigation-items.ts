@@ -1,7 +1,7 @@
 import { isPermitted } from '@taxi/domain/orgs/access';
 import { usePathname } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useJobs, useMember } from '@/sync';
+import { useJobs, useMember, useMembers } from '@/sync';
 import { DESTINATIONS } from './destinations';
 import { homeOf, mayOpen } from './screen-access';
 
@@ -14,8 +14,15 @@ export function useNavigationItems() {
 
   // Whoever keeps the accounts finds their own month among the drivers'.
   const keepsAccounts = isPermitted({ userId: member.userId, actor: member }, 'billing');
+  const drivers = useMembers(member.role === 'dispatcher').data?.filter(
+    ({ active, drives }) => active && drives,
+  );
+  const hasFleet = (drivers?.length ?? 0) > 1;
   const destinations = DESTINATIONS.filter(
-    ({ name, href }) => mayOpen(member, href) && !(name === 'my-month' && keepsAccounts),
+    ({ name, href }) =>
+      mayOpen(member, href) &&
+      !(name === 'my-month' && keepsAccounts) &&
+      (name !== 'plan' || hasFleet || path === href),
   );
   // A job has no place of its own in the navigation, and belongs with the role's list of them.
   const currentHref = destinations.find(({ name }) => path.startsWith(`/${name}`))?.href ?? homeOf(member);

@@ -85,7 +85,9 @@ export const jobsApi = {
     summary: 'The times of the bookings pencilled in for you, soonest first',
     permission: 'driver',
     query: PageQuery,
-    response: pageOf(z.object({ jobId: Id, scheduledAt: Timestamp })),
+    response: pageOf(
+      z.object({ jobId: Id, scheduledAt: Timestamp, pickupTimeZone: Alert.shape.pickupTimeZone }),
+    ),
   }),
 
   edit: change('PATCH', '', 'Edit an open request', input.RequestEdit),

@@ -6,6 +6,7 @@ export const shell = {
     'my-month': 'My month',
     map: 'Live map',
     search: 'Search',
+    plan: 'Plan',
     overview: 'Overview',
     statements: 'Statements',
     tariffs: 'Tariffs',

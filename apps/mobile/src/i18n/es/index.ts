@@ -18,6 +18,7 @@ export { onboarding } from './onboarding';
 export { partners } from './partners';
 export { phoneCheck } from './phone-check';
 export { photos } from './photos';
+export { plan } from './plan';
 export { requests } from './requests';
 export { roads } from './roads';
 export { rides } from './rides';

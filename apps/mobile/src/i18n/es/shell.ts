@@ -9,6 +9,7 @@ export const shell: Translation<typeof english> = {
     'my-month': 'Mi mes',
     map: 'Mapa',
     search: 'Buscar',
+    plan: 'Agenda',
     overview: 'Resumen',
     statements: 'Liquidaciones',
     tariffs: 'Tarifas',

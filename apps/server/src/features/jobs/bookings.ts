@@ -1,4 +1,5 @@
 import { jobsApi } from '@taxi/domain/api/jobs';
+import { pickupTimeZone } from '@taxi/domain/common/zones';
 import type { Context } from '../../context';
 import { pageFrom, readCursor, TimeAndId } from '../../db/paging';
 
@@ -7,7 +8,7 @@ export function registerBookings({ api, db, bus, jobs }: Context): void {
   api.handle(jobsApi.bookings, async ({ actor, query: { limit, cursor } }) => {
     const pencilled = db.sql
       .selectFrom('jobs')
-      .select(['id as jobId', 'scheduledAt'])
+      .select(['id as jobId', 'scheduledAt', 'pickupLat', 'pickupLng', 'timeZone'])
       .where('pencilledDriverId', '=', actor.id);
     const rest = cursor
       ? pencilled.where((row) =>
@@ -19,7 +20,12 @@ export function registerBookings({ api, db, bus, jobs }: Context): void {
       .orderBy('id')
       .limit(limit + 1)
       .execute();
-    return pageFrom(rows, limit, ({ scheduledAt, jobId }) => [scheduledAt, jobId]);
+    const bookings = rows.map(({ jobId, scheduledAt, ...pickup }) => ({
+      jobId,
+      scheduledAt,
+      pickupTimeZone: pickupTimeZone(pickup),
+    }));
+    return pageFrom(bookings, limit, ({ scheduledAt, jobId }) => [scheduledAt, jobId]);
   });
 
   jobs.addEffect(({ before, after }) => {

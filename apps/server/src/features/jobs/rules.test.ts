@@ -114,7 +114,9 @@ describe('assigning', () => {
     });
 
     expect(job).toMatchObject({ status: 'accepted', driverId: null, pencilledDriverId: driver.id });
-    expect((await driver.call(jobsApi.bookings)).items).toEqual([{ jobId: job.id, scheduledAt }]);
+    expect((await driver.call(jobsApi.bookings)).items).toEqual([
+      { jobId: job.id, scheduledAt, pickupTimeZone: 'Europe/Madrid' },
+    ]);
     expect((await driver.call(jobsApi.list)).items).toEqual([]);
     await advance(operator, job, 'cancelled', { reason: 'Repaired' });
     expect((await driver.call(jobsApi.bookings)).items).toEqual([]);

@@ -1,4 +1,6 @@
 import { tripsApi } from '@taxi/domain/api/trips';
+import { expectedPriceEur } from '@taxi/domain/billing/expected-split';
+import { jobIfApproved } from '@taxi/domain/billing/rerouted';
 import { permit } from '@taxi/domain/jobs/changes/change';
 import {
   approveDestination,
@@ -7,7 +9,7 @@ import {
   proposeDestination,
   tapStop,
 } from '@taxi/domain/jobs/changes/trip';
-import { placesOf } from '@taxi/domain/jobs/model';
+import { destinationOf, type Job, pickupOf, placesOf } from '@taxi/domain/jobs/model';
 import { destinationFields, isRerouted } from '@taxi/domain/jobs/stops';
 import type { Context } from '../../context';
 import { visibleTo } from '../../core/jobs/queries';
@@ -15,13 +17,31 @@ import { requireSensible } from '../../core/jobs/sensible-request';
 import { PATIENCE_MS } from '../../core/roads';
 import { jobChangeRoutes } from './change-route';
 
+/** A proposal shows what approving it would cost, whatever changes while it waits. */
 function keepProposalQuoted({ jobs, roads }: Context): void {
+  async function routed(job: Job) {
+    const ends = job.baseLegs && {
+      base: job.baseLegs.base,
+      pickup: pickupOf(job),
+      destination: destinationOf(job),
+    };
+    const [quote, baseLegs] = await Promise.all([
+      roads.trip(placesOf(job), PATIENCE_MS.write),
+      ends && roads.baseLegs(job.tariff, ends, PATIENCE_MS.write),
+    ]);
+    return { quote, baseLegs };
+  }
+
   jobs.addAmendment(({ before, after, patch }) => {
     const proposal = after.proposedDest;
-    if (!before || !proposal || !(patch?.proposedDest || isRerouted(before, after))) return undefined;
-    return roads
-      .trip(placesOf({ ...after, ...destinationFields(proposal) }), PATIENCE_MS.write)
-      .then((quote) => ({ proposedDest: { ...proposal, quote } }));
+    if (!before || !proposal || !patch) return undefined;
+    const isNewTrip = !!patch.proposedDest || isRerouted(before, after);
+    return Promise.resolve(isNewTrip ? routed({ ...after, ...destinationFields(proposal) }) : {}).then(
+      (route) => {
+        const renewed = { ...proposal, ...route };
+        return { proposedDest: { ...renewed, fareEur: expectedPriceEur(jobIfApproved(after, renewed)) } };
+      },
+    );
   });
 }
 

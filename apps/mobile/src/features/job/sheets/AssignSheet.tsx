@@ -24,6 +24,7 @@ import {
 } from '@/ui';
 import { useJobSummary } from '../use-job-summary';
 import { ArrivalChips } from './ArrivalChips';
+import { ClashBanner, useClashes } from '@/parts/job/clashes';
 import { openJobSheet, type JobSheetProps } from '@/parts/job/open-sheet';
 import { OptionList } from './OptionList';
 import { SubmitButton } from '@/parts/SubmitButton';
@@ -38,6 +39,7 @@ export function AssignSheet({ job, onClose }: JobSheetProps) {
   const { options, driver, vehicle, minutes, isWriting, assign, chooseDriver, chooseVehicle, chooseMinutes } =
     useAssignment(job, onClose);
   const [isSettingDuty, setSettingDuty] = useState(false);
+  const clash = useClashes(job)(driver?.id);
 
   const keepsDriver = driver?.id === job.driverId;
   const changesOnlyCar = keepsDriver && vehicle?.id !== job.vehicleId;
@@ -125,6 +127,7 @@ export function AssignSheet({ job, onClose }: JobSheetProps) {
                 />
               </Column>
             </Pair>
+            {clash && (isBooking(job) || isBooking(clash.other)) && <ClashBanner clash={clash} />}
             {!isBooking(job) && <ArrivalChips optional minutes={minutes} onChange={chooseMinutes} />}
           </>
         )}

@@ -1,20 +1,24 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { canDrive } from '@taxi/domain/jobs/assignment';
 import { useMembers } from '@/sync';
-import { Button, QueryPart, Sheet, Text } from '@/ui';
+import { Badge, Button, QueryPart, Sheet, Text } from '@/ui';
 import { useJobSummary } from '../use-job-summary';
+import { ClashBanner, useClashes } from '@/parts/job/clashes';
 import { useJobWrite } from '@/parts/job/use-job-write';
 import type { JobSheetProps } from '@/parts/job/open-sheet';
 import { OptionList } from './OptionList';
 import { SubmitButton } from '@/parts/SubmitButton';
 
 export function PencilSheet({ job, onClose }: JobSheetProps) {
-  const { t } = useTranslation('job');
+  const { t } = useTranslation(['job', 'plan']);
   const members = useMembers();
   const { write, isWriting } = useJobWrite(job, { onSettled: onClose });
   const [driverId, setDriverId] = useState(job.pencilledDriverId);
+  const clashOf = useClashes(job);
+  const clash = clashOf(driverId);
   return (
     <Sheet
       title={t('pencil.title')}
@@ -26,7 +30,7 @@ export function PencilSheet({ job, onClose }: JobSheetProps) {
             <Button label={t('pencil.rubOut')} onPress={() => write(jobsApi.pencil, { driverId: null })} />
           )}
           <SubmitButton
-            label={t('action.pencil')}
+            label={t(clash ? 'plan:clash.confirm' : 'action.pencil')}
             disabled={driverId === null || driverId === job.pencilledDriverId}
             loading={isWriting}
             onPress={() => write(jobsApi.pencil, { driverId })}
@@ -47,13 +51,17 @@ export function PencilSheet({ job, onClose }: JobSheetProps) {
             emptyMessage={t('assign.noDrivers')}
             autoFocus
             onChange={setDriverId}
-            describe={({ displayName, onDuty }) => ({
+            describe={({ id, displayName, onDuty }) => ({
               title: displayName,
+              trailing: clashOf(id) && (
+                <Badge tone="warning" icon={TriangleAlert} label={t('plan:clash.would')} />
+              ),
               subtitle: t(onDuty ? 'pencil.onDuty' : 'assign.refusal.driver_off_duty'),
             })}
           />
         )}
       </QueryPart>
+      {clash && <ClashBanner clash={clash} />}
     </Sheet>
   );
 }

@@ -1,0 +1,33 @@
+export const plan = {
+  title: 'Plan',
+  previousDay: 'Previous day',
+  nextDay: 'Next day',
+  toPlan: 'With no driver',
+  allPlanned: 'No booking of this day is waiting for a driver.',
+  findDriver: 'Find a driver',
+  show: 'Drivers to show',
+  filter: { all: 'All', busy: 'With jobs', clashing: 'Clashes: {{total}}' },
+  noDrivers: 'No driver matches.',
+  howAtDesk:
+    'Drag a booking onto a driver. Or choose it with J and K, a driver with ↑ and ↓, and press Enter.',
+  howByTouch: 'Tap a booking, then a driver.',
+  nextBooking: 'Next booking',
+  previousBooking: 'Previous booking',
+  nextDriver: 'Next driver',
+  previousDriver: 'Previous driver',
+  pencilFor: 'Pencil in for {{name}}',
+  assignedTo: 'Assigned to {{name}}',
+  pencilledFor: 'Pencilled in for {{name}}',
+  open: 'Open',
+  rubOut: 'Remove the driver',
+  putDown: 'Choose none',
+  clash: {
+    label: 'Clash',
+    would: 'Would clash',
+    overlap: 'It overlaps their trip of {{start}} to about {{end}}, from {{from}} to {{to}}.',
+    too_far:
+      'There is no time to drive between this and their trip of {{start}} to about {{end}}, from {{from}} to {{to}}.',
+    question: '{{name}} may not manage both',
+    confirm: 'Pencil in anyway',
+  },
+} as const;

@@ -1,0 +1,36 @@
+import type { plan as english } from '../en/plan';
+import type { Translation } from '../translation';
+
+export const plan: Translation<typeof english> = {
+  title: 'Agenda',
+  previousDay: 'Día anterior',
+  nextDay: 'Día siguiente',
+  toPlan: 'Sin conductor',
+  allPlanned: 'Ninguna reserva de este día espera conductor.',
+  findDriver: 'Buscar conductor',
+  show: 'Conductores que se muestran',
+  filter: { all: 'Todos', busy: 'Ocupados', clashing: 'Solapes: {{total}}' },
+  noDrivers: 'Ningún conductor coincide.',
+  howAtDesk:
+    'Arrastra una reserva hasta un conductor. O elígela con J y K, al conductor con ↑ y ↓, y pulsa Intro.',
+  howByTouch: 'Toca una reserva y luego un conductor.',
+  nextBooking: 'Reserva siguiente',
+  previousBooking: 'Reserva anterior',
+  nextDriver: 'Conductor siguiente',
+  previousDriver: 'Conductor anterior',
+  pencilFor: 'Preasignar a {{name}}',
+  assignedTo: 'Asignado a {{name}}',
+  pencilledFor: 'Preasignado a {{name}}',
+  open: 'Abrir',
+  rubOut: 'Quitar conductor',
+  putDown: 'No elegir ninguna',
+  clash: {
+    label: 'Solape',
+    would: 'Se solaparía',
+    overlap: 'Se solapa con su servicio ({{start}}, hasta las {{end}} aprox.) de {{from}} a {{to}}.',
+    too_far:
+      'No da tiempo a ir entre este y su servicio ({{start}}, hasta las {{end}} aprox.) de {{from}} a {{to}}.',
+    question: 'Puede que {{name}} no llegue a los dos',
+    confirm: 'Preasignar igualmente',
+  },
+};
