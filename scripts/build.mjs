@@ -21,12 +21,12 @@ function filesIn(/** @type {string} */ path, /** @type {RegExp} */ skip = /^$/) 
 
 /**
  * @param {string} output
- * @param {string} sources
+ * @param {string | string[]} sources
  * @param {(folder: string) => Promise<void>} build
  */
 async function buildIfStale(output, sources, build) {
   const hash = createHash('sha256');
-  for (const source of [sources, ...COMMON_SOURCES]) {
+  for (const source of [sources, COMMON_SOURCES].flat()) {
     for (const file of filesIn(join(projectRoot, source), NOT_SOURCE)) {
       hash.update(relative(projectRoot, file)).update(readFileSync(file));
     }
@@ -64,6 +64,9 @@ export function buildServer() {
 export async function buildPages() {
   await buildIfStale('apps/passenger/dist', 'apps/passenger', () =>
     setUpStep("Building the passenger's page", ['run', 'build', '--workspace=@taxi/passenger']),
+  );
+  await buildIfStale('apps/provider/dist', ['apps/provider', 'apps/passenger/src/styles'], () =>
+    setUpStep("Building the provider's page", ['run', 'build', '--workspace=@taxi/provider']),
   );
   await buildIfStale('apps/mobile/dist/web', 'apps/mobile', async (folder) => {
     await setUpStep('Building the web app', ['run', 'build:web', '--workspace=@taxi/mobile']);

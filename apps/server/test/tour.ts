@@ -5,6 +5,7 @@ import { escalationApi } from '@taxi/domain/api/escalation';
 import { geocodeApi } from '@taxi/domain/api/geocode';
 import { placesApi } from '@taxi/domain/api/places';
 import { alertsApi, jobsApi } from '@taxi/domain/api/jobs';
+import { jobLinksApi } from '@taxi/domain/api/job-links';
 import { locationApi } from '@taxi/domain/api/location';
 import { pushApi } from '@taxi/domain/api/notifications';
 import { invitesApi, linksApi, membersApi, orgsApi } from '@taxi/domain/api/orgs';
@@ -36,6 +37,7 @@ import {
 } from './builders';
 import { type Client, createClient, type Input } from './client';
 import { visitMessages } from './tour-messages';
+import { listProvider, orderFrom } from './job-links';
 import { visitAccounts } from './tour-accounts';
 import { visitDirectory } from './tour-directory';
 
@@ -264,6 +266,13 @@ async function visitPartners(tour: Tour) {
   await visit(operator, webhooksApi.remove, { params: webhook });
 }
 
+async function visitJobLink({ site, visit, operator }: Tour) {
+  const { id } = await orderFrom(operator, await listProvider(operator));
+  const { token } = await visit(operator, jobLinksApi.create, { params: { id } });
+  await visit(createClient(site.url, token), jobLinksApi.view);
+  await visit(operator, jobLinksApi.revoke, { params: { id } });
+}
+
 /** Calls every endpoint once, each as someone who may. The server must allow webhooks to 127.0.0.1. */
 export async function tourApi(site: Site, world: World, visit: Visit): Promise<void> {
   const tour = { ...world, site, visit };
@@ -274,5 +283,6 @@ export async function tourApi(site: Site, world: World, visit: Visit): Promise<v
   await visitTrip(tour);
   await visitPartners(tour);
   await visitDirectory(tour);
+  await visitJobLink(tour);
   await visitAccounts(tour);
 }

@@ -1,8 +1,10 @@
 import type { Endpoint } from '@taxi/domain/api/endpoint';
 import { jobsApi } from '@taxi/domain/api/jobs';
+import { messagesApi } from '@taxi/domain/api/messages';
 import type { RefusalCode } from '@taxi/domain/common/refusals';
 import { linkActor, linkReach } from '@taxi/domain/job-links/reach';
 import { LINK_ROUTES } from '@taxi/domain/job-links/routes';
+import { providerKnowsClient } from '@taxi/domain/privacy/provider-copy';
 import type { Executor } from '../db/database';
 import type { Clock } from '../runtime/clock';
 import { hashSecret, isLinkToken } from '../runtime/secrets';
@@ -53,6 +55,8 @@ export async function identifyLink(
     refusalAt(endpoint, id) {
       if (id !== undefined && id.toLowerCase() !== job.id) return 'not_found';
       if (reach === 'late_report') return endpoint === jobsApi.lateReport ? null : 'not_found';
+      // A message may name the client.
+      if (endpoint === messagesApi.list && !providerKnowsClient(job)) return 'forbidden';
       return LINK_ROUTES.has(endpoint) ? null : 'forbidden';
     },
   };

@@ -38,10 +38,3 @@ export const MAX_QUERY_LENGTH = 2000;
 export function needsPinConfirmation(precision: Precision): boolean {
   return precision !== 'door' && precision !== 'coordinates';
 }
-
-const ROUGH = ['kilometre', 'approximate', 'street', 'town'] as const;
-
-/** Whether a pin may be too far from its place for a driver to see it. */
-export function isRough(precision: Precision | null | undefined): precision is (typeof ROUGH)[number] {
-  return ROUGH.some((rough) => rough === precision);
-}

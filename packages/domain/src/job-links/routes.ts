@@ -2,6 +2,7 @@ import type { Endpoint } from '../api/endpoint';
 import { jobLinksApi } from '../api/job-links';
 import { jobsApi } from '../api/jobs';
 import { locationApi } from '../api/location';
+import { messagesApi } from '../api/messages';
 import { ridesApi } from '../api/rides';
 import { routeSheetsApi } from '../api/route-sheets';
 import { tripsApi } from '../api/trips';
@@ -21,6 +22,7 @@ export const LINK_ROUTES: ReadonlySet<Endpoint> = new Set<Endpoint>([
   jobsApi.lateReport,
   ridesApi.undo,
   tripsApi.tapStop,
+  messagesApi.list,
   locationApi.ping,
   routeSheetsApi.ofJob,
 ]);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { Language } from '../common/fields';
+import { Language, Timestamp } from '../common/fields';
 import { Job, type JobEvent } from '../jobs/model';
 import { Trip } from '../roads/trip';
 import { isTextFailure } from '../texts/outcomes';
@@ -14,6 +14,7 @@ export const Offer = z.object({
 export type Offer = z.infer<typeof Offer>;
 
 export const LinkView = z.object({
+  now: Timestamp,
   job: Job,
   offer: Offer,
   language: Language.describe("The provider's, as the directory has it."),

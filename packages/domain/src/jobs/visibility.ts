@@ -80,6 +80,9 @@ const PRIVATE_EVENTS: Record<Side, readonly JobEvent['type'][]> = {
   ],
 };
 
+/** A provider with no account has no office, so its driver reports to the company. */
+const ANSWERED_BY_PROXY: readonly JobEvent['type'][] = ['late_report', 'report_declined'];
+
 function canSeePlaceOf(viewer: Viewer, job: Job, event: JobEvent): boolean {
   if (event.type === 'pickup_suggestion' || event.actorId === viewer.id) return true;
   switch (viewer.role) {
@@ -97,7 +100,9 @@ const KNOWN_EVENTS = new Set<string>(JobEvent.shape.type.options);
 
 export function timelineAsSeenBy(viewer: Viewer, job: JobRecord, events: JobEvent[]): JobEvent[] {
   const isProvider = sideOf(viewer) === 'provider';
-  const hidden = PRIVATE_EVENTS[isProvider ? 'assistance' : 'provider'];
+  const hidden = PRIVATE_EVENTS[isProvider ? 'assistance' : 'provider'].filter(
+    (type) => !(job.byLink && ANSWERED_BY_PROXY.includes(type)),
+  );
   return events
     .filter(({ type }) => KNOWN_EVENTS.has(type) && !hidden.includes(type))
     .map((event) => (isProvider ? providerCopyOfEvent(event, job) : event))

@@ -1,4 +1,4 @@
-import { isRough } from '@taxi/domain/addresses/suggestion';
+import { isRough } from '@taxi/domain/addresses/rough';
 import type { Point } from '@taxi/domain/common/geo';
 import { useState } from 'react';
 import { type Control, useController } from 'react-hook-form';

@@ -1,6 +1,7 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
-import { isRough, type Precision } from '@taxi/domain/addresses/suggestion';
+import { isRough } from '@taxi/domain/addresses/rough';
+import { type Precision } from '@taxi/domain/addresses/suggestion';
 import type { Job } from '@taxi/domain/jobs/model';
 import { stopsAhead } from '@taxi/domain/jobs/stops';
 import { Badge } from '@/ui';

@@ -80,11 +80,12 @@ export function registerLinks(context: Context): void {
     onJob,
   );
 
-  api.handle(jobLinksApi.view, async ({ actor }) => {
+  api.handle(jobLinksApi.view, async ({ actor, now }) => {
     const job = found(await jobs.load(actor.linkedJobId));
     const seen = jobAsSeenBy('provider', job);
     const company = found(await organisations.get(found(job.assistanceOrgId)));
     return {
+      now,
       job: seen,
       offer: offerOf(job),
       language: (await loadProfile(db, job.providerOrgId)).language,

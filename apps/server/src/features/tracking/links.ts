@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { trackingApi } from '@taxi/domain/api/tracking';
 import { enforce, found } from '@taxi/domain/common/refusals';
 import { addMs, DAY, type Instant } from '@taxi/domain/common/time';
@@ -12,7 +11,7 @@ import type { Context } from '../../context';
 import type { Executor } from '../../db/database';
 import { forEachSliceOf, type Slice } from '../../db/table-slices';
 import { spend } from '../../runtime/limits';
-import { hashSecret } from '../../runtime/secrets';
+import { hashSecret, newLinkToken } from '../../runtime/secrets';
 import { loadJob, visibleTo } from '../../core/jobs/queries';
 
 const LINKS_PER_JOB = { name: 'tracking links', max: 100, perMs: DAY };
@@ -46,8 +45,7 @@ export async function makeLink(
   jobId: string,
   orgId: string,
 ) {
-  // Hexadecimal, because messaging apps cut a trailing dash or underscore off a link.
-  const token = randomBytes(16).toString('hex');
+  const token = newLinkToken();
   await executor.sql
     .insertInto('trackingLinks')
     .values({ tokenHash: hashSecret(token), jobId, orgId })

@@ -19,11 +19,12 @@ type Props = { job: Job; claim: Claim };
 
 /** What drivers have reported that is not on the statement, each with the dispatcher's answers. */
 export function DriverClaims({ job }: { job: JobDetail }) {
-  const { id, role } = useMember();
+  const member = useMember();
+  const answers = mayDo(member, job, 'answerReport', now());
   return claimsOn(job, job.events)
     .filter(
       ({ kind, isDeclined, event }) =>
-        (role === 'dispatcher' || event.actorId === id) && !(isDeclined && kind === 'correction'),
+        (answers || event.actorId === member.id) && !(isDeclined && kind === 'correction'),
     )
     .map((claim) => <ClaimNotice key={claim.event.id} job={job} claim={claim} />);
 }
@@ -42,14 +43,14 @@ function useSummary({ job, claim }: Props) {
 
 function ClaimNotice({ job, claim }: Props) {
   const { t } = useTranslation('rides', { keyPrefix: 'claim' });
-  const isDispatcher = useMember().role === 'dispatcher';
-  const state = claim.isDeclined ? t('declined') : !isDispatcher && t('waiting');
+  const answers = mayDo(useMember(), job, 'answerReport', now());
+  const state = claim.isDeclined ? t('declined') : !answers && t('waiting');
   return (
     <Banner
       tone={claim.isDeclined ? 'neutral' : 'warning'}
       title={t(claim.kind, { name: claim.event.actorName })}
       message={[useSummary({ job, claim }), state].filter(Boolean).join(' · ')}
-      action={isDispatcher && <Answers job={job} claim={claim} />}
+      action={answers && <Answers job={job} claim={claim} />}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { type Control, get } from 'react-hook-form';
 import { z } from 'zod';
-import { isRough, Precision } from '@taxi/domain/addresses/suggestion';
+import { isRough } from '@taxi/domain/addresses/rough';
+import { Precision } from '@taxi/domain/addresses/suggestion';
 import { Timestamp } from '@taxi/domain/common/fields';
 import type { Point } from '@taxi/domain/common/geo';
 import { addMs, fromWallClock, msBetween, startOfMinute, wallClock } from '@taxi/domain/common/time';

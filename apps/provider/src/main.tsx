@@ -1,0 +1,6 @@
+import { render } from 'preact';
+import { follow } from './link';
+import { Page } from './Page';
+
+follow();
+render(<Page />, document.body);

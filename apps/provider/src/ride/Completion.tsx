@@ -1,0 +1,143 @@
+import { openingForm } from '@taxi/client/completion/opening-form';
+import {
+  completionFormSchema,
+  figuresOf,
+  type FormValues,
+  toCompletion,
+} from '@taxi/client/completion/typed-completion';
+import type { QueuedAction } from '@taxi/client/queue/action';
+import type { KeptForm } from '@taxi/client/queue/kept-forms';
+import { splitFare } from '@taxi/domain/billing/split';
+import { checkFields } from '@taxi/domain/common/field-errors';
+import type { Point } from '@taxi/domain/common/geo';
+import { fromWallClock, wallClock } from '@taxi/domain/common/time';
+import { asTyped, typedNumber } from '@taxi/domain/common/typed-number';
+import { CompletionData } from '@taxi/domain/jobs/inputs';
+import type { Job } from '@taxi/domain/jobs/model';
+import { useState } from 'preact/hooks';
+import { Field, onSubmit } from '../form';
+import { useWords } from '../words';
+import { clock, queuesOf } from './device';
+import { SignaturePad } from './SignaturePad';
+import { Unsent } from './Unsent';
+
+interface Props {
+  job: Job;
+  /** A completion that the server turned down, to be corrected. */
+  refused: QueuedAction | undefined;
+  here: () => Point | undefined;
+  onBack: () => void;
+}
+
+type TypedField = 'distanceKm' | 'waitingMin' | 'tollsEur' | 'fareEur' | 'signedBy';
+
+function priceOf(job: Job, values: FormValues) {
+  const { quote, fareEur } = figuresOf(job, values);
+  const distanceKm = typedNumber(CompletionData.shape.distanceKm).safeParse(values.distanceKm).data ?? 0;
+  const split = splitFare(job, { fareEur: fareEur ?? 0, distanceKm });
+  return { fareEur, split, agreedEur: job.fixedPriceEur ?? quote?.fareEur ?? null };
+}
+
+export function Completion({ job, refused, here, onBack }: Props) {
+  const { texts, language, euros } = useWords();
+  const queues = queuesOf(job.id);
+  const [form, setForm] = useState(() =>
+    openingForm(job, {
+      now: clock.now(),
+      language,
+      // The page is off screen while its driver navigates, so it cannot measure the ride.
+      measure: null,
+      kept: queues.state.get().form,
+      refused: refused?.intent.kind === 'completion' ? refused.intent.completion : undefined,
+    }),
+  );
+  const [errors, setErrors] = useState(refused?.state.is === 'refused' ? refused.state.errors : undefined);
+  const values = form.values as FormValues;
+  const { agreedEur, fareEur, split } = priceOf(job, values);
+
+  /** The fare follows the agreed price for as long as nobody types another. */
+  function set(changes: Partial<FormValues>) {
+    const next = { ...values, ...changes };
+    const nextAgreedEur = priceOf(job, next).agreedEur;
+    if (nextAgreedEur !== agreedEur && fareEur === agreedEur)
+      next.fareEur = asTyped(nextAgreedEur, language, 2);
+    const typed = { ...form, values: next as KeptForm['values'], isTouched: true };
+    setForm(typed);
+    setErrors(errors?.filter(({ field }) => typed.values[field] === form.values[field]));
+    queues.forms.keep(typed).catch(console.warn);
+  }
+
+  async function submit() {
+    const checked = checkFields(completionFormSchema(job, clock.now), values);
+    setErrors(checked.errors);
+    if (!checked.value) return document.getElementById(checked.errors[0]?.field ?? '')?.focus();
+    const completion = toCompletion(checked.value, null);
+    if (await queues.tap(job, { kind: 'completion', completion }, here())) await queues.forms.remove(job.id);
+  }
+
+  const field = (name: TypedField, inputMode?: 'decimal' | 'numeric') => (
+    <Field
+      name={name}
+      label={texts.completion[name]}
+      inputMode={inputMode}
+      value={values[name]}
+      onValue={(value) => set({ [name]: value })}
+      errors={errors}
+    />
+  );
+  const dropoff = values.dropoffAt && wallClock(values.dropoffAt, job.timeZone);
+
+  return (
+    <main>
+      <form className="body" onSubmit={onSubmit(submit)}>
+        <h1>{texts.completion.title}</h1>
+        <div className="row">
+          {field('distanceKm', 'decimal')}
+          {field('waitingMin', 'numeric')}
+        </div>
+        <div className="row">
+          {field('fareEur', 'decimal')}
+          {field('tollsEur', 'decimal')}
+        </div>
+        {agreedEur !== null && fareEur !== agreedEur && (
+          <button
+            type="button"
+            className="quiet"
+            onClick={() => set({ fareEur: asTyped(agreedEur, language, 2) })}
+          >
+            {texts.completion.agreedFare(euros(agreedEur))}
+          </button>
+        )}
+        {split && split.clientEur > 0 && (
+          <strong className="well">{texts.collect(euros(split.clientEur))}</strong>
+        )}
+        <Field
+          name="dropoffAt"
+          type="datetime-local"
+          label={texts.completion.dropoffAt}
+          value={dropoff && `${dropoff.date}T${dropoff.time}`}
+          onValue={(at) =>
+            set({ dropoffAt: at && fromWallClock(at.slice(0, 10), at.slice(11, 16), job.timeZone) })
+          }
+          errors={errors}
+        />
+        <Field
+          name="notes"
+          label={texts.notes}
+          value={values.notes ?? ''}
+          onValue={(notes) => set({ notes })}
+          errors={errors}
+        />
+        {field('signedBy')}
+        <SignaturePad value={values.signature} onValue={(signature) => set({ signature })} />
+        {!refused && <Unsent jobId={job.id} />}
+        <button className="button primary huge">{texts.completion.submit}</button>
+        {!refused && (
+          <button type="button" className="quiet" onClick={onBack}>
+            {texts.back}
+          </button>
+        )}
+      </form>
+    </main>
+  );
+}
