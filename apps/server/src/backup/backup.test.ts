@@ -41,7 +41,14 @@ test.each(storedBackups)('the stored %s opens, with its people still signed in',
 
   const dispatcher = createClient(server.url, dispatcherToken);
   for (const job of jobs) {
-    expect(await dispatcher.call(jobsApi.get, { params: { id: job.id } })).toMatchObject(job);
+    const stored = server.context.db.sql
+      .selectFrom('jobs')
+      .select(['notes', 'needs'])
+      .where('id', '=', job.id);
+    expect(await stored.executeTakeFirst()).toEqual({ notes: job.notes, needs: job.needs });
+    // A provider is not shown the details of a request that was cancelled before it accepted.
+    const shown = job.status === 'cancelled' ? { ...job, notes: '', needs: [] } : job;
+    expect(await dispatcher.call(jobsApi.get, { params: { id: job.id } })).toMatchObject(shown);
     expect((await dispatcher.call(jobsApi.list, { query: { q: job.caseRef } })).items).toMatchObject([
       { id: job.id },
     ]);

@@ -53,6 +53,8 @@ function largestTown(matches: readonly Match[], surroundings: Surroundings): Tow
   for (const { sites, reading, cost } of matches) {
     if (cost > limit) break;
     for (const site of sites) {
+      // A built-in street lists no doors, so it must not outweigh an imported one that has the door.
+      if (reading.door && site.entry.approximate) continue;
       if (site.town.population > (largest?.population ?? -1) && fitCost(site, reading, surroundings) < 0.5)
         largest = site.town;
     }
@@ -129,9 +131,13 @@ export function suggestionsOf(
 ): Suggestion[] {
   const [best] = ranked;
   // The town that was typed is worth more than a place elsewhere that shares a word.
-  const town = best?.reading.towns.length && ranked.find(({ words }) => !words);
-  const distinct =
-    town && !isSure(best, ranked, surroundings) && town.site.town !== best.site.town ? [town] : [];
+  const town = ranked.find(({ words }) => !words);
+  const isTownBetter =
+    best &&
+    town &&
+    (town.site === best.site || (best.reading.towns.length > 0 && town.site.town !== best.site.town)) &&
+    !isSure(best, ranked, surroundings);
+  const distinct = isTownBetter ? [town] : [];
   for (const each of ranked) {
     if (distinct.length < MAX_SUGGESTIONS && !distinct.some((other) => isRepeat(other, each)))
       distinct.push(each);

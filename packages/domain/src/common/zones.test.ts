@@ -14,11 +14,13 @@ test.each([
   ['Tangier', 35.77, -5.8, null],
 ])('%s', (_name, lat, lng, zone) => expect(timeZoneAt({ lat, lng })).toBe(zone));
 
-test('every bundled Spanish place keeps a Spanish clock', () => {
+test('every bundled place keeps the clock of its country', () => {
   const places = [...starterEntries()];
-  const wrong = places.filter(
-    (place) => timeZoneAt(place) !== (place.lat < 30 ? 'Atlantic/Canary' : 'Europe/Madrid'),
-  );
+  const expected = ({ province, lat, lng }: (typeof places)[number]) => {
+    if (province !== 'Portugal') return lat < 30 ? 'Atlantic/Canary' : 'Europe/Madrid';
+    return lng < -20 ? 'Atlantic/Azores' : lat < 34 ? 'Atlantic/Madeira' : 'Europe/Lisbon';
+  };
+  const wrong = places.filter((place) => timeZoneAt(place) !== expected(place));
   expect(places.length).toBeGreaterThan(8000);
   expect(wrong).toEqual([]);
 });

@@ -10,7 +10,8 @@ const BOXES: Box[] = [
   ['Atlantic/Canary', 27.5, 29.5, -18.3, -13.3],
   ['Atlantic/Madeira', 32.3, 33.2, -17.4, -16.2],
   ['Atlantic/Azores', 36.8, 39.8, -31.4, -24.9],
-  ['Europe/London', 49.8, 61, -11, 1],
+  ['Europe/London', 49.8, 61, -11, -2],
+  ['Europe/London', 50.5, 61, -2, 1],
   ['Europe/London', 51, 53.1, 1, 1.78],
   // Ceuta, Melilla, then the peninsula with the Balearics, and the neighbours that share its clock.
   ['Europe/Madrid', 35.87, 35.92, -5.38, -5.27],

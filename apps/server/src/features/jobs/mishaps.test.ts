@@ -158,7 +158,7 @@ describe('a ride reported late', () => {
       signature: SIGNATURE,
     });
     expect(await billed()).toMatchObject([
-      { jobId: job.id, kind: 'ride', fareEur: 150, warnings: ['late_report'] },
+      { jobId: job.id, kind: 'ride', fareEur: 150, warnings: ['far_from_route', 'late_report'] },
     ]);
     expect(await openClaims()).toEqual([]);
     await expect(

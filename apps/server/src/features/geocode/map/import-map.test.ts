@@ -95,6 +95,8 @@ async function startMirror(files: Record<string, Buffer>) {
     response.writeHead(from ? 206 : 200, { 'content-length': body.length });
     if (body.length <= mirror.cutsAfter) response.end(body);
     else response.write(body.subarray(0, mirror.cutsAfter), () => response.socket?.end());
+    // Only once: fetch drops what it had buffered at a cut, which here may be all that it was sent.
+    mirror.cutsAfter = Infinity;
   });
   mirror.url = `http://127.0.0.1:${await listenOnLoopback(http)}`;
   onTestFinished(() => void http.close().closeAllConnections());
