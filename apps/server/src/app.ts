@@ -16,6 +16,7 @@ import { registerMessages } from './features/messages';
 import { registerPhotos } from './features/photos';
 import { registerLocation } from './features/location';
 import { createMailer } from './core/mail/mailer';
+import { registerOwners } from './features/owners';
 import { registerOrgs } from './features/orgs';
 import { createOrganisations } from './core/organisations';
 import { registerRealtime } from './features/realtime';
@@ -55,6 +56,7 @@ const FEATURES: ((context: Context) => unknown)[] = [
   registerLocation,
   registerRoads,
   registerAlerts,
+  registerOwners,
   registerGeocode,
   registerBilling,
   registerRouteSheet,

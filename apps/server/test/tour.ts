@@ -1,5 +1,6 @@
 import { authApi } from '@taxi/domain/api/auth';
 import { overviewApi, statementsApi, tariffsApi } from '@taxi/domain/api/billing';
+import { deskApi } from '@taxi/domain/api/desk';
 import type { Endpoint, ResponseOf } from '@taxi/domain/api/endpoint';
 import { escalationApi } from '@taxi/domain/api/escalation';
 import { geocodeApi } from '@taxi/domain/api/geocode';
@@ -24,6 +25,7 @@ import type { Job } from '@taxi/domain/jobs/model';
 import { DEFAULT_TIME_ZONE } from '@taxi/domain/orgs/model';
 import { TARIFF } from '../src/features/demo/cast';
 import {
+  addMember,
   addVehicle,
   advance,
   completionData,
@@ -248,7 +250,13 @@ async function visitPartners(tour: Tour) {
   await visit(operator, linksApi.preview, { query: code });
   await visit(operator, linksApi.create, { body: code });
   await visit(operator, linksApi.list);
-  await visit(operator, jobsApi.noTaxiNeeded, on(await jobIn(tour, 'rejected')));
+  const rejected = await jobIn(tour, 'rejected');
+  const { items: alerts } = await visit(operator, deskApi.openAlerts);
+  await visit(operator, deskApi.dealWithAlerts, { body: { ids: alerts.map(({ id }) => id) } });
+  const relief = await addMember(site, operator, 'operator');
+  const given = await visit(operator, deskApi.changeOwner, on(rejected, { ownerId: relief.id }));
+  await visit(operator, jobsApi.noTaxiNeeded, on(given));
+  await visit(relief, deskApi.handOver, { body: { ownerId: operator.id } });
   const forwarded = await visit(
     operator,
     jobsApi.forward,

@@ -1,6 +1,7 @@
 import { pickupTimeZone } from '@taxi/domain/common/zones';
 import { type AlertKind, alertKindsOf, audiencesOf } from '@taxi/domain/jobs/alerts';
 import type { Job } from '@taxi/domain/jobs/model';
+import { ownerFirst } from '@taxi/domain/jobs/open-alerts';
 import { isLostToProvider, townWithoutClient } from '@taxi/domain/privacy/provider-copy';
 import { v5 as derivedId } from 'uuid';
 import { bulkWrite } from '../db/bulk-write';
@@ -40,7 +41,9 @@ export function createAlerts({
 
   const alertsOf = (kind: AlertKind, job: Job, cause?: Parameters<typeof audiencesOf>[2]): AlertRow[] =>
     audiencesOf(kind, job, cause).map((audience) => ({
-      ...audience,
+      ...ownerFirst(audience, job),
+      isOpen: audience.role !== null,
+      jobVersion: job.version,
       id: newId(),
       kind,
       jobId: job.id,
@@ -80,6 +83,21 @@ export function createAlerts({
     ): Promise<void> {
       const { rows, afterCommit } = raising(about.flatMap((job) => alertsOf(kind, job, cause)));
       await bulkWrite(tx, [rows]);
+      tx.afterCommit(afterCommit);
+      tx.afterCommit(() => tasks.wakeFor(rows.tasks));
+    },
+
+    /** Delivers an owner's alert to their colleagues too. It keeps its id, so no device shows it twice. */
+    async passToOperators(tx: Transaction, alertId: string): Promise<void> {
+      const passed = await tx.sql
+        .updateTable('alerts')
+        .set({ role: 'operator' })
+        .where('id', '=', alertId)
+        .where('role', 'is', null)
+        .returningAll()
+        .execute();
+      const { rows, afterCommit } = raising(passed);
+      await bulkWrite(tx, [{ tasks: rows.tasks }]);
       tx.afterCommit(afterCommit);
       tx.afterCommit(() => tasks.wakeFor(rows.tasks));
     },

@@ -51,7 +51,12 @@ export interface Tables {
   jobEvents: JobEvent & { jobVersion: number };
   jobSearch: { jobId: string; terms: string };
   locationPings: Position & { isTap?: boolean };
-  alerts: Alert & Audience;
+  alerts: Alert &
+    Audience & {
+      /** It is in an office's list. One that has been dealt with stays so until that list is next read. */
+      isOpen: boolean;
+      jobVersion: number;
+    };
 
   tasks: {
     id: string;

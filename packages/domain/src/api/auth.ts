@@ -71,7 +71,13 @@ export const authApi = {
     summary: 'Change your duty, name, phone or language',
     permission: 'person',
     body: z
-      .object({ onDuty: z.boolean(), displayName: text(120), phone: OptionalPhone, language: Language })
+      .object({
+        onDuty: z.boolean(),
+        away: z.boolean(),
+        displayName: text(120),
+        phone: OptionalPhone,
+        language: Language,
+      })
       .partial(),
     response: Me,
   }),

@@ -34,6 +34,7 @@ export const Topic = z.enum([
   'links',
   'organisation',
   'bookings',
+  'alerts',
   'conversations',
   'billing',
   'all',

@@ -73,6 +73,7 @@ const RULES = {
   forward: { operator: (job) => job.needsTaxi || whenIn('received', 'accepted', 'rejected')(job) },
   noTaxiNeeded: { operator: (job) => job.needsTaxi },
   shareJobLink: { operator: (job) => job.byLink === true && whileOpen(job) },
+  changeOwner: { operator: () => true },
   shareTracking: { operator: whileOpen, dispatcher: whileOpen },
 } as const satisfies Record<string, Rule>;
 

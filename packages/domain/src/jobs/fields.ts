@@ -103,6 +103,7 @@ export const JOB_FIELDS: { [Name in keyof JobRecord]-?: Field<Name> } = {
   previousJobId: { blank: null, seenBy: 'assistance', editedBy: 'nobody', personal: 'no' },
   nextJobId: { blank: null, seenBy: 'assistance', editedBy: 'rules', personal: 'no' },
   needsTaxi: { blank: false, seenBy: 'assistance', editedBy: 'rules', personal: 'no' },
+  ownerId: { blank: null, seenBy: 'assistance', editedBy: 'rules', personal: 'no' },
   triedProviderIds: { blank: [], seenBy: 'assistance', editedBy: 'rules', personal: 'no' },
 
   writtenAfterwards: { blank: false, seenBy: 'both', editedBy: 'nobody', personal: 'no' },

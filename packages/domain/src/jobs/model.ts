@@ -137,6 +137,9 @@ export const Job = z.object({
     .describe(
       'Its provider rejected or dropped it, and nobody has sent it on or said that no taxi is needed. Shown to the company only.',
     ),
+  ownerId: Id.nullable().describe(
+    'The operator who ordered it or took it over; null for an API key. Shown to the company only.',
+  ),
   triedProviderIds: z.array(Id).describe('Earlier providers of this request. Shown to the company only.'),
 
   writtenAfterwards: z.boolean().describe('The office entered the whole ride once it was over.'),
@@ -189,6 +192,7 @@ export const JobEvent = z.object({
     'forward',
     'job_link',
     'no_taxi_needed',
+    'owner',
     'erasure',
     'provider_erasure',
     'seen',

@@ -58,7 +58,7 @@ const REASONS = {
   },
   no_show: { when: is('no_show'), operator: 'call', dispatcher: 'call' },
   due_without_driver: { when: is('due_without_driver'), operator: 'call', dispatcher: getItMoving },
-  will_be_late: { operator: 'call', dispatcher: getItMoving },
+  will_be_late: { alerts: ['will_be_late'], operator: 'call', dispatcher: getItMoving },
   new_request: { when: ({ job }) => job.status === 'received', dispatcher: 'accept' },
   unread_message: { operator: 'open', dispatcher: 'open' },
   stranded_booking: { when: ({ stranding }) => stranding !== null, dispatcher: getItMoving },
@@ -85,6 +85,15 @@ export interface Attention {
   stranding: Stranding | null;
   action: NextAction;
 }
+
+const TELLING_ALERTS = new Set(RULES.flatMap(([, { alerts = [] }]) => alerts));
+
+/** The jobs that may need attention even if they have ended. */
+export const jobsNamedIn = ({ alerts, flagged }: Omit<DeskFacts, 'fleet'>): Set<string> =>
+  new Set([
+    ...alerts.filter(({ kind }) => TELLING_ALERTS.has(kind)).map(({ jobId }) => jobId),
+    ...RULES.flatMap(([reason]) => flagged[reason] ?? []),
+  ]);
 
 /** The jobs that need this desk, most urgent first, each with its most pressing reason and one next action. */
 export function needsAttention(actor: Actor, jobs: Job[], facts: DeskFacts, now: Instant): Attention[] {

@@ -18,6 +18,7 @@ export type MemberPatch = Partial<
     | 'phone'
     | 'defaultVehicleId'
     | 'onDuty'
+    | 'away'
   >
 >;
 

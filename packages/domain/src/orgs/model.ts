@@ -37,6 +37,7 @@ export const Member = z.object({
   displayName: z.string(),
   phone: z.string(),
   onDuty: z.boolean(),
+  away: z.boolean().describe("While an operator is away, their requests' alerts go straight to everyone."),
   defaultVehicleId: Id.nullable(),
   active: z.boolean(),
 });

@@ -204,6 +204,7 @@ export const job = {
     cancel_request_declined: 'Cancellation declined',
     no_show: 'No-show reported',
     step_time: 'Time taken from the driver’s own tap',
+    owner: 'Now looked after by {{to}}',
     no_taxi_needed: 'No taxi needed',
     forward: 'Sent on from {{from}} to {{to}}',
     provider_erasure: 'Client’s details erased; the company keeps its own',

@@ -207,6 +207,7 @@ export const job: Translation<typeof english> = {
     cancel_request_declined: 'Cancelación no aceptada',
     no_show: 'Aviso de pasajero no presentado',
     step_time: 'Hora corregida con la que marcó el conductor',
+    owner: 'Ahora lo lleva {{to}}',
     no_taxi_needed: 'Ya no hace falta taxi',
     forward: 'Reenviada de {{from}} a {{to}}',
     provider_erasure: 'Datos del cliente borrados; la compañía conserva los suyos',

@@ -5,12 +5,18 @@ import type { Context } from '../../context';
 import { expireRows } from '../../db/table-slices';
 import { alertsAsKeptBy } from '../../core/jobs/provider-copies';
 import { pageFrom, readCursor, TimeAndId } from '../../db/paging';
+import { registerOpenAlerts } from './open-alerts';
+import { registerOwnersTurn } from './owners-turn';
 
 const LISTED_MS = DAY;
-/** Longer than they are listed, since a push is retried from its alert. */
-const KEPT_MS = 2 * DAY;
+/** One that nobody has dealt with must outlast a long weekend. */
+const KEPT_MS = 7 * DAY;
 
-export function registerAlerts({ api, db, clock, background }: Context): void {
+export function registerAlerts(context: Context): void {
+  const { api, db, clock, background } = context;
+  registerOpenAlerts(context);
+  registerOwnersTurn(context);
+
   api.handle(alertsApi.list, async ({ actor, query: { limit, cursor }, now }) => {
     const position = cursor ? readCursor(TimeAndId, cursor) : null;
     const newest = db.sql

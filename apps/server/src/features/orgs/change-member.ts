@@ -102,6 +102,7 @@ export async function addMember(
     displayName: joining.displayName ?? email.slice(0, email.indexOf('@')),
     phone: joining.phone ?? '',
     onDuty: false,
+    away: false,
     active: true,
   };
   const row = await tx.sql

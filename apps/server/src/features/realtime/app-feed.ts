@@ -44,7 +44,7 @@ export function registerAppFeed(bus: Bus, subscribers: Subscribers, canSend: () 
     for (const orgId of orgIds) sendToApps(subscribers.officeOf(orgId), { type: 'position', position });
   });
 
-  on('alert', ({ orgId, role, memberId, exceptMemberId, ...alert }) => {
+  on('alert', ({ orgId, role, memberId, exceptMemberId, isOpen, jobVersion, ...alert }) => {
     const candidates = new Set([...subscribers.officeOf(orgId), ...subscribers.of(memberId)]);
     const audience = [...candidates].filter(({ actor }) =>
       isInAudience(actor, { orgId, role, memberId, exceptMemberId }),

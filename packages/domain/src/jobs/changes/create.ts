@@ -47,6 +47,7 @@ export function createJob(
 
     status: phonedIn ? 'accepted' : 'received',
     statusAt: now,
+    ownerId: phonedIn || act.actor.userId === null ? null : act.actor.id,
     acceptedAt: phonedIn ? now : null,
     createdAt: now,
     updatedAt: now,
@@ -84,7 +85,11 @@ export function forwardJob(
       );
 
   const opened = createJob(act, order, { ...job, scheduledAt: later(job.scheduledAt, act.now) });
-  const chain = { previousJobId: job.id, triedProviderIds: [...job.triedProviderIds, job.providerOrgId] };
+  const chain = {
+    ownerId: job.ownerId ?? opened.after.ownerId,
+    previousJobId: job.id,
+    triedProviderIds: [...job.triedProviderIds, job.providerOrgId],
+  };
   return [ended, { ...opened, after: { ...opened.after, ...chain }, events: [...opened.events, forwarded] }];
 }
 
