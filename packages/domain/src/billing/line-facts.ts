@@ -37,6 +37,7 @@ export const BILLED_FIELDS = [
   'boardedAt',
   'writtenAfterwards',
   'lateAcceptedAt',
+  'version',
 ] as const;
 
 export type BilledJob = ChargedJob &
@@ -47,6 +48,8 @@ export type BilledJob = ChargedJob &
 
 /** What could change after a month is closed, and so is stored with its entries. None of it is about the client. */
 export interface LineFacts {
+  /** The job's, from which its notes as they were can be told. */
+  version: number;
   parties: Partial<Parties>;
   times: Pick<Job, 'enRouteAt' | 'onSiteAt' | 'boardedAt'>;
   gpsKm: number | null;
@@ -84,6 +87,7 @@ export function factsOf(entry: Entry, job: BilledJob, parties: Parties): LineFac
   const customer = payerOf(job) === null ? {} : { customerName, customerTaxId };
   const checks = checksOf(entry, job);
   return {
+    version: job.version,
     parties: { providerName, providerTaxId, ...customer },
     times: { enRouteAt, onSiteAt, boardedAt },
     ...checks,

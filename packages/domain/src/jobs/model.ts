@@ -98,7 +98,9 @@ export const Job = z.object({
     .nullable()
     .describe("Another price, which awaits the other side's answer. A null price means the tariff."),
   tariff: TariffTerms.nullable(),
-  baseLegs: BaseLegs.nullable().describe('Null unless the tariff charges them and the provider has a base.'),
+  baseLegs: BaseLegs.nullish().describe(
+    'Left out unless the tariff charges them and the provider has a base.',
+  ),
   quote: Trip.nullable().describe('The distance and time as ordered, renewed when a place is edited.'),
 
   status: JobStatus,
@@ -108,8 +110,8 @@ export const Job = z.object({
   vehicleId: Id.nullable(),
   vehiclePlate: maybeText,
   vehicleModel: maybeText,
-  licenceNumber: maybeText.describe("The vehicle's taxi licence."),
-  licenceTown: maybeText,
+  licenceNumber: maybeText.optional().describe("The vehicle's taxi licence."),
+  licenceTown: maybeText.optional(),
   pencilledDriverId: Id.nullable().describe('Shown to the provider only.'),
   promisedAt: maybeTime,
   acceptedAt: maybeTime,

@@ -71,6 +71,8 @@ function requestSections(job: Job, language: Language): SheetSection[] {
       address,
     ),
   );
+  const licence = [job.licenceNumber, job.licenceTown].filter(Boolean).join(' · ');
+  const booked = time(job.writtenAfterwards ? words.writtenAfterwards : words.bookedAt, job.createdAt);
   const needs = job.needs.map((need) => words.need[need]).join(', ');
   const caps = [job.capEur !== null && euros(job.capEur), job.capKm !== null && km(job.capKm)];
   const cap = caps.filter(Boolean).join(' · ');
@@ -80,8 +82,16 @@ function requestSections(job: Job, language: Language): SheetSection[] {
     {
       title: words.parties,
       rows: [
-        [field(words.provider, job.providerName, 4), field(words.taxId, job.providerTaxId)],
-        [field(words.customer, job.customerName, 4), field(words.taxId, job.customerTaxId)],
+        [
+          field(words.provider, job.providerName, 2),
+          field(words.licence, licence, 2),
+          field(words.taxId, job.providerTaxId),
+        ],
+        [
+          field(words.customer, job.customerName, 2),
+          { ...booked, span: 2 },
+          field(words.taxId, job.customerTaxId),
+        ],
       ],
     },
     {

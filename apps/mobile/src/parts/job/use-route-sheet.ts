@@ -1,4 +1,3 @@
-import { jobsApi } from '@taxi/domain/api/jobs';
 import { routeSheetsApi } from '@taxi/domain/api/route-sheets';
 import { SECOND } from '@taxi/domain/common/time';
 import { renderRouteSheets } from '@taxi/domain/route-sheet/html';
@@ -8,33 +7,33 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/i18n/use-language';
 import { pageToPdf, printPage } from '@/platform/print';
 import { shareFile } from '@/platform/share';
-import { api, ApiError, apiFile, hasCode, useOnline } from '@/sync';
+import { ApiError, apiFile, hasCode, isPending, useOnline, useQueuedActions } from '@/sync';
 import { toast, toastError } from '@/ui';
 
-/** A sheet must also print where there is no coverage, so this is all it waits for a signature. */
-const SIGNATURE_WAIT_MS = 3 * SECOND;
+/** A sheet must also print where there is no coverage, so this is all it waits for the server's. */
+const SERVER_WAIT_MS = 3 * SECOND;
 
 /** Printing and sharing of route sheets. Each function reports its own failures to the user. */
 export function useRouteSheet() {
   const { t } = useTranslation('completion');
   const language = useLanguage();
   const isOnline = useOnline();
+  const queued = useQueuedActions();
   const work = useMutation({
     mutationFn: (task: () => Promise<unknown>) => task(),
     onError: (error) => (error instanceof ApiError ? toastError(error) : toast.error(t('sheet.failed'))),
   });
 
-  /** A job from a list comes without its signature. */
-  async function signatureOf(job: SheetJob) {
-    if (job.signature || !job.completion || !isOnline) return job.signature;
-    return api(jobsApi.get, { params: { id: job.id } }, { timeoutMs: SIGNATURE_WAIT_MS }).then(
-      ({ signature }) => signature,
-      () => null,
+  /** The server's sheet has the signature and corrected tax IDs, but not the taps that are still to be sent. */
+  async function pageOf(job: SheetJob) {
+    const ownPage = () => renderRouteSheets([job], language);
+    if (!isOnline || queued.some((action) => action.job.id === job.id && isPending(action))) return ownPage();
+    const request = { params: { id: job.id }, query: { language } };
+    return apiFile(routeSheetsApi.ofJob, request, { timeoutMs: SERVER_WAIT_MS }).then(
+      ({ bytes }) => new TextDecoder().decode(bytes),
+      ownPage,
     );
   }
-
-  const pageOf = async (job: SheetJob) =>
-    renderRouteSheets([{ ...job, signature: await signatureOf(job) }], language);
 
   async function pdfOf(job: SheetJob) {
     if (pageToPdf) return pageToPdf(await pageOf(job));

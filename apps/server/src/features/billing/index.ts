@@ -1,6 +1,7 @@
 import { overviewApi } from '@taxi/domain/api/billing';
 import type { Context } from '../../context';
 import { registerAgreementRoutes } from './agreement-routes';
+import { keepBaseLegs } from './base-legs';
 import { indexCharge } from './charge-indexes';
 import { registerCustomerRoutes } from './customer-routes';
 import { registerDriverMonths } from './driver-months';
@@ -19,6 +20,8 @@ export { saveTariff, tariffFor, tariffsFor } from './tariffs';
 
 export function registerBilling(context: Context): void {
   context.jobs.addAmendment(repriceMovedJob);
+  // After anything that changes the job's tariff.
+  context.jobs.addAmendment(keepBaseLegs(context.roads));
   context.jobs.addEffect(indexCharge);
   registerTariffRoutes(context);
   registerAgreementRoutes(context);

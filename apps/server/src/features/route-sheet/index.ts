@@ -1,15 +1,16 @@
 import { routeSheetsApi } from '@taxi/domain/api/route-sheets';
 import type { Language } from '@taxi/domain/common/fields';
 import { found, Refusal } from '@taxi/domain/common/refusals';
+import { sideOf } from '@taxi/domain/jobs/visibility';
 import { DOCUMENT_END, documentStart, sheetHtml } from '@taxi/domain/route-sheet/html';
 import { hasRouteSheet, type SheetJob } from '@taxi/domain/route-sheet/template';
 import { SHEET_WORDS } from '@taxi/domain/route-sheet/words';
 import type { Context } from '../../context';
 import type { Call } from '../../http/api';
-import { loadJobDetail } from '../../core/jobs/queries';
+import { loadJob, visibleTo } from '../../core/jobs/queries';
 import { languageOf, sendFile } from '../../http/files';
 import { pdfBytes } from './pdf-document';
-import { jobsOfDay, sheetJobs } from './queries';
+import { jobsOfDay, sheetJobs, withParties } from './queries';
 import { drawSheets } from './sheet-pdf';
 
 export {
@@ -17,7 +18,6 @@ export {
   fullWidth,
   heightOf,
   letterhead,
-  oneLine,
   PAGE,
   type Pdf,
   pdfBytes,
@@ -25,10 +25,11 @@ export {
   rule,
   write,
 } from './pdf-document';
-export { sheetJobs } from './queries';
+export { atVersions, sheetJobs } from './queries';
+export { oneLine } from './typesetter';
 export { drawSheets, fieldRow, sectionHeading } from './sheet-pdf';
 
-type Jobs = AsyncIterable<SheetJob> | SheetJob[];
+type Jobs = AsyncIterable<SheetJob>;
 
 async function* sheetsHtml(jobs: Jobs, language: Language) {
   yield documentStart(language);
@@ -48,15 +49,15 @@ export function registerRouteSheet({ api, db, organisations }: Context): void {
   }
 
   api.handle(routeSheetsApi.ofJob, async (call) => {
-    const job = await loadJobDetail(db, call.actor, call.params.id);
+    const job = visibleTo(call.actor, await loadJob(db, call.params.id));
     if (!hasRouteSheet(job))
       throw new Refusal('illegal_transition', { detail: 'A job has a route sheet once it is assigned.' });
-    return send(call, [job], job.caseRef);
+    return send(call, sheetJobs(db, sideOf(call.actor), [job.id], withParties), job.caseRef);
   });
 
   api.handle(routeSheetsApi.ofDay, async (call) => {
     const ids = await jobsOfDay(db, found(await organisations.get(call.actor.orgId)), call.query.day);
     if (ids.length === 0) throw new Refusal('not_found', { detail: 'No job of that day has a route sheet.' });
-    return send(call, sheetJobs(db, 'provider', ids), call.query.day);
+    return send(call, sheetJobs(db, 'provider', ids, withParties), call.query.day);
   });
 }

@@ -2,14 +2,18 @@ import { setImmediate } from 'node:timers/promises';
 import type { Language } from '@taxi/domain/common/fields';
 import { CHEQUER, INK } from '@taxi/domain/route-sheet/look';
 import PDFDocument from 'pdfkit';
-import { MAY_BREAK, openFont } from './fonts';
+import { SOURCE_SANS } from './fonts';
+import { createTypesetter, type Line, type Typesetter } from './typesetter';
 
-export type Pdf = PDFKit.PDFDocument;
+export type Pdf = PDFKit.PDFDocument & { typesetters: Record<keyof typeof SOURCE_SANS, Typesetter> };
 
 /** A4 in points. */
 export const PAGE = { left: 42, right: 553, width: 511, top: 37, bottom: 790 } as const;
-const PAGE_HEIGHT = 841.89;
+/** In font sizes: from the top of a line to its baseline, and to the next line. */
+const BASELINE = 1;
+const LEADING = 1.11;
 const MARK_SIZE = 37;
+const TURN_MS = 5;
 
 export interface TextStyle {
   size: number;
@@ -26,55 +30,75 @@ export interface Box {
   width: number;
 }
 
-/** Fonts draw a box for a control character. */
-export const oneLine = (text: string) => text.replace(/\p{Cc}+/gu, ' ');
+const colour = (hex: string) =>
+  [...Buffer.from(hex.slice(1), 'hex')].map((part) => (part / 255).toFixed(3)).join(' ');
+const FILL = { text: `${colour(INK.text)} rg`, muted: `${colour(INK.muted)} rg` };
+const STROKE = { hairline: `0.5 w ${colour(INK.rule)} RG`, heavy: `1.4 w ${colour(INK.text)} RG` };
 
-/**
- * pdfkit cuts a word that is too long by measuring it again for each letter, which takes seconds for a long one.
- * So long runs get places to break, and a letter keeps no more accents than any language puts on it.
- */
-const breakable = (text: string) =>
-  text
-    .replace(/(\p{M}{4})\p{M}+/gu, '$1')
-    .replace(/( {40}) +/g, '$1')
-    .replace(/[^ \n]{40}(?=[^ \n]{20})/gu, `$&${MAY_BREAK}`)
-    // Even after a space, a line may not start with punctuation such as "!".
-    .replace(/[^\n\u200b]{100} +/gu, `$&${MAY_BREAK}`);
+const point = (x: number, y: number) => `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`;
 
-const printable = (text: string, { keepsLines }: TextStyle) =>
-  breakable(keepsLines ? text.split(/\r?\n/).map(oneLine).join('\n') : oneLine(text)) || ' ';
+const typesetterOf = ({ typesetters }: Pdf, { bold }: TextStyle) => typesetters[bold ? 'bold' : 'regular'];
 
-const styled = (pdf: Pdf, { size, bold }: TextStyle) => pdf.font(bold ? 'bold' : 'regular').fontSize(size);
-
-/** The font's own leading is too loose for a form. */
-const layout = (width: number, { size, align }: TextStyle) => ({ width, align, lineGap: -0.22 * size });
-
-export const heightOf = (pdf: Pdf, text: string, width: number, style: TextStyle): number =>
-  styled(pdf, style).heightOfString(printable(text, style), layout(width, style));
-
-/** Wraps the text, on to further pages if need be, and answers where it ends. */
-export function write(pdf: Pdf, text: string, { x, y, width }: Box, style: TextStyle): number {
-  styled(pdf, style)
-    .fillColor(style.muted ? INK.muted : INK.text)
-    .text(printable(text, style), x, y, layout(width, style));
-  return pdf.y;
+function linesOf(pdf: Pdf, text: string, width: number, style: TextStyle): Line[] {
+  const wrap = (paragraph: string) => typesetterOf(pdf, style).wrap(paragraph, width / style.size);
+  return style.keepsLines && text.includes('\n') ? text.split('\n').flatMap(wrap) : wrap(text);
 }
 
-export function rule(pdf: Pdf, { x, y, width }: Box, weight: 'hairline' | 'heavy' = 'hairline'): void {
-  pdf
-    .moveTo(x, y)
-    .lineTo(x + width, y)
-    .lineWidth(weight === 'heavy' ? 1.4 : 0.5)
-    .stroke(weight === 'heavy' ? INK.text : INK.rule);
+function drawLine(pdf: Pdf, line: Line, { x, y, width }: Box, { size, muted, align }: TextStyle): void {
+  const pageFonts = pdf.page.fonts as Record<string, PDFKit.PDFKitReference>;
+  for (const font of line.fonts) pageFonts[font.id] = font.ref();
+  const start = point(align ? x + width - line.width * size : x, y + BASELINE * size);
+  // pdfkit turns the page upside down so that y runs downwards, and the text is turned back.
+  pdf.addContent(`BT ${muted ? FILL.muted : FILL.text} ${size} 0 0 ${-size} ${start} Tm ${line.operators}ET`);
+}
+
+export const widthOf = (pdf: Pdf, text: string, style: TextStyle): number =>
+  (linesOf(pdf, text, Infinity, style)[0]?.width ?? 0) * style.size;
+
+export const heightOf = (pdf: Pdf, text: string, width: number, style: TextStyle): number =>
+  linesOf(pdf, text, width, style).length * LEADING * style.size;
+
+function nextLine(pdf: Pdf, line: Line, { x, y, width }: Box, style: TextStyle): number {
+  const height = LEADING * style.size;
+  const top = y + height > PAGE.bottom ? newPage(pdf) : y;
+  drawLine(pdf, line, { x, y: top, width }, style);
+  return top + height;
+}
+
+/** Wraps the text, on to further pages if need be, and answers where it ends. */
+export const write = (pdf: Pdf, text: string, { x, y, width }: Box, style: TextStyle): number =>
+  linesOf(pdf, text, width, style).reduce((top, line) => nextLine(pdf, line, { x, y: top, width }, style), y);
+
+/** The same for a long text, with a pause after each line: some scripts are slow to shape. */
+export function* writeLong(
+  pdf: Pdf,
+  text: string,
+  { x, y, width }: Box,
+  style: TextStyle,
+): Generator<void, number> {
+  for (const paragraph of text.split('\n')) {
+    for (const line of typesetterOf(pdf, style).flow(paragraph, width / style.size)) {
+      y = nextLine(pdf, line, { x, y, width }, style);
+      yield;
+    }
+  }
+  return y;
+}
+
+export function rule(pdf: Pdf, { x, y, width }: Box, weight: keyof typeof STROKE = 'hairline'): void {
+  pdf.addContent(`${STROKE[weight]} ${point(x, y)} m ${point(x + width, y)} l S`);
+}
+
+function newPage(pdf: Pdf): number {
+  pdf.addPage();
+  return PAGE.top;
 }
 
 export const fullWidth = (y: number): Box => ({ x: PAGE.left, y, width: PAGE.width });
 
 /** Where something this high can start: at `y`, or at the top of a new page. */
 export function roomFor(pdf: Pdf, y: number, height: number): number {
-  if (y + height + 4 <= PAGE.bottom) return y;
-  pdf.addPage();
-  return PAGE.top;
+  return y + height + 4 <= PAGE.bottom ? y : newPage(pdf);
 }
 
 export interface Letterhead {
@@ -107,36 +131,43 @@ export function letterhead(pdf: Pdf, { title, subtitle, label, value }: Letterhe
 
 /** Sits in the bottom margin, so that it never starts a page of its own. */
 export function footer(pdf: Pdf, left: string, right: string): void {
-  const y = PAGE.bottom + 10;
-  styled(pdf, { size: 7.5 }).fillColor(INK.muted).text(left, PAGE.left, y, { lineBreak: false });
-  pdf.text(right, PAGE.right - pdf.widthOfString(right), y, { lineBreak: false });
+  for (const [text, align] of [[left], [right, 'right']] as const) {
+    const style = { size: 7.5, muted: true, align };
+    for (const line of linesOf(pdf, text, Infinity, style))
+      drawLine(pdf, line, fullWidth(PAGE.bottom + 10), style);
+  }
 }
 
 /**
- * The bytes of a document that `draw` fills, yielding after each piece. At each yield the finished pages
+ * The bytes of a document that `draw` fills, yielding after each piece. Between pieces the finished pages
  * leave and other requests get a turn, so neither memory nor waiting grows with the document.
  */
 export async function* pdfBytes(
   { title, language }: { title: string; language: Language },
   draw: (pdf: Pdf) => AsyncIterator<void>,
 ): AsyncGenerator<Buffer> {
-  const pdf = new PDFDocument({
+  const document = new PDFDocument({
     size: 'A4',
-    margins: { top: PAGE.top, left: PAGE.left, right: PAGE.left, bottom: PAGE_HEIGHT - PAGE.bottom },
     autoFirstPage: false,
     lang: language,
     displayTitle: true,
     info: { Title: title },
   });
-  // pdfkit takes a fontkit font here, though its types do not say so.
-  for (const weight of ['regular', 'bold'] as const)
-    pdf.registerFont(weight, openFont(weight) as unknown as Buffer);
+  const pdf = Object.assign(document, {
+    typesetters: {
+      regular: createTypesetter(document, SOURCE_SANS.regular),
+      bold: createTypesetter(document, SOURCE_SANS.bold),
+    },
+  });
 
   const pieces = draw(pdf);
+  let turnEnds = performance.now() + TURN_MS;
   while (!(await pieces.next()).done) {
+    if (performance.now() < turnEnds) continue;
     let finished: Buffer | string | null;
     while ((finished = pdf.read() as Buffer | null)) yield finished;
     await setImmediate();
+    turnEnds = performance.now() + TURN_MS;
   }
   pdf.end();
   yield* pdf as AsyncIterable<Buffer>;

@@ -17,13 +17,18 @@ import {
   type Pdf,
   roomFor,
   rule,
+  widthOf,
   write,
+  writeLong,
 } from './pdf-document';
 
 const HEADING_HEIGHT = 25;
 const SIGNATURE_HEIGHT = 62;
-/** The sum at its longest, and the signature with a long name. */
+/** The signature with a long name. */
 const CLOSING_HEIGHT = 130;
+/** With room for some rows to wrap. */
+const SUM_ROW_HEIGHT = 21;
+const AMOUNT_WIDTH = 48;
 const LABEL = { size: 7.5, muted: true };
 const LABEL_HEIGHT = 11;
 const GAP = 6;
@@ -63,36 +68,48 @@ function drawSum(pdf: Pdf, { title, rows }: RouteSheet['sum'], box: Box): number
     const style = { size: 9.5, bold: row === rows.at(-1) };
     const line = { ...box, y: y + 2 };
     write(pdf, row.amount, line, { ...style, align: 'right' });
-    write(pdf, row.label, line, style);
-    const indent = pdf.widthOfString(row.label) + GAP;
-    const working = { ...line, x: box.x + indent, width: box.width - indent - 48 };
-    y = write(pdf, row.working, working, { ...style, muted: true }) + 4;
+    const labelEnd = write(pdf, row.label, { ...line, width: box.width - AMOUNT_WIDTH }, style);
+    const indent = widthOf(pdf, row.label, style) + GAP;
+    const working = { ...line, x: box.x + indent, width: box.width - indent - AMOUNT_WIDTH };
+    y = Math.max(labelEnd, write(pdf, row.working, working, { ...style, muted: true })) + 4;
     rule(pdf, { ...box, y });
   }
   return y;
 }
 
-/** The path came from a client, so only whole commands of sane numbers are drawn. */
+/** An SVG path as PDF operators. It came from a client, so only whole commands of sane numbers are drawn. */
 function strokesOf(path: string): string {
-  const point = String.raw`[ ,]*-?\d{1,5}(?:\.\d+)?[ ,]+-?\d{1,5}(?:\.\d+)?(?![\d.])`;
-  return path.match(new RegExp(`[ML](?:${point})+|Q(?:${point}${point})+`, 'g'))?.join('') ?? '';
+  let strokes = '';
+  for (const [command] of path.matchAll(/[MLQ][^MLQ]*/g)) {
+    const numbers = command.match(/-?\d*\.?\d+/g) ?? [];
+    if (numbers.some((number) => number.length > 20 || Math.abs(Number(number)) > 30_000)) continue;
+    // `v` is the nearest that PDF has to a quadratic curve.
+    const [count, operator] = command.startsWith('Q') ? [4, 'v'] : [2, 'l'];
+    for (let at = 0; at + count <= numbers.length; at += count) {
+      const isMove = at === 0 && command.startsWith('M');
+      if (isMove || strokes)
+        strokes += `${numbers.slice(at, at + count).join(' ')} ${isMove ? 'm' : operator} `;
+    }
+  }
+  return strokes;
 }
 
 function drawSignature(pdf: Pdf, { title, path, name }: RouteSheet['signature'], box: Box): number {
   const top = heading(pdf, title, box);
   const strokes = strokesOf(path ?? '');
-  if (strokes.startsWith('M')) {
+  if (strokes) {
     const scale = SIGNATURE_HEIGHT / SIGNATURE_BOX.height;
     pdf.save().translate(box.x + (box.width - SIGNATURE_BOX.width * scale) / 2, top);
     pdf.scale(scale).rect(0, 0, SIGNATURE_BOX.width, SIGNATURE_BOX.height).clip();
-    pdf.path(strokes).lineWidth(4).lineCap('round').lineJoin('round').stroke(INK.text).restore();
+    pdf.lineWidth(4).lineCap('round').lineJoin('round').strokeColor(INK.text);
+    pdf.addContent(strokes).stroke().restore();
   }
   rule(pdf, { ...box, y: top + SIGNATURE_HEIGHT });
   return write(pdf, name, { ...box, y: top + SIGNATURE_HEIGHT + 2 }, { size: 9.5 });
 }
 
 function drawClosing(pdf: Pdf, { sum, signature }: RouteSheet, from: number): number {
-  const y = roomFor(pdf, from, CLOSING_HEIGHT);
+  const y = roomFor(pdf, from, Math.max(CLOSING_HEIGHT, HEADING_HEIGHT + sum.rows.length * SUM_ROW_HEIGHT));
   if (sum.rows.length === 0) return drawSignature(pdf, signature, fullWidth(y));
   return Math.max(
     drawSum(pdf, sum, { x: PAGE.left, y, width: 295 }),
@@ -100,25 +117,22 @@ function drawClosing(pdf: Pdf, { sum, signature }: RouteSheet, from: number): nu
   );
 }
 
-function drawSheet(pdf: Pdf, sheet: RouteSheet): void {
+function* drawSheet(pdf: Pdf, sheet: RouteSheet) {
   let y = letterhead(pdf, { title: sheet.title, subtitle: sheet.providerName, ...sheet.caseRef });
   footer(pdf, sheet.footer.text, sheet.footer.jobId);
   for (const { title, rows } of sheet.sections) {
     y = sectionHeading(pdf, title, y);
     for (const row of rows) y = fieldRow(pdf, row, y);
+    yield;
   }
   y = drawClosing(pdf, sheet, y);
   for (const { title, text } of sheet.notes) {
-    y = write(pdf, text, fullWidth(sectionHeading(pdf, title, y) + 3), {
-      size: sheet.noteSize,
-      keepsLines: true,
-    });
+    y = yield* writeLong(pdf, text, fullWidth(sectionHeading(pdf, title, y) + 3), { size: sheet.noteSize });
   }
 }
 
 export async function* drawSheets(pdf: Pdf, jobs: AsyncIterable<SheetJob> | SheetJob[], language: Language) {
   for await (const job of jobs) {
-    drawSheet(pdf, routeSheetOf(job, language));
-    yield;
+    yield* drawSheet(pdf, routeSheetOf(job, language));
   }
 }

@@ -109,6 +109,8 @@ function acceptRide(
   ];
   const replaced = job.completion && {
     completion: CompletionData.parse(job.completion),
+    gpsKm: job.completion.gpsKm,
+    gpsEstimated: job.completion.gpsEstimated,
     signature: reporter.signature,
   };
   const event = acceptance(act, report, 'completed', { changes, ...(replaced && { replaced }) });

@@ -6,7 +6,7 @@ import type { Statement } from '@taxi/domain/billing/statement';
 import type { Side } from '@taxi/domain/jobs/visibility';
 import type { SheetJob } from '@taxi/domain/route-sheet/template';
 import type { Executor } from '../../../db/database';
-import { sheetJobs } from '../../route-sheet';
+import { atVersions, sheetJobs } from '../../route-sheet';
 import type { Visitor } from '../statements';
 
 /** Notes each job's figures while its statement is read, so that its route sheet agrees with its line. */
@@ -25,7 +25,8 @@ export function collectSheets(executor: Executor, side: Side) {
 
   function of({ lines }: Statement): AsyncIterable<SheetJob> {
     const jobIds = new Set(lines.map(({ jobId }) => jobId).filter((id) => billed.has(id)));
-    return asBilled(sheetJobs(executor, side, [...jobIds]));
+    const asClosed = atVersions((id) => billed.get(id)?.[1].version);
+    return asBilled(sheetJobs(executor, side, [...jobIds], asClosed));
   }
 
   return { visit, of };
