@@ -13,7 +13,7 @@ const FormJob = TappedJob.extend({
   timeZone: z.string(),
   boardedAt: z.string().nullable(),
   tariff: z.custom<TariffTerms | null>(),
-  baseLegs: BaseLegs.nullable().catch(null),
+  baseLegs: BaseLegs.nullish().catch(null),
   passengers: z.number().catch(1),
   capEur: z.number().nullable(),
   capKm: z.number().nullable(),
