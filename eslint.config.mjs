@@ -15,7 +15,17 @@ const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { p
 const otherApp = (regex) => ({ regex, message: 'The app and the server share only the domain package.' });
 
 /** The features that others may use, lowest first. Each may use only those before it; the rest may use them all. */
-const SERVER_LENDERS = ['geocode', 'orgs', 'auth', 'route-sheet', 'billing', 'jobs', 'messages', 'photos'];
+const SERVER_LENDERS = [
+  'geocode',
+  'orgs',
+  'auth',
+  'route-sheet',
+  'billing',
+  'directory',
+  'jobs',
+  'messages',
+  'photos',
+];
 const APP_LENDERS = [
   'addresses',
   'alerts',
@@ -26,6 +36,7 @@ const APP_LENDERS = [
   'billing',
   'partners',
   'team',
+  'directory',
   'driver',
   'settings',
   'job',

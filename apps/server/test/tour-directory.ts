@@ -13,6 +13,9 @@ export async function visitDirectory({ site, visit }: { site: Site; visit: Visit
     params: { id },
     body: { paused: true, equipment: ['pet'], hours: [{ days: [1], from: '08:00', to: '20:00' }] },
   });
+  await visit(operator, directoryApi.import, {
+    body: Buffer.from('Nombre;Latitud;Longitud\nTaxi Duero;41,76;-2,46'),
+  });
   await visit(operator, directoryApi.list);
   await visit(dispatcher, directoryApi.updateOwnProfile, { body: area });
   await visit(dispatcher, directoryApi.ownProfile);

@@ -1,16 +1,20 @@
 import { BLANK_PROFILE, OwnProfile, type Provider } from '@taxi/domain/directory/provider';
 import type { Executor } from '../db/database';
 
-/** The columns of a `Provider`, for a query over `PROVIDERS_OF_COMPANY`. */
-export const PROVIDER_COLUMNS = `link.provider_org_id as "providerOrgId", link.paused, link.preference,
-  org.name, org.tax_id as "taxId", org.phone, org.time_zone as "timeZone", org.listed_by is null as "hasAccount",
-  coalesce(profile.contact_name, '') as "contactName", coalesce(profile.email, '') as email,
-  coalesce(profile.language, '${BLANK_PROFILE.language}') as language, coalesce(profile.base_label, '') as "baseLabel",
+/** What the ranking needs of a provider, for a query over `PROVIDERS_OF_COMPANY`. Each reads the same as JSON. */
+export const CAPACITY_COLUMNS = `link.provider_org_id as "providerOrgId", link.paused, link.preference,
+  org.name, org.time_zone as "timeZone", coalesce(profile.hours, '[]') as hours,
   profile.base_lat as "baseLat", profile.base_lng as "baseLng", profile.radius_km as "radiusKm",
-  coalesce(profile.hours, '[]') as hours, profile.closed_until as "closedUntil",
-  greatest(profile.seats, (select max(seats) from vehicles where org_id = org.id and active)) as seats,
-  array(select unnest(profile.equipment) union
-        select unnest(equipment) from vehicles where org_id = org.id and active order by 1) as equipment`;
+  to_char(profile.closed_until at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "closedUntil",
+  case when org.listed_by is not null then profile.seats
+    else greatest(profile.seats, (select max(seats) from vehicles where org_id = org.id and active)) end as seats,
+  case when org.listed_by is not null then coalesce(profile.equipment, '{}')
+    else array(select unnest(profile.equipment) union
+               select unnest(equipment) from vehicles where org_id = org.id and active order by 1) end as equipment`;
+
+const PROVIDER_COLUMNS = `${CAPACITY_COLUMNS}, org.tax_id as "taxId", org.phone, org.listed_by is null as "hasAccount",
+  coalesce(profile.contact_name, '') as "contactName", coalesce(profile.email, '') as email,
+  coalesce(profile.language, '${BLANK_PROFILE.language}') as language, coalesce(profile.base_label, '') as "baseLabel"`;
 
 /** `$1` is the company. */
 export const PROVIDERS_OF_COMPANY = `provider_links link

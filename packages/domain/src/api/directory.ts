@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { ImportReport, MAX_IMPORT_BYTES, SPREADSHEET_TYPES } from '../directory/import-report';
 import { NewProvider, OwnProfile, Provider, ProviderChanges } from '../directory/provider';
-import { ById, endpoint } from './endpoint';
+import { ById, Bytes, endpoint } from './endpoint';
 
 export const directoryApi = {
   list: endpoint({
@@ -27,6 +28,19 @@ export const directoryApi = {
     params: ById,
     body: ProviderChanges,
     response: Provider,
+  }),
+  import: endpoint({
+    method: 'POST',
+    path: '/providers/import',
+    summary: 'Add and update providers from a CSV or XLSX file',
+    permission: 'assistanceAdmin',
+    query: z.object({
+      preview: z.enum(['true', 'false']).optional().describe('Report, and change nothing.'),
+    }),
+    body: Bytes,
+    consumes: SPREADSHEET_TYPES,
+    maxBodyBytes: MAX_IMPORT_BYTES,
+    response: ImportReport,
   }),
   ownProfile: endpoint({
     method: 'GET',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { Id } from '../common/fields';
+import { ProviderQuote } from '../directory/ranking';
 import { MAX_STOPS, NewStop, RequestDetails } from '../jobs/inputs';
 import { Arrival } from '../roads/arrival';
 import { RouteLine, Trip } from '../roads/trip';
@@ -21,17 +21,13 @@ export const QuoteRequest = RequestDetails.pick({
 });
 export type QuoteRequest = z.infer<typeof QuoteRequest>;
 
-export const ProviderQuote = z.object({
-  providerOrgId: Id,
-  name: z.string(),
-  approachKm: z.number().nullable().describe("From the provider's base to the pickup."),
-  fareEur: z.number().nullable().describe('With no waiting or tolls. Null without a tariff.'),
-});
-export type ProviderQuote = z.infer<typeof ProviderQuote>;
-
 export const Quote = Trip.extend({
   line: RouteLine,
-  providers: z.array(ProviderQuote).describe('Best first. A dispatcher gets their own firm.'),
+  providers: z
+    .array(ProviderQuote)
+    .describe(
+      'Best first, without the paused or those whose area leaves the pickup out. A dispatcher gets their own firm.',
+    ),
 });
 export type Quote = z.infer<typeof Quote>;
 

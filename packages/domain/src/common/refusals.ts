@@ -30,6 +30,11 @@ export const REFUSALS = {
   role_mismatch: [422, 'That role does not fit the organisation or the member.'],
   last_admin: [422, 'An organisation needs at least one admin.'],
   plate_taken: [422, 'A vehicle with that plate already exists.'],
+  unreadable_spreadsheet: [400, 'That file cannot be read. Save it as CSV or XLSX.'],
+  unknown_headings: [
+    400,
+    'The file needs a row of headings: Nombre or Name, and another such as Teléfono or Town.',
+  ],
   not_linked: [422, 'That provider is not linked to your company.'],
   on_a_ride: [422, 'A driver cannot go off duty during a ride.'],
   cannot_be_on_call: [422, 'Only an active dispatcher with a phone number can be on call.'],

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { addMs, MINUTE, msBetween } from '../common/time';
 import { deadlinesOf } from './deadlines';
-import { DEFAULT_WAITS, nextProviderId } from './settings';
+import { DEFAULT_WAITS } from './settings';
 
 const START = '2027-03-01T09:00:00.000Z';
 const at = (minutes) => addMs(START, minutes * MINUTE);
@@ -63,18 +63,5 @@ describe('deadlines', () => {
       }),
       { seed: 7 },
     );
-  });
-});
-
-describe('the next provider', () => {
-  const providers = ['a', 'b', 'c', 'd'].map((id) => ({ providerOrgId: id, takesForwarded: id !== 'c' }));
-
-  test.each([
-    ['a', [], 'b'],
-    ['d', [], 'a'],
-    ['b', ['a'], 'd'],
-    ['d', ['a', 'b'], null],
-  ])('after %s, with %j tried, is %s', (providerOrgId, triedProviderIds, next) => {
-    expect(nextProviderId({ providerOrgId, triedProviderIds }, providers)).toBe(next);
   });
 });

@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import { because, Id } from '../common/fields';
+import { MAX_PROVIDERS } from '../directory/provider';
 import { UNANSWERED_AFTER_MIN } from '../jobs/attention';
-import type { Job } from '../jobs/model';
 
 export const MIN_WAIT_MIN = 1;
 const MAX_WAIT_MIN = 120;
-const MAX_PROVIDERS = 5000;
 
 const Minutes = z.int().min(MIN_WAIT_MIN).max(MAX_WAIT_MIN);
 
@@ -27,6 +26,7 @@ export const DEFAULT_WAITS: Waits = { remindAfterMin: UNANSWERED_AFTER_MIN, esca
 export const ProviderEscalation = Waits.extend({
   providerOrgId: Id,
   takesForwarded: z.boolean().describe('Whether requests may be passed on to it automatically.'),
+  isPlaced: z.boolean().default(true).describe('False keeps its waits, and gives it no place in the order.'),
 });
 export type ProviderEscalation = z.infer<typeof ProviderEscalation>;
 
@@ -36,12 +36,12 @@ const hasNoRepeats = (providers: ProviderEscalation[]) =>
 export const EscalationSettings = z.object({
   autoForward: z
     .boolean()
-    .describe('Pass a rejected or unanswered request down `providers` with no operator.'),
+    .describe('Pass a rejected or unanswered request to the next of the ranking with no operator.'),
   providers: z
     .array(ProviderEscalation.refine(remindsInTime, REMINDS_TOO_LATE))
     .max(MAX_PROVIDERS)
     .refine(hasNoRepeats, because('invalid'))
-    .describe('The linked providers, in the order in which they are tried.'),
+    .describe('The linked providers, in the order that the company prefers.'),
 });
 
 const LinkedProvider = ProviderEscalation.extend({ providerName: z.string() });
@@ -50,11 +50,3 @@ export type LinkedProvider = z.infer<typeof LinkedProvider>;
 /** The settings as they are answered: every linked provider, with its name. */
 export const CompanyEscalation = EscalationSettings.extend({ providers: z.array(LinkedProvider) });
 export type CompanyEscalation = z.infer<typeof CompanyEscalation>;
-
-/** Where a request goes by itself, if anywhere: the first provider of the list that has not had it. */
-export function nextProviderId(job: Job, providers: ProviderEscalation[]): string | null {
-  const tried = new Set([job.providerOrgId, ...job.triedProviderIds]);
-  return (
-    providers.find((next) => next.takesForwarded && !tried.has(next.providerOrgId))?.providerOrgId ?? null
-  );
-}

@@ -12,7 +12,13 @@ export const ALERT_CHANNELS = {
   changes: { id: 'jobs', sound: 'default' },
 } as const;
 
-const NEW_WORK: readonly string[] = ['new_job', 'still_waiting', 'assigned', 'test'] satisfies PushKind[];
+const NEW_WORK: readonly string[] = [
+  'new_job',
+  'still_waiting',
+  'assigned',
+  'nobody_left',
+  'test',
+] satisfies PushKind[];
 
 /** Work that waits for an answer rings long, and unlike anything else on the phone. */
 export const channelOf = (kind = '') => ALERT_CHANNELS[NEW_WORK.includes(kind) ? 'newJobs' : 'changes'];

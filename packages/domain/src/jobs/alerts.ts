@@ -91,6 +91,11 @@ const KINDS = {
   },
   still_waiting: { to: ['dispatchers'], en: 'A job is still waiting', es: 'Un servicio sigue esperando' },
   unanswered: { to: ['operators'], en: 'No answer from the provider', es: 'El proveedor no responde' },
+  nobody_left: {
+    to: ['operators'],
+    en: 'No provider left: find a taxi',
+    es: 'No quedan proveedores: busca un taxi',
+  },
   due_without_driver: {
     to: ['dispatchers'],
     en: 'Due soon with no driver',

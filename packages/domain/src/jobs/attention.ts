@@ -22,7 +22,7 @@ export const isForLater = (job: Job, now: Instant): boolean =>
 export const dueSoonAt = (job: Job): Instant => addMs(job.scheduledAt, -DUE_SOON_MS);
 
 /** The taxi is late for the pickup after this. */
-export const arrivalDueAt = (job: Job): Instant =>
+export const arrivalDueAt = (job: Pick<Job, 'promisedAt' | 'createdAt' | 'scheduledAt'>): Instant =>
   job.promisedAt ?? addMs(job.scheduledAt, isBooking(job) ? 0 : UNPROMISED_ARRIVAL_MS);
 
 /** When a request has waited too long, given the minutes that a call for now may wait. */

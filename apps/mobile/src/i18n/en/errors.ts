@@ -33,6 +33,8 @@ export const errors = {
     role_mismatch: 'That role does not fit this company or member.',
     last_admin: 'A company needs at least one admin. Make someone else an admin first.',
     plate_taken: 'You already have a vehicle with that plate.',
+    unreadable_spreadsheet: 'That file cannot be read. Save it as CSV or XLSX, with no password.',
+    unknown_headings: 'The file needs a row of headings: Name, and another such as Phone or Town.',
     not_linked: 'That provider is not linked to your company.',
     on_a_ride: 'Finish the ride before going off duty.',
     cannot_be_on_call: 'Only a dispatcher with a phone number can be on call.',

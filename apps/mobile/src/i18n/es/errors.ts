@@ -33,6 +33,9 @@ export const errors: Translation<typeof english> = {
     role_mismatch: 'Ese rol no es compatible con esta empresa o esta persona.',
     last_admin: 'La empresa necesita al menos un administrador. Nombra antes a otra persona.',
     plate_taken: 'Ya tienes un vehículo con esa matrícula.',
+    unreadable_spreadsheet: 'No se puede leer ese archivo. Guárdalo como CSV o XLSX, sin contraseña.',
+    unknown_headings:
+      'El archivo necesita una fila de encabezados: Nombre y otro, como Teléfono o Localidad.',
     not_linked: 'Ese proveedor no está vinculado a tu empresa.',
     on_a_ride: 'Termina el trayecto antes de quedar fuera de servicio.',
     cannot_be_on_call: 'Solo puede estar de guardia un coordinador con teléfono.',

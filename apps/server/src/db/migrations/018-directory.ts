@@ -6,6 +6,8 @@ alter table provider_links
   add column paused boolean not null default false,
   add column preference text not null default 'normal' check (preference in ('preferred', 'normal', 'last_resort'));
 
+alter table link_escalations alter column place drop not null;
+
 create table provider_profiles (
   provider_org_id uuid primary key references organisations,
   contact_name text not null default '',

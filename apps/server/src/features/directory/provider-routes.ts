@@ -4,7 +4,7 @@ import { Standing } from '@taxi/domain/directory/provider';
 import type { Context } from '../../context';
 import { isLinked, lockOrganisation } from '../../core/organisations';
 import { loadDirectory, loadProvider } from '../../core/providers';
-import { addProviders, changed, detailsOf, saveDetails, saveStanding } from './store';
+import { addProviders, changed, detailsOf, saveListed, saveStanding } from './store';
 
 export function registerProviderRoutes({ api, db, bus, organisations }: Context): void {
   const refreshScreens = (orgId: string) => () => bus.publish('changed', { topic: 'links', orgIds: [orgId] });
@@ -29,10 +29,8 @@ export function registerProviderRoutes({ api, db, bus, organisations }: Context)
       if (Object.keys(body).some((field) => !(field in Standing.shape))) {
         if (provider.hasAccount)
           throw new Refusal('forbidden', { detail: 'A provider with an account keeps its own details.' });
-        await saveDetails(tx, id, provider);
-        await organisations.invalidate(tx, id);
-      }
-      await saveStanding(tx, orgId, id, provider);
+        await saveListed(tx, organisations, orgId, [provider]);
+      } else await saveStanding(tx, orgId, id, provider);
       tx.afterCommit(refreshScreens(orgId));
       return found(await loadProvider(tx, orgId, id));
     },

@@ -11,11 +11,14 @@ import {
   type OwnProfile,
   type ProviderChanges,
   type ProviderDetails,
-  ProviderProfile,
+  type ProviderProfile,
+  type Provider,
   type Standing,
 } from '@taxi/domain/directory/provider';
 import { DEFAULT_TIME_ZONE } from '@taxi/domain/orgs/model';
+import type { Organisations } from '../../core/organisations';
 import { bulkWrite } from '../../db/bulk-write';
+import { asColumns, snakeCase } from '../../db/columns';
 import type { Transaction } from '../../db/database';
 import { newCode, newId } from '../../runtime/secrets';
 
@@ -47,6 +50,14 @@ export function requireRoom(providers: number): void {
     throw new Refusal('limit_reached', { detail: `A directory holds at most ${MAX_PROVIDERS} providers.` });
 }
 
+export async function countProviders(tx: Transaction, companyId: string): Promise<number> {
+  const [links] = await tx.prepared<{ count: number }>(
+    'select count(*)::int from provider_links where assistance_org_id = $1 and active',
+    [companyId],
+  );
+  return links?.count ?? 0;
+}
+
 /** Lists providers with no account, and answers with their ids. The caller holds the company's lock. */
 export async function addProviders(
   tx: Transaction,
@@ -54,11 +65,7 @@ export async function addProviders(
   providers: ProviderDetails[],
   now: Instant,
 ): Promise<string[]> {
-  const [listed] = await tx.prepared<{ count: number }>(
-    'select count(*)::int from provider_links where assistance_org_id = $1 and active',
-    [companyId],
-  );
-  requireRoom((listed?.count ?? 0) + providers.length);
+  requireRoom((await countProviders(tx, companyId)) + providers.length);
 
   const added = providers.map((provider) => ({ ...provider, id: newId() }));
   await bulkWrite(
@@ -96,15 +103,39 @@ export async function saveProfile({ sql }: Transaction, providerOrgId: string, p
     .execute();
 }
 
-/** For a provider with no account. */
-export async function saveDetails(tx: Transaction, providerOrgId: string, details: ProviderDetails) {
-  const { name, taxId, phone } = details;
-  await tx.sql
-    .updateTable('organisations')
-    .set({ name, taxId, phone, timeZone: zoneOf(details) })
-    .where('id', '=', providerOrgId)
-    .execute();
-  await saveProfile(tx, providerOrgId, { ...ProviderProfile.parse(details), closedUntil: null });
+const PROFILE_COLUMNS = Object.keys(BLANK_PROFILE).map(snakeCase);
+
+// Through `listed`, so that a record claimed in the meantime is left to its provider.
+const UPDATE_LISTED = `with listed as (
+    update organisations org set name = given.name, tax_id = given.tax_id, phone = given.phone, time_zone = given.time_zone
+    from json_populate_recordset(null::organisations, $2) given where org.id = given.id and org.listed_by = $1 returning org.id
+  ), profiles as (
+    update provider_profiles profile set ${PROFILE_COLUMNS.map((column) => `${column} = given.${column}`).join(', ')}
+    from json_populate_recordset(null::provider_profiles, $2) given
+    where profile.provider_org_id = given.provider_org_id and given.provider_org_id = any (array(select id from listed))
+  )
+  update provider_links link set paused = given.paused, preference = given.preference
+  from json_populate_recordset(null::provider_links, $2) given
+  where link.assistance_org_id = $1 and link.provider_org_id = given.provider_org_id
+    and given.provider_org_id = any (array(select id from listed))`;
+
+/** Stores everything about providers that have no account. */
+export async function saveListed(
+  tx: Transaction,
+  organisations: Organisations,
+  companyId: string,
+  providers: Provider[],
+) {
+  const rows = providers.map((provider) => ({
+    ...provider,
+    id: provider.providerOrgId,
+    timeZone: zoneOf(provider),
+  }));
+  await tx.prepared(UPDATE_LISTED, [
+    companyId,
+    JSON.stringify(rows.map((row) => asColumns(row, { keepNulls: false }))),
+  ]);
+  await organisations.invalidate(tx, ...rows.map(({ id }) => id));
 }
 
 export async function saveStanding(

@@ -170,7 +170,7 @@ describe('automatic forwarding', () => {
     await wait(0);
     await wait(30);
     expect(await live()).toMatchObject([{ providerOrgId: third.orgId, status: 'received' }]);
-    expect(await alertsOf(company.operator)).toEqual(['unanswered', 'rejected', 'unanswered']);
+    expect(await alertsOf(company.operator)).toEqual(['unanswered', 'rejected', 'unanswered', 'nobody_left']);
 
     const seenByFirst = JSON.stringify(await dispatcher.call(jobsApi.get, { params: first }));
     const seenBySecond = JSON.stringify(await second.call(jobsApi.get, { params: atSecond }));

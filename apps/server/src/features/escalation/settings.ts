@@ -39,6 +39,7 @@ export function loadProviders({ sql }: Executor, orgId: string): Promise<LinkedP
       row.fn.coalesce('remindAfterMin', row.lit(DEFAULT_WAITS.remindAfterMin)).as('remindAfterMin'),
       row.fn.coalesce('escalateAfterMin', row.lit(DEFAULT_WAITS.escalateAfterMin)).as('escalateAfterMin'),
       row.fn.coalesce('takesForwarded', row.lit(true)).as('takesForwarded'),
+      row('place', 'is not', null).$castTo<boolean>().as('isPlaced'),
     ])
     .where('link.assistanceOrgId', '=', orgId)
     .where('link.active', '=', true)
@@ -67,7 +68,13 @@ export function registerSettings({ api, db }: Context): void {
 
     await tx.sql.deleteFrom('linkEscalations').where('assistanceOrgId', '=', assistanceOrgId).execute();
     await bulkWrite(tx, [
-      { linkEscalations: providers.map((provider, place) => ({ ...provider, assistanceOrgId, place })) },
+      {
+        linkEscalations: providers.map(({ isPlaced, ...provider }, place) => ({
+          ...provider,
+          assistanceOrgId,
+          place: isPlaced ? place : null,
+        })),
+      },
     ]);
     return { autoForward, providers: await loadProviders(tx, assistanceOrgId) };
   });

@@ -3,6 +3,6 @@ import type { ProviderEscalation } from '@taxi/domain/escalation/settings';
 declare module '../../db/tables' {
   interface Tables {
     companyEscalations: { assistanceOrgId: string; autoForward: boolean };
-    linkEscalations: ProviderEscalation & { assistanceOrgId: string; place: number };
+    linkEscalations: Omit<ProviderEscalation, 'isPlaced'> & { assistanceOrgId: string; place: number | null };
   }
 }

@@ -11,6 +11,9 @@ import { createRegions } from './regions';
 import { registerSavedPlaces } from './saved-places';
 
 export { municipalityAt } from './import/municipalities';
+export { cleanCell, parseNumber, parsePostcode } from './import/cells';
+export { CSV_OPTIONS, DELIMITERS } from './import/csv-rows';
+export { nearestStarterTown } from './import/starter-towns';
 
 export function registerGeocode(context: Context): void {
   const { api, db, organisations, background } = context;

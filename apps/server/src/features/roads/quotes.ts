@@ -1,11 +1,17 @@
 import { isDeepStrictEqual } from 'node:util';
 import { roadsApi } from '@taxi/domain/api/roads';
+import { found } from '@taxi/domain/common/refusals';
+import { baseOf } from '@taxi/domain/directory/coverage';
+import { type Demand, demandOf } from '@taxi/domain/directory/fit';
+import type { ProviderQuote } from '@taxi/domain/directory/ranking';
 import { placesOf } from '@taxi/domain/jobs/model';
-import type { Actor } from '@taxi/domain/orgs/access';
 import { expectedFareEur } from '@taxi/domain/roads/quote';
+import type { Trip } from '@taxi/domain/roads/trip';
 import type { Context } from '../../context';
+import { loadProfile } from '../../core/providers';
 import { PATIENCE_MS } from '../../core/roads';
 import { tariffFor } from '../billing';
+import { rankProviders } from '../directory';
 
 /** Gives a new job its quote, and renews it when an edit moves a place or finds it still an estimate. */
 export function keepQuotes({ jobs, roads }: Context): void {
@@ -19,33 +25,38 @@ export function keepQuotes({ jobs, roads }: Context): void {
   });
 }
 
-export function registerQuotes({ api, db, roads }: Context): void {
-  function providersOf({ role, orgId }: Actor) {
-    const organisations = db.sql.selectFrom('organisations').select(['id', 'name', 'timeZone']);
-    if (role === 'dispatcher') return organisations.where('id', '=', orgId).execute();
-    return organisations
-      .innerJoin('providerLinks', 'providerOrgId', 'id')
-      .where((row) => row.and({ assistanceOrgId: orgId, active: true }))
-      .execute();
+export function registerQuotes(context: Context): void {
+  const { api, db, roads, organisations } = context;
+
+  async function ownQuote(
+    providerOrgId: string,
+    { at: scheduledAt, passengers, pickup, destination }: Demand,
+    trip: Trip,
+  ): Promise<ProviderQuote> {
+    const { name, timeZone } = found(await organisations.get(providerOrgId));
+    const tariff = await tariffFor(db, providerOrgId, null, scheduledAt);
+    const base = baseOf(await loadProfile(db, providerOrgId));
+    const baseLegs = base && (await roads.baseLegs(tariff, { base, pickup, destination }, PATIENCE_MS.write));
+    const fareEur = expectedFareEur({ tariff, scheduledAt, timeZone, passengers, baseLegs }, trip);
+    return {
+      providerOrgId,
+      name,
+      approachKm: null,
+      approachMin: null,
+      fareEur,
+      preference: 'normal',
+      record: null,
+      shortfalls: [],
+    };
   }
 
   api.handle(roadsApi.quote, async ({ actor, body, now }) => {
-    const scheduledAt = body.scheduledAt ?? now;
-    const companyId = actor.role === 'operator' ? actor.orgId : null;
-    const [route, providers] = await Promise.all([
-      roads.route(placesOf(body), PATIENCE_MS.screen),
-      providersOf(actor),
-    ]);
-    const quotes = await Promise.all(
-      providers.map(async ({ id, name, timeZone }) => {
-        const tariff = await tariffFor(db, id, companyId, scheduledAt);
-        const fareEur = expectedFareEur(
-          { tariff, scheduledAt, timeZone, passengers: body.passengers, baseLegs: null },
-          route,
-        );
-        return { providerOrgId: id, name, approachKm: null, fareEur };
-      }),
-    );
-    return { ...route, providers: quotes.sort((a, b) => (a.fareEur ?? Infinity) - (b.fareEur ?? Infinity)) };
+    const demand = demandOf(body, now);
+    const route = roads.route(placesOf(body), PATIENCE_MS.screen);
+    const providers =
+      actor.role === 'operator'
+        ? await rankProviders(context, actor.orgId, demand, route, now)
+        : [await ownQuote(actor.orgId, demand, await route)];
+    return { ...(await route), providers };
   });
 }

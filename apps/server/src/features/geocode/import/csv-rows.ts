@@ -11,8 +11,8 @@ import {
 } from './columns';
 
 const MAX_LINES_ABOVE_HEADER = 30;
-const DELIMITERS = [',', ';', '\t', '|'];
-const CSV_OPTIONS: Options = {
+export const DELIMITERS = [',', ';', '\t', '|'];
+export const CSV_OPTIONS: Options = {
   relax_column_count: true,
   relax_quotes: true,
   ltrim: true,
