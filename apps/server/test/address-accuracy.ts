@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { distanceKm, type Point } from '@taxi/domain/common/geo';
 import { parse } from 'csv-parse/sync';
-import { sharedDataFile } from './real-data';
+import { realDataFile } from './real-data';
 import { type ListedDoor, pick, type Respell, seededRandom } from './respellings';
 
 export interface Case extends Point {
@@ -13,12 +13,12 @@ const IMPORT_FILES = ['madrid-addresses.csv', 'madrid-streets.csv', 'places.csv'
 
 /** The paths of the real files to import, or undefined when they are missing. */
 export function realAddressFiles(): string[] | undefined {
-  if (!sharedDataFile('madrid-addresses.csv')) return undefined;
-  return IMPORT_FILES.flatMap((name) => sharedDataFile(name) ?? []);
+  if (!realDataFile('madrid-addresses.csv')) return undefined;
+  return IMPORT_FILES.flatMap((name) => realDataFile(name) ?? []);
 }
 
 export function readRealRows<Column extends string>(name: string): Record<Column, string>[] {
-  const path = sharedDataFile(name);
+  const path = realDataFile(name);
   return path ? parse<Record<Column, string>>(readFileSync(path), { columns: true }) : [];
 }
 

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { cleanTripErrors, JUMP_KM, measurePortoTrips } from './porto-trips';
-import { sharedDataFile } from './real-data';
+import { realDataFile } from './real-data';
 
-const path = sharedDataFile('porto-trips.csv');
+const path = realDataFile('porto-trips.csv');
 
 describe.skipIf(!path)('the GPS distance of real taxi trips', () => {
   test('is within 2 % of the plain sum on clean ones', () => {

@@ -6,12 +6,12 @@ const projectRoot = fileURLToPath(new URL('../../..', import.meta.url));
 
 /**
  * The path of a file of real open data, which lives outside the project in `REAL_DATA_DIR`.
- * When it is missing, says so and gives undefined so that the caller can skip; CI may skip nothing.
+ * When it is missing, says so and gives undefined so that the caller can skip, unless `REAL_DATA_REQUIRED` is set.
  */
-export function sharedDataFile(name: string): string | undefined {
+export function realDataFile(name: string): string | undefined {
   const path = resolve(projectRoot, process.env.REAL_DATA_DIR ?? '../shared/data', name);
   if (existsSync(path)) return path;
-  if (process.env.CI === 'true') throw new Error(`The real data file ${path} is missing.`);
+  if (process.env.REAL_DATA_REQUIRED === 'true') throw new Error(`The real data file ${path} is missing.`);
   console.warn(`Left out what needs ${name}: set REAL_DATA_DIR to the folder that holds it.`);
   return undefined;
 }

@@ -14,7 +14,7 @@ import type { Clock } from '../runtime/clock';
 import { perMinuteLimiter } from '../runtime/limits';
 import { seal, unseal } from '../runtime/secrets';
 import { createDownloads } from './downloads';
-import { type Idempotency, IDEMPOTENCY_KEY_HEADER } from './idempotency';
+import { type Idempotency, IDEMPOTENCY_KEY_HEADER, reviseReceipt } from './idempotency';
 import { routeSchema, successStatus } from './openapi';
 import { addUploadRoute, bodyText } from './uploads';
 
@@ -168,11 +168,17 @@ export function createApi({ http, db, clock, callers, idempotently, rateLimit }:
       return idempotently<string, ResponseOf<E>>(request, owner?.id ?? asked, {
         async run(receipt) {
           await options.before?.(call);
-          return db.transaction(async (tx) => {
+          let recorded = '';
+          const answer = await db.transaction(async (tx) => {
             const answer = await handler({ ...call, tx });
-            if (receipt) await bulkWrite(tx, [receipt(seal(JSON.stringify({ answer }), secret))]);
+            recorded = JSON.stringify({ answer });
+            if (receipt) await bulkWrite(tx, [receipt(seal(recorded, secret))]);
             return answer;
           });
+          // How a mail went is only known after the commit, and a repeat must say it too.
+          const given = JSON.stringify({ answer });
+          if (receipt && given !== recorded) await reviseReceipt(db, receipt(seal(given, secret)));
+          return answer;
         },
         async replay(sealed) {
           const opened = unseal(sealed, secret);

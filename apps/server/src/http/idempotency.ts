@@ -39,6 +39,11 @@ const FIND = `select replace(id::text, '-', '') as id, fingerprint, outcome from
 const isRuleRefusal = (error: unknown): error is Refusal =>
   error instanceof Refusal && [409, 422].includes(error.status);
 
+export async function reviseReceipt(db: Database, { idempotencyKeys = [] }: Rows): Promise<void> {
+  for (const { id, outcome } of idempotencyKeys)
+    await db.sql.updateTable('idempotencyKeys').set({ outcome }).where('id', '=', id).execute();
+}
+
 export type Idempotency = ReturnType<typeof createIdempotency>;
 
 export function createIdempotency(db: Database, clock: Clock, background: Background) {

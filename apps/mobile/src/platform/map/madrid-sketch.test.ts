@@ -2,12 +2,12 @@ import { readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
 import { distanceKm } from '@taxi/domain/common/geo';
-import { sharedDataFile } from '../../../../server/test/real-data';
+import { realDataFile } from '../../../../server/test/real-data';
 import { MADRID_AVENUES, MADRID_MOTORWAYS } from './madrid-sketch';
 
 const STEPS = 40;
-const roadPoints = sharedDataFile('road-km-points.csv');
-const doors = sharedDataFile('madrid-addresses.csv');
+const roadPoints = realDataFile('road-km-points.csv');
+const doors = realDataFile('madrid-addresses.csv');
 const read = (path: string): Record<string, string>[] => parse(readFileSync(path), { columns: true });
 
 function medianKmOff(points: [number, number][], surveyed: { lat: number; lng: number }[]) {

@@ -4,14 +4,14 @@ import { join } from 'node:path';
 import pino from 'pino';
 import { expect, onTestFinished, test } from 'vitest';
 import { createRoads, PATIENCE_MS } from '.';
-import { sharedDataFile } from '../../../test/real-data';
+import { realDataFile } from '../../../test/real-data';
 import { temporaryFolder } from '../../../test/temporary-folder';
 import { readConfig } from '../../config';
 import { createBackground } from '../../runtime/background';
 import { buildRoadGraph, currentGraph } from './graph';
 
-const national = sharedDataFile('osm/spain-main-roads.osm.pbf');
-const city = sharedDataFile('osm/las-palmas.osm.pbf');
+const national = realDataFile('osm/spain-main-roads.osm.pbf');
+const city = realDataFile('osm/las-palmas.osm.pbf');
 
 const TO_SORIA = [
   { lat: 40.4168, lng: -3.7038 },

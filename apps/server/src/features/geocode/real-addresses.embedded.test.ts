@@ -15,7 +15,7 @@ import {
   typedAddresses,
   typedKilometres,
 } from '../../../test/address-accuracy';
-import { sharedDataFile } from '../../../test/real-data';
+import { realDataFile } from '../../../test/real-data';
 import { MISSPELLINGS, RESPELLINGS } from '../../../test/respellings';
 import { AddressBook } from './import/address-book';
 import { readInto } from './import/read-into';
@@ -86,7 +86,7 @@ describe.skipIf(!files)('on real open data', () => {
   test.each(['ContenedoresRopa.csv', 'Hidrantes_Datos_Abiertos_2021.csv', 'calles_SER_2025.csv'])(
     "the doors of the city's %s are where the register has them",
     async (name) => {
-      const cases = (await entriesOf([sharedDataFile(`import-samples/${name}`)!])).flatMap(
+      const cases = (await entriesOf([realDataFile(`import-samples/${name}`)!])).flatMap(
         ({ name, town, marks }) =>
           (marks?.numbers ?? []).map((number, at) => ({
             query: `${name} ${number}, ${town}`,

@@ -5,12 +5,12 @@ import { distanceKm, type Point } from '@taxi/domain/common/geo';
 import { describe, expect, test } from 'vitest';
 import { readRealRows, shareWithin } from '../../../test/address-accuracy';
 import { casesIn } from '../../../test/map-coverage';
-import { sharedDataFile } from '../../../test/real-data';
+import { realDataFile } from '../../../test/real-data';
 import { AddressBook } from './import/address-book';
 import { readInto } from './import/read-into';
 import { readExtract } from './map/read-extract';
 
-const postcodes = sharedDataFile('geonames-postcodes-ES.txt');
+const postcodes = realDataFile('geonames-postcodes-ES.txt');
 
 function gazetteerOf(entries: Iterable<Parameters<Gazetteer['add']>[0]> = []) {
   const gazetteer = new Gazetteer();
@@ -53,7 +53,7 @@ describe.skipIf(!postcodes)('on real open data', () => {
     ['las-palmas', 'doors', 0.15, 0.95],
     ['tarragona-roads', 'posts', 0.5, 0.97],
   ] as const)('the %s extract gives its %s', async (name, kind, km, floor) => {
-    const path = sharedDataFile(`osm/${name}.osm.pbf`)!;
+    const path = realDataFile(`osm/${name}.osm.pbf`)!;
     const first = gazetteerOf(await readExtract(path, () => undefined));
     const cases = (await casesIn(path))[kind];
     const sure = (query: string) => [first(query)].find((found) => !found?.guess);
