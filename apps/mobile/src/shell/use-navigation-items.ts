@@ -2,6 +2,7 @@ import { isPermitted } from '@taxi/domain/orgs/access';
 import { usePathname } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useJobs, useMember, useMembers } from '@/sync';
+import { useChangesToAnswer } from '@/features/billing';
 import { DESTINATIONS } from './destinations';
 import { homeOf, mayOpen } from './screen-access';
 
@@ -11,6 +12,7 @@ export function useNavigationItems() {
   const member = useMember();
   const path = usePathname();
   const incoming = useJobs({ view: 'incoming' }).data?.length ?? 0;
+  const tariffChanges = useChangesToAnswer();
 
   // Whoever keeps the accounts finds their own month among the drivers'.
   const keepsAccounts = isPermitted({ userId: member.userId, actor: member }, 'billing');
@@ -33,7 +35,7 @@ export function useNavigationItems() {
       `destination.${destination.name === 'team' && member.role === 'operator' ? 'partners' : destination.name}`,
     ),
     isCurrent: destination.href === currentHref,
-    count: destination.name === 'inbox' ? incoming : 0,
+    count: destination.name === 'inbox' ? incoming : destination.name === 'tariffs' ? tariffChanges : 0,
   }));
 }
 

@@ -126,10 +126,10 @@ export const invoicesApi = {
     method: 'POST',
     path: '/invoices',
     summary: 'Record the invoice issued elsewhere for a closed statement, or correct that record',
-    permission: 'providerBilling',
+    permission: 'billing',
     body: InvoiceDetails.extend({
       month: Month,
-      with: Id.describe('The company or the saved customer.'),
+      with: Id.describe('The company or the saved customer. A company names a provider with no account.'),
       pdf: z
         .string()
         .max(BASE64_LENGTH)
@@ -145,6 +145,7 @@ export const invoicesApi = {
     method: 'DELETE',
     path: '/invoices/:id',
     summary: 'Remove the record of an invoice that has no payments',
+    permission: 'billing',
     response: NoContent,
   }),
   pdf: endpoint({

@@ -184,8 +184,9 @@ export const statementsApi = {
   adjust: endpoint({
     ...onLine,
     path: '/statements/lines/:id/adjust',
-    summary: "Add an adjustment line, which answers this line's dispute",
-    permission: 'dispatcher',
+    summary:
+      "Add an adjustment line, which answers this line's dispute; a company may for a provider with no account",
+    permission: 'office',
     body: Adjustment.extend({
       seenTotalEur: z
         .number()

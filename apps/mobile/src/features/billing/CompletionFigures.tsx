@@ -1,4 +1,5 @@
 import { checkCompletion } from '@taxi/domain/billing/checks';
+import { splitFare } from '@taxi/domain/billing/split';
 import { tripWarnings } from '@taxi/domain/billing/trip-checks';
 import type { Job } from '@taxi/domain/jobs/model';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +17,7 @@ export function CompletionFigures({ job }: { job: Job }) {
   if (!completion) return null;
 
   const { quote, excess, warnings } = checkCompletion(job, completion);
+  const { companyEur, clientEur } = splitFare(job, completion);
   const capWarning = (over: number | null, cap: number | null, unit: typeof km) =>
     over !== null &&
     cap !== null && (
@@ -24,7 +26,12 @@ export function CompletionFigures({ job }: { job: Job }) {
 
   return (
     <Column gap="md">
-      <DeclaredFigures {...completion} tariffFareEur={quote?.fareEur ?? null} warnings={warnings} />
+      <DeclaredFigures
+        {...completion}
+        fixedPriceEur={job.fixedPriceEur}
+        tariffFareEur={quote?.fareEur ?? null}
+        warnings={warnings}
+      />
       <Row wrap gap="xs">
         {tripWarnings(job, completion).map((warning) => (
           <WarningBadge key={warning} warning={warning} />
@@ -32,6 +39,15 @@ export function CompletionFigures({ job }: { job: Job }) {
       </Row>
       {capWarning(excess.eur, job.capEur, euros)}
       {capWarning(excess.km, job.capKm, km)}
+      {clientEur > 0 && (
+        <FactGrid
+          variant="title"
+          facts={[
+            [t('price.paidByCompany'), euros(companyEur)],
+            [t('price.paidByClient'), euros(clientEur)],
+          ]}
+        />
+      )}
       {quote && <FareSum quote={quote} />}
       <FactGrid
         facts={[

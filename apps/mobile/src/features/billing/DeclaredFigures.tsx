@@ -37,16 +37,18 @@ interface DeclaredFiguresProps {
   gpsEstimated?: boolean;
   fareEur: number;
   tariffFareEur: number | null;
+  fixedPriceEur: number | null;
   warnings: readonly Warning[];
 }
 
-/** The driver's distance over the GPS's, and their fare over the tariff's. */
+/** The driver's distance over the GPS's, and their fare over the agreed one. */
 export function DeclaredFigures({
   distanceKm,
   gpsKm,
   gpsEstimated,
   fareEur,
   tariffFareEur,
+  fixedPriceEur,
   warnings,
 }: DeclaredFiguresProps) {
   const { t } = useTranslation('billing');
@@ -67,11 +69,13 @@ export function DeclaredFigures({
         label={t('figures.fare')}
         declared={euros(fareEur)}
         expected={
-          tariffFareEur === null
-            ? t('figures.noTariff')
-            : t('figures.tariff', { value: euros(tariffFareEur) })
+          fixedPriceEur !== null
+            ? t('price.fixedAt', { price: euros(fixedPriceEur) })
+            : tariffFareEur === null
+              ? t('figures.noTariff')
+              : t('figures.tariff', { value: euros(tariffFareEur) })
         }
-        warning={warnings.find((warning) => warning === 'fare_differs')}
+        warning={warnings.find((warning) => warning === 'fare_differs' || warning === 'price_differs')}
       />
     </Row>
   );

@@ -31,6 +31,39 @@ export const useTariffs = (enabled = true) =>
     meta: KEPT_OFFLINE,
   });
 
+/** Those that apply between this firm and another. */
+export const useTariffsWith = (orgId: string | null | undefined) =>
+  useQuery({
+    enabled: !!orgId,
+    queryKey: [BILLING, 'tariffs', orgId],
+    queryFn: () => allPages(tariffsApi.list, { with: orgId }),
+  });
+
+/** Only a company has any. */
+export const useProviderPrices = () =>
+  useQuery({
+    enabled: useMay(tariffsApi.inForce),
+    queryKey: [BILLING, 'provider prices'],
+    queryFn: () => api(tariffsApi.inForce),
+  });
+
+export const useTariffChanges = (enabled = true) =>
+  useQuery({ enabled, queryKey: [BILLING, 'tariff changes'], queryFn: () => api(tariffsApi.changes) });
+
+/** How many changes of prices wait for this user's answer. */
+export function useChangesToAnswer() {
+  const mayAnswer = useMay(tariffsApi.accept);
+  const changes = useTariffChanges(mayAnswer).data ?? [];
+  return mayAnswer ? changes.filter(({ declined }) => !declined).length : 0;
+}
+
+/** A company keeps the books of its providers that have no account. */
+export function useKeepsBooksOf(providerOrgId: string | undefined) {
+  const providers = useProviderPrices().data ?? [];
+  const mayBill = useMay(statementsApi.mailToProvider);
+  return mayBill && providers.some((one) => one.providerOrgId === providerOrgId && !one.hasAccount);
+}
+
 export const useStatementSummary = (month: string, enabled: boolean) =>
   useQuery({
     enabled,

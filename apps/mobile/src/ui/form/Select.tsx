@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChipGroupProps } from '../controls/Chip';
 import { Icon } from '../display/Icon';
@@ -11,8 +11,13 @@ import { Touchable } from '../controls/Touchable';
 import { useControlStyles } from './control-styles';
 import { Field, type FieldProps } from './Field';
 
+interface SelectProps<Value> extends FieldProps, ChipGroupProps<Value> {
+  /** Takes the place of the plain rows. */
+  list?: (close: () => void) => ReactNode;
+}
+
 /** One choice among more options than fit as chips. */
-export function Select<Value>({ options, value, onChange, ...field }: FieldProps & ChipGroupProps<Value>) {
+export function Select<Value>({ options, value, onChange, list, ...field }: SelectProps<Value>) {
   const { t } = useTranslation();
   const control = useControlStyles();
   const [isOpen, setOpen] = useState(false);
@@ -33,14 +38,16 @@ export function Select<Value>({ options, value, onChange, ...field }: FieldProps
         </Row>
       </Touchable>
       <Sheet width="narrow" open={isOpen} title={field.label} onClose={() => setOpen(false)}>
-        <OptionRows
-          autoFocus
-          label={field.label}
-          options={options.map(({ label, ...option }) => ({ ...option, title: label }))}
-          value={value}
-          onChange={onChange}
-          onPressed={() => setOpen(false)}
-        />
+        {list?.(() => setOpen(false)) ?? (
+          <OptionRows
+            autoFocus
+            label={field.label}
+            options={options.map(({ label, ...option }) => ({ ...option, title: label }))}
+            value={value}
+            onChange={onChange}
+            onPressed={() => setOpen(false)}
+          />
+        )}
       </Sheet>
     </Field>
   );

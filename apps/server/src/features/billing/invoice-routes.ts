@@ -15,6 +15,7 @@ import { pageById } from '../../db/paging';
 import type { Call } from '../../http/api';
 import { languageOf, sendFile } from '../../http/files';
 import { newId } from '../../runtime/secrets';
+import { requireBookkeeper } from './bookkeeper';
 import { selectCustomers } from './customers';
 import { invoicesTable } from './exports/accounts';
 import { tableCsv } from './exports/csv';
@@ -29,15 +30,17 @@ const MAX_EXPORTED = 20_000;
 type Saving = Call<typeof invoicesApi.save>;
 
 /** What the record takes from its statement, which is closed and so cannot change afterwards. */
-async function draftOf(executor: Executor, { actor: { orgId }, body }: Saving) {
+async function draftOf(executor: Executor, { actor, body }: Saving) {
+  const [orgId, payerId] = actor.role === 'operator' ? [body.with, actor.orgId] : [actor.orgId, body.with];
+  await requireBookkeeper(executor, actor, orgId);
   const { month, number, issuedOn } = body;
-  const statement = await readStatement(executor, { providerOrgId: orgId, payerIds: [body.with] }, month);
+  const statement = await readStatement(executor, { providerOrgId: orgId, payerIds: [payerId] }, month);
   const [account] = statement.accounts;
   if (!account) throw badFields(fieldError('with', 'invalid'));
   enforce(account.closed ? null : 'month_open');
 
   const customer = await selectCustomers(executor, orgId)
-    .where((row) => row.or({ id: body.with, assistanceOrgId: body.with }))
+    .where((row) => row.or({ id: payerId, assistanceOrgId: payerId }))
     .executeTakeFirst();
   const dueOn =
     body.dueOn ?? addMs(issuedOn, (customer?.paymentDays ?? USUAL_PAYMENT_DAYS) * DAY).slice(0, 10);
@@ -143,7 +146,8 @@ export function registerInvoiceRoutes({ api, db, bus, organisations }: Context):
   api.write(
     invoicesApi.remove,
     async ({ tx, actor, params }) => {
-      const { id, payments } = await lockInvoice(tx, actor, params.id);
+      const { id, payments, providerOrgId } = await lockInvoice(tx, actor, params.id);
+      await requireBookkeeper(tx, actor, providerOrgId);
       enforce(payments.length > 0 ? 'invoice_has_payments' : null);
       await tx.sql.deleteFrom('invoices').where('id', '=', id).execute();
     },

@@ -11,6 +11,7 @@ import type { Context } from '../../context';
 import { bulkWrite } from '../../db/bulk-write';
 import type { Executor, Transaction } from '../../db/database';
 import type { Call } from '../../http/api';
+import { requireBookkeeper } from './bookkeeper';
 import { entryRow } from './closing';
 import { loadLedgers, lockLedgers } from './ledger-queries';
 import { refreshScreens } from './refresh-screens';
@@ -83,14 +84,16 @@ export function registerLineRoutes({ api, db, bus }: Context): void {
   api.write(
     statementsApi.adjust,
     async ({ tx, actor, params, body }) => {
-      await lockLedgers(tx, actor.orgId);
+      const { providerOrgId } = found(await findEntry(tx, actor, params.id)).ledger.job;
+      await requireBookkeeper(tx, actor, providerOrgId);
+      await lockLedgers(tx, providerOrgId);
       const { ledger, entry } = found(await findEntry(tx, actor, params.id));
       const { totalEur } = linesOf(ledger).totals;
       if ((body.seenTotalEur ?? totalEur) !== totalEur) throw new Refusal('statement_changed');
       enforce(adjustmentRefusal(ledger.entries, body));
       const adjustment = adjustmentOf(entry, ledger, body);
       await bulkWrite(tx, [{ statementEntries: [entryRow(adjustment, ledger)] }]);
-      tx.afterCommit(() => refreshScreens(bus, [actor.orgId, ledger.job.assistanceOrgId]));
+      tx.afterCommit(() => refreshScreens(bus, [providerOrgId, ledger.job.assistanceOrgId]));
       return lineOf(ledger, adjustment);
     },
     visibility,

@@ -3,17 +3,17 @@ import { MainPrices } from '@taxi/domain/billing/agreement';
 import { billedTo } from '@taxi/domain/billing/customer';
 import { MAX_TARIFFS, type NewTariff } from '@taxi/domain/billing/tariff';
 import { fieldError } from '@taxi/domain/common/field-errors';
-import { badFields, enforce, found, Refusal } from '@taxi/domain/common/refusals';
+import { badFields, found, Refusal } from '@taxi/domain/common/refusals';
 import type { Instant } from '@taxi/domain/common/time';
 import type { Actor } from '@taxi/domain/orgs/access';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { isLinked, lockOrganisation } from '../../core/organisations';
-import { loadProvider } from '../../core/providers';
 import type { Executor, Transaction } from '../../db/database';
 import { pageById } from '../../db/paging';
 import type { Tables } from '../../db/tables';
 import { holdAgreedTariffs } from './agreements';
+import { requireBookkeeper } from './bookkeeper';
 import { requireCustomer } from './customers';
 import { refreshLinkedScreens } from './refresh-screens';
 import { saveTariff, tariffOf, tariffsFor } from './tariffs';
@@ -44,12 +44,10 @@ function visibleTariffs(executor: Executor, { role, orgId }: Actor, now: Instant
   return providerId ? tariffs.where('providerOrgId', '=', providerId) : tariffs;
 }
 
-/** A provider's list is its own to change, or the company's while it has no account. */
-async function openList(tx: Transaction, { role, orgId }: Actor, providerOrgId: string): Promise<void> {
-  if (role !== 'operator') return holdAgreedTariffs(tx, orgId);
-  const provider = await loadProvider(tx, orgId, providerOrgId);
-  enforce(provider?.hasAccount === false ? null : 'forbidden');
-  await lockOrganisation(tx, providerOrgId);
+/** Before a change to a provider's list. One made by the company needs no accepting. */
+async function openList(tx: Transaction, actor: Actor, providerOrgId: string): Promise<void> {
+  await requireBookkeeper(tx, actor, providerOrgId);
+  await (actor.role === 'operator' ? lockOrganisation : holdAgreedTariffs)(tx, providerOrgId);
 }
 
 async function payerNamed(

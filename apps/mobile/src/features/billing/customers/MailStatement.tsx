@@ -1,5 +1,6 @@
 import { customersApi } from '@taxi/domain/api/accounts';
 import type { Customer } from '@taxi/domain/billing/customer';
+import type { MailDelivery } from '@taxi/domain/orgs/model';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,37 +10,53 @@ import { Button, ConfirmSheet, toast, toastError } from '@/ui';
 import { SLOW_ANSWER_MS, useBillingChange } from '../queries';
 import { CustomerSheet } from './CustomerSheet';
 
-/** A customer with no e-mail address is asked for one first. */
-export function MailStatement({ customer, month }: { customer: Customer; month: string }) {
+interface MailSheetProps {
+  to: string;
+  month: string;
+  send: () => Promise<{ delivery: MailDelivery }>;
+  onClose: () => void;
+}
+
+export function MailSheet({ to: email, month, send, onClose }: MailSheetProps) {
   const { t } = useTranslation('accounts');
   const format = useFormat();
-  const [isAsking, setAsking] = useState(false);
-  const { id, email } = customer;
-  const mail = useBillingChange(() =>
-    api(customersApi.mailStatement, { params: { id }, body: { month } }, { timeoutMs: SLOW_ANSWER_MS }),
-  );
-  const close = () => setAsking(false);
-  const send = () =>
+  const mail = useBillingChange(send);
+  const confirm = () =>
     mail.mutate(undefined, {
       onSuccess: ({ delivery }) =>
         toast[delivery === 'sent' ? 'success' : 'error'](t(`mail.${delivery}`, { email })),
       onError: toastError,
-      onSettled: close,
+      onSettled: onClose,
     });
+  return (
+    <ConfirmSheet
+      title={t('mail.question', { month: format.month(month) })}
+      message={t('mail.message', { email })}
+      confirmLabel={t('mail.send')}
+      loading={mail.isPending}
+      onConfirm={confirm}
+      onClose={onClose}
+    />
+  );
+}
 
+/** A customer with no e-mail address is asked for one first. */
+export function MailStatement({ customer, month }: { customer: Customer; month: string }) {
+  const { t } = useTranslation('accounts');
+  const [isAsking, setAsking] = useState(false);
+  const { id, email } = customer;
+  const send = () =>
+    api(customersApi.mailStatement, { params: { id }, body: { month } }, { timeoutMs: SLOW_ANSWER_MS });
+  const close = () => setAsking(false);
   return (
     <>
       <Button icon={Mail} label={t('mail.action')} onPress={() => setAsking(true)} />
-      {isAsking && email === '' && <CustomerSheet customer={customer} onClose={close} />}
-      <ConfirmSheet
-        open={isAsking && email !== ''}
-        title={t('mail.question', { month: format.month(month) })}
-        message={t('mail.message', { email })}
-        confirmLabel={t('mail.send')}
-        loading={mail.isPending}
-        onConfirm={send}
-        onClose={close}
-      />
+      {isAsking &&
+        (email === '' ? (
+          <CustomerSheet customer={customer} onClose={close} />
+        ) : (
+          <MailSheet to={email} {...{ month, send }} onClose={close} />
+        ))}
     </>
   );
 }

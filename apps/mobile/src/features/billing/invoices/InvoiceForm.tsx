@@ -11,7 +11,7 @@ import { z } from 'zod';
 import { addDays } from '@/i18n/typed-date';
 import { useFormat } from '@/i18n/use-format';
 import { pickFile } from '@/platform/pick-file';
-import { api } from '@/sync';
+import { api, useMember } from '@/sync';
 import {
   Button,
   DateTimeField,
@@ -28,7 +28,10 @@ import { SLOW_ANSWER_MS, useBillingChange, useCustomers, useOrganisationDay } fr
 
 const Form = InvoiceDetails.required().extend({ pdf: z.string() });
 
-type Subject = Pick<Invoice, 'month' | 'assistanceOrgId' | 'customerId' | 'customerName' | 'totalEur'>;
+type Subject = Pick<
+  Invoice,
+  'month' | 'providerOrgId' | 'providerName' | 'assistanceOrgId' | 'customerId' | 'customerName' | 'totalEur'
+>;
 
 /** `of` is a closed statement, or the invoice that it already has. */
 export function InvoiceForm({ of, onClose }: { of: Subject & Partial<Invoice>; onClose: () => void }) {
@@ -36,6 +39,7 @@ export function InvoiceForm({ of, onClose }: { of: Subject & Partial<Invoice>; o
   const { euros, month } = useFormat();
   const { today } = useOrganisationDay();
   const payerId = payerOf(of) ?? '';
+  const isOwn = useMember().orgId === of.providerOrgId;
   const customer = useCustomers().data?.find((one) => [one.id, one.assistanceOrgId].includes(payerId));
   const termDays = customer?.paymentDays ?? USUAL_PAYMENT_DAYS;
   const { number = '', issuedOn = today, dueOn = addDays(today, termDays) } = of;
@@ -59,7 +63,12 @@ export function InvoiceForm({ of, onClose }: { of: Subject & Partial<Invoice>; o
   );
 
   const save = useBillingChange((values: z.output<typeof Form>) => {
-    const body = { ...values, pdf: values.pdf || undefined, month: of.month, with: payerId };
+    const body = {
+      ...values,
+      pdf: values.pdf || undefined,
+      month: of.month,
+      with: isOwn ? payerId : of.providerOrgId,
+    };
     return api(invoicesApi.save, { body }, { timeoutMs: SLOW_ANSWER_MS });
   });
   const { submit, field } = useSubmit(form, (values) => save.mutateAsync(values).then(onClose), {
@@ -80,7 +89,7 @@ export function InvoiceForm({ of, onClose }: { of: Subject & Partial<Invoice>; o
     <FormSheet
       control={control}
       title={t(of.id ? 'invoice.edit' : 'invoice.record')}
-      subtitle={`${of.customerName} · ${month(of.month)} · ${euros(of.totalEur)}`}
+      subtitle={`${isOwn ? of.customerName : of.providerName} · ${month(of.month)} · ${euros(of.totalEur)}`}
       submitLabel={t('common:save')}
       onSubmit={submit}
       onClose={onClose}

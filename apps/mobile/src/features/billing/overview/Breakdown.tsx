@@ -8,16 +8,18 @@ export type Group = Overview['groups'][number];
 
 interface BreakdownProps {
   groups: Group[];
+  /** The revenue of a whole bar. */
+  highestEur: number;
   measures: Measure[];
   /** Left out for a row that cannot be shown alone. */
   chooser: (group: Group) => (() => void) | undefined;
 }
 
 /** Each company, provider or driver with its figures, over a bar for its part of the revenue. */
-export function Breakdown({ groups, measures, chooser }: BreakdownProps) {
+export function Breakdown({ groups, highestEur, measures, chooser }: BreakdownProps) {
   const styles = useStyles();
   const { isDesk, isWide } = useLayout();
-  const highest = Math.max(1, ...groups.map((group) => group.revenueEur));
+  const highest = Math.max(1, highestEur);
   const figureOf = (group: Group, { key, format }: Measure) => {
     const value = group[key];
     return value === null ? '—' : format(value);

@@ -7,6 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addDays } from '@/i18n/typed-date';
+import { SearchedList } from '@/parts/SearchedList';
 import { useMember } from '@/sync';
 import {
   Button,
@@ -106,7 +107,21 @@ export function OverviewScreen() {
             )
           }
         >
-          <Breakdown groups={groups} measures={measures} chooser={chooser} />
+          <SearchedList
+            key={`${by} ${focus?.name ?? ''}`}
+            items={groups}
+            searchLabel={t('findByName')}
+            searchText={({ name }) => name}
+          >
+            {(shown) => (
+              <Breakdown
+                groups={shown}
+                highestEur={groups[0]?.revenueEur ?? 0}
+                measures={measures}
+                chooser={chooser}
+              />
+            )}
+          </SearchedList>
         </Section>
       </Column>
     );

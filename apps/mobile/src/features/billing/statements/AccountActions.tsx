@@ -1,4 +1,4 @@
-import { customersApi, invoicesApi } from '@taxi/domain/api/accounts';
+import { customersApi } from '@taxi/domain/api/accounts';
 import { payerOf } from '@taxi/domain/billing/charge';
 import type { Account, Statement } from '@taxi/domain/billing/statement';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -11,14 +11,16 @@ import { MailStatement } from '../customers/MailStatement';
 import { InvoiceForm } from '../invoices/InvoiceForm';
 import { InvoiceRow } from '../invoices/InvoiceRow';
 import { InvoiceSheet } from '../invoices/InvoiceSheet';
-import { useCustomers, useInvoices, useMay } from '../queries';
+import { useCustomers, useInvoices, useKeepsBooksOf, useMay } from '../queries';
+import { MailToProvider } from './MailToProvider';
 
 /** What comes next for one customer's month: its jobs, its mail, its invoice. */
 export function AccountActions({ statement, account }: { statement: Statement; account: Account }) {
   const { t } = useTranslation('accounts');
   const { month } = statement;
   const payerId = payerOf(account);
-  const mayBill = useMay(invoicesApi.save);
+  const keepsBooks = useKeepsBooksOf(account.providerOrgId);
+  const mayBill = useMay(customersApi.mailStatement) || keepsBooks;
   const mayGive = useMay(customersApi.giveJobs) && payerId === null && !account.closed;
   const customer = useCustomers().data?.find(
     (one) => one.id === payerId || (payerId && one.assistanceOrgId === payerId),
@@ -34,13 +36,14 @@ export function AccountActions({ statement, account }: { statement: Statement; a
   const mayMail = mayBill && customer !== undefined;
   return (
     <>
-      {(mayGive || mayRecord || mayMail) && (
+      {(mayGive || mayRecord || mayMail || keepsBooks) && (
         <Row wrap>
           {mayGive && <Button label={t('give.title')} onPress={() => setSheet('give')} />}
           {mayRecord && (
             <Button icon={FileText} label={t('invoice.record')} onPress={() => setSheet('record')} />
           )}
           {mayMail && <MailStatement customer={customer} month={month} />}
+          {keepsBooks && <MailToProvider account={account} month={month} />}
         </Row>
       )}
       {invoice && (

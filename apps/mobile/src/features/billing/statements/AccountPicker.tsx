@@ -4,6 +4,7 @@ import { sideOf } from '@taxi/domain/jobs/visibility';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useFormat } from '@/i18n/use-format';
+import { SearchedList } from '@/parts/SearchedList';
 import { useMember } from '@/sync';
 import { makeStyles, OptionRows, RowsSkeleton, Select, Text, useLayout } from '@/ui';
 
@@ -49,22 +50,33 @@ export function AccountPicker({ summary, value, onChange }: AccountPickerProps) 
       .sort((a, b) => a.label.localeCompare(b.label)),
   ];
 
-  if (!isDesk) return <Select label={label} options={options} value={value} onChange={onChange} />;
-  return (
-    <ScrollView style={styles.pane}>
-      <OptionRows
-        label={label}
-        value={value}
-        onChange={onChange}
-        options={options.map((option) => ({
-          value: option.value,
-          title: option.label,
-          subtitle: option.progress,
-          trailing: <Text variant="small">{euros(option.totalEur)}</Text>,
-        }))}
-      />
-    </ScrollView>
+  const list = (onPressed?: () => void) => (
+    <SearchedList
+      items={options}
+      searchLabel={t('findByName')}
+      searchText={(option) => option.label}
+      inset={isDesk && styles.search}
+    >
+      {(shown) => (
+        <OptionRows
+          label={label}
+          value={value}
+          onChange={onChange}
+          onPressed={onPressed}
+          options={[...options.filter((one) => one.value === value && !shown.includes(one)), ...shown].map(
+            (option) => ({
+              value: option.value,
+              title: option.label,
+              subtitle: option.progress,
+              trailing: <Text variant="small">{euros(option.totalEur)}</Text>,
+            }),
+          )}
+        />
+      )}
+    </SearchedList>
   );
+  if (isDesk) return <ScrollView style={styles.pane}>{list()}</ScrollView>;
+  return <Select label={label} options={options} value={value} onChange={onChange} list={list} />;
 }
 
 export function AccountPaneSkeleton() {
@@ -72,7 +84,8 @@ export function AccountPaneSkeleton() {
   return <RowsSkeleton style={[styles.pane, styles.inset]} />;
 }
 
-const useStyles = makeStyles(({ colors, gutter }) => ({
+const useStyles = makeStyles(({ colors, gutter, space }) => ({
   pane: { flexGrow: 0, flexBasis: '25%', maxWidth: 340, borderRightWidth: 1, borderColor: colors.rule },
+  search: { paddingHorizontal: space.md, paddingVertical: space.sm },
   inset: { paddingHorizontal: gutter },
 }));

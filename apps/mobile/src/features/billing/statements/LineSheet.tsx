@@ -1,17 +1,18 @@
 import { statementsApi } from '@taxi/domain/api/billing';
+import { wholeFareEur } from '@taxi/domain/billing/charge';
 import type { StatementLine } from '@taxi/domain/billing/statement';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Photos } from '@/features/photos';
 import { useFormat } from '@/i18n/use-format';
-import { api } from '@/sync';
+import { api, useMember } from '@/sync';
 import { Banner, Button, Fact, MainButton, RouteLine, Row, Sheet, toast, toastError } from '@/ui';
 import { DeclaredFigures, WarningBadge } from '../DeclaredFigures';
 import { FactGrid } from '../FactGrid';
 import { JobCharges, remarkOf } from '../JobCharges';
 import { useLanguage } from '@/i18n/use-language';
-import { useBillingChange, useMay } from '../queries';
+import { useBillingChange, useKeepsBooksOf, useMay } from '../queries';
 import { useCalendar } from '@/i18n/use-calendar';
 import { AdjustmentSheet } from './AdjustmentSheet';
 import { DisputeSheet } from './DisputeSheet';
@@ -31,7 +32,8 @@ export function LineSheet({ line, month, onClose }: LineSheetProps) {
   const language = useLanguage();
   const mayApprove = useMay(statementsApi.approve);
   const mayDispute = useMay(statementsApi.dispute);
-  const mayAdjust = useMay(statementsApi.adjust);
+  const isOwn = useMember().orgId === line.providerOrgId;
+  const mayAdjust = useKeepsBooksOf(line.providerOrgId) || isOwn;
   const [step, setStep] = useState<'details' | 'dispute' | 'adjust'>('details');
   const params = { id: line.id };
   const seen = { fareEur: line.fareEur, tollsEur: line.tollsEur };
@@ -104,7 +106,9 @@ export function LineSheet({ line, month, onClose }: LineSheetProps) {
         />
       )}
       <RouteLine from={line.pickupAddress} to={line.destAddress} />
-      {line.distanceKm !== null && <DeclaredFigures {...line} distanceKm={line.distanceKm} />}
+      {line.distanceKm !== null && (
+        <DeclaredFigures {...line} distanceKm={line.distanceKm} fareEur={wholeFareEur(line)} />
+      )}
       {remark !== '' && (
         <Fact label={t(line.kind === 'correction' ? 'statements.changed' : 'statements.reason')}>
           {remark}
@@ -116,6 +120,7 @@ export function LineSheet({ line, month, onClose }: LineSheetProps) {
           [`${t('statements.vat')} ${number(line.vatPercent)} %`, euros(line.vatEur)],
           [t('statements.tolls'), euros(line.tollsEur)],
           [t('statements.total'), euros(line.totalEur)],
+          ...(line.collectedEur === 0 ? [] : [[t('price.paidByClient'), euros(line.collectedEur)] as const]),
         ]}
       />
       <Photos jobId={line.jobId} />

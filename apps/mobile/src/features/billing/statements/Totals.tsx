@@ -17,6 +17,9 @@ export function Totals({ totals }: { totals: StatementTotals }) {
         <Fact label={t('statements.net')}>{euros(totals.netEur)}</Fact>
         <Fact label={t('statements.vat')}>{euros(totals.vatEur)}</Fact>
         <Fact label={t('statements.tolls')}>{euros(totals.tollsEur)}</Fact>
+        {totals.collectedEur !== 0 && (
+          <Fact label={t('price.paidByClients')}>{euros(totals.collectedEur)}</Fact>
+        )}
       </Row>
     </Row>
   );

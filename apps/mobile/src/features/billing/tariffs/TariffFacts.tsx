@@ -9,48 +9,66 @@ import { useLanguage } from '@/i18n/use-language';
 
 const useColumns = () => (useLayout().isDesk ? 4 : 2);
 
-export function TariffFacts({ terms }: { terms: TariffTerms }) {
+type Facts = [label: string, value: string][];
+
+/** Every term must be here, since a company accepts a change by the facts that differ. */
+function useFactsOf() {
   const { t } = useTranslation('billing');
-  const styles = useStyles();
   const { euros, number } = useFormat();
   const { rate } = PRINT_FORMAT[useLanguage()];
   const calendar = useCalendar();
   const list = (items: string[]) => items.join(', ') || '—';
-  const hasNight = terms.nightFrom !== terms.nightTo;
+  return (terms: TariffTerms): { main: Facts; others: Facts } => {
+    // A day must not be parted from its month at the end of a line.
+    const holidays = terms.holidays.map((day) => calendar.holiday(day).replaceAll(' ', '\u00a0'));
+    return {
+      main: [
+        [t('tariffs.dayRateEur'), `${rate(terms.dayRateEur)}/km`],
+        [t('tariffs.nightRateEur'), `${rate(terms.nightRateEur)}/km`],
+        [t('tariffs.startEur'), euros(terms.startEur)],
+        [t('tariffs.minimumEur'), euros(terms.minimumEur)],
+      ],
+      others: [
+        [t('tariffs.waitingRateEur'), `${euros(terms.waitingRateEur)}/h`],
+        [t('tariffs.freeWaitingMin'), `${terms.freeWaitingMin} min`],
+        [t('tariffs.distanceBasis'), t(`tariffs.basis.${terms.distanceBasis}`)],
+        [t('tariffs.noShowFeeEur'), euros(terms.noShowFeeEur)],
+        [
+          t('tariffs.nightHours'),
+          terms.nightFrom !== terms.nightTo ? `${terms.nightFrom}–${terms.nightTo}` : '—',
+        ],
+        [t('tariffs.weekendDays'), list(terms.weekendDays.map(calendar.weekday))],
+        [t('tariffs.holidays'), list(holidays)],
+        [t('tariffs.vatPercent'), `${number(terms.vatPercent)} %`],
+      ],
+    };
+  };
+}
+
+export function TariffFacts({ terms }: { terms: TariffTerms }) {
+  const styles = useStyles();
   const columns = useColumns();
-  // A day must not be parted from its month at the end of a line.
-  const holidays = terms.holidays.map((day) => calendar.holiday(day).replaceAll(' ', '\u00a0'));
+  const { main, others } = useFactsOf()(terms);
   return (
     <Column gap="lg">
       <Column style={styles.prices}>
-        <FactGrid
-          variant="title"
-          columns={columns}
-          facts={[
-            [t('tariffs.dayRateEur'), `${rate(terms.dayRateEur)}/km`],
-            [t('tariffs.nightRateEur'), `${rate(terms.nightRateEur)}/km`],
-            [t('tariffs.startEur'), euros(terms.startEur)],
-            [t('tariffs.minimumEur'), euros(terms.minimumEur)],
-          ]}
-        />
+        <FactGrid variant="title" columns={columns} facts={main} />
       </Column>
       <Column style={styles.terms}>
-        <FactGrid
-          columns={columns}
-          facts={[
-            [t('tariffs.waitingRateEur'), `${euros(terms.waitingRateEur)}/h`],
-            [t('tariffs.freeWaitingMin'), `${terms.freeWaitingMin} min`],
-            [t('tariffs.distanceBasis'), t(`tariffs.basis.${terms.distanceBasis}`)],
-            [t('tariffs.noShowFeeEur'), euros(terms.noShowFeeEur)],
-            [t('tariffs.nightHours'), hasNight ? `${terms.nightFrom}–${terms.nightTo}` : '—'],
-            [t('tariffs.weekendDays'), list(terms.weekendDays.map(calendar.weekday))],
-            [t('tariffs.holidays'), list(holidays)],
-            [t('tariffs.vatPercent'), `${number(terms.vatPercent)} %`],
-          ]}
-        />
+        <FactGrid columns={columns} facts={others} />
       </Column>
     </Column>
   );
+}
+
+export function TariffDifferences({ from, to }: { from: TariffTerms | null; to: TariffTerms }) {
+  const factsOf = useFactsOf();
+  const byLabel = (terms: TariffTerms | null) => new Map(terms && Object.values(factsOf(terms)).flat());
+  const [before, after] = [byLabel(from), byLabel(to)];
+  const facts = [...new Set([...after.keys(), ...before.keys()])]
+    .filter((label) => before.get(label) !== after.get(label))
+    .map((label) => [label, `${before.get(label) ?? '—'} → ${after.get(label) ?? '—'}`] as const);
+  return facts.length > 0 ? <FactGrid columns={1} facts={facts} /> : <TariffFacts terms={to} />;
 }
 
 export function TariffSkeleton() {

@@ -12,7 +12,6 @@ import type { TariffDraft } from './TariffSheet';
 const TONES = { current: 'success', future: 'info', past: 'neutral' } as const;
 
 export interface TariffGroup {
-  key: string;
   title: string;
   description?: string;
   /** The company or customer whose jobs they price; null for the default. */

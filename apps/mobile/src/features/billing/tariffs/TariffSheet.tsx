@@ -11,6 +11,7 @@ import {
   ChoiceField,
   Columns,
   DateTimeField,
+  Fact,
   Row,
   Section,
   FormSheet,
@@ -45,10 +46,12 @@ export interface TariffDraft {
 
 interface TariffSheetProps extends TariffDraft {
   existing: readonly Tariff[];
+  /** Set when a company enters the tariff of a provider with no account. */
+  provider?: { providerOrgId: string; name: string };
   onClose: () => void;
 }
 
-export function TariffSheet({ tariff, editing, existing, onClose }: TariffSheetProps) {
+export function TariffSheet({ tariff, editing, existing, provider, onClose }: TariffSheetProps) {
   const { t } = useTranslation(['billing', 'common']);
   const { isDesk } = useLayout();
   const links = useLinks().data ?? [];
@@ -57,7 +60,9 @@ export function TariffSheet({ tariff, editing, existing, onClose }: TariffSheetP
   const { control } = form;
   const [company, startsOn] = useWatch({ control, name: ['assistanceOrgId', 'startsOn'] });
   const replaces = existing.some((other) => payerOf(other) === company && other.startsOn === startsOn);
-  const save = useBillingChange((body: NewTariff) => api(tariffsApi.save, { body }));
+  const save = useBillingChange((body: NewTariff) =>
+    api(tariffsApi.save, { body: { ...body, providerOrgId: provider?.providerOrgId } }),
+  );
 
   const { submit } = useSubmit(form, async (values) => {
     const customer = customers.find(({ id }) => id === values.assistanceOrgId);
@@ -108,12 +113,16 @@ export function TariffSheet({ tariff, editing, existing, onClose }: TariffSheetP
         <>
           <Columns
             first={
-              <ChoiceField
-                control={control}
-                name="assistanceOrgId"
-                label={t('tariffs.appliesTo')}
-                options={companies}
-              />
+              provider ? (
+                <Fact label={t('statements.provider')}>{provider.name}</Fact>
+              ) : (
+                <ChoiceField
+                  control={control}
+                  name="assistanceOrgId"
+                  label={t('tariffs.appliesTo')}
+                  options={companies}
+                />
+              )
             }
             second={
               <DateTimeField control={control} name="startsOn" mode="date" label={t('tariffs.startsOn')} />
