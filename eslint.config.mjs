@@ -40,6 +40,7 @@ const APP_LENDERS = [
   'driver',
   'settings',
   'job',
+  'desk',
 ];
 
 function featureZones(source, lenders) {

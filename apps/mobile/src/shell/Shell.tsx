@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOfflineAddresses } from '@/features/addresses';
 import { AlertsRuntime } from '@/features/alerts';
+import { DeskRuntime, StartAtAttention } from '@/features/desk';
 import { CancelledNotices, DriverRuntime } from '@/features/driver';
 import { PhotoRecovery } from '@/features/photos';
 import { IncomingBell } from '@/features/inbox/IncomingBell';
@@ -47,6 +48,12 @@ export function Shell() {
       <AlertsRuntime />
       <DriverRuntime />
       <PhotoRecovery />
+      {role !== 'driver' && (
+        <>
+          <DeskRuntime />
+          <StartAtAttention />
+        </>
+      )}
       <JobSheets />
       {role === 'dispatcher' && <IncomingBell />}
       <Shortcuts isListOpen={showsShortcuts} setListOpen={setShowsShortcuts} />

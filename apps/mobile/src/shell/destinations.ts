@@ -9,11 +9,13 @@ import Plug from 'lucide-react-native/icons/plug';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 
 /** The navigation, in order. `keys` is each one's shortcut. */
 export const DESTINATIONS = [
+  { name: 'attention', href: '/attention', group: 'work', icon: TriangleAlert, keys: 'g z' },
   { name: 'inbox', href: '/inbox/incoming', group: 'work', icon: Inbox, keys: 'g i' },
   { name: 'requests', href: '/requests', group: 'work', icon: ClipboardList, keys: 'g q' },
   { name: 'my-jobs', href: '/my-jobs', group: 'work', icon: CarTaxiFront, keys: 'g d' },

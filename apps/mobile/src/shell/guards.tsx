@@ -1,5 +1,6 @@
 import { Redirect, useLocalSearchParams, usePathname } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { noteStartAt } from '@/features/desk';
 import { useSession } from '@/sync';
 import { homeOf, mayOpen } from './screen-access';
 
@@ -12,7 +13,12 @@ export function GoHome() {
   if (!me) return <Redirect href="/sign-in" />;
   if (!me.member) return <Redirect href="/onboarding" />;
   const canResume = next && PATH_IN_APP.test(next) && mayOpen(me.member, next);
-  return <Redirect href={canResume ? next : homeOf(me.member)} />;
+  return canResume ? <Redirect href={next} /> : <StartAt home={homeOf(me.member)} />;
+}
+
+function StartAt({ home }: { home: ReturnType<typeof homeOf> }) {
+  useEffect(() => noteStartAt(home), [home]);
+  return <Redirect href={home} />;
 }
 
 export function SignedOutOnly({ children }: { children: ReactNode }) {

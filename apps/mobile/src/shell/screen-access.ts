@@ -5,6 +5,8 @@ import type { Member } from '@taxi/domain/orgs/model';
 const SCREEN_PERMISSIONS: [pathPrefix: string, Permission][] = [
   ['/requests/new', 'office'],
   ['/requests', 'operator'],
+  ['/attention', 'office'],
+  ['/table', 'office'],
   ['/inbox', 'dispatcher'],
   ['/map', 'dispatcher'],
   ['/plan', 'dispatcher'],

@@ -70,6 +70,12 @@ const REASONS = {
 export type AttentionReason = keyof typeof REASONS;
 const RULES = Object.entries(REASONS) as [AttentionReason, Rule][];
 
+const rankOf = (reason: AttentionReason) => RULES.findIndex(([name]) => name === reason);
+
+/** Someone is already kept waiting. The reasons after these can still be put right in time. */
+export const isPressing = (reason: AttentionReason): boolean =>
+  rankOf(reason) <= rankOf('due_without_driver');
+
 /** What a desk knows beyond the jobs themselves. */
 export interface DeskFacts {
   /** Empty for a company. */

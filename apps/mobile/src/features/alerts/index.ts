@@ -3,3 +3,6 @@ export { NotificationSettings } from './NotificationSettings';
 export { NotificationWarning } from './NotificationWarning';
 export { askPermission, refreshPermission, useNotificationPermission } from './permission';
 export { registerDevice } from './channels';
+export { AlertList } from './AlertList';
+export { JobAlerts } from './JobAlerts';
+export { useLiveOpenAlerts, useOpenAlerts } from './open-alerts';

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { urgencyOf } from '@taxi/domain/jobs/attention';
 import type { Stage } from '@taxi/domain/jobs/status';
 import { NotificationWarning } from '@/features/alerts';
+import { LayoutSwitch } from '@/features/desk';
 import { JobWorkspace } from '@/features/job';
 import { useInstant } from '@/parts/use-instant';
 import { NeedsConnection } from '@/features/offline';
@@ -33,6 +34,7 @@ export function InboxLayout() {
       actions={
         <>
           <SilenceNotice />
+          <LayoutSwitch to="table" />
           <HeaderButton icon={Printer} label={t('printDay.title')} onPress={() => setPrinting(true)} />
           <HeaderButton
             icon={PhoneIncoming}

@@ -14,6 +14,7 @@ export function InboxTab({ stage }: { stage: Stage }) {
   return (
     <JobList
       followsArrivals={stage === 'incoming'}
+      setsLaterApart={stage === 'active'}
       jobs={useJobs({ view: stage })}
       empty={<EmptyTab stage={stage} />}
     />

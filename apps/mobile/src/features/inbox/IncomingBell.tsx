@@ -6,6 +6,7 @@ import { useJobs } from '@/sync';
 import { useTitleCount } from '@/ui';
 
 const RING_EVERY_MS = 5000;
+const LISTS_OF_INCOMING = ['/inbox/incoming', '/attention', '/table'];
 
 /** Counts incoming jobs in the tab's title, and rings until each is seen here or answered by anyone. */
 export function IncomingBell() {
@@ -16,7 +17,9 @@ export function IncomingBell() {
 
   const unseen = incoming.filter(({ id }) => !seenIds.has(id));
   const isRinging = unseen.length > 0;
-  const onScreen = unseen.filter(({ id }) => pathname === '/inbox/incoming' || pathname === `/jobs/${id}`);
+  const onScreen = unseen.filter(
+    ({ id }) => LISTS_OF_INCOMING.includes(pathname) || pathname === `/jobs/${id}`,
+  );
   const isOnScreen = onScreen.length > 0;
 
   useEffect(() => {

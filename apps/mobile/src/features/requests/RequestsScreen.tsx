@@ -3,18 +3,22 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { urgencyOf } from '@taxi/domain/jobs/attention';
 import { NotificationWarning } from '@/features/alerts';
-import { JobList } from '@/features/job';
-import { JobWorkspace } from '@/features/job';
+import { AwayNotice, HandOverButton, LayoutSwitch } from '@/features/desk';
+import { JobList, JobWorkspace, useColleagues } from '@/features/job';
 import { useInstant } from '@/parts/use-instant';
-import { useJobs } from '@/sync';
+import { useJobs, useMember } from '@/sync';
 import { Button, EmptyState, Screen, TabStrip, useLayout, useTabParam } from '@/ui';
 
 export function RequestsScreen() {
-  const { t } = useTranslation('requests');
+  const { t } = useTranslation(['requests', 'desk']);
   const { isPhone } = useLayout();
   const now = useInstant();
-  const [tab, showTab] = useTabParam('view', ['all', 'open'], 'all');
-  const lists = { all: useJobs(), open: useJobs({ view: 'open' }) };
+  const [tab, showTab] = useTabParam('view', ['all', 'open', 'mine'], 'all');
+  const member = useMember();
+  const hasColleagues = useColleagues().length > 0;
+  const open = useJobs({ view: 'open' });
+  const mine = { ...open, data: open.data?.filter(({ ownerId }) => ownerId === member.id) };
+  const lists = { all: useJobs(), open, mine };
   const isEmpty = lists.all.data?.length === 0;
   const needsAttention = lists.open.data?.some((job) => urgencyOf(job, now));
 
@@ -32,10 +36,19 @@ export function RequestsScreen() {
     <Screen
       layout="fill"
       title={t('title')}
-      actions={!isPhone && !isEmpty && newRequest}
+      actions={
+        !isEmpty && (
+          <>
+            <HandOverButton />
+            <LayoutSwitch to="table" />
+            {!isPhone && newRequest}
+          </>
+        )
+      }
       footer={isPhone && !isEmpty && newRequest}
     >
       <NotificationWarning bleeds />
+      <AwayNotice />
       <JobWorkspace jobs={lists[tab]}>
         <TabStrip
           value={tab}
@@ -48,10 +61,14 @@ export function RequestsScreen() {
               count: lists.open.data?.length,
               countTone: needsAttention ? 'danger' : 'neutral',
             },
+            ...(hasColleagues
+              ? [{ value: 'mine' as const, label: t('desk:tab.mine'), count: mine.data?.length }]
+              : []),
           ]}
         />
         <JobList
           key={tab}
+          setsLaterApart={tab !== 'all'}
           jobs={lists[tab]}
           empty={
             isEmpty ? (
@@ -62,7 +79,11 @@ export function RequestsScreen() {
                 action={newRequest}
               />
             ) : (
-              <EmptyState icon={ClipboardList} title={t('noneOpen.title')} message={t('noneOpen.message')} />
+              <EmptyState
+                icon={ClipboardList}
+                title={t(tab === 'mine' ? 'desk:owner.noneOpen' : 'noneOpen.title')}
+                message={t(tab === 'mine' ? 'desk:owner.noneOpenAdvice' : 'noneOpen.message')}
+              />
             )
           }
         />

@@ -1,5 +1,6 @@
 export const shell = {
   destination: {
+    attention: 'Attention',
     inbox: 'Inbox',
     requests: 'Requests',
     'my-jobs': 'My jobs',

@@ -6,6 +6,7 @@ export { auth } from './auth';
 export { billing } from './billing';
 export { common } from './common';
 export { completion } from './completion';
+export { desk } from './desk';
 export { dispatch } from './dispatch';
 export { driver } from './driver';
 export { errors } from './errors';

@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 
 export const shell: Translation<typeof english> = {
   destination: {
+    attention: 'Por atender',
     inbox: 'Bandeja',
     requests: 'Solicitudes',
     'my-jobs': 'Mis servicios',

@@ -2,6 +2,7 @@ import type { Instant } from '@taxi/domain/common/time';
 import { isPhonedIn, isProxy, mayDo, type JobAction } from '@taxi/domain/jobs/actions';
 import { isBooking, urgencyOf } from '@taxi/domain/jobs/attention';
 import type { Job } from '@taxi/domain/jobs/model';
+import type { NextAction } from '@taxi/domain/jobs/needs-attention';
 import type { Actor } from '@taxi/domain/orgs/access';
 import { hasRouteSheet } from '@taxi/domain/route-sheet/template';
 
@@ -35,6 +36,9 @@ const COMMANDS = [
   'cancel',
 ] as const;
 export type Command = (typeof COMMANDS)[number];
+
+export const commandOf = (action: NextAction, job: Job): Command | undefined =>
+  action === 'assign' && job.driverId !== null ? 'reassign' : COMMANDS.find((command) => command === action);
 
 export function isOffered(command: Command, actor: Actor, job: Job, now: Instant): boolean {
   const may = (action: JobAction) => mayDo(actor, job, action, now);

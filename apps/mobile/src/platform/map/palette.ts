@@ -36,6 +36,7 @@ export const MARKER_COLORS = {
   green: '#12934A',
   blue: '#2F6BF2',
   orange: '#E8700A',
+  red: '#D92D20',
   purple: '#A23FD6',
   grey: '#7C7C75',
 };

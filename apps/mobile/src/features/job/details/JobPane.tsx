@@ -3,14 +3,17 @@ import { ScrollView } from 'react-native';
 import { isErased } from '@taxi/domain/privacy/erased';
 import { Messages } from '@/features/messages';
 import { PhotoButton, Photos } from '@/features/photos';
+import { JobAlerts } from '@/features/alerts';
 import { errorCode } from '@/i18n/error-text';
 import { useJob, useMember } from '@/sync';
 import { Column, QueryView, useLayout } from '@/ui';
+import { useColleagues } from '../use-colleagues';
 import { NextCommands, OtherCommands } from './JobCommands';
 import { JobFacts } from './JobFacts';
 import { JobHeader } from './JobHeader';
 import { JobMap } from '@/parts/job/JobMap';
 import { JobNotices } from './JobNotices';
+import { JobOwner } from './JobOwner';
 import { JobPaneSkeleton } from './JobPaneSkeleton';
 import { NoLongerYours } from './NoLongerYours';
 import { usePaneStyles } from './pane-styles';
@@ -23,6 +26,7 @@ export function JobPane({ jobId, mapBeside }: { jobId: string; mapBeside: boolea
   const query = useJob(jobId);
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [jobId]);
+  const hasColleagues = useColleagues().length > 0;
   const isDriver = useMember().role === 'driver';
   if (isDriver && !query.data && errorCode(query.error) === 'not_found') return <NoLongerYours />;
   return (
@@ -40,12 +44,14 @@ export function JobPane({ jobId, mapBeside }: { jobId: string; mapBeside: boolea
                   {!isErased(job) && <PhotoButton job={job} />}
                 </Messages>
                 <Photos jobId={job.id} />
+                {hasColleagues && <JobAlerts key={`alerts ${job.id}`} jobId={job.id} />}
                 {!mapBeside && (
                   <Column style={styles.embeddedMap}>
                     <JobMap job={job} embedded />
                   </Column>
                 )}
                 <JobFacts job={job} />
+                <JobOwner key={`owner ${job.id}`} job={job} />
                 <OtherCommands key={`others ${job.id}`} job={job} />
                 <Timeline job={job} state={query.timeline} onRetry={query.refetch} />
               </ScrollView>

@@ -1,17 +1,14 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router, useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import type { Job } from '@taxi/domain/jobs/model';
+import { useEffect, type ReactNode } from 'react';
 import { type useJobs, useJobsWhere } from '@/sync';
-import { ErrorBanner, QueryView, useLayout, useListKeys } from '@/ui';
+import { ErrorBanner, QueryView, useLayout } from '@/ui';
 import { JobListSkeleton } from './JobListSkeleton';
-import { JobRow } from './JobRow';
+import { JobRow, type JobRowProps } from './JobRow';
+import { JobRows, type JobRowsProps } from './JobRows';
 
-const selectJob = (jobId: string) => router.setParams({ job: jobId });
-const visitJob = (jobId: string) => router.push(`/jobs/${jobId}`);
+const asCard = (props: JobRowProps) => <JobRow {...props} />;
 
-type Props = {
+type Props = Partial<Pick<JobRowsProps, 'renderRow' | 'setsLaterApart'>> & {
   jobs: ReturnType<typeof useJobs>;
   empty: ReactNode;
   /** Drops a selection that the list no longer holds, as a search must. */
@@ -21,7 +18,14 @@ type Props = {
 };
 
 /** At a desk a row opens beside the list, as `?job=<id>`; elsewhere it opens a screen of its own. */
-export function JobList({ jobs, empty, followsResults, followsArrivals }: Props) {
+export function JobList({
+  jobs,
+  empty,
+  followsResults,
+  followsArrivals,
+  renderRow = asCard,
+  setsLaterApart,
+}: Props) {
   const { isDesk } = useLayout();
   const { job: selectedId } = useLocalSearchParams<{ job?: string }>();
 
@@ -49,7 +53,9 @@ export function JobList({ jobs, empty, followsResults, followsArrivals }: Props)
         data.length === 0 ? (
           empty
         ) : (
-          <Rows
+          <JobRows
+            renderRow={renderRow}
+            setsLaterApart={setsLaterApart}
             jobs={data}
             selectedId={selectedId}
             footer={jobs.hasMore ? footer : null}
@@ -58,46 +64,5 @@ export function JobList({ jobs, empty, followsResults, followsArrivals }: Props)
         )
       }
     </QueryView>
-  );
-}
-
-type RowsProps = { jobs: Job[]; selectedId?: string; footer: ReactElement | null; loadMore: () => void };
-
-function Rows({ jobs, selectedId, footer, loadMore }: RowsProps) {
-  const { t } = useTranslation('inbox');
-  const { isDesk } = useLayout();
-  const list = useRef<FlashListRef<Job>>(null);
-  // By id, because FlashList does not redraw a row that has only moved.
-  const leadingId = isDesk ? undefined : jobs[0]?.id;
-
-  function step(by: 1 | -1) {
-    const index = Math.max(0, jobs.findIndex(({ id }) => id === selectedId) + by);
-    const job = jobs[index];
-    if (!job) return;
-    selectJob(job.id);
-    void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
-  }
-  useListKeys({ next: t('nextJob'), previous: t('previousJob') }, step);
-
-  return (
-    <FlashList
-      ref={list}
-      testID="job-list"
-      data={jobs}
-      keyExtractor={({ id }) => id}
-      // A new job must push the others down, not arrive out of sight above them.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      onEndReached={loadMore}
-      ListFooterComponent={footer}
-      renderItem={({ item }) => (
-        <JobRow
-          job={item}
-          isSelected={isDesk && item.id === selectedId}
-          isLeading={item.id === leadingId}
-          onOpen={isDesk ? selectJob : visitJob}
-        />
-      )}
-    />
   );
 }

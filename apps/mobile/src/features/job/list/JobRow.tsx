@@ -11,7 +11,7 @@ import { commandsFor } from '@/parts/job/commands';
 import { useInstant } from '@/parts/use-instant';
 import { RowMarks } from './RowMarks';
 
-type Props = {
+export type JobRowProps = {
   job: Job;
   isSelected: boolean;
   /** Its main button is the screen's yellow one. */
@@ -20,7 +20,7 @@ type Props = {
 };
 
 /** Each fact has its own place in the row, so that the eye can run down a list for it. */
-export const JobRow = memo(function JobRow({ job, isSelected, isLeading, onOpen }: Props) {
+export const JobRow = memo(function JobRow({ job, isSelected, isLeading, onOpen }: JobRowProps) {
   const { t } = useTranslation('job');
   const styles = useStyles();
   const { isPhone } = useLayout();
