@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, openAsBlob, renameSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import type { PGlite } from '@electric-sql/pglite';
 import { withConnection, type Driver } from '../src/db/driver';
 import { driverFor } from '../src/db/embedded/connection';
 import { startEngine } from '../src/db/embedded/engine';
@@ -18,30 +19,40 @@ const templateName = `template_${createHash('sha256').update(JSON.stringify(migr
 
 /** A fresh, migrated database of the kind that this test project runs on. Close it when done. */
 export async function createTestDriver(): Promise<Driver> {
-  return clusterUrl ? openPostgres(await createTestDatabaseUrl()) : createEmbeddedTestDriver();
+  if (clusterUrl) return openPostgres(await createTestDatabaseUrl());
+  const driver = await createEmptyEmbeddedDriver();
+  await migrate(driver, migrations);
+  return driver;
 }
 
 /** The same, with no tables yet. */
 export async function createEmptyTestDriver(): Promise<Driver> {
-  return clusterUrl ? openPostgres(await createDatabase(clusterUrl)) : driverFor(() => startEngine({}));
+  return clusterUrl ? openPostgres(await createDatabase(clusterUrl)) : createEmptyEmbeddedDriver();
 }
 
-/** In memory, from a template that is kept until the migrations change. */
-export async function createEmbeddedTestDriver(): Promise<Driver> {
-  const template = fileURLToPath(new URL(`../../../.cache/${templateName}.tar`, import.meta.url));
-  if (existsSync(template)) {
-    return driverFor(async () => startEngine({ loadDataDir: await openAsBlob(template) }));
-  }
+/** Engines whose tests have ended. Emptying one takes a fraction of the time that starting one does. */
+const spareEngines: PGlite[] = [];
+
+async function createEmptyEmbeddedDriver(): Promise<Driver> {
+  const engine = spareEngines.pop() ?? (await startInMemory());
+  for (const statement of ['rollback', 'discard all', 'drop schema public cascade; create schema public'])
+    await engine.exec(statement);
+  engine.close = () => Promise.resolve(void spareEngines.push(engine));
+  return driverFor(() => Promise.resolve(engine));
+}
+
+/** From a saved copy of a new database, which is quicker than making one. */
+async function startInMemory(): Promise<PGlite> {
+  const saved = fileURLToPath(new URL('../../../node_modules/.cache/empty-database.tar', import.meta.url));
+  if (existsSync(saved)) return startEngine({ loadDataDir: await openAsBlob(saved) });
 
   const engine = await startEngine({});
-  const driver = await driverFor(() => Promise.resolve(engine));
-  await migrate(driver, migrations);
   await engine.exec('checkpoint');
-  const draft = `${template}.${process.pid}`;
-  mkdirSync(dirname(template), { recursive: true });
+  const draft = `${saved}.${process.pid}`;
+  mkdirSync(dirname(saved), { recursive: true });
   writeFileSync(draft, Buffer.from(await (await engine.dumpDataDir('none')).arrayBuffer()));
-  renameSync(draft, template);
-  return driver;
+  renameSync(draft, saved);
+  return engine;
 }
 
 /** A fresh, migrated PostgreSQL database, for tests that put several instances on one. */
