@@ -8,6 +8,7 @@ import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '**/test/**'];
 const DOMAIN = 'packages/domain/src/**';
+const CLIENT = 'packages/client/src/**';
 const SERVER = 'apps/server/src/**';
 const APP = 'apps/mobile/src/**';
 
@@ -110,7 +111,7 @@ export default defineConfig(
     },
   },
   {
-    files: [DOMAIN, SERVER, APP].map((folder) => `${folder}/*.{ts,tsx}`),
+    files: [DOMAIN, CLIENT, SERVER, APP].map((folder) => `${folder}/*.{ts,tsx}`),
     ignores: TESTS,
     extends: [typescript.configs.strictTypeChecked],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
@@ -157,6 +158,17 @@ export default defineConfig(
         message: 'The domain is pure: no I/O, no React, nothing from the apps.',
       }),
       'no-restricted-syntax': ['error', ...BEYOND_HERMES, READING_THE_CLOCK],
+    },
+  },
+  {
+    files: [`${CLIENT}/*.ts`],
+    ignores: TESTS,
+    rules: {
+      ...forbidImports({
+        regex: '^(node:|p?react|expo|@/)|/apps/',
+        message: 'The client runs in the app and on a light page, so it uses nothing of either.',
+      }),
+      'no-restricted-syntax': ['error', ...BEYOND_HERMES],
     },
   },
   {

@@ -19,15 +19,16 @@ function useRideCode(isWanted: boolean) {
 
 function Content() {
   const { texts } = useWords();
-  const { view, drivenJobId, connection } = link.use();
+  const { view, drivenJobId, connection, isWithdrawn } = link.use();
+  const ending = connection === 'dead' && texts[isWithdrawn ? 'withdrawn' : 'dead'];
   const code = useRideCode(Boolean(drivenJobId ?? view?.job.acceptedAt));
 
   if (!view) {
     return (
       <main className="notice" aria-live="polite">
         <span className="chequer" />
-        <h1>{connection === 'dead' ? texts.dead : texts.loading}</h1>
-        {connection === 'dead' && <p>{texts.deadAdvice}</p>}
+        <h1>{ending ? ending.title : texts.loading}</h1>
+        {ending && <p>{ending.advice}</p>}
         {drivenJobId && typeof code === 'object' && <code.Unsent jobId={drivenJobId} />}
       </main>
     );

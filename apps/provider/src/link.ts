@@ -17,6 +17,8 @@ interface Link {
   /** Outlasts the view, since taps may still be waiting when the job goes out of sight. */
   drivenJobId?: string;
   connection: 'working' | 'offline' | 'dead';
+  /** The company took the job back from its driver. */
+  isWithdrawn?: boolean;
 }
 
 export const link = createStore<Link>({ ...recall<Link>(TOKEN), connection: 'working' });
@@ -56,6 +58,7 @@ export async function ask<Value>(path: string, body?: object): Promise<Answer<Va
 
 export async function refresh() {
   const { value, setback } = await ask<LinkView>('/provider-link');
+  if (setback?.code === 'not_found') link.set({ isWithdrawn: true });
   if (!setback || setback.code === 'unauthenticated' || setback.code === 'not_found') show(value);
   else link.set({ connection: 'offline' });
 }

@@ -44,13 +44,13 @@ header .chequer {
   display: flex;
   flex-wrap: wrap;
   justify-content: space-between;
-  gap: 8px 16px;
+  gap: 8px;
   margin-top: 4px;
 }
 
 .figures dd {
   color: var(--accent);
-  font: 800 1.5rem var(--heavy);
+  font: 800 1.375rem var(--heavy);
 }
 
 .facts div {
@@ -99,10 +99,6 @@ header .chequer {
   font: inherit;
   text-align: left;
   text-decoration: underline;
-}
-
-.quiet + .quiet {
-  margin-top: -12px;
 }
 
 .quiet:active {

@@ -8,7 +8,7 @@ import type { Job } from '@taxi/domain/jobs/model';
 import { doubtAboutSettingOff } from '@taxi/domain/jobs/setting-off';
 import { isRide, nextStep } from '@taxi/domain/jobs/status';
 import { drivingTo, type JobStop, lastStopReached, nextStop } from '@taxi/domain/jobs/stops';
-import { useState } from 'preact/hooks';
+import { useEffect, useState } from 'preact/hooks';
 import { GiveUp } from '../Answer';
 import { CallCompany, Client, Summary } from '../Facts';
 import { Messages } from '../Messages';
@@ -47,6 +47,7 @@ export function Ride({ view: served }: { view: LinkView }) {
   const [isResting, setResting] = useState(false);
   const [isRenaming, setRenaming] = useState(false);
   const [isCompleting = form?.isTouched, setCompleting] = useState<boolean>();
+  useEffect(() => void scrollTo(0, 0), [job.status, isCompleting]);
   if (!isLoaded) return null;
 
   const step = nextStep(job.status);

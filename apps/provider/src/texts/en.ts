@@ -20,9 +20,15 @@ export const en = {
   loading: 'Loading the job…',
   tryAgain: 'Try again',
   back: 'Back',
-  dead: 'This link no longer works',
-  deadAdvice:
-    'The job was cancelled, went to another taxi or has ended, or the link was revoked. Call the company before you go.',
+  dead: {
+    title: 'This link no longer works',
+    advice:
+      'The job was cancelled, went to another taxi or has ended, or the link was revoked. Call the company before you go.',
+  },
+  withdrawn: {
+    title: 'The company has cancelled this job',
+    advice: 'Do not go to the pickup. If you had already set off, call the company about what it owes you.',
+  },
   offlineRide: 'No coverage. Carry on: your taps are kept on this phone.',
   setback: {
     offline: 'No connection. Try again when you have coverage.',

@@ -6,9 +6,15 @@ export const es: typeof en = {
   loading: 'Cargando el servicio…',
   tryAgain: 'Reintentar',
   back: 'Volver',
-  dead: 'Este enlace ya no funciona',
-  deadAdvice:
-    'El servicio se ha cancelado, ha pasado a otro taxi o ha terminado, o se ha anulado el enlace. Llama a la compañía antes de ir.',
+  dead: {
+    title: 'Este enlace ya no funciona',
+    advice:
+      'El servicio se ha cancelado, ha pasado a otro taxi o ha terminado, o se ha anulado el enlace. Llama a la compañía antes de ir.',
+  },
+  withdrawn: {
+    title: 'La compañía ha cancelado este servicio',
+    advice: 'No vayas a la recogida. Si ya habías salido, llama a la compañía para acordar el importe.',
+  },
   offlineRide: 'Sin cobertura. Sigue: lo que marques se guarda en este teléfono.',
   setback: {
     offline: 'No hay conexión. Inténtalo de nuevo cuando tengas cobertura.',
@@ -43,7 +49,7 @@ export const es: typeof en = {
   distance: 'Distancia',
   fare: 'Importe',
   byTariff: 'Según tarifa',
-  fixedPrice: 'Precio cerrado',
+  fixedPrice: 'Precio fijo',
   noPrice: 'Sin precio acordado',
   provisional: 'Destino por confirmar',
   passengers: (count) => (count === 1 ? '1 pasajero' : `${count} pasajeros`),

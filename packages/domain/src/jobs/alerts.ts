@@ -91,6 +91,7 @@ const KINDS = {
   },
   still_waiting: { to: ['dispatchers'], en: 'A job is still waiting', es: 'Un servicio sigue esperando' },
   unanswered: { to: ['operators'], en: 'No answer from the provider', es: 'El proveedor no responde' },
+  link_unsent: { to: ['operators'], en: 'Send the provider its link', es: 'Envía el enlace al proveedor' },
   nobody_left: {
     to: ['operators'],
     en: 'No provider left: find a taxi',

@@ -47,6 +47,7 @@ const getItMoving = ({ job, stranding }: Case): NextAction =>
 /** Most urgent first: a client with no taxi, then one kept waiting, then questions, then paperwork. */
 const REASONS = {
   nobody_left: { alerts: ['nobody_left'], operator: 'forward' },
+  link_unsent: { alerts: ['link_unsent'], operator: 'open' },
   needs_taxi: { when: is('needs_taxi'), operator: 'forward' },
   stranded: { when: ({ stranding, isLater }) => stranding !== null && !isLater, dispatcher: getItMoving },
   late: { when: is('late'), operator: 'call', dispatcher: getItMoving },

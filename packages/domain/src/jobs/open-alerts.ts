@@ -22,6 +22,7 @@ const STANDS: Partial<Record<AlertKind, Condition>> = {
   new_job: whileIn('received'),
   still_waiting: whileIn('received'),
   unanswered: whileIn('received'),
+  link_unsent: (job) => job.status === 'received',
   nobody_left: (job) => job.needsTaxi || job.status === 'received',
   rejected: untilSentOn,
   cancelled_by_provider: untilSentOn,

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ResponseOf } from '@taxi/domain/api/endpoint';
 import { jobLinksApi } from '@taxi/domain/api/job-links';
-import { linkReach } from '@taxi/domain/job-links/reach';
 import { hasLinkGoneOut } from '@taxi/domain/job-links/view';
 import { isProxy } from '@taxi/domain/jobs/actions';
 import type { JobDetail } from '@taxi/domain/jobs/model';
@@ -10,11 +9,12 @@ import Copy from 'lucide-react-native/icons/copy';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useInstant } from '@/parts/use-instant';
 import { openLink } from '@/platform/links';
 import { api, useMember } from '@/sync';
-import { Banner, Button, Column, ConfirmButton, copyAndSay, Input, Row, toast, toastError } from '@/ui';
+import { Banner, Button, Column, copyAndSay, Input, Row, toast, toastError } from '@/ui';
 import { whatsAppLink } from './message-links';
+
+const SHARE_THE_ROW = { flexGrow: 1 };
 
 type Link = ResponseOf<typeof jobLinksApi.create>;
 
@@ -25,11 +25,10 @@ const useNewLink = (id: string, onSuccess: (link: Link) => Promise<void>) =>
     onError: toastError,
   });
 
-/** For a job whose provider has no account: the ways to get its link to them, and to take it back. */
+/** For a job whose provider has no account: the ways to get its link to them. */
 export function ProviderLinkPanel({ job }: { job: JobDetail }) {
   const { t } = useTranslation('jobLink');
   const member = useMember();
-  const now = useInstant();
   const [copied, setCopied] = useState<string>();
   const whatsApp = useNewLink(job.id, async ({ phone, message }) => {
     if (!(await openLink(whatsAppLink(phone, message)))) toast.error(t('noApp'));
@@ -38,23 +37,7 @@ export function ProviderLinkPanel({ job }: { job: JobDetail }) {
     setCopied(url);
     return copyAndSay(url);
   });
-  if (!isProxy(member, job) || linkReach(job, now) !== 'job') return null;
-
-  async function revoke() {
-    await api(jobLinksApi.revoke, { params: { id: job.id } });
-    setCopied(undefined);
-    toast.success(t('news.revoked'));
-  }
-  const revokeButton = (
-    <ConfirmButton
-      variant="ghost"
-      label={t('revoke')}
-      question={t('revokeQuestion')}
-      consequence={t('revokeMessage')}
-      onConfirm={revoke}
-    />
-  );
-  if (isFinal(job.status)) return job.acceptedAt && <Row>{revokeButton}</Row>;
+  if (!isProxy(member, job) || isFinal(job.status)) return null;
 
   const isUnsent = job.status === 'received' && job.events.length > 0 && !hasLinkGoneOut(job.events);
   return (
@@ -67,15 +50,23 @@ export function ProviderLinkPanel({ job }: { job: JobDetail }) {
       <Row wrap>
         <Button
           variant={isUnsent ? 'primary' : 'secondary'}
+          style={SHARE_THE_ROW}
           icon={MessageCircle}
           label={t('whatsApp')}
           loading={whatsApp.isPending}
           onPress={() => whatsApp.mutate()}
         />
-        <Button icon={Copy} label={t('copy')} loading={copy.isPending} onPress={() => copy.mutate()} />
-        {revokeButton}
+        <Button
+          style={SHARE_THE_ROW}
+          icon={Copy}
+          label={t('copy')}
+          loading={copy.isPending}
+          onPress={() => copy.mutate()}
+        />
       </Row>
-      {copied && <Input readOnly selectTextOnFocus label={t('link')} value={copied} />}
+      {copied && hasLinkGoneOut(job.events) && (
+        <Input readOnly selectTextOnFocus label={t('link')} value={copied} />
+      )}
     </Column>
   );
 }

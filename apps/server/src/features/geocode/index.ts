@@ -10,7 +10,6 @@ import { importsAfter, listCredits } from './queries';
 import { createRegions } from './regions';
 import { registerSavedPlaces } from './saved-places';
 
-export { municipalityAt } from './import/municipalities';
 export { cleanCell, parseNumber, parsePostcode } from './import/cells';
 export { CSV_OPTIONS, DELIMITERS } from './import/csv-rows';
 export { nearestStarterTown } from './import/starter-towns';

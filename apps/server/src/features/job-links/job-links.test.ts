@@ -235,6 +235,16 @@ describe('the operator', () => {
     await expect(takeAs(system, job)).rejects.toThrow('forbidden');
   });
 
+  test('is alerted when no link has gone out by any way', async () => {
+    const { operator, provider } = await offered();
+    await orderFrom(operator, await listProvider(operator, { email: `${unique()}@example.com` }));
+    const unsent = await orderFrom(operator, provider);
+    await server.passTime(MINUTE);
+    expect((await operator.call(alertsApi.list)).items).toMatchObject([
+      { kind: 'link_unsent', jobId: unsent.id },
+    ]);
+  });
+
   test('hears of an offer that nobody answers, of a refused e-mail, and of a passenger who is not there', async () => {
     const { operator, holder, job, params } = await offered({}, { email: 'paco@refused.example' });
     await server.passTime(15 * MINUTE);

@@ -1,9 +1,11 @@
 import { Refusal } from '@taxi/domain/common/refusals';
-import { HOUR } from '@taxi/domain/common/time';
+import { addMs, HOUR, SECOND } from '@taxi/domain/common/time';
+import { hasLinkGoneOut } from '@taxi/domain/job-links/view';
 import type { JobChange } from '@taxi/domain/jobs/changes/change';
 import type { JobRecord } from '@taxi/domain/jobs/model';
 import { isRerouted } from '@taxi/domain/jobs/stops';
 import type { Context } from '../../context';
+import { loadTimeline } from '../../core/jobs/queries';
 import { spend } from '../../runtime/limits';
 import { linkNews, makeLink, providerContact } from './links';
 import { messageAbout, type Notice } from './messages';
@@ -12,6 +14,7 @@ type Kind = Notice['kind'];
 
 /** A company types the addresses itself, so its jobs must not be a way to send mail without end. */
 const MAILS_PER_COMPANY = { name: 'job mails', max: 1000, perMs: HOUR };
+const TIME_TO_SEND_MS = 30 * SECOND;
 
 /** What a provider must hear of even with its page closed. */
 function noticeOf({ before, after, events }: JobChange): Kind | undefined {
@@ -30,7 +33,7 @@ function noticeOf({ before, after, events }: JobChange): Kind | undefined {
 
 /** Sends a provider with no account its link, and then what changes, by e-mail and by SMS. */
 export function registerNotices(context: Context): void {
-  const { db, jobs, tasks, texts, mailer, clock } = context;
+  const { db, jobs, tasks, texts, mailer, alerts, clock } = context;
 
   const withLink = async (kind: Kind, job: JobRecord): Promise<Notice> =>
     kind === 'offer' ? { kind, url: (await makeLink(context, db, job.id)).url } : { kind };
@@ -67,9 +70,20 @@ export function registerNotices(context: Context): void {
     cancelled: texts.define('job_cancelled', textAbout('cancelled')),
   };
 
+  // A job that was forwarded or ordered by a program has no operator looking at it.
+  const checkSent = tasks.define<{ jobId: string }>('job-links.check', async ({ jobId }) => {
+    const job = await jobs.load(jobId);
+    if (job?.status === 'received' && !hasLinkGoneOut(await loadTimeline(db, job)))
+      await alerts.raiseOnce('link_unsent', job, job.createdAt);
+    return undefined;
+  });
+
   jobs.addEffect((change) => {
     const kind = noticeOf(change);
     const jobId = change.after.id;
-    return kind && { rows: { tasks: [mail({ jobId, kind }), ...text[kind](jobId)] } };
+    if (!kind) return undefined;
+    const rows = [mail({ jobId, kind }), ...text[kind](jobId)];
+    if (kind === 'offer') rows.push(checkSent({ jobId }, { runAt: addMs(clock.now(), TIME_TO_SEND_MS) }));
+    return { rows: { tasks: rows } };
   });
 }

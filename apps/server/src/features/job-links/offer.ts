@@ -5,12 +5,12 @@ import { type NamedPlace, stopsOf } from '@taxi/domain/jobs/stops';
 import { ERASED } from '@taxi/domain/privacy/erased';
 import { townWithoutClient } from '@taxi/domain/privacy/provider-copy';
 import { tripOf } from '@taxi/domain/roads/quote';
-import { municipalityAt } from '../geocode';
+import { nearestStarterTown } from '../geocode';
 
-/** "A-4 km 32" names no town, but its pin lies in one. */
+/** "A-4 km 32" names no town, but its pin lies near one. */
 function townAt(place: NamedPlace, job: Job): string {
   const typed = townWithoutClient(place.address, job);
-  return typed.includes(ERASED) ? municipalityAt(place) : typed;
+  return typed.includes(ERASED) ? (nearestStarterTown(place)?.name ?? '') : typed;
 }
 
 export function offerOf(job: Job): Offer {

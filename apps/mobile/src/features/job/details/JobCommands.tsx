@@ -11,7 +11,7 @@ import {
   ReportSeen,
   UndoButton,
 } from '@/features/driver';
-import { RevokeLinksButton, TrackingLinkButton } from '@/features/partners';
+import { RevokeLinksButton, RevokeProviderLinkButton, TrackingLinkButton } from '@/features/partners';
 import { useMember } from '@/sync';
 import { Column, makeStyles, Row } from '@/ui';
 import { CommandButton } from '@/parts/job/CommandButton';
@@ -85,6 +85,7 @@ export function OtherCommands({ job }: { job: Job }) {
           {hasEndedLinks && (
             <RevokeLinksButton listed variant="secondary" jobId={job.id} style={styles.entry} />
           )}
+          <RevokeProviderLinkButton job={job} style={styles.entry} />
           {others.filter(isEnding).map(entry)}
         </Row>
       )}
