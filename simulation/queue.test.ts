@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { authApi } from '@taxi/domain/api/auth';
+import { jobsApi } from '@taxi/domain/api/jobs';
 import { membersApi } from '@taxi/domain/api/orgs';
 import { ridesApi } from '@taxi/domain/api/rides';
 import { addMs, DAY, HOUR, MINUTE } from '@taxi/domain/common/time';
@@ -390,4 +391,28 @@ test('a queue stored by version 0.1 opens, and its pending actions arrive', asyn
     completion: { fareEur: 98.55, notes: 'Espera en el arcén.\nDos maletas.' },
     signature: 'M10 20L30 40',
   });
+});
+
+test('stops tapped offline keep their times, and one that was replaced meanwhile holds up nothing', async () => {
+  const stops = [0, 1].map((index) => ({ address: `Stop ${index}`, lat: 40.5 + index / 100, lng: -3.6 }));
+  const job = await jobIn(fleet, 'passenger_on_board', { stops });
+  const app = await launchAndLoseCoverage();
+  for (const [index, undo] of [
+    [0, false],
+    [0, true],
+    [0, false],
+    [1, false],
+  ] as const) {
+    server.clock.advance(MINUTE);
+    await app.queue.add(app.shown(job.id)!, { kind: 'stop', ...stops[index]!, index, undo });
+  }
+  const tapped = app.shown(job.id)!.stopTimes!;
+  expect(tapped).toHaveLength(2);
+  await tap(app, job, {});
+  const body = { stops: [stops[0]!, { ...stops[1]!, lng: -3.5 }], version: job.version };
+  await fleet.operator.call(jobsApi.edit, { params: { id: job.id }, body });
+  await reconnect(app);
+
+  expect(await currentJob(fleet, job)).toMatchObject({ status: 'completed', stopTimes: [tapped[0]] });
+  expect(await lateReportsOn(job)).toMatchObject([{ details: { report: { stop: 1 } } }]);
 });

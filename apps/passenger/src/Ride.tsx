@@ -38,10 +38,16 @@ export function Ride({ view, language }: RideProps) {
           {view.canSendPosition && <SendPosition texts={texts} />}
         </div>
         <dl className="route">
-          {(['pickup', 'destination'] as const).map((stop) => (
-            <div key={stop} className={stop}>
-              <dt>{texts[stop]}</dt>
-              <dd>{view[stop].address}</dd>
+          {(
+            [
+              ['pickup', view.pickup],
+              ...(view.stops ?? []).map((stop) => ['stop', stop] as const),
+              ['destination', view.destination],
+            ] as const
+          ).map(([kind, { address }], index) => (
+            <div key={index} className={kind}>
+              <dt>{texts[kind]}</dt>
+              <dd>{address}</dd>
             </div>
           ))}
         </dl>

@@ -125,11 +125,11 @@
   background: currentColor;
 }
 
-.route .pickup {
+.route div:not(.destination) {
   padding-bottom: 12px;
 }
 
-.route .pickup::after {
+.route div:not(.destination)::after {
   content: '';
   position: absolute;
   inset: 16px auto -2px 6px;

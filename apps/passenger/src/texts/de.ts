@@ -29,6 +29,7 @@ export const de: Texts = {
   driver: 'Am Steuer',
   vehicle: 'Fahrzeug',
   pickup: 'Abholung',
+  stop: 'Zwischenhalt',
   destination: 'Ziel',
   taxi: 'Taxi',
   map: 'Karte Ihrer Fahrt',

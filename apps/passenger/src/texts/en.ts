@@ -29,6 +29,7 @@ export const en = {
   driver: 'Driver',
   vehicle: 'Vehicle',
   pickup: 'Pickup',
+  stop: 'Stop',
   destination: 'Destination',
   taxi: 'Taxi',
   map: 'Map of your ride',

@@ -29,6 +29,7 @@ export const es: Texts = {
   driver: 'Al volante',
   vehicle: 'Vehículo',
   pickup: 'Recogida',
+  stop: 'Parada',
   destination: 'Destino',
   taxi: 'Taxi',
   map: 'Mapa de tu viaje',

@@ -29,6 +29,7 @@ export const fr: Texts = {
   driver: 'Au volant',
   vehicle: 'Véhicule',
   pickup: 'Prise en charge',
+  stop: 'Arrêt',
   destination: 'Destination',
   taxi: 'Taxi',
   map: 'Carte de votre course',

@@ -29,6 +29,7 @@ export const pt: Texts = {
   driver: 'Motorista',
   vehicle: 'Veículo',
   pickup: 'Recolha',
+  stop: 'Paragem',
   destination: 'Destino',
   taxi: 'Táxi',
   map: 'Mapa da sua viagem',

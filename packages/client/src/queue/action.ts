@@ -2,7 +2,7 @@ import type { FieldError } from '@taxi/domain/common/field-errors';
 import { isOpenToDriver, type JobAction } from '@taxi/domain/jobs/actions';
 import type { Job } from '@taxi/domain/jobs/model';
 import { DriverStep } from '@taxi/domain/jobs/status';
-import { isSameSpot, lastStopReached, nextStop } from '@taxi/domain/jobs/stops';
+import { isStopToTap } from '@taxi/domain/jobs/stops';
 import { z } from 'zod';
 
 // This is a format on people's phones, so it is spelled out rather than derived from the API's
@@ -91,9 +91,6 @@ export const ruleFor = (intent: Intent): JobAction =>
 export function stillApplies({ intent, job: tapped }: QueuedAction, job: Job) {
   if (job.driverId !== tapped.driverId || (intent.kind === 'undo' && job.status !== intent.step))
     return false;
-  if (intent.kind === 'stop') {
-    const stop = intent.undo ? lastStopReached(job) : nextStop(job);
-    return stop?.index === intent.index && isSameSpot(stop, intent);
-  }
+  if (intent.kind === 'stop') return isStopToTap(job, { ...intent, stop: intent });
   return isOpenToDriver(job, ruleFor(intent));
 }

@@ -28,7 +28,15 @@ function send(api: Api, { id, job, intent, at, place, version }: QueuedAction) {
     case 'stop':
       return api(
         tripsApi.tapStop,
-        { params, body: { index: intent.index, undo: intent.undo, ...tap } },
+        {
+          params,
+          body: {
+            index: intent.index,
+            stop: { lat: intent.lat, lng: intent.lng },
+            undo: intent.undo,
+            ...tap,
+          },
+        },
         options,
       );
     case 'completion':

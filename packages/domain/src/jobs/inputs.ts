@@ -137,6 +137,9 @@ export type Undo = z.infer<typeof Undo>;
 
 export const StopTap = z.object({
   index: StopIndex.describe('Its place in `stops`, from 0.'),
+  stop: NewStop.pick({ lat: true, lng: true })
+    .optional()
+    .describe('Refuses the tap if an edit has put another stop in its place.'),
   undo: z.boolean().optional(),
   version,
   ...tap,

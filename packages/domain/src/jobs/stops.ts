@@ -1,4 +1,5 @@
 import type { Point } from '../common/geo';
+import type { StopTap } from './inputs';
 import { destinationOf, type Job, pickupOf, placesOf } from './model';
 
 export type NamedPlace = Point & { address: string };
@@ -20,6 +21,14 @@ export const nextStop = (job: Job): JobStop | undefined =>
 /** The stop that can be taken back. */
 export const lastStopReached = (job: Job): JobStop | undefined =>
   job.status === 'passenger_on_board' ? stopsOf(job)[(job.stopTimes?.length ?? 0) - 1] : undefined;
+
+export function isStopToTap(
+  job: Job,
+  { index, stop, undo }: Pick<StopTap, 'index' | 'stop' | 'undo'>,
+): boolean {
+  const due = undo ? lastStopReached(job) : nextStop(job);
+  return due?.index === index && isSameSpot(due, stop ?? due);
+}
 
 /** The place that the driver should have in their navigation now. */
 export const drivingTo = (job: Job): NamedPlace =>

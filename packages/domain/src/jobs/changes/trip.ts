@@ -5,15 +5,13 @@ import { estimateTrip } from '../../roads/trip';
 import { mayDo } from '../actions';
 import type { ClientMove, DestinationProposal, ProposalRefusal, StopTap } from '../inputs';
 import { destinationOf, type JobRecord, placesOf } from '../model';
-import { destinationFields, isSameSpot, lastStopReached, nextStop } from '../stops';
+import { destinationFields, isSameSpot, isStopToTap } from '../stops';
 import { type Act, changed, differences, driverTap, eventOf, type JobChange, noted, permit } from './change';
 
 /** Marks the next stop as reached, or takes the last one back. Completing a ride never waits for these. */
 export function tapStop(act: Act, job: JobRecord, input: StopTap): JobChange {
   permit(act, job, 'reachStop', input.version);
-  enforce(
-    (input.undo ? lastStopReached : nextStop)(job)?.index === input.index ? null : 'illegal_transition',
-  );
+  enforce(isStopToTap(job, input) ? null : 'illegal_transition');
 
   const times = job.stopTimes ?? [];
   const tap = driverTap(act, { ...job, statusAt: times.at(-1) ?? job.statusAt }, input);
