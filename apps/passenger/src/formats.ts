@@ -31,6 +31,9 @@ export function otherDay(
   return dayOf(at) === dayOf(now) ? null : dayOf(at);
 }
 
+export const eurosText = (amount: number, language: PassengerLanguage) =>
+  amount.toLocaleString(LOCALES[language], { style: 'currency', currency: 'EUR' });
+
 export const distanceText = (km: number, language: PassengerLanguage) =>
   km < 0.95
     ? `${Math.max(10, Math.round(km * 100) * 10)} m`

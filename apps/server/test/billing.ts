@@ -1,15 +1,16 @@
 import { statementsApi, tariffsApi } from '@taxi/domain/api/billing';
+import { directoryApi } from '@taxi/domain/api/directory';
 import { jobsApi } from '@taxi/domain/api/jobs';
-import type { NewTariff } from '@taxi/domain/billing/tariff';
+import type { Tariff } from '@taxi/domain/billing/tariff';
 import type { FinishedRide } from '@taxi/domain/jobs/changes/finished';
 import type { CompletionData, NewRequest } from '@taxi/domain/jobs/inputs';
 import type { Job } from '@taxi/domain/jobs/model';
 import { extractText } from 'unpdf';
 import { termsWith } from '../../../packages/domain/test/billing';
-import { complete, completionData, jobIn, requestDetails, type World } from './builders';
+import { advance, complete, completionData, jobIn, requestDetails, unique, type World } from './builders';
 import type { Client } from './client';
 
-export const setTariff = (admin: Client, tariff: Partial<NewTariff> = {}) =>
+export const setTariff = (admin: Client, tariff: Partial<Tariff> = {}) =>
   admin.call(tariffsApi.save, { body: { ...termsWith(), startsOn: '2020-01-01', ...tariff } });
 
 /** A new job, completed with these figures. */
@@ -18,6 +19,29 @@ export const ride = async (
   completion: Partial<CompletionData>,
   request: Partial<NewRequest> = {},
 ) => complete(world.driver, await jobIn(world, 'passenger_on_board', request), completion);
+
+export const listProvider = (admin: Client, name = `Taxi ${unique()}`) =>
+  admin.call(directoryApi.create, {
+    body: { name, email: `${unique()}@example.com`, baseLat: 40.42, baseLng: -3.7, radiusKm: 50 },
+  });
+
+/** A job of a provider with no account, with every step recorded by the operator. */
+export async function rideByPhone(
+  operator: Client,
+  providerOrgId: string,
+  request: Partial<NewRequest> = {},
+) {
+  const { id, version } = await operator.call(jobsApi.create, {
+    body: { ...requestDetails(request), providerOrgId },
+  });
+  let job = await operator.call(jobsApi.take, {
+    params: { id },
+    body: { version, driverName: 'Paco', plate: '1234 BCD' },
+  });
+  for (const step of ['en_route', 'on_site', 'passenger_on_board'] as const)
+    job = await advance(operator, job, step);
+  return complete(operator, job);
+}
 
 export const correct = ({ dispatcher }: World, job: Job, changes: Partial<CompletionData>) =>
   dispatcher.call(jobsApi.editCompletion, {

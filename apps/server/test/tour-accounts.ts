@@ -1,9 +1,10 @@
 import { customersApi, driverMonthsApi, invoicesApi } from '@taxi/domain/api/accounts';
-import { statementsApi } from '@taxi/domain/api/billing';
+import { statementsApi, tariffsApi } from '@taxi/domain/api/billing';
+import { jobsApi } from '@taxi/domain/api/jobs';
 import { toInstant, wallClock } from '@taxi/domain/common/time';
 import { DEFAULT_TIME_ZONE } from '@taxi/domain/orgs/model';
-import { finishedRide, SMALL_PDF } from './billing';
-import { buildWorld, type Site, unique } from './builders';
+import { finishedRide, listProvider, rideByPhone, setTariff, SMALL_PDF } from './billing';
+import { buildWorld, jobIn, type Site, unique } from './builders';
 import type { Visit } from './tour';
 
 /** In a world of its own, because it closes the month. */
@@ -43,4 +44,19 @@ export async function visitAccounts({ site, visit }: { site: Site; visit: Visit 
   await visit(dispatcher, invoicesApi.export, { query: { from: day, to: day } });
   await visit(operator, invoicesApi.removePayment, { params: { id, paymentId: payments[0]!.id } });
   await visit(dispatcher, invoicesApi.remove, { params: { id } });
+
+  await setTariff(dispatcher);
+  const dearer = await setTariff(dispatcher, { dayRateEur: 2 });
+  await visit(operator, tariffsApi.changes);
+  await visit(operator, tariffsApi.decline, { params: dearer });
+  await visit(operator, tariffsApi.accept, { params: dearer });
+  await visit(operator, tariffsApi.inForce);
+  const accepted = await jobIn(world, 'accepted');
+  await visit(dispatcher, jobsApi.namePrice, {
+    params: accepted,
+    body: { fixedPriceEur: 80, version: accepted.version },
+  });
+  const { providerOrgId } = await listProvider(operator);
+  await rideByPhone(operator, providerOrgId);
+  await visit(operator, statementsApi.mailToProvider, { params: { id: providerOrgId }, body: { month } });
 }

@@ -1,5 +1,6 @@
 import { capExcess } from '@taxi/domain/billing/checks';
 import { quoteJob } from '@taxi/domain/billing/fare';
+import { splitFare } from '@taxi/domain/billing/split';
 import { because } from '@taxi/domain/common/fields';
 import { toCents, toEuros } from '@taxi/domain/common/money';
 import type { Instant } from '@taxi/domain/common/time';
@@ -81,6 +82,7 @@ export function figuresOf(job: FormJob, values: Partial<FormValues>) {
     fareEur,
     quote: distanceKm === null || waitingMin === null ? null : quoteJob(job, { distanceKm, waitingMin }),
     totalEur: fareEur === null || tollsEur === null ? null : toEuros(toCents(fareEur) + toCents(tollsEur)),
+    split: splitFare(job, { fareEur: fareEur ?? 0, distanceKm: distanceKm ?? 0 }),
     excess: capExcess(job, { fareEur: fareEur ?? 0, distanceKm: distanceKm ?? 0 }),
   };
 }

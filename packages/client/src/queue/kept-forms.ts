@@ -17,6 +17,8 @@ const FormJob = TappedJob.extend({
   passengers: z.number().catch(1),
   capEur: z.number().nullable(),
   capKm: z.number().nullable(),
+  splitsAtCap: z.boolean().catch(false),
+  fixedPriceEur: z.number().nullable().catch(null),
   quote: Trip.nullable().catch(null),
 });
 export type FormJob = z.infer<typeof FormJob>;

@@ -101,6 +101,12 @@ export const jobsApi = {
     'Pencil a booking in for a driver, or rub it out',
     input.Pencilling,
   ),
+  namePrice: change(
+    'PUT',
+    '/price',
+    "Offer a fixed price, accept an offer by naming it, or drop one by naming the job's own",
+    input.NamedPrice,
+  ),
   promise: change('PUT', '/promise', 'Promise an arrival time, or withdraw it', input.ArrivalPromise),
   complete: change('POST', '/completion', 'Complete a job', input.NewCompletion),
   editCompletion: change(

@@ -45,7 +45,7 @@ export function capExcess(
 
 /** Holds what the driver declared against the GPS, the agreed price and the policy's caps. */
 export function checkCompletion(job: PricedJob & Cap & Pick<Job, 'fixedPriceEur'>, declared: Declared) {
-  const quote = job.fixedPriceEur === null ? quoteJob(job, declared) : null;
+  const quote = quoteJob(job, declared);
   const excess = capExcess(job, declared);
   const warnings: Warning[] = [];
   if (differs(declared.distanceKm, declared.gpsKm, LARGE.distance)) warnings.push('distance_differs');

@@ -105,12 +105,13 @@ export function quoteAtBand(terms: TariffTerms, band: Band, ride: Ride): FareQuo
   };
 }
 
-export type PricedJob = Pick<Job, 'tariff' | 'boardedAt' | 'timeZone' | 'passengers' | 'baseLegs'>;
+export type PricedJob = Pick<Job, 'tariff' | 'boardedAt' | 'timeZone' | 'passengers' | 'baseLegs'> &
+  Partial<Pick<Job, 'fixedPriceEur'>>;
 
-/** Null for a job without a tariff, and until the passenger boards. */
+/** Null for a job with a fixed price or without a tariff, and until the passenger boards. */
 export function quoteJob(job: PricedJob, measures: Measures): FareQuote | null {
-  const { tariff, boardedAt, timeZone, passengers, baseLegs } = job;
-  if (!tariff || !boardedAt) return null;
+  const { tariff, boardedAt, timeZone, passengers, baseLegs, fixedPriceEur = null } = job;
+  if (!tariff || !boardedAt || fixedPriceEur !== null) return null;
   const { distanceKm, waitingMin, supplements: ticked = [] } = measures;
   const supplements = tariff.supplements?.filter((supplement) => {
     if (isTickedByHand(supplement)) return ticked.includes(supplement.name);

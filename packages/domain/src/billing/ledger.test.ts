@@ -29,11 +29,16 @@ const anyAdjustment = fc.record({
   tollsEur: anyEuros(-3, 3),
   reason: fc.constant('Agreed'),
 });
+const anyCover = fc.record({
+  capEur: fc.option(anyEuros(0, 400), { freq: 2 }),
+  capKm: fc.option(fc.integer({ min: 0, max: 100 }), { freq: 2 }),
+  splitsAtCap: fc.constant(true),
+});
 const anyStep = fc.oneof(anyEdit, anyAdjustment, fc.constantFrom('close', 'start closing'));
 
 test('whatever is edited, adjusted and closed in whatever order, each cent is in one month and closed ones stay', () => {
-  const property = fc.property(fc.array(anyStep, { size: 'medium' }), (steps) => {
-    let job = completedJob();
+  const property = fc.property(fc.array(anyStep, { size: 'medium' }), anyCover, (steps, cover) => {
+    let job = completedJob(cover);
     let closedThrough = '2026-12';
     const stored: Entry[] = [];
     const entries = () => entriesOf(job, stored, closedThrough);
@@ -47,7 +52,7 @@ test('whatever is edited, adjusted and closed in whatever order, each cent is in
         stored.push(...ofMonth.filter(({ id }) => !stored.some((entry) => entry.id === id)));
         if (step === 'close') [closedThrough, frozen] = [month, ofMonth];
       } else if ('dropoffAt' in step) {
-        job = completedJob({}, step);
+        job = completedJob(cover, step);
       } else if (!adjustmentRefusal(entries(), step)) {
         const before = toCents(sumOf(entries(), (entry) => entry.fareEur));
         stored.push(adjustmentOf(entries()[0]!, { job, stored, closedThrough }, step));
@@ -56,9 +61,12 @@ test('whatever is edited, adjusted and closed in whatever order, each cent is in
 
       const all = entries();
       const adjustments = all.filter(isAdjustment);
+      const collected = toCents(sumOf(all, (entry) => entry.collectedEur));
+      expect(collected).toBeGreaterThanOrEqual(0);
+      expect(toCents(job.completion!.fareEur) - collected).toBeLessThanOrEqual(toCents(cover.capEur ?? 500));
       for (const key of ['fareEur', 'tollsEur'] as const) {
         const total = toCents(sumOf(all, (entry) => entry[key]));
-        const charged = toCents(job.completion![key]);
+        const charged = toCents(job.completion![key]) - (key === 'fareEur' ? collected : 0);
         const added = toCents(sumOf(adjustments, (entry) => Math.max(0, entry[key])));
         expect(total).toBeGreaterThanOrEqual(
           Math.max(0, charged + toCents(sumOf(adjustments, (entry) => entry[key]))),

@@ -74,6 +74,7 @@ const RULES = {
   noTaxiNeeded: { operator: (job) => job.needsTaxi },
   shareJobLink: { operator: (job) => job.byLink === true && whileOpen(job) },
   changeOwner: { operator: () => true },
+  namePrice: { operator: whileOpen, dispatcher: whileOpen },
   shareTracking: { operator: whileOpen, dispatcher: whileOpen },
 } as const satisfies Record<string, Rule>;
 

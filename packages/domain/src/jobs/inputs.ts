@@ -117,6 +117,10 @@ export const Pencilling = z.object({ driverId: Id.nullable(), version });
 export const ArrivalPromise = z.object({ promisedAt: Timestamp.nullable(), version });
 export const Forwarding = z.object({ providerOrgId: Id, version });
 export const CancelRequest = z.object({ reason: Reason, version });
+export const NamedPrice = z.object({
+  fixedPriceEur: Euros.nullable().describe('Null means the tariff.'),
+  version,
+});
 export const Versioned = z.object({ version });
 
 export const NoShowReport = z.object({ version, ...tap, reason: optionalText(500).nullish() });

@@ -51,6 +51,7 @@ const REASONS = {
   needs_taxi: { when: is('needs_taxi'), operator: 'forward' },
   stranded: { when: ({ stranding, isLater }) => stranding !== null && !isLater, dispatcher: getItMoving },
   late: { when: is('late'), operator: 'call', dispatcher: getItMoving },
+  provider_offers_price: { when: ({ job }) => job.priceOffer?.by === 'provider', operator: 'open' },
   unanswered: { when: is('unanswered'), operator: 'forward', dispatcher: 'accept' },
   cancel_requested: { when: is('cancel_requested'), operator: 'call', dispatcher: 'open' },
   destination_proposed: {
@@ -63,6 +64,7 @@ const REASONS = {
   will_be_late: { alerts: ['will_be_late'], operator: 'call', dispatcher: getItMoving },
   new_request: { when: ({ job }) => job.status === 'received', dispatcher: 'accept' },
   unread_message: { operator: 'open', dispatcher: 'open' },
+  company_offers_price: { when: ({ job }) => job.priceOffer?.by === 'assistance', dispatcher: 'open' },
   stranded_booking: { when: ({ stranding }) => stranding !== null, dispatcher: getItMoving },
   late_report: { dispatcher: 'open' },
   complaint: { operator: 'open', dispatcher: 'open' },

@@ -7,9 +7,10 @@ export type QuotedJob = Pick<Job, 'quote'> & Parameters<typeof placesOf>[0];
 /** A job stored before quotes were kept has none, and gets the estimate. */
 export const tripOf = (job: QuotedJob): Trip => job.quote ?? estimateTrip(placesOf(job));
 
-/** The fare for the trip with no waiting, at the rate of its scheduled time. Null without a tariff. */
+/** The tariff's fare for the trip with no waiting, at the rate of its scheduled time. Null without a tariff. */
 export const expectedFareEur = (
   job: Omit<PricedJob, 'boardedAt'> & Pick<Job, 'scheduledAt'>,
   { distanceKm }: Pick<Trip, 'distanceKm'>,
 ): number | null =>
-  quoteJob({ ...job, boardedAt: job.scheduledAt }, { distanceKm, waitingMin: 0 })?.fareEur ?? null;
+  quoteJob({ ...job, fixedPriceEur: null, boardedAt: job.scheduledAt }, { distanceKm, waitingMin: 0 })
+    ?.fareEur ?? null;

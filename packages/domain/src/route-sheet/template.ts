@@ -1,6 +1,7 @@
 import { quoteJob } from '../billing/fare';
 import { describeFare } from '../billing/fare-text';
 import { PRINT_FORMAT, printInstant } from '../billing/print-format';
+import { splitFare } from '../billing/split';
 import { vatPercentOf } from '../billing/vat';
 import type { Language } from '../common/fields';
 import { toCents, toEuros } from '../common/money';
@@ -143,6 +144,21 @@ function cancellationSection(job: Job, language: Language): SheetSection {
   };
 }
 
+/** The fixed price and who pays what, for a job that has either. */
+function priceRows(job: Job, language: Language): SheetField[][] {
+  const words = SHEET_WORDS[language];
+  const { euros } = PRINT_FORMAT[language];
+  const row = job.fixedPriceEur === null ? [] : [field(words.fixedPrice, euros(job.fixedPriceEur))];
+  const { completion: done } = job;
+  const split = done && splitFare(job, done);
+  if (done && split?.clientEur)
+    row.push(
+      field(words.paidByCustomer, euros(toEuros(toCents(split.companyEur) + toCents(done.tollsEur)))),
+      strong(field(words.paidByClient, euros(split.clientEur))),
+    );
+  return row.length > 0 ? [row] : [];
+}
+
 function completionSection(job: Job, language: Language): SheetSection {
   const words = SHEET_WORDS[language];
   const { euros, km, number } = PRINT_FORMAT[language];
@@ -165,6 +181,7 @@ function completionSection(job: Job, language: Language): SheetSection {
         field(words.tolls, done && euros(done.tollsEur), 2),
         strong(field(words.total, done && euros(toEuros(toCents(done.fareEur) + toCents(done.tollsEur))))),
       ],
+      ...priceRows(job, language),
     ],
   };
 }

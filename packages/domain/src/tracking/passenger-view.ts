@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { expectedSplit } from '../billing/expected-split';
+import { isCapped } from '../billing/split';
 import { Timestamp } from '../common/fields';
 import { distanceKm } from '../common/geo';
 import { addMs, DAY, type Instant, later, MINUTE } from '../common/time';
@@ -18,7 +20,7 @@ const IN_SIGHT_KM = 0.2;
 
 const Place = z.object({ address: z.string(), lat: z.number(), lng: z.number() });
 
-/** All that a tracking link tells. Anyone may hold one, so it has no price, notes, case or client. */
+/** All that a tracking link tells. Anyone may hold one, so it has no fare, notes, case or client. */
 const RideView = z.object({
   status: JobStatus,
   scheduledAt: Timestamp,
@@ -40,6 +42,12 @@ const RideView = z.object({
   line: RouteLine,
   phone: z.string().nullable().describe('Whom the call button rings.'),
   dial: z.string().optional().describe('The same as a dialler takes it: one number, with no extension.'),
+  toPay: z
+    .object({
+      aboutEur: z.number().nullable().describe('Null while nothing is expected, or no price is known.'),
+    })
+    .optional()
+    .describe("Set when the passenger pays the driver whatever passes their policy's cap."),
   canSendPosition: z.boolean(),
   now: Timestamp.describe("The server's time, as the passenger's clock may be wrong."),
 });
@@ -102,6 +110,7 @@ export function passengerView(
     arrival: arrival && { at: arrival.at, distanceKm: arrival.distanceKm, source: arrival.source },
     line,
     phone: phoneToCall(job, phones),
+    ...(isCapped(job) && { toPay: { aboutEur: expectedSplit(job)?.clientEur ?? null } }),
     canSendPosition: isBeforeArrival(job.status),
     now,
   };

@@ -54,9 +54,10 @@ export function CompletionFields({ job, form, measure }: Props & Pick<KeptForm, 
 }
 
 function FareChecks({ job, form }: Props) {
-  const { t, i18n } = useTranslation('completion');
+  const { t, i18n } = useTranslation(['completion', 'billing']);
   const { euros, km } = useFormat();
-  const { quote, fareEur, excess } = figuresOf(job, useWatch({ control: form.control }));
+  const { quote, fareEur, excess, split } = figuresOf(job, useWatch({ control: form.control }));
+  const agreedEur = job.fixedPriceEur ?? quote?.fareEur;
 
   const capWarning = (over: number | null, cap: number | null, unit: typeof km) =>
     over !== null &&
@@ -64,7 +65,11 @@ function FareChecks({ job, form }: Props) {
       <Banner
         tone="warning"
         title={t('overCap.title')}
-        message={t('overCap.message', { excess: unit(over), cap: unit(cap) })}
+        message={
+          split.clientEur > 0
+            ? `${t('billing:figures.overCap', { excess: unit(over), cap: unit(cap) })} ${t('billing:price.pastCap', { amount: euros(split.companyEur) })}`
+            : t('overCap.message', { excess: unit(over), cap: unit(cap) })
+        }
       />
     );
 
@@ -73,11 +78,11 @@ function FareChecks({ job, form }: Props) {
       {capWarning(excess.eur, job.capEur, euros)}
       {capWarning(excess.km, job.capKm, km)}
       {quote && <FareSum quote={quote} />}
-      {quote && quote.fareEur !== fareEur && (
+      {agreedEur !== undefined && agreedEur !== fareEur && (
         <Button
-          label={t('useTariff', { fare: euros(quote.fareEur) })}
+          label={t(quote ? 'useTariff' : 'billing:price.use', { fare: euros(agreedEur) })}
           onPress={() =>
-            form.setValue('fareEur', asTyped(quote.fareEur, i18n.language, 2), { shouldValidate: true })
+            form.setValue('fareEur', asTyped(agreedEur, i18n.language, 2), { shouldValidate: true })
           }
         />
       )}

@@ -10,6 +10,8 @@ export const attention = {
   no_show: 'No-show',
   due_without_driver: 'Needs a driver',
   will_be_late: 'Will be late',
+  provider_offers_price: 'Price offered',
+  company_offers_price: 'Price offered',
   new_request: 'New request',
   unread_message: 'Unread message',
   complaint: 'Open complaint',

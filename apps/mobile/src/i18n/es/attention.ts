@@ -12,6 +12,8 @@ export const attention: Translation<typeof en> = {
   no_show: 'No se presenta',
   due_without_driver: 'Falta conductor',
   will_be_late: 'Llegará tarde',
+  provider_offers_price: 'Proponen un precio',
+  company_offers_price: 'Proponen un precio',
   new_request: 'Nueva solicitud',
   unread_message: 'Mensaje sin leer',
   complaint: 'Reclamación abierta',

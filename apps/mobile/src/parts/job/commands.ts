@@ -26,6 +26,7 @@ const COMMANDS = [
   'editCompletion',
   'askForCorrection',
   'addCharge',
+  'namePrice',
   'edit',
   'copy',
   'returnTrip',
@@ -48,6 +49,9 @@ export function isOffered(command: Command, actor: Actor, job: Job, now: Instant
       return may('assign') && (job.driverId === null) === (command === 'assign');
     case 'nameDriver':
       return may('nameDriver') && job.status !== 'received';
+    case 'namePrice':
+      // With no company to agree to it, the price is simply edited.
+      return may('namePrice') && job.assistanceOrgId !== null;
     case 'pencil':
       return may('pencil') && isBooking(job);
     case 'proposeDestination':

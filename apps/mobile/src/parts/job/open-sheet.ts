@@ -15,6 +15,7 @@ export type SheetKind =
   | 'handBack'
   | 'askForCorrection'
   | 'addCharge'
+  | 'namePrice'
   | 'reject'
   | 'cancel'
   | 'withdraw'

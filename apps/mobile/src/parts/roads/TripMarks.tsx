@@ -20,8 +20,10 @@ export function TripBadge({ job }: { job: Job }) {
 }
 
 export function FareBadge({ job }: { job: Job }) {
-  const { t } = useTranslation('roads');
+  const { t } = useTranslation(['roads', 'billing']);
   const { euros } = useFormat();
+  if (job.fixedPriceEur !== null)
+    return <Badge tone="info" label={t('billing:price.fixedAt', { price: euros(job.fixedPriceEur) })} />;
   const fareEur = expectedFareEur(job, tripOf(job));
   return fareEur !== null && <Badge label={t('fare', { fare: euros(fareEur) })} />;
 }

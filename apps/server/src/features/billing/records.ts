@@ -1,3 +1,4 @@
+import { partyFields } from '@taxi/domain/jobs/visibility';
 import type { Actor } from '@taxi/domain/orgs/access';
 import type { Executor } from '../../db/database';
 import { selectCustomers } from './customers';
@@ -8,6 +9,11 @@ export async function accountRecords(executor: Executor, admin: Actor) {
   return {
     customers: await selectCustomers(executor, admin.orgId).execute(),
     invoices: (await selectInvoices(executor, admin).execute()).map(invoiceOf),
+    agreedTariffs: await executor.sql
+      .selectFrom('agreedTariffs')
+      .selectAll()
+      .where(partyFields(admin).own, '=', admin.orgId)
+      .execute(),
     driverShares: await executor.sql
       .selectFrom('driverShares')
       .innerJoin('members', 'members.id', 'driverId')

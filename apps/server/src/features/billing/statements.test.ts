@@ -36,18 +36,19 @@ describe('a statement', () => {
 
     const statement = await statementOf(dispatcher, JANUARY, operator.orgId);
     expect(await statementOf(operator, JANUARY, dispatcher.orgId)).toEqual(statement);
-    expect(brief(statement)).toEqual(['ride 110', 'no_show 15']);
+    expect(brief(statement)).toEqual(['ride 100', 'no_show 15']);
     expect(statement.lines[0]).toMatchObject({
       tariffFareEur: 98.55,
       warnings: ['fare_differs', 'over_cap', 'far_from_route'],
     });
     expect(statement.totals).toEqual({
       jobs: 2,
-      fareEur: 125,
-      netEur: 113.64,
-      vatEur: 11.36,
+      fareEur: 115,
+      netEur: 104.55,
+      vatEur: 10.45,
       tollsEur: 4.35,
-      totalEur: 129.35,
+      totalEur: 119.35,
+      collectedEur: 10,
     });
   });
 

@@ -9,6 +9,7 @@ import {
   requestCancel,
 } from '@taxi/domain/jobs/changes/edit';
 import { writeDownRide } from '@taxi/domain/jobs/changes/finished';
+import { namePrice } from '@taxi/domain/jobs/changes/name-price';
 import type { Context } from '../../context';
 import { selectMembers } from '../../core/organisations';
 import { requireSensible } from '../../core/jobs/sensible-request';
@@ -65,6 +66,9 @@ export function registerRequestRoutes(context: Context): void {
 
   route.decided(jobsApi.promise, (call, job) =>
     promiseArrival(call, job, call.body.promisedAt, call.body.version),
+  );
+  route.decided(jobsApi.namePrice, (call, job) =>
+    namePrice(call, job, call.body.fixedPriceEur, call.body.version),
   );
   route.decided(jobsApi.requestCancel, (call, job) =>
     requestCancel(call, job, call.body.reason, call.body.version),

@@ -6,6 +6,7 @@ import type { Tap } from '../inputs';
 import type { FieldChange, JobEvent, JobRecord } from '../model';
 import { isFinal, type JobStatus } from '../status';
 import { stepTime } from '../timing';
+import { fixedPriceAfter, isAnotherTrip, priceDetails } from './price';
 
 export type NewEvent = Omit<JobEvent, 'id' | 'jobId'>;
 export type JobPatch = Partial<JobRecord>;
@@ -86,6 +87,7 @@ export function moveTo(act: Act, job: JobRecord, status: JobStatus, fields: Part
     Object.assign(patch, {
       closedAt: act.now,
       cancelRequestReason: null,
+      priceOffer: null,
       pencilledDriverId: null,
       proposedDest: null,
     });
@@ -110,7 +112,22 @@ export function changed(
   const patch = { ...fields, updatedAt: now, version: job.version + 1 };
   if (fields.driverId !== undefined && fields.driverId !== job.driverId)
     Object.assign(patch, handOver(job, fields.driverId));
-  return { before: job, after: { ...job, ...patch }, patch, events };
+  const change = { before: job, after: { ...job, ...patch }, patch, events };
+  return job.fixedPriceEur === null && job.priceOffer === null ? change : withoutStalePrice(now, job, change);
+}
+
+/** However a job comes to take another trip, a price that was named for the old one lapses. */
+function withoutStalePrice(now: Instant, job: JobRecord, change: JobChange): JobChange {
+  const { after, patch, events } = change;
+  if (patch?.fixedPriceEur !== undefined || !isAnotherTrip(job, after)) return change;
+  const lapse = { priceOffer: null, fixedPriceEur: fixedPriceAfter(job, after) };
+  const event = eventOf({ actor: null, now }, 'price_lapsed', { details: priceDetails(job, null) });
+  return {
+    before: job,
+    after: { ...after, ...lapse },
+    patch: { ...patch, ...lapse },
+    events: lapse.fixedPriceEur === job.fixedPriceEur ? events : [...events, event],
+  };
 }
 
 /** Adds to the timeline and leaves the job, and so its version, as it is. */

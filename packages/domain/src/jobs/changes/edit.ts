@@ -17,6 +17,7 @@ import {
   permit,
   valuesOf,
 } from './change';
+import { isPriceOpen } from './price';
 import { checkedPromise, promiseEvents } from './promise';
 
 /** The timeline says that these changed but not to what, so erasing a client leaves nothing behind. */
@@ -70,6 +71,17 @@ function tripChanges(job: JobRecord, { stops, destProvisional }: JobPatch): Fiel
   ];
 }
 
+/** The provider accepted the job at its price, and the client boarded knowing what the policy pays. */
+function keepAgreedMoney(
+  job: JobRecord,
+  edit: Pick<RequestEdit, 'fixedPriceEur' | 'capEur' | 'capKm'>,
+): void {
+  const { fixedPriceEur = job.fixedPriceEur } = edit;
+  enforce(fixedPriceEur === job.fixedPriceEur || isPriceOpen(job) ? null : 'price_agreed');
+  const lowers = (cap: 'capEur' | 'capKm') => (edit[cap] ?? Infinity) < (job[cap] ?? Infinity);
+  enforce(job.status === 'passenger_on_board' && (lowers('capEur') || lowers('capKm')) ? 'cap_locked' : null);
+}
+
 /** `seats` are those of the job's vehicle, when it has one. */
 export function editRequest(
   act: Act,
@@ -79,6 +91,7 @@ export function editRequest(
 ): JobChange {
   const { version, stops = job.stops, destProvisional = job.destProvisional, ...fields } = input;
   permit(act, job, 'edit', version);
+  keepAgreedMoney(job, fields);
   const addsPassengers = fields.passengers !== undefined && fields.passengers > job.passengers;
   enforce(addsPassengers && (fields.passengers ?? 0) > (seats ?? Infinity) ? 'not_enough_seats' : null);
 

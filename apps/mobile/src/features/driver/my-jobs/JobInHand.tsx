@@ -7,12 +7,13 @@ import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MessageButton } from '@/features/messages';
 import { PhotoButton } from '@/features/photos';
+import { ClientsPartOfJob } from '@/parts/job/ClientsPart';
 import { CommandButton } from '@/parts/job/CommandButton';
 import { isOffered } from '@/parts/job/commands';
 import { CapBadges, NeedBadges } from '@/parts/job/JobMarks';
 import { RoughPinBadges } from '@/parts/job/RoughPins';
 import { TripNotices } from '@/parts/job/TripNotices';
-import { TripBadge } from '@/parts/roads/TripMarks';
+import { FareBadge, TripBadge } from '@/parts/roads/TripMarks';
 import { useJobFormat } from '@/i18n/use-format';
 import { correctedTime, useHasPending, useIsQueueStalled, useMember } from '@/sync';
 import { Badge, Banner, Column, Fact, makeStyles, Plate, Row, StatusChip, Text, useNow } from '@/ui';
@@ -76,9 +77,11 @@ export function JobInHand({ job }: { job: Job }) {
           <TripBadge job={job} />
           <RoughPinBadges job={job} />
           <NeedBadges needs={job.needs} />
+          {job.fixedPriceEur !== null && <FareBadge job={job} />}
           <CapBadges job={job} />
         </Row>
       </Row>
+      <ClientsPartOfJob job={job} />
       <ContactButtons job={jobOfButtons} />
       {!!job.notes && <Fact label={t('notes')}>{job.notes}</Fact>}
       {job.status === 'on_site' && <CommandButton command="clientMoved" job={job} />}

@@ -13,6 +13,7 @@ import {
 } from './MishapSheets';
 import { NameDriverSheet } from './NameDriverSheet';
 import { PencilSheet } from './PencilSheet';
+import { PriceSheet } from './PriceSheet';
 import { PromiseSheet } from './PromiseSheet';
 import { RejectSheet, RequestCancelSheet, WithdrawSheet } from './ReasonSheets';
 import { ClientMovedSheet, ProposeDestinationSheet, SettleDestinationSheet } from './TripSheets';
@@ -31,6 +32,7 @@ const SHEETS: Record<SheetKind, ComponentType<JobSheetProps>> = {
   handBack: HandBackSheet,
   askForCorrection: AskForCorrectionSheet,
   addCharge: AddChargeSheet,
+  namePrice: PriceSheet,
   reject: RejectSheet,
   cancel: CancelSheet,
   withdraw: WithdrawSheet,

@@ -2,11 +2,13 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { capExcess } from '@taxi/domain/billing/checks';
+import { splitFare } from '@taxi/domain/billing/split';
 import type { Job } from '@taxi/domain/jobs/model';
 import { expectedFareEur } from '@taxi/domain/roads/quote';
 import { usePhoneInPrices } from '@/features/billing';
 import { typedNumber } from '@taxi/domain/common/typed-number';
 import { useFormat } from '@/i18n/use-format';
+import { ClientsPart } from '@/parts/job/ClientsPart';
 import { useTripText } from '@/parts/roads/TripMarks';
 import { useInstant } from '@/parts/use-instant';
 import { Banner, Column, Row, Text } from '@/ui';
@@ -17,7 +19,7 @@ const TypedCap = typedNumber(z.number().nullable(), null).catch(null);
 
 /** What the trip comes to, above the button that orders it. An edited job is priced by its own tariff. */
 export function QuoteSummary({ control, job }: { control: RequestControl; job?: Job }) {
-  const { t } = useTranslation('roads');
+  const { t } = useTranslation(['roads', 'billing']);
   const { euros, km } = useFormat();
   const tripText = useTripText();
   const { quote, isStale, isLoading } = useQuote(control);
@@ -25,6 +27,7 @@ export function QuoteSummary({ control, job }: { control: RequestControl; job?: 
     control,
     name: ['providerOrgId', 'capEur', 'capKm', 'scheduledAt', 'customerId'],
   });
+  const fixedPriceEur = TypedCap.parse(useWatch({ control, name: 'fixedPriceEur' }));
   const now = useInstant();
   const customersPrices = usePhoneInPrices(customerId, scheduledAt || null, customerId !== null);
   if (isLoading) return <Text color="textMuted">{t('calculating')}</Text>;
@@ -34,11 +37,16 @@ export function QuoteSummary({ control, job }: { control: RequestControl; job?: 
     (provider) => !providerOrgId || provider.providerOrgId === providerOrgId,
   );
   const priced = job ?? (customerId === null ? undefined : { ...customersPrices, scheduledAt: now });
-  const fareEur = priced
+  const byTariff = priced
     ? expectedFareEur({ ...priced, scheduledAt: scheduledAt || priced.scheduledAt }, quote)
     : (offer?.fareEur ?? null);
+  const fareEur = fixedPriceEur ?? byTariff;
   const cap = { capEur: TypedCap.parse(typedEur), capKm: TypedCap.parse(typedKm) };
   const excess = capExcess(cap, { fareEur: fareEur ?? 0, distanceKm: quote.distanceKm });
+  const split = splitFare(
+    { ...cap, splitsAtCap: job?.splitsAtCap ?? true },
+    { fareEur: fareEur ?? 0, distanceKm: quote.distanceKm },
+  );
   const overCap = (over: number | null, limit: number | null, unit: typeof km) =>
     over !== null &&
     limit !== null && (
@@ -53,13 +61,21 @@ export function QuoteSummary({ control, job }: { control: RequestControl; job?: 
           {tripText(quote)}
         </Text>
         <Text variant={fareEur === null ? 'small' : 'heading'} color={fareEur === null ? 'textMuted' : color}>
-          {fareEur === null ? t('noTariff') : t('fare', { fare: euros(fareEur) })}
+          {fareEur === null
+            ? t('noTariff')
+            : fixedPriceEur === null
+              ? t('fare', { fare: euros(fareEur) })
+              : t('billing:price.fixedAt', { price: euros(fareEur) })}
         </Text>
       </Row>
       <Text variant="small" color="textMuted">
         {[t(`source.${quote.source}`), quote.hasToll && t('tolls')].filter(Boolean).join(' · ')}
       </Text>
-      {overCap(excess.eur, cap.capEur, euros) || overCap(excess.km, cap.capKm, km)}
+      {split.clientEur > 0 ? (
+        <ClientsPart split={split} />
+      ) : (
+        overCap(excess.eur, cap.capEur, euros) || overCap(excess.km, cap.capKm, km)
+      )}
     </Column>
   );
 }

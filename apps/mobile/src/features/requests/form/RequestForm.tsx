@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { isPriceOpen } from '@taxi/domain/jobs/changes/price';
 import type { RequestDetails } from '@taxi/domain/jobs/inputs';
 import { stopsOf } from '@taxi/domain/jobs/stops';
 import { AddressScrollView } from '@/features/addresses';
@@ -111,7 +112,12 @@ export function RequestForm<Output extends RequestDetails>({
             placeField={placeField}
           />
           {partyField?.(control)}
-          <TripFields control={control} isNew={!editing} usualZone={request.usualZone} />
+          <TripFields
+            control={control}
+            isNew={!editing}
+            isPriceOpen={!editing || isPriceOpen(editing.job)}
+            usualZone={request.usualZone}
+          />
         </AddressScrollView>
         <Column gap="sm" style={styles.footer}>
           {!isFinished && <QuoteSummary control={control} job={editing?.job} />}

@@ -15,11 +15,11 @@ const PASSENGER_COUNTS = Array.from({ length: MAX_SEATS }, (_, index) => ({
 }));
 
 /** `usualZone` stands in while the pickup's own is unknown. */
-type Props = { control: RequestControl; isNew: boolean; usualZone: string };
+type Props = { control: RequestControl; isNew: boolean; isPriceOpen: boolean; usualZone: string };
 
 /** Everything that has a usual answer already filled in. */
-export function TripFields({ control, isNew, usualZone }: Props) {
-  const { t } = useTranslation(['requests', 'job']);
+export function TripFields({ control, isNew, isPriceOpen, usualZone }: Props) {
+  const { t } = useTranslation(['requests', 'job', 'billing']);
   const { isPhone } = useLayout();
   const Pair = isPhone ? Column : Row;
   const now = useInstant();
@@ -72,6 +72,17 @@ export function TripFields({ control, isNew, usualZone }: Props) {
           grow
         />
       </Row>
+      {isPriceOpen && !isFinished && (
+        <TextField
+          control={control}
+          name="fixedPriceEur"
+          label={t('job:field.fixedPriceEur')}
+          hint={t('billing:price.hint')}
+          kind="decimal"
+          unit="€"
+          optional
+        />
+      )}
       <TextField
         control={control}
         name="notes"

@@ -61,6 +61,7 @@ export const RequestValues = z.object({
   needs: z.array(Need),
   capEur: z.string(),
   capKm: z.string(),
+  fixedPriceEur: z.string(),
   notes: z.string(),
   unanswered: Unanswered.nullable(),
   ...FinishedValues.shape,
@@ -110,6 +111,7 @@ export const BLANK_REQUEST: RequestValues = {
   needs: [],
   capEur: '',
   capKm: '',
+  fixedPriceEur: '',
   notes: '',
   unanswered: null,
   ...NOT_FINISHED,
@@ -128,6 +130,7 @@ export const valuesOf = (job: Job, language: string): RequestValues =>
     isForLater: true,
     capEur: asTyped(job.capEur, language),
     capKm: asTyped(job.capKm, language),
+    fixedPriceEur: asTyped(job.fixedPriceEur, language),
   });
 
 /** A rough pin is asked about again each time that it is used. */
@@ -141,6 +144,7 @@ export const copyOf = (job: Job, language: string): RequestValues => ({
   pickupDoubt: doubtAbout(job.pickupPrecision),
   destDoubt: doubtAbout(job.destPrecision),
   stops: copiedStops(job),
+  fixedPriceEur: '',
   isForLater: false,
   scheduledAt: null,
 });
@@ -165,6 +169,7 @@ const typedFields = {
   scheduledAt: z.string().min(1).pipe(Timestamp).nullable(),
   capEur: typedNumber(RequestDetails.shape.capEur, null),
   capKm: typedNumber(RequestDetails.shape.capKm, null),
+  fixedPriceEur: typedNumber(RequestDetails.shape.fixedPriceEur, null),
 };
 
 /** "Now" is no time at all, while "later" with no time is an empty field. */

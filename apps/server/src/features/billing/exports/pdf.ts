@@ -93,7 +93,10 @@ function pagesOf(pdf: Pdf, { month }: Statement, language: Language) {
       field(words.tolls, euros(totals.tollsEur)),
       { ...field(words.total, euros(totals.totalEur)), strong: true },
     ];
-    return fieldRow(pdf, sums, y) + 14;
+    y = fieldRow(pdf, sums, y);
+    if (totals.collectedEur !== 0)
+      y = fieldRow(pdf, [field(words.paidByClient, euros(totals.collectedEur))], y);
+    return y + 14;
   }
 
   /** Repeats the titles on each new page. */
