@@ -1,4 +1,5 @@
 import type { PassengerView } from '@taxi/domain/tracking/passenger-view';
+import { eurosText } from './formats';
 import { Progress } from './Progress';
 import type { RideProps } from './ride-props';
 import { RideMap } from './RideMap';
@@ -33,6 +34,12 @@ export function Ride({ view, language }: RideProps) {
             )}
           </dl>
         )}
+        {view.toPay &&
+          (view.toPay.aboutEur === null ? (
+            <p className="to-pay">{texts.youMayPay}</p>
+          ) : (
+            <p className="to-pay expected">{texts.youPay(eurosText(view.toPay.aboutEur, language))}</p>
+          ))}
         <div className="actions">
           <CallButton view={view} texts={texts} />
           {view.canSendPosition && <SendPosition texts={texts} />}

@@ -62,6 +62,16 @@
   padding: 16px 16px calc(24px + env(safe-area-inset-bottom));
 }
 
+.to-pay {
+  padding: 12px;
+  background: var(--sunken);
+}
+
+.to-pay.expected {
+  color: var(--warning);
+  font-weight: 600;
+}
+
 .taxi-facts {
   display: flex;
   flex-wrap: wrap;

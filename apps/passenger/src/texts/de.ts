@@ -27,6 +27,9 @@ export const de: Texts = {
   awayByRoad: (distance) => `Noch ${distance} Fahrstrecke`,
   lastSeen: (minutes) => `Standort von vor ${minutes} Min.`,
   driver: 'Am Steuer',
+  youPay: (amount: string) =>
+    `Ihre Versicherung deckt nicht die ganze Fahrt. Sie zahlen dem Fahrer etwa ${amount}.`,
+  youMayPay: 'Übersteigt die Fahrt das Limit Ihrer Versicherung, zahlen Sie dem Fahrer die Differenz.',
   vehicle: 'Fahrzeug',
   pickup: 'Abholung',
   stop: 'Zwischenhalt',

@@ -27,6 +27,9 @@ export const en = {
   awayByRoad: (distance: string) => `${distance} away by road`,
   lastSeen: (minutes: number) => `Position from ${minutes} min ago`,
   driver: 'Driver',
+  youPay: (amount: string) =>
+    `Your policy does not cover the whole ride. You pay the driver about ${amount}.`,
+  youMayPay: 'If the ride goes past your policy’s limit, you pay the driver the difference.',
   vehicle: 'Vehicle',
   pickup: 'Pickup',
   stop: 'Stop',

@@ -27,6 +27,8 @@ export const es: Texts = {
   away: (distance) => `A ${distance} en línea recta`,
   lastSeen: (minutes) => `Posición de hace ${minutes} min`,
   driver: 'Al volante',
+  youPay: (amount: string) => `Tu póliza no cubre todo el viaje. Pagarás al conductor unos ${amount}.`,
+  youMayPay: 'Si el viaje supera el límite de tu póliza, pagarás la diferencia al conductor.',
   vehicle: 'Vehículo',
   pickup: 'Recogida',
   stop: 'Parada',

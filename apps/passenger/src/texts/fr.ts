@@ -27,6 +27,9 @@ export const fr: Texts = {
   awayByRoad: (distance) => `À ${distance} par la route`,
   lastSeen: (minutes) => `Position d’il y a ${minutes} min`,
   driver: 'Au volant',
+  youPay: (amount: string) =>
+    `Votre contrat ne couvre pas toute la course. Vous réglerez environ ${amount} au chauffeur.`,
+  youMayPay: 'Si la course dépasse le plafond de votre contrat, vous réglerez la différence au chauffeur.',
   vehicle: 'Véhicule',
   pickup: 'Prise en charge',
   stop: 'Arrêt',

@@ -27,6 +27,9 @@ export const pt: Texts = {
   awayByRoad: (distance) => `A ${distance} por estrada`,
   lastSeen: (minutes) => `Posição de há ${minutes} min`,
   driver: 'Motorista',
+  youPay: (amount: string) =>
+    `A sua apólice não cobre toda a viagem. Vai pagar ao motorista cerca de ${amount}.`,
+  youMayPay: 'Se a viagem ultrapassar o limite da sua apólice, paga a diferença ao motorista.',
   vehicle: 'Veículo',
   pickup: 'Recolha',
   stop: 'Paragem',
