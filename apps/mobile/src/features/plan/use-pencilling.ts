@@ -34,7 +34,10 @@ export function usePencilling({ slots, waiting }: DayPlan, rows: DriverDay[]) {
       await changeJob(jobsApi.pencil, { params: { id }, body: { driverId, version } });
       // The keyboard goes on to the next booking. A double click must not.
       const index = waiting.findIndex(({ job }) => job.id === id);
-      const next = cursor && index !== -1 ? (waiting[index + 1] ?? waiting[index - 1]) : undefined;
+      const next =
+        cursor?.driver.id === driverId && index !== -1
+          ? (waiting[index + 1] ?? waiting[index - 1])
+          : undefined;
       choose((current) => (current === id ? next?.job.id : current));
     } catch (error) {
       if (!isConflict(error)) toastError(error);
@@ -67,7 +70,10 @@ export function usePencilling({ slots, waiting }: DayPlan, rows: DriverDay[]) {
     chosen,
     inHand,
     cursor,
-    choose,
+    choose: (jobId: string | undefined) => {
+      choose(jobId);
+      setCursorId(undefined);
+    },
     move,
     dropCursor: () => setCursorId(undefined),
     question: question && {

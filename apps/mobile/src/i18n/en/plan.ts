@@ -24,9 +24,9 @@ export const plan = {
   clash: {
     label: 'Clash',
     would: 'Would clash',
-    overlap: 'It overlaps their trip of {{start}} to about {{end}}, from {{from}} to {{to}}.',
+    overlap: 'It overlaps their trip from {{from}} to {{to}} ({{start}}–{{end}}).',
     too_far:
-      'There is no time to drive between this and their trip of {{start}} to about {{end}}, from {{from}} to {{to}}.',
+      'There is no time to drive between this and their trip from {{from}} to {{to}} ({{start}}–{{end}}).',
     question: '{{name}} may not manage both',
     confirm: 'Pencil in anyway',
   },

@@ -39,7 +39,7 @@ export const trips = {
     withdraw: 'Withdraw',
   },
   price: {
-    was: 'Now {{figures}}',
+    was: 'Now: {{price}} · {{trip}}',
     fixed: 'Fixed at {{fare}}',
     withinCap: 'Within the cap of {{cap}}',
     overCap: '{{excess}} over the cap of {{cap}}',

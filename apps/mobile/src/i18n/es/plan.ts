@@ -27,9 +27,8 @@ export const plan: Translation<typeof english> = {
   clash: {
     label: 'Solape',
     would: 'Se solaparía',
-    overlap: 'Se solapa con su servicio ({{start}}, hasta las {{end}} aprox.) de {{from}} a {{to}}.',
-    too_far:
-      'No da tiempo a ir entre este y su servicio ({{start}}, hasta las {{end}} aprox.) de {{from}} a {{to}}.',
+    overlap: 'Se solapa con su servicio de {{from}} a {{to}} ({{start}}–{{end}}).',
+    too_far: 'No da tiempo a ir entre este y su servicio de {{from}} a {{to}} ({{start}}–{{end}}).',
     question: 'Puede que {{name}} no llegue a los dos',
     confirm: 'Preasignar igualmente',
   },

@@ -42,7 +42,7 @@ export const trips: Translation<typeof english> = {
     withdraw: 'Retirar',
   },
   price: {
-    was: 'Ahora: {{figures}}',
+    was: 'Ahora: {{price}} · {{trip}}',
     fixed: 'Precio cerrado: {{fare}}',
     withinCap: 'Dentro del límite de {{cap}}',
     overCap: '{{excess}} sobre el límite de {{cap}}',

@@ -15,13 +15,11 @@ export function NewPrice({ job, rerouted }: { job: Job; rerouted: Job }) {
   const { euros, km } = useFormat();
   const tripText = useTripText();
 
-  function figures(priced: Job) {
+  function priceOf(priced: Job) {
     const eur = expectedPriceEur(priced);
-    const price =
-      eur === null
-        ? t('roads:noTariff')
-        : t(priced.fixedPriceEur === null ? 'roads:fare' : 'price.fixed', { fare: euros(eur) });
-    return `${price} · ${tripText(tripOf(priced))}`;
+    return eur === null
+      ? t('roads:noTariff')
+      : t(priced.fixedPriceEur === null ? 'roads:fare' : 'price.fixed', { fare: euros(eur) });
   }
 
   const fareEur = expectedPriceEur(rerouted);
@@ -40,14 +38,17 @@ export function NewPrice({ job, rerouted }: { job: Job; rerouted: Job }) {
 
   return (
     <Column gap="xs" testID="new-price" aria-live="polite">
-      <Text variant="heading">{figures(rerouted)}</Text>
+      <Row wrap align="baseline">
+        <Text variant="heading">{priceOf(rerouted)}</Text>
+        <Text variant="small">{tripText(tripOf(rerouted))}</Text>
+      </Row>
       <Row wrap gap="xs">
         {fareEur !== null && against(job.capEur, excess.eur, euros)}
         {against(job.capKm, excess.km, km)}
       </Row>
       {rerouted !== job && (
         <Text variant="small" color="textMuted">
-          {t('price.was', { figures: figures(job) })}
+          {t('price.was', { price: priceOf(job), trip: tripText(tripOf(job)) })}
         </Text>
       )}
     </Column>

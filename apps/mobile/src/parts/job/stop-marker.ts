@@ -13,6 +13,6 @@ export const stopMarker = (
   lat: point.lat,
   lng: point.lng,
   color: kind === 'pickup' ? MARKER_COLORS.green : colors.text,
-  label: address.split(', ')[0] ?? '',
+  label: address.split(/, | \(/)[0] ?? '',
   detail: address,
 });

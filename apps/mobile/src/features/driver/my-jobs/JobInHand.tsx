@@ -53,7 +53,6 @@ export function JobInHand({ job }: { job: Job }) {
 
       {job.cancelRequestReason !== null && <Banner tone="warning" message={t('cancelRequested')} />}
       {job.noShowAt && job.status === 'on_site' && <NoShowBanner job={job} at={job.noShowAt} />}
-      <TripNotices job={job} />
 
       <Fact
         label={
@@ -66,6 +65,7 @@ export function JobInHand({ job }: { job: Job }) {
           {drivingTo(job).address}
         </Text>
       </Fact>
+      <TripNotices job={job} />
       {afterwards.length > 0 && <Fact label={t('then')}>{afterwards.join('\n')}</Fact>}
 
       <Row wrap gap="xs">
