@@ -59,7 +59,7 @@ test('a provider does a job on its link, through a stretch with no coverage', as
   page.on('dialog', (dialog) => void dialog.accept());
 
   await expect(page.getByRole('heading')).toHaveText('Madrid → Torrejón de Ardoz → Alcalá de Henares');
-  await expect(page.getByRole('main')).toContainText(/Precio fijo80,00.*cobrar 20,00/);
+  await expect(page.getByRole('main')).toContainText(/Precio cerrado80,00.*cobrar 20,00/);
   await expect(page.getByRole('main')).not.toContainText('Lucía');
   expect(await bytesLoaded(page, 'decodedBodySize')).toBeLessThan(MAX_PAGE_BYTES);
   await expectAccessible(page, 'an offer');

@@ -48,6 +48,10 @@ header .chequer {
   margin-top: 4px;
 }
 
+.figures dt {
+  letter-spacing: 0.02em;
+}
+
 .figures dd {
   color: var(--accent);
   font: 800 1.375rem var(--heavy);

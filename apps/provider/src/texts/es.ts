@@ -49,7 +49,7 @@ export const es: typeof en = {
   distance: 'Distancia',
   fare: 'Importe',
   byTariff: 'Según tarifa',
-  fixedPrice: 'Precio fijo',
+  fixedPrice: 'Precio cerrado',
   noPrice: 'Sin precio acordado',
   provisional: 'Destino por confirmar',
   passengers: (count) => (count === 1 ? '1 pasajero' : `${count} pasajeros`),

@@ -67,6 +67,7 @@ const REASONS = {
   company_offers_price: { when: ({ job }) => job.priceOffer?.by === 'assistance', dispatcher: 'open' },
   stranded_booking: { when: ({ stranding }) => stranding !== null, dispatcher: getItMoving },
   late_report: { dispatcher: 'open' },
+  link_report: { alerts: ['late_report'], operator: 'open' },
   complaint: { operator: 'open', dispatcher: 'open' },
 } as const satisfies Record<string, Rule>;
 

@@ -1,5 +1,6 @@
 /** Why a job needs attention. A stranded one says what it has lost instead. */
 export const attention = {
+  link_report: 'Late report from the provider',
   link_unsent: 'Link not sent',
   nobody_left: 'No provider left',
   needs_taxi: 'Has no taxi',

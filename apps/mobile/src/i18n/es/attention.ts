@@ -2,6 +2,7 @@ import type { attention as en } from '../en/attention';
 import type { Translation } from '../translation';
 
 export const attention: Translation<typeof en> = {
+  link_report: 'Parte tardío del proveedor',
   link_unsent: 'Enlace sin enviar',
   nobody_left: 'No quedan proveedores',
   needs_taxi: 'Sin taxi',

@@ -31,6 +31,14 @@ test('a visitor enters the demo as any role, and finds a month of history and ta
     const { items } = await dispatcher.call(locationApi.drivers);
     expect(items.filter(({ position }) => position?.jobId).length).toBeGreaterThan(2);
   });
+
+  const entry = await server.stranger.call(demoApi.enter, { body: { memberId: people[0].memberId } });
+  await eventually(async () => {
+    const { items } = await createClient(server.url, entry.token).call(jobsApi.list, {
+      query: { q: 'EXP-LINK' },
+    });
+    expect(items).toMatchObject([{ byLink: true, status: 'completed' }]);
+  });
 });
 
 test('the one-click entry does not exist outside the demo', async () => {

@@ -1,3 +1,4 @@
+import { expectedSplit } from '@taxi/domain/billing/expected-split';
 import { Refusal } from '@taxi/domain/common/refusals';
 import { addMs, HOUR, SECOND } from '@taxi/domain/common/time';
 import { hasLinkGoneOut } from '@taxi/domain/job-links/view';
@@ -26,6 +27,8 @@ function noticeOf({ before, after, events }: JobChange): Kind | undefined {
   const isChanged =
     isRerouted(before, after) ||
     before.scheduledAt !== after.scheduledAt ||
+    before.fixedPriceEur !== after.fixedPriceEur ||
+    expectedSplit(before)?.clientEur !== expectedSplit(after)?.clientEur ||
     before.passengers < after.passengers ||
     after.needs.some((need) => !before.needs.includes(need));
   return isChanged ? 'changed' : undefined;
