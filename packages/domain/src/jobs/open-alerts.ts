@@ -29,13 +29,17 @@ const STANDS: Partial<Record<AlertKind, Condition>> = {
   due_without_driver: whileIn('accepted'),
   handed_back: whileIn('accepted'),
   unseen: whileIn('assigned'),
-  no_show: whileIn('on_site'),
+  no_show: (job) => job.status === 'on_site' && job.noShowAt !== null,
   will_be_late: untilArrival,
   promise_passed: untilArrival,
   pickup_suggested: untilArrival,
   cancel_requested: whileOpen,
   cancel_declined: whileOpen,
   edited: whileOpen,
+  client_moved: whileIn('on_site'),
+  destination_proposed: (job) => !!job.proposedDest,
+  destination_approved: whileOpen,
+  destination_declined: whileOpen,
   stranded: whileOpen,
 };
 
