@@ -3,8 +3,10 @@ import { splitFare } from '@taxi/domain/billing/split';
 import type { LinkView } from '@taxi/domain/job-links/view';
 import { useState } from 'preact/hooks';
 import { CallCompany, Summary } from '../Facts';
+import { Messages } from '../Messages';
 import { useWords } from '../words';
 import { apiFile } from './device';
+import { Reply } from './Reply';
 import { Unsent } from './Unsent';
 
 export function RouteSheet({ jobId, className }: { jobId: string; className: string }) {
@@ -49,6 +51,8 @@ export function Ended({ view, isSent }: { view: LinkView; isSent: boolean }) {
         {clientEur > 0 && <strong>{texts.collect(euros(clientEur))}</strong>}
         <Unsent jobId={job.id} />
         {isSent && job.completion && <RouteSheet jobId={job.id} className="button primary" />}
+        <Messages view={view} />
+        <Reply job={job} />
         <p className="muted">{texts.linkLasts}</p>
         <CallCompany view={view} />
       </div>

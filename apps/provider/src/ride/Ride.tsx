@@ -17,6 +17,7 @@ import { useWords } from '../words';
 import { Completion } from './Completion';
 import { clock, queuesOf } from './device';
 import { Ended, RouteSheet } from './Ended';
+import { Reply } from './Reply';
 import { Unsent } from './Unsent';
 import { usePosition } from './use-position';
 
@@ -95,6 +96,7 @@ export function Ride({ view: served }: { view: LinkView }) {
         {isDenied && <p className="warning">{texts.noPosition}</p>}
         {job.noShowAt && job.status === 'on_site' && <p className="warning">{texts.noShowReported}</p>}
         <Client view={view} />
+        <Reply job={job} />
         {isRenaming && <NameDriver job={job} onDone={() => setRenaming(false)} />}
         {stop && (
           <button className="quiet" onClick={() => setCompleting(true)}>

@@ -1,5 +1,6 @@
 import { createApiClient } from '@taxi/client/http/client';
 import { createClock } from '@taxi/client/http/clock';
+import { createOutbox, type Outgoing } from '@taxi/client/outbox/outbox';
 import { createPingQueue } from '@taxi/client/pings/ping-queue';
 import { isPending, type Intent, type QueuedAction } from '@taxi/client/queue/action';
 import { createActionQueue } from '@taxi/client/queue/action-queue';
@@ -26,6 +27,7 @@ function openQueues(jobId: string) {
   const state = createStore({
     actions: [] as QueuedAction[],
     form: undefined as KeptForm | undefined,
+    outgoing: [] as Outgoing[],
     isLoaded: false,
     isStorageBroken: false,
   });
@@ -42,16 +44,25 @@ function openQueues(jobId: string) {
     },
     onChange: (all) => state.set({ actions: all }),
   });
+  const outbox = createOutbox({
+    ...owner,
+    now: clock.now,
+    newId: nanoid,
+    onChange: (outgoing) => state.set({ outgoing }),
+    onDelivered: () => void refresh(),
+  });
 
-  const send = () => void Promise.all([actions.send(), pings.send()]);
-  void Promise.allSettled([clock.restore(), actions.load(), forms.load()]).then(() => {
+  const send = () => void Promise.all([actions.send(), pings.send(), outbox.send()]);
+  void Promise.allSettled([clock.restore(), actions.load(), forms.load(), outbox.load()]).then(() => {
     state.set({ isLoaded: true });
     send();
   });
   window.addEventListener('online', send);
   document.addEventListener('visibilitychange', send);
   window.addEventListener('beforeunload', (event) => {
-    if (state.get().actions.some(isPending)) event.preventDefault();
+    const unsent = state.get();
+    if (unsent.actions.some(isPending) || unsent.outgoing.some(({ refusal }) => !refusal))
+      event.preventDefault();
   });
 
   /** Answers whether the tap is safely stored. */

@@ -17,6 +17,17 @@ const fieldError: Partial<Record<FieldErrorCode, string>> & { invalid: string } 
 export const en = {
   title: 'Taxi job',
   otherLanguage: 'Español',
+  reply: {
+    open: 'Message or photo for the company',
+    message: 'Message',
+    send: 'Send',
+    photo: 'Photo',
+    waiting: 'On its way. With no coverage, it is sent later by itself.',
+    sent: 'The company has it.',
+    failed: 'That could not be read or saved. Try again.',
+    refused: 'Not sent:',
+    discard: 'Delete it',
+  },
   loading: 'Loading the job…',
   tryAgain: 'Try again',
   back: 'Back',

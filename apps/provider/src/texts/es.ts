@@ -3,6 +3,17 @@ import type { en } from './en';
 export const es: typeof en = {
   title: 'Servicio de taxi',
   otherLanguage: 'English',
+  reply: {
+    open: 'Mensaje o foto para la compañía',
+    message: 'Mensaje',
+    send: 'Enviar',
+    photo: 'Foto',
+    waiting: 'Enviando. Sin cobertura, se enviará solo más tarde.',
+    sent: 'La compañía ya lo tiene.',
+    failed: 'No se ha podido leer o guardar. Inténtalo de nuevo.',
+    refused: 'No enviado:',
+    discard: 'Borrarlo',
+  },
   loading: 'Cargando el servicio…',
   tryAgain: 'Reintentar',
   back: 'Volver',

@@ -3,6 +3,7 @@ import { jobLinksApi } from '../api/job-links';
 import { jobsApi } from '../api/jobs';
 import { locationApi } from '../api/location';
 import { messagesApi } from '../api/messages';
+import { photosApi } from '../api/photos';
 import { ridesApi } from '../api/rides';
 import { routeSheetsApi } from '../api/route-sheets';
 import { tripsApi } from '../api/trips';
@@ -23,6 +24,8 @@ export const LINK_ROUTES: ReadonlySet<Endpoint> = new Set<Endpoint>([
   ridesApi.undo,
   tripsApi.tapStop,
   messagesApi.list,
+  messagesApi.write,
+  photosApi.add,
   locationApi.ping,
   routeSheetsApi.ofJob,
 ]);

@@ -34,7 +34,11 @@ export interface MessageRecord extends Omit<Message, 'unread'> {
 /** What a job's messages ask of the caller. */
 export const Conversation = z.object({
   jobId: Id,
-  unread: z.int().describe('For an office, those that none of its people has read. For a driver, their own.'),
+  unread: z
+    .int()
+    .describe(
+      'For an office, those that none of its people has read. For the driver or the owner, their own.',
+    ),
   unreadSince: Timestamp.nullable(),
   complaintSince: Timestamp.nullable().describe('When the oldest complaint that is still open was made.'),
 });

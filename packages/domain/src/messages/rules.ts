@@ -78,10 +78,10 @@ export function messageAsSeenBy(viewer: Actor, job: JobRecord, message: MessageR
   };
 }
 
-/** One reader is enough for an office, so that forty operators need not each open the job. */
+/** A job's driver and its owner must each read it. For the rest of an office, any one reader is enough. */
 function awaits(viewer: Actor, job: JobRecord, message: MessageRecord, now: Instant): boolean {
   if (hasRead(viewer, message) || msBetween(message.receivedAt, now) > UNREAD_MARK_MS) return false;
-  if (job.driverId === viewer.id) return true;
+  if (job.driverId === viewer.id || (job.ownerId === viewer.id && job.closedAt === null)) return true;
   return sideOf(viewer) === 'assistance' ? message.awaitsAssistance : message.awaitsProvider;
 }
 
@@ -99,7 +99,17 @@ export function conversationOf(
   return { jobId: job.id, unread: unread.length, unreadSince: unread[0]?.receivedAt ?? null, complaintSince };
 }
 
-export function alertKindOf({ kind, shared, authorRole }: MessageRecord): AlertKind {
+export const MESSAGE_ALERTS = [
+  'operator_message',
+  'dispatcher_message',
+  'driver_message',
+  'operator_note',
+  'dispatcher_note',
+  'complaint',
+  'complaint_resolved',
+] as const satisfies AlertKind[];
+
+export function alertKindOf({ kind, shared, authorRole }: MessageRecord): (typeof MESSAGE_ALERTS)[number] {
   if (kind !== 'message') return kind === 'complaint' ? 'complaint' : 'complaint_resolved';
   if (shared) return `${authorRole}_message`;
   return authorRole === 'operator' ? 'operator_note' : 'dispatcher_note';

@@ -1,12 +1,13 @@
 import { isInOffice } from '@taxi/domain/jobs/authorship';
 import type { Job } from '@taxi/domain/jobs/model';
+import { reachesDriver } from '@taxi/domain/messages/rules';
 import { erasesForBoth } from '@taxi/domain/privacy/erase-client';
 import { isErased } from '@taxi/domain/privacy/erased';
 import Lock from 'lucide-react-native/icons/lock';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMember, useOutgoing } from '@/sync';
+import { useMember } from '@/sync';
 import { Button, Column, Row, useShortcut } from '@/ui';
 import { ComplaintButton } from './ComplaintButton';
 import { Composer } from './Composer';
@@ -30,14 +31,13 @@ export function Messages({ job, children }: { job: Job; children: ReactNode }) {
   useShortcut('Shift+I', t('note'), () => setWriting('note'), { enabled: mayWrite && hasOffice });
 
   const drives = job.driverId === member.id;
-  const isAnswering = useOutgoing(job.id).some(({ content }) => content.kind === 'message');
-  const last = messages.at(-1);
-  const owesAnswer = last?.kind === 'message' && last.shared && last.authorId !== member.id && !isAnswering;
 
   return (
     <Column gap="sm">
       <Thread job={job} />
-      {drives && (writing ? writing === 'message' : owesAnswer) && <Phrases job={job} onSent={close} />}
+      {drives && (writing ? writing === 'message' : messages.some(reachesDriver)) && (
+        <Phrases job={job} onSent={close} />
+      )}
       {writing && (
         <Composer
           key={writing}

@@ -1,37 +1,37 @@
 import type { Job } from '@taxi/domain/jobs/model';
-import type { JobStatus } from '@taxi/domain/jobs/status';
-import { useRef } from 'react';
+import { phrasesFor } from '@taxi/domain/messages/phrases';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { messages } from '@/i18n/en/messages';
+import { useLanguage } from '@/i18n/use-language';
 import { outbox } from '@/sync';
-import { Chip, Row, toastError } from '@/ui';
+import { Chip, Row, toast, toastError } from '@/ui';
 
-type Phrase = keyof typeof messages.phrases;
+/** The second half of a double tap must not land on whatever takes the phrases' place. */
+const REST_MS = 700;
 
-const ALWAYS: Phrase[] = ['understood', 'yes', 'no', 'callMe'];
-const BY_STATUS: Partial<Record<JobStatus, Phrase[]>> = {
-  assigned: ['leavingSoon'],
-  en_route: ['fiveMinutes', 'traffic'],
-  on_site: ['cannotFind', 'waitingForTow'],
-  passenger_on_board: ['traffic'],
-};
-
-/** A driver's answers that take one tap, chosen for where the ride has got to. */
-export function Phrases({ job, onSent }: { job: Job; onSent?: () => unknown }) {
+export function Phrases({ job, onSent }: { job: Job; onSent: () => unknown }) {
   const { t } = useTranslation('messages');
-  const isSending = useRef(false);
+  const language = useLanguage();
+  const [isResting, setResting] = useState(false);
 
   async function send(text: string) {
-    if (isSending.current) return;
-    isSending.current = true;
-    await outbox().add(job, { kind: 'message', text, shared: true }).then(onSent, toastError);
-    isSending.current = false;
+    await outbox().add(job, { kind: 'message', text, shared: true });
+    toast.success(t('queued', { text }));
+    await new Promise((resolve) => setTimeout(resolve, REST_MS, undefined));
+    await onSent();
+  }
+
+  function choose(text: string) {
+    setResting(true);
+    void send(text)
+      .catch(toastError)
+      .finally(() => setResting(false));
   }
 
   return (
     <Row wrap role="group" aria-label={t('quickAnswers')}>
-      {[...ALWAYS, ...(BY_STATUS[job.status] ?? [])].map((phrase) => (
-        <Chip key={phrase} label={t(`phrases.${phrase}`)} onPress={() => send(t(`phrases.${phrase}`))} />
+      {phrasesFor(job.status, language).map((phrase) => (
+        <Chip key={phrase} label={phrase} disabled={isResting} onPress={() => choose(phrase)} />
       ))}
     </Row>
   );

@@ -13,7 +13,7 @@ export const messages = {
   markRead: 'Mark as read',
   earlier_one: 'Show {{count}} earlier message',
   earlier_other: 'Show {{count}} earlier messages',
-  queued: 'Your message is on its way.',
+  queued: '“{{text}}” is on its way.',
   waiting: 'Not sent yet',
   refused: 'Not sent',
   mark: {
@@ -44,15 +44,4 @@ export const messages = {
     submit: 'Resolve complaint',
   },
   quickAnswers: 'Quick answers',
-  phrases: {
-    understood: 'Understood',
-    yes: 'Yes',
-    no: 'No',
-    callMe: 'Call me',
-    leavingSoon: 'Leaving shortly',
-    fiveMinutes: 'There in 5 minutes',
-    traffic: 'Held up in traffic',
-    cannotFind: 'I can’t find the client',
-    waitingForTow: 'Waiting for the tow truck',
-  },
 } as const;

@@ -16,7 +16,7 @@ export const messages: Translation<typeof english> = {
   markRead: 'Marcar como leído',
   earlier_one: 'Ver {{count}} mensaje anterior',
   earlier_other: 'Ver {{count}} mensajes anteriores',
-  queued: 'Tu mensaje está en camino.',
+  queued: 'Enviando «{{text}}».',
   waiting: 'Sin enviar aún',
   refused: 'No enviado',
   mark: {
@@ -47,15 +47,4 @@ export const messages: Translation<typeof english> = {
     submit: 'Resolver reclamación',
   },
   quickAnswers: 'Respuestas rápidas',
-  phrases: {
-    understood: 'Entendido',
-    yes: 'Sí',
-    no: 'No',
-    callMe: 'Llámame',
-    leavingSoon: 'Salgo enseguida',
-    fiveMinutes: 'Llego en 5 minutos',
-    traffic: 'Hay mucho tráfico',
-    cannotFind: 'No encuentro al cliente',
-    waitingForTow: 'Esperando a la grúa',
-  },
 };

@@ -1,4 +1,5 @@
 import { jobLinksApi } from '@taxi/domain/api/job-links';
+import { deskApi } from '@taxi/domain/api/desk';
 import { directoryApi } from '@taxi/domain/api/directory';
 import { alertsApi, jobsApi } from '@taxi/domain/api/jobs';
 import { messagesApi } from '@taxi/domain/api/messages';
@@ -8,6 +9,7 @@ import { MESSAGE_LIMITS } from '@taxi/domain/messages/model';
 import { afterAll, expect, test } from 'vitest';
 import {
   addMember,
+  advance,
   assign,
   buildWorld,
   foundOrganisation,
@@ -90,6 +92,7 @@ test("a job's link reads and writes shared messages, and nothing else", async ()
   });
   const job = await operator.call(jobsApi.create, { body: { ...requestDetails(), providerOrgId } });
   const holder = createClient(server.url, (await operator.call(jobLinksApi.create, on(job))).token);
+  await advance(holder, job, 'accepted');
   await write(operator, job, 'Between us', false);
   await operator.call(messagesApi.complain, on(job, { text: 'Slow' }));
   await write(operator, job, 'She is in the café');
@@ -115,6 +118,21 @@ test("one reader clears an office's mark, and each person keeps their own in the
   expect(await thread(colleague, job)).toMatchObject([{ unread: true }, { unread: true }]);
   expect(await thread(world.operator, job)).toMatchObject([{ unread: false }, { unread: false }]);
   expect(await marks(world.driver)).toMatchObject([{ unread: 2 }]);
+});
+
+test("reading deals with the alert, and a colleague's reading hides nothing from the job's owner", async () => {
+  const world = await buildWorld(server);
+  const job = await jobIn(world, 'accepted');
+  const waiting = async () => [
+    await marks(world.operator),
+    (await world.operator.call(deskApi.openAlerts)).items,
+  ];
+  await write(world.dispatcher, job, 'Which exit?');
+
+  await read(await addMember(server, world.operator, 'operator'), job);
+  expect(await waiting()).toMatchObject([[{ unread: 1 }], [{ kind: 'dispatcher_message' }]]);
+  await read(world.operator, job);
+  expect(await waiting()).toEqual([[], []]);
 });
 
 test('a complaint stays open for both offices until one resolves it, and the driver sees none of it', async () => {

@@ -3,13 +3,13 @@ import { Id } from '@taxi/domain/common/fields';
 import { addMs, type Instant } from '@taxi/domain/common/time';
 import { partyFields } from '@taxi/domain/jobs/visibility';
 import { UNREAD_MARK_MS } from '@taxi/domain/messages/model';
-import { conversationOf, messageAsSeenBy } from '@taxi/domain/messages/rules';
+import { conversationOf, MESSAGE_ALERTS, messageAsSeenBy } from '@taxi/domain/messages/rules';
 import type { Actor } from '@taxi/domain/orgs/access';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { loadJob, visibleTo } from '../../core/jobs/queries';
 import { anyOf } from '../../db/columns';
-import type { Executor } from '../../db/database';
+import type { Executor, Transaction } from '../../db/database';
 import { pageById, pageFrom, readCursor } from '../../db/paging';
 import { groupBy } from '../../runtime/slices';
 import { loadThread } from './records';
@@ -17,7 +17,8 @@ import { loadThread } from './records';
 /** Narrows the search by index. `conversationOf` decides what counts. */
 function unreadOrOpen(executor: Executor, actor: Actor & { id: string }, now: Instant) {
   const awaited = {
-    operator: sql`awaits_assistance`,
+    operator: sql`(awaits_assistance or job_id = any(array(
+      select id from jobs where assistance_org_id = ${actor.orgId} and owner_id = ${actor.id} and stage in ('incoming', 'active'))))`,
     dispatcher: sql`(awaits_provider or jobs.driver_id = ${actor.id})`,
     driver: sql`shared`,
   }[actor.role];
@@ -67,6 +68,19 @@ export function registerReading({ api, db, bus, jobs }: Context): void {
     };
   });
 
+  /** Reading deals with the office's alerts about messages, but not with one that is still its owner's alone. */
+  async function closeAlerts(tx: Transaction, { id, orgId }: Actor & { id: string }, jobId: string) {
+    const { numUpdatedRows } = await tx.sql
+      .updateTable('alerts')
+      .set({ isOpen: false })
+      .where((row) => row.and({ orgId, jobId, isOpen: true }))
+      .where('kind', 'in', MESSAGE_ALERTS)
+      .where((row) => row('role', 'is not', null).or('memberId', '=', id))
+      .executeTakeFirstOrThrow();
+    if (numUpdatedRows > 0)
+      tx.afterCommit(() => bus.publish('changed', { topic: 'alerts', orgIds: [orgId] }));
+  }
+
   api.write(messagesApi.markRead, async ({ tx, actor, params, body }) => {
     const job = visibleTo(actor, await loadJob(tx, params.id));
     const named = new Set(body.messageIds);
@@ -85,5 +99,6 @@ export function registerReading({ api, db, bus, jobs }: Context): void {
       .execute();
     const orgIds = actor.role === 'driver' ? [] : [actor.orgId];
     tx.afterCommit(() => bus.publish('changed', { topic: 'conversations', orgIds, memberIds: [actor.id] }));
+    if (actor.role !== 'driver') await closeAlerts(tx, actor, job.id);
   });
 }
