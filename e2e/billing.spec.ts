@@ -19,11 +19,11 @@ test('a job goes from tariff to approved statement', async ({ team, open }) => {
   const provider = await open(team.dispatcher, '/tariffs');
   await press(provider, 'New tariff');
   await provider.getByRole('radio', { name: 'Ruta Asistencia' }).click();
-  await provider.getByLabel('Starting charge').fill('45,505');
+  await provider.getByLabel('Starting charge', { exact: true }).fill('45,505');
   await provider.getByLabel('Day rate', { exact: true }).fill('1,60');
   await press(provider, 'Save');
   await expect(provider.getByRole('alert').filter({ hasText: '2 decimals' })).toBeVisible();
-  await provider.getByLabel('Starting charge').fill('2,55');
+  await provider.getByLabel('Starting charge', { exact: true }).fill('2,55');
   await provider.getByLabel(/^Holidays/).fill('29/2/2028, 31/02/2027');
   await press(provider, 'Save');
   await expect(provider.getByText('Not a day of the calendar: 31/02/2027')).toBeVisible();

@@ -1,6 +1,8 @@
 import { customersApi, driverMonthsApi, invoicesApi } from '@taxi/domain/api/accounts';
 import { statementsApi, tariffsApi } from '@taxi/domain/api/billing';
 import { jobsApi } from '@taxi/domain/api/jobs';
+import { holidaysApi } from '@taxi/domain/api/holidays';
+import { scorecardsApi } from '@taxi/domain/api/scorecards';
 import { toInstant, wallClock } from '@taxi/domain/common/time';
 import { DEFAULT_TIME_ZONE } from '@taxi/domain/orgs/model';
 import { finishedRide, listProvider, rideByPhone, setTariff, SMALL_PDF } from './billing';
@@ -28,6 +30,8 @@ export async function visitAccounts({ site, visit }: { site: Site; visit: Visit 
     params: driver.member,
     body: { fromMonth: month, percent: 45 },
   });
+  await visit(operator, scorecardsApi.get, { query: { month } });
+  await visit(dispatcher, holidaysApi.ofRegion, { query: { region: 'CL', from: `${month}-01` } });
   await visit(driver, driverMonthsApi.get, { query: { month } });
 
   await dispatcher.call(statementsApi.close, { body: { month } });

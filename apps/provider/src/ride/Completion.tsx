@@ -1,12 +1,15 @@
 import { openingForm } from '@taxi/client/completion/opening-form';
 import {
+  asTicked,
   completionFormSchema,
   figuresOf,
   type FormValues,
+  tickedIn,
   toCompletion,
 } from '@taxi/client/completion/typed-completion';
 import type { QueuedAction } from '@taxi/client/queue/action';
 import type { KeptForm } from '@taxi/client/queue/kept-forms';
+import { supplementsToTick } from '@taxi/domain/billing/fare';
 import { splitFare } from '@taxi/domain/billing/split';
 import { checkFields } from '@taxi/domain/common/field-errors';
 import type { Point } from '@taxi/domain/common/geo';
@@ -85,6 +88,13 @@ export function Completion({ job, refused, here, onBack }: Props) {
       errors={errors}
     />
   );
+  const ticked = tickedIn(values.supplements);
+  const toggle = (name: string) =>
+    set({
+      supplements: asTicked(
+        ticked.includes(name) ? ticked.filter((other) => other !== name) : [...ticked, name],
+      ),
+    });
   const dropoff = values.dropoffAt && wallClock(values.dropoffAt, job.timeZone);
 
   return (
@@ -99,6 +109,12 @@ export function Completion({ job, refused, here, onBack }: Props) {
           {field('fareEur', 'decimal')}
           {field('tollsEur', 'decimal')}
         </div>
+        {supplementsToTick(job).map(({ name, amountEur }) => (
+          <label key={name} className="tick">
+            <input type="checkbox" checked={ticked.includes(name)} onChange={() => toggle(name)} />
+            {name} · {euros(amountEur)}
+          </label>
+        ))}
         {agreedEur !== null && fareEur !== agreedEur && (
           <button
             type="button"

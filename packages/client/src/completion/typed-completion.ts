@@ -21,6 +21,10 @@ const Figures = z.object({
   fareEur: typedNumber(shape.fareEur),
 });
 
+/** A form holds only text, so the ticked supplements are one name to a line. */
+export const tickedIn = (text = ''): string[] => text.split('\n').filter(Boolean);
+export const asTicked = (names: readonly string[] = []): string => names.join('\n');
+
 /** The server's rules for a completion, applied to what is typed into the form. */
 export const completionFormSchema = (job: Pick<Job, 'boardedAt'>, now: () => Instant) =>
   Figures.extend({
@@ -28,6 +32,7 @@ export const completionFormSchema = (job: Pick<Job, 'boardedAt'>, now: () => Ins
       const error = dropoffError(at, job, now());
       if (error) context.addIssue({ code: 'custom', params: because(error.code, error.limit).params });
     }),
+    supplements: z.string().transform(tickedIn).optional(),
     signedBy: shape.signedBy,
     notes: shape.notes,
     signature: z.string(),
@@ -42,6 +47,7 @@ export const CompletionDraft = z.record(z.string(), z.string().catch(''));
 
 interface Known extends Record<keyof typeof Figures.shape, number | null> {
   dropoffAt: Instant;
+  supplements?: string[];
   signedBy: string;
   notes?: string;
   signature?: string | null;
@@ -53,6 +59,7 @@ export const toFormValues = (known: Known, language: string): FormValues => ({
   waitingMin: asTyped(known.waitingMin, language),
   tollsEur: asTyped(known.tollsEur || null, language, 2),
   fareEur: asTyped(known.fareEur, language, 2),
+  supplements: asTicked(known.supplements),
   signedBy: known.signedBy,
   notes: known.notes ?? '',
   signature: known.signature ?? '',
@@ -80,7 +87,10 @@ export function figuresOf(job: FormJob, values: Partial<FormValues>) {
   ];
   return {
     fareEur,
-    quote: distanceKm === null || waitingMin === null ? null : quoteJob(job, { distanceKm, waitingMin }),
+    quote:
+      distanceKm === null || waitingMin === null
+        ? null
+        : quoteJob(job, { distanceKm, waitingMin, supplements: tickedIn(values.supplements) }),
     totalEur: fareEur === null || tollsEur === null ? null : toEuros(toCents(fareEur) + toCents(tollsEur)),
     split: splitFare(job, { fareEur: fareEur ?? 0, distanceKm: distanceKm ?? 0 }),
     excess: capExcess(job, { fareEur: fareEur ?? 0, distanceKm: distanceKm ?? 0 }),

@@ -63,7 +63,10 @@ export function pricesAt(terms: TariffTerms, band: Band) {
   };
 }
 
-export const isTickedByHand = ({ fromPassengers, nights }: Supplement): boolean => !fromPassengers && !nights;
+const isTickedByHand = ({ fromPassengers, nights }: Supplement) => !fromPassengers && !nights;
+
+export const supplementsToTick = (job: Pick<PricedJob, 'tariff' | 'fixedPriceEur'>): Supplement[] =>
+  (job.fixedPriceEur == null && job.tariff?.supplements?.filter(isTickedByHand)) || [];
 
 /** The day on whose evening this night began; null by day. */
 function nightOf(terms: TariffTerms, { date, time }: WallClock): string | null {

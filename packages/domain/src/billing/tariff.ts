@@ -31,7 +31,7 @@ const Days = z.array(Holiday).max(MAX_HOLIDAYS);
 
 /** It applies by itself to a ride that meets its conditions. With none, the driver ticks it at completion. */
 export const Supplement = z.object({
-  name: text(60),
+  name: text(60).regex(/^.*$/),
   amountEur: Price,
   fromPassengers: z.int().min(1).max(99).optional().describe('For this many passengers or more.'),
   nights: Days.min(1).optional().describe('For the night hours that start on these days.'),

@@ -1,33 +1,57 @@
-import { arrivalDueAt } from '../jobs/attention';
+import { arrivalDueAt, unansweredAt } from '../jobs/attention';
 import type { Job } from '../jobs/model';
 import type { ProviderRecord } from './ranking';
 
-export const RECORD_FIELDS = [
-  'providerOrgId',
-  'status',
-  'cancelledBy',
-  'nextJobId',
+// The ranking and the scorecard both judge a provider by these rules.
+
+export const CONDUCT_TIMES = [
   'createdAt',
   'scheduledAt',
+  'statusAt',
   'acceptedAt',
   'promisedAt',
   'onSiteAt',
 ] as const;
-export type EndedJob = Pick<Job, (typeof RECORD_FIELDS)[number]>;
+export const CONDUCT_FIELDS = [
+  'providerOrgId',
+  'status',
+  'cancelledBy',
+  'cancelOutcome',
+  'lateAcceptedAt',
+  'nextJobId',
+  ...CONDUCT_TIMES,
+] as const;
+export type JudgedJob = Pick<Job, (typeof CONDUCT_FIELDS)[number]>;
 
-/** Rejected, or sent to another after it was ignored or dropped. A client who calls it off counts for nothing. */
-const wasLetDown = ({ status, nextJobId, acceptedAt, cancelledBy }: EndedJob) =>
-  status === 'rejected' || (nextJobId !== null && (acceptedAt === null || cancelledBy === 'dispatcher'));
+/** A request that is called off sooner than this was not ignored. */
+const FAIR_TIME_TO_ANSWER_MIN = 10;
 
-export function recordOf(jobs: readonly EndedJob[]): ProviderRecord | null {
-  const count = (test: (job: EndedJob) => boolean) => jobs.filter(test).length;
-  const taken = count((job) => job.acceptedAt !== null && !wasLetDown(job));
-  const offered = taken + count(wasLetDown);
-  if (offered === 0) return null;
+/** `dropped` is accepted and then cancelled by the provider, with no fault of the client's. */
+export type Conduct = 'taken' | 'rejected' | 'ignored' | 'dropped';
+
+/** What the provider did with a request. Null if it can still answer, or had no time to. */
+export function conductOf(job: JudgedJob): Conduct | null {
+  if (job.status === 'rejected') return 'rejected';
+  if (job.acceptedAt !== null) {
+    const isDropped = job.cancelledBy === 'dispatcher' && !job.cancelOutcome && !job.lateAcceptedAt;
+    return isDropped ? 'dropped' : 'taken';
+  }
+  if (job.status !== 'cancelled') return null;
+  return job.nextJobId !== null || job.statusAt >= unansweredAt(job, FAIR_TIME_TO_ANSWER_MIN)
+    ? 'ignored'
+    : null;
+}
+
+export const cameOnTime = (job: JudgedJob): boolean =>
+  job.onSiteAt !== null && job.onSiteAt <= arrivalDueAt(job);
+
+export function recordOf(jobs: readonly JudgedJob[]): ProviderRecord | null {
+  const offered = jobs.map(conductOf).filter((conduct) => conduct !== null);
+  if (offered.length === 0) return null;
   return {
-    offered,
-    taken,
-    arrived: count(({ onSiteAt }) => onSiteAt !== null),
-    onTime: count((job) => job.onSiteAt !== null && job.onSiteAt <= arrivalDueAt(job)),
+    offered: offered.length,
+    taken: offered.filter((conduct) => conduct === 'taken').length,
+    arrived: jobs.filter(({ onSiteAt }) => onSiteAt !== null).length,
+    onTime: jobs.filter(cameOnTime).length,
   };
 }

@@ -19,14 +19,14 @@ export const isForLater = (job: Job, now: Instant): boolean =>
   (job.status === 'accepted' || job.status === 'assigned') &&
   msBetween(now, job.scheduledAt) > BOOKING_NOTICE_MS;
 
-export const dueSoonAt = (job: Job): Instant => addMs(job.scheduledAt, -DUE_SOON_MS);
+export const dueSoonAt = (job: Pick<Job, 'scheduledAt'>): Instant => addMs(job.scheduledAt, -DUE_SOON_MS);
 
 /** The taxi is late for the pickup after this. */
 export const arrivalDueAt = (job: Pick<Job, 'promisedAt' | 'createdAt' | 'scheduledAt'>): Instant =>
   job.promisedAt ?? addMs(job.scheduledAt, isBooking(job) ? 0 : UNPROMISED_ARRIVAL_MS);
 
 /** When a request has waited too long, given the minutes that a call for now may wait. */
-export function unansweredAt(job: Job, minutes: number): Instant {
+export function unansweredAt(job: Pick<Job, 'createdAt' | 'scheduledAt'>, minutes: number): Instant {
   const wait = minutes * MINUTE;
   if (!isBooking(job)) return addMs(job.createdAt, wait);
   // A booking that has come close is as urgent as a call for now.

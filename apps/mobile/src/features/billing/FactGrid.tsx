@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Fact, makeStyles, Text, useIsCramped } from '@/ui';
 
 interface FactGridProps {
-  facts: readonly (readonly [label: string, value: string])[];
+  facts: readonly (readonly [label: string, value: string, detail?: string])[];
   columns?: number;
   variant?: 'body' | 'title';
 }
@@ -13,12 +13,17 @@ export function FactGrid({ facts, columns = 2, variant }: FactGridProps) {
   const width = `${useIsCramped() ? 100 : Math.floor(100 / columns)}%` as const;
   return (
     <View style={styles.grid}>
-      {facts.map(([label, value]) => (
+      {facts.map(([label, value, detail]) => (
         <View key={label} style={[styles.cell, { width }]}>
           <Fact label={label}>
             <Text selectable variant={variant}>
               {value}
             </Text>
+            {!!detail && (
+              <Text variant="small" color="textMuted">
+                {detail}
+              </Text>
+            )}
           </Fact>
         </View>
       ))}

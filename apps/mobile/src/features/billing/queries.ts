@@ -7,6 +7,7 @@ import {
   tariffsApi,
 } from '@taxi/domain/api/billing';
 import type { Endpoint } from '@taxi/domain/api/endpoint';
+import { type ScorecardQuery, scorecardsApi } from '@taxi/domain/api/scorecards';
 import { MINUTE, SECOND, wallClock } from '@taxi/domain/common/time';
 import { isFinal } from '@taxi/domain/jobs/status';
 import { isPermitted } from '@taxi/domain/orgs/access';
@@ -92,6 +93,13 @@ export const useOverview = (query: OverviewQuery) =>
     queryKey: [BILLING, 'overview', query],
     queryFn: ({ signal }) => api(overviewApi.get, { query }, { signal, timeoutMs: SLOW_ANSWER_MS }),
     placeholderData: keepPreviousData,
+  });
+
+export const useScorecards = (query: ScorecardQuery, enabled: boolean) =>
+  useQuery({
+    enabled,
+    queryKey: [BILLING, 'scorecards', query],
+    queryFn: ({ signal }) => api(scorecardsApi.get, { query }, { signal, timeoutMs: SLOW_ANSWER_MS }),
   });
 
 /** By name. Only a provider's office has any. */

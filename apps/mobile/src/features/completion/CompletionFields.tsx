@@ -1,12 +1,14 @@
 import { roadKmOf } from '@taxi/domain/billing/completion-draft';
-import { useWatch } from 'react-hook-form';
+import { supplementsToTick } from '@taxi/domain/billing/fare';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FareSum } from '@/parts/job/FareSum';
+import { SupplementChips } from '@/parts/job/SupplementChips';
 import { useFormat } from '@/i18n/use-format';
 import { asTyped } from '@taxi/domain/common/typed-number';
 import type { FormJob, KeptForm } from '@/sync';
 import { Banner, Button, Column, DateTimeField, Row, TextField, useLayout } from '@/ui';
-import { figuresOf } from '@taxi/client/completion/typed-completion';
+import { asTicked, figuresOf, tickedIn } from '@taxi/client/completion/typed-completion';
 import type { CompletionForm } from './use-completion-form';
 
 interface Props {
@@ -46,10 +48,22 @@ export function CompletionFields({ job, form, measure }: Props & Pick<KeptForm, 
         <TextField {...field('fareEur')} kind="decimal" unit="€" hint={t('fareHint')} />
         <TextField {...field('tollsEur')} kind="decimal" unit="€" placeholder="0" />
       </Row>
+      <Supplements job={job} form={form} />
       <FareChecks job={job} form={form} />
       <DateTimeField control={form.control} name="dropoffAt" label={t('dropoffAt')} />
       <TextField control={form.control} name="signedBy" kind="name" label={t('signedBy')} />
     </Column>
+  );
+}
+
+function Supplements({ job, form }: Props) {
+  const { value, onChange } = useController({ control: form.control, name: 'supplements' }).field;
+  return (
+    <SupplementChips
+      supplements={supplementsToTick(job)}
+      ticked={tickedIn(value)}
+      onChange={(names) => onChange(asTicked(names))}
+    />
   );
 }
 

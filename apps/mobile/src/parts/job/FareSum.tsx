@@ -12,8 +12,8 @@ export function FareSum({ quote, totalLabel }: { quote: FareQuote; totalLabel?: 
   const format = useFormat();
   return (
     <Column gap="xs" style={styles.well}>
-      {describeFare(quote, useLanguage()).map(({ label, working, amountEur }) => (
-        <Row key={label} align="flex-start">
+      {describeFare(quote, useLanguage()).map(({ label, working, amountEur }, index) => (
+        <Row key={index} align="flex-start">
           <Column grow>
             <Text variant="small">
               {label}{' '}

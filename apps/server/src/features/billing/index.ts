@@ -1,14 +1,17 @@
 import { overviewApi } from '@taxi/domain/api/billing';
+import { holidaysApi } from '@taxi/domain/api/holidays';
 import type { Context } from '../../context';
 import { registerAgreementRoutes } from './agreement-routes';
 import { keepBaseLegs } from './base-legs';
 import { indexCharge } from './charge-indexes';
 import { registerCustomerRoutes } from './customer-routes';
 import { registerDriverMonths } from './driver-months';
+import { holidaysOf } from './holidays';
 import { registerInvoiceRoutes } from './invoice-routes';
 import { registerLineRoutes } from './line-routes';
 import { readOverview } from './overview';
 import { registerProviderMonths } from './provider-months';
+import { registerScorecards } from './scorecards';
 import { registerStatementRoutes } from './statement-routes';
 import { registerTariffRoutes } from './tariff-routes';
 import { repriceMovedJob } from './tariffs';
@@ -31,5 +34,7 @@ export function registerBilling(context: Context): void {
   registerCustomerRoutes(context);
   registerInvoiceRoutes(context);
   registerDriverMonths(context);
+  registerScorecards(context);
+  context.api.handle(holidaysApi.ofRegion, ({ query }) => holidaysOf(query));
   context.api.handle(overviewApi.get, ({ actor, query }) => readOverview(context.db, actor, query));
 }

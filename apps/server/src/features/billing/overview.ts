@@ -22,11 +22,18 @@ import {
   countCharges,
   countStatement,
   type Fact,
+  type Span,
   type Whose,
 } from './overview-facts';
 import { scopeOf } from './scope';
 
-function median(values: number[]): number | null {
+/** Wide enough for these days in any time zone. */
+export const spanOf = (days: string[]): Span => ({
+  start: addMs(found(days[0]), -SLACK_MS),
+  end: addMs(found(days.at(-1)), DAY + SLACK_MS),
+});
+
+export function median(values: number[]): number | null {
   const sorted = Float64Array.from(values).sort();
   const [low, high] = [sorted[(sorted.length - 1) >> 1], sorted[sorted.length >> 1]];
   return low === undefined || high === undefined ? null : Math.round((low + high) / 2);
@@ -92,7 +99,7 @@ export async function readOverview(
   };
 
   const scope = { ...(await scopeOf(executor, actor, query.with)), driverId };
-  const span = { start: addMs(found(days[0]), -SLACK_MS), end: addMs(found(days.at(-1)), DAY + SLACK_MS) };
+  const span = spanOf(days);
   await countAnswers(executor, scope, span, count);
   await (month ? countStatement(executor, scope, month, count) : countCharges(executor, scope, span, count));
 

@@ -3,7 +3,7 @@ import type { Instant } from '@taxi/domain/common/time';
 import { baseOf } from '@taxi/domain/directory/coverage';
 import { type Capacity, type Demand, shortfallsOf } from '@taxi/domain/directory/fit';
 import { type Contender, type ProviderQuote, rank, RECORD_JOBS } from '@taxi/domain/directory/ranking';
-import { type EndedJob, RECORD_FIELDS, recordOf } from '@taxi/domain/directory/record';
+import { CONDUCT_FIELDS, type JudgedJob, recordOf } from '@taxi/domain/directory/record';
 import { isBooking } from '@taxi/domain/jobs/attention';
 import { expectedFareEur } from '@taxi/domain/roads/quote';
 import { estimateTrip, type Trip } from '@taxi/domain/roads/trip';
@@ -32,7 +32,7 @@ const SELECT_CANDIDATES = `select coalesce(json_agg(candidate), '[]') as candida
 ) candidate`;
 
 const SELECT_ENDED_JOBS = `select job.* from unnest($2::uuid[]) provider (id), lateral (
-  select ${RECORD_FIELDS.map((field) => `${snakeCase(field)} as "${field}"`).join(', ')} from jobs
+  select ${CONDUCT_FIELDS.map((field) => `${snakeCase(field)} as "${field}"`).join(', ')} from jobs
   where provider_org_id = provider.id and stage = 'done' and assistance_org_id = $1
     and closed_at > $3::timestamptz - interval '90 days'
   order by closed_at desc limit ${RECORD_JOBS}) job`;
@@ -100,7 +100,7 @@ export async function rankProviders(
             base && roads.baseLegs(terms.tariff, { base, pickup, destination }, ROADS_PATIENCE_MS),
         ),
     ),
-    db.prepared<EndedJob>(SELECT_ENDED_JOBS, [
+    db.prepared<JudgedJob>(SELECT_ENDED_JOBS, [
       companyId,
       finalists.map(({ providerOrgId }) => providerOrgId),
       now,

@@ -5,7 +5,11 @@ import PDFDocument from 'pdfkit';
 import { SOURCE_SANS } from './fonts';
 import { createTypesetter, type Line, type Typesetter } from './typesetter';
 
-export type Pdf = PDFKit.PDFDocument & { typesetters: Record<keyof typeof SOURCE_SANS, Typesetter> };
+export type Pdf = PDFKit.PDFDocument & {
+  typesetters: Record<keyof typeof SOURCE_SANS, Typesetter>;
+  /** What is drawn on the open page. */
+  operators: string[];
+};
 
 /** A4 in points. */
 export const PAGE = { left: 42, right: 553, width: 511, top: 37, bottom: 790 } as const;
@@ -37,6 +41,25 @@ const STROKE = { hairline: `0.5 w ${colour(INK.rule)} RG`, heavy: `1.4 w ${colou
 
 const point = (x: number, y: number) => `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`;
 
+const markSquare = (column: number, row: number, side: number) =>
+  `${point(PAGE.left + column * side, PAGE.top + row * side)} ${point(side, side)} re`;
+const MARK = `${FILL.text} ${markSquare(0, 0, MARK_SIZE)} f
+${colour(INK.accent)} rg ${CHEQUER.map(([column, row]) => markSquare(column, row, MARK_SIZE / 3)).join(' ')} f`;
+
+const paint = (pdf: Pdf, operators: string) => void pdf.operators.push(operators);
+
+/** A pen's path, given as PDF operators inside a box of that size, and cut to it. */
+export function penStrokes(
+  pdf: Pdf,
+  path: string,
+  { x, y, width }: Box,
+  size: { width: number; height: number },
+): void {
+  const scale = (width / size.width).toFixed(3);
+  const frame = `${scale} 0 0 ${scale} ${point(x, y)} cm 0 0 ${size.width} ${size.height} re W n`;
+  paint(pdf, `q ${frame} ${STROKE.heavy} 4 w 1 J 1 j ${path} S Q`);
+}
+
 const typesetterOf = ({ typesetters }: Pdf, { bold }: TextStyle) => typesetters[bold ? 'bold' : 'regular'];
 
 function linesOf(pdf: Pdf, text: string, width: number, style: TextStyle): Line[] {
@@ -49,7 +72,7 @@ function drawLine(pdf: Pdf, line: Line, { x, y, width }: Box, { size, muted, ali
   for (const font of line.fonts) pageFonts[font.id] = font.ref();
   const start = point(align ? x + width - line.width * size : x, y + BASELINE * size);
   // pdfkit turns the page upside down so that y runs downwards, and the text is turned back.
-  pdf.addContent(`BT ${muted ? FILL.muted : FILL.text} ${size} 0 0 ${-size} ${start} Tm ${line.operators}ET`);
+  paint(pdf, `BT ${muted ? FILL.muted : FILL.text} ${size} 0 0 ${-size} ${start} Tm ${line.operators}ET`);
 }
 
 export const widthOf = (pdf: Pdf, text: string, style: TextStyle): number =>
@@ -86,10 +109,17 @@ export function* writeLong(
 }
 
 export function rule(pdf: Pdf, { x, y, width }: Box, weight: keyof typeof STROKE = 'hairline'): void {
-  pdf.addContent(`${STROKE[weight]} ${point(x, y)} m ${point(x + width, y)} l S`);
+  paint(pdf, `${STROKE[weight]} ${point(x, y)} m ${point(x + width, y)} l S`);
+}
+
+/** pdfkit takes a page's operators several times faster at once than one by one. */
+function finishPage(pdf: Pdf): void {
+  if (pdf.operators.length > 0)
+    pdf.page.content.write(Buffer.from(pdf.operators.splice(0).join('\n'), 'latin1'));
 }
 
 function newPage(pdf: Pdf): number {
+  finishPage(pdf);
   pdf.addPage();
   return PAGE.top;
 }
@@ -110,11 +140,8 @@ export interface Letterhead {
 
 /** Starts a page, and answers where its content can begin. */
 export function letterhead(pdf: Pdf, { title, subtitle, label, value }: Letterhead): number {
-  pdf.addPage().rect(PAGE.left, PAGE.top, MARK_SIZE, MARK_SIZE).fill(INK.text);
-  const square = MARK_SIZE / 3;
-  for (const [column, row] of CHEQUER)
-    pdf.rect(PAGE.left + column * square, PAGE.top + row * square, square, square);
-  pdf.fill(INK.accent);
+  newPage(pdf);
+  paint(pdf, MARK);
 
   const left = { x: PAGE.left + MARK_SIZE + 11, width: 240 };
   const right = { x: PAGE.right - 215, width: 215 };
@@ -154,6 +181,7 @@ export async function* pdfBytes(
     info: { Title: title },
   });
   const pdf = Object.assign(document, {
+    operators: [],
     typesetters: {
       regular: createTypesetter(document, SOURCE_SANS.regular),
       bold: createTypesetter(document, SOURCE_SANS.bold),
@@ -169,6 +197,7 @@ export async function* pdfBytes(
     await setImmediate();
     turnEnds = performance.now() + TURN_MS;
   }
+  finishPage(pdf);
   pdf.end();
   yield* pdf as AsyncIterable<Buffer>;
 }

@@ -1,6 +1,5 @@
 import type { Language } from '@taxi/domain/common/fields';
 import { SIGNATURE_BOX } from '@taxi/domain/jobs/inputs';
-import { INK } from '@taxi/domain/route-sheet/look';
 import {
   type RouteSheet,
   routeSheetOf,
@@ -15,6 +14,7 @@ import {
   letterhead,
   PAGE,
   type Pdf,
+  penStrokes,
   roomFor,
   rule,
   widthOf,
@@ -97,13 +97,8 @@ function strokesOf(path: string): string {
 function drawSignature(pdf: Pdf, { title, path, name }: RouteSheet['signature'], box: Box): number {
   const top = heading(pdf, title, box);
   const strokes = strokesOf(path ?? '');
-  if (strokes) {
-    const scale = SIGNATURE_HEIGHT / SIGNATURE_BOX.height;
-    pdf.save().translate(box.x + (box.width - SIGNATURE_BOX.width * scale) / 2, top);
-    pdf.scale(scale).rect(0, 0, SIGNATURE_BOX.width, SIGNATURE_BOX.height).clip();
-    pdf.lineWidth(4).lineCap('round').lineJoin('round').strokeColor(INK.text);
-    pdf.addContent(strokes).stroke().restore();
-  }
+  const width = (SIGNATURE_BOX.width * SIGNATURE_HEIGHT) / SIGNATURE_BOX.height;
+  if (strokes) penStrokes(pdf, strokes, { x: box.x + (box.width - width) / 2, y: top, width }, SIGNATURE_BOX);
   rule(pdf, { ...box, y: top + SIGNATURE_HEIGHT });
   return write(pdf, name, { ...box, y: top + SIGNATURE_HEIGHT + 2 }, { size: 9.5 });
 }

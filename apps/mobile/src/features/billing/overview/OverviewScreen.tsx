@@ -2,6 +2,7 @@ import type { OverviewQuery } from '@taxi/domain/api/billing';
 import { NO_FIGURES, type Overview } from '@taxi/domain/billing/overview';
 import { PHONE_IN } from '@taxi/domain/billing/statement';
 import { sideOf } from '@taxi/domain/jobs/visibility';
+import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
@@ -102,8 +103,10 @@ export function OverviewScreen() {
           title={t(isProvider ? 'overview.breakdown' : 'overview.byProvider')}
           description={t('overview.breakdownHint')}
           action={
-            isProvider && (
+            isProvider ? (
               <ChipGroup label={t('overview.breakdown')} options={groupings} value={by} onChange={setBy} />
+            ) : (
+              <Button label={t('scorecards.title')} onPress={() => router.push('/scorecards')} />
             )
           }
         >

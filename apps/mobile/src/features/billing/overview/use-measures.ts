@@ -11,12 +11,17 @@ export interface Measure {
   format: (value: number) => string;
 }
 
+export function useSecondsText() {
+  const { duration } = useFormat();
+  return (seconds: number) => (seconds < 100 ? `${Math.round(seconds)} s` : duration(seconds / 60));
+}
+
 /** What the overview measures, in the words of the viewer's side. */
 export function useMeasures({ rejections, answered }: Figures): Measure[] {
   const { t } = useTranslation('billing');
-  const { duration, euros, number, percent } = useFormat();
+  const { euros, number, percent } = useFormat();
   const money = sideOf(useMember()) === 'provider' ? 'revenue' : 'spend';
-  const span = (seconds: number) => (seconds < 100 ? `${Math.round(seconds)} s` : duration(seconds / 60));
+  const span = useSecondsText();
   const share = percent(answered === 0 ? 0 : rejections / answered);
   return [
     { key: 'jobs', title: t('overview.jobs'), hint: t('overview.jobsHint'), format: number },

@@ -1,14 +1,17 @@
-import type { NewTariff } from '@taxi/domain/billing/tariff';
+import { holidaysApi, Region, REGIONS } from '@taxi/domain/api/holidays';
+import { useMutation } from '@tanstack/react-query';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { type Control, useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Chip, Field, Input, Row } from '@/ui';
+import { api } from '@/sync';
+import { Button, Chip, Field, Input, Row, Select, toastError } from '@/ui';
 import { useCalendar } from '@/i18n/use-calendar';
-import { type TariffValues, withHolidays } from './tariff-form';
+import { useOrganisationDay } from '../queries';
+import { type TariffControl, withHolidays } from './tariff-form';
 
 interface Props {
-  control: Control<TariffValues, unknown, NewTariff>;
+  control: TariffControl;
 }
 
 const WEEK = [1, 2, 3, 4, 5, 6, 7];
@@ -35,6 +38,34 @@ export function WeekendDays({ control }: Props) {
   );
 }
 
+/** Choosing another region takes back what the last one added. */
+function RegionHolidays({ control }: Props) {
+  const { t } = useTranslation('billing');
+  const { today } = useOrganisationDay();
+  const { field, fieldState } = useController({ control, name: 'holidays' });
+  const from = useWatch({ control, name: 'startsOn' }) || today;
+  const [added, setAdded] = useState<{ region: Region | null; days: string[] }>({ region: null, days: [] });
+  const { mutate: add } = useMutation({
+    mutationFn: (region: Region) => api(holidaysApi.ofRegion, { query: { region, from } }),
+    onSuccess(days, region) {
+      const own = field.value.filter((day) => !added.days.includes(day));
+      field.onChange(withHolidays(own, days));
+      setAdded({ region, days: days.filter((day) => !own.includes(day)) });
+    },
+    onError: toastError,
+  });
+  return (
+    <Select
+      label={t('tariffs.region')}
+      hint={t('tariffs.regionHint')}
+      error={fieldState.error?.message}
+      options={Region.options.map((value) => ({ value, label: REGIONS[value] }))}
+      value={added.region}
+      onChange={(region) => region && add(region)}
+    />
+  );
+}
+
 export function Holidays({ control }: Props) {
   const { t } = useTranslation('billing');
   const calendar = useCalendar();
@@ -56,6 +87,7 @@ export function Holidays({ control }: Props) {
 
   return (
     <>
+      <RegionHolidays control={control} />
       <Input
         optional
         ref={typed.ref}

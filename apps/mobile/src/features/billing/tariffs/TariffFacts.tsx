@@ -1,5 +1,5 @@
 import { PRINT_FORMAT } from '@taxi/domain/billing/print-format';
-import type { TariffTerms } from '@taxi/domain/billing/tariff';
+import type { Supplement, TariffTerms } from '@taxi/domain/billing/tariff';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { Column, GhostFacts, GhostHeading, GhostText, makeStyles, Skeleton, useLayout } from '@/ui';
@@ -10,6 +10,8 @@ import { useLanguage } from '@/i18n/use-language';
 const useColumns = () => (useLayout().isDesk ? 4 : 2);
 
 type Facts = [label: string, value: string][];
+type RareTerm =
+  'nightStartEur' | 'nightMinimumEur' | 'nightWaitingRateEur' | 'waitingBlockMin' | 'weekendFrom';
 
 /** Every term must be here, since a company accepts a change by the facts that differ. */
 function useFactsOf() {
@@ -18,9 +20,38 @@ function useFactsOf() {
   const { rate } = PRINT_FORMAT[useLanguage()];
   const calendar = useCalendar();
   const list = (items: string[]) => items.join(', ') || '—';
+  // A day must not be parted from its month at the end of a line.
+  const days = (holidays: string[]) =>
+    list(holidays.map((day) => calendar.holiday(day).replaceAll(' ', '\u00a0')));
+
+  function supplementFact({ name, amountEur, fromPassengers, nights }: Supplement): Facts[number] {
+    const conditions = [
+      fromPassengers && t('supplements.passengers', { least: fromPassengers }),
+      nights && days(nights),
+    ];
+    return [`+ ${name}`, [euros(amountEur), ...conditions].filter(Boolean).join(' · ')];
+  }
+
+  /** Most tariffs have none of these. */
+  function rareFacts(terms: TariffTerms): Facts {
+    const fact = <Key extends RareTerm>(
+      key: Key,
+      format: (value: NonNullable<TariffTerms[Key]>) => string,
+    ): Facts => (terms[key] === undefined ? [] : [[t(`tariffs.${key as RareTerm}`), format(terms[key])]]);
+    return [
+      ...fact('nightStartEur', euros),
+      ...fact('nightMinimumEur', euros),
+      ...fact('nightWaitingRateEur', (price) => `${euros(price)}/h`),
+      ...fact('waitingBlockMin', (minutes) => `${minutes} min`),
+      ...fact('weekendFrom', String),
+      ...(terms.supplements ?? []).map(supplementFact),
+    ];
+  }
+
   return (terms: TariffTerms): { main: Facts; others: Facts } => {
-    // A day must not be parted from its month at the end of a line.
-    const holidays = terms.holidays.map((day) => calendar.holiday(day).replaceAll(' ', '\u00a0'));
+    const legs = (['chargesFromBase', 'chargesBackToBase'] as const)
+      .filter((leg) => terms[leg])
+      .map((leg) => t(`tariffs.${leg}`));
     return {
       main: [
         [t('tariffs.dayRateEur'), `${rate(terms.dayRateEur)}/km`],
@@ -31,14 +62,14 @@ function useFactsOf() {
       others: [
         [t('tariffs.waitingRateEur'), `${euros(terms.waitingRateEur)}/h`],
         [t('tariffs.freeWaitingMin'), `${terms.freeWaitingMin} min`],
-        [t('tariffs.distanceBasis'), t(`tariffs.basis.${terms.distanceBasis}`)],
+        [t('tariffs.distanceBasis'), [t(`tariffs.basis.${terms.distanceBasis}`), ...legs].join(' + ')],
         [t('tariffs.noShowFeeEur'), euros(terms.noShowFeeEur)],
         [
           t('tariffs.nightHours'),
           terms.nightFrom !== terms.nightTo ? `${terms.nightFrom}–${terms.nightTo}` : '—',
         ],
         [t('tariffs.weekendDays'), list(terms.weekendDays.map(calendar.weekday))],
-        [t('tariffs.holidays'), list(holidays)],
+        [t('tariffs.holidays'), days(terms.holidays)],
         [t('tariffs.vatPercent'), `${number(terms.vatPercent)} %`],
       ],
     };

@@ -1,9 +1,8 @@
 import { tariffsApi } from '@taxi/domain/api/billing';
 import { payerOf } from '@taxi/domain/billing/charge';
 import { billedTo } from '@taxi/domain/billing/customer';
-import { quoteAtBand } from '@taxi/domain/billing/fare';
-import { type NewTariff, type Tariff, TariffTerms } from '@taxi/domain/billing/tariff';
-import { type Control, useWatch } from 'react-hook-form';
+import { type NewTariff, type Tariff } from '@taxi/domain/billing/tariff';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api, useLinks } from '@/sync';
 import {
@@ -12,31 +11,17 @@ import {
   Columns,
   DateTimeField,
   Fact,
-  Row,
-  Section,
   FormSheet,
   useSubmit,
   Text,
-  TextField,
   toast,
   useLayout,
   useZodForm,
 } from '@/ui';
-import { FareSum } from '@/parts/job/FareSum';
 import { useBillingChange, useCustomers } from '../queries';
 import { useLanguage } from '@/i18n/use-language';
-import { Holidays, WeekendDays } from './NightDays';
-import { TariffForm, type TariffValues, valuesOf } from './tariff-form';
-
-const EXAMPLE_RIDE = { distanceKm: 60, waitingMin: 0 };
-
-function Example({ control }: { control: Control<TariffValues, unknown, NewTariff> }) {
-  const { t } = useTranslation('billing');
-  const { data: terms } = TariffForm.safeParse(useWatch({ control }));
-  return (
-    terms && <FareSum quote={quoteAtBand(terms, 'day', EXAMPLE_RIDE)} totalLabel={t('tariffs.example')} />
-  );
-}
+import { TariffFields } from './TariffFields';
+import { TariffForm, valuesOf } from './tariff-form';
 
 export interface TariffDraft {
   tariff: NewTariff;
@@ -78,26 +63,6 @@ export function TariffSheet({ tariff, editing, existing, provider, onClose }: Ta
       .map((link) => ({ value: link.assistanceOrgId, label: link.assistanceName })),
     ...customers.filter(({ active }) => active).map(({ id, name }) => ({ value: id, label: name })),
   ];
-  const bases = TariffTerms.shape.distanceBasis.options.map((value) => ({
-    value,
-    label: t(`tariffs.basis.${value}`),
-  }));
-  const amount = (
-    name: Exclude<
-      `${string}${'Eur' | 'Min' | 'Percent'}` & keyof TariffValues,
-      'nightStartEur' | 'nightMinimumEur' | 'nightWaitingRateEur' | 'waitingBlockMin'
-    >,
-    unit: string,
-    hint?: string,
-  ) => (
-    <TextField
-      grow
-      {...{ control, name, unit, hint }}
-      label={t(`tariffs.${name}`)}
-      kind={name === 'freeWaitingMin' ? 'integer' : 'decimal'}
-      onSubmitEditing={submit}
-    />
-  );
 
   return (
     <FormSheet
@@ -131,51 +96,7 @@ export function TariffSheet({ tariff, editing, existing, provider, onClose }: Ta
           {replaces && !save.isPending && <Banner tone="warning" message={t('tariffs.replaces')} />}
         </>
       )}
-      <Columns
-        first={
-          <Section title={t('tariffs.prices')}>
-            <Row gap="md" align="flex-start">
-              {amount('startEur', '€')}
-              {amount('minimumEur', '€')}
-            </Row>
-            <Row gap="md" align="flex-start">
-              {amount('dayRateEur', '€/km')}
-              {amount('nightRateEur', '€/km', t('tariffs.nightRateHint'))}
-            </Row>
-            <ChoiceField
-              control={control}
-              name="distanceBasis"
-              label={t('tariffs.distanceBasis')}
-              options={bases}
-            />
-            <Row gap="md" align="flex-start">
-              {amount('waitingRateEur', '€/h')}
-              {amount('freeWaitingMin', 'min')}
-            </Row>
-            <Row gap="md" align="flex-end">
-              {amount('noShowFeeEur', '€')}
-              {amount('vatPercent', '%')}
-            </Row>
-            <Example control={control} />
-          </Section>
-        }
-        second={
-          <Section title={t('tariffs.nightTimes')} description={t('tariffs.nightTimesHint')}>
-            <Row gap="md" align="flex-start">
-              <DateTimeField
-                grow
-                control={control}
-                name="nightFrom"
-                mode="time"
-                label={t('tariffs.nightFrom')}
-              />
-              <DateTimeField grow control={control} name="nightTo" mode="time" label={t('tariffs.nightTo')} />
-            </Row>
-            <WeekendDays control={control} />
-            <Holidays control={control} />
-          </Section>
-        }
-      />
+      <TariffFields control={control} onSubmit={submit} />
       <Text variant="small" color="textMuted">
         {t('tariffs.keeps')}
       </Text>

@@ -1,0 +1,1 @@
+export { ScorecardsScreen as default } from '@/features/billing/scorecards/ScorecardsScreen';
