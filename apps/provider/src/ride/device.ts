@@ -71,7 +71,7 @@ function openQueues(jobId: string) {
     state.set({ isStorageBroken: status === 'rejected' });
     return status === 'fulfilled';
   }
-  return { state, tap, pings, forms };
+  return { state, tap, pings, forms, outbox };
 }
 
 export type Queues = ReturnType<typeof openQueues>;

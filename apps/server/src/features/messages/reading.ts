@@ -18,7 +18,7 @@ import { loadThread } from './records';
 function unreadOrOpen(executor: Executor, actor: Actor & { id: string }, now: Instant) {
   const awaited = {
     operator: sql`(awaits_assistance or job_id = any(array(
-      select id from jobs where assistance_org_id = ${actor.orgId} and owner_id = ${actor.id} and stage in ('incoming', 'active'))))`,
+      select id from jobs where assistance_org_id = ${actor.orgId} and owner_id = ${actor.id} and stage <> 'done')))`,
     dispatcher: sql`(awaits_provider or jobs.driver_id = ${actor.id})`,
     driver: sql`shared`,
   }[actor.role];
