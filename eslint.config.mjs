@@ -26,6 +26,7 @@ const SERVER_LENDERS = [
   'jobs',
   'messages',
   'photos',
+  'escalation',
 ];
 const APP_LENDERS = [
   'addresses',

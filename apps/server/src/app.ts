@@ -27,6 +27,7 @@ import { registerRoads } from './features/roads';
 import { registerPush } from './features/push';
 import { registerEscalation } from './features/escalation';
 import { registerWaking } from './features/waking';
+import { registerClaims } from './features/claims';
 import { registerPartners } from './features/partners';
 import { registerTracking } from './features/tracking';
 import { registerJobLinks } from './features/job-links';
@@ -63,6 +64,7 @@ const FEATURES: ((context: Context) => unknown)[] = [
   registerPush,
   registerEscalation,
   registerWaking,
+  registerClaims,
   registerPartners,
   registerTracking,
   registerJobLinks,

@@ -42,6 +42,7 @@ import { visitMessages } from './tour-messages';
 import { listProvider, orderFrom } from './job-links';
 import { visitAccounts } from './tour-accounts';
 import { visitDirectory } from './tour-directory';
+import { visitJoining } from './tour-joining';
 
 /** Makes the call and gives its answer, doing whatever else it likes around it. */
 export type Visit = <E extends Endpoint>(
@@ -292,5 +293,6 @@ export async function tourApi(site: Site, world: World, visit: Visit): Promise<v
   await visitPartners(tour);
   await visitDirectory(tour);
   await visitJobLink(tour);
+  await visitJoining(tour);
   await visitAccounts(tour);
 }

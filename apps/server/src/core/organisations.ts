@@ -18,10 +18,11 @@ export const createOrganisations = (dependencies: { db: Database; bus: Bus }): O
 export const lockOrganisation = ({ sql }: Transaction, id: string) =>
   sql.selectFrom('organisations').select('id').where('id', '=', id).forNoKeyUpdate().execute();
 
-export const withdrawInvites = ({ sql }: Transaction, orgId: string, email: string) =>
+export const withdrawInvites = ({ sql }: Transaction, orgId: string, ...emails: string[]) =>
   sql
     .deleteFrom('invites')
-    .where((row) => row.and({ orgId, email }))
+    .where('orgId', '=', orgId)
+    .where('email', 'in', emails)
     .where('usedAt', 'is', null)
     .execute();
 

@@ -14,23 +14,33 @@ export interface Limit {
 const tooMany = (waitMs: number) =>
   new Refusal('rate_limited', { retryAfterSeconds: Math.max(1, Math.ceil(waitMs / SECOND)) });
 
-const COUNT = `insert into rate_counters as counter (key, count, resets_at) values ($1, 1, $3)
+const COUNT = `insert into rate_counters as counter (key, count, resets_at)
+  select key, count(*), $3::timestamptz from unnest($1::text[]) key group by key order by key
   on conflict (key) do update set
-    count = case when counter.resets_at <= $2 then 1 else counter.count + 1 end,
+    count = case when counter.resets_at <= $2 then 0 else counter.count end + excluded.count,
     resets_at = case when counter.resets_at <= $2 then $3 else counter.resets_at end
   returning count, resets_at as "resetsAt"`;
 
 const keyOf = ({ name }: Limit, subject: string) => hashSecret(`${name}:${subject}`);
 
-/** Counts in the database, so the limit holds over instances and restarts. */
-export async function spend(executor: Executor, limit: Limit, subject: string, now: Instant): Promise<void> {
-  const [counter] = await executor.prepared<{ count: number; resetsAt: Instant }>(COUNT, [
-    keyOf(limit, subject),
+/** Counts one use for each entry of `subjects`. It counts in the database, so the limit holds over instances and restarts. */
+export async function spendEach(
+  executor: Executor,
+  limit: Limit,
+  subjects: string[],
+  now: Instant,
+): Promise<void> {
+  const counters = await executor.prepared<{ count: number; resetsAt: Instant }>(COUNT, [
+    subjects.map((subject) => keyOf(limit, subject)),
     now,
     addMs(now, limit.perMs),
   ]);
-  if (counter && counter.count > limit.max) throw tooMany(msBetween(now, counter.resetsAt));
+  const spent = counters.find(({ count }) => count > limit.max);
+  if (spent) throw tooMany(msBetween(now, spent.resetsAt));
 }
+
+export const spend = (executor: Executor, limit: Limit, subject: string, now: Instant): Promise<void> =>
+  spendEach(executor, limit, [subject], now);
 
 export const resetLimit = ({ sql }: Executor, limit: Limit, subject: string) =>
   sql.deleteFrom('rateCounters').where('key', '=', keyOf(limit, subject)).execute();

@@ -100,6 +100,22 @@ export const invitesApi = {
     status: 201,
     response: Invite,
   }),
+  createMany: endpoint({
+    method: 'POST',
+    path: '/invites/bulk',
+    summary: 'Mail an invite to each of up to 200 addresses',
+    permission: 'admin',
+    body: z.object({
+      emails: text(50_000).describe("Any text that holds them, such as a list or a spreadsheet's cells."),
+      role: Role,
+    }),
+    status: 201,
+    response: z.object({
+      invited: z.array(Invite),
+      alreadyMembers: z.array(z.string()),
+      mistyped: z.array(z.string()).describe('What has an @ but is no address.'),
+    }),
+  }),
   list: endpoint({
     method: 'GET',
     path: '/invites',

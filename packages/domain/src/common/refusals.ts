@@ -39,7 +39,7 @@ export const REFUSALS = {
   on_a_ride: [422, 'A driver cannot go off duty during a ride.'],
   cannot_be_on_call: [422, 'Only an active dispatcher with a phone number can be on call.'],
   invalid_claim: [422, 'That code is wrong, used or expired, or the record has been claimed.'],
-  no_contact: [422, 'The code could not be sent to the contact on file.'],
+  cannot_text: [422, 'This server is not set up to send text messages.'],
 
   illegal_transition: [422, "The job's status does not allow this."],
   driver_unavailable: [422, 'That person is not an active driver of this provider.'],

@@ -4,8 +4,10 @@ import type { Job } from '../jobs/model';
 import type { Waits } from './settings';
 
 const SLOWEST_RING_MS = 30 * MINUTE;
-/** After the first call. Each leaves time for the one before it to ring out. */
-const CALLS_AFTER_MIN = [0, 1.5, 6];
+/** Long enough for a call to ring out. */
+export const CALL_GAP_MIN = 1.5;
+/** Counted from the first call. */
+const CALLS_AFTER_MIN = [0, CALL_GAP_MIN, 6];
 /** Each of those calls goes to the next person. */
 export const MAX_ON_CALL = CALLS_AFTER_MIN.length;
 

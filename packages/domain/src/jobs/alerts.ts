@@ -3,6 +3,7 @@ import { Id, type Language, Timestamp } from '../common/fields';
 import { wallClock } from '../common/time';
 import { clocksAgree, zoneName } from '../common/zones';
 import type { Actor } from '../orgs/access';
+import { leavesProviderUntold } from '../texts/outcomes';
 import type { Job, JobEvent } from './model';
 
 type Party = 'dispatchers' | 'operators' | 'driver' | 'formerDriver';
@@ -88,6 +89,11 @@ const KINDS = {
     to: ['dispatchers', 'operators'],
     en: 'Complaint resolved',
     es: 'Reclamación resuelta',
+  },
+  text_failed: {
+    to: ['operators'],
+    en: 'An SMS did not reach the provider',
+    es: 'Un SMS no ha llegado al proveedor',
   },
   still_waiting: { to: ['dispatchers'], en: 'A job is still waiting', es: 'Un servicio sigue esperando' },
   unanswered: { to: ['operators'], en: 'No answer from the provider', es: 'El proveedor no responde' },
@@ -199,13 +205,14 @@ const KINDS_BY_EVENT: Partial<Record<JobEvent['type'], AlertKind[]>> = {
 };
 
 export function alertKindsOf(
-  event: Pick<JobEvent, 'type' | 'toValue'>,
+  event: Pick<JobEvent, 'type' | 'fromValue' | 'toValue'>,
   before: Job | null,
   after: Job,
 ): AlertKind[] {
   if (event.type === 'assignment') {
     return before?.driverId && before.driverId !== after.driverId ? ['assigned', 'unassigned'] : ['assigned'];
   }
+  if (leavesProviderUntold(event)) return ['text_failed'];
   if (event.type === 'report_accepted')
     return before?.closedAt === null && before.driverId !== after.driverId ? ['unassigned'] : [];
   if (event.type !== 'status') return KINDS_BY_EVENT[event.type] ?? [];

@@ -60,3 +60,11 @@ export function standingTextFailures(job: Pick<Job, 'status'>, timeline: Event[]
     ({ purpose, outcome }) => isTextFailure(outcome) && isTextNeeded(purpose, job),
   );
 }
+
+const NEWS_FOR_PROVIDER: TextPurpose[] = ['job_link', 'job_changed', 'job_cancelled'];
+
+/** A provider with no account may have no other way to learn what this text was to tell it. */
+export function leavesProviderUntold(event: Event): boolean {
+  const report = textReportOf(event);
+  return report !== null && NEWS_FOR_PROVIDER.includes(report.purpose) && isTextFailure(report.outcome);
+}

@@ -3,12 +3,14 @@ import { partnerInvitesApi } from '@taxi/domain/api/partner-invites';
 import type { OrganisationType } from '@taxi/domain/orgs/model';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import Headset from 'lucide-react-native/icons/headset';
+import Link from 'lucide-react-native/icons/link';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WelcomeLayout } from '@/features/auth';
 import { NotSentSection } from '@/features/offline';
 import { DeleteAccountButton, SignOutButton } from '@/features/settings';
+import { ClaimRow } from '@/features/team';
 import { api, useMe } from '@/sync';
 import { Banner, Button, Column, Icon, ListRow, Row, Text } from '@/ui';
 import { FoundForm } from './FoundForm';
@@ -78,6 +80,7 @@ export function OnboardingScreen() {
             onPress={() => setChosen(path)}
           />
         ))}
+        <ClaimRow leading={<Icon as={Link} size={26} />} />
       </Column>
       <NotSentSection />
       <Column gap="sm">

@@ -8,7 +8,11 @@ import { api } from '@/sync';
 import { Button, toastError, type ButtonProps } from '@/ui';
 import { TrackingLinkSheet } from './TrackingLinkSheet';
 
-export function TrackingLinkButton({ job, style }: { job: Job } & Pick<ButtonProps, 'style'>) {
+export function TrackingLinkButton({
+  job,
+  style,
+  listed = true,
+}: { job: Job } & Pick<ButtonProps, 'style' | 'listed'>) {
   const { t } = useTranslation('partners');
   const [link, setLink] = useState<{ jobId: string; url: string }>();
   const create = useMutation({
@@ -20,7 +24,7 @@ export function TrackingLinkButton({ job, style }: { job: Job } & Pick<ButtonPro
   return (
     <>
       <Button
-        listed
+        listed={listed}
         style={style}
         icon={Link}
         label={t('tracking.open')}

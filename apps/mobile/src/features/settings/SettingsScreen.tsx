@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { DataCredits, SavedPlacesSection } from '@/features/addresses';
 import { NotificationSettings } from '@/features/alerts';
 import { DriverSettings } from '@/features/driver';
+import { OnCallSection } from '@/features/team';
+import { useMember } from '@/sync';
 import { Columns, Screen } from '@/ui';
 import { DataSection } from './DataSection';
 import { DisplaySection } from './DisplaySection';
@@ -10,10 +12,12 @@ import { SessionsSection } from './SessionsSection';
 
 export function SettingsScreen() {
   const { t } = useTranslation('settings');
+  const isDispatcher = useMember().role === 'dispatcher';
   const everyday = (
     <>
       <DriverSettings />
       <ProfileSection />
+      {isDispatcher && <OnCallSection />}
       <DisplaySection />
       <NotificationSettings />
     </>

@@ -8,20 +8,23 @@ import {
   ChoiceField,
   CopyableCode,
   FormSheet,
+  Row,
   Sheet,
   Text,
   TextField,
   useSubmit,
   useZodForm,
 } from '@/ui';
+import { BulkInviteSheet } from './BulkInviteSheet';
 import { DeliveryTrouble } from './DeliveryTrouble';
 import { refresh } from './queries';
 import { useRoleOptions } from './use-role-options';
 
 export function InviteSheet({ onClose }: { onClose: () => void }) {
-  const { t } = useTranslation(['team', 'common']);
+  const { t } = useTranslation(['team', 'joining', 'common']);
   const roles = useRoleOptions();
   const [sent, setSent] = useState<Invite | null>(null);
+  const [isBulk, setBulk] = useState(false);
   const form = useZodForm(invitesApi.create.body, { email: '', role: roles.at(-1)?.value });
   const { control } = form;
   const { submit, field } = useSubmit(
@@ -33,6 +36,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }) {
     { already_member: 'email' },
   );
 
+  if (isBulk) return <BulkInviteSheet typed={form.getValues()} onClose={onClose} />;
   if (sent) {
     const wasMailed = sent.delivery === 'sent';
     return (
@@ -60,6 +64,9 @@ export function InviteSheet({ onClose }: { onClose: () => void }) {
       {roles.length > 1 && (
         <ChoiceField control={control} name="role" label={t('members.role')} options={roles} />
       )}
+      <Row>
+        <Button label={t('joining:bulk.title')} onPress={() => setBulk(true)} />
+      </Row>
     </FormSheet>
   );
 }

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api, useLinks, useMember } from '@/sync';
 import { Badge, Button, Column, ConfirmButton, EmptyState, ListRow, QueryPart, Section } from '@/ui';
+import { ClaimRow } from './claim/ClaimRow';
 import { LinkCode } from './LinkCode';
 import { LinkSheet } from './LinkSheet';
 import { PartnerInvites } from './PartnerInvites';
@@ -65,6 +66,7 @@ function LinkedAssistanceCompanies() {
           phone: link.assistancePhone,
         })}
       />
+      <ClaimRow />
     </Section>
   );
 }

@@ -3,3 +3,5 @@ export { FirstSteps } from './FirstSteps';
 export { TaxIdWarning } from './TaxIdWarning';
 export { foundingTimeZone } from './time-zones';
 export { useNeedsFirstSteps } from './use-first-steps';
+export { ClaimRow } from './claim/ClaimRow';
+export { OnCallSection } from './OnCallSection';

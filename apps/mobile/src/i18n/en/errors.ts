@@ -39,7 +39,7 @@ export const errors = {
     on_a_ride: 'Finish the ride before going off duty.',
     cannot_be_on_call: 'Only a dispatcher with a phone number can be on call.',
     invalid_claim: 'That code is wrong, used or expired. Ask for a new one.',
-    no_contact: 'The code could not be sent. The company needs to have a working e-mail address on file.',
+    cannot_text: 'This server cannot send texts. Use your e-mail address, or ask the company for a code.',
     illegal_transition: 'The job’s status no longer allows this.',
     driver_unavailable: 'No longer an active driver',
     driver_off_duty: 'Off duty',

@@ -12,6 +12,7 @@ export { driver } from './driver';
 export { errors } from './errors';
 export { inbox } from './inbox';
 export { job } from './job';
+export { joining } from './joining';
 export { jobLink } from './job-link';
 export { map } from './map';
 export { messages } from './messages';

@@ -1,4 +1,17 @@
 export const texts = {
+  unreached: 'No word from {{name}}',
+  phoneThem: 'Phone them, or send the request to another provider.',
+  onCall: {
+    title: 'On call',
+    woken:
+      'When nobody answers a request, we text up to three people and then phone them in turn. The company that is waiting sees their numbers.',
+    shown:
+      'When nobody answers a request, the company that is waiting sees whom to phone. Name up to three people.',
+    turn: '{{phone}} · number {{turn}} in line',
+    noPhone: 'Needs a phone number in their profile',
+    office: 'With nobody on call, your company’s number is used: {{phone}}',
+    nobody: 'Nobody is on call, and your company has no phone number.',
+  },
   report: '{{purpose}}: {{outcome}}',
   purpose: {
     job_link: 'SMS with the link to the provider',

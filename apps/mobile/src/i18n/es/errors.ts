@@ -40,8 +40,7 @@ export const errors: Translation<typeof english> = {
     on_a_ride: 'Termina el trayecto antes de quedar fuera de servicio.',
     cannot_be_on_call: 'Solo puede estar de guardia un coordinador con teléfono.',
     invalid_claim: 'Ese código es incorrecto, ya se ha usado o ha caducado. Pide otro.',
-    no_contact:
-      'No se ha podido enviar el código. La compañía debe tener en la ficha un correo que funcione.',
+    cannot_text: 'Este servidor no envía SMS. Usa tu correo o pide un código a la compañía.',
     illegal_transition: 'El estado del servicio ya no lo permite.',
     driver_unavailable: 'Ya no es un conductor activo',
     driver_off_duty: 'Fuera de servicio',

@@ -2,6 +2,19 @@ import type { texts as english } from '../en/texts';
 import type { Translation } from '../translation';
 
 export const texts: Translation<typeof english> = {
+  unreached: 'Sin noticias de {{name}}',
+  phoneThem: 'Llama o envía la solicitud a otro proveedor.',
+  onCall: {
+    title: 'De guardia',
+    woken:
+      'Si nadie responde a una solicitud, enviamos un SMS a un máximo de tres personas y luego las llamamos por turno. La compañía que espera ve sus números.',
+    shown:
+      'Si nadie responde a una solicitud, la compañía que espera ve a quién llamar. Elige hasta tres personas.',
+    turn: '{{phone}} · en {{turn}}.ª posición',
+    noPhone: 'Le falta el teléfono en su perfil',
+    office: 'Sin nadie de guardia se usa el teléfono de tu empresa: {{phone}}',
+    nobody: 'No hay nadie de guardia y tu empresa no tiene teléfono.',
+  },
   report: '{{purpose}}: {{outcome}}',
   purpose: {
     job_link: 'SMS con el enlace al proveedor',

@@ -18,6 +18,7 @@ import { repriceMovedJob } from './tariffs';
 
 export { holdAgreedTariffs } from './agreements';
 export { payerFor, requireCustomer } from './customers';
+export { type Handover, handOverLedgers, handOverTariffs } from './hand-over';
 export { accountRecords } from './records';
 export { saveTariff, tariffFor, tariffsFor } from './tariffs';
 

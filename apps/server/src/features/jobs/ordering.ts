@@ -14,8 +14,10 @@ import { payerFor, requireCustomer, tariffFor } from '../billing';
 
 type Dependencies = Pick<Context, 'organisations'>;
 
-const SELECT_LINK = `select listed_by is not null as "byLink" from provider_links
-  join organisations on id = provider_org_id where assistance_org_id = $1 and provider_org_id = $2 and active`;
+// A claims system may still name a record that its provider has since taken over.
+const SELECT_LINK = `select id, listed_by is not null as "byLink" from provider_links
+  join organisations on id = provider_org_id where assistance_org_id = $1 and active
+    and provider_org_id = coalesce((select merged_into from merged_providers where record_id = $2), $2)`;
 
 export async function companyOrder(
   { organisations }: Dependencies,
@@ -24,14 +26,17 @@ export async function companyOrder(
   providerOrgId: string,
   scheduledAt: Instant,
 ): Promise<Order> {
-  const [link] = await executor.prepared<{ byLink: boolean }>(SELECT_LINK, [assistanceOrgId, providerOrgId]);
+  const [link] = await executor.prepared<{ id: string; byLink: boolean }>(SELECT_LINK, [
+    assistanceOrgId,
+    providerOrgId,
+  ]);
   if (!link) throw new Refusal('not_linked');
   return {
-    ...link,
+    byLink: link.byLink,
     id: newId(),
     customer: found(await organisations.get(assistanceOrgId, executor)),
-    provider: found(await organisations.get(providerOrgId, executor)),
-    tariff: await tariffFor(executor, providerOrgId, assistanceOrgId, scheduledAt),
+    provider: found(await organisations.get(link.id, executor)),
+    tariff: await tariffFor(executor, link.id, assistanceOrgId, scheduledAt),
   };
 }
 

@@ -3,7 +3,7 @@ import type { Member } from '@taxi/domain/orgs/model';
 import type { FastifyRequest } from 'fastify';
 import type { Config } from '../../config';
 import type { Transaction } from '../../db/database';
-import { type Limit, networkOf, spend } from '../../runtime/limits';
+import { type Limit, networkOf, spendEach } from '../../runtime/limits';
 
 export const INVITE_DAYS = 7;
 
@@ -16,18 +16,23 @@ const PER_RECIPIENT: Limit = { name: 'invites of a firm to an address', max: 20,
 /** `ana+1@` and `ana+2@` are one person. */
 const mailboxOf = (email: string) => email.replace(/\+[^@]*/, '');
 
-interface Inviting {
+export interface Inviting {
   tx: Transaction;
   actor: Member;
-  body: { email: string };
   request: FastifyRequest;
   now: Instant;
 }
 
-/** Counts one invite of any kind. The sender's count outlives their account and their organisation. */
-export async function spendInvite({ rateLimit }: Config, { tx, actor, body, request, now }: Inviting) {
-  await spend(tx, PER_ORGANISATION, actor.orgId, now);
-  await spend(tx, PER_SENDER, mailboxOf(actor.email), now);
-  await spend(tx, PER_RECIPIENT, `${actor.orgId} ${mailboxOf(body.email)}`, now);
-  if (rateLimit > 0) await spend(tx, PER_NETWORK, networkOf(request.ip), now);
+/** Counts invites of any kind. The sender's count outlives their account and their organisation. */
+export async function spendInvites(
+  { rateLimit }: Config,
+  { tx, actor, request, now }: Inviting,
+  emails: string[],
+) {
+  const count = (limit: Limit, subjectOf: (email: string) => string) =>
+    spendEach(tx, limit, emails.map(subjectOf), now);
+  await count(PER_ORGANISATION, () => actor.orgId);
+  await count(PER_SENDER, () => mailboxOf(actor.email));
+  await count(PER_RECIPIENT, (email) => `${actor.orgId} ${mailboxOf(email)}`);
+  if (rateLimit > 0) await count(PER_NETWORK, () => networkOf(request.ip));
 }

@@ -7,7 +7,7 @@ import { nameForMail, partnerInviteMail } from '../../core/mail/messages';
 import { pageById } from '../../db/paging';
 import { newId } from '../../runtime/secrets';
 import { findUser, foundingRights } from './founding';
-import { INVITE_DAYS, spendInvite } from './invite-limits';
+import { INVITE_DAYS, spendInvites } from './invite-limits';
 import { ownedIn } from '../../core/organisations';
 
 const FIELDS = ['id', 'email', 'expiresAt'] as const;
@@ -17,7 +17,7 @@ export function registerPartnerInvites(context: Context): void {
 
   api.write(partnerInvitesApi.create, async (call) => {
     const { tx, actor, body, now } = call;
-    await spendInvite(config, call);
+    await spendInvites(config, call, [body.email]);
     const expiresAt = addMs(now, INVITE_DAYS * DAY);
     const invite = await tx.sql
       .insertInto('partnerInvites')

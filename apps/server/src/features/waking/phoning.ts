@@ -1,5 +1,5 @@
-import { MINUTE, msBetween } from '@taxi/domain/common/time';
-import { wakeUpTimes } from '@taxi/domain/escalation/waking';
+import { addMs, MINUTE, msBetween } from '@taxi/domain/common/time';
+import { CALL_GAP_MIN, wakeUpTimes } from '@taxi/domain/escalation/waking';
 import type { Job } from '@taxi/domain/jobs/model';
 import type { Context } from '../../context';
 import { loadProvider } from '../../core/providers';
@@ -52,7 +52,11 @@ export function registerPhoning(context: Context): void {
 
   async function takeStep(job: Job, step: number): Promise<void> {
     const messages = step === 0 ? await textEveryone(job) : call(job.id, step - 1);
-    await db.transaction((tx) => tasks.enqueue(tx, ...messages, timer({ jobId: job.id, step: step + 1 })));
+    // Steps that are all overdue, as after a restart, must not ring one phone three times at once.
+    const runAt = addMs(clock.now(), step === 0 ? 0 : CALL_GAP_MIN * MINUTE);
+    await db.transaction((tx) =>
+      tasks.enqueue(tx, ...messages, timer({ jobId: job.id, step: step + 1 }, { runAt })),
+    );
   }
 
   jobs.addEffect(({ before, after }) => {

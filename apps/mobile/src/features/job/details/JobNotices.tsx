@@ -15,6 +15,7 @@ import { useJobWrite } from '@/parts/job/use-job-write';
 import { DriverClaims } from './DriverClaims';
 import { reasonText } from './event-text';
 import { suggestedPickup } from '@/parts/job/suggested-pickup';
+import { ReachNotices } from './ReachNotices';
 import { StrandedNotice } from './StrandedNotice';
 
 /** Whatever about the job is out of the ordinary, with the button that answers it. */
@@ -72,6 +73,7 @@ export function JobNotices({ job }: { job: JobDetail }) {
         />
       )}
       <StrandedNotice job={job} />
+      <ReachNotices job={job} />
       <TripNotices job={job} />
       {suggestion && (
         <Banner
