@@ -94,7 +94,7 @@ const LOCATION: NoticeSection = {
   ],
 };
 
-const whoReceivesIt = ({ smtpUrl, mapStyleUrl, routingUrl }: Config): NoticeSection => ({
+const whoReceivesIt = ({ smtpUrl, mapStyleUrl, routingUrl, texts }: Config): NoticeSection => ({
   title: { en: 'Who receives it', es: 'Quién los recibe' },
   lines: [
     {
@@ -112,6 +112,10 @@ const whoReceivesIt = ({ smtpUrl, mapStyleUrl, routingUrl }: Config): NoticeSect
     {
       en: 'The phone apps get their maps from Apple or Google, who see your network address and the area shown. Navigate hands the address to the app that you choose.',
       es: 'Las aplicaciones móviles obtienen los mapas de Apple o Google, que ven tu dirección de red y la zona mostrada. Navegar pasa la dirección a la aplicación que elijas.',
+    },
+    !!texts && {
+      en: 'Twilio delivers texts and automatic calls, and may do so from outside the European Union. It gets the number of the passenger or the taxi firm, and the message with its link.',
+      es: 'Twilio entrega los SMS y las llamadas automáticas, quizá desde fuera de la Unión Europea. Recibe el número del pasajero o de la empresa de taxi, y el mensaje con su enlace.',
     },
     !!mapStyleUrl && {
       en: `In a browser, maps come from ${new URL(mapStyleUrl).host}, which sees the same.`,
