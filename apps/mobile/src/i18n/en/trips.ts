@@ -15,6 +15,7 @@ export const trips = {
   },
   provisional: {
     label: 'Provisional destination',
+    short: 'Provisional',
     hint: 'Give the likeliest place. The trip is priced again once it is settled.',
     message: 'The destination may still change, and the price with it.',
     settle: 'Settle it',

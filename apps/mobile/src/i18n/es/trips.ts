@@ -18,6 +18,7 @@ export const trips: Translation<typeof english> = {
   },
   provisional: {
     label: 'Destino provisional',
+    short: 'Provisional',
     hint: 'Pon el lugar más probable. El precio se calcula de nuevo al confirmarlo.',
     message: 'El destino aún puede cambiar, y con él el precio.',
     settle: 'Confirmarlo',

@@ -14,3 +14,13 @@ export function StopBadges({ job: { stops = [], destProvisional } }: { job: Job 
     </>
   );
 }
+
+/** The same in a line of text, before the destination. */
+export function StopWords({ job: { stops = [], destProvisional } }: { job: Job }) {
+  const { t } = useTranslation('trips');
+  const words = [
+    stops.length > 0 && t('stop.count', { count: stops.length }),
+    destProvisional && t('provisional.short'),
+  ];
+  return words.flatMap((word) => (word ? `${word} · ` : [])).join('');
+}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Attention } from '@taxi/domain/jobs/needs-attention';
 import type { JobRowProps } from '@/features/job';
 import { useJobFormat } from '@/i18n/use-format';
+import { StopWords } from '@/parts/job/StopMarks';
 import { useInstant } from '@/parts/use-instant';
 import { Icon, Row, StatusChip, Text, Touchable } from '@/ui';
 import { useAttentionOn } from '../attention-store';
@@ -53,6 +54,7 @@ export const TableRow = memo(function TableRow({ job, columns, viewer, isSelecte
           numberOfLines={1}
           style={styles[name]}
         >
+          {name === 'destination' && (job.stops ?? job.destProvisional) && <StopWords job={job} />}
           {TEXTS[name](job, viewer)}
         </Text>
       ))}
