@@ -1,12 +1,16 @@
-import { PASSENGER_LANGUAGES, preferredLanguage } from '@taxi/domain/tracking/languages';
+import {
+  PASSENGER_LANGUAGES,
+  type PassengerLanguage,
+  preferredLanguage,
+} from '@taxi/domain/tracking/languages';
 import { useEffect, useState } from 'preact/hooks';
 import { Ended } from './Ended';
 import { Ride } from './Ride';
-import { TEXTS } from './texts';
+import { loadTexts, TEXTS } from './texts';
 import { useRide } from './useRide';
 
-export function Page() {
-  const [language, setLanguage] = useState(() => preferredLanguage(navigator.languages));
+export function Page({ firstLanguage }: { firstLanguage: PassengerLanguage }) {
+  const [language, setLanguage] = useState(firstLanguage);
   const { view, link } = useRide();
   const texts = TEXTS[language];
   const title = view ? texts.headline[view.status] : texts.title;
@@ -24,7 +28,9 @@ export function Page() {
         <select
           aria-label={texts.language}
           value={language}
-          onChange={({ currentTarget }) => setLanguage(preferredLanguage([currentTarget.value]))}
+          onChange={({ currentTarget }) =>
+            loadTexts(preferredLanguage([currentTarget.value])).then(setLanguage)
+          }
         >
           {Object.entries(PASSENGER_LANGUAGES).map(([code, name]) => (
             <option key={code} value={code} lang={code}>

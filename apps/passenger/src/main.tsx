@@ -1,4 +1,8 @@
+import { preferredLanguage } from '@taxi/domain/tracking/languages';
 import { render } from 'preact';
 import { Page } from './Page';
+import { loadTexts } from './texts';
 
-render(<Page />, document.body);
+void loadTexts(preferredLanguage(navigator.languages)).then((language) =>
+  render(<Page firstLanguage={language} />, document.body),
+);

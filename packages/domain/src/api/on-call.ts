@@ -32,7 +32,7 @@ export const onCallApi = {
   ofJob: endpoint({
     method: 'GET',
     path: '/jobs/:id/on-call',
-    summary: 'Whom to phone at the provider while this request is unanswered',
+    summary: 'Whom to phone at the provider: those on call while the request is unanswered, then its office',
     permission: 'operator',
     params: ById,
     response: z.array(z.object({ name: z.string(), phone: z.string() })),

@@ -153,6 +153,11 @@ test('a provider with an account gains the jobs, their prices and their months, 
   expect((await dispatcher.call(vehiclesApi.list)).items).toHaveLength(2);
   expect((await record.order()).tariff).toMatchObject({ minimumEur: 12 });
   expect((await record.company.call(directoryApi.list)).items).toMatchObject([{ radiusKm: 30 }]);
+  const oldSheet = new TextEncoder().encode('Nombre;Latitud;Longitud\nTaxi Paco;40,4;-3,7');
+  expect(await record.company.call(directoryApi.import, { body: oldSheet })).toMatchObject({
+    added: 0,
+    skipped: [{ code: 'has_account' }],
+  });
 
   await advance(dispatcher, await dispatcher.call(jobsApi.get, { params: waiting }), 'accepted');
   await riding.drive(...RIDE.slice(1));

@@ -24,14 +24,17 @@ const SELECT_ON_CALL = `select members.id, display_name as name, phone, language
 const loadOnCall = (executor: Executor, orgId: string) =>
   executor.prepared<Contact & { id: string }>(SELECT_ON_CALL, [orgId]);
 
-/** Those on call, or else the provider's own number. */
-export async function contactsOf({ db, organisations }: Context, providerOrgId: string): Promise<Contact[]> {
-  const onCall = await loadOnCall(db, providerOrgId);
-  if (onCall.length > 0) return onCall;
+async function officeOf({ db, organisations }: Context, providerOrgId: string): Promise<Contact[]> {
   const provider = await organisations.get(providerOrgId);
   if (!provider?.phone) return [];
   const { language } = await loadProfile(db, providerOrgId);
   return [{ name: provider.name, phone: provider.phone, language }];
+}
+
+/** Those on call, or else the provider's own number. */
+export async function contactsOf(context: Context, providerOrgId: string): Promise<Contact[]> {
+  const onCall = await loadOnCall(context.db, providerOrgId);
+  return onCall.length > 0 ? onCall : officeOf(context, providerOrgId);
 }
 
 export function registerOnCall(context: Context): void {
@@ -59,7 +62,7 @@ export function registerOnCall(context: Context): void {
     onCallApi.ofJob,
     async ({ actor, params }) => {
       const job = visibleTo(actor, await jobs.load(params.id));
-      const contacts = job.status === 'received' ? await contactsOf(context, job.providerOrgId) : [];
+      const contacts = await (job.status === 'received' ? contactsOf : officeOf)(context, job.providerOrgId);
       return contacts.map(({ name, phone }) => ({ name, phone }));
     },
     {

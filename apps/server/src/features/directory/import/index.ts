@@ -8,6 +8,7 @@ import { loadDirectory } from '../../../core/providers';
 import { type Limit, spend } from '../../../runtime/limits';
 import { inSlices } from '../../../runtime/slices';
 import { addProviders, countProviders, requireRoom, saveListed } from '../store';
+import { asFormerlyListed } from './former-listings';
 import { planImport } from './plan';
 import { readTable, type TableRow } from './read-table';
 
@@ -18,7 +19,10 @@ export function registerImport({ api, db, bus, organisations }: Context): void {
   /** Null if the directory grew or shrank meanwhile, as when two people import one file: the plan is then out of date. */
   async function tryToImport(orgId: string, table: TableRow[], isPreview: boolean, now: Instant) {
     const directory = await loadDirectory(db, orgId);
-    const { additions, updates, report } = await planImport(table, directory);
+    const { additions, updates, report } = await planImport(table, [
+      ...directory,
+      ...(await asFormerlyListed(db, orgId, directory)),
+    ]);
     requireRoom(directory.length + additions.length);
     if (isPreview) return report;
 
