@@ -17,7 +17,12 @@ export const isBooking = (job: Pick<Job, 'createdAt' | 'scheduledAt'>): boolean 
 /** A booking that has its provider and is still over an hour away. Lists set these apart. */
 export const isForLater = (job: Job, now: Instant): boolean =>
   (job.status === 'accepted' || job.status === 'assigned') &&
-  msBetween(now, job.scheduledAt) > BOOKING_NOTICE_MS;
+  msBetween(now, job.scheduledAt) > BOOKING_NOTICE_MS &&
+  msBetween(now, arrivalDueAt(job)) > BOOKING_NOTICE_MS;
+
+/** The job at the top of a list that does so. */
+export const firstForNow = (jobs: Job[] | undefined, now: Instant): Job | undefined =>
+  jobs?.find((job) => !isForLater(job, now)) ?? jobs?.[0];
 
 export const dueSoonAt = (job: Pick<Job, 'scheduledAt'>): Instant => addMs(job.scheduledAt, -DUE_SOON_MS);
 

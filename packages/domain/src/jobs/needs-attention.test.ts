@@ -71,8 +71,8 @@ test("a dispatcher's list has each job once, most urgent first", () => {
     'driverless: due_without_driver, assign',
     'slow: will_be_late, call',
     'new: new_request, accept',
-    'driver away tonight: stranded_booking, assign',
     'unread: unread_message, open',
+    'driver away tonight: stranded_booking, assign',
     'reported: late_report, open',
   ]);
 });

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { catchUp, POLL_INTERVAL_MS, useMember } from '@/sync';
-import { Banner, IconButton, useLayout } from '@/ui';
+import { Banner, IconButton, Row } from '@/ui';
 import { setPreferences, usePreferences } from '@/ui/theme/preferences';
 import { useNotificationPermission } from './permission';
 import { PermissionButton } from './PermissionButton';
@@ -15,7 +15,6 @@ export function NotificationWarning({ bleeds }: { bleeds?: boolean }) {
   const isOff = status !== undefined && status !== 'granted';
   const warning = `${useMember().id} ${status ?? ''}`;
   const isHidden = usePreferences(({ hiddenWarning }) => hiddenWarning === warning);
-  const { isPhone } = useLayout();
 
   useEffect(() => {
     if (!isOff) return;
@@ -38,12 +37,11 @@ export function NotificationWarning({ bleeds }: { bleeds?: boolean }) {
         tone="warning"
         icon={BellOff}
         message={t(status === 'muted' ? 'help.muted' : 'warning')}
-        corner={isPhone && hide}
         action={
-          <>
+          <Row>
             <PermissionButton />
-            {!isPhone && hide}
-          </>
+            {hide}
+          </Row>
         }
       />
     )

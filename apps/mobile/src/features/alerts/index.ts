@@ -6,3 +6,4 @@ export { registerDevice } from './channels';
 export { AlertList } from './AlertList';
 export { JobAlerts } from './JobAlerts';
 export { useLiveOpenAlerts, useOpenAlerts } from './open-alerts';
+export { SilenceNotice } from './SilenceNotice';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { AlertList, NotificationWarning, useOpenAlerts } from '@/features/alerts';
+import { AlertList, NotificationWarning, SilenceNotice, useOpenAlerts } from '@/features/alerts';
 import { JobList, JobWorkspace, useColleagues } from '@/features/job';
 import { useJobs, useLinks, useMember } from '@/sync';
 import { Button, EmptyState, IconButton, Screen, TabStrip, useLayout, useTabParam } from '@/ui';
@@ -32,7 +32,9 @@ export function AttentionScreen() {
       layout="fill"
       title={t('title')}
       actions={
-        isOperator && (
+        !isOperator ? (
+          <SilenceNotice />
+        ) : (
           <>
             <HandOverButton />
             <HeaderButton

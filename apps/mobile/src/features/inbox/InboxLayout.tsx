@@ -4,9 +4,9 @@ import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { urgencyOf } from '@taxi/domain/jobs/attention';
+import { firstForNow, urgencyOf } from '@taxi/domain/jobs/attention';
 import type { Stage } from '@taxi/domain/jobs/status';
-import { NotificationWarning } from '@/features/alerts';
+import { NotificationWarning, SilenceNotice } from '@/features/alerts';
 import { LayoutSwitch } from '@/features/desk';
 import { JobWorkspace } from '@/features/job';
 import { useInstant } from '@/parts/use-instant';
@@ -16,7 +16,6 @@ import { useJobs } from '@/sync';
 import { Button, IconButton, Screen, TabStrip, useLayout, useShortcut, useTheme } from '@/ui';
 import { OpenClaims } from './OpenClaims';
 import { PrintDaySheet } from './PrintDaySheet';
-import { SilenceNotice } from './SilenceNotice';
 
 const STAGES: Stage[] = ['incoming', 'active', 'done'];
 
@@ -88,7 +87,7 @@ function StageTabs({ stage }: { stage: Stage }) {
   const show = (next: Stage) =>
     router.navigate({
       pathname: `/inbox/${next}`,
-      params: { job: isDesk ? jobs[next]?.[0]?.id : undefined },
+      params: { job: isDesk ? firstForNow(jobs[next], now)?.id : undefined },
     });
   useShortcut('1', t('tab.incoming'), () => show('incoming'));
   useShortcut('2', t('tab.active'), () => show('active'));

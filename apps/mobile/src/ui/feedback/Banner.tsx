@@ -16,8 +16,6 @@ interface BannerProps {
   icon?: IconSource;
   /** Usually a Button that puts the matter right. */
   action?: ReactNode;
-  /** Stays at the end of the first line, such as a button that puts the banner away. */
-  corner?: ReactNode;
   /** Runs from edge to edge, with its content in line with the page's. */
   bleeds?: boolean;
 }
@@ -34,7 +32,6 @@ export function Banner({
   message,
   icon = ICONS[tone] ?? Info,
   action,
-  corner,
   bleeds,
 }: BannerProps) {
   const styles = useStyles();
@@ -57,7 +54,6 @@ export function Banner({
             {message}
           </Text>
         </Column>
-        {corner}
       </Row>
       {action}
     </Row>

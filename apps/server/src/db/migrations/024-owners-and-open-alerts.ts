@@ -9,4 +9,5 @@ update jobs set owner_id = (
 
 alter table alerts add is_open boolean not null default false, add job_version int not null default 0;
 create index on alerts (org_id, created_at, id) where is_open;
+create index on alerts (job_id) where is_open;
 `;

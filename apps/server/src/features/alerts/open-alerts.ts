@@ -14,11 +14,18 @@ const UNANSWERED = `select alerts.id as "alertId", jobs.id, jobs.version
       and members.org_id = alerts.org_id and members.role <> 'driver'
       and (answer.job_version > alerts.job_version or answer.received_at > alerts.created_at)
     offset 0
+  ) and not exists (
+    select from alerts again
+    where again.job_id = alerts.job_id and again.is_open and again.created_at > alerts.created_at
+      and (again.kind, again.org_id, again.role, again.member_id, again.except_member_id)
+        is not distinct from (alerts.kind, alerts.org_id, alerts.role, alerts.member_id, alerts.except_member_id)
+      and alerts.role is not null
+    offset 0
   )`;
 
 /**
  * Keeps the alerts that still wait, and closes the others: those whose job the office has since worked on, or that
- * have been overtaken. Finding that out on reading keeps it off the path of every change to a job.
+ * were overtaken or repeated. Doing so on reading keeps it off the path of every change to a job.
  */
 export async function keepWaiting<Row extends Alert>({ db, jobs }: Context, alerts: Row[]): Promise<Row[]> {
   if (alerts.length === 0) return [];

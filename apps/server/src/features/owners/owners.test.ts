@@ -146,6 +146,13 @@ describe("an office's alert", () => {
     expect(await kindsFor(dispatcher)).toEqual([]);
   });
 
+  test('that rings again and again is listed once', async () => {
+    const world = await buildWorld(server);
+    await jobIn(world, 'received');
+    for (let minute = 0; minute < 6; minute++) await wait(61);
+    expect(await kindsFor(world.dispatcher)).toEqual(['still_waiting', 'new_job']);
+  });
+
   test("goes when the office works on the job, but not for a driver's step", async () => {
     const world = await buildWorld(server);
     let job = await world.operator.call(jobsApi.edit, on(await jobIn(world, 'assigned'), { passengers: 3 }));

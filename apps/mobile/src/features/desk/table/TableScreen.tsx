@@ -7,7 +7,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { AnswersKeys } from '@/parts/job/CommandButton';
-import { NotificationWarning } from '@/features/alerts';
+import { NotificationWarning, SilenceNotice } from '@/features/alerts';
 import { JobPane, JobRows } from '@/features/job';
 import {
   Button,
@@ -35,7 +35,7 @@ const PANE_WIDTH = 400;
 const SHOWN_FROM: Partial<Record<ColumnName, number>> = {
   pickup: 800,
   driver: 960,
-  with: 1080,
+  with: 1020,
   owner: 1080,
   case: 1200,
   destination: 1360,
@@ -72,7 +72,7 @@ function DeskTable() {
       subtitle={jobs.data && !jobs.hasMore ? t('table.count', { count: jobs.data.length }) : undefined}
       actions={
         <>
-          <HandOverButton />
+          {isOperator ? <HandOverButton /> : <SilenceNotice />}
           <LayoutSwitch to="cards" />
           <Button
             variant={isOperator ? 'primary' : 'secondary'}

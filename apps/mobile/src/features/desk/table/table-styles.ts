@@ -20,7 +20,7 @@ export const useTableStyles = makeStyles(({ colors, gutter, space }) => ({
   time: { width: 112 },
   attention: { width: 172 },
   status: { width: 124, flexDirection: 'row' },
-  pickup: share(2),
+  pickup: share(2.2),
   destination: share(1.6),
   case: share(1),
   with: share(1.2),

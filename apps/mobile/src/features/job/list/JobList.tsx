@@ -1,5 +1,7 @@
 import { router, useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
+import { firstForNow } from '@taxi/domain/jobs/attention';
+import { useInstant } from '@/parts/use-instant';
 import { type useJobs, useJobsWhere } from '@/sync';
 import { ErrorBanner, QueryView, useLayout } from '@/ui';
 import { JobListSkeleton } from './JobListSkeleton';
@@ -27,6 +29,7 @@ export function JobList({
   setsLaterApart,
 }: Props) {
   const { isDesk } = useLayout();
+  const now = useInstant();
   const { job: selectedId } = useLocalSearchParams<{ job?: string }>();
 
   // Kept in the URL from the start, so that a job arriving at the top never takes the keyboard's next command.
@@ -34,7 +37,8 @@ export function JobList({
   const [selected] = useJobsWhere(({ id }) => followsArrivals === true && id === selectedId);
   const answeredAt = selected?.acceptedAt ?? selected?.closedAt;
   const arrival = answeredAt ? jobs.data?.find(({ createdAt }) => createdAt >= answeredAt) : undefined;
-  const wantedId = arrival?.id ?? (selectedId && !isStale ? selectedId : jobs.data?.[0]?.id);
+  const first = setsLaterApart ? firstForNow(jobs.data, now) : jobs.data?.[0];
+  const wantedId = arrival?.id ?? (selectedId && !isStale ? selectedId : first?.id);
   const mustSelect = useIsFocused() && isDesk && wantedId !== selectedId;
   // The screen's own navigator, because the router ignores parameters set while the app is still opening.
   const navigation = useNavigation<{ setParams(params: { job?: string }): void }>();
