@@ -16,6 +16,8 @@ import { DriverClaims } from './DriverClaims';
 import { reasonText } from './event-text';
 import { suggestedPickup } from '@/parts/job/suggested-pickup';
 import { ReachNotices } from './ReachNotices';
+import { ClientsPartOfJob } from '@/parts/job/ClientsPart';
+import { PriceOffer } from './PriceOffer';
 import { StrandedNotice } from './StrandedNotice';
 
 /** Whatever about the job is out of the ordinary, with the button that answers it. */
@@ -73,6 +75,8 @@ export function JobNotices({ job }: { job: JobDetail }) {
         />
       )}
       <StrandedNotice job={job} />
+      <PriceOffer job={job} />
+      <ClientsPartOfJob job={job} />
       <ReachNotices job={job} />
       <TripNotices job={job} />
       {suggestion && (
