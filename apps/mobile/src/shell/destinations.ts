@@ -5,6 +5,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Euro from 'lucide-react-native/icons/euro';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Map from 'lucide-react-native/icons/map';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Plug from 'lucide-react-native/icons/plug';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Search from 'lucide-react-native/icons/search';
@@ -22,6 +23,7 @@ export const DESTINATIONS = [
   { name: 'map', href: '/map', group: 'work', icon: Map, keys: 'g m' },
   { name: 'search', href: '/search', group: 'work', icon: Search, keys: '/' },
   { name: 'plan', href: '/plan', group: 'work', icon: CalendarClock, keys: 'g y' },
+  { name: 'providers', href: '/providers', group: 'work', icon: MapPinned, keys: 'g v' },
   { name: 'overview', href: '/overview', group: 'accounts', icon: ChartColumn, keys: 'g o' },
   { name: 'statements', href: '/statements', group: 'accounts', icon: ReceiptText, keys: 'g b' },
   { name: 'my-month', href: '/my-month', group: 'accounts', icon: Wallet, keys: 'g w' },

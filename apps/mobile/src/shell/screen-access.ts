@@ -7,6 +7,7 @@ const SCREEN_PERMISSIONS: [pathPrefix: string, Permission][] = [
   ['/requests', 'operator'],
   ['/attention', 'office'],
   ['/table', 'office'],
+  ['/providers', 'operator'],
   ['/inbox', 'dispatcher'],
   ['/map', 'dispatcher'],
   ['/plan', 'dispatcher'],

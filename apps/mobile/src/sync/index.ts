@@ -6,7 +6,7 @@ export { api, apiFile, currentMe } from './device';
 export { ApiError, hasCode, isConflict } from '@taxi/client/http/api-error';
 export { changeJob, useJobChange } from './jobs/change-job';
 export { useJob, useJobs, useKnownJobs, useJobsWhere, type ShownJobDetail } from './jobs/hooks';
-export { allPages, useLinks, useMembers, useVehicles } from './lists';
+export { allPages, useDirectory, useLinks, useMembers, useVehicles } from './lists';
 export { usePositions, useTrace } from './live/positions';
 export { catchUp, POLL_INTERVAL_MS } from './live/stay-current';
 export { outbox, useOutgoing, useReadHere } from './outbox';

@@ -1,3 +1,4 @@
+import { directoryApi } from '@taxi/domain/api/directory';
 import type { Endpoint, Page } from '@taxi/domain/api/endpoint';
 import { linksApi, membersApi } from '@taxi/domain/api/orgs';
 import { vehiclesApi } from '@taxi/domain/api/vehicles';
@@ -23,4 +24,5 @@ const useList = <Item>(queryKey: string[], endpoint: ListEndpoint<Item>, enabled
 
 export const useMembers = (enabled = true) => useList(['members'], membersApi.list, enabled);
 export const useVehicles = (enabled = true) => useList(['vehicles', 'fleet'], vehiclesApi.list, enabled);
+export const useDirectory = (enabled = true) => useList(['links', 'directory'], directoryApi.list, enabled);
 export const useLinks = (enabled = true) => useList(['links'], linksApi.list, enabled);

@@ -1,5 +1,6 @@
 import { BLANK_PROFILE, OwnProfile, type Provider } from '@taxi/domain/directory/provider';
 import type { Executor } from '../db/database';
+import { inSlices } from '../runtime/slices';
 
 /** What the ranking needs of a provider, for a query over `PROVIDERS_OF_COMPANY`. Each reads the same as JSON. */
 export const CAPACITY_COLUMNS = `link.provider_org_id as "providerOrgId", link.paused, link.preference,
@@ -21,11 +22,29 @@ export const PROVIDERS_OF_COMPANY = `provider_links link
   join organisations org on org.id = link.provider_org_id and link.assistance_org_id = $1 and link.active
   left join provider_profiles profile on profile.provider_org_id = org.id`;
 
-export const loadDirectory = (executor: Executor, companyId: string): Promise<Provider[]> =>
-  executor.prepared(
-    `select ${PROVIDER_COLUMNS} from ${PROVIDERS_OF_COMPANY} order by lower(org.name), org.id`,
+const READ_AT_ONCE = 500;
+const BY_NAME = new Intl.Collator('es', { numeric: true });
+
+/** By name. It is read in parts, so that other requests get a turn. */
+export async function loadDirectory(executor: Executor, companyId: string): Promise<Provider[]> {
+  const [links] = await executor.prepared<{ ids: string[] | null }>(
+    'select json_agg(provider_org_id order by provider_org_id) as ids from provider_links where assistance_org_id = $1 and active',
     [companyId],
   );
+  const directory: Provider[] = [];
+  for await (const ids of inSlices(links?.ids ?? [], READ_AT_ONCE)) {
+    const [part] = await executor.prepared<{ providers: Provider[] | null }>(
+      `select json_agg(provider) as providers from (
+        select ${PROVIDER_COLUMNS} from ${PROVIDERS_OF_COMPANY} where link.provider_org_id between $2 and $3
+      ) provider`,
+      [companyId, ids[0], ids.at(-1)],
+    );
+    directory.push(...(part?.providers ?? []));
+  }
+  return directory.sort(
+    (a, b) => BY_NAME.compare(a.name, b.name) || (a.providerOrgId < b.providerOrgId ? -1 : 1),
+  );
+}
 
 /** Undefined unless the provider is in that company's directory. */
 export async function loadProvider(

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { Id } from '../common/fields';
 import { ProviderQuote } from '../directory/ranking';
 import { MAX_STOPS, NewStop, RequestDetails } from '../jobs/inputs';
 import { Arrival } from '../roads/arrival';
@@ -14,6 +15,7 @@ export const QuoteRequest = RequestDetails.pick({
   needs: true,
   scheduledAt: true,
 }).extend({
+  including: Id.optional().describe('A provider to price even if it is paused or out of its area.'),
   stops: z
     .array(NewStop.pick({ lat: true, lng: true }))
     .max(MAX_STOPS)

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { WallClock } from '../common/time';
+import { addMs, DAY, fromWallClock, type Instant, wallClock, type WallClock } from '../common/time';
 
 export const MAX_SPANS = 14;
 export const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
@@ -18,6 +18,14 @@ export const Hours = z
   .max(MAX_SPANS)
   .describe("On the provider's clock. Empty means always.");
 export type Hours = z.infer<typeof Hours>;
+
+export const MORNING = '06:00';
+
+/** When "closed until tomorrow" ends. Someone who says it at 01:00 means after their sleep. */
+export function nextMorning(now: Instant, timeZone: string): Instant {
+  const { date, time } = wallClock(now, timeZone);
+  return fromWallClock(time < MORNING ? date : addMs(date, DAY).slice(0, 10), MORNING, timeZone);
+}
 
 export function isOpenAt(hours: Hours, { weekday, time }: Pick<WallClock, 'weekday' | 'time'>): boolean {
   const dayBefore = weekday - 1 || 7;

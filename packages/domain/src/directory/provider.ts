@@ -81,6 +81,15 @@ export const ProviderDetails = z.object({
 });
 export type ProviderDetails = z.infer<typeof ProviderDetails>;
 
+export const BLANK_PROVIDER: ProviderDetails = {
+  ...BLANK_PROFILE,
+  name: '',
+  taxId: '',
+  phone: '',
+  preference: 'normal',
+  paused: false,
+};
+
 export const ProviderChanges = ProviderDetails.partial();
 export type ProviderChanges = z.infer<typeof ProviderChanges>;
 

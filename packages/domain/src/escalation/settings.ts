@@ -30,6 +30,13 @@ export const ProviderEscalation = Waits.extend({
 });
 export type ProviderEscalation = z.infer<typeof ProviderEscalation>;
 
+/** The others need not be sent with the settings. */
+export const hasOwnSettings = (provider: ProviderEscalation): boolean =>
+  provider.isPlaced ||
+  !provider.takesForwarded ||
+  provider.remindAfterMin !== DEFAULT_WAITS.remindAfterMin ||
+  provider.escalateAfterMin !== DEFAULT_WAITS.escalateAfterMin;
+
 const hasNoRepeats = (providers: ProviderEscalation[]) =>
   new Set(providers.map(({ providerOrgId }) => providerOrgId)).size === providers.length;
 

@@ -8,6 +8,7 @@ import { firstForNow, urgencyOf } from '@taxi/domain/jobs/attention';
 import type { Stage } from '@taxi/domain/jobs/status';
 import { NotificationWarning, SilenceNotice } from '@/features/alerts';
 import { LayoutSwitch } from '@/features/desk';
+import { ClosedNotice } from '@/features/directory';
 import { JobWorkspace } from '@/features/job';
 import { useInstant } from '@/parts/use-instant';
 import { NeedsConnection } from '@/features/offline';
@@ -45,6 +46,7 @@ export function InboxLayout() {
       }
     >
       <NotificationWarning bleeds />
+      <ClosedNotice />
       <NeedsConnection />
       <OpenClaims />
       <StageWorkspace>

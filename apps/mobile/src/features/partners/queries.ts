@@ -7,7 +7,7 @@ import {
   type WebhookDelivery,
   webhooksApi,
 } from '@taxi/domain/api/partners';
-import type { CompanyEscalation } from '@taxi/domain/escalation/settings';
+import { type CompanyEscalation, hasOwnSettings } from '@taxi/domain/escalation/settings';
 import { api, refetchAfterChange } from '@/sync';
 import { toastError } from '@/ui';
 
@@ -61,7 +61,8 @@ export function useSaveEscalation() {
   const queryClient = useQueryClient();
   return useMutation({
     scope: { id: 'escalation' },
-    mutationFn: (body: CompanyEscalation) => api(escalationApi.save, { body }),
+    mutationFn: ({ autoForward, providers }: CompanyEscalation) =>
+      api(escalationApi.save, { body: { autoForward, providers: providers.filter(hasOwnSettings) } }),
     onMutate(settings) {
       void queryClient.cancelQueries({ queryKey: ESCALATION });
       queryClient.setQueryData(ESCALATION, settings);

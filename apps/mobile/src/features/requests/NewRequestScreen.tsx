@@ -1,30 +1,23 @@
 import { router } from 'expo-router';
-import Link2 from 'lucide-react-native/icons/link-2';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
 import { useTranslation } from 'react-i18next';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { customersApi } from '@taxi/domain/api/accounts';
 import { jobsApi } from '@taxi/domain/api/jobs';
+import { baseOf } from '@taxi/domain/directory/coverage';
 import type { FinishedRide } from '@taxi/domain/jobs/changes/finished';
 import type { NewRequest, PhoneInJob } from '@taxi/domain/jobs/inputs';
 import { useDraft, type Draft } from '@/parts/drafts';
 import type { DraftPlace } from '@/parts/drafts/stored-draft';
 import { openJobSheet } from '@/parts/job/open-sheet';
-import { storage } from '@/platform/storage';
-import { changeJob, useJob, useLinks, useMember } from '@/sync';
-import { Button, ChoiceField, EmptyState, QueryView, Screen, toast } from '@/ui';
+import { changeJob, useDirectory, useJob, useMember } from '@/sync';
+import { Button, EmptyState, QueryView, Screen, toast } from '@/ui';
 import { CustomerField } from './form/CustomerField';
+import { useFinalProviderId, useLastProvider } from './form/provider-choice';
+import { ProviderField } from './form/ProviderField';
 import { RequestForm, RequestFormSkeleton } from './form/RequestForm';
 import { BLANK_REQUEST, copyOf, REQUEST_SCHEMAS, returnTripOf, type RequestValues } from './form/values';
 import { useOrder } from './use-order';
 import { useOwnDraftPlace } from './use-own-draft';
-
-const useLastProvider = create<{ id: string | null }>()(
-  persist((): { id: string | null } => ({ id: null }), {
-    name: 'last-provider',
-    storage: createJSONStorage(() => storage),
-  }),
-);
 
 /** `copy` and `returnTrip` are ids of a job to start from. */
 export function NewRequestScreen({ copy, returnTrip }: { copy?: string; returnTrip?: string }) {
@@ -77,49 +70,39 @@ function DraftedJob({ place, ...start }: Start & { place: DraftPlace<RequestValu
 type FormProps = Start & { draft: Draft<RequestValues> };
 
 function ProviderRequestForm({ initial, ...form }: FormProps) {
-  const { t } = useTranslation(['requests', 'job']);
+  const { t } = useTranslation(['requests', 'directory']);
   const { isAdmin } = useMember();
-  const lastProviderId = useLastProvider(({ id }) => id);
+  const finalProviderId = useFinalProviderId();
   const { order, sheet } = useOrder<NewRequest>((body, idempotencyKey) =>
     changeJob(jobsApi.create, { body }, { idempotencyKey }),
   );
   return (
-    <QueryView query={useLinks()} loading={<RequestFormSkeleton />}>
-      {(links) => {
-        const providers = links
-          .filter(({ active }) => active)
-          .map(({ providerOrgId, providerName }) => ({ value: providerOrgId, label: providerName }));
-        const usual =
-          providers.find(({ value }) => value === (initial.providerOrgId ?? lastProviderId)) ?? providers[0];
-        if (!usual) {
+    <QueryView query={useDirectory()} loading={<RequestFormSkeleton />}>
+      {(providers) => {
+        if (providers.length === 0) {
           return (
             <EmptyState
-              icon={Link2}
-              title={t('noProviders.title')}
-              message={t(isAdmin ? 'noProviders.admin' : 'noProviders.member')}
+              icon={MapPinned}
+              title={t('directory:empty.title')}
+              message={t(isAdmin ? 'directory:empty.admin' : 'directory:empty.member')}
               action={
-                isAdmin && <Button variant="primary" label={t('noProviders.link')} href="/team?tab=links" />
+                isAdmin && <Button variant="primary" label={t('directory:empty.open')} href="/providers" />
               }
             />
           );
         }
+        // A copy may be given another pickup, so where there are areas it is ranked afresh.
+        const keepsProvider = form.outboundId !== undefined || !providers.some(baseOf);
         return (
           <RequestForm
             {...form}
             schema={REQUEST_SCHEMAS.request}
-            initial={{ ...initial, providerOrgId: usual.value }}
+            initial={keepsProvider ? initial : { ...initial, providerOrgId: null }}
             submitLabel={t('send')}
-            partyField={(control) => (
-              <ChoiceField
-                control={control}
-                name="providerOrgId"
-                label={t('job:provider')}
-                options={providers}
-              />
-            )}
+            partyField={(control) => <ProviderField control={control} />}
             sheet={sheet}
             save={async (body, tries) => {
-              const job = await order(body, tries);
+              const job = await order({ ...body, providerOrgId: await finalProviderId(body) }, tries);
               if (!job) return null;
               useLastProvider.setState({ id: job.providerOrgId });
               toast.success(t('sent', { name: job.providerName }));

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { DataCredits, SavedPlacesSection } from '@/features/addresses';
 import { NotificationSettings } from '@/features/alerts';
+import { OwnProfileSection } from '@/features/directory';
 import { DriverSettings } from '@/features/driver';
 import { OnCallSection } from '@/features/team';
 import { useMember } from '@/sync';
@@ -16,6 +17,7 @@ export function SettingsScreen() {
   const everyday = (
     <>
       <DriverSettings />
+      <OwnProfileSection />
       <ProfileSection />
       {isDispatcher && <OnCallSection />}
       <DisplaySection />

@@ -12,6 +12,9 @@ import { LinkSheet } from './LinkSheet';
 import { PartnerInvites } from './PartnerInvites';
 import { activeFirst, refresh } from './queries';
 
+/** More are easier to find on the Providers screen. */
+const MOST_PROVIDERS_LISTED = 20;
+
 export function LinksSection() {
   const { role } = useMember();
   return (
@@ -77,34 +80,42 @@ interface LinkListProps {
 }
 
 function LinkList({ emptyHint, otherSide }: LinkListProps) {
-  const { t } = useTranslation('team');
+  const { t } = useTranslation(['team', 'directory']);
+  const isOperator = useMember().role === 'operator';
   return (
     <QueryPart query={useLinks()}>
-      {(links) => (
-        <Column>
-          {links.length === 0 && <EmptyState icon={Link} title={t('links.none')} message={emptyHint} />}
-          {activeFirst(links).map((link) => {
-            const { id, name, phone } = otherSide(link);
-            const unlink = (
-              <ConfirmButton
-                variant="ghost"
-                label={t('links.unlink')}
-                question={t('links.unlinkQuestion', { name })}
-                consequence={t('links.unlinkConsequence')}
-                onConfirm={() => api(linksApi.unlink, { params: { id } }).then(() => refresh('links'))}
-              />
-            );
-            return (
-              <ListRow
-                key={id}
-                title={name}
-                subtitle={phone}
-                trailing={link.active ? unlink : <Badge label={t('links.unlinked')} />}
-              />
-            );
-          })}
-        </Column>
-      )}
+      {(links) =>
+        isOperator && links.length > MOST_PROVIDERS_LISTED ? (
+          <ListRow
+            title={t('directory:count', { count: links.filter(({ active }) => active).length })}
+            href="/providers"
+          />
+        ) : (
+          <Column>
+            {links.length === 0 && <EmptyState icon={Link} title={t('links.none')} message={emptyHint} />}
+            {activeFirst(links).map((link) => {
+              const { id, name, phone } = otherSide(link);
+              const unlink = (
+                <ConfirmButton
+                  variant="ghost"
+                  label={t('links.unlink')}
+                  question={t('links.unlinkQuestion', { name })}
+                  consequence={t('links.unlinkConsequence')}
+                  onConfirm={() => api(linksApi.unlink, { params: { id } }).then(() => refresh('links'))}
+                />
+              );
+              return (
+                <ListRow
+                  key={id}
+                  title={name}
+                  subtitle={phone}
+                  trailing={link.active ? unlink : <Badge label={t('links.unlinked')} />}
+                />
+              );
+            })}
+          </Column>
+        )
+      }
     </QueryPart>
   );
 }

@@ -1,3 +1,4 @@
+export { changedFields } from './changed-fields';
 export { DutySheet } from './DutySheet';
 export { FirstSteps } from './FirstSteps';
 export { TaxIdWarning } from './TaxIdWarning';

@@ -9,9 +9,11 @@ export const partners = {
     description:
       'Its dispatchers get a reminder, and then your operators get an alert. Bookings for later wait up to ten times as long.',
     autoForward: 'Pass requests on automatically',
-    autoForwardHint: 'A rejected or unanswered request goes to the next provider of the list.',
+    autoForwardHint: 'A rejected or unanswered request goes to the next best provider for its pickup.',
     order: 'Order of providers',
-    orderHint: 'Providers are tried from the top. None of them learns of the others.',
+    orderHint:
+      'Move a provider up to favour it among those that cover a pickup. Those with no area are tried from the top.',
+    find: 'Find by name',
     waits: 'Alerts at {{remind}} and {{escalate}} min',
     waitsButton: 'Waits',
     skipped: 'Never gets passed-on requests',
@@ -23,8 +25,7 @@ export const partners = {
     takesForwarded: 'Gets passed-on requests',
     takesForwardedHint: 'Turn this off to use it only when an operator chooses it.',
     emptyTitle: 'No providers yet',
-    emptyMessage: 'Link a taxi provider with its code, then set its waits here.',
-    linkProvider: 'Link a provider',
+    emptyMessage: 'Add your taxi providers, then set their waits here.',
   },
   keys: {
     description: 'A key lets your claims system request and follow taxis, with the rights of an operator.',

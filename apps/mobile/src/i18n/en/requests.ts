@@ -27,12 +27,6 @@ export const requests = {
     title: 'No open requests',
     message: 'Nobody is waiting for a taxi.',
   },
-  noProviders: {
-    title: 'No provider is linked yet',
-    admin: 'Ask a taxi provider for their link code, and enter it to send them requests.',
-    member: 'Ask your administrator to link a taxi provider.',
-    link: 'Link a provider',
-  },
   when: {
     label: 'When',
     now: 'Now',

@@ -8,6 +8,7 @@ export const shell = {
     map: 'Live map',
     search: 'Search',
     plan: 'Plan',
+    providers: 'Providers',
     overview: 'Overview',
     statements: 'Statements',
     tariffs: 'Tariffs',

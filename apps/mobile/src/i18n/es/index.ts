@@ -7,6 +7,7 @@ export { billing } from './billing';
 export { common } from './common';
 export { completion } from './completion';
 export { desk } from './desk';
+export { directory } from './directory';
 export { dispatch } from './dispatch';
 export { driver } from './driver';
 export { errors } from './errors';

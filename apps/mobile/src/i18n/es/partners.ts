@@ -12,9 +12,12 @@ export const partners: Translation<typeof english> = {
     description:
       'Sus coordinadores reciben un recordatorio y, después, tus operadores un aviso. Las reservas anticipadas esperan hasta diez veces más.',
     autoForward: 'Reenviar solicitudes automáticamente',
-    autoForwardHint: 'Una solicitud rechazada o sin respuesta pasa al siguiente proveedor de la lista.',
+    autoForwardHint:
+      'Una solicitud rechazada o sin respuesta pasa al siguiente mejor proveedor para su recogida.',
     order: 'Orden de los proveedores',
-    orderHint: 'Se prueban de arriba abajo. Ninguno sabe de los demás.',
+    orderHint:
+      'Sube a un proveedor para favorecerlo entre los que cubren una recogida. Los que no tienen zona se prueban de arriba abajo.',
+    find: 'Busca por nombre',
     waits: 'Avisos a los {{remind}} y {{escalate}} min',
     waitsButton: 'Plazos',
     skipped: 'No recibe solicitudes reenviadas',
@@ -26,8 +29,7 @@ export const partners: Translation<typeof english> = {
     takesForwarded: 'Recibe solicitudes reenviadas',
     takesForwardedHint: 'Desactívalo para usarlo solo cuando lo elija un operador.',
     emptyTitle: 'Aún no hay proveedores',
-    emptyMessage: 'Vincula un proveedor de taxis con su código y ajusta aquí sus plazos.',
-    linkProvider: 'Vincular un proveedor',
+    emptyMessage: 'Añade tus proveedores de taxi y ajusta aquí sus plazos.',
   },
   keys: {
     description:

@@ -30,12 +30,6 @@ export const requests: Translation<typeof english> = {
     title: 'No hay solicitudes abiertas',
     message: 'Nadie está esperando un taxi.',
   },
-  noProviders: {
-    title: 'Aún no hay ningún proveedor vinculado',
-    admin: 'Pide a un proveedor de taxi su código de vinculación e introdúcelo para enviarle solicitudes.',
-    member: 'Pide a tu administrador que vincule un proveedor de taxi.',
-    link: 'Vincular un proveedor',
-  },
   when: {
     label: 'Cuándo',
     now: 'Ahora',

@@ -11,6 +11,7 @@ export const shell: Translation<typeof english> = {
     map: 'Mapa',
     search: 'Buscar',
     plan: 'Agenda',
+    providers: 'Proveedores',
     overview: 'Resumen',
     statements: 'Liquidaciones',
     tariffs: 'Tarifas',

@@ -5,10 +5,11 @@ import Scan from 'lucide-react-native/icons/scan';
 import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import NativeMap, { Marker, Polyline, type Region } from 'react-native-maps';
+import NativeMap, { Circle, Marker, Polyline, type Region } from 'react-native-maps';
 import type { Point } from '@taxi/domain/common/geo';
 
 import { Column, useTheme } from '@/ui';
+import { AREA_COLORS } from './area';
 import { boundsOf, STREET_SPAN } from './bounds';
 import { MapButtons } from './MapButtons';
 import { MarkerList } from './MarkerList';
@@ -69,6 +70,15 @@ export function MapView({ markers, lines = [], frame, onSelect, onPlace, embedde
           onPlace?.({ lat: coordinate.latitude, lng: coordinate.longitude })
         }
       >
+        {props.areas?.map((area) => (
+          <Circle
+            key={area.id}
+            center={toCoordinate(area)}
+            radius={area.radiusKm * 1000}
+            fillColor={AREA_COLORS.fill}
+            strokeColor={AREA_COLORS.edge}
+          />
+        ))}
         {lines.map(({ kind, color, points }) => (
           <Polyline
             key={kind}

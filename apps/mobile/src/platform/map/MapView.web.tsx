@@ -14,7 +14,7 @@ import type { MapProps } from './types';
 import { useEngine } from './web/use-engine';
 
 export function MapView(props: MapProps) {
-  const { markers, lines, frame, selectedId, onSelect, onPlace, embedded = false } = props;
+  const { markers, lines, areas, frame, selectedId, onSelect, onPlace, embedded = false } = props;
   const { t } = useTranslation('map');
   const palette = mapPalettes[useTheme().scheme];
   const { isPhone } = useLayout();
@@ -26,6 +26,7 @@ export function MapView(props: MapProps) {
   useEffect(() => onNewFrame(), [frame.key]);
   useEffect(() => void engine?.showMarkers(markers, selectedId), [engine, markers, selectedId]);
   useEffect(() => engine?.showLines(lines ?? []), [engine, lines]);
+  useEffect(() => engine?.showAreas(areas ?? []), [engine, areas]);
 
   if (hasFailed) return <MarkerList markers={markers} onSelect={onSelect} note={t('unavailable')} />;
 

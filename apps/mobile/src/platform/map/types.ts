@@ -19,6 +19,8 @@ export type MapMarker = Point & {
 /** What was driven, the way along the roads, or a dashed straight line where that way is not known. */
 export type MapLine = { kind: 'driven' | 'route' | 'straight'; color: string; points: readonly Point[] };
 
+export type MapArea = Point & { id: string; radiusKm: number };
+
 /** The view moves to the points when the key changes, and is otherwise left where the user put it. */
 export type MapFrame = { key: string; points: readonly Point[] };
 
@@ -29,6 +31,7 @@ export type MapProps = {
   accessibilityLabel: string;
   markers: readonly MapMarker[];
   lines?: readonly MapLine[];
+  areas?: readonly MapArea[];
   frame: MapFrame;
   selectedId?: string;
   onSelect?: (markerId: string) => void;

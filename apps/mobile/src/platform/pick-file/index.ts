@@ -6,5 +6,5 @@ export async function pickFile(mimeTypes: string[]): Promise<PickedFile | null> 
   const picked = await File.pickFileAsync({ mimeTypes });
   if (picked.canceled) return null;
   const file = picked.result;
-  return { name: file.name, size: file.size, base64: () => file.base64() };
+  return { name: file.name, size: file.size, bytes: () => file.bytes(), base64: () => file.base64() };
 }

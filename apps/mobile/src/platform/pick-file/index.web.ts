@@ -1,5 +1,7 @@
 import type { PickedFile } from './types';
 
+const bytesOf = async (file: File) => new Uint8Array(await file.arrayBuffer());
+
 const base64Of = (file: File) =>
   new Promise<string>((resolve, reject) => {
     const reader = new FileReader();
@@ -14,7 +16,11 @@ export const pickFile = (mimeTypes: string[]) =>
     input.oncancel = () => resolve(null);
     input.onchange = () => {
       const file = input.files?.[0];
-      resolve(file ? { name: file.name, size: file.size, base64: () => base64Of(file) } : null);
+      resolve(
+        file
+          ? { name: file.name, size: file.size, bytes: () => bytesOf(file), base64: () => base64Of(file) }
+          : null,
+      );
     };
     input.click();
   });

@@ -1,5 +1,6 @@
 export interface PickedFile {
   name: string;
   size: number;
+  bytes: () => Promise<Uint8Array<ArrayBuffer>>;
   base64: () => Promise<string>;
 }

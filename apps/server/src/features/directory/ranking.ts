@@ -28,7 +28,8 @@ const SELECT_CANDIDATES = `select coalesce(json_agg(candidate), '[]') as candida
     case when profile.base_lat is null and org.area_lat is not null
       then json_build_object('lat', org.area_lat, 'lng', org.area_lng) end as "usualPickup"
   from ${PROVIDERS_OF_COMPANY}
-  where not link.paused and (profile.base_lat is null or abs(profile.base_lat - $2) * 110 <= profile.radius_km)
+  where org.id = $3
+    or not link.paused and (profile.base_lat is null or abs(profile.base_lat - $2) * 110 <= profile.radius_km)
 ) candidate`;
 
 const SELECT_ENDED_JOBS = `select job.* from unnest($2::uuid[]) provider (id), lateral (
@@ -46,15 +47,22 @@ const approachOf = (trip: Trip | null | undefined) => ({
 export async function rankProviders(
   { db, roads }: Pick<Context, 'db' | 'roads'>,
   companyId: string,
-  demand: Demand,
+  demand: Demand & { including?: string },
   findingTrip: Trip | Promise<Trip>,
   now: Instant,
 ): Promise<ProviderQuote[]> {
   const { pickup, destination, passengers, at: scheduledAt } = demand;
-  const [found] = await db.prepared<{ candidates: Candidate[] }>(SELECT_CANDIDATES, [companyId, pickup.lat]);
+  const [found] = await db.prepared<{ candidates: Candidate[] }>(SELECT_CANDIDATES, [
+    companyId,
+    pickup.lat,
+    demand.including ?? null,
+  ]);
   const candidates = (found?.candidates ?? [])
     .map((provider) => ({ provider, shortfalls: shortfallsOf(provider, demand) }))
-    .filter(({ shortfalls }) => !shortfalls.includes('out_of_area'));
+    .filter(
+      ({ provider, shortfalls }) =>
+        provider.providerOrgId === demand.including || !shortfalls.includes('out_of_area'),
+    );
   const tariffs = await tariffsFor(
     db,
     candidates.map(({ provider }) => provider.providerOrgId),

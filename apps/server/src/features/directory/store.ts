@@ -5,6 +5,7 @@ import type { Instant } from '@taxi/domain/common/time';
 import { timeZoneAt } from '@taxi/domain/common/zones';
 import {
   BLANK_PROFILE,
+  BLANK_PROVIDER,
   DEFAULT_RADIUS_KM,
   MAX_PROVIDERS,
   type NewProvider,
@@ -36,11 +37,7 @@ export function changed<P extends ProviderDetails>(provider: P, changes: Provide
   return withWholeArea({ ...provider, ...changes });
 }
 
-export const detailsOf = (provider: NewProvider): ProviderDetails =>
-  changed<ProviderDetails>(
-    { ...BLANK_PROFILE, name: '', taxId: '', phone: '', preference: 'normal', paused: false },
-    provider,
-  );
+export const detailsOf = (provider: NewProvider): ProviderDetails => changed(BLANK_PROVIDER, provider);
 
 const zoneOf = ({ baseLat: lat, baseLng: lng }: ProviderProfile) =>
   (lat === null || lng === null ? null : timeZoneAt({ lat, lng })) ?? DEFAULT_TIME_ZONE;

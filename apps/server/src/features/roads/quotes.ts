@@ -55,7 +55,7 @@ export function registerQuotes(context: Context): void {
     const route = roads.route(placesOf(body), PATIENCE_MS.screen);
     const providers =
       actor.role === 'operator'
-        ? await rankProviders(context, actor.orgId, demand, route, now)
+        ? await rankProviders(context, actor.orgId, { ...demand, including: body.including }, route, now)
         : [await ownQuote(actor.orgId, demand, await route)];
     return { ...(await route), providers };
   });

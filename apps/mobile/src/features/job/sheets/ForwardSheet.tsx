@@ -1,16 +1,28 @@
+import { useQuery } from '@tanstack/react-query';
 import Forward from 'lucide-react-native/icons/forward';
 import { useTranslation } from 'react-i18next';
 import { jobsApi } from '@taxi/domain/api/jobs';
+import { QuoteRequest } from '@taxi/domain/api/roads';
+import { baseOf } from '@taxi/domain/directory/coverage';
+import { demandOf } from '@taxi/domain/directory/fit';
+import { firstChoice } from '@taxi/domain/directory/ranking';
 import { isFinal } from '@taxi/domain/jobs/status';
-import { useLinks } from '@/sync';
-import { Badge, Banner, Column, ListRow, QueryPart, Sheet, Text, toast } from '@/ui';
-import { useJobSummary } from '../use-job-summary';
-import { useJobWrite } from '@/parts/job/use-job-write';
 import type { JobSheetProps } from '@/parts/job/open-sheet';
+import { useJobWrite } from '@/parts/job/use-job-write';
+import { ProviderPicker } from '@/parts/providers/ProviderPicker';
+import { quoteQuery } from '@/parts/providers/quote-query';
+import { useInstant } from '@/parts/use-instant';
+import { useDirectory } from '@/sync';
+import { Banner, QueryPart, RowsSkeleton, Sheet, Text, toast } from '@/ui';
+import { useJobSummary } from '../use-job-summary';
 
 export function ForwardSheet({ job, onClose }: JobSheetProps) {
-  const { t } = useTranslation('job');
-  const links = useLinks();
+  const { t } = useTranslation(['job', 'directory']);
+  const now = useInstant();
+  const directory = useDirectory();
+  const request = QuoteRequest.parse({ ...job, scheduledAt: job.scheduledAt > now ? job.scheduledAt : null });
+  const quote = useQuery(quoteQuery(request));
+  const ranked = quote.data?.providers ?? [];
   const { write } = useJobWrite(job, { onSettled: onClose });
 
   async function forward(providerOrgId: string) {
@@ -18,30 +30,41 @@ export function ForwardSheet({ job, onClose }: JobSheetProps) {
     if (forwarded) toast.success(t('forward.done', { name: forwarded.providerName }));
   }
 
-  const wasTried = (providerOrgId: string) => job.triedProviderIds.includes(providerOrgId);
+  const hadIt = ({ providerOrgId }: { providerOrgId: string }) =>
+    providerOrgId === job.providerOrgId || job.triedProviderIds.includes(providerOrgId);
   return (
     <Sheet title={t('action.forward')} subtitle={useJobSummary(job)} onClose={onClose}>
       {!isFinal(job.status) && (
         <Text color="textMuted">{t('forward.explanation', { name: job.providerName })}</Text>
       )}
-      <QueryPart query={links}>
+      <QueryPart query={directory}>
         {(all) => {
-          const others = all
-            .filter(({ active, providerOrgId }) => active && providerOrgId !== job.providerOrgId)
-            .sort((a, b) => Number(wasTried(a.providerOrgId)) - Number(wasTried(b.providerOrgId)));
+          const others = all.filter(({ providerOrgId }) => providerOrgId !== job.providerOrgId);
           if (others.length === 0) return <Banner tone="warning" message={t('forward.noOthers')} />;
+          // A row must not move under a finger that is about to send the job.
+          if (quote.isLoading && quote.failureCount === 0) return <RowsSkeleton rows={3} />;
+          const next = firstChoice(
+            ranked.filter((other) => !hadIt(other)),
+            { mayLackArea: !all.filter(hadIt).some(baseOf) },
+          );
           return (
-            <Column>
-              {others.map(({ providerOrgId, providerName }) => (
-                <ListRow
-                  key={providerOrgId}
-                  title={providerName}
-                  icon={Forward}
-                  trailing={wasTried(providerOrgId) && <Badge label={t('forward.tried')} />}
-                  onPress={() => forward(providerOrgId)}
+            <>
+              {quote.data && !next && (
+                <Banner
+                  tone="danger"
+                  title={t('directory:choice.nobodyLeft')}
+                  message={t('directory:choice.nobodyHint')}
                 />
-              ))}
-            </Column>
+              )}
+              <ProviderPicker
+                providers={others}
+                ranked={ranked}
+                demand={demandOf(request, now)}
+                triedIds={job.triedProviderIds}
+                icon={Forward}
+                onPick={forward}
+              />
+            </>
           );
         }}
       </QueryPart>

@@ -5,7 +5,7 @@ import { useEscalation, useSaveEscalation } from '../queries';
 import { ProviderOrder } from './ProviderOrder';
 
 export function EscalationSettings() {
-  const { t } = useTranslation('partners');
+  const { t } = useTranslation(['partners', 'directory']);
   const escalation = useEscalation();
   const { mutate: save } = useSaveEscalation();
   const settings = escalation.data;
@@ -20,9 +20,7 @@ export function EscalationSettings() {
                 icon={Route}
                 title={t('escalation.emptyTitle')}
                 message={t('escalation.emptyMessage')}
-                action={
-                  <Button variant="primary" label={t('escalation.linkProvider')} href="/team?tab=links" />
-                }
+                action={<Button variant="primary" label={t('directory:empty.open')} href="/providers" />}
               />
             ) : (
               <SwitchRow

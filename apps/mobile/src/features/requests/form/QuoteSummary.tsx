@@ -11,7 +11,9 @@ import { useFormat } from '@/i18n/use-format';
 import { ClientsPart } from '@/parts/job/ClientsPart';
 import { useTripText } from '@/parts/roads/TripMarks';
 import { useInstant } from '@/parts/use-instant';
+import { useMember } from '@/sync';
 import { Banner, Column, Row, Text } from '@/ui';
+import { useProviderChoice } from './provider-choice';
 import { useQuote } from './use-quote';
 import type { RequestControl } from './values';
 
@@ -23,9 +25,11 @@ export function QuoteSummary({ control, job }: { control: RequestControl; job?: 
   const { euros, km } = useFormat();
   const tripText = useTripText();
   const { quote, isStale, isLoading } = useQuote(control);
-  const [providerOrgId, typedEur, typedKm, scheduledAt, customerId] = useWatch({
+  const providerOrgId = useProviderChoice(control).chosen?.providerOrgId;
+  const { orgId } = useMember();
+  const [typedEur, typedKm, scheduledAt, customerId] = useWatch({
     control,
-    name: ['providerOrgId', 'capEur', 'capKm', 'scheduledAt', 'customerId'],
+    name: ['capEur', 'capKm', 'scheduledAt', 'customerId'],
   });
   const fixedPriceEur = TypedCap.parse(useWatch({ control, name: 'fixedPriceEur' }));
   const now = useInstant();
@@ -33,9 +37,7 @@ export function QuoteSummary({ control, job }: { control: RequestControl; job?: 
   if (isLoading) return <Text color="textMuted">{t('calculating')}</Text>;
   if (!quote) return null;
 
-  const offer = quote.providers.find(
-    (provider) => !providerOrgId || provider.providerOrgId === providerOrgId,
-  );
+  const offer = quote.providers.find((provider) => provider.providerOrgId === (providerOrgId ?? orgId));
   const priced = job ?? (customerId === null ? undefined : { ...customersPrices, scheduledAt: now });
   const byTariff = priced
     ? expectedFareEur({ ...priced, scheduledAt: scheduledAt || priced.scheduledAt }, quote)
@@ -62,7 +64,7 @@ export function QuoteSummary({ control, job }: { control: RequestControl; job?: 
         </Text>
         <Text variant={fareEur === null ? 'small' : 'heading'} color={fareEur === null ? 'textMuted' : color}>
           {fareEur === null
-            ? t('noTariff')
+            ? (priced ?? offer) && t('noTariff')
             : fixedPriceEur === null
               ? t('fare', { fare: euros(fareEur) })
               : t('billing:price.fixedAt', { price: euros(fareEur) })}

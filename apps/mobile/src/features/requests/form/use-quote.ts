@@ -1,28 +1,21 @@
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
-import { QuoteRequest, roadsApi } from '@taxi/domain/api/roads';
-import { MINUTE } from '@taxi/domain/common/time';
-import { api } from '@/sync';
-import type { RequestControl } from './values';
+import { QuoteRequest } from '@taxi/domain/api/roads';
+import { quoteQuery } from '@/parts/providers/quote-query';
+import type { RequestControl, RequestValues } from './values';
+
+export const quoteRequestOf = ({ isForLater, scheduledAt, ...values }: RequestValues): QuoteRequest | null =>
+  QuoteRequest.safeParse({
+    ...values,
+    including: values.providerOrgId ?? undefined,
+    stops: values.stops.filter(({ lat }) => lat !== null),
+    scheduledAt: (isForLater && scheduledAt) || null,
+  }).data ?? null;
 
 /** The trip as typed so far. Nothing until both ends are known. */
 export function useQuote(control: RequestControl) {
-  const body = useWatch({
-    control,
-    compute: ({ isForLater, scheduledAt, ...values }) =>
-      QuoteRequest.safeParse({
-        ...values,
-        stops: values.stops.filter(({ lat }) => lat !== null),
-        scheduledAt: (isForLater && scheduledAt) || null,
-      }).data ?? null,
-  });
-  const query = useQuery({
-    queryKey: ['quote', body],
-    queryFn: body ? ({ signal }) => api(roadsApi.quote, { body }, { signal }) : skipToken,
-    placeholderData: keepPreviousData,
-    staleTime: MINUTE,
-    gcTime: MINUTE,
-  });
+  const body = useWatch({ control, compute: quoteRequestOf });
+  const query = useQuery({ ...quoteQuery(body), placeholderData: keepPreviousData });
   return {
     quote: body ? query.data : undefined,
     isStale: query.isPlaceholderData,

@@ -182,7 +182,9 @@ const fromForm = <Output>(schema: z.ZodType<Output>) =>
 const PhonedIn = PhoneInJob.extend(typedFields);
 
 export const REQUEST_SCHEMAS = {
-  request: fromForm(NewRequest.extend(typedFields)),
+  request: fromForm(
+    NewRequest.extend({ ...typedFields, providerOrgId: NewRequest.shape.providerOrgId.nullable() }),
+  ),
   phoneIn: fromForm(
     // Whoever phones for a taxi is usually its passenger too.
     z.preprocess(

@@ -6,9 +6,18 @@ import './controls.css';
 import { boundsOf, OUTLINE_SPAN, STREET_SPAN } from '../bounds';
 import { glide } from '../glide';
 import type { MapPalette } from '../palette';
-import type { MapLine, MapMarker } from '../types';
+import type { MapArea, MapLine, MapMarker } from '../types';
 import { outlineStyle } from './outline-style';
-import { addOverlay, isCrowd, lineFeatures, LINES, markerFeatures, MARKERS } from './overlay';
+import {
+  addOverlay,
+  areaFeatures,
+  AREAS,
+  isCrowd,
+  lineFeatures,
+  LINES,
+  markerFeatures,
+  MARKERS,
+} from './overlay';
 
 // metro.config.js puts the worker and the outline there.
 const PUBLIC_URL = `${location.origin}${process.env.EXPO_BASE_URL}`;
@@ -61,6 +70,7 @@ export function createMapEngine({ styleUrl, palette, locale, outlineCredit }: Ma
   let drawn: readonly MapMarker[] = [];
   let selected: string | undefined;
   let drawnLines: readonly MapLine[] = [];
+  let drawnAreas: readonly MapArea[] = [];
   let framed: readonly Point[] = [];
   let host: MapHost | undefined;
   let glideId = 0;
@@ -80,7 +90,8 @@ export function createMapEngine({ styleUrl, palette, locale, outlineCredit }: Ma
   }
   const drawMarkers = () => draw(MARKERS, markerFeatures(drawn, selected));
   const drawLines = () => draw(LINES, lineFeatures(drawnLines));
-  const drawOverlay = () => void Promise.all([drawMarkers(), drawLines()]);
+  const drawAreas = () => draw(AREAS, areaFeatures(drawnAreas));
+  const drawOverlay = () => void Promise.all([drawMarkers(), drawLines(), drawAreas()]);
 
   function fit(animate: boolean) {
     const { west, south, east, north } = boundsOf(framed, onOutline ? OUTLINE_SPAN : STREET_SPAN);
@@ -155,7 +166,7 @@ export function createMapEngine({ styleUrl, palette, locale, outlineCredit }: Ma
       host = undefined;
       isRevealed = false;
       glideId++;
-      [drawn, drawnLines] = [[], []];
+      [drawn, drawnLines, drawnAreas] = [[], [], []];
       drawOverlay();
       container.remove();
     },
@@ -180,6 +191,10 @@ export function createMapEngine({ styleUrl, palette, locale, outlineCredit }: Ma
     showLines(lines: readonly MapLine[]) {
       drawnLines = lines;
       void drawLines();
+    },
+    showAreas(areas: readonly MapArea[]) {
+      drawnAreas = areas;
+      void drawAreas();
     },
     frame(next: readonly Point[]) {
       framed = next;

@@ -1,9 +1,11 @@
 import type { FeatureCollection } from 'geojson';
 import type { ExpressionSpecification, Map as MapLibre } from 'maplibre-gl';
+import { AREA_COLORS, edgeOf } from '../area';
 import { PIN_LETTER, type MapPalette } from '../palette';
-import type { MapLine, MapMarker } from '../types';
+import type { MapArea, MapLine, MapMarker } from '../types';
 
 export const MARKERS = 'markers';
+export const AREAS = 'areas';
 export const LINES = 'lines';
 
 /** The default style serves this font; elsewhere MapLibre falls back on a bold font of the browser's. */
@@ -14,6 +16,15 @@ const EMPTY: FeatureCollection = { type: 'FeatureCollection', features: [] };
 const CROWD_FROM = 60;
 /** A crowd is drawn small, and named only from this close. */
 const CROWD_LABEL_ZOOM = 12;
+
+const radiusInCrowd = (radius: number): ExpressionSpecification => [
+  'case',
+  ['get', 'crowded'],
+  radius,
+  isPerson,
+  9,
+  12,
+];
 
 export const isCrowd = (markers: readonly MapMarker[]) => markers.length >= CROWD_FROM;
 
@@ -45,10 +56,26 @@ export const lineFeatures = (lines: readonly MapLine[]): FeatureCollection => ({
   })),
 });
 
+export const areaFeatures = (areas: readonly MapArea[]): FeatureCollection => ({
+  type: 'FeatureCollection',
+  features: areas.map((area) => ({
+    type: 'Feature',
+    properties: null,
+    geometry: { type: 'Polygon', coordinates: [edgeOf(area, 48).map(({ lat, lng }) => [lng, lat])] },
+  })),
+});
+
 /** Markers are drawn by the GPU from one source: 500 DOM markers would be laid out on every frame of a pan. */
 export function addOverlay(map: MapLibre, palette: MapPalette) {
   map.addSource(LINES, { type: 'geojson', data: EMPTY });
   map.addSource(MARKERS, { type: 'geojson', data: EMPTY });
+  map.addSource(AREAS, { type: 'geojson', data: EMPTY });
+  map.addLayer({
+    id: AREAS,
+    type: 'fill',
+    source: AREAS,
+    paint: { 'fill-color': AREA_COLORS.fill, 'fill-outline-color': AREA_COLORS.edge },
+  });
   map.addLayer({
     id: 'straight-lines',
     type: 'line',
@@ -77,10 +104,10 @@ export function addOverlay(map: MapLibre, palette: MapPalette) {
     source: MARKERS,
     paint: {
       'circle-color': ['get', 'color'],
-      'circle-radius': ['case', ['get', 'crowded'], 6, isPerson, 9, 12],
+      'circle-radius': ['interpolate', ['linear'], ['zoom'], 5, radiusInCrowd(2), 9, radiusInCrowd(6)],
       'circle-opacity': ['case', ['get', 'stale'], 0.4, 1],
       'circle-stroke-color': palette.markerEdge,
-      'circle-stroke-width': ['case', ['get', 'crowded'], 1.5, 2.5],
+      'circle-stroke-width': ['case', ['get', 'crowded'], 1, 2.5],
     },
   });
   map.addLayer({

@@ -1,0 +1,1 @@
+export { ClosedNotice, OwnProfileSection } from './OwnProfileSection';
