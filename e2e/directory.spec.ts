@@ -52,7 +52,7 @@ test('a company imports its providers, and a job in Cádiz is offered only aroun
   ]);
   await dialog.getByRole('button', { name: 'Taxi Sherry' }).click();
   await expect(page.getByText('Sent to Taxi Sherry').first()).toBeVisible();
-  await page.goto('/app/requests');
+  await press('Open the new job');
   await press('Send to another provider');
   await expect(dialog.getByRole('alert')).toContainText('No provider is left');
 });
@@ -66,14 +66,12 @@ test('a provider sets its area and hours, and closes until tomorrow', async ({ t
   await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
   await page.getByRole('switch', { name: 'Closed until tomorrow' }).click();
   const asListed = async () => (await team.operator.api(directoryApi.list)).items[0];
-  await expect
-    .poll(asListed)
-    .toMatchObject({
-      baseLabel: 'Segovia',
-      radiusKm: 40,
-      hours: [{ from: '08:00' }],
-      closedUntil: expect.any(String),
-    });
+  await expect.poll(asListed).toMatchObject({
+    baseLabel: 'Segovia',
+    radiusKm: 40,
+    hours: [{ from: '08:00' }],
+    closedUntil: expect.any(String),
+  });
 
   await page.goto('/app/inbox/incoming');
   await page.getByRole('button', { name: 'Open now' }).click();
