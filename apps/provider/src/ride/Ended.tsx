@@ -55,6 +55,11 @@ export function Ended({ view, isSent }: { view: LinkView; isSent: boolean }) {
         <Reply job={job} />
         <p className="muted">{texts.linkLasts}</p>
         <CallCompany view={view} />
+        {isSent && (
+          <a className="button" href="../app/">
+            {texts.claim}
+          </a>
+        )}
       </div>
     </main>
   );

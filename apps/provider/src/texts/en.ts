@@ -130,5 +130,6 @@ export const en = {
     submit: 'Complete job',
   },
   routeSheet: 'Download the route sheet',
+  claim: 'See all your jobs in the app',
   linkLasts: 'This link works for a day after the job ends.',
 };

@@ -136,5 +136,6 @@ export const es: typeof en = {
     submit: 'Finalizar servicio',
   },
   routeSheet: 'Descargar la hoja de ruta',
+  claim: 'Ver todos tus servicios en la app',
   linkLasts: 'Este enlace funciona hasta un día después de terminar el servicio.',
 };

@@ -3,7 +3,7 @@ import { Id, type Language, Timestamp } from '../common/fields';
 import { wallClock } from '../common/time';
 import { clocksAgree, zoneName } from '../common/zones';
 import type { Actor } from '../orgs/access';
-import { leavesProviderUntold } from '../texts/outcomes';
+import { alertsForFailedText } from '../texts/outcomes';
 import type { Job, JobEvent } from './model';
 
 type Party = 'dispatchers' | 'operators' | 'driver' | 'formerDriver';
@@ -212,7 +212,7 @@ export function alertKindsOf(
   if (event.type === 'assignment') {
     return before?.driverId && before.driverId !== after.driverId ? ['assigned', 'unassigned'] : ['assigned'];
   }
-  if (leavesProviderUntold(event)) return ['text_failed'];
+  if (event.type === 'text_or_call') return alertsForFailedText(event);
   if (event.type === 'report_accepted')
     return before?.closedAt === null && before.driverId !== after.driverId ? ['unassigned'] : [];
   if (event.type !== 'status') return KINDS_BY_EVENT[event.type] ?? [];

@@ -48,6 +48,7 @@ const getItMoving = ({ job, stranding }: Case): NextAction =>
 const REASONS = {
   nobody_left: { alerts: ['nobody_left'], operator: 'forward' },
   link_unsent: { alerts: ['link_unsent'], operator: 'open' },
+  text_failed: { alerts: ['text_failed'], operator: 'open' },
   needs_taxi: { when: is('needs_taxi'), operator: 'forward' },
   stranded: { when: ({ stranding, isLater }) => stranding !== null && !isLater, dispatcher: getItMoving },
   late: { when: is('late'), operator: 'call', dispatcher: getItMoving },

@@ -61,10 +61,10 @@ export function standingTextFailures(job: Pick<Job, 'status'>, timeline: Event[]
   );
 }
 
-const NEWS_FOR_PROVIDER: TextPurpose[] = ['job_link', 'job_changed', 'job_cancelled'];
-
-/** A provider with no account may have no other way to learn what this text was to tell it. */
-export function leavesProviderUntold(event: Event): boolean {
+/** A provider with no account may have no other way to learn what a failed text was to tell it. */
+export function alertsForFailedText(event: Event): ('link_unsent' | 'text_failed')[] {
   const report = textReportOf(event);
-  return report !== null && NEWS_FOR_PROVIDER.includes(report.purpose) && isTextFailure(report.outcome);
+  if (!report || !isTextFailure(report.outcome)) return [];
+  if (report.purpose === 'job_link') return ['link_unsent'];
+  return report.purpose === 'job_changed' || report.purpose === 'job_cancelled' ? ['text_failed'] : [];
 }

@@ -8,7 +8,8 @@ import type { Transaction } from '../../db/database';
 import { type Handover, handOverLedgers } from '../billing';
 import { searchRows } from '../jobs';
 
-const JOBS_AT_ONCE = 20;
+/** Few, since each brings hundreds of positions. */
+const JOBS_AT_ONCE = 3;
 const LONGEST_RUN_MS = 20 * SECOND;
 const RIDE_STATUSES = JobStatus.options.filter(isRide);
 

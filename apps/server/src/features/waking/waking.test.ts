@@ -121,6 +121,12 @@ describe('an unanswered request', () => {
     expect(reached()).toEqual(['text +34644444444', 'call +34644444444']);
     expect(twilio.taken[1].words).toContain('el enlace');
     expect(await reportsOn(job)).toContain('job_link undelivered');
+    expect(await alertsOf(world.operator, 'link_unsent')).not.toEqual([]);
+
+    await advance(world.operator, await advance(world.operator, job, 'accepted'), 'cancelled', {
+      reason: 'Car repaired',
+    });
+    await wait(0.5);
     expect(await alertsOf(world.operator, 'text_failed')).toHaveLength(1);
   });
 });
