@@ -6,6 +6,7 @@ import { trackingApi } from '@taxi/domain/api/tracking';
 import { tripsApi } from '@taxi/domain/api/trips';
 import { expectedPriceEur } from '@taxi/domain/billing/expected-split';
 import { addMs, DAY } from '@taxi/domain/common/time';
+import { needsAttention } from '@taxi/domain/jobs/needs-attention';
 import { routeSheetOf } from '@taxi/domain/route-sheet/template';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { advance, buildWorld, complete, jobIn, requestDetails, type World } from '../../../test/builders';
@@ -141,6 +142,10 @@ describe('a proposed destination', () => {
     const first = await proposed();
     expect(first.destAddress).toBe(requestDetails().destAddress);
     expect(await alertsOf(world.operator)).toContain('destination_proposed');
+    const facts = { fleet: { members: [], vehicles: [] }, alerts: [], flagged: {} };
+    expect(needsAttention(world.operator.member, [first], facts, server.clock.now())).toMatchObject([
+      { reason: 'destination_proposed' },
+    ]);
     for (const who of [world.driver, world.dispatcher])
       await expect(who.call(tripsApi.approveDestination, on(first))).rejects.toMatchObject(
         refused('forbidden'),

@@ -62,6 +62,18 @@ test("the PDF is one page with the fare's sum, and keeps letters beyond Latin-1"
     expect(pages[0]).toContain(fact);
 });
 
+test('four stops with long addresses still fit on one page', async () => {
+  const stops = ['Alfa', 'Bravo', 'Charlie', 'Delta'].map((door) => ({
+    address: `Hospital Universitario, Avenida de la Constitución 112, 28931 Móstoles, Madrid, puerta ${door}`,
+    lat: 40.32,
+    lng: -3.86,
+  }));
+  const pages = await pagesOf(
+    await ride(world, { distanceKm: 60, fareEur: 98.55 }, { stops, notes: 'Gate 4. '.repeat(60) }),
+  );
+  expect(pages).toEqual([expect.stringMatching(/Alfa.*Bravo.*Charlie.*Delta/s)]);
+});
+
 test.each([
   ['letters', 'W'.repeat(4000), 'W'.repeat(4000)],
   ['accents', `x${'\u0301'.repeat(3800)}y`, `x${'\u0301'.repeat(4)}y`],
