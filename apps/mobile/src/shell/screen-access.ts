@@ -7,6 +7,7 @@ const SCREEN_PERMISSIONS: [pathPrefix: string, Permission][] = [
   ['/requests', 'operator'],
   ['/attention', 'office'],
   ['/table', 'office'],
+  ['/scorecards', 'operator'],
   ['/providers', 'operator'],
   ['/inbox', 'dispatcher'],
   ['/map', 'dispatcher'],

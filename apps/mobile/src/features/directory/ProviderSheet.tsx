@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import Euro from 'lucide-react-native/icons/euro';
+import Gauge from 'lucide-react-native/icons/gauge';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { directoryApi } from '@taxi/domain/api/directory';
 import { linksApi } from '@taxi/domain/api/orgs';
 import { Preference, type Provider, type ProviderDetails, Standing } from '@taxi/domain/directory/provider';
+import { ClaimCodeButton } from '@/features/partners';
 import { changedFields } from '@/features/team';
 import { callPhone } from '@/platform/links';
 import { api, refetchAfterChange } from '@/sync';
@@ -16,6 +18,7 @@ import {
   FormSheet,
   Row,
   Sheet,
+  showSaveError,
   SwitchField,
   TextField,
   useSubmit,
@@ -30,8 +33,9 @@ const LANGUAGES = [
   { value: 'en', label: 'English' },
 ];
 
-const openTariff = (providerOrgId: string) =>
-  router.navigate({ pathname: '/tariffs', params: { with: providerOrgId } });
+type Page = '/tariffs' | '/scorecards';
+const openPage = (pathname: Page, { providerOrgId }: Provider) =>
+  router.navigate({ pathname, params: { with: providerOrgId } });
 
 /** For an admin: adds a provider, or edits the one given. */
 export function ProviderSheet({ provider, onClose }: { provider?: Provider; onClose: () => void }) {
@@ -58,9 +62,13 @@ export function ProviderSheet({ provider, onClose }: { provider?: Provider; onCl
     return finish(api(directoryApi.update, { params: { id: provider.providerOrgId }, body }));
   }
   const { submit, field } = useSubmit(form, save);
-  const saveAndOpenTariff = useSubmit(form, async (details) =>
-    openTariff((await save(details)).providerOrgId),
-  ).submit;
+  const saveAndOpen = (page: Page) =>
+    void form.handleSubmit((details) =>
+      save(details).then(
+        (saved) => openPage(page, saved),
+        (error: unknown) => showSaveError(form, error),
+      ),
+    )();
 
   return (
     <FormSheet
@@ -71,7 +79,7 @@ export function ProviderSheet({ provider, onClose }: { provider?: Provider; onCl
       onSubmit={submit}
       onClose={onClose}
     >
-      {provider && <Shortcuts provider={provider} onTariff={saveAndOpenTariff} />}
+      {provider && <Shortcuts provider={provider} onOpen={saveAndOpen} />}
       {provider && (
         <SwitchField control={control} name="paused" label={t('field.paused')} hint={t('field.pausedHint')} />
       )}
@@ -93,7 +101,8 @@ export function ProviderSheet({ provider, onClose }: { provider?: Provider; onCl
         options={Preference.options.map((value) => ({ value, label: t(`preference.${value}`) }))}
       />
       {provider && (
-        <Row>
+        <Row wrap>
+          {!provider.hasAccount && <ClaimCodeButton providerOrgId={provider.providerOrgId} />}
           <ConfirmButton
             label={t('remove')}
             question={t('removeQuestion', { name: provider.name })}
@@ -108,24 +117,25 @@ export function ProviderSheet({ provider, onClose }: { provider?: Provider; onCl
 
 /** For an operator who is no admin. */
 export function ProviderCard({ provider, onClose }: { provider: Provider; onClose: () => void }) {
-  function showTariff() {
+  function open(page: Page) {
     onClose();
-    openTariff(provider.providerOrgId);
+    openPage(page, provider);
   }
   return (
     <Sheet title={provider.name} onClose={onClose}>
-      <Shortcuts provider={provider} onTariff={showTariff} />
+      <Shortcuts provider={provider} onOpen={open} />
       <Facts provider={provider} />
     </Sheet>
   );
 }
 
-function Shortcuts({ provider: { phone }, onTariff }: { provider: Provider; onTariff: () => void }) {
-  const { t } = useTranslation('directory');
+function Shortcuts({ provider: { phone }, onOpen }: { provider: Provider; onOpen: (page: Page) => void }) {
+  const { t } = useTranslation(['directory', 'billing']);
   return (
     <Row wrap>
       {phone !== '' && <Button icon={Phone} label={t('call')} onPress={() => callPhone(phone)} />}
-      <Button icon={Euro} label={t('tariff')} onPress={onTariff} />
+      <Button icon={Euro} label={t('tariff')} onPress={() => onOpen('/tariffs')} />
+      <Button icon={Gauge} label={t('billing:scorecards.one')} onPress={() => onOpen('/scorecards')} />
     </Row>
   );
 }

@@ -1,4 +1,5 @@
 import FileUp from 'lucide-react-native/icons/file-up';
+import Gauge from 'lucide-react-native/icons/gauge';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue, useMemo, useState } from 'react';
@@ -36,12 +37,12 @@ const FILTERS = {
 type Filter = keyof typeof FILTERS;
 
 export function ProvidersScreen() {
-  const { t } = useTranslation('directory');
+  const { t } = useTranslation(['directory', 'billing']);
   const { isAdmin } = useMember();
   const directory = useDirectory();
   const count = directory.data?.length ?? 0;
   const [sheet, setSheet] = useState<'add' | 'import' | null>(null);
-  const HeaderButton = useLayout().isWide ? Button : IconButton;
+  const HeaderButton = useLayout().isDesk ? Button : IconButton;
   const importing = { icon: FileUp, label: t('import.title'), onPress: () => setSheet('import') };
   const adding = { icon: Plus, label: t('add'), onPress: () => setSheet('add') };
 
@@ -51,11 +52,11 @@ export function ProvidersScreen() {
       title={t('title')}
       subtitle={count > 0 ? t('count', { count }) : undefined}
       actions={
-        isAdmin &&
         count > 0 && (
           <>
-            <HeaderButton {...importing} />
-            <HeaderButton {...adding} />
+            <HeaderButton icon={Gauge} label={t('billing:scorecards.title')} href="/scorecards" />
+            {isAdmin && <HeaderButton {...importing} />}
+            {isAdmin && <HeaderButton {...adding} />}
           </>
         )
       }

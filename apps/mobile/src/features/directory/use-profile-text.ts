@@ -26,7 +26,7 @@ export function useProfileText() {
 
   return {
     area: ({ baseLabel, radiusKm }: Pick<ProviderProfile, 'baseLabel' | 'radiusKm'>) =>
-      radiusKm === null ? t('shortfall.no_area') : joined(baseLabel, km(radiusKm)),
+      radiusKm === null ? t('shortfall.no_area') : joined(baseLabel, km(radiusKm).replace(' ', '\u00a0')),
     hours: ({ hours }: ProviderProfile) => hours.map(spanText).join('; ') || t('hours.always'),
     car: ({ seats, equipment }: ProviderProfile) =>
       joined(

@@ -62,7 +62,8 @@ test.each([
 
 test('a quote ranks those who cover the pickup, and says what stands against each', async () => {
   const { operator } = await buildWorld(server, { name: 'Old friend' });
-  await add(operator, 'Soria', SORIA);
+  const { providerOrgId: including } = await add(operator, 'Soria', SORIA);
+  expect(names(await quoted(operator, { including }))).toContain('Soria out_of_area');
   await add(operator, 'Jerez', { ...JEREZ, seats: 8, equipment: ['wheelchair'] });
   await add(operator, 'Cádiz', { ...CADIZ, seats: 4, hours: [{ days: [1], from: '08:00', to: '20:00' }] });
   await add(operator, 'Paused', { ...CADIZ, paused: true });

@@ -23,6 +23,7 @@ async function closeOrganisation({ callers, bus }: Context, tx: Transaction, org
   const { sql } = tx;
   await sql.updateTable('members').set({ isAdmin: false }).where('orgId', '=', orgId).execute();
   await sql.updateTable('webhooks').set({ active: false }).where('orgId', '=', orgId).execute();
+  await sql.deleteFrom('providerProfiles').where('providerOrgId', '=', orgId).execute();
   await sql.deleteFrom('invites').where('orgId', '=', orgId).execute();
   await sql.deleteFrom('partnerInvites').where('orgId', '=', orgId).execute();
   await sql

@@ -7,6 +7,7 @@ import type { Actor } from '@taxi/domain/orgs/access';
 import type { Context } from '../../context';
 import { anyOf } from '../../db/columns';
 import type { Database } from '../../db/database';
+import { loadDirectory, loadProfile } from '../../core/providers';
 import { selectVehicles } from '../../core/vehicles';
 import { loadJobs, loadSignatures } from '../../core/jobs/queries';
 import { accountRecords } from '../billing';
@@ -32,6 +33,9 @@ async function shortLists({ db, organisations }: Context, admin: Actor, now: Ins
     vehicles: await selectVehicles(db, orgId).execute(),
     savedPlaces: await sql.selectFrom('savedPlaces').selectAll().where('orgId', '=', orgId).execute(),
     links: await selectLinks(db, admin).execute(),
+    ...(own === 'assistanceOrgId'
+      ? { providers: await loadDirectory(db, orgId) }
+      : { profile: await loadProfile(db, orgId) }),
     webhooks: await sql
       .selectFrom('webhooks')
       .select(['id', 'url', 'active', 'createdAt'])

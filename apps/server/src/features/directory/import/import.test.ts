@@ -52,6 +52,7 @@ test.each([
     "Spanish Excel's CSV, under a title",
     () => Buffer.from(`Proveedores 2027;;\r\n;;\r\n${spanishCsv}\r\n;;;\r\n`, 'latin1'),
   ],
+  ['a report with totals', () => [ROWS[0], ROWS[1], ROWS[0], ROWS[2], 'Total,,,78.29,-8.75,92.5'].join('\n')],
   ['Unicode text', () => Buffer.from(`\ufeff${spanishCsv.replaceAll(';', '\t')}`, 'utf16le')],
   ['English headings', () => ['NAME,Phone,E-mail,Lat,Lon,Radius', ...ROWS.slice(1)].join('\n')],
   ['a workbook', () => workbook(ROWS.map(rowXml).join(''))],
@@ -117,6 +118,11 @@ test('each skipped row has its number and its reason', async () => {
     equipment: ['wheelchair'],
     hours: [{ days: [1, 2, 3, 4, 5], from: '08:00', to: '20:00' }],
   });
+});
+
+test('a row whose words could be headings is still a provider', async () => {
+  const file = 'Nombre;Base;Estado\nTaxi 12;Soria;Activo\nProveedor 3;Lugo;Baja';
+  expect(await upload(await newCompany(), file)).toMatchObject({ added: 2 });
 });
 
 test('a later file updates what it says, and keeps what it leaves blank', async () => {

@@ -52,6 +52,16 @@ function csvSheets(bytes: Buffer): { name?: undefined; rows: AsyncIterable<strin
   return [];
 }
 
+const columnCount = (header?: Header) => Object.keys(header?.places ?? {}).length;
+
+/** Not a blank line, a line of totals, or the headings again on a new page. */
+function isAboutProvider(cells: string[], { headings }: Header): boolean {
+  const first = cells.find(Boolean);
+  return (
+    first !== undefined && !/^(sub)?total(es| general)?:?$/i.test(first) && cells.join() !== headings.join()
+  );
+}
+
 async function readRows(bytes: Buffer): Promise<TableRow[]> {
   const isWorkbook = bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
   const table: TableRow[] = [];
@@ -64,8 +74,9 @@ async function readRows(bytes: Buffer): Promise<TableRow[]> {
       // A spreadsheet keeps a phone as text with `'600…` or `="600…"`.
       const cells = raw.map((cell) => cleanCell(cell).replace(/^'(?=[+\d-])|^="(.*)"$/, '$1'));
       const heading = recogniseHeader(cells);
-      if (heading) header = heading;
-      else if (header && cells.some(Boolean))
+      // `Taxi 12; Activo` could pass for headings, so only a row with more of them takes over.
+      if (heading && columnCount(heading) > columnCount(header)) header = heading;
+      else if (header && isAboutProvider(cells, header))
         requireRoom(
           table.push({
             sheet,
