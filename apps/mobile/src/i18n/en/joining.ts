@@ -11,7 +11,7 @@ export const joining = {
     mailed_other: 'We have mailed {{count}} codes. They last 7 days.',
     members: 'Already in your team: {{list}}',
     mistyped: 'Left out, as not an address: {{list}}',
-    unsent: 'Give these people their code yourself:',
+    unsent: 'Not mailed so far. You can also hand out these codes yourself:',
     copy: 'Copy codes',
   },
   claim: {

@@ -14,7 +14,7 @@ export const joining: Translation<typeof english> = {
     mailed_other: 'Hemos enviado {{count}} códigos por correo. Duran 7 días.',
     members: 'Ya en tu equipo: {{list}}',
     mistyped: 'Se omite por no ser una dirección: {{list}}',
-    unsent: 'Dales tú el código a estas personas:',
+    unsent: 'Aún sin enviar. También puedes dar tú estos códigos:',
     copy: 'Copiar códigos',
   },
   claim: {

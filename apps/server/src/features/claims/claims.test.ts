@@ -4,6 +4,7 @@ import { claimsApi } from '@taxi/domain/api/claims';
 import { directoryApi } from '@taxi/domain/api/directory';
 import { jobLinksApi } from '@taxi/domain/api/job-links';
 import { jobsApi } from '@taxi/domain/api/jobs';
+import { membersApi } from '@taxi/domain/api/orgs';
 import { vehiclesApi } from '@taxi/domain/api/vehicles';
 import { MINUTE } from '@taxi/domain/common/time';
 import { afterAll, expect, test } from 'vitest';
@@ -159,7 +160,14 @@ test('a provider with an account gains the jobs, their prices and their months, 
     skipped: [{ code: 'has_account' }],
   });
 
-  await advance(dispatcher, await dispatcher.call(jobsApi.get, { params: waiting }), 'accepted');
+  await dispatcher.call(membersApi.update, {
+    params: dispatcher,
+    body: { drives: true, onDuty: true, defaultVehicleId: vehicle.id },
+  });
+  const { version } = await dispatcher.call(jobsApi.get, { params: waiting });
+  expect(await dispatcher.call(jobsApi.take, { params: waiting, body: { version } })).toMatchObject({
+    driverId: dispatcher.id,
+  });
   await riding.drive(...RIDE.slice(1));
   await assigned.drive(...RIDE);
   await server.passTime(2 * MINUTE);

@@ -9,7 +9,7 @@ import { type Handover, handOverLedgers } from '../billing';
 import { searchRows } from '../jobs';
 
 /** Few, since each brings hundreds of positions. */
-const JOBS_AT_ONCE = 3;
+const JOBS_AT_ONCE = 2;
 const LONGEST_RUN_MS = 20 * SECOND;
 const RIDE_STATUSES = JobStatus.options.filter(isRide);
 
@@ -37,8 +37,8 @@ const MOVES = [
   `insert into vehicles (id, org_id, plate, plate_key, model, seats, active)
     select gen_random_uuid(), $2, plate, plate_key, model, seats, ${holdsOne('vehicle_id')}
     from vehicles old where org_id = $1 on conflict do nothing`,
-  `update location_pings set member_id = ${twinOf('member_id')}
-    where member_id in (select id from members where org_id = $1) and job_id = any($3::uuid[])
+  `update location_pings set member_id = twin.id from members old join members twin using (user_id)
+    where old.org_id = $1 and twin.org_id = $2 and member_id = old.id and job_id = any($3::uuid[])
       and at >= (select min(created_at) from jobs where id = any($3::uuid[]))`,
   `update jobs set provider_org_id = $2, version = version + 1, driver_id = ${twinOf('driver_id')},
       vehicle_id = (select twin.id from vehicles old join vehicles twin using (plate_key)
