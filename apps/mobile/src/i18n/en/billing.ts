@@ -33,6 +33,7 @@ export const billing = {
       office: 'Tell the client before the ride: the driver will collect the rest.',
       driver: 'Tell the client before setting off, and collect the rest at the end.',
     },
+    clients: 'Client: {{amount}}',
     paidByClient: 'Paid by the client',
     paidByClients: 'Paid by clients',
     paidByCompany: 'Paid by the company',

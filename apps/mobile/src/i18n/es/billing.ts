@@ -36,6 +36,7 @@ export const billing: Translation<typeof english> = {
       office: 'Avisa al cliente antes del viaje: el conductor le cobrará el resto.',
       driver: 'Avisa al cliente antes de salir y cóbrale el resto al terminar.',
     },
+    clients: 'Cliente: {{amount}}',
     paidByClient: 'Pagado por el cliente',
     paidByClients: 'Pagado por clientes',
     paidByCompany: 'A cargo de la compañía',

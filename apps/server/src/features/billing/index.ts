@@ -16,7 +16,6 @@ import { registerStatementRoutes } from './statement-routes';
 import { registerTariffRoutes } from './tariff-routes';
 import { repriceMovedJob } from './tariffs';
 
-export { holdAgreedTariffs } from './agreements';
 export { payerFor, requireCustomer } from './customers';
 export { type Handover, handOverLedgers, handOverTariffs } from './hand-over';
 export { accountRecords } from './records';

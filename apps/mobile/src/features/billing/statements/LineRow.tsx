@@ -128,11 +128,13 @@ export const LineRow = memo(function LineRow({
           />
           <Compared
             declared={euros(line.fareEur)}
-            isMarked={line.warnings.includes('fare_differs')}
+            isMarked={line.warnings.includes('fare_differs') || line.warnings.includes('price_differs')}
             expected={
-              line.tariffFareEur !== null &&
-              line.tariffFareEur !== line.fareEur &&
-              t('figures.tariff', { value: euros(line.tariffFareEur) })
+              line.collectedEur !== 0
+                ? t('price.clients', { amount: euros(line.collectedEur) })
+                : line.tariffFareEur !== null &&
+                  line.tariffFareEur !== line.fareEur &&
+                  t('figures.tariff', { value: euros(line.tariffFareEur) })
             }
           />
           {total}

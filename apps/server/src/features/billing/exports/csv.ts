@@ -16,15 +16,10 @@ export async function* tableCsv<Row>(
     record_delimiter: 'windows',
     escape_formulas: true,
     // Opened under the other region's settings, a bare comma or semicolon would start a cell of the user's text.
-    quoted_match: /[,;\t\r\n]/,
+    quoted_match: /[;\t\r\n]|^(?!-?\d+,\d+$)[^,]*,/,
     cast: {
-      number: (value, { column }) => ({
-        value: (columns[Number(column)]?.type === 'money' ? value.toFixed(2) : String(value)).replace(
-          '.',
-          decimal,
-        ),
-        quoted_match: null,
-      }),
+      number: (value, { column }) =>
+        (columns[Number(column)]?.type === 'money' ? value.toFixed(2) : String(value)).replace('.', decimal),
     },
   };
 
