@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { api, queryClient, useMember } from '@/sync';
 
 async function fetchObstacles() {
-  const { demo } = await queryClient.ensureQueryData({
+  const { demo } = await queryClient.query({
+    staleTime: 'static',
     queryKey: ['config'],
     queryFn: () => api(systemApi.config),
   });

@@ -34,7 +34,7 @@ const insertsByShape = new Map<string, string>();
 
 /** Names its columns, so that one added by a newer version takes its default. `$` stands for the parameter. */
 function insertOf(table: keyof Tables, row: object): string {
-  const fields = Object.keys(row).filter((field) => row[field as keyof object] !== undefined);
+  const fields = Object.keys(row).filter((field) => (row as Record<string, unknown>)[field] !== undefined);
   const shape = `${table} ${fields.join()}`;
   let text = insertsByShape.get(shape);
   if (!text) {

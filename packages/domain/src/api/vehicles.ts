@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { optionalText, text } from '../common/fields';
+import { optionalText } from '../common/fields';
 import { Equipment, MAX_SEATS, Plate, Vehicle } from '../orgs/model';
 import { ById, endpoint, pageOf, PageQuery } from './endpoint';
 

@@ -81,7 +81,8 @@ export function entriesOf(job: ChargedJob, stored: readonly Entry[], closedThrou
     facts: null,
     ...charge,
   });
-  const first = (charges[0] ??= next());
+  const first = charges.at(0) ?? next();
+  charges[0] = first;
 
   const missing = (key: keyof Amounts) =>
     toEuros(owedCents(charge, adjustments, key) - centsOf([...charges, ...adjustments], (one) => one[key]));

@@ -6,8 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getTimeZone } from 'react-native-localize';
-import { JobList } from '@/features/job';
-import { JobWorkspace } from '@/features/job';
+import { JobList, JobWorkspace } from '@/features/job';
 import { useJobs, useLinks, useMember } from '@/sync';
 import {
   Button,

@@ -1,4 +1,4 @@
-import { type ChildProcess, fork } from 'node:child_process';
+import { fork } from 'node:child_process';
 import { dirname } from 'node:path';
 import { SECOND } from '@taxi/domain/common/time';
 import { routingProcessFile } from '../../paths';
@@ -20,7 +20,7 @@ export interface EngineAnswer {
 const LOOK_FOR_GRAPH_MS = 2 * SECOND;
 
 function startProcess(graph: string) {
-  const child: ChildProcess = fork(routingProcessFile, [JSON.stringify(serviceConfig(tilesOf(graph)))], {
+  const child = fork(routingProcessFile, [JSON.stringify(serviceConfig(tilesOf(graph)))], {
     cwd: dirname(routingProcessFile),
     execArgv: routingProcessFile.endsWith('.ts') ? ['--import', 'tsx'] : [],
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
@@ -32,8 +32,8 @@ function startProcess(graph: string) {
   child.on('error', stop);
   child.on('message', ({ id, result }: EngineAnswer) => waiting.get(id)?.resolve(result));
   child.on('close', (code, signal) => {
-    for (const { reject } of waiting.values())
-      reject(new Error(`The routing process ended (${signal ?? code}).`));
+    for (const asked of waiting.values())
+      asked.reject(new Error(`The routing process ended (${signal ?? code}).`));
   });
 
   const ask: Engine['ask'] = (action, request, signal) => {

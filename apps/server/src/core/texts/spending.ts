@@ -2,14 +2,14 @@ import { phoneNumbers } from '@taxi/domain/common/phone';
 import { Refusal } from '@taxi/domain/common/refusals';
 import { DAY, type Instant } from '@taxi/domain/common/time';
 import type { TextFailure } from '@taxi/domain/texts/outcomes';
-import { type NumberType, parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import { type PhoneNumberType, parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import type { Database } from '../../db/database';
 import { spend } from '../../runtime/limits';
 import type { TextConfig } from '../../settings/texts';
 
 // Premium-rate and shared-cost numbers are left out: whoever owns one earns from each call to it.
-const TEXTABLE: NumberType[] = ['MOBILE', 'FIXED_LINE_OR_MOBILE'];
-const CALLABLE: NumberType[] = [...TEXTABLE, 'FIXED_LINE'];
+const TEXTABLE: PhoneNumberType[] = ['MOBILE', 'FIXED_LINE_OR_MOBILE'];
+const CALLABLE: PhoneNumberType[] = [...TEXTABLE, 'FIXED_LINE'];
 /** Courtesies stop at this share of a cap, so that a busy day leaves enough to wake someone at night. */
 const COURTESY_SHARE = 0.8;
 

@@ -4,9 +4,8 @@ import { adjustmentOf, adjustmentRefusal, jobIdOf } from '@taxi/domain/billing/l
 import { type Ledger, lineOf } from '@taxi/domain/billing/lines';
 import { type JobLines, type StatementLine, totalsOf } from '@taxi/domain/billing/statement';
 import { enforce, found, Refusal } from '@taxi/domain/common/refusals';
-import { canSeeJob } from '@taxi/domain/jobs/visibility';
+import { canSeeJob, sideOf } from '@taxi/domain/jobs/visibility';
 import type { Actor } from '@taxi/domain/orgs/access';
-import { sideOf } from '@taxi/domain/jobs/visibility';
 import type { Context } from '../../context';
 import { bulkWrite } from '../../db/bulk-write';
 import type { Executor, Transaction } from '../../db/database';

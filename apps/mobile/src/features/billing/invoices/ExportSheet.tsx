@@ -23,9 +23,10 @@ export function ExportSheet({ onClose }: { onClose: () => void }) {
   const download = useDownload((query: { from: string; to: string }) =>
     apiFile(invoicesApi.export, { query }),
   );
-  const { submit } = useSubmit(form, (query) =>
-    Promise.resolve(download.mutate(query, { onSuccess: onClose })),
-  );
+  const { submit } = useSubmit(form, (query) => {
+    download.mutate(query, { onSuccess: onClose });
+    return Promise.resolve();
+  });
   const formats = (['xlsx', 'csv'] as const).map((value) => ({
     value,
     label: t(`billing:statements.file.${value}`),

@@ -78,8 +78,10 @@ export function InvoiceForm({ of, onClose }: { of: Subject & Partial<Invoice>; o
   async function attach() {
     const file = await pickFile([EXPORT_TYPES.pdf]);
     if (!file) return;
-    if (file.size > MAX_INVOICE_PDF_BYTES)
-      return form.setError('pdf', { message: t('invoice.tooLarge', { limit: MAX_INVOICE_PDF_BYTES / 1e6 }) });
+    if (file.size > MAX_INVOICE_PDF_BYTES) {
+      form.setError('pdf', { message: t('invoice.tooLarge', { limit: MAX_INVOICE_PDF_BYTES / 1e6 }) });
+      return;
+    }
     pdf.field.onChange(await file.base64());
     form.clearErrors('pdf');
     setFileName(file.name);

@@ -70,9 +70,12 @@ export function Holidays({ control }: Props) {
   const { t } = useTranslation('billing');
   const calendar = useCalendar();
   const { value: holidays, onChange } = useController({ control, name: 'holidays' }).field;
-  const { field: typed, fieldState } = useController({ control, name: 'typedHolidays' });
+  const {
+    field: { ref, value: typed, onChange: setTyped },
+    fieldState,
+  } = useController({ control, name: 'typedHolidays' });
   const [wasAdded, setWasAdded] = useState(false);
-  const read = calendar.readHolidays(typed.value);
+  const read = calendar.readHolidays(typed);
   const error =
     (wasAdded || fieldState.invalid) && read.unreadable.length > 0
       ? t('tariffs.notADay', { typed: read.unreadable.join(', ') })
@@ -81,7 +84,7 @@ export function Holidays({ control }: Props) {
   /** What cannot be read stays in the field, to be mended. */
   function add() {
     onChange(withHolidays(holidays, read.holidays));
-    typed.onChange(read.unreadable.join(', '));
+    setTyped(read.unreadable.join(', '));
     setWasAdded(read.unreadable.length > 0);
   }
 
@@ -90,15 +93,15 @@ export function Holidays({ control }: Props) {
       <RegionHolidays control={control} />
       <Input
         optional
-        ref={typed.ref}
+        ref={ref}
         label={t('tariffs.holidays')}
         hint={t('tariffs.holidaysHint')}
-        value={typed.value}
+        value={typed}
         error={error}
-        onChangeText={typed.onChange}
+        onChangeText={setTyped}
         onSubmitEditing={add}
       />
-      {typed.value.trim() !== '' && (
+      {typed.trim() !== '' && (
         <Row>
           <Button label={t('tariffs.addHolidays')} onPress={add} />
         </Row>

@@ -116,7 +116,7 @@ export function StepTimeSheet({ job, onClose }: JobSheetProps) {
     changeJob(ridesApi.setStepTime, {
       params: { id: job.id },
       body: { ...typed, version: job.version },
-    }).then(onClose, (error) => stayOpenOnConflict(job.id, error)),
+    }).then(onClose, (error: unknown) => stayOpenOnConflict(job.id, error)),
   );
   return (
     <FormSheet

@@ -70,16 +70,17 @@ export function useRequestForm<Output extends RequestDetails>({
 
   // Once the driver is there, a changed pickup must not hold up the other changes.
   const [unusedPickup, setUnusedPickup] = useState<string | null>(null);
+  const isPickupLocked = editing?.isPickupLocked;
+  const [wasPickupLocked, setWasPickupLocked] = useState(isPickupLocked);
+  if (isPickupLocked !== wasPickupLocked) {
+    setWasPickupLocked(isPickupLocked);
+    const typed = form.getValues();
+    const fields = ['pickupAddress', 'pickupLat', 'pickupLng'] as const;
+    const isUnused = isPickupLocked && fields.some((field) => typed[field] !== initial[field]);
+    setUnusedPickup(isUnused ? typed.pickupAddress : null);
+    if (isUnused) setPinning(null);
+  }
   const putPickupBack = useEffectEvent(() => {
-    const { pickupAddress, pickupLat, pickupLng } = form.getValues();
-    if (
-      pickupAddress === initial.pickupAddress &&
-      pickupLat === initial.pickupLat &&
-      pickupLng === initial.pickupLng
-    )
-      return;
-    setUnusedPickup(pickupAddress);
-    setPinning(null);
     setPin('pickup', {
       lat: initial.pickupLat,
       lng: initial.pickupLng,
@@ -88,10 +89,9 @@ export function useRequestForm<Output extends RequestDetails>({
     });
     form.setValue('pickupAddress', initial.pickupAddress);
   });
-  const isPickupLocked = editing?.isPickupLocked;
   useEffect(() => {
-    if (isPickupLocked) putPickupBack();
-  }, [isPickupLocked]);
+    if (unusedPickup !== null) putPickupBack();
+  }, [unusedPickup]);
 
   function remember(unanswered: Unanswered | null) {
     form.setValue('unanswered', unanswered);
@@ -115,7 +115,10 @@ export function useRequestForm<Output extends RequestDetails>({
       ...error,
       field: error.field.replace('Lat', 'Address').replace('.lat', '.address'),
     }));
-    if (errors.length > 0) return showSaveError(form, { errors: shown });
+    if (errors.length > 0) {
+      showSaveError(form, { errors: shown });
+      return;
+    }
 
     const details = await withAgreedTime(typed);
     const leave = details && (await save(details, { unanswered: form.getValues('unanswered'), remember }));

@@ -78,9 +78,7 @@ type Base = Pick<ProviderChanges, 'baseLabel' | 'baseLat' | 'baseLng'>;
 function baseAtPosition(lat: string, lng: string, both: string, town: string): Base | RowFault {
   const value = lat || lng ? `${lat}; ${lng}` : both;
   const plain = { lat: parseNumber(lat), lng: parseNumber(lng) };
-  const point: Point | undefined = Number.isNaN(plain.lat + plain.lng)
-    ? findCoordinates(value)?.point
-    : plain;
+  const point = Number.isNaN(plain.lat + plain.lng) ? findCoordinates(value)?.point : plain;
   if (!point || point.lat === 0 || Math.abs(point.lat) > 90 || Math.abs(point.lng) > 180)
     return { code: 'bad_position', value };
   if (isInSpain({ lat: point.lng, lng: point.lat })) return { code: 'swapped_position', value };

@@ -25,7 +25,7 @@ function pointIn(geometry: unknown): string[] {
 }
 
 const asCell = (value: unknown) =>
-  value === null || value instanceof Uint8Array ? '' : String(value as string);
+  typeof value === 'string' || typeof value === 'number' || typeof value === 'bigint' ? String(value) : '';
 
 function* layerRows(database: sqlite.Database): Generator<SourceRow> {
   const layers = database.all(

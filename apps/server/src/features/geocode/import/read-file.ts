@@ -24,7 +24,10 @@ async function* plainRows(path: string): AsyncGenerator<SourceRow> {
   const { size } = await stat(path);
   if (size > MAX_FILE_BYTES) throw new Error(`it is over ${MAX_FILE_BYTES / 1e9} GB; split it`);
   const bytes = await startOf(path);
-  if (bytes.toString('latin1').startsWith('SQLite format 3')) return yield* geoPackageRows(path);
+  if (bytes.toString('latin1').startsWith('SQLite format 3')) {
+    yield* geoPackageRows(path);
+    return;
+  }
   const encoding = getBOMEncoding(bytes) ?? ((await isUtf8(path)) ? 'utf-8' : 'windows-1252');
   const start = new TextDecoder(encoding).decode(bytes, { stream: true });
   if (start.includes('\0')) throw new Error('it is not text; unpack it, or save it as CSV');

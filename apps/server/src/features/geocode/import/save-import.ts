@@ -14,7 +14,7 @@ interface NewImport {
   credit: string | null;
   /** The name of a map extract, or null for address files. */
   extract: string | null;
-  batches(): Iterable<string> | AsyncIterable<string>;
+  batches: () => Iterable<string> | AsyncIterable<string>;
 }
 
 interface Saving {
@@ -83,7 +83,8 @@ async function complete(tx: Transaction, { id, extract }: NewImport & { id: stri
 async function sweep(db: Database, importId: string): Promise<void> {
   const unfinished = db.sql.selectFrom('addressImports').select('id').where('revision', 'is', null);
   if (!(await unfinished.where('id', '=', importId).executeTakeFirst())) return;
-  for (let after = ''; ; await setImmediate()) {
+  for (let after = ''; ;) {
+    await setImmediate();
     const [end] = await db.prepared<{ importId: string; id: string }>(
       `select import_id as "importId", id from addresses
        where (import_id, id) > ($1, $2) order by import_id, id offset ${ROWS_PER_DELETE} limit 1`,

@@ -53,7 +53,8 @@ async function fetchWhole(url: string, path: string, report: Report): Promise<vo
   let most = await sizeOf(path);
   for (let fruitless = 1; ; fruitless++) {
     try {
-      return await fetchRest(url, path, report);
+      await fetchRest(url, path, report);
+      return;
     } catch (error) {
       const size = await sizeOf(path);
       if (size > most) [most, fruitless] = [size, 0];
