@@ -21,7 +21,7 @@ export function allowedNumber(
 ): { number: string } | TextFailure {
   const usable = phoneNumbers(typed)
     .flatMap(({ international }) => parsePhoneNumberFromString(international ?? '') ?? [])
-    .filter((number) => (isCall ? CALLABLE : TEXTABLE).includes(number.getType()));
+    .filter((number) => (isCall ? CALLABLE : TEXTABLE).some((type) => type === number.getType()));
   if (usable.length === 0) return 'bad_number';
   return usable.find(({ country }) => country && countries.has(country)) ?? 'country_not_allowed';
 }

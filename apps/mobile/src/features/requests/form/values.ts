@@ -216,8 +216,7 @@ export function changedDetails(before: RequestDetails, after: RequestDetails): P
   return changes;
 }
 
-export const addressOf = (values: RequestValues, stop: Stop) =>
-  get(values, fieldOf(stop, 'Address')) as string;
+export const addressOf = (values: RequestValues, stop: Stop): string => get(values, fieldOf(stop, 'Address'));
 
 export function pointOf(values: Partial<RequestValues>, stop: Stop): Point | null {
   const [lat, lng] = (['Lat', 'Lng'] as const).map((axis): unknown => get(values, fieldOf(stop, axis)));
