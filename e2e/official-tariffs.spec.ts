@@ -26,6 +26,8 @@ test("a region's tariff prices a ride, which then shows on the provider's scorec
   await press(provider, 'Remove 6 Jan');
   await press(provider, 'Save');
   await expect(provider.getByText('In force')).toBeVisible();
+  for (const fact of ['€20.00/h', '+ Airport'])
+    await expect(provider.getByText(fact, { exact: true })).toBeVisible();
   await expect(provider.getByText(/23\sApr/)).not.toContainText(/6\sJan/);
 
   const job = await team.job('passenger_on_board');

@@ -71,6 +71,7 @@ function useFactsOf() {
         [t('tariffs.weekendDays'), list(terms.weekendDays.map(calendar.weekday))],
         [t('tariffs.holidays'), days(terms.holidays)],
         [t('tariffs.vatPercent'), `${number(terms.vatPercent)} %`],
+        ...rareFacts(terms),
       ],
     };
   };

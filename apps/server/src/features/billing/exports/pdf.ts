@@ -16,12 +16,11 @@ import {
   write,
 } from '../../route-sheet';
 import { drawSheets, fieldRow, sectionHeading } from '../../route-sheet';
-import { groupBy, inSlices } from '../../../runtime/slices';
+import { groupBy } from '../../../runtime/slices';
 import { accountKey } from '../summary';
 import { remarksOf } from './tables';
 import { WORDS } from './words';
 
-const LINES_PER_TURN = 10;
 const TEXT_COLUMNS = 3;
 const WIDTHS = [50, 76, 160, 35, 50, 45, 45, 50];
 
@@ -124,11 +123,11 @@ function pagesOf(pdf: Pdf, { month }: Statement, language: Language) {
     ];
   }
 
-  async function* account(parties: Account, lines: StatementLine[]) {
+  function* account(parties: Account, lines: StatementLine[]) {
     const state = `${words.state}: ${parties.closed ? words.closed : words.open}`;
     let y = tableRow(pdf, titles, roomFor(pdf, opening(state, parties, parties.totals), 60), true);
-    for await (const batch of inSlices(lines, LINES_PER_TURN)) {
-      for (const line of batch) y = nextRow(lineCells(line), y);
+    for (const line of lines) {
+      y = nextRow(lineCells(line), y);
       yield;
     }
     nextRow([words.total, '', '', '', ...sumCells(parties.totals)], y, true);
