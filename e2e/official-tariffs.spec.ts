@@ -45,7 +45,7 @@ test("a region's tariff prices a ride, which then shows on the provider's scorec
   await press(company, 'Scorecards');
   const row = company.getByRole('button', { name: /Answered: 100%.*Cost per km: €1\.40/ });
   await expect(row).toBeVisible();
-  await expectAccessible(company);
+  await expectAccessible(company, 'scorecards');
   await row.click();
   await expect(company.getByRole('button', { name: 'Show all' })).toBeVisible();
   const download = company.waitForEvent('download');

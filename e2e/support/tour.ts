@@ -32,6 +32,7 @@ export const TOUR: Record<TourRole, Record<string, Stop>> = {
     statements: { path: '/statements', press: ['Download'] },
     team: { path: '/team?tab=links', press: ['Link a provider'] },
     integrations: { path: '/integrations', press: [/^Change the waits/] },
+    providers: { path: '/providers', press: ['Import a spreadsheet', 'Add a provider'] },
     scorecards: { path: '/scorecards' },
     keys: { path: '/integrations?tab=keys', press: ['New key'] },
     webhooks: { path: '/integrations?tab=webhooks', press: ['New webhook'] },

@@ -37,8 +37,9 @@ export function useNavigationItems() {
       !(name === 'my-month' && keepsAccounts) &&
       (name !== 'plan' || hasFleet || path === href),
   );
+  const section = path === '/scorecards' ? '/providers' : path;
   // A job has no place of its own in the navigation, and belongs with the role's list of them.
-  const currentHref = destinations.find(({ name }) => path.startsWith(`/${name}`))?.href ?? homeOf(member);
+  const currentHref = destinations.find(({ name }) => section.startsWith(`/${name}`))?.href ?? homeOf(member);
   const counts: Partial<Record<string, number>> = { attention, inbox: incoming, tariffs: tariffChanges };
 
   return destinations.map((destination) => ({

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { Id } from '../common/fields';
 import { ProviderQuote } from '../directory/ranking';
 import { MAX_STOPS, NewStop, RequestDetails } from '../jobs/inputs';
+import { Job } from '../jobs/model';
 import { Arrival } from '../roads/arrival';
 import { RouteLine, Trip } from '../roads/trip';
 import { ById, endpoint } from './endpoint';
@@ -16,6 +17,7 @@ export const QuoteRequest = RequestDetails.pick({
   scheduledAt: true,
 }).extend({
   including: Id.optional().describe('A provider to price even if it is paused or out of its area.'),
+  customerId: Id.nullish().describe('For a dispatcher: the saved customer whose tariff applies.'),
   stops: z
     .array(NewStop.pick({ lat: true, lng: true }))
     .max(MAX_STOPS)
@@ -25,6 +27,9 @@ export type QuoteRequest = z.infer<typeof QuoteRequest>;
 
 export const Quote = Trip.extend({
   line: RouteLine,
+  ownPrices: Job.pick({ tariff: true, baseLegs: true, timeZone: true, passengers: true })
+    .optional()
+    .describe('For a dispatcher: what the job would be priced by.'),
   providers: z
     .array(ProviderQuote)
     .describe(

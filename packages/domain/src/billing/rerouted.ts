@@ -1,6 +1,6 @@
 import { fixedPriceAfter } from '../jobs/changes/price';
 import { destinationOf, type Job, pickupOf } from '../jobs/model';
-import { destinationFields } from '../jobs/stops';
+import { destinationFields, isSameSpot } from '../jobs/stops';
 import type { Trip } from '../roads/trip';
 import { estimateBaseLegs } from './base-legs';
 
@@ -8,8 +8,13 @@ import { estimateBaseLegs } from './base-legs';
 export function reroutedJob(job: Job, places: Partial<Job>, quote: Trip): Job {
   const moved = { ...job, ...places };
   const ends = { pickup: pickupOf(moved), destination: destinationOf(moved) };
+  const hasMoved =
+    !isSameSpot(ends.pickup, pickupOf(job)) || !isSameSpot(ends.destination, destinationOf(job));
   const baseLegs =
-    places.baseLegs ?? (job.baseLegs && estimateBaseLegs(job.tariff, { base: job.baseLegs.base, ...ends }));
+    places.baseLegs ??
+    (job.baseLegs && hasMoved
+      ? estimateBaseLegs(job.tariff, { base: job.baseLegs.base, ...ends })
+      : job.baseLegs);
   return { ...moved, quote, baseLegs, fixedPriceEur: fixedPriceAfter(job, moved) };
 }
 

@@ -1,3 +1,4 @@
+import { customersApi } from '@taxi/domain/api/accounts';
 import { directoryApi } from '@taxi/domain/api/directory';
 import { holidaysApi } from '@taxi/domain/api/holidays';
 import { jobsApi } from '@taxi/domain/api/jobs';
@@ -36,6 +37,18 @@ test('the km from the base are quoted, follow a moved pickup, and stay when the 
     body: { pickupLat: 40.3, pickupLng: -3.7, version: job.version },
   });
   expect(edited.baseLegs?.fromBaseKm).toBe(29.3);
+});
+
+test("a dispatcher's quote takes the tariff of their own customer", async () => {
+  const [{ dispatcher }, stranger] = [await buildWorld(server), await buildWorld(server)];
+  const { id: customerId } = await dispatcher.call(customersApi.create, {
+    body: { name: 'Hotel Sol', taxId: 'B12345674' },
+  });
+  const supplements = [{ name: 'Large car', amountEur: 7, fromPassengers: 5 }];
+  await setTariff(dispatcher, { customerId, minimumEur: 900, supplements });
+  const body = { ...requestDetails(), passengers: 5, customerId };
+  expect((await dispatcher.call(roadsApi.quote, { body })).providers).toMatchObject([{ fareEur: 907 }]);
+  expect((await stranger.dispatcher.send(roadsApi.quote, { body })).ok).toBe(false);
 });
 
 test("a ticked supplement is part of the tariff's fare on the statement, until it is unticked", async () => {

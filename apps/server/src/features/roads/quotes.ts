@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { roadsApi } from '@taxi/domain/api/roads';
+import { type Quote, roadsApi } from '@taxi/domain/api/roads';
+import { payerOf } from '@taxi/domain/billing/charge';
 import { found } from '@taxi/domain/common/refusals';
 import { baseOf } from '@taxi/domain/directory/coverage';
 import { type Demand, demandOf } from '@taxi/domain/directory/fit';
@@ -10,7 +11,7 @@ import type { Trip } from '@taxi/domain/roads/trip';
 import type { Context } from '../../context';
 import { loadProfile } from '../../core/providers';
 import { PATIENCE_MS } from '../../core/roads';
-import { tariffFor } from '../billing';
+import { payerFor, requireCustomer, tariffFor } from '../billing';
 import { rankProviders } from '../directory';
 
 /** Gives a new job its quote, and renews it when an edit moves a place or finds it still an estimate. */
@@ -32,13 +33,16 @@ export function registerQuotes(context: Context): void {
     providerOrgId: string,
     { at: scheduledAt, passengers, pickup, destination }: Demand,
     trip: Trip,
-  ): Promise<ProviderQuote> {
+    customerId?: string | null,
+  ): Promise<Pick<Quote, 'providers' | 'ownPrices'>> {
     const { name, timeZone } = found(await organisations.get(providerOrgId));
-    const tariff = await tariffFor(db, providerOrgId, null, scheduledAt);
+    const payer = customerId && (await payerFor(db, await requireCustomer(db, providerOrgId, customerId)));
+    const tariff = await tariffFor(db, providerOrgId, payer ? payerOf(payer) : null, scheduledAt);
     const base = baseOf(await loadProfile(db, providerOrgId));
-    const baseLegs = base && (await roads.baseLegs(tariff, { base, pickup, destination }, PATIENCE_MS.write));
-    const fareEur = expectedFareEur({ tariff, scheduledAt, timeZone, passengers, baseLegs }, trip);
-    return {
+    const baseLegs = base && (await roads.baseLegs(tariff, { base, pickup, destination }, PATIENCE_MS.list));
+    const ownPrices = { tariff, timeZone, passengers, baseLegs };
+    const fareEur = expectedFareEur({ ...ownPrices, scheduledAt }, trip);
+    const own: ProviderQuote = {
       providerOrgId,
       name,
       approachKm: null,
@@ -48,15 +52,24 @@ export function registerQuotes(context: Context): void {
       record: null,
       shortfalls: [],
     };
+    return { providers: [own], ownPrices };
   }
 
   api.handle(roadsApi.quote, async ({ actor, body, now }) => {
     const demand = demandOf(body, now);
     const route = roads.route(placesOf(body), PATIENCE_MS.screen);
-    const providers =
+    const prices =
       actor.role === 'operator'
-        ? await rankProviders(context, actor.orgId, { ...demand, including: body.including }, route, now)
-        : [await ownQuote(actor.orgId, demand, await route)];
-    return { ...(await route), providers };
+        ? {
+            providers: await rankProviders(
+              context,
+              actor.orgId,
+              { ...demand, including: body.including },
+              route,
+              now,
+            ),
+          }
+        : await ownQuote(actor.orgId, demand, await route, body.customerId);
+    return { ...(await route), ...prices };
   });
 }

@@ -93,7 +93,7 @@ export function createTypesetter(pdf: PDFKit.PDFDocument, usualFile: string) {
         [line, used] = ['', 0];
       }
       line += piece;
-      used += inkWidth + set(piece.slice(piece.trimEnd().length)).width;
+      used += piece === piece.trimEnd() ? inkWidth : set(piece).width;
     }
     yield set(line.trimEnd());
   }

@@ -87,7 +87,7 @@ export function ScorecardsScreen() {
 
   return (
     <Screen
-      back="/overview"
+      back="/providers"
       layout="page"
       title={t('title')}
       actions={

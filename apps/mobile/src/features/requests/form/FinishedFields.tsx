@@ -1,14 +1,15 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { quoteJob } from '@taxi/domain/billing/fare';
-import { usePhoneInPrices } from '@/features/billing';
+import { quoteJob, supplementsToTick } from '@taxi/domain/billing/fare';
 import { asTyped } from '@taxi/domain/common/typed-number';
 import { useFormat } from '@/i18n/use-format';
 import { useLanguage } from '@/i18n/use-language';
+import { SupplementChips } from '@/parts/job/SupplementChips';
 import { useMembers, useVehicles } from '@/sync';
 import { Button, ChoiceField, DateTimeField, Row, TextField } from '@/ui';
 import { TYPED_FIGURES } from './finished-values';
+import { useQuote } from './use-quote';
 import type { RequestControl } from './values';
 
 function CrewFields({ control }: { control: RequestControl }) {
@@ -50,22 +51,34 @@ function TariffFare({ control }: { control: RequestControl }) {
   const { euros } = useFormat();
   const language = useLanguage();
   const fare = useController({ control, name: 'fareEur' }).field;
-  const [customerId, boardedAt, typedKm, typedMin] = useWatch({
+  const [boardedAt, typedKm, typedMin] = useWatch({
     control,
-    name: ['customerId', 'boardedAt', 'distanceKm', 'waitingMin'],
+    name: ['boardedAt', 'distanceKm', 'waitingMin'],
   });
-  const prices = usePhoneInPrices(customerId, boardedAt);
+  const prices = useQuote(control).quote?.ownPrices;
+  const ticked = useController({ control, name: 'supplements' }).field;
   const distanceKm = TYPED_FIGURES.distanceKm.safeParse(typedKm).data;
   const waitingMin = TYPED_FIGURES.waitingMin.safeParse(typedMin).data ?? 0;
-  const quote = distanceKm !== undefined && quoteJob({ ...prices, boardedAt }, { distanceKm, waitingMin });
-  if (!quote || quote.fareEur === TYPED_FIGURES.fareEur.safeParse(fare.value).data) return null;
+  if (!prices) return null;
+  const quote =
+    distanceKm !== undefined &&
+    quoteJob({ ...prices, boardedAt }, { distanceKm, waitingMin, supplements: ticked.value });
   return (
-    <Row>
-      <Button
-        label={t('useTariff', { fare: euros(quote.fareEur) })}
-        onPress={() => fare.onChange(asTyped(quote.fareEur, language, 2))}
+    <>
+      <SupplementChips
+        supplements={supplementsToTick(prices)}
+        ticked={ticked.value}
+        onChange={ticked.onChange}
       />
-    </Row>
+      {quote && quote.fareEur !== TYPED_FIGURES.fareEur.safeParse(fare.value).data && (
+        <Row>
+          <Button
+            label={t('useTariff', { fare: euros(quote.fareEur) })}
+            onPress={() => fare.onChange(asTyped(quote.fareEur, language, 2))}
+          />
+        </Row>
+      )}
+    </>
   );
 }
 

@@ -2,15 +2,14 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { capExcess } from '@taxi/domain/billing/checks';
+import { reroutedJob } from '@taxi/domain/billing/rerouted';
 import { splitFare } from '@taxi/domain/billing/split';
 import type { Job } from '@taxi/domain/jobs/model';
 import { expectedFareEur } from '@taxi/domain/roads/quote';
-import { usePhoneInPrices } from '@/features/billing';
 import { typedNumber } from '@taxi/domain/common/typed-number';
 import { useFormat } from '@/i18n/use-format';
 import { ClientsPart } from '@/parts/job/ClientsPart';
 import { useTripText } from '@/parts/roads/TripMarks';
-import { useInstant } from '@/parts/use-instant';
 import { useMember } from '@/sync';
 import { Banner, Column, Row, Text } from '@/ui';
 import { useProviderChoice } from './provider-choice';
@@ -24,23 +23,24 @@ export function QuoteSummary({ control, job }: { control: RequestControl; job?: 
   const { t } = useTranslation(['roads', 'billing']);
   const { euros, km } = useFormat();
   const tripText = useTripText();
-  const { quote, isStale, isLoading } = useQuote(control);
+  const { quote, request, isStale, isLoading } = useQuote(control);
   const providerOrgId = useProviderChoice(control).chosen?.providerOrgId;
   const { orgId } = useMember();
-  const [typedEur, typedKm, scheduledAt, customerId] = useWatch({
+  const [typedEur, typedKm] = useWatch({
     control,
-    name: ['capEur', 'capKm', 'scheduledAt', 'customerId'],
+    name: ['capEur', 'capKm'],
   });
   const fixedPriceEur = TypedCap.parse(useWatch({ control, name: 'fixedPriceEur' }));
-  const now = useInstant();
-  const customersPrices = usePhoneInPrices(customerId, scheduledAt || null, customerId !== null);
   if (isLoading) return <Text color="textMuted">{t('calculating')}</Text>;
-  if (!quote) return null;
+  if (!quote || !request) return null;
 
   const offer = quote.providers.find((provider) => provider.providerOrgId === (providerOrgId ?? orgId));
-  const priced = job ?? (customerId === null ? undefined : { ...customersPrices, scheduledAt: now });
-  const byTariff = priced
-    ? expectedFareEur({ ...priced, scheduledAt: scheduledAt || priced.scheduledAt }, quote)
+  const { stops: _stops, scheduledAt, ...edited } = request;
+  const byTariff = job
+    ? expectedFareEur(
+        reroutedJob(job, { ...edited, scheduledAt: scheduledAt ?? job.scheduledAt }, quote),
+        quote,
+      )
     : (offer?.fareEur ?? null);
   const fareEur = fixedPriceEur ?? byTariff;
   const cap = { capEur: TypedCap.parse(typedEur), capKm: TypedCap.parse(typedKm) };
@@ -64,7 +64,7 @@ export function QuoteSummary({ control, job }: { control: RequestControl; job?: 
         </Text>
         <Text variant={fareEur === null ? 'small' : 'heading'} color={fareEur === null ? 'textMuted' : color}>
           {fareEur === null
-            ? (priced ?? offer) && t('noTariff')
+            ? (job ?? offer) && t('noTariff')
             : fixedPriceEur === null
               ? t('fare', { fare: euros(fareEur) })
               : t('billing:price.fixedAt', { price: euros(fareEur) })}

@@ -9,7 +9,7 @@ export const quoteRequestOf = ({ isForLater, scheduledAt, ...values }: RequestVa
     ...values,
     including: values.providerOrgId ?? undefined,
     stops: values.stops.filter(({ lat }) => lat !== null),
-    scheduledAt: (isForLater && scheduledAt) || null,
+    scheduledAt: (values.isFinished ? values.boardedAt : isForLater && scheduledAt) || null,
   }).data ?? null;
 
 /** The trip as typed so far. Nothing until both ends are known. */
@@ -18,6 +18,7 @@ export function useQuote(control: RequestControl) {
   const query = useQuery({ ...quoteQuery(body), placeholderData: keepPreviousData });
   return {
     quote: body ? query.data : undefined,
+    request: body,
     isStale: query.isPlaceholderData,
     isLoading: query.isLoading,
   };
