@@ -23,9 +23,11 @@ export const firebaseError = (status: number, errorCode: string, message = error
 /** Stands in for Google's token service and FCM v1. `failures` answer the next sends, in order. */
 export async function startFirebase() {
   const failures: Answer[] = [];
+  const key = { isRevoked: false };
   const messages: Record<string, unknown>[] = [];
   const { url, received } = await startReceiver(({ path, headers, body }) => {
     if (path === '/token') {
+      if (key.isRevoked) return { status: 400, json: { error: 'invalid_grant' } };
       const { scope } = verifyAssertion(new URLSearchParams(body.toString()).get('assertion') ?? '');
       return { status: 200, json: { access_token: `for ${scope}`, expires_in: 3599, token_type: 'Bearer' } };
     }
@@ -52,5 +54,5 @@ export async function startFirebase() {
     token_uri: `${url}/token`,
   };
   const env = { FCM_SERVICE_ACCOUNT_FILE: fileWith(JSON.stringify(account)), FCM_URL: url };
-  return { config: { account, url }, env, messages, failures, received };
+  return { config: { account, url }, env, key, messages, failures, received };
 }

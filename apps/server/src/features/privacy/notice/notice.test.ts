@@ -1,4 +1,6 @@
 import { expect, onTestFinished, test } from 'vitest';
+import { startReceiver } from '../../../../test/outside/loopback';
+import { createTwilio, twilioSettings } from '../../../../test/outside/twilio';
 import { startTestServer } from '../../../../test/server';
 
 async function serverWith(env) {
@@ -14,12 +16,20 @@ test("the notice needs no sign-in, names the operator as text, and comes in the 
   expect(english).toMatch(
     /Taxis &#60;b&#62;Sur.* runs this service.*datos@example.com.*erased after 60 days/s,
   );
-  expect(english).not.toContain('maps come from');
+  expect(english).not.toMatch(/maps come from|Twilio/);
 
   expect(await (await get('?lang=es')).text()).toContain('Las posiciones se borran a los 60 días');
   expect(await (await get('?lang=xx', { 'accept-language': 'ca-ES,en;q=0.5' })).text()).toContain(
     '<html lang="es">',
   );
+});
+
+test('it names the outside services that this server uses', async () => {
+  const { url } = await startReceiver(createTwilio().answer);
+  const get = await serverWith({ ...twilioSettings(url), MAP_STYLE_URL: 'https://maps.example.com/style' });
+  const english = await (await get()).text();
+  expect(english).toContain('Twilio delivers texts');
+  expect(english).toMatch(/the area shown[^<]*<\/p><p>In a browser, maps come from maps.example.com/);
 });
 
 test("the operator's own notice takes its place", async () => {

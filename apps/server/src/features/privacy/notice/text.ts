@@ -50,16 +50,28 @@ const WHAT_IS_STORED: NoticeSection = {
   title: { en: 'What is stored', es: 'Qué se guarda' },
   lines: [
     {
-      en: 'If you have an account: your e-mail address, name, phone, language, company and role, the devices that you are signed in on, and what you do on each job, with its time.',
-      es: 'Si tienes cuenta: tu correo, nombre, teléfono, idioma, empresa y función, los dispositivos en los que has iniciado sesión y lo que haces en cada servicio, con su hora.',
+      en: 'If you have an account: your e-mail address, name, phone, language, company and role, the devices that you are signed in on, whether you are away or on call, and what you do on each job, with its time.',
+      es: 'Si tienes cuenta: tu correo, nombre, teléfono, idioma, empresa y función, los dispositivos en los que has iniciado sesión, si estás ausente o de guardia y lo que haces en cada servicio, con su hora.',
     },
     {
-      en: 'If you drive: your vehicle, whether you are on duty, whether alerts reach your phone, and your position as described below.',
-      es: 'Si conduces: tu vehículo, si estás de servicio, si los avisos llegan a tu móvil y tu ubicación, como se explica más abajo.',
+      en: 'If you drive: your vehicle and its taxi licence, whether you are on duty, whether alerts reach your phone, and your position as described below.',
+      es: 'Si conduces: tu vehículo y su licencia de taxi, si estás de servicio, si los avisos llegan a tu móvil y tu ubicación, como se explica más abajo.',
     },
     {
-      en: 'If you are a passenger: your name, phone and case reference, where and when you travel, any needs (such as a wheelchair or a child seat) and notes, your signature, and your position if you choose to send it.',
-      es: 'Si eres pasajero: tu nombre, teléfono y expediente, el trayecto y su hora, tus necesidades (como silla de ruedas o silla infantil) y observaciones, tu firma y tu ubicación si decides enviarla.',
+      en: 'If an assistance company lists you as a taxi provider, with or without an account: the name, contact person, phone, e-mail address, tax ID and language that it has for you, your base, area, hours, cars and prices, and how much it prefers you. No other company sees its list.',
+      es: 'Si una compañía de asistencia te tiene como proveedor de taxi, con cuenta o sin ella: el nombre, la persona de contacto, el teléfono, el correo, el NIF y el idioma que tiene de ti, tu base, zona, horario, vehículos y precios, y la preferencia que te da. Ninguna otra compañía ve su lista.',
+    },
+    {
+      en: 'Providers are ranked automatically, by distance, price, that preference and how their past jobs for the company went. The ranking suggests who gets a request, and can pass on one that is rejected or unanswered.',
+      es: 'Los proveedores se ordenan automáticamente por distancia, precio, esa preferencia y el resultado de sus servicios anteriores para la compañía. Ese orden sugiere quién recibe una solicitud, y puede reenviar la que se rechaza o queda sin respuesta.',
+    },
+    {
+      en: 'If you do a job through a link, with no account: the driver’s name and the plate that are typed there, and each step, with its time.',
+      es: 'Si haces un servicio por enlace, sin cuenta: el nombre del conductor y la matrícula que se escriben en él, y cada paso, con su hora.',
+    },
+    {
+      en: 'If you are a passenger: your name, phone and case reference, where and when you travel, any needs (such as a wheelchair or a child seat) and notes, your policy’s cap and what you pay above it, your signature, and your position if you choose to send it.',
+      es: 'Si eres pasajero: tu nombre, teléfono y expediente, el trayecto y su hora, tus necesidades (como silla de ruedas o silla infantil) y observaciones, el límite de tu póliza y lo que pagas por encima, tu firma y tu ubicación si decides enviarla.',
     },
     {
       en: 'Messages, notes and complaints written on a job, with who has read them, and its photos, such as a toll receipt or the pickup place. The app gets only the photos that you take or choose, and keeps them without their position or other hidden details.',
@@ -84,6 +96,10 @@ const LOCATION: NoticeSection = {
       es: 'Desde que sales hasta que termina el viaje, la aplicación envía tu ubicación exacta cada 30 segundos y con cada paso, también en segundo plano o con la pantalla bloqueada. Sirve para mostrar dónde está el taxi y medir los kilómetros.',
     },
     {
+      en: 'A job’s link sends it too during the ride, if you allow that, and only while its page is on screen.',
+      es: 'El enlace de un servicio también la envía durante el viaje, si lo permites, y solo mientras su página está en pantalla.',
+    },
+    {
       en: 'Your dispatchers see it, and for that ride so do the assistance company and whoever has the passenger’s link.',
       es: 'La ven tus coordinadores y, para ese viaje, la compañía de asistencia y quien tenga el enlace del pasajero.',
     },
@@ -101,9 +117,25 @@ const whoReceivesIt = ({ smtpUrl, mapStyleUrl, routingUrl, texts }: Config): Not
       en: 'A job is seen by the company that ordered it, the taxi firm that it is sent to and its driver. Those two firms can copy it to their own systems.',
       es: 'Un servicio lo ven la compañía que lo pide, la empresa de taxi a la que se envía y su conductor. Ambas empresas pueden copiarlo a sus propios sistemas.',
     },
+    {
+      en: 'They also see its messages and photos. An internal note stays in the office that wrote it, and a complaint between the two offices.',
+      es: 'También ven sus mensajes y fotos. Una nota interna se queda en la oficina que la escribe, y una reclamación, entre las dos oficinas.',
+    },
+    {
+      en: 'Whoever has a provider’s link sees that job, and its passenger once it is accepted. Whoever has the passenger’s link sees the trip, the taxi and the driver’s first name, until shortly after the ride. It gives the driver’s phone only if neither firm has one.',
+      es: 'Quien tenga el enlace del proveedor ve ese servicio y, una vez aceptado, a su pasajero. Quien tenga el enlace del pasajero ve el trayecto, el taxi y el nombre de pila del conductor, hasta poco después del viaje. Solo da el teléfono del conductor si ninguna de las dos empresas tiene uno.',
+    },
     !!smtpUrl && {
-      en: 'A mail service delivers the e-mails, such as sign-in codes and invites.',
-      es: 'Un servicio de correo entrega los mensajes, como los códigos de acceso y las invitaciones.',
+      en: 'A mail service delivers the e-mails, such as sign-in codes, invites, offers of a job and statements.',
+      es: 'Un servicio de correo entrega los correos, como los códigos de acceso, las invitaciones, las ofertas de servicio y las liquidaciones.',
+    },
+    !!texts && {
+      en: 'Twilio delivers texts and automatic calls, and may do so from outside the European Union. It gets the number of the passenger, the taxi firm or whoever is on call there, and the message with its link or code. The job records how each one went, without its words.',
+      es: 'Twilio entrega los SMS y las llamadas automáticas, quizá desde fuera de la Unión Europea. Recibe el número del pasajero, de la empresa de taxi o de quien esté de guardia en ella, y el mensaje con su enlace o código. El servicio registra el resultado de cada uno, sin su texto.',
+    },
+    {
+      en: 'Staff can send a link through WhatsApp or another app of their own, which then gets the number and the message.',
+      es: 'El personal puede enviar un enlace por WhatsApp u otra aplicación propia, que recibe entonces el número y el mensaje.',
     },
     {
       en: 'If you allow notifications, Apple, Google or your browser’s maker delivers them, and may do so from outside the European Union. They carry a pickup’s time and address, never the passenger’s name or phone.',
@@ -112,10 +144,6 @@ const whoReceivesIt = ({ smtpUrl, mapStyleUrl, routingUrl, texts }: Config): Not
     {
       en: 'The phone apps get their maps from Apple or Google, who see your network address and the area shown. Navigate hands the address to the app that you choose.',
       es: 'Las aplicaciones móviles obtienen los mapas de Apple o Google, que ven tu dirección de red y la zona mostrada. Navegar pasa la dirección a la aplicación que elijas.',
-    },
-    !!texts && {
-      en: 'Twilio delivers texts and automatic calls, and may do so from outside the European Union. It gets the number of the passenger or the taxi firm, and the message with its link.',
-      es: 'Twilio entrega los SMS y las llamadas automáticas, quizá desde fuera de la Unión Europea. Recibe el número del pasajero o de la empresa de taxi, y el mensaje con su enlace.',
     },
     !!mapStyleUrl && {
       en: `In a browser, maps come from ${new URL(mapStyleUrl).host}, which sees the same.`,
@@ -142,6 +170,10 @@ const HOW_LONG: NoticeSection = {
     {
       en: 'Jobs are the firms’ business records, and have no end date. A passenger’s name, phone, notes and signature are erased on request, with their jobs’ messages and photos; addresses, case references and amounts stay. A taxi firm that does not take a request keeps only its case, time and towns.',
       es: 'Los servicios son registros de las empresas y no caducan. El nombre, el teléfono, las observaciones y la firma de un pasajero se borran si lo pide, junto con los mensajes y las fotos de sus servicios; quedan las direcciones, los expedientes y los importes. La empresa de taxi que no acepta una solicitud solo conserva el expediente, la hora y los municipios.',
+    },
+    {
+      en: 'A company’s record of a provider has no end date either, and stays after it is taken off the list. Ask the company to correct your contacts or clear them before it does so.',
+      es: 'La ficha que una compañía tiene de un proveedor tampoco caduca, y se conserva aunque lo quite de su lista. Pide a la compañía que corrija o vacíe tus datos de contacto antes de hacerlo.',
     },
     {
       en: 'What is erased stays in backups until they are replaced.',

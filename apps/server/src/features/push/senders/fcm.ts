@@ -1,5 +1,5 @@
 import { channelOf } from '@taxi/domain/jobs/alert-sounds';
-import { JWT } from 'google-auth-library';
+import { gaxios, JWT } from 'google-auth-library';
 import { Agent, request } from 'undici';
 import { z } from 'zod';
 import { OUTBOUND_TIMEOUT_MS } from '../../../outbound/guarded-client';
@@ -26,6 +26,12 @@ function blamesToken({ error }: z.output<typeof errorAnswer>): boolean {
   );
 }
 
+/** OAuth answers a revoked key or a deleted account with 400 or 401, and would do so at every retry. */
+function nullIfKeyRefused(error: unknown): null {
+  if (error instanceof gaxios.GaxiosError && (error.status === 400 || error.status === 401)) return null;
+  throw error;
+}
+
 /** Sends to Android phones through Firebase Cloud Messaging's HTTP v1 API. */
 export function fcmSender({ account, url }: FcmConfig, now: () => Date): PushSender<{ token: string }> {
   const agent = new Agent();
@@ -42,14 +48,15 @@ export function fcmSender({ account, url }: FcmConfig, now: () => Date): PushSen
 
   return {
     async send({ token }, message, attempt) {
-      const { token: accessToken } = await auth.getAccessToken();
+      const access = await auth.getAccessToken().catch(nullIfKeyRefused);
+      if (!access) return { outcome: 'refused', reason: "Google refused the service account's key" };
       const { statusCode, headers, body } = await request(
         new URL(`/v1/projects/${account.project_id}/messages:send`, url),
         {
           method: 'POST',
           dispatcher: agent,
           signal: AbortSignal.timeout(OUTBOUND_TIMEOUT_MS),
-          headers: { authorization: `Bearer ${accessToken}`, 'content-type': 'application/json' },
+          headers: { authorization: `Bearer ${access.token}`, 'content-type': 'application/json' },
           body: JSON.stringify({
             message: {
               token,

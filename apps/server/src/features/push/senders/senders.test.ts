@@ -68,6 +68,12 @@ describe('Firebase', () => {
     expect(await send()).toMatchObject(outcome);
   });
 
+  test('counts a revoked key as a refusal, which dispatchers are shown, and not as an outage', async () => {
+    const { firebase, send } = await setUp();
+    firebase.key.isRevoked = true;
+    expect(await send()).toMatchObject(refused);
+  });
+
   test('is left alone for longer at each failed attempt', async () => {
     const { firebase, send } = await setUp();
     firebase.failures.push(firebaseError(500, 'INTERNAL'));
