@@ -10,12 +10,10 @@ import {
 import type { QueuedAction } from '@taxi/client/queue/action';
 import type { KeptForm } from '@taxi/client/queue/kept-forms';
 import { supplementsToTick } from '@taxi/domain/billing/fare';
-import { splitFare } from '@taxi/domain/billing/split';
 import { checkFields } from '@taxi/domain/common/field-errors';
 import type { Point } from '@taxi/domain/common/geo';
 import { fromWallClock, wallClock } from '@taxi/domain/common/time';
-import { asTyped, typedNumber } from '@taxi/domain/common/typed-number';
-import { CompletionData } from '@taxi/domain/jobs/inputs';
+import { asTyped } from '@taxi/domain/common/typed-number';
 import type { Job } from '@taxi/domain/jobs/model';
 import { useState } from 'preact/hooks';
 import { Field, onSubmit } from '../form';
@@ -35,9 +33,7 @@ interface Props {
 type TypedField = 'distanceKm' | 'waitingMin' | 'tollsEur' | 'fareEur' | 'signedBy';
 
 function priceOf(job: Job, values: FormValues) {
-  const { quote, fareEur } = figuresOf(job, values);
-  const distanceKm = typedNumber(CompletionData.shape.distanceKm).safeParse(values.distanceKm).data ?? 0;
-  const split = splitFare(job, { fareEur: fareEur ?? 0, distanceKm });
+  const { quote, fareEur, split } = figuresOf(job, values);
   return { fareEur, split, agreedEur: job.fixedPriceEur ?? quote?.fareEur ?? null };
 }
 

@@ -12,7 +12,7 @@ import { registerSavedPlaces } from './saved-places';
 
 export { cleanCell, parseNumber, parsePostcode } from './import/cells';
 export { CSV_OPTIONS, DELIMITERS } from './import/csv-rows';
-export { nearestStarterTown } from './import/starter-towns';
+export { nearestStarterTown, townOfPlace } from './import/starter-towns';
 
 export function registerGeocode(context: Context): void {
   const { api, db, organisations, background } = context;

@@ -101,6 +101,17 @@ describe('what a link opens', () => {
     ]);
   });
 
+  test.each([
+    ['Plaza del Arenal, Jerez de la Frontera, Cádiz', 36.6815, -6.1378, 'Jerez de la Frontera'],
+    ['Calle de Madrid 5, Getafe, Madrid', 40.306, -3.731, 'Getafe'],
+    ['Calle de Alcalá 630, Madrid', 40.448, -3.61, 'Madrid'],
+    ['36.5201, -6.2801', 36.5201, -6.2801, 'Cádiz'],
+    ['Route de Luglon 1, Sabres', 44.149, -0.739, 'Sabres'],
+  ])('the town of %s', async (destAddress, destLat, destLng, town) => {
+    const { holder } = await offered({ destAddress, destLat, destLng });
+    expect((await holder.call(jobLinksApi.view)).offer.towns).toEqual(['Madrid', town]);
+  });
+
   test('nothing of the client after a rejection, which the company hears of', async () => {
     const { operator, holder, job } = await offered();
     const rejected = await advance(holder, job, 'rejected', { reason: 'Too far' });

@@ -5,13 +5,11 @@ import { type NamedPlace, stopsOf } from '@taxi/domain/jobs/stops';
 import { ERASED } from '@taxi/domain/privacy/erased';
 import { townWithoutClient } from '@taxi/domain/privacy/provider-copy';
 import { tripOf } from '@taxi/domain/roads/quote';
-import { nearestStarterTown } from '../geocode';
+import { townOfPlace } from '../geocode';
 
-/** "A-4 km 32" names no town, but its pin lies near one. */
-function townAt(place: NamedPlace, job: Job): string {
-  const typed = townWithoutClient(place.address, job);
-  return typed.includes(ERASED) ? (nearestStarterTown(place)?.name ?? '') : typed;
-}
+/** An address often ends in its province, so its last words count only where no town is known, as abroad. */
+const townAt = (place: NamedPlace, job: Job): string =>
+  townOfPlace(place) ?? townWithoutClient(place.address, job).replaceAll(ERASED, '').trim();
 
 export function offerOf(job: Job): Offer {
   const places = [
