@@ -24,7 +24,7 @@ test('a job with an unknown status leaves its list alone, and that is told', () 
   expect(onLeftOut).toHaveBeenCalledOnce();
 });
 
-test('a field that a job was stored without is blank', () => {
+test('a field that a job was stored without is blank, and a rare one stays left out', () => {
   const addable = Job.keyof().options.filter(
     (name) => Job.shape[name].safeParse(JOB_FIELDS[name].blank).success,
   );
@@ -33,7 +33,9 @@ test('a field that a job was stored without is blank', () => {
       const older = Object.fromEntries(
         Object.entries(job).filter(([name]) => !missing.some((left) => left === name)),
       );
-      const blanks = Object.fromEntries(missing.map((name) => [name, JOB_FIELDS[name].blank]));
+      const blanks = Object.fromEntries(
+        missing.map((name) => [name, JOB_FIELDS[name].isRare ? undefined : JOB_FIELDS[name].blank]),
+      );
       expect(readTolerantly(Job, older)?.value).toEqual({ ...job, ...blanks });
     }),
     { seed: 1 },
