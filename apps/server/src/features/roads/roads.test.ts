@@ -1,4 +1,5 @@
 import polyline from '@googlemaps/polyline-codec';
+import { directoryApi } from '@taxi/domain/api/directory';
 import { alertsApi, jobsApi } from '@taxi/domain/api/jobs';
 import { locationApi } from '@taxi/domain/api/location';
 import { roadsApi } from '@taxi/domain/api/roads';
@@ -136,6 +137,20 @@ describe('with a routing server', () => {
       [further.id, 4.7, 10],
       [world.driver.id, 0.2, 31],
     ]);
+  });
+
+  test('the km from the base and back go by its routes', async () => {
+    const { world } = await serverAsking((_, { locations }) => ({
+      status: 200,
+      json: routeThrough(locations),
+    }));
+    await setTariff(world.dispatcher, { chargesFromBase: true, chargesBackToBase: true });
+    await world.dispatcher.call(directoryApi.updateOwnProfile, {
+      body: { baseLat: 40.5, baseLng: -3.7, radiusKm: 50 },
+    });
+    await expect
+      .poll(async () => (await jobIn(world, 'accepted', SORIA)).baseLegs, { timeout: 10_000 })
+      .toMatchObject({ fromBaseKm: 229, backToBaseKm: 229, source: 'roads' });
   });
 
   test.each([
