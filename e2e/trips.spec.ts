@@ -85,7 +85,7 @@ test('tomorrow is planned by drag and by keyboard, with a warning on a clash', a
   await page.keyboard.press('ArrowDown');
   await expect(button(page, 'Pencil in for Marta Ruiz. Would clash')).toBeFocused();
   await page.keyboard.press('Enter');
-  await expect(page.getByRole('dialog')).toContainText(/overlaps their trip of .*07:33/);
+  await expect(page.getByRole('dialog')).toContainText(/overlaps their trip .*07:33/);
   await button(page, 'Pencil in anyway').click();
   await expect(group('Marta Ruiz').getByRole('checkbox', { name: /Bilbao, Clash/ })).toHaveCount(2);
 
