@@ -28,21 +28,20 @@ export function usePencilling({ slots, waiting }: DayPlan, rows: DriverDay[]) {
 
   async function pencil({ id, version, pencilledDriverId }: Job, driverId: string | null) {
     setQuestion(undefined);
-    if (driverId === pencilledDriverId || sending.has(id)) return;
-    sending.add(id);
+    const attempt = `${id} ${version}`;
+    if (driverId === pencilledDriverId || sending.has(attempt)) return;
+    sending.add(attempt);
+    // The keyboard goes on to the next booking, once this one counts towards clashes. A double click must not.
+    const index = cursor?.driver.id === driverId ? waiting.findIndex(({ job }) => job.id === id) : -1;
+    const next = index === -1 ? undefined : (waiting[index + 1] ?? waiting[index - 1]);
+    if (!next) choose(undefined);
     try {
       await changeJob(jobsApi.pencil, { params: { id }, body: { driverId, version } });
-      // The keyboard goes on to the next booking. A double click must not.
-      const index = waiting.findIndex(({ job }) => job.id === id);
-      const next =
-        cursor?.driver.id === driverId && index !== -1
-          ? (waiting[index + 1] ?? waiting[index - 1])
-          : undefined;
-      choose((current) => (current === id ? next?.job.id : current));
+      if (next) choose((current) => (current === id ? next.job.id : current));
     } catch (error) {
       if (!isConflict(error)) toastError(error);
     }
-    sending.delete(id);
+    sending.delete(attempt);
   }
 
   /** Without a row, the booking goes back among those with no driver. */

@@ -63,6 +63,7 @@ export function JobNotices({ job }: { job: JobDetail }) {
           }
         />
       )}
+      <TripNotices job={job} />
       {job.noShowAt !== null && urgencyOf(job, now) === 'no_show' && (
         <Banner
           tone="warning"
@@ -78,7 +79,6 @@ export function JobNotices({ job }: { job: JobDetail }) {
       <PriceOffer job={job} />
       <ClientsPartOfJob job={job} />
       <ReachNotices job={job} />
-      <TripNotices job={job} />
       {suggestion && (
         <Banner
           icon={MapPin}
