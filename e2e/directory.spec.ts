@@ -52,7 +52,7 @@ test('a company imports its providers, and a job in Cádiz is offered only aroun
   ]);
   await dialog.getByRole('button', { name: 'Taxi Sherry' }).click();
   await expect(page.getByText('Sent to Taxi Sherry').first()).toBeVisible();
-  await press('Open the new job');
+  await page.getByRole('link', { name: 'Open the new job' }).click();
   await press('Send to another provider');
   await expect(dialog.getByRole('alert')).toContainText('No provider is left');
 });

@@ -6,6 +6,15 @@ import { AppMap } from '@/parts/AppMap';
 import { edgeOf, type MapMarker } from '@/platform/map';
 import { useTheme } from '@/ui';
 
+const NORTH_OF_CANARIES = 34;
+const FEW = 20;
+
+/** With the Canaries in view too, a whole country's areas are too small to read. */
+function worthFraming<Area extends MapMarker>(areas: Area[]): Area[] {
+  const northern = areas.filter(({ lat }) => lat > NORTH_OF_CANARIES);
+  return northern.length > Math.max(FEW, areas.length / 2) ? northern : areas;
+}
+
 interface Props {
   providers: Provider[];
   /** The view moves to the providers when this changes. */
@@ -38,7 +47,7 @@ export function CoverageMap({ providers, frameKey, onOpen }: Props) {
     [providers, colors],
   );
   const areas = useMemo(() => markers.filter(({ stale }) => !stale), [markers]);
-  const points = useMemo(() => markers.flatMap((area) => edgeOf(area, 4)), [markers]);
+  const points = useMemo(() => worthFraming(markers).flatMap((area) => edgeOf(area, 4)), [markers]);
   return (
     <AppMap
       accessibilityLabel={t('mapLabel')}

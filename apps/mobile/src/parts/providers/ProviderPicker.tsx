@@ -17,7 +17,7 @@ interface Props {
   ranked: readonly ProviderQuote[];
   demand: Demand | null;
   triedIds?: readonly string[];
-  icon: IconSource;
+  icon?: IconSource;
   onPick: (providerOrgId: string) => unknown;
 }
 

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -72,7 +71,6 @@ export function ProviderField({ control }: { control: RequestControl }) {
             providers={directory}
             ranked={ranked}
             demand={demand}
-            icon={Check}
             onPick={(providerOrgId) => {
               onChange(providerOrgId);
               setPicking(false);
