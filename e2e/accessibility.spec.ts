@@ -1,7 +1,12 @@
+import { messagesApi } from '@taxi/domain/api/messages';
+import { photosApi } from '@taxi/domain/api/photos';
 import { DAY } from '@taxi/domain/common/time';
+import { listProvider, orderFrom } from '../apps/server/test/job-links';
+import { smallJpeg } from '../apps/server/test/pictures';
 import { DESK, expect, expectAccessible, PHONE, test, type Team } from './support';
 import { moveToMidday } from './support/midday';
-import { takeTour, type TourRole } from './support/tour';
+import { legsOf, takeTour, type TourRole } from './support/tour';
+import type { World } from './support/world';
 
 const WINDOWS = { phone: PHONE, desk: DESK };
 
@@ -32,31 +37,46 @@ async function jobsInEachStatus(team: Team) {
       await team.job(status, { needs: ['child_seat'], notes: 'By the petrol station.', scheduledAt })
     ).id;
   }
+  jobIds.by_link = (
+    await orderFrom(team.operator, await listProvider(team.operator, { name: 'Taxi Paco' }))
+  ).id;
+  const params = { id: jobIds.completed! };
+  await team.dispatcher.api(messagesApi.write, {
+    params,
+    body: { text: 'The toll receipt is attached.', shared: true },
+  });
+  await team.dispatcher.api(photosApi.add, { params, body: await smallJpeg() });
   return jobIds;
 }
 
-test.describe.configure({ mode: 'parallel', timeout: 900_000 });
+async function sceneFor(role: TourRole, world: World) {
+  if (role === 'visitor') return { who: null };
+  if (role === 'newcomer') return { who: await world.newUser() };
+  if (role === 'founder') return { who: await world.found('provider', 'Taxis Sur', 'Inés Mora') };
+  const team = await world.team();
+  await moveToMidday(team);
+  return { who: team[role], jobIds: await jobsInEachStatus(team) };
+}
 
-for (const [role, window] of TOURS) {
-  test(`the ${role}'s screens on a ${window} meet WCAG 2.2 AA in both themes`, async ({
+test.describe.configure({ timeout: 600_000 });
+
+const LEGS = TOURS.flatMap(([role, window]) =>
+  legsOf(role, window === 'desk').map((leg) => ({ role, window, leg })),
+);
+
+for (const { role, window, leg } of LEGS) {
+  const names = leg.stops.map(([name]) => name).join(', ');
+  test(`the ${role}'s screens on a ${window} meet WCAG 2.2 AA in both themes: ${names}`, async ({
     open,
-    team,
     world,
   }) => {
-    await moveToMidday(team);
-    const jobIds = await jobsInEachStatus(team);
-    const people = {
-      ...team,
-      visitor: null,
-      newcomer: await world.newUser(),
-      founder: await world.found('provider', 'Taxis Sur', 'Inés Mora'),
-    };
-    const page = await open(people[role], '/nowhere', WINDOWS[window]);
+    const { who, jobIds = {} } = await sceneFor(role, world);
+    const page = await open(who, null, { ...WINDOWS[window], drawsMaps: leg.drawsMaps });
 
     // Each screen starts in the theme that the last one ended in, which halves the redrawing of maps.
     const themes: ('light' | 'dark')[] = ['dark', 'light'];
 
-    await takeTour(page, role, jobIds, async (screen) => {
+    await takeTour(page, leg, jobIds, async (screen) => {
       for (const [turn, colorScheme] of themes.reverse().entries()) {
         await page.emulateMedia({ colorScheme });
         await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme);

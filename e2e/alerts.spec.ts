@@ -2,10 +2,14 @@ import { alertsApi } from '@taxi/domain/api/jobs';
 import { MINUTE } from '@taxi/domain/common/time';
 import { addVehicle, advance, assign } from '../apps/server/test/builders';
 import { expect, test } from './support';
+import { launchOptions } from './support/browser';
 import { openOnLine, untilInstalled, untilOpenJobsStored, untilStored } from './support/coverage';
 import { countShown, notificationsOf, push, workerOf } from './support/notifications';
 
 const NOTIFIED = { permissions: ['notifications'], serviceWorkers: 'allow' as const };
+
+// The whole browser, because the headless shell shows no notifications.
+test.use({ launchOptions });
 
 test('2. Request arrives', async ({ team, open }) => {
   const page = await open(team.dispatcher, '/inbox/incoming', NOTIFIED);

@@ -3,7 +3,7 @@ import { deskApi } from '@taxi/domain/api/desk';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { MINUTE } from '@taxi/domain/common/time';
 import { advance, jobIn } from '../apps/server/test/builders';
-import { expect, expectAccessible, PHONE, test } from './support';
+import { expect, expectAccessible, PHONE, test, WITH_MAPS } from './support';
 
 const inMinutes = (minutes: number) => new Date(Date.now() + minutes * MINUTE).toISOString();
 const rowOf = (page: Page, { id }: { id: string }) => page.getByTestId(`job-${id}`).filter({ visible: true });
@@ -65,7 +65,7 @@ test('the table shows twenty jobs, is sorted and filtered by keyboard, and the m
   );
   const due = await team.job('accepted', { caseRef: 'A-1' });
   const late = await team.job('en_route', { caseRef: 'A-2', scheduledAt: inMinutes(-45) });
-  const page = await open(team.dispatcher, '/inbox/incoming');
+  const page = await open(team.dispatcher, '/inbox/incoming', WITH_MAPS);
   await page.getByRole('button', { name: /^Table/ }).click();
   await expect(page.getByText('Later bookings · 22')).toBeVisible();
   const first = (count: number) => async () => (await idsInSight(page)).slice(0, count);

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, newEmail, PHONE, test } from './support';
+import { expect, newEmail, PHONE, test, WITH_MAPS } from './support';
 import { signIn } from './support/sign-in';
 
 const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).first().click();
@@ -24,7 +24,7 @@ test('an operator, a dispatcher and a driver sign up, link up and complete a job
   open,
   mailbox,
 }) => {
-  const animated = { reducedMotion: 'no-preference' } as const;
+  const animated = { ...WITH_MAPS, reducedMotion: 'no-preference' } as const;
   const [operator, dispatcher, driver] = await Promise.all([
     open(null, '/', animated),
     open(null, '/', animated),

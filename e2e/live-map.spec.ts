@@ -1,5 +1,5 @@
 import { locationApi } from '@taxi/domain/api/location';
-import { expect, PHONE, test } from './support';
+import { expect, PHONE, test, WITH_MAPS } from './support';
 import { button, drawnMap } from './support/jobs';
 
 test('the live map draws a driver where they are, follows their state, and lists those it cannot draw', async ({
@@ -13,7 +13,7 @@ test('the live map draws a driver where they are, follows their state, and lists
       body: { pings: [{ lat, lng: -3.7, at: new Date(Date.now() - secondsAgo * 1000).toISOString() }] },
     });
   await ping(40.42, 310);
-  const page = await open(team.dispatcher, '/map');
+  const page = await open(team.dispatcher, '/map', WITH_MAPS);
   const row = page.getByTestId(`driver-${team.driver.id}`);
   await expect(row).toContainText(/Free · \d min ago/);
   await expect(page.getByRole('heading', { name: 'No position: 1' })).toBeVisible();
@@ -49,6 +49,7 @@ test('the map takes the style that the server names', async ({ team, open, serve
   };
   const page = await open(team.operator, `/jobs/${job.id}`, {
     ...PHONE,
+    ...WITH_MAPS,
     async prepare(page) {
       await page.route('**/config', (route) => route.fulfill({ json: { demo: false, mapStyleUrl } }));
       await page.route(mapStyleUrl, (route) => route.fulfill({ json: style }));
@@ -62,6 +63,7 @@ test('a style that cannot be fetched gives way to the outline map', async ({ tea
   const job = await team.job();
   const page = await open(team.operator, `/jobs/${job.id}`, {
     ...PHONE,
+    ...WITH_MAPS,
     prepare: (page) =>
       page.route('**/config', (route) =>
         route.fulfill({ json: { demo: false, mapStyleUrl: `${server.url}/no-style` } }),
@@ -75,6 +77,7 @@ test('a map that cannot load gives way to the address list', async ({ team, open
   const job = await team.job();
   const page = await open(team.operator, `/jobs/${job.id}`, {
     ...PHONE,
+    ...WITH_MAPS,
     prepare: (page) => page.route('**/engine-*.js', (route) => route.abort()),
   });
   await expect(page.getByText('The map is not available.')).toBeVisible();
@@ -108,8 +111,8 @@ test('the next screen takes over the same map, with its own name, markers and ta
   await team.driver.api(locationApi.ping, {
     body: { pings: [{ lat: 41.39, lng: 2.17, at: new Date().toISOString() }] },
   });
-  const job = await team.job();
-  const page = await open(team.dispatcher, `/jobs/${job.id}`);
+  const job = await team.job('completed');
+  const page = await open(team.dispatcher, `/jobs/${job.id}`, WITH_MAPS);
   const firstCanvas = await (await drawnMap(page)).elementHandle();
 
   await page.getByRole('link', { name: 'Live map' }).click();

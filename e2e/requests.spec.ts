@@ -3,7 +3,7 @@ import { authApi } from '@taxi/domain/api/auth';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { distanceKm } from '@taxi/domain/common/geo';
 import { destinationOf, pickupOf } from '@taxi/domain/jobs/model';
-import { expect, PHONE, test, type Team } from './support';
+import { expect, PHONE, test, WITH_MAPS, type Team } from './support';
 import { storedText, untilStored } from './support/coverage';
 import { button, drawnMap, jobRow, readJob } from './support/jobs';
 
@@ -69,7 +69,7 @@ test('an address that is not found is saved with a manual pin, and never without
   team,
   open,
 }) => {
-  const page = await open(team.operator, '/requests/new', PHONE);
+  const page = await open(team.operator, '/requests/new', { ...PHONE, ...WITH_MAPS });
   await fillClient(page);
   await pickAddress(page, 'Pickup', '40.4231, -3.6890');
   await field(page, 'Destination').fill('Zzyzx qwfp 99');
@@ -92,7 +92,7 @@ test('an address that is not found is saved with a manual pin, and never without
 });
 
 test('the manual pin opens on the town that the text ends in', async ({ team, open }) => {
-  const page = await open(team.operator, '/requests/new', PHONE);
+  const page = await open(team.operator, '/requests/new', { ...PHONE, ...WITH_MAPS });
   await fillClient(page);
   await pickAddress(page, 'Pickup', '40.4168, -3.7038');
   await field(page, 'Destination').fill('taller paco en illescas');

@@ -21,3 +21,7 @@ export function findChromium() {
     '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
   ].find(existsSync);
 }
+
+/** Chromium without its own windows and toolbars, which cost more CPU than a test's page. */
+export const findHeadlessShell = () =>
+  pathFolders.map((folder) => join(folder, 'chromium-headless-shell')).find(existsSync);

@@ -1,5 +1,11 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { expect, type Page } from '@playwright/test';
+import type Axe from 'axe-core';
+
+declare const axe: typeof Axe;
+
+const AXE_SCRIPT = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 
 const RULES = {
   all: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
@@ -9,13 +15,10 @@ const RULES = {
 
 /** Checks what is on the page now, and lets the test go on so that one run lists every fault. */
 export async function expectAccessible(page: Page, screen: string, rules: keyof typeof RULES = 'all') {
-  const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'], runOnly: RULES[rules] })
-    // The app has no frames, so axe needs no second page to gather their results in.
-    .setLegacyMode()
-    .analyze();
-  const faults = violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
-  );
+  if (await page.evaluate(() => !('axe' in window))) await page.evaluate(AXE_SCRIPT);
+  const faults = await page.evaluate(async (runOnly) => {
+    const { violations } = await axe.run({ resultTypes: ['violations'], selectors: false, runOnly });
+    return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+  }, RULES[rules]);
   expect.soft(faults, screen).toEqual([]);
 }

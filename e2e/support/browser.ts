@@ -1,4 +1,4 @@
-import type { Browser, BrowserContextOptions, LaunchOptions } from '@playwright/test';
+import type { Browser, BrowserContext, BrowserContextOptions, LaunchOptions } from '@playwright/test';
 import { findChromium } from '../../scripts/find-programs.mjs';
 
 export const launchOptions: LaunchOptions = {
@@ -9,6 +9,7 @@ export const launchOptions: LaunchOptions = {
 
 export const PHONE = { viewport: { width: 360, height: 740 }, hasTouch: true, isMobile: true };
 export const DESK = { viewport: { width: 1440, height: 900 } };
+export const WITH_MAPS = { drawsMaps: true };
 
 /** Where the web app keeps its session. */
 export const TOKEN_KEY = 'taxi-dispatch.session-token';
@@ -33,3 +34,12 @@ export function newWindow(
     ...options,
   });
 }
+
+export const withoutWebGl = (window: BrowserContext) =>
+  window.addInitScript(() => {
+    const { prototype } = HTMLCanvasElement;
+    prototype.getContext = new Proxy(prototype.getContext, {
+      apply: (getContext, canvas, args) =>
+        args[0].startsWith('webgl') ? null : Reflect.apply(getContext, canvas, args),
+    });
+  });

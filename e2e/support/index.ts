@@ -5,23 +5,29 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import { newWindow } from './browser';
+import { newWindow, withoutWebGl } from './browser';
 import { startMailbox, type Mailbox } from '../../apps/server/test/mailbox';
 import { startServer, type RunningServer } from './server';
 import { createWorld, type Team, type World } from './world';
 
 export { expect };
 export { expectAccessible } from './accessibility';
-export { DESK, PHONE } from './browser';
+export { DESK, PHONE, WITH_MAPS } from './browser';
 export { newEmail, type Person, type Team } from './world';
 
 interface WindowOptions extends BrowserContextOptions {
   /** Runs before the app loads: for init scripts, routes and the clock. */
   prepare?: (page: Page) => Promise<unknown>;
+  /** Drawing a map with no graphics card costs more than the rest of a test. Without, the app lists its markers. */
+  drawsMaps?: boolean;
 }
 
-/** Opens a path of the app, such as `/inbox/incoming`, in a window of its own. Null is a visitor. */
-export type Open = (who: { token: string } | null, path?: string, options?: WindowOptions) => Promise<Page>;
+/** Opens a path of the app, such as `/inbox/incoming`, in a window of its own. A null person is a visitor, and a null path a blank page. */
+export type Open = (
+  who: { token: string } | null,
+  path?: string | null,
+  options?: WindowOptions,
+) => Promise<Page>;
 
 interface WorkerFixtures {
   mailbox: Mailbox;
@@ -61,20 +67,21 @@ export const test = base.extend<{ team: Team; open: Open }, WorkerFixtures>({
     const windows: BrowserContext[] = [];
     const faults: string[] = [];
 
-    await use(async (who, path = '/', { prepare, ...options } = {}) => {
+    await use(async (who, path = '/', { prepare, drawsMaps, ...options } = {}) => {
       // What is still fading in or gliding cannot be clicked or have its contrast measured reliably.
       const window = await newWindow(browser, server.url, who?.token, {
         reducedMotion: 'reduce',
         ...options,
       });
       windows.push(window);
+      if (!drawsMaps) await withoutWebGl(window);
       const page = await window.newPage();
       page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
       page.on('console', (message) => {
         if (message.text().includes('Content Security Policy')) faults.push(message.text());
       });
       await prepare?.(page);
-      await page.goto(`/app${path}`);
+      if (path !== null) await page.goto(`/app${path}`);
       return page;
     });
 

@@ -5,9 +5,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import { createDatabase } from '../../apps/server/test/postgres-cluster';
 import { eventually, freePort } from '../../apps/server/test/waiting';
 
-const MAIN = fileURLToPath(new URL('../../apps/server/src/main.ts', import.meta.url));
+const MAIN = fileURLToPath(new URL('../../apps/server/dist/main.js', import.meta.url));
 
 export interface RunningServer {
   url: string;
@@ -16,7 +17,13 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-/** The real server in a process of its own, on an empty embedded database, serving the web app as last built. */
+/** The setting for a new PostgreSQL database. Where PostgreSQL is not installed, the embedded one serves. */
+async function emptyDatabase() {
+  const cluster = process.env.TEST_POSTGRES_URL;
+  return cluster ? { DATABASE_URL: await createDatabase(cluster) } : undefined;
+}
+
+/** The built server in a process of its own, on an empty database, serving the web app as last built. */
 export async function startServer(
   command: 'serve' | 'demo',
   env: Record<string, string> = {},
@@ -30,9 +37,10 @@ export async function startServer(
     DATA_DIR: join(folder, 'data'),
     MAP_STYLE_URL: 'none',
     LOG_LEVEL: 'error',
+    ...(await emptyDatabase()),
     ...env,
   };
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN, command], {
+  const child = spawn(process.execPath, [MAIN, command], {
     stdio: ['ignore', 'ignore', 'inherit'],
     env: settings,
   });
@@ -47,8 +55,7 @@ export async function startServer(
 
   return {
     url,
-    run: (...args) =>
-      promisify(execFile)(process.execPath, ['--import', 'tsx', MAIN, ...args], { env: settings }),
+    run: (...args) => promisify(execFile)(process.execPath, [MAIN, ...args], { env: settings }),
     async stop() {
       child.kill();
       await exited;
