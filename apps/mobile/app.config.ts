@@ -87,14 +87,19 @@ const config: ExpoConfig = {
     })),
   },
   web: { output: 'single', favicon: './assets/icons/favicon.png' },
-  experiments: { baseUrl: WEB_PATH, reactCompiler: true },
+  experiments: {
+    baseUrl: WEB_PATH,
+    reactCompiler: true,
+    // Otherwise, whatever two later downloads share is moved into the first.
+    chunking: { mode: 'granular' },
+  },
   extra: {
     serverUrl: server?.origin,
     hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY),
     ...(EAS_PROJECT_ID && { eas: { projectId: EAS_PROJECT_ID } }),
   },
   plugins: [
-    // A lazily loaded screen would be blank when first opened offline.
+    // The web app is split by role instead, in src/shell/downloads, so that no screen waits for its code.
     ['expo-router', { asyncRoutes: false, sitemap: false }],
     [
       'expo-location',

@@ -21,7 +21,9 @@ self.addEventListener('install', () => void self.skipWaiting());
 clientsClaim();
 
 const PAGE = 'index.html';
-precache(APP_FILES);
+const OFFICE_FILES = /\/(office|newcomer|matcher-chunk)-\w+\.js$/;
+const isForDriver = self.location.search === '?driver';
+precache(isForDriver ? APP_FILES.filter(({ url }) => !OFFICE_FILES.test(url)) : APP_FILES);
 const storedPage = createHandlerBoundToURL(PAGE);
 
 /** The page's content security policy follows the server's settings, which change without a new build. */

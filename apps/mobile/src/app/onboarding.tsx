@@ -1,10 +1,14 @@
-import { OnboardingScreen } from '@/features/onboarding/OnboardingScreen';
+import { downloaded, WhenDownloaded } from '@/shell/downloads';
 import { NewcomersOnly } from '@/shell/guards';
+
+const OnboardingScreen = downloaded('newcomer', 'OnboardingScreen');
 
 export default function OnboardingRoute() {
   return (
     <NewcomersOnly>
-      <OnboardingScreen />
+      <WhenDownloaded>
+        <OnboardingScreen />
+      </WhenDownloaded>
     </NewcomersOnly>
   );
 }

@@ -1,14 +1,11 @@
 import { usePathname } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useOfflineAddresses } from '@/features/addresses';
 import { AlertsRuntime } from '@/features/alerts';
-import { DeskRuntime, StartAtAttention } from '@/features/desk';
 import { CancelledNotices, DriverRuntime } from '@/features/driver';
 import { PhotoRecovery } from '@/features/photos';
-import { IncomingBell } from '@/features/inbox/IncomingBell';
-import { JobSheets } from '@/features/job/sheets/JobSheets';
+import { DRIVER_SHEETS, JobSheets } from '@/features/job/sheets/JobSheets';
 import { OfflineBar } from '@/features/offline';
 import { loadPhoneRules } from '@/platform/phone-rules';
 import { useMember } from '@/sync';
@@ -20,14 +17,13 @@ import { SideRail } from './SideRail';
 import { TabBar } from './TabBar';
 
 /** The black frame around every signed-in screen. */
-export function Shell() {
+export function Shell({ forOffice }: { forOffice: ReactNode }) {
   const styles = useStyles();
   const { isWide } = useLayout();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const { role, drives } = useMember();
   const path = usePathname();
   const [showsShortcuts, setShowsShortcuts] = useState(false);
-  useOfflineAddresses();
   // Fetched ahead, so that Call works in a tunnel.
   useEffect(() => void loadPhoneRules().catch(console.warn), []);
   const safeArea = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
@@ -48,14 +44,7 @@ export function Shell() {
       <AlertsRuntime />
       <DriverRuntime />
       <PhotoRecovery />
-      {role !== 'driver' && (
-        <>
-          <DeskRuntime />
-          <StartAtAttention />
-        </>
-      )}
-      <JobSheets />
-      {role === 'dispatcher' && <IncomingBell />}
+      {role === 'driver' ? <JobSheets sheets={DRIVER_SHEETS} /> : forOffice}
       <Shortcuts isListOpen={showsShortcuts} setListOpen={setShowsShortcuts} />
     </View>
   );

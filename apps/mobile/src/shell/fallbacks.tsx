@@ -43,4 +43,19 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   );
 }
 
+export function NotDownloadedScreen({ retry }: { retry: () => void }) {
+  const { t } = useTranslation(['shell', 'common']);
+  const styles = useStyles();
+  return (
+    <View role="main" style={styles.page}>
+      <EmptyState
+        icon={CircleAlert}
+        title={t('common:loadFailed')}
+        message={t('notDownloaded')}
+        action={<Button variant="primary" label={t('common:retry')} onPress={retry} />}
+      />
+    </View>
+  );
+}
+
 const useStyles = makeStyles(({ colors }) => ({ page: { flex: 1, backgroundColor: colors.surface } }));

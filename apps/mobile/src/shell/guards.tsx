@@ -1,6 +1,6 @@
 import { Redirect, useLocalSearchParams, usePathname } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { noteStartAt } from '@/features/desk';
+import { noteStartAt } from '@/features/desk/StartAtAttention';
 import { useSession } from '@/sync';
 import { homeOf, mayOpen } from './screen-access';
 

@@ -1,7 +1,7 @@
 import { isPermitted } from '@taxi/domain/orgs/access';
 import { usePathname } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useDesk } from '@/features/desk';
+import { useDesk } from '@/features/desk/attention-store';
 import { useJobs, useMember, useMembers } from '@/sync';
 import { useChangesToAnswer } from '@/features/billing';
 import { useLayout } from '@/ui';

@@ -20,11 +20,14 @@ export function SyncProvider({ children }: { children: ReactNode }) {
   const account = useStore(signedIn, (state) => state.account);
   // An account is opened a moment before the session names its person.
   const isReady = useStore(session.state, ({ me }) => me !== null && scopeOf(me) === account?.scope);
+  const isDriver = useStore(session.state, ({ me }) => me?.member?.role === 'driver');
 
   useEffect(() => void restoreFromDevice(), []);
   useEffect(() => {
+    if (isReady) installForOffline(isDriver, offerUpdate);
+  }, [isReady, isDriver]);
+  useEffect(() => {
     if (!account || !isReady) return;
-    installForOffline(offerUpdate);
     if (currentMe()?.member?.drives) protectStorage();
     return stayCurrent(account);
   }, [account, isReady]);

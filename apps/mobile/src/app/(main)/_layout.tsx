@@ -1,12 +1,17 @@
+import { downloaded, WhenDownloaded } from '@/shell/downloads';
 import { MembersOnly } from '@/shell/guards';
-import { Shell } from '@/shell/Shell';
 
 export { CrashScreen as ErrorBoundary } from '@/shell/fallbacks';
+
+const Shell = downloaded('member', 'Shell');
+const OfficeRuntime = downloaded('office', 'OfficeRuntime');
 
 export default function MainLayout() {
   return (
     <MembersOnly>
-      <Shell />
+      <WhenDownloaded>
+        <Shell forOffice={<OfficeRuntime />} />
+      </WhenDownloaded>
     </MembersOnly>
   );
 }

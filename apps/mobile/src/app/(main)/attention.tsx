@@ -1,1 +1,3 @@
-export { AttentionScreen as default } from '@/features/desk/AttentionScreen';
+import { downloaded } from '@/shell/downloads';
+
+export default downloaded('office', 'AttentionScreen');

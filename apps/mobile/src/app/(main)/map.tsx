@@ -1,1 +1,3 @@
-export { LiveMapScreen as default } from '@/features/live-map/LiveMapScreen';
+import { downloaded } from '@/shell/downloads';
+
+export default downloaded('office', 'LiveMapScreen');

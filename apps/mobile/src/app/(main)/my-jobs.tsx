@@ -1,1 +1,3 @@
-export { MyJobsScreen as default } from '@/features/driver/my-jobs/MyJobsScreen';
+import { downloaded } from '@/shell/downloads';
+
+export default downloaded('member', 'MyJobsScreen');

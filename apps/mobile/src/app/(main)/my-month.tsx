@@ -1,1 +1,3 @@
-export { MyMonthScreen as default } from '@/features/billing/drivers/DriversScreen';
+import { downloaded } from '@/shell/downloads';
+
+export default downloaded('member', 'MyMonthScreen');

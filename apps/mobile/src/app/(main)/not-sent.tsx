@@ -1,1 +1,3 @@
-export { NotSentScreen as default } from '@/features/offline';
+import { downloaded } from '@/shell/downloads';
+
+export default downloaded('member', 'NotSentScreen');

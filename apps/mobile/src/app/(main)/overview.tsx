@@ -1,1 +1,3 @@
-export { OverviewScreen as default } from '@/features/billing/overview/OverviewScreen';
+import { downloaded } from '@/shell/downloads';
+
+export default downloaded('office', 'OverviewScreen');

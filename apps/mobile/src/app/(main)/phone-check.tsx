@@ -1,1 +1,3 @@
-export { PhoneCheckScreen as default } from '@/features/phone-check/PhoneCheckScreen';
+import { downloaded } from '@/shell/downloads';
+
+export default downloaded('member', 'PhoneCheckScreen');

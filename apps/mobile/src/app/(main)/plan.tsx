@@ -1,1 +1,3 @@
-export { PlanScreen as default } from '@/features/plan/PlanScreen';
+import { downloaded } from '@/shell/downloads';
+
+export default downloaded('office', 'PlanScreen');

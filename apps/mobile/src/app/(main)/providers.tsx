@@ -1,1 +1,3 @@
-export { ProvidersScreen as default } from '@/features/directory/ProvidersScreen';
+import { downloaded } from '@/shell/downloads';
+
+export default downloaded('office', 'ProvidersScreen');

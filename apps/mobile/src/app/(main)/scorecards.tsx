@@ -1,1 +1,3 @@
-export { ScorecardsScreen as default } from '@/features/billing/scorecards/ScorecardsScreen';
+import { downloaded } from '@/shell/downloads';
+
+export default downloaded('office', 'ScorecardsScreen');

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { SearchParams } from '@/features/search/filter';
-import { SearchScreen } from '@/features/search/SearchScreen';
+import { downloaded } from '@/shell/downloads';
+
+const SearchScreen = downloaded('office', 'SearchScreen');
 
 export default function SearchRoute() {
   return <SearchScreen {...useLocalSearchParams<SearchParams>()} />;

@@ -1,1 +1,3 @@
-export { AccountsScreen as default } from '@/features/billing/AccountsScreen';
+import { downloaded } from '@/shell/downloads';
+
+export default downloaded('office', 'AccountsScreen');

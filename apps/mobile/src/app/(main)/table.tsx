@@ -1,1 +1,3 @@
-export { TableScreen as default } from '@/features/desk/table/TableScreen';
+import { downloaded } from '@/shell/downloads';
+
+export default downloaded('office', 'TableScreen');

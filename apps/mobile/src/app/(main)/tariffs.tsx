@@ -1,1 +1,3 @@
-export { TariffsScreen as default } from '@/features/billing/tariffs/TariffsScreen';
+import { downloaded } from '@/shell/downloads';
+
+export default downloaded('office', 'TariffsScreen');

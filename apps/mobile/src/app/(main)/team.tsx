@@ -1,1 +1,3 @@
-export { TeamScreen as default } from '@/features/team/TeamScreen';
+import { downloaded } from '@/shell/downloads';
+
+export default downloaded('office', 'TeamScreen');

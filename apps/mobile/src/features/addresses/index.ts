@@ -3,7 +3,6 @@ export { AddressScrollView } from './AddressScrollView';
 export { DataCredits } from './DataCredits';
 export { PinnedAddressField } from './PinnedAddressField';
 export type { Place } from './place';
-export { SavedPlacesSection } from './SavedPlacesSection';
 export type { AddressListHandle } from './use-address-list';
 export { useOfflineAddresses } from './use-offline-addresses';
 export { useRoughPlace } from './use-address-search';

@@ -3,6 +3,6 @@ export { BriefRow } from './BriefRow';
 export { DeskRuntime } from './DeskRuntime';
 export { AwayNotice, HandOverButton } from './HandOver';
 export { LayoutSwitch } from './LayoutSwitch';
-export { noteStartAt, StartAtAttention } from './StartAtAttention';
+export { StartAtAttention } from './StartAtAttention';
 export { useOpenClaims } from './use-open-claims';
 export { useReason } from './use-reason';

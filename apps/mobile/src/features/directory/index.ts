@@ -1,1 +1,1 @@
-export { ClosedNotice, OwnProfileSection } from './OwnProfileSection';
+export { ClosedNotice } from './OwnProfileSection';

@@ -1,9 +1,8 @@
+import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DataCredits, SavedPlacesSection } from '@/features/addresses';
+import { DataCredits } from '@/features/addresses';
 import { NotificationSettings } from '@/features/alerts';
-import { OwnProfileSection } from '@/features/directory';
 import { DriverSettings } from '@/features/driver';
-import { OnCallSection } from '@/features/team';
 import { useMember } from '@/sync';
 import { Columns, Screen } from '@/ui';
 import { DataSection } from './DataSection';
@@ -11,22 +10,27 @@ import { DisplaySection } from './DisplaySection';
 import { ProfileSection } from './ProfileSection';
 import { SessionsSection } from './SessionsSection';
 
-export function SettingsScreen() {
+interface Props {
+  /** Handed in, since a driver does not download them. */
+  office: Record<'OwnProfile' | 'OnCall' | 'SavedPlaces', ComponentType>;
+}
+
+export function SettingsScreen({ office }: Props) {
   const { t } = useTranslation('settings');
   const isDispatcher = useMember().role === 'dispatcher';
   const everyday = (
     <>
       <DriverSettings />
-      <OwnProfileSection />
+      <office.OwnProfile />
       <ProfileSection />
-      {isDispatcher && <OnCallSection />}
+      {isDispatcher && <office.OnCall />}
       <DisplaySection />
       <NotificationSettings />
     </>
   );
   const occasional = (
     <>
-      <SavedPlacesSection />
+      <office.SavedPlaces />
       <SessionsSection />
       <DataSection />
       <DataCredits />

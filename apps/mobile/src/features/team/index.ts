@@ -5,4 +5,3 @@ export { TaxIdWarning } from './TaxIdWarning';
 export { foundingTimeZone } from './time-zones';
 export { useNeedsFirstSteps } from './use-first-steps';
 export { ClaimRow } from './claim/ClaimRow';
-export { OnCallSection } from './OnCallSection';

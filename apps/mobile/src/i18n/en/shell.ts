@@ -29,6 +29,7 @@ export const shell = {
     newRequest: 'New request',
     newJob: 'Phone-in job',
   },
+  notDownloaded: 'Part of the app did not arrive. Check your connection and try again.',
   notFound: {
     title: 'There is no such page',
     message: 'The link may be old or mistyped.',

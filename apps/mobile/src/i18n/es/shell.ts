@@ -32,6 +32,7 @@ export const shell: Translation<typeof english> = {
     newRequest: 'Nueva solicitud',
     newJob: 'Servicio por teléfono',
   },
+  notDownloaded: 'No ha llegado una parte de la aplicación. Comprueba la conexión y vuelve a intentarlo.',
   notFound: {
     title: 'Esta página no existe',
     message: 'Puede que el enlace sea antiguo o esté mal escrito.',

@@ -2,4 +2,7 @@
 
 export const protectStorage = () => {};
 
-export const installForOffline: (onUpdate: (reload: () => void) => void) => void = () => {};
+export const installForOffline: (
+  isDriver: boolean,
+  onUpdate: (reload: () => void) => void,
+) => void = () => {};

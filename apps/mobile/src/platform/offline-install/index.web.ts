@@ -1,12 +1,17 @@
 /** Asks the browser not to clear the stored taps when its disk runs low. */
 export const protectStorage = () => void (isSecureContext && navigator.storage.persist());
 
-/** Has the browser keep the whole app, and calls `onUpdate` once it has a newer one than this page. */
-export function installForOffline(onUpdate: (reload: () => void) => void) {
+/** Has the browser keep all that this person uses, and calls `onUpdate` once it has a newer one than this page. */
+export function installForOffline(isDriver: boolean, onUpdate: (reload: () => void) => void) {
   // The development server has no worker, and browsers allow none on a local network's plain HTTP.
   if (__DEV__ || !('serviceWorker' in navigator)) return;
   const { serviceWorker } = navigator;
-  if (serviceWorker.controller) serviceWorker.oncontrollerchange = () => onUpdate(() => location.reload());
+  let script = serviceWorker.controller?.scriptURL;
+  serviceWorker.oncontrollerchange = () => {
+    // A worker at another address is there for another role, and is no upgrade.
+    if (serviceWorker.controller?.scriptURL === script) onUpdate(() => location.reload());
+    script = serviceWorker.controller?.scriptURL;
+  };
   // Offline, the worker that is already installed stays.
-  serviceWorker.register('/app/sw.js').catch(console.warn);
+  serviceWorker.register(isDriver ? '/app/sw.js?driver' : '/app/sw.js').catch(console.warn);
 }

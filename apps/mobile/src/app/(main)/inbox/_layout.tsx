@@ -1,1 +1,3 @@
-export { InboxLayout as default } from '@/features/inbox/InboxLayout';
+import { downloaded } from '@/shell/downloads';
+
+export default downloaded('office', 'InboxLayout');

@@ -1,4 +1,6 @@
-import { InboxTab } from '@/features/inbox/InboxTab';
+import { downloaded } from '@/shell/downloads';
+
+const InboxTab = downloaded('office', 'InboxTab');
 
 export default function DoneRoute() {
   return <InboxTab stage="done" />;

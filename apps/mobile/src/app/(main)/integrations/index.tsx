@@ -1,1 +1,3 @@
-export { IntegrationsScreen as default } from '@/features/partners/IntegrationsScreen';
+import { downloaded } from '@/shell/downloads';
+
+export default downloaded('office', 'IntegrationsScreen');

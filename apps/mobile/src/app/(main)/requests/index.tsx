@@ -1,1 +1,3 @@
-export { RequestsScreen as default } from '@/features/requests/RequestsScreen';
+import { downloaded } from '@/shell/downloads';
+
+export default downloaded('office', 'RequestsScreen');

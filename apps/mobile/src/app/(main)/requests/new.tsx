@@ -1,5 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { NewRequestScreen } from '@/features/requests/NewRequestScreen';
+import { downloaded } from '@/shell/downloads';
+
+const NewRequestScreen = downloaded('office', 'NewRequestScreen');
 
 export default function NewRequestRoute() {
   const { copy, returnTrip } = useLocalSearchParams<{ copy?: string; returnTrip?: string }>();

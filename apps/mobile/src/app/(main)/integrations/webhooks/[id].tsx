@@ -1,5 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { WebhookScreen } from '@/features/partners/webhooks/WebhookScreen';
+import { downloaded } from '@/shell/downloads';
+
+const WebhookScreen = downloaded('office', 'WebhookScreen');
 
 export default function WebhookRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();

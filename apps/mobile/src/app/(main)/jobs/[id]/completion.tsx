@@ -1,5 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { CompletionScreen } from '@/features/completion/CompletionScreen';
+import { downloaded } from '@/shell/downloads';
+
+const CompletionScreen = downloaded('member', 'CompletionScreen');
 
 export default function CompletionRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,5 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { EditRequestScreen } from '@/features/requests/EditRequestScreen';
+import { downloaded } from '@/shell/downloads';
+
+const EditRequestScreen = downloaded('office', 'EditRequestScreen');
 
 export default function EditRequestRoute() {
   return <EditRequestScreen jobId={useLocalSearchParams<{ id: string }>().id} />;

@@ -1,5 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { JobScreen } from '@/features/job/JobScreen';
+import { downloaded } from '@/shell/downloads';
+
+const JobScreen = downloaded('member', 'JobScreen');
 
 export default function JobRoute() {
   return <JobScreen jobId={useLocalSearchParams<{ id: string }>().id} />;
