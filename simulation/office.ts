@@ -68,7 +68,7 @@ export const setActive = ({ dispatcher, driver }: World, active: boolean) =>
 export async function acceptLateReports(fleet: Fleet, { id: onlyJobId }: Pick<Job, 'id'>) {
   for (;;) {
     const { items } = await fleet.dispatcher.call(ridesApi.openClaims);
-    const claim = items.find(({ jobId }) => jobId === onlyJobId);
+    const claim = items.find(({ jobId, kind }) => jobId === onlyJobId && kind !== 'boarding');
     if (!claim) return;
     const { id, version } = await currentJob(fleet, { id: claim.jobId });
     await fleet.dispatcher.call(ridesApi.acceptReport, {

@@ -1,6 +1,7 @@
 import type { Me } from '@taxi/domain/api/auth';
 import type { Instant } from '@taxi/domain/common/time';
 import type { Job } from '@taxi/domain/jobs/model';
+import { canSeeJob } from '@taxi/domain/jobs/visibility';
 import { createStore } from 'zustand/vanilla';
 import { storage } from '@/platform/storage';
 import { queryClient } from './cache/query-client';
@@ -35,7 +36,8 @@ export async function openAccount(me: Me, api: Api, now: () => Instant) {
   async function keepJob(id: string, job: Job | undefined) {
     if (!isOpen) return;
     if (job) jobStore.hear(job);
-    else jobStore.remove(id);
+    // The answer to a hand-back is a job that its driver may no longer see.
+    if (!job || (me.member && !canSeeJob(me.member, job))) jobStore.remove(id);
     await cache.save();
   }
 

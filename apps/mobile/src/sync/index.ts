@@ -5,7 +5,7 @@ export { KEPT_OFFLINE, queryClient, refetchAfterChange } from './cache/query-cli
 export { api, apiFile, currentMe } from './device';
 export { ApiError, hasCode, isConflict } from '@taxi/client/http/api-error';
 export { changeJob, useJobChange } from './jobs/change-job';
-export { useJob, useJobs, useKnownJobs, useJobsWhere, type ShownJobDetail } from './jobs/hooks';
+export { useJob, useJobs, useJobsWhere, type ShownJobDetail } from './jobs/hooks';
 export { allPages, useDirectory, useLinks, useMembers, useVehicles } from './lists';
 export { usePositions, useTrace } from './live/positions';
 export { catchUp, POLL_INTERVAL_MS } from './live/stay-current';
@@ -17,7 +17,9 @@ export {
   dismissParked,
   enqueuePing,
   keepForm,
+  keepSpareForms,
   queueCompletion,
+  queueHandBack,
   queueNoShow,
   queueStep,
   queueStop,

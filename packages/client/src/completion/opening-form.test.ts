@@ -1,6 +1,6 @@
 import { BLANK_JOB } from '@taxi/domain/jobs/fields';
 import { expect, test } from 'vitest';
-import { openingForm } from './opening-form';
+import { openingForm, orphanedForm } from './opening-form';
 
 const at = (time: string) => `2027-01-12T${time}:00.000Z`;
 const job = { ...BLANK_JOB, scheduledAt: at('09:00'), boardedAt: at('10:00'), clientName: 'Carmen' };
@@ -25,4 +25,14 @@ test('a draft of the first release is taken over', () => {
     values: { distanceKm: '60', signature: 'M2 2' },
     isTouched: true,
   });
+});
+
+test('the spare form that is kept at boarding fixes neither the distance nor the drop-off', () => {
+  const spare = { ...open('10:00', 0), isSpare: true };
+  expect(open('11:00', 60, { kept: spare })).toEqual(first);
+  expect(orphanedForm(spare, at('11:00')).values).toMatchObject({
+    dropoffAt: at('11:00'),
+    signedBy: 'Carmen',
+  });
+  expect(orphanedForm(kept, at('12:00'))).toEqual(kept);
 });

@@ -21,7 +21,7 @@ interface Sources {
  */
 export function openingForm(job: Job, { now, language, measure, kept, refused, draft }: Sources): KeptForm {
   const hasBoardedSince = kept && job.boardedAt !== null && job.boardedAt > kept.takenAt;
-  if (kept && !hasBoardedSince) return { ...kept, job };
+  if (kept && !kept.isSpare && !hasBoardedSince) return { ...kept, job };
 
   if (refused) {
     const { gpsKm: km, gpsEstimated: isEstimate = false } = refused;
@@ -39,6 +39,10 @@ export function openingForm(job: Job, { now, language, measure, kept, refused, d
     isTouched: Boolean(typed),
   };
 }
+
+/** A kept form whose job has ended or changed hands. A spare one takes its drop-off time now. */
+export const orphanedForm = ({ isSpare, ...kept }: KeptForm, now: Instant): KeptForm =>
+  isSpare ? { ...kept, takenAt: now, values: { ...kept.values, dropoffAt: now } } : kept;
 
 const pickUnmeasured = ({ tollsEur, signedBy, notes, signature }: KeptForm['values']) => ({
   tollsEur,

@@ -41,14 +41,16 @@ export const actionsKey = (userId: string) => `actions:${userId}`;
 
 const Place = z.object({ lat: Latitude, lng: Longitude });
 
-/** The list with a new action. It replaces a refused completion, and a double tap adds nothing. */
+/** The list with a new action. It replaces a refused completion or an unsent hand-back, and a double tap adds nothing. */
 function withAction(actions: QueuedAction[], action: QueuedAction): QueuedAction[] {
   const isOfJob = (other: QueuedAction) => other.job.id === action.job.id;
   const last = actions.filter(isOfJob).at(-1);
   if (last && isPending(last) && JSON.stringify(last.intent) === JSON.stringify(action.intent))
     return actions;
   const isCorrected = (other: QueuedAction) =>
-    isOfJob(other) && other.state.is === 'refused' && action.intent.kind === 'completion';
+    isOfJob(other) &&
+    (other.intent.kind === 'hand_back' ||
+      (other.state.is === 'refused' && action.intent.kind === 'completion'));
   return [...actions.filter((other) => !isCorrected(other)), action];
 }
 
@@ -62,7 +64,9 @@ function withVerdict(actions: QueuedAction[], { id, job }: QueuedAction, verdict
       ? withState(actions, id, { is: 'pending' })
       : actions.filter((other) => other.id !== id);
   return left.map((other) =>
-    other.job.id === job.id && isPending(other) ? { ...other, version: verdict.job.version } : other,
+    other.job.id === job.id && isPending(other)
+      ? { ...other, version: verdict.job?.version ?? other.version }
+      : other,
   );
 }
 

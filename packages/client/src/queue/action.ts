@@ -35,6 +35,7 @@ const Intent = z.discriminatedUnion('kind', [
     undo: z.boolean(),
   }),
   z.object({ kind: z.literal('completion'), completion: TypedCompletion }),
+  z.object({ kind: z.literal('hand_back'), reason: z.string() }),
   z.object({ kind: z.literal('no_show'), reason: z.string().optional() }),
 ]);
 export type Intent = z.infer<typeof Intent>;
@@ -78,10 +79,17 @@ export const isPending = (action: QueuedAction) => action.state.is === 'pending'
 export function targetOf(intent: Intent) {
   if (intent.kind === 'no_show' || intent.kind === 'stop') return undefined;
   if (intent.kind === 'undo') return intent.step;
+  if (intent.kind === 'hand_back') return 'accepted';
   return intent.kind === 'step' ? intent.toStatus : 'completed';
 }
 
-const RULES = { undo: 'undo', completion: 'complete', no_show: 'reportNoShow', stop: 'reachStop' } as const;
+const RULES = {
+  undo: 'undo',
+  completion: 'complete',
+  no_show: 'reportNoShow',
+  stop: 'reachStop',
+  hand_back: 'handBack',
+} as const;
 
 /** The row of the domain's table of actions that decides on an intent. */
 export const ruleFor = (intent: Intent): JobAction =>

@@ -12,6 +12,8 @@ import { stillApplies, targetOf, type ActionState, type ParkedReason, type Queue
 /** What the server made of an action. Each function here throws when it is worth trying again. */
 export type Verdict =
   | { is: 'applied' | 'made_for_them' | 'resend'; job: Job }
+  /** A job to hand back had already left its driver. */
+  | { is: 'needless'; job?: Job }
   | { is: 'refused'; errors: FieldError[] }
   | { is: 'parked'; reason: ParkedReason; job?: Job };
 
@@ -41,6 +43,8 @@ function send(api: Api, { id, job, intent, at, place, version }: QueuedAction) {
       );
     case 'completion':
       return api(jobsApi.complete, { params, body: { ...intent.completion, ...tap } }, options);
+    case 'hand_back':
+      return api(ridesApi.handBack, { params, body: { reason: intent.reason, version } }, options);
     case 'no_show':
       return api(jobsApi.reportNoShow, { params, body: { reason: intent.reason, ...tap } }, options);
   }
@@ -51,7 +55,9 @@ export async function deliver(api: Api, action: QueuedAction): Promise<Verdict> 
     return { is: 'applied', job: await send(api, action) };
   } catch (error) {
     if (!isRefusal(error)) throw error;
-    return reconcile(api, action, error.errors);
+    const verdict = await reconcile(api, action, error.errors);
+    const hasLeft = verdict.is === 'parked' && verdict.reason !== 'moved_on';
+    return hasLeft && action.intent.kind === 'hand_back' ? { is: 'needless', job: verdict.job } : verdict;
   }
 }
 
@@ -123,7 +129,8 @@ export async function sendLateReport(
     ...(intent.kind === 'undo' && { undo: true }),
     ...(intent.kind === 'stop' && { stop: intent.index, undo: intent.undo }),
     ...(intent.kind === 'completion' && { completion: intent.completion }),
-    ...(intent.kind === 'no_show' && { noShow: true, reason: intent.reason }),
+    ...(intent.kind === 'no_show' && { noShow: true }),
+    ...('reason' in intent && { reason: intent.reason }),
   } as const;
   try {
     await api(jobsApi.lateReport, { params: { id: job.id }, body }, { idempotencyKey: `${id}-late` });

@@ -23,7 +23,7 @@ const FormJob = TappedJob.extend({
 });
 export type FormJob = z.infer<typeof FormJob>;
 
-/** A completion form that was opened and not sent. Like the queue, this is a format on people's phones. */
+/** A completion form that has not been sent. Like the queue, this is a format on people's phones. */
 const KeptForm = z.object({
   job: FormJob,
   /** Every field as it is shown. A cleared time is null. */
@@ -33,6 +33,8 @@ const KeptForm = z.object({
   takenAt: z.string(),
   /** Something was typed or signed; otherwise it holds only what the phone filled in. */
   isTouched: z.boolean(),
+  /** Kept since boarding and not opened yet, so that the ride can be entered if the job is taken away. */
+  isSpare: z.boolean().optional(),
 });
 export type KeptForm = z.infer<typeof KeptForm>;
 
@@ -51,6 +53,17 @@ export function createKeptForms(
   return {
     load,
     keep: (form: KeptForm) => replace(({ job }) => job.id === form.job.id, KeptForm.parse(form)),
+    keepSpare: async (form: KeptForm) =>
+      onChange(
+        await stored.update((forms) =>
+          forms.some(({ job, isSpare }) => job.id === form.job.id && !isSpare)
+            ? forms
+            : [
+                ...forms.filter(({ job }) => job.id !== form.job.id),
+                KeptForm.parse({ ...form, isSpare: true }),
+              ],
+        ),
+      ),
     remove: (jobId: string) => replace(({ job }) => job.id === jobId),
     removeUntouched: (jobId: string) => replace(({ job, isTouched }) => job.id === jobId && !isTouched),
     erase: stored.erase,

@@ -14,7 +14,7 @@ import { isPending, ruleFor, stillApplies, type QueuedAction } from './action';
 export type TimelineEvent = JobEvent & { /** Still on this device. */ pending?: true };
 
 /** What the server will make of an action, by the server's own rules. */
-function decide(job: JobRecord, { intent, at, place }: QueuedAction, actor: Actor): JobChange {
+function decide(job: JobRecord, { intent, at, place }: QueuedAction, actor: Actor): JobChange | null {
   const act = { actor, now: later(at, job.statusAt) };
   const tap = { version: job.version, at, ...place };
   switch (intent.kind) {
@@ -26,6 +26,9 @@ function decide(job: JobRecord, { intent, at, place }: QueuedAction, actor: Acto
       return tapStop(act, job, { index: intent.index, undo: intent.undo, ...tap });
     case 'no_show':
       return reportNoShow(act, job, { reason: intent.reason, ...tap });
+    case 'hand_back':
+      // The job stays with its driver until the office knows, since nobody else is coming for the client.
+      return null;
     case 'completion':
       // Its figures are the server's to judge, by the server's clock.
       return recordCompletion(act, job, { ...intent.completion, ...tap });
@@ -41,6 +44,7 @@ export function withPendingActions(serverJob: Job, actions: QueuedAction[], acto
     if (action.job.id !== job.id || !isPending(action) || !stillApplies(action, job)) continue;
     if (!mayDo(actor, job, ruleFor(action.intent), action.at)) continue;
     const change = decide({ ...BLANK_JOB, ...job }, action, actor);
+    if (!change) continue;
     // A write that needs a connection must still name the version that the server has.
     job = { ...job, ...change.patch, version: job.version };
     signature = change.signature ?? signature;

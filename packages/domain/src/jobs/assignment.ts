@@ -5,7 +5,7 @@ import type { Instant } from '../common/time';
 import { isFresh, type Position } from '../location/positions';
 import { Equipment, type Member, Vehicle } from '../orgs/model';
 import { estimateTrip, type Trip } from '../roads/trip';
-import { type Job, pickupOf } from './model';
+import { type Job, type JobRecord, pickupOf } from './model';
 import {
   competingJobs,
   type HeldJob,
@@ -89,7 +89,7 @@ export interface Candidate {
 
 /** `held` are the assigned and active jobs of the job's provider. */
 export function assignOptions(
-  job: Job,
+  job: Job & Partial<Pick<JobRecord, 'formerDriverIds'>>,
   { candidates, vehicles, held }: { candidates: Candidate[]; vehicles: Vehicle[]; held: HeldJob[] },
   now: Instant,
 ): AssignOptions {
@@ -131,6 +131,7 @@ export function assignOptions(
       refusal !== null,
       hasItNow,
       driver.id !== job.pencilledDriverId,
+      job.formerDriverIds?.includes(driver.id) === true,
       !vehicle,
       vehicle ? missingEquipment(vehicle, job).length : 0,
       mustSwapCars,

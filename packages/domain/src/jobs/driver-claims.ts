@@ -3,11 +3,11 @@ import { Id, Timestamp } from '../common/fields';
 import { CompletionData } from './inputs';
 import type { Job, JobEvent } from './model';
 
-export const ClaimKind = z.enum(['ride', 'no_show', 'correction']);
+export const ClaimKind = z.enum(['ride', 'no_show', 'correction', 'boarding']);
 
-/** What a driver has reported and only a dispatcher can put on the statement. */
+/** What a driver has reported and only a dispatcher can settle. */
 export type Claim<Event = JobEvent> = { event: Event; isDeclined: boolean } & (
-  { kind: 'ride'; figures: CompletionData } | { kind: 'no_show' | 'correction' }
+  { kind: 'ride'; figures: CompletionData } | { kind: 'no_show' | 'correction' | 'boarding' }
 );
 
 export const OpenClaim = z.object({
@@ -45,6 +45,16 @@ function claimOf<Event extends JobEvent>(job: Job, event: Event, after: Event[])
   if (figures) {
     const signsFor = event.details?.report?.signature && job.completion?.enteredBy !== event.actorId;
     return hasFigures(job, figures) && !signsFor ? null : { ...claim, kind: 'ride', figures };
+  }
+  if (event.toValue === 'passenger_on_board' && !event.details?.report?.undo) {
+    const isTheirs = job.driverId === event.actorId && job.status !== 'cancelled';
+    const isOver = after.some(
+      ({ actorId, toValue, details }) =>
+        actorId === event.actorId &&
+        details?.report &&
+        (toValue === 'completed' || toValue === 'passenger_on_board'),
+    );
+    return isTheirs || isOver || job.completion ? null : { ...claim, kind: 'boarding' };
   }
   const passengerTurnedUp = after.some(
     ({ actorId, details }) => actorId === event.actorId && details?.report?.completion,

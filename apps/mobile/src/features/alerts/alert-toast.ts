@@ -14,7 +14,7 @@ export const openJob = (jobId: string) => router.navigate(`/jobs/${jobId}`);
 export function showAlertToast({ title, body, data: { jobId, kind } }: PushMessage) {
   if (!jobId) return void toast.info(title, { description: body });
   // A driver gets a notice that stays instead.
-  if (kind === 'cancelled' && currentMe()?.member?.role === 'driver') return;
+  if ((kind === 'cancelled' || kind === 'unassigned') && currentMe()?.member?.role === 'driver') return;
   announcedJobs.add(jobId);
   toast.info(title, {
     id: jobId,

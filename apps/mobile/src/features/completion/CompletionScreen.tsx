@@ -1,3 +1,4 @@
+import { orphanedForm } from '@taxi/client/completion/opening-form';
 import { mayDo } from '@taxi/domain/jobs/actions';
 import type { Job } from '@taxi/domain/jobs/model';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
@@ -23,7 +24,8 @@ export function CompletionScreen({ jobId }: { jobId: string }) {
   const wasCutShort =
     job?.driverId === member.id && job.status === 'cancelled' && !!job.boardedAt && !job.completion;
   if (!opened && !orphan) {
-    if (kept && !mayComplete && (job || query.error)) setOrphan(kept);
+    if (kept && !mayComplete && !(kept.isSpare && wasCutShort) && (job || query.error))
+      setOrphan(orphanedForm(kept, now()));
     else if (job && (mayComplete || wasCutShort || mayDo(member, job, 'editCompletion', now())))
       setOpened(job);
   }

@@ -23,6 +23,7 @@ import {
   keepForm,
   now,
   queueCompletion,
+  useJobsWhere,
   useKeptForm,
   useMember,
   useRefusedCompletion,
@@ -90,6 +91,7 @@ export function CompletionForm({ opening, job, onRide, errors }: FormProps) {
   const [{ measure, takenAt }, setTaken] = useState<Pick<KeptForm, 'measure' | 'takenAt'>>(opening);
   const [openedAt] = useState(now);
   const isSent = useRef(false);
+  const takesPhotos = useJobsWhere(({ id }) => id === job.id).length > 0;
 
   function keep(taken = { measure, takenAt }) {
     const values = form.getValues() as KeptForm['values'];
@@ -150,10 +152,14 @@ export function CompletionForm({ opening, job, onRide, errors }: FormProps) {
         />
       )}
       <CompletionFields job={job} form={form} measure={measure} />
-      <Photos jobId={job.id} />
-      <Row wrap>
-        <PhotoButton job={job} label={t('photos:ofReceipt')} />
-      </Row>
+      {takesPhotos && (
+        <>
+          <Photos jobId={job.id} />
+          <Row wrap>
+            <PhotoButton job={job} label={t('photos:ofReceipt')} />
+          </Row>
+        </>
+      )}
       <SignatureField form={form} />
       <TextField control={form.control} name="notes" label={t('notes')} optional multiline />
     </CompletionFrame>

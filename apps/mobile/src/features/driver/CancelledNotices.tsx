@@ -1,13 +1,26 @@
+import { alertsApi } from '@taxi/domain/api/jobs';
 import { HOUR } from '@taxi/domain/common/time';
+import type { Alert } from '@taxi/domain/jobs/alerts';
 import type { Job } from '@taxi/domain/jobs/model';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useJobFormat } from '@/i18n/use-format';
+import { useFormat, useJobFormat } from '@/i18n/use-format';
 import { storage } from '@/platform/storage';
-import { correctedTime, onOwnChange, useJobs, useKnownJobs, useMember } from '@/sync';
+import {
+  api,
+  correctedTime,
+  onOwnChange,
+  onServerMessage,
+  refetchAfterChange,
+  useJobs,
+  useJobsWhere,
+  useKeptForm,
+  useMember,
+  useQueuedActions,
+} from '@/sync';
 import { jobStore } from '@/sync/jobs/app-jobs';
 import { storedList } from '@taxi/client/stored-list';
 import { Banner, Button, Row, toastError, useNow } from '@/ui';
@@ -18,16 +31,20 @@ const MOST_REMEMBERED = 100;
 const NEWS_MS = 24 * HOUR;
 /** More would leave a phone no room for the next job. */
 const MOST_SHOWN = 2;
+const ALERTS_KEY = ['alerts', 'own'];
 
-/** A driver's cancelled jobs, above every screen until each is acknowledged. */
+const isAssignment = ({ kind }: Alert) => kind === 'assigned' || kind === 'unassigned';
+
+/** The jobs that a driver has lost, cancelled or reassigned, above every screen until each is acknowledged. */
 export function CancelledNotices() {
   const { id } = useMember();
   // Brings the ones that were cancelled while the app was away.
   useJobs({ view: 'done', driverId: id });
   const since = correctedTime(useNow() - NEWS_MS);
-  const jobs = useKnownJobs(
+  const jobs = useJobsWhere(
     (job) => job.driverId === id && job.status === 'cancelled' && job.statusAt > since && !job.lateAcceptedAt,
   );
+  const reassignments = useReassignments();
   const seen = useQuery({
     queryKey: ['acknowledged'],
     queryFn: acknowledged.read,
@@ -35,17 +52,40 @@ export function CancelledNotices() {
     gcTime: 0,
   });
 
-  function acknowledge(jobId: string) {
+  function acknowledge(noticeId: string) {
     acknowledged
-      .update((ids) => [...ids.slice(-MOST_REMEMBERED), jobId])
+      .update((ids) => [...ids.slice(-MOST_REMEMBERED), noticeId])
       .then(() => seen.refetch(), toastError);
   }
   useOwnCancellations(acknowledge);
 
-  return jobs
-    .filter((job) => seen.data?.includes(job.id) === false)
+  return [...jobs, ...reassignments]
+    .filter((lost) => seen.data?.includes(lost.id) === false)
     .slice(0, MOST_SHOWN)
-    .map((job) => <Notice key={job.id} job={job} onAcknowledge={() => acknowledge(job.id)} />);
+    .map((lost) =>
+      'kind' in lost ? (
+        <Reassigned key={lost.id} alert={lost} onAcknowledge={() => acknowledge(lost.id)} />
+      ) : (
+        <Cancelled key={lost.id} job={lost} onAcknowledge={() => acknowledge(lost.id)} />
+      ),
+    );
+}
+
+/** A reassigned job is out of the driver's sight, so only its alert can tell of it. */
+function useReassignments() {
+  const { data: alerts = [] } = useQuery({
+    queryKey: ALERTS_KEY,
+    queryFn: async () => (await api(alertsApi.list, { query: {} })).items,
+  });
+  useEffect(
+    () =>
+      onServerMessage((message) => {
+        if (message.type === 'alert' && isAssignment(message.alert)) void refetchAfterChange(ALERTS_KEY);
+      }),
+    [],
+  );
+  const latestOf = (id: string) => alerts.find((alert) => alert.jobId === id && isAssignment(alert));
+  return alerts.filter((alert) => alert.kind === 'unassigned' && alert === latestOf(alert.jobId));
 }
 
 /** An owner-driver needs no notice of what they cancelled themselves. */
@@ -57,22 +97,65 @@ function useOwnCancellations(acknowledge: (jobId: string) => void) {
   useEffect(() => onOwnChange(onChange), []);
 }
 
-function Notice({ job, onAcknowledge }: { job: Job; onAcknowledge: () => void }) {
+type Acknowledged = { onAcknowledge: () => void };
+
+function Cancelled({ job, onAcknowledge }: Acknowledged & { job: Job }) {
   const { t } = useTranslation('rides');
   const { time } = useJobFormat(job);
+  const facts = [time(job.scheduledAt), job.pickupAddress, job.cancelReason];
+  return (
+    <Notice
+      jobId={job.id}
+      title={t('cancelled.title')}
+      facts={facts}
+      hasBoarded={!!job.boardedAt}
+      onAcknowledge={onAcknowledge}
+    />
+  );
+}
+
+function Reassigned({ alert, onAcknowledge }: Acknowledged & { alert: Alert }) {
+  const { t } = useTranslation('rides');
+  const { time } = useFormat();
+  const facts = [time(alert.scheduledAt), alert.pickupAddress];
+  return (
+    <Notice
+      jobId={alert.jobId}
+      title={t('cancelled.reassigned')}
+      facts={facts}
+      onAcknowledge={onAcknowledge}
+    />
+  );
+}
+
+type NoticeProps = Acknowledged & {
+  jobId: string;
+  title: string;
+  facts: (string | null)[];
+  hasBoarded?: boolean;
+};
+
+function Notice({ jobId, title, facts, hasBoarded, onAcknowledge }: NoticeProps) {
+  const { t } = useTranslation('rides');
+  const hasForm = useKeptForm(jobId) !== undefined;
+  const isEntered = useQueuedActions().some(
+    ({ job, intent }) => job.id === jobId && intent.kind === 'completion',
+  );
   function enterRide() {
     onAcknowledge();
-    router.navigate(`/jobs/${job.id}/completion`);
+    router.navigate(`/jobs/${jobId}/completion`);
   }
   return (
     <Banner
       bleeds
       tone="danger"
-      title={t('cancelled.title')}
-      message={[time(job.scheduledAt), job.pickupAddress, job.cancelReason].filter(Boolean).join(' · ')}
+      title={title}
+      message={facts.filter(Boolean).join(' · ')}
       action={
         <Row wrap>
-          {job.boardedAt && <Button label={t('cancelled.enterRide')} onPress={enterRide} />}
+          {(hasBoarded || hasForm) && !isEntered && (
+            <Button label={t('cancelled.enterRide')} onPress={enterRide} />
+          )}
           <Button label={t('cancelled.acknowledge')} onPress={onAcknowledge} />
         </Row>
       }

@@ -1,8 +1,9 @@
 import type { Job } from '@taxi/domain/jobs/model';
 import { isRide } from '@taxi/domain/jobs/status';
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useEffect } from 'react';
+import { useLanguage } from '@/i18n/use-language';
 import { KeepAwake } from '@/platform/keep-awake';
-import { useMember } from '@/sync';
+import { keepSpareForms, now, useMember } from '@/sync';
 import { useTracking } from './tracking/use-tracking';
 import { useMyJobs } from './use-my-jobs';
 
@@ -19,5 +20,7 @@ function OnceJobsAreKnown() {
 
 function Driving({ jobs }: { jobs: Job[] }) {
   useTracking(jobs);
+  const language = useLanguage();
+  useEffect(() => void keepSpareForms(jobs, { now: now(), language }).catch(console.warn), [jobs, language]);
   return jobs.some(({ status }) => isRide(status)) ? <KeepAwake /> : null;
 }

@@ -17,15 +17,14 @@ export function UnsentAction({ action }: { action: QueuedAction }) {
       const step = t('trips:stop.reach', { number: intent.index + 1 });
       return intent.undo ? t('notSent.undo', { step }) : step;
     }
+    if (intent.kind === 'hand_back') return t('notSent.handBack');
     return t(intent.kind === 'completion' ? 'notSent.completion' : 'notSent.noShow');
   }
 
   return (
     <UnsentItem job={job} at={at} name={name()}>
       {intent.kind === 'completion' && <TypedFigures completion={intent.completion} />}
-      {intent.kind === 'no_show' && !!intent.reason && (
-        <Fact label={t('notSent.notes')}>{intent.reason}</Fact>
-      )}
+      {'reason' in intent && !!intent.reason && <Fact label={t('notSent.notes')}>{intent.reason}</Fact>}
       <Fate action={action} />
     </UnsentItem>
   );

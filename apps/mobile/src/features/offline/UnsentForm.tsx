@@ -14,20 +14,22 @@ const UNITS = {
 };
 const FIELDS = Object.keys(UNITS) as (keyof typeof UNITS)[];
 
-/** A completion form that was filled in and never sent, exactly as it was left. */
-export function UnsentForm({ form: { job, values, measure, takenAt } }: { form: KeptForm }) {
+/** A completion form that was filled in and never sent, exactly as it was left, or one that a ride still lacks. */
+export function UnsentForm({ form: { job, values, measure, takenAt, isSpare } }: { form: KeptForm }) {
   const { t } = useTranslation('sync', { keyPrefix: 'notSent' });
   const { member } = useMe();
-  const whole = completionFormSchema(job, now).safeParse(values).data;
+  const whole = !isSpare && completionFormSchema(job, now).safeParse(values).data;
   return (
-    <UnsentItem job={job} at={values.dropoffAt || takenAt} name={t('form')}>
-      <Row wrap gap="lg" align="flex-start">
-        {FIELDS.filter((field) => values[field]).map((field) => (
-          <Fact key={field} label={t(field)}>{`${values[field]}${UNITS[field]}`}</Fact>
-        ))}
-      </Row>
+    <UnsentItem job={job} at={values.dropoffAt || takenAt} name={t(isSpare ? 'ride' : 'form')}>
+      {!isSpare && (
+        <Row wrap gap="lg" align="flex-start">
+          {FIELDS.filter((field) => values[field]).map((field) => (
+            <Fact key={field} label={t(field)}>{`${values[field]}${UNITS[field]}`}</Fact>
+          ))}
+        </Row>
+      )}
       <DrawnSignature path={values.signature} />
-      <Banner tone="warning" message={t('formKept')} />
+      <Banner tone="warning" message={t(isSpare ? (member ? 'enterRide' : 'tellRide') : 'formKept')} />
       <Row wrap>
         {whole && (
           <Button
@@ -36,12 +38,18 @@ export function UnsentForm({ form: { job, values, measure, takenAt } }: { form: 
             onPress={() => void queueCompletion(job, toCompletion(whole, measure)).catch(toastError)}
           />
         )}
-        {member && <Button label={t('open')} href={`/jobs/${job.id}/completion`} />}
+        {member && (
+          <Button
+            variant={isSpare ? 'primary' : 'secondary'}
+            label={t(isSpare ? 'enter' : 'open')}
+            href={`/jobs/${job.id}/completion`}
+          />
+        )}
         <ConfirmButton
           variant="ghost"
           label={t('delete')}
           question={t('deleteQuestion')}
-          consequence={t('onlyCopy')}
+          consequence={t(isSpare ? 'rideUnpaid' : 'onlyCopy')}
           onConfirm={() => deleteForm(job.id)}
         />
       </Row>

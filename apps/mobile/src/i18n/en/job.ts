@@ -213,6 +213,8 @@ export const job = {
     seen: 'Seen by the driver',
     late_undo: 'Late report: took back “{{step}}”',
     report_accepted: 'Late report accepted',
+    late_hand_back: 'Late report: tried to hand the job back',
+    report_noted: 'Report noted',
     report_declined: 'Report declined',
     price_offered: 'Price offered',
     price_agreed: 'Price agreed',

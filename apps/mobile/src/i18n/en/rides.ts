@@ -27,10 +27,11 @@ export const rides = {
   },
   handBack: {
     title: 'Hand the job back',
-    explanation:
-      'Your dispatcher is told at once and finds another driver. The company does not see the reason.',
+    explanation: 'Your dispatcher is told and finds another driver. The company does not see the reason.',
     confirm: 'Hand it back',
     done: 'Job handed back',
+    unsent:
+      'Not handed back yet. It goes when the connection is back, so phone your dispatcher if you can. Taking another step keeps the job.',
     breakdown: 'The car has broken down',
     unwell: 'I am unwell',
     tooLate: 'I cannot get there in time',
@@ -49,6 +50,11 @@ export const rides = {
   claim: {
     ride: '{{name}} reports a ride',
     no_show: '{{name}} reports a no-show',
+    boarding: '{{name}} has the passenger on board',
+    giveBack: 'Give the job back to them, so that no second taxi goes.',
+    tellCompany:
+      'Tell whoever ordered it, so that no second taxi goes. The driver can enter the ride when it ends.',
+    noted: 'Got it',
     correction: '{{name}} asks for a correction',
     signed: 'signed',
     declined: 'Declined',
@@ -69,6 +75,7 @@ export const rides = {
     open: 'Open',
   },
   cancelled: {
+    reassigned: 'Job reassigned',
     title: 'Job cancelled',
     acknowledge: 'Got it',
     enterRide: 'Enter the ride',

@@ -27,6 +27,13 @@ export const sync = {
     completion: 'Completion',
     form: 'Completion, not sent yet',
     formKept: 'This is only on this device until you send it.',
+    ride: 'Ride not entered',
+    enterRide:
+      'The job was cancelled or reassigned with your passenger on board. Enter the ride when it ends, so that it is paid.',
+    tellRide: 'You had a passenger on board. Give your dispatcher the ride’s figures, so that it is paid.',
+    enter: 'Enter the ride',
+    rideUnpaid: 'If you drove this ride, it will not be paid.',
+    handBack: 'Job handed back',
     send: 'Send',
     open: 'Open the form',
     reportAgain: 'Try again',

@@ -216,6 +216,8 @@ export const job: Translation<typeof english> = {
     seen: 'Visto por el conductor',
     late_undo: 'Parte tardío: deshizo «{{step}}»',
     report_accepted: 'Parte tardío aceptado',
+    late_hand_back: 'Parte tardío: quiso devolver el servicio',
+    report_noted: 'Parte visto',
     report_declined: 'Parte rechazado',
     price_offered: 'Precio propuesto',
     price_agreed: 'Precio acordado',

@@ -31,9 +31,11 @@ export const rides: Translation<typeof english> = {
   },
   handBack: {
     title: 'Devolver el servicio',
-    explanation: 'Tu coordinador lo sabrá al momento y buscará otro conductor. La compañía no ve el motivo.',
+    explanation: 'Tu coordinador recibirá el aviso y buscará otro conductor. La compañía no ve el motivo.',
     confirm: 'Devolverlo',
     done: 'Servicio devuelto',
+    unsent:
+      'Aún no se ha devuelto. Se enviará cuando vuelva la conexión; llama a tu coordinador si puedes. Si das otro paso, te quedas con el servicio.',
     breakdown: 'El coche se ha averiado',
     unwell: 'Me encuentro mal',
     tooLate: 'No llego a tiempo',
@@ -52,6 +54,11 @@ export const rides: Translation<typeof english> = {
   claim: {
     ride: '{{name}} comunica un viaje',
     no_show: '{{name}} comunica que no había nadie',
+    boarding: '{{name}} lleva al pasajero a bordo',
+    giveBack: 'Vuelve a asignarle el servicio, para que no vaya un segundo taxi.',
+    tellCompany:
+      'Avisa a quien lo pidió, para que no vaya un segundo taxi. El conductor podrá anotar el viaje al terminar.',
+    noted: 'Entendido',
     correction: '{{name}} pide una corrección',
     signed: 'con firma',
     declined: 'Rechazado',
@@ -72,6 +79,7 @@ export const rides: Translation<typeof english> = {
     open: 'Abrir',
   },
   cancelled: {
+    reassigned: 'Servicio reasignado',
     title: 'Servicio cancelado',
     acknowledge: 'Entendido',
     enterRide: 'Anotar el viaje',

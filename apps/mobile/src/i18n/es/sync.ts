@@ -29,6 +29,13 @@ export const sync: Translation<typeof english> = {
     undo: 'Paso deshecho: {{step}}',
     form: 'Cierre sin enviar',
     formKept: 'Solo está en este dispositivo hasta que lo envíes.',
+    ride: 'Viaje sin anotar',
+    enterRide:
+      'El servicio se canceló o se reasignó con tu pasajero a bordo. Anota el viaje al terminar, para poder cobrarlo.',
+    tellRide: 'Llevabas un pasajero a bordo. Da a tu coordinador los datos del viaje, para poder cobrarlo.',
+    enter: 'Anotar el viaje',
+    rideUnpaid: 'Si hiciste este viaje, no se cobrará.',
+    handBack: 'Servicio devuelto',
     send: 'Enviar',
     open: 'Abrir el formulario',
     reportAgain: 'Reintentar',

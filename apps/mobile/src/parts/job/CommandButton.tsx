@@ -43,7 +43,7 @@ const LOOKS: Record<Command, { icon?: IconSource; key?: string; worksOffline?: t
   proposeDestination: { icon: Signpost },
   undo: { icon: Undo2 },
   setStepTime: { icon: Clock },
-  handBack: { icon: Hand },
+  handBack: { icon: Hand, worksOffline: true },
   askForCorrection: { icon: Pencil },
   addCharge: { icon: Euro },
   namePrice: { icon: Euro },

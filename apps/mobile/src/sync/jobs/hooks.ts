@@ -56,13 +56,6 @@ export const useJobsWhere = (test: (job: Job) => boolean) =>
     useShallow(({ jobs }) => [...jobs.values()].filter(test)),
   );
 
-/** Those of the jobs on this device that match, as soon as news of them arrives. It fetches nothing. */
-export const useKnownJobs = (matches: (job: Job) => boolean) =>
-  useStore(
-    jobStore.state,
-    useShallow(({ jobs }) => [...jobs.values()].filter(matches)),
-  );
-
 export type ShownJobDetail = Omit<JobDetail, 'events'> & { events: TimelineEvent[] };
 
 /** A job that is in any list shows at once, offline too. Its timeline follows. */

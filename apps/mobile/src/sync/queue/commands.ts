@@ -1,4 +1,7 @@
 import type { Point } from '@taxi/domain/common/geo';
+import { openingForm } from '@taxi/client/completion/opening-form';
+import type { Instant } from '@taxi/domain/common/time';
+import type { Job } from '@taxi/domain/jobs/model';
 import type { DriverStep } from '@taxi/domain/jobs/status';
 import type { JobStop } from '@taxi/domain/jobs/stops';
 import type { Ping } from '@taxi/domain/location/positions';
@@ -39,12 +42,27 @@ export async function queueCompletion(job: TappedJob, completion: TypedCompletio
 export const queueNoShow = (job: TappedJob, reason?: string, place?: Point | null) =>
   queue(job, { kind: 'no_show', reason }, place);
 
+export const queueHandBack = (job: TappedJob, reason: string) => queue(job, { kind: 'hand_back', reason });
+
 export const dismissParked = async (actionId: string) => (await currentAccount())?.actions.dismiss(actionId);
 
 export const reportAgain = async (actionId: string) =>
   (await currentAccount())?.actions.reportAgain(actionId);
 
 export const keepForm = async (form: KeptForm) => (await currentAccount())?.forms.keep(form);
+
+/** Keeps a form for each of a driver's jobs that has its passenger on board, and no spare one for the others. */
+export async function keepSpareForms(jobs: Job[], moment: { now: Instant; language: string }) {
+  const account = await currentAccount();
+  if (!account) return;
+  for (const job of jobs) {
+    const { actions, forms } = account.unsent.getState();
+    if (actions.some((action) => action.job.id === job.id && action.intent.kind === 'completion')) continue;
+    if (job.status === 'passenger_on_board')
+      await account.forms.keepSpare(openingForm(job, { ...moment, measure: null }));
+    else if (forms.some((form) => form.job.id === job.id && form.isSpare)) await account.forms.remove(job.id);
+  }
+}
 
 export const deleteForm = async (jobId: string) => (await currentAccount())?.forms.remove(jobId);
 

@@ -4,10 +4,12 @@ import { toast, toastError } from '@/ui';
 import type { QueuedAction } from '@taxi/client/queue/action';
 import type { Verdict } from '@taxi/client/queue/delivery';
 
-/** Tells the user when an action did not simply go through. */
-export function explainSetback({ job }: QueuedAction, verdict: Verdict) {
+/** Tells the user when an action did not simply go through, or when a hand-back did. */
+export function explainSetback({ job, intent }: QueuedAction, verdict: Verdict) {
   switch (verdict.is) {
     case 'applied':
+    case 'needless':
+      if (intent.kind === 'hand_back') toast.success(i18n.t('rides:handBack.done'));
       return;
     case 'resend':
     case 'made_for_them':

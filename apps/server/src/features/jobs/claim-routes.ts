@@ -9,7 +9,7 @@ import {
   type Reporter,
   reportToAccept,
 } from '@taxi/domain/jobs/changes/settle';
-import { claimsOn } from '@taxi/domain/jobs/driver-claims';
+import { type Claim, claimsOn } from '@taxi/domain/jobs/driver-claims';
 import type { JobEvent, JobRecord } from '@taxi/domain/jobs/model';
 import type { Context } from '../../context';
 import { VEHICLE_FIELDS } from '../../core/vehicles';
@@ -24,6 +24,7 @@ const MAY_BE_OPEN = `select report.id, report.job_id as "jobId", report.received
   where members.org_id = $1 and report.type in ('late_report', 'correction_request')
     and (report.received_at, report.id) > ($2, $3)
     and (report.type = 'correction_request' or report.details #> '{report,completion}' is not null
+      or (report.to_value = 'passenger_on_board' and not exists (select from completions where job_id = jobs.id))
       or (report.details #> '{report,noShow}' = 'true' and jobs.status <> 'completed' and coalesce(jobs.cancel_charge_eur, 0) = 0))
     and not exists (
       select from job_events answer where answer.job_id = report.job_id and (
@@ -105,10 +106,7 @@ export function registerClaimRoutes(context: Context): void {
       limit + 1,
     ]);
     const page = pageFrom(reports, limit, ({ receivedAt, id }) => [receivedAt, id]);
-    const open = new Map<
-      string,
-      { kind: 'ride' | 'no_show' | 'correction'; driverName: string; caseRef: string }
-    >();
+    const open = new Map<string, { kind: Claim['kind']; driverName: string; caseRef: string }>();
     for (const job of await loadJobs(db, [...new Set(page.items.map(({ jobId }) => jobId))])) {
       for (const { event, kind } of claimsOn(job, await loadTimeline(db, job)))
         open.set(event.id, { kind, driverName: event.actorName, caseRef: job.caseRef });

@@ -78,6 +78,43 @@ async function accept(job: Job, extra = {}) {
   );
 }
 
+describe('a passenger who boarded out of coverage', () => {
+  const BOARDING = { toStatus: 'passenger_on_board' };
+  const kinds = async () => (await openClaims()).map(({ kind }) => kind);
+
+  test('is put before the dispatcher until the job is given back', async () => {
+    const { job } = await reassign(await jobIn(world, 'en_route'));
+    await report(job, { toStatus: 'on_site' });
+    expect(await kinds()).toEqual([]);
+    await report(job, BOARDING);
+    expect(await kinds()).toEqual(['boarding']);
+    await expect(accept(job)).rejects.toMatchObject(refused('nothing_to_accept'));
+    await assign(world, job);
+    expect(await kinds()).toEqual([]);
+  });
+
+  test('is forgotten when taken back, and gives way to the ride', async () => {
+    const job = await cancel(await jobIn(world, 'on_site'));
+    await report(job, BOARDING);
+    later(1);
+    await report(job, { ...BOARDING, undo: true });
+    expect(await kinds()).toEqual([]);
+    await reportRide(job);
+    expect(await kinds()).toEqual(['ride']);
+  });
+});
+
+test('a job that was handed back is not offered to the same driver first', async () => {
+  const other = await addMember(server, world.dispatcher, 'driver', 'zoe');
+  await addVehicle(world.dispatcher);
+  const job = await world.driver.call(
+    ridesApi.handBack,
+    on(await jobIn(world, 'en_route'), { reason: 'Unwell' }),
+  );
+  const { drivers } = await world.dispatcher.call(jobsApi.assignOptions, { params: { id: job.id } });
+  expect(drivers.map(({ id }) => id)).toEqual([other.id, world.driver.id]);
+});
+
 describe('undo', () => {
   test('a driver takes back a step, and takes it again at its true time', async () => {
     const boarded = await jobIn(world, 'passenger_on_board');

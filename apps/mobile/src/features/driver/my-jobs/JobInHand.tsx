@@ -52,6 +52,7 @@ export function JobInHand({ job }: { job: Job }) {
       )}
 
       {job.cancelRequestReason !== null && <Banner tone="warning" message={t('cancelRequested')} />}
+      <UnsentHandBack job={job} />
       {job.noShowAt && job.status === 'on_site' && <NoShowBanner job={job} at={job.noShowAt} />}
 
       <Fact
@@ -100,6 +101,15 @@ export function JobInHand({ job }: { job: Job }) {
         )}
       </Row>
     </Column>
+  );
+}
+
+function UnsentHandBack({ job }: { job: Job }) {
+  const { t } = useTranslation('rides');
+  const isPending = useHasPending(job.id, 'hand_back');
+  const isStalled = useIsQueueStalled();
+  return (
+    isPending && isStalled && <Banner tone="warning" icon={CloudUpload} message={t('handBack.unsent')} />
   );
 }
 

@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useFormat, useJobFormat } from '@/i18n/use-format';
+import { CommandButton } from '@/parts/job/CommandButton';
 import { Signature } from '@/parts/job/Signature';
 import { useJobWrite } from '@/parts/job/use-job-write';
 import { now, refetchAfterChange, useJobChange, useMember } from '@/sync';
@@ -22,9 +23,10 @@ export function DriverClaims({ job }: { job: JobDetail }) {
   const member = useMember();
   const answers = mayDo(member, job, 'answerReport', now());
   return claimsOn(job, job.events)
-    .filter(
-      ({ kind, isDeclined, event }) =>
-        (answers || event.actorId === member.id) && !(isDeclined && kind === 'correction'),
+    .filter(({ kind, isDeclined, event }) =>
+      kind === 'boarding'
+        ? answers && !isDeclined
+        : (answers || event.actorId === member.id) && !(isDeclined && kind === 'correction'),
     )
     .map((claim) => <ClaimNotice key={claim.event.id} job={job} claim={claim} />);
 }
@@ -33,6 +35,8 @@ function useSummary({ job, claim }: Props) {
   const { t } = useTranslation('rides');
   const { euros, km, when } = useJobFormat(job);
   const { at, reason, details } = claim.event;
+  if (claim.kind === 'boarding')
+    return `${when(at, now())} · ${t(isFinal(job.status) ? 'claim.tellCompany' : 'claim.giveBack')}`;
   if (claim.kind !== 'ride') return [when(at, now()), reason].filter(Boolean).join(' · ');
   const { dropoffAt, distanceKm, fareEur, tollsEur } = claim.figures;
   const amount = tollsEur ? `${euros(fareEur)} + ${euros(tollsEur)}` : euros(fareEur);
@@ -68,6 +72,17 @@ function Answers({ job, claim }: Props) {
       toastError,
     );
 
+  if (claim.kind === 'boarding') {
+    const command = job.driverId ? 'reassign' : 'assign';
+    return (
+      <Row wrap style={{ flexShrink: 1 }}>
+        <Button label={t('noted')} loading={isPending} onPress={decline} />
+        {mayDo(member, job, 'assign', now()) && (
+          <CommandButton variant="primary" command={command} job={job} />
+        )}
+      </Row>
+    );
+  }
   return (
     <Row wrap style={{ flexShrink: 1 }}>
       {!claim.isDeclined && (

@@ -77,7 +77,10 @@ function titleOf({ type, fromValue, toValue, details }: JobEvent, { t, format }:
     }
     case 'undo':
       return t('event.undo', { step: statusText(fromValue, t) });
+    case 'report_declined':
+      return t(toValue === 'boarding' ? 'event.report_noted' : 'event.report_declined');
     case 'late_report':
+      if (toValue === 'accepted') return t('event.late_hand_back');
       return t(details?.report?.undo ? 'event.late_undo' : 'event.late_report', {
         step: reportedStep(details?.report, t) ?? statusText(toValue, t),
       });

@@ -16,7 +16,7 @@ import { useTranslation } from 'react-i18next';
 import { refreshJobSheet, type JobSheetProps } from '@/parts/job/open-sheet';
 import { ReasonField } from '@/parts/ReasonField';
 import { SubmitButton } from '@/parts/SubmitButton';
-import { changeJob, isConflict, useMember } from '@/sync';
+import { changeJob, isConflict, queueHandBack, useMember } from '@/sync';
 import { jobStore } from '@/sync/jobs/app-jobs';
 import { ChoiceField, DateTimeField, FormSheet, Text, TextField, toast, useSubmit, useZodForm } from '@/ui';
 import { ReasonedSheet } from './ReasonedSheet';
@@ -51,21 +51,18 @@ export function UndoSheet({ job, onClose }: JobSheetProps) {
 export function HandBackSheet({ job, onClose }: JobSheetProps) {
   const { t } = useTranslation('rides', { keyPrefix: 'handBack' });
   const { role } = useMember();
-  const { write, isWriting } = useReasonedWrite({ job, onClose }, 'handBack');
   const form = useZodForm(Reasoned, { reason: '' });
-  const submit = form.handleSubmit(async (body) => {
-    if (!(await write(ridesApi.handBack, body))) return;
-    toast.success(t('done'));
-    if (role !== 'driver') return;
-    jobStore.remove(job.id);
-    router.navigate('/my-jobs');
+  const { submit, isSubmitting } = useSubmit(form, async ({ reason }) => {
+    await queueHandBack(job, reason);
+    onClose();
+    if (role === 'driver') router.navigate('/my-jobs');
   });
   return (
     <ReasonedSheet
       job={job}
       title={t('title')}
       onClose={onClose}
-      footer={<SubmitButton variant="danger" label={t('confirm')} loading={isWriting} onPress={submit} />}
+      footer={<SubmitButton variant="danger" label={t('confirm')} loading={isSubmitting} onPress={submit} />}
       control={form.control}
       name="reason"
       usual={[t('breakdown'), t('unwell'), t('tooLate')]}
