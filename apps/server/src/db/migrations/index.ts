@@ -24,6 +24,7 @@ import { sql as trips } from './022-trips';
 import { sql as messagesAndPhotos } from './023-messages-and-photos';
 import { sql as ownersAndOpenAlerts } from './024-owners-and-open-alerts';
 import { sql as jobLinks } from './025-job-links';
+import { sql as invitedDrivers } from './026-invited-drivers';
 
 /** In order. A released migration is never edited: add another. */
 export const migrations: Migration[] = [
@@ -52,4 +53,5 @@ export const migrations: Migration[] = [
   { name: '023-messages-and-photos', sql: messagesAndPhotos },
   { name: '024-owners-and-open-alerts', sql: ownersAndOpenAlerts },
   { name: '025-job-links', sql: jobLinks },
+  { name: '026-invited-drivers', sql: invitedDrivers },
 ];

@@ -1,0 +1,3 @@
+export const sql = `
+  select 1;
+`;
