@@ -49,6 +49,8 @@ export const ImportReport = z.object({
   changes: z.array(
     Row.extend({
       isNew: z.boolean(),
+      formerName: z.string().optional().describe('When the row renames it.'),
+      dayRateEur: z.number().optional().describe('When the row gives it a new tariff.'),
       phone: z.string(),
       email: z.string(),
       baseLabel: z.string(),

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { asTyped } from '@taxi/domain/common/typed-number';
 import type { ImportReport, RowProblem } from '@taxi/domain/directory/import-report';
 import { Badge, Banner, Button, Column, ListRow, Row, Section, Text } from '@/ui';
 import { joined, useProfileText } from './use-profile-text';
@@ -8,7 +9,7 @@ const FIRST_ROWS = 10;
 const MORE_ROWS = 100;
 
 export function ImportPreview({ report }: { report: ImportReport }) {
-  const { t } = useTranslation('directory');
+  const { t, i18n } = useTranslation('directory');
   const text = useProfileText();
   const { skipped, warnings, changes, ignoredColumns } = report;
   const counts = { ...report, skipped: skipped.length };
@@ -39,6 +40,7 @@ export function ImportPreview({ report }: { report: ImportReport }) {
       {ignoredColumns.length > 0 && (
         <Banner tone="neutral" message={t('import.ignored', { columns: ignoredColumns.join(', ') })} />
       )}
+      {changes.some(({ dayRateEur }) => dayRateEur !== undefined) && <Banner message={t('import.prices')} />}
       <Rows title={t('import.skippedRows')} items={skipped} draw={problemRow} />
       <Rows title={t('import.warnings')} items={warnings} draw={problemRow} />
       <Rows
@@ -48,7 +50,13 @@ export function ImportPreview({ report }: { report: ImportReport }) {
           <ListRow
             key={index}
             title={change.name}
-            subtitle={joined(text.area(change), change.phone, change.email)}
+            subtitle={joined(
+              change.formerName && t('import.formerName', { name: change.formerName }),
+              text.area(change),
+              change.phone,
+              change.email,
+              change.dayRateEur !== undefined && `${asTyped(change.dayRateEur, i18n.language)}\u00a0€/km`,
+            )}
             trailing={!change.isNew && <Badge label={t('import.updated')} />}
           />
         )}

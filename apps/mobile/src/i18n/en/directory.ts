@@ -92,7 +92,7 @@ export const directory = {
     title: 'Import a spreadsheet',
     lead: 'A CSV or Excel (XLSX) file, with a row for each provider. Nothing is saved until you have seen the preview.',
     columns:
-      'Headings: Name, Phone, Email, and Town or Latitude and Longitude. If you have them: Province, Radius, Hours, Seats, Equipment, Tax ID, Preference.',
+      'Headings: Name, Phone, Email, and Town or Latitude and Longitude. If you have them: Province, Radius, Hours, Seats, Equipment, Tax ID, Preference, €/km, €/km night, Flag fall, Minimum, Waiting per hour.',
     choose: 'Choose a file',
     another: 'Choose another file',
     added: 'New',
@@ -103,6 +103,8 @@ export const directory = {
     warnings: 'Cells that will be left out',
     changes: 'Providers that will be saved',
     ignored: 'Columns that are not used: {{columns}}',
+    prices: 'The prices apply from today, with VAT included. A first tariff counts the km one way.',
+    formerName: 'Was {{name}}',
     row: 'Row {{row}}',
     showMore: 'Show more ({{count}})',
     confirm_one: 'Import {{count}} provider',

@@ -101,7 +101,7 @@ export const directory: Translation<typeof english> = {
     title: 'Importar una hoja de cálculo',
     lead: 'Un archivo CSV o Excel (XLSX), con una fila por proveedor. No se guarda nada hasta que veas la vista previa.',
     columns:
-      'Encabezados: Nombre, Teléfono, Email y Localidad, o Latitud y Longitud. Si los tienes: Provincia, Radio, Horario, Plazas, Equipamiento, NIF, Preferencia.',
+      'Encabezados: Nombre, Teléfono, Email y Localidad, o Latitud y Longitud. Si los tienes: Provincia, Radio, Horario, Plazas, Equipamiento, NIF, Preferencia, €/km, €/km noche, Bajada de bandera, Mínimo, Hora de espera.',
     choose: 'Elegir un archivo',
     another: 'Elegir otro archivo',
     added: 'Nuevos',
@@ -112,6 +112,9 @@ export const directory: Translation<typeof english> = {
     warnings: 'Celdas que no se usarán',
     changes: 'Proveedores que se guardarán',
     ignored: 'Columnas que no se usan: {{columns}}',
+    prices:
+      'Los precios se aplican desde hoy, con IVA incluido. Una primera tarifa cuenta solo los km de ida.',
+    formerName: 'Antes {{name}}',
     row: 'Fila {{row}}',
     showMore: 'Mostrar más ({{count}})',
     confirm_one: 'Importar {{count}} proveedor',

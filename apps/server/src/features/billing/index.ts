@@ -19,7 +19,7 @@ import { repriceMovedJob } from './tariffs';
 export { payerFor, requireCustomer } from './customers';
 export { type Handover, handOverLedgers, handOverTariffs } from './hand-over';
 export { accountRecords } from './records';
-export { saveTariff, tariffFor, tariffsFor } from './tariffs';
+export { saveListedTariffs, saveTariff, tariffFor, tariffsFor } from './tariffs';
 
 export function registerBilling(context: Context): void {
   context.jobs.addAmendment(repriceMovedJob);

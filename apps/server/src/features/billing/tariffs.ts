@@ -2,6 +2,7 @@ import { payerOf } from '@taxi/domain/billing/charge';
 import { type NewTariff, type Tariff, type TariffTerms } from '@taxi/domain/billing/tariff';
 import { type Instant, wallClock } from '@taxi/domain/common/time';
 import type { Amendment } from '../../core/jobs/store';
+import { asColumns } from '../../db/columns';
 import type { Executor } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import { newId } from '../../runtime/secrets';
@@ -77,4 +78,26 @@ export async function saveTariff(
   const row = { id: newId(), providerOrgId, assistanceOrgId, customerId, startsOn, terms };
   await sql.insertInto('tariffs').values(row).execute();
   return tariffOf(row);
+}
+
+// Through `listed_by`, so that a record claimed in the meantime is left to its provider.
+const GIVEN = `with given as (
+    select given.* from json_populate_recordset(null::tariffs, $2) given
+    join organisations provider on provider.id = provider_org_id where listed_by = $1
+  )`;
+const SAVE_LISTED = [
+  `${GIVEN} delete from tariffs old using given
+    where (old.provider_org_id, old.assistance_org_id, old.starts_on) = (given.provider_org_id, $1, given.starts_on)`,
+  `${GIVEN} insert into tariffs (id, provider_org_id, assistance_org_id, starts_on, terms)
+    select id, provider_org_id, $1, starts_on, terms from given`,
+];
+
+export type ListedTariff = Pick<Tables['tariffs'], 'providerOrgId' | 'startsOn' | 'terms'>;
+
+/** The same for many of a company's providers with no account. */
+export async function saveListedTariffs(executor: Executor, companyId: string, tariffs: ListedTariff[]) {
+  const rows = JSON.stringify(
+    tariffs.map((tariff) => asColumns({ ...tariff, id: newId() }, { keepNulls: false })),
+  );
+  for (const statement of SAVE_LISTED) await executor.prepared(statement, [companyId, rows]);
 }

@@ -39,7 +39,7 @@ export function changed<P extends ProviderDetails>(provider: P, changes: Provide
 
 export const detailsOf = (provider: NewProvider): ProviderDetails => changed(BLANK_PROVIDER, provider);
 
-const zoneOf = ({ baseLat: lat, baseLng: lng }: ProviderProfile) =>
+export const zoneOf = ({ baseLat: lat, baseLng: lng }: ProviderProfile) =>
   (lat === null || lng === null ? null : timeZoneAt({ lat, lng })) ?? DEFAULT_TIME_ZONE;
 
 export function requireRoom(providers: number): void {

@@ -1,7 +1,6 @@
 import { payerOf } from '@taxi/domain/billing/charge';
 import { printDay } from '@taxi/domain/billing/print-format';
-import { NewTariff, refuseRepeatedNames, Supplement, type TariffTerms } from '@taxi/domain/billing/tariff';
-import { usualVatPercent } from '@taxi/domain/billing/vat';
+import { NewTariff, refuseRepeatedNames, Supplement } from '@taxi/domain/billing/tariff';
 import { because, type Language } from '@taxi/domain/common/fields';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
@@ -57,22 +56,6 @@ export const TariffForm = NewTariff.extend({
 
 export type TariffValues = z.input<typeof TariffForm>;
 export type TariffControl = Control<TariffValues, unknown, NewTariff>;
-
-export const blankTerms = (timeZone: string): TariffTerms => ({
-  startEur: 0,
-  minimumEur: 0,
-  dayRateEur: 0,
-  nightRateEur: 0,
-  distanceBasis: 'one_way',
-  waitingRateEur: 0,
-  freeWaitingMin: 0,
-  nightFrom: '22:00',
-  nightTo: '06:00',
-  weekendDays: [6, 7],
-  holidays: [],
-  noShowFeeEur: 0,
-  vatPercent: usualVatPercent(timeZone),
-});
 
 export function valuesOf(tariff: NewTariff, language: Language): TariffValues {
   const price = (value: number) => (value === 0 ? '' : asTyped(value, language, 4).replace(/0{1,2}$/, ''));

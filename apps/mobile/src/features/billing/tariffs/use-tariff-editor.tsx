@@ -1,3 +1,4 @@
+import { blankTerms } from '@taxi/domain/billing/blank-terms';
 import { tariffsApi } from '@taxi/domain/api/billing';
 import type { ProviderPrices } from '@taxi/domain/billing/agreement';
 import type { Tariff } from '@taxi/domain/billing/tariff';
@@ -7,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { api, useMember } from '@/sync';
 import { Button, ConfirmSheet, toastError } from '@/ui';
 import { useBillingChange, useMay, useOrganisationDay } from '../queries';
-import { blankTerms } from './tariff-form';
 import { type TariffDraft, TariffSheet } from './TariffSheet';
 
 /** For one's own tariffs, or those of a provider with no account. Undefined for someone who may only look. */

@@ -28,6 +28,13 @@ const HEADINGS = {
   preference: 'preferencia|preferente|preferido|prioridad|preference|preferred|priority',
   paused: 'pausado|pausa|baja|paused',
   active: 'activo|estado|active|status',
+  dayRateEur: 'perkm dia|perkm diurno|perkm diurna|perkm laborable|perkm day|day perkm|perkm',
+  nightRateEur:
+    'perkm noche|perkm nocturno|perkm nocturna|perkm noche festivos|perkm festivo|perkm night|night perkm',
+  startEur: 'bajada bandera|bandera|flag fall|start fee',
+  minimumEur:
+    'minimo|servicio minimo|importe minimo|precio minimo|tarifa minima|carrera minima|minimum|minimum fare',
+  waitingRateEur: 'hora espera|precio hora espera|espera hora|espera h|h espera|waiting per hour|waiting h',
 };
 
 export type Column = keyof typeof HEADINGS;
@@ -39,8 +46,21 @@ const KNOWN = new Map(
   ),
 );
 
+/** `€/km`, `Precio por km`, `Tarifa (€/km)`. */
+const PER_KM =
+  /(?:(?:€|eur|euros|precio|tarifa|price|rate)[ (/]{0,3}){1,2}(?:(?:por|per) )?(?:km|kilometro)\b/;
+/** `Km mínimo` is a distance, and must not be taken for the least fare. */
+const LEAST_KM = /kms?\W+minim|minim\w+\W+km/;
+
 const keyOf = (heading: string) =>
-  (fold(heading).match(/[a-z]+/g) ?? []).filter((word) => !SMALL_WORDS.has(word)).join(' ');
+  (
+    fold(heading)
+      .replace(PER_KM, ' perkm ')
+      .replace(LEAST_KM, 'leastkm')
+      .match(/[a-z]+/g) ?? []
+  )
+    .filter((word) => !SMALL_WORDS.has(word))
+    .join(' ');
 
 export interface Header {
   headings: string[];

@@ -28,7 +28,7 @@ export type Identity = ReturnType<typeof identityOf>;
 type Likeness = (a: Identity, b: Identity) => boolean;
 
 const shareContact: Likeness = (a, b) => a.contacts.some((contact) => b.contacts.includes(contact));
-const shareBase: Likeness = (a, b) => !a.base || !b.base || distanceKm(a.base, b.base) < SAME_BASE_KM;
+export const shareBase: Likeness = (a, b) => !a.base || !b.base || distanceKm(a.base, b.base) < SAME_BASE_KM;
 
 /** For two of one name. */
 export const isRepeat: Likeness = (a, b) =>

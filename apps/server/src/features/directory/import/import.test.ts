@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { tariffsApi } from '@taxi/domain/api/billing';
 import { directoryApi } from '@taxi/domain/api/directory';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { ZipFile } from 'yazl';
@@ -137,6 +138,54 @@ test('a later file updates what it says, and keeps what it leaves blank', async 
   ]);
 });
 
+test('cells are read as an office fills them in', async () => {
+  const operator = await newCompany();
+  const file = `Nombre;Teléfono 1;Teléfono 2;Email;Plazas
+    A;956 111 222;600111222;no tiene;9
+    B;No;600111333;b@example.com otro@example.com;4 y 7
+    C;600111444;600 111 444;Sin correo;6+1
+    D;600111555;;taxi d@example.com;4`;
+  expect(await upload(operator, file)).toMatchObject({ skipped: [{ name: 'D' }], warnings: [] });
+  expect(await listed(operator)).toMatchObject([
+    { phone: '956 111 222, 600111222', email: '', seats: 8 },
+    { phone: '600111333', email: 'b@example.com', seats: 7 },
+    { phone: '600111444', email: '', seats: 6 },
+  ]);
+});
+
+test('a provider renamed in the file is the same one, unless others share its contact', async () => {
+  const operator = await newCompany();
+  await upload(operator, 'Nombre;Teléfono\nTaxi Paco;600111222\nLicencia 1;956111222');
+  const file = 'Nombre;Teléfono\nAutotaxi Medina;600111222\nLicencia 2;956111222\nLicencia 1;956111222';
+  expect((await upload(operator, file)).changes).toMatchObject([
+    { name: 'Autotaxi Medina', formerName: 'Taxi Paco', isNew: false },
+    { name: 'Licencia 2', isNew: true },
+  ]);
+  expect(await listed(operator)).toHaveLength(3);
+});
+
+test('prices become a tariff, and a later file changes only those that it gives', async () => {
+  const operator = await newCompany();
+  const tariffs = async () =>
+    (await operator.call(tariffsApi.list)).items.sort((a, b) => a.dayRateEur - b.dayRateEur);
+  const file = `Nombre;Base;€/km;Precio por km (noche);Mínimo;Espera (€/h);Km mínimo
+    A;Soria;0,70 €;;15;18,50;20
+    B;Telde;0,825;1,1;;;
+    C;Lugo;0,9;;según;;
+    D;Vigo;;;15;;`;
+  expect(await upload(operator, file)).toMatchObject({
+    added: 4,
+    warnings: [{ name: 'C' }],
+    ignoredColumns: ['Km mínimo'],
+  });
+  expect(await upload(operator, file)).toMatchObject({ unchanged: 4 });
+  expect(await upload(operator, 'Nombre;Tarifa (€/km)\nA;0,75\nB;0,85')).toMatchObject({ updated: 2 });
+  expect(await tariffs()).toMatchObject([
+    { dayRateEur: 0.75, nightRateEur: 0.75, minimumEur: 15, waitingRateEur: 18.5, vatPercent: 10 },
+    { dayRateEur: 0.85, nightRateEur: 1.1, minimumEur: 0, vatPercent: 0 },
+  ]);
+});
+
 test('two people who import one file at once add each provider once', async () => {
   const operator = await newCompany();
   const file = [
@@ -162,6 +211,7 @@ test.each([
 
 test.each([
   ['CADIZ', '', 36.5],
+  ['S. Sebastián de los Reyes', 'Madrid', 40.55],
   ['Jerez', '', 36.7],
   ['Ejido, El', '', 36.8],
   ['Coruña (A)', '', 43.4],

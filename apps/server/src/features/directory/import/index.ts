@@ -1,28 +1,40 @@
 import { directoryApi } from '@taxi/domain/api/directory';
 import { Refusal } from '@taxi/domain/common/refusals';
-import { HOUR, type Instant } from '@taxi/domain/common/time';
+import { HOUR, type Instant, wallClock } from '@taxi/domain/common/time';
 import type { ImportReport } from '@taxi/domain/directory/import-report';
+import type { Provider, ProviderDetails } from '@taxi/domain/directory/provider';
 import type { Context } from '../../../context';
 import { lockOrganisation } from '../../../core/organisations';
 import { loadDirectory } from '../../../core/providers';
 import { type Limit, spend } from '../../../runtime/limits';
 import { inSlices } from '../../../runtime/slices';
-import { addProviders, countProviders, requireRoom, saveListed } from '../store';
+import { saveListedTariffs, tariffsFor } from '../../billing';
+import { addProviders, countProviders, requireRoom, saveListed, zoneOf } from '../store';
 import { asFormerlyListed } from './former-listings';
-import { planImport } from './plan';
+import { planImport, type Planned } from './plan';
 import { readTable, type TableRow } from './read-table';
 
 const FILES: Limit = { name: 'provider imports', max: 300, perMs: HOUR };
 const MAX_PLANS = 50;
 
+const idsOf = (providers: Provider[]) => providers.map(({ providerOrgId }) => providerOrgId);
+
+/** `ids` are the providers', in order. */
+const tariffsFromToday = (planned: Planned<ProviderDetails>[], ids: string[], now: Instant) =>
+  ids.flatMap((providerOrgId, at) => {
+    const { details, terms } = planned[at] ?? {};
+    return details && terms ? { providerOrgId, terms, startsOn: wallClock(now, zoneOf(details)).date } : [];
+  });
+
 export function registerImport({ api, db, bus, organisations }: Context): void {
   /** Null if the directory grew or shrank meanwhile, as when two people import one file: the plan is then out of date. */
   async function tryToImport(orgId: string, table: TableRow[], isPreview: boolean, now: Instant) {
     const directory = await loadDirectory(db, orgId);
-    const { additions, updates, report } = await planImport(table, [
-      ...directory,
-      ...(await asFormerlyListed(db, orgId, directory)),
-    ]);
+    const { additions, updates, report } = await planImport(
+      table,
+      [...directory, ...(await asFormerlyListed(db, orgId, directory))],
+      await tariffsFor(db, idsOf(directory), orgId, now),
+    );
     requireRoom(directory.length + additions.length);
     if (isPreview) return report;
 
@@ -31,14 +43,27 @@ export function registerImport({ api, db, bus, organisations }: Context): void {
     for await (const slice of inSlices(additions)) {
       const ids = await db.transaction(async (tx) => {
         await lockOrganisation(tx, orgId);
-        return (await countProviders(tx, orgId)) === size ? addProviders(tx, orgId, slice, now) : null;
+        if ((await countProviders(tx, orgId)) !== size) return null;
+        const added = await addProviders(
+          tx,
+          orgId,
+          slice.map(({ details }) => details),
+          now,
+        );
+        await saveListedTariffs(tx, orgId, tariffsFromToday(slice, added, now));
+        return added;
       });
       if (!ids) return null;
       size += ids.length;
     }
-    for await (const slice of inSlices(updates, 100))
-      await db.transaction((tx) => saveListed(tx, organisations, orgId, slice));
-    bus.publish('changed', { topic: 'links', orgIds: [orgId] });
+    for await (const slice of inSlices(updates, 100)) {
+      const providers = slice.map(({ details }) => details);
+      await db.transaction(async (tx) => {
+        await saveListed(tx, organisations, orgId, providers);
+        await saveListedTariffs(tx, orgId, tariffsFromToday(slice, idsOf(providers), now));
+      });
+    }
+    for (const topic of ['links', 'billing'] as const) bus.publish('changed', { topic, orgIds: [orgId] });
     return report;
   }
 

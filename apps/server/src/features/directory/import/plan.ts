@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { TariffTerms } from '@taxi/domain/billing/tariff';
 import {
   type ImportReport,
   reasonFor,
@@ -7,8 +8,9 @@ import {
 } from '@taxi/domain/directory/import-report';
 import type { NewProvider, Provider, ProviderDetails } from '@taxi/domain/directory/provider';
 import { groupBy, inSlices } from '../../../runtime/slices';
-import { changed, detailsOf } from '../store';
-import { type Identity, identityOf, isRepeat, LIKENESSES } from './identity';
+import { changed, detailsOf, zoneOf } from '../store';
+import { type Identity, identityOf, isRepeat, LIKENESSES, shareBase } from './identity';
+import { type Prices, repriced } from './prices';
 import { readProvider } from './provider-row';
 import type { TableRow } from './read-table';
 
@@ -20,6 +22,7 @@ type Where = Pick<RowProblem, 'row' | 'sheet' | 'name'>;
 interface Entry {
   where: Where;
   given: NewProvider;
+  prices: Prices;
   identity: Identity;
   warnings: RowFault[];
   lacksBase: boolean;
@@ -44,7 +47,7 @@ async function readEntries(table: TableRow[]) {
         skipped.push(problem(where, read.fault));
         continue;
       }
-      const { provider: given, warnings } = read;
+      const { provider: given, prices, warnings } = read;
       const identity = identityOf(given);
       const namesakes = byName.get(identity.name) ?? [];
       const earlier = namesakes.find((other) => isRepeat(identity, other.identity));
@@ -54,13 +57,19 @@ async function readEntries(table: TableRow[]) {
       }
       // A plain list of phones is taken as it is. In a file with bases, a blank one is an oversight.
       const lacksBase = !identity.base && BASE_COLUMNS.some((column) => row.header.places[column]);
-      const entry = { where, given, identity, warnings, lacksBase };
+      const entry = { where, given, prices, identity, warnings, lacksBase };
       entries.push(entry);
       if (!lacksBase) byName.set(identity.name, [...namesakes, entry]);
     }
   }
   return { entries, skipped };
 }
+
+const byContact = <Holder extends { identity: Identity }>(holders: Holder[]) =>
+  groupBy(
+    holders.flatMap((holder) => holder.identity.contacts.map((contact) => ({ contact, holder }))),
+    ({ contact }) => contact,
+  );
 
 /** Gives each entry the provider that it is about, if there is one. No two get the same, unless it has an account. */
 async function findMatches(entries: Entry[], directory: Provider[]): Promise<void> {
@@ -91,15 +100,35 @@ async function findMatches(entries: Entry[], directory: Provider[]): Promise<voi
   );
   for (const entry of entries)
     entry.match ??= entry.identity.contacts.map((contact) => accounts.get(contact)).find(Boolean);
+
+  // A provider was renamed if a contact is its alone, in the file and in the directory. Many share a switchboard.
+  const [listed, filed] = [byContact(known), byContact(entries)];
+  for (const [contact, [row, ...otherRows]] of filed) {
+    const [own, ...others] = listed.get(contact) ?? [];
+    if (!row || !own || otherRows.length + others.length > 0) continue;
+    const [entry, like] = [row.holder, own.holder];
+    if (!entry.match && !like.isTaken && shareBase(entry.identity, like.identity))
+      [like.isTaken, entry.match] = [true, like.provider];
+  }
+}
+
+export interface Planned<Details> {
+  details: Details;
+  /** Its new tariff. */
+  terms?: TariffTerms;
 }
 
 /** What importing these rows into this directory would do. */
-export async function planImport(table: TableRow[], directory: Provider[]) {
+export async function planImport(
+  table: TableRow[],
+  directory: Provider[],
+  tariffs: Map<string, TariffTerms | null>,
+) {
   const { entries, skipped } = await readEntries(table);
   await findMatches(entries, directory);
 
-  const additions: ProviderDetails[] = [];
-  const updates: Provider[] = [];
+  const additions: Planned<ProviderDetails>[] = [];
+  const updates: Planned<Provider>[] = [];
   const warnings: RowProblem[] = [];
   const changes: ImportReport['changes'] = [];
   for await (const slice of inSlices(entries)) {
@@ -112,12 +141,23 @@ export async function planImport(table: TableRow[], directory: Provider[]) {
       }
       warnings.push(...entry.warnings.map((warning) => problem(where, warning)));
       const update = match && changed(match, given);
-      if (match && isDeepStrictEqual(update, match)) continue;
       const details = update ?? detailsOf(given);
-      if (update) updates.push(update);
-      else additions.push(details);
+      const terms = repriced(match && tariffs.get(match.providerOrgId), entry.prices, zoneOf(details));
+      if (match && !terms && isDeepStrictEqual(update, match)) continue;
+      if (update) updates.push({ details: update, terms });
+      else additions.push({ details, terms });
       const { phone, email, baseLabel, radiusKm } = details;
-      changes.push({ ...where, isNew: !match, phone, email, baseLabel, radiusKm });
+      const formerName = match?.name === details.name ? undefined : match?.name;
+      changes.push({
+        ...where,
+        isNew: !match,
+        formerName,
+        phone,
+        email,
+        baseLabel,
+        radiusKm,
+        dayRateEur: terms?.dayRateEur,
+      });
     }
   }
 

@@ -1,16 +1,17 @@
 import { isInSpain } from '@taxi/domain/addresses/pasted';
 import { findCoordinates } from '@taxi/domain/addresses/positions/coordinates';
 import { fold } from '@taxi/domain/addresses/text/spelling';
-import type { Point } from '@taxi/domain/common/geo';
-import { phoneNumbers } from '@taxi/domain/common/phone';
+import { TariffTerms } from '@taxi/domain/billing/tariff';
+import { isSamePhone, phoneNumbers } from '@taxi/domain/common/phone';
 import { typedNumber } from '@taxi/domain/common/typed-number';
 import type { RowFault } from '@taxi/domain/directory/import-report';
 import { type NewProvider, type ProviderChanges, ProviderDetails } from '@taxi/domain/directory/provider';
 import { readHours } from '@taxi/domain/directory/typed-hours';
-import { Equipment } from '@taxi/domain/orgs/model';
+import { Equipment, MAX_SEATS } from '@taxi/domain/orgs/model';
 import type { z } from 'zod';
 import { nearestStarterTown, parseNumber, parsePostcode } from '../../geocode';
 import type { Column } from './columns';
+import { PRICE_COLUMNS, type Prices } from './prices';
 import type { TableRow } from './read-table';
 import { findTown } from './towns';
 
@@ -28,6 +29,11 @@ const oneOf =
   <const T>(...meanings: [RegExp, T][]): Reader<T> =>
   (cell) =>
     meanings.find(([words]) => words.test(fold(cell)))?.[1];
+
+/** What an office types where it has nothing to put. */
+const NOTHING =
+  /^(no( tiene| hay| consta| dispone| disponible| usa)?|sin (e-?mail|correo|movil|telefono|datos)|ninguno|pendiente|none|0|\?+)\.?$/;
+const MAY_SAY_NOTHING: Column[] = ['phone', 'email', 'taxId', 'dayRateEur', 'nightRateEur'];
 
 const YES = /^(si|s|x|yes|y|1|true|verdadero)$/;
 const NO = /^(no|n|0|false|falso|ninguno)$/;
@@ -47,9 +53,20 @@ const preference = oneOf(
   [/^(ultim|baja|reserva|last|low)/, 'last_resort'],
 );
 const radius = by(typedNumber(RULES.radiusKm));
-const seatCount = by(typedNumber(RULES.seats));
-const seats: typeof seatCount = (cell) => seatCount(cell.replace(/ ?(plazas|pax|seats|\+ ?1)$/i, ''));
-const firstEmail: Reader<string> = (cell) => by(RULES.email)(cell.split(/ ?[;,] ?| \/ /)[0] ?? '');
+const PRICE_READERS = PRICE_COLUMNS.map(
+  (column) => [column, by(typedNumber(TariffTerms.shape[column]))] as const,
+);
+
+/** The largest of `4 y 7` or `8+1`. A van sold as a nine-seater counts its driver. */
+function seats(cell: string) {
+  const counts = cell.replace(/\+ ?1\b|plazas|pax|seats/gi, '').split(/[,/-]| (?:y|o|a|and|or) /i);
+  const largest = Math.max(...counts.map(Number));
+  return RULES.seats.safeParse(largest === MAX_SEATS + 1 ? MAX_SEATS : largest).data;
+}
+
+// Only a whole address may be followed by a space: in `taxi paco@example.com` the space is a slip.
+const firstEmail: Reader<string> = (cell) =>
+  by(RULES.email)(cell.split(/ ?[;,/] ?|(?<=@\S+\.\w+) /)[0] ?? '');
 
 function phone(cell: string): string | undefined {
   // A spreadsheet that took it for a number may have given it decimals, or rounded it to `6,00E+08`.
@@ -57,6 +74,18 @@ function phone(cell: string): string | undefined {
   return !/\de\+?\d/i.test(typed) && by(RULES.phone)(typed) && phoneNumbers(typed).length > 0
     ? typed
     : undefined;
+}
+
+/** The numbers of several columns, as many as fit, since it may be the second that takes a text. */
+function joinPhones(phones: string[]): string | undefined {
+  const [first, ...others] = phones;
+  return (
+    first &&
+    others.reduce(
+      (all, next) => (isSamePhone(all, next) ? all : (by(RULES.phone)(`${all}, ${next}`) ?? all)),
+      first,
+    )
+  );
 }
 
 const EQUIPMENT_WORDS: Record<Equipment, RegExp> = {
@@ -98,7 +127,7 @@ async function baseIn(cell: (column: Column) => string): Promise<Base | RowFault
 }
 
 export type ReadRow = { name: string } & (
-  { fault: RowFault } | { provider: NewProvider; warnings: RowFault[] }
+  { fault: RowFault } | { provider: NewProvider; prices: Prices; warnings: RowFault[] }
 );
 
 /**
@@ -108,20 +137,37 @@ export type ReadRow = { name: string } & (
 export async function readProvider({ header, cells, isSplit }: TableRow): Promise<ReadRow> {
   const faults: RowFault[] = [];
   const warnings: RowFault[] = [];
-  const placeOf = (column: Column) => header.places[column]?.find((place) => cells[place]) ?? -1;
-  const cell = (column: Column) => cells[placeOf(column)] ?? '';
+  const textAt = (place = -1) => cells[place] ?? '';
+  const placesOf = (column: Column) =>
+    (header.places[column] ?? []).filter(
+      (place) => textAt(place) && !(MAY_SAY_NOTHING.includes(column) && NOTHING.test(fold(textAt(place)))),
+    );
+  const cell = (column: Column) => textAt(placesOf(column)[0]);
 
-  function read<T>(column: Column, reader: Reader<T>, problems: RowFault[]): T | undefined {
-    if (!cell(column)) return undefined;
-    const value = reader(cell(column));
+  function read<T>(
+    column: Column,
+    reader: Reader<T>,
+    problems: RowFault[],
+    place = placesOf(column)[0],
+  ): T | undefined {
+    if (place === undefined) return undefined;
+    const value = reader(textAt(place));
     if (value === undefined) {
       problems.push({
         code: column === 'phone' ? 'bad_phone' : 'unreadable',
-        column: header.headings[placeOf(column)],
-        value: cell(column).slice(0, MAX_QUOTED_LENGTH),
+        column: header.headings[place],
+        value: textAt(place).slice(0, MAX_QUOTED_LENGTH),
       });
     }
     return value;
+  }
+
+  /** All or none: a tariff that lacks one of its prices would give wrong fares. */
+  function prices(): Prices {
+    const given = PRICE_READERS.filter(([column]) => cell(column)).map(
+      ([column, reader]) => [column, read(column, reader, warnings)] as const,
+    );
+    return given.every(([, price]) => price !== undefined) ? Object.fromEntries(given) : {};
   }
 
   function equipment(): Equipment[] | undefined {
@@ -136,7 +182,11 @@ export async function readProvider({ header, cells, isSplit }: TableRow): Promis
   if (!name) return { name: '', fault: faults[0] ?? { code: 'no_name' } };
   if (isSplit) return { name, fault: { code: 'split_cell' } };
   const details: ProviderChanges = {
-    phone: read('phone', phone, faults),
+    phone: joinPhones(
+      placesOf('phone').flatMap(
+        (place, turn) => read('phone', phone, turn === 0 ? faults : warnings, place) ?? [],
+      ),
+    ),
     email: read('email', firstEmail, faults),
     radiusKm: read('radiusKm', radius, faults),
     taxId: read('taxId', by(RULES.taxId), warnings),
@@ -153,5 +203,5 @@ export async function readProvider({ header, cells, isSplit }: TableRow): Promis
   if ('code' in base) return { name, fault: { ...base, value: base.value?.slice(0, MAX_QUOTED_LENGTH) } };
 
   const given = Object.entries<unknown>(details).filter(([, value]) => value !== undefined);
-  return { name, provider: { ...Object.fromEntries(given), ...base, name }, warnings };
+  return { name, provider: { ...Object.fromEntries(given), ...base, name }, prices: prices(), warnings };
 }

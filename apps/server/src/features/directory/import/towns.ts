@@ -76,6 +76,7 @@ export async function findTown(
   const keysIn = (text: string) =>
     text
       .slice(0, MAX_TYPED_LENGTH)
+      .replace(/^s\. ?(?=\p{L}{3})/iu, 'San ')
       .split(/[,()/]| - |\b\d{5}\b|\bcapital\b/i)
       .map((part) => part.trim())
       .filter((part) => part && !ARTICLE.test(part))

@@ -18,10 +18,12 @@ export interface Sheet {
 
 // The library reads in one go, and fills in every cell up to the farthest. So it gets a thread with a limit of memory.
 const READER = `const { parentPort, workerData: { library, bytes } } = require('node:worker_threads');
+  // No column holds dates: these are cells such as 24/7, which the spreadsheet took for one.
+  const textOf = (cell) => cell instanceof Date ? cell.getUTCDate() + '/' + (cell.getUTCMonth() + 1) : String(cell ?? '');
   require(library)(Buffer.from(bytes)).then((sheets) => {
     const cells = sheets.reduce((sum, { data }) => sum + data.length * (data[0]?.length ?? 0), 0);
     parentPort.postMessage(cells > ${MAX_CELLS} ? null :
-      sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map((cell) => String(cell ?? ''))) })));
+      sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(textOf)) })));
   });`;
 
 const tooLarge = () =>

@@ -18,12 +18,12 @@ function starterTowns(): Grid<AddressEntry> {
 
 export const nearestStarterTown = (point: Point) => starterTowns().nearest(point, NEAREST_TOWN_KM);
 
-/** The nearest town that an address names or, as for "A-4 km 32", simply the nearest. */
+/** The nearest town that an address names or, as for "A-4 km 32", the nearest municipality. */
 export function townOfPlace(place: Point & { address: string }): string | undefined {
   const address = `-${keyOf(place.address)}-`;
   const isNamed = ({ name, aliases = [] }: AddressEntry) =>
     [name, ...aliases].some((own) => address.includes(`-${keyOf(own)}-`));
-  return (starterTowns().nearest(place, NEAREST_TOWN_KM, isNamed) ?? nearestStarterTown(place))?.name;
+  return starterTowns().nearest(place, NEAREST_TOWN_KM, isNamed)?.name ?? nearestStarterTown(place)?.town;
 }
 
 /** Whether a town is built in already, so that importing it would list it twice. */
