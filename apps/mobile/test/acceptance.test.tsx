@@ -11,7 +11,19 @@ import { setAirplaneMode } from './device/network';
 import { tapNotification, tray } from './device/notifications';
 import { printDialogs } from './device/printer';
 import { mailbox, serverUrl, world } from './outside';
-import { find, goTo, inFront, jobDetails, launch, listensForAlerts, sees, shows, tap, type } from './phone';
+import {
+  find,
+  goTo,
+  inFront,
+  jobDetails,
+  launch,
+  listensForAlerts,
+  sees,
+  shows,
+  tap,
+  type,
+  withId,
+} from './phone';
 
 const clockTime = (at: string) => wallClock(at, 'Europe/Madrid').time;
 
@@ -50,7 +62,7 @@ test('2. Request arrives', async () => {
   const job = await team.job();
   await waitFor(() => expect(tray).toHaveLength(1), { timeout: 10_000 });
   expect(tray[0]!.content).toMatchObject({ title: 'New job', data: { jobId: job.id } });
-  await shows(() => screen.getByTestId(`job-${job.id}`), /Calle de Alcalá 12/);
+  await shows(() => withId(`job-${job.id}`), /Calle de Alcalá 12/);
 
   await act(() => tapNotification(tray[0]!));
   await shows(jobDetails, /Received/);

@@ -10,8 +10,10 @@ test('a phone suggests places with no connection, and says when one is inexact',
   await screen.findByLabelText('Pickup');
   await act(() => setAirplaneMode(true));
 
-  await type('Pickup', 'ospital la paz');
+  await type('Pickup', 'hospital la paz');
   await sees('From the addresses kept on this device.');
+  await type('Pickup', 'ospital la paz');
+  await sees(/^Nothing is certain/);
   await tap(/Hospital Universitario La Paz.*Approximate position/, 'option');
   await waitFor(() =>
     expect(screen.getByLabelText('Pickup')).toHaveDisplayValue('Hospital Universitario La Paz, Madrid'),

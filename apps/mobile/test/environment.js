@@ -14,6 +14,10 @@ module.exports = class extends TestEnvironment {
       this.global[name] = (...args) => start(...args).unref();
     }
 
+    // React makes an Error for each element, and Jest would look up every frame of each in the source maps.
+    this.global.Error.prepareStackTrace = (error, frames) =>
+      error.message === 'react-stack-top-frame' ? '' : Error.prepareStackTrace(error, frames);
+
     const { TEST_SERVER_URL: serverUrl, TEST_CODES_URL } = process.env;
     const mailbox = {
       nextCode: async (email) => (await fetch(`${TEST_CODES_URL}/${encodeURIComponent(email)}`)).text(),

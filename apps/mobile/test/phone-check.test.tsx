@@ -1,4 +1,4 @@
-import { afterEach, expect, jest, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { locationApi } from '@taxi/domain/api/location';
 import { SECOND } from '@taxi/domain/common/time';
 import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
@@ -10,19 +10,9 @@ import { deliverFixes, gps, isTracking } from './device/gps';
 import { phoneFetch } from './device/network';
 import { channels, deliverPush, pushService, tray } from './device/notifications';
 import { world } from './outside';
-import { find, goTo, launch, sees, shows, tap } from './phone';
+import { find, goTo, launch, sees, shows, tap, withId } from './phone';
 
-jest.mock('expo-application', () => ({
-  getIosPushNotificationServiceEnvironmentAsync: async () => 'development',
-}));
-
-afterEach(() => {
-  Object.assign(pushService, { isMuted: false, token: null });
-  Object.assign(battery, { isSaving: false, isOptimised: false });
-  jest.restoreAllMocks();
-});
-
-const row = (name: string) => () => screen.getByTestId(`check-${name}`);
+const row = (name: string) => () => withId(`check-${name}`);
 const press = async (name: string, label: string) =>
   userEvent.press(await waitFor(() => within(row(name)()).getByRole('button', { name: label })));
 

@@ -24,13 +24,34 @@ export async function launch(person: { token: string } | null, path = '/') {
   await render(<ExpoRoot context={routes} location={path} />);
 }
 
-/** Of several alike, the last is the one in front, as in a sheet. */
-export const inFront = (role: string, name: Name) => screen.getAllByRole(role, { name }).at(-1)!;
+/**
+ * Of several alike, the last is the one in front, as in a sheet. A `getBy` query that fails prints the whole
+ * screen, and doing so at each try of a wait would leave the app no time to run.
+ */
+function last<Element>(found: Element[], wanted: Name): Element {
+  if (found.length === 0) throw new Error(`Not on the screen: ${wanted}`);
+  return found.at(-1)!;
+}
 
-export const find = (role: string, name: Name) => waitFor(() => inFront(role, name));
+export const textsOnScreen = () =>
+  screen.container
+    .queryAll(({ type }) => type === 'Text')
+    .flatMap(({ children }) => children.filter((child) => typeof child === 'string'));
+
+const until = <Result,>(check: () => Result) =>
+  waitFor(check, {
+    onTimeout: (error) => new Error(`${error.stack}\n\nIt shows: ${textsOnScreen().join(' | ')}`),
+  });
+
+export const inFront = (role: string, name: Name) =>
+  last(screen.queryAllByRole(role, { name }), `${role} ${name}`);
+
+export const withId = (testId: string) => last(screen.queryAllByTestId(testId), testId);
+
+export const find = (role: string, name: Name) => until(() => inFront(role, name));
 
 export async function tap(name: Name, role = 'button') {
-  const target = await waitFor(() => {
+  const target = await until(() => {
     const candidate = inFront(role, name);
     expect(candidate).toBeEnabled();
     return candidate;
@@ -42,13 +63,13 @@ export async function type(label: string, text: string) {
   await user.paste(await screen.findByLabelText(label), text);
 }
 
-export const sees = (text: Name) => waitFor(() => expect(screen.getAllByText(text).at(-1)).toBeOnTheScreen());
+export const sees = (text: Name) => until(() => last(screen.queryAllByText(text), text));
 
 /** A part of the screen can be there before its data is, so it is looked up again until it has the text. */
 export const shows = (part: () => ReturnType<typeof inFront>, text: Name) =>
-  waitFor(() => expect(part()).toHaveTextContent(text, { exact: false }));
+  until(() => expect(part()).toHaveTextContent(text, { exact: false }));
 
-export const jobDetails = () => screen.getByTestId('job-details');
+export const jobDetails = () => withId('job-details');
 
 /** Alerts from before a device's first look at them count as history, and never show. */
 export const listensForAlerts = (member: { id: string }) =>

@@ -3,13 +3,16 @@ import '@shopify/flash-list/jestSetup';
 import { cleanup, configure } from '@testing-library/react-native';
 // It puts the mocks that reanimated, worklets and gesture-handler ship in their place.
 import 'expo-router/testing-library';
-import { AppState, Dimensions } from 'react-native';
+import { AppState } from 'react-native';
 import { sharedValues } from './device/animations';
 import { appState, moveApp } from './device/app-state';
+import { battery } from './device/battery';
 import { resetGps } from './device/gps';
+import { keychain } from './device/keychain';
 import { phoneFetch, PhoneSocket, setAirplaneMode } from './device/network';
-import { tray } from './device/notifications';
+import { pushService, tray } from './device/notifications';
 import { printDialogs } from './device/printer';
+import { PHONE, setScreen } from './device/screen';
 
 Object.assign(jest.requireMock<object>('react-native-reanimated'), sharedValues);
 
@@ -31,21 +34,26 @@ for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayN
 
 Object.assign(globalThis, { fetch: phoneFetch, WebSocket: PhoneSocket });
 Object.assign(AppState, appState);
-const size = { width: 390, height: 844, scale: 3, fontScale: 1 };
-Dimensions.set({ window: size, screen: size });
 configure({ asyncUtilTimeout: 60_000 });
 
 beforeEach(() => {
+  setScreen(PHONE);
   // The server's answers and messages arrive when they please, not inside `act`.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
 
 afterEach(async () => {
+  jest.restoreAllMocks();
+  jest.clearAllMocks();
+  keychain.isLocked = false;
   setAirplaneMode(false);
   await jest.requireActual<typeof import('@/sync')>('@/sync').signOut();
+  jest.requireActual<typeof import('@/ui')>('@/ui').toast.dismiss();
   await cleanup();
   moveApp('active');
   resetGps();
+  Object.assign(pushService, { isAllowed: true, isMuted: false, token: null });
+  Object.assign(battery, { isSaving: false, isOptimised: false });
   tray.length = 0;
   printDialogs.length = 0;
 });

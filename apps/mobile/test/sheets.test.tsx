@@ -1,4 +1,4 @@
-import { afterEach, expect, jest, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { Component, useState, type ReactNode } from 'react';
 import { BackHandler } from 'react-native';
@@ -7,8 +7,6 @@ import { Button, GuardedSheet, Input, Sheet, Text } from '@/ui';
 import { GestureRoot } from '@/ui/layout/GestureRoot';
 import { OverlayHost } from '@/ui/sheet/Overlay';
 import { tap } from './phone';
-
-afterEach(() => void jest.restoreAllMocks());
 
 const show = (page: ReactNode) =>
   render(

@@ -1,4 +1,4 @@
-import { afterEach, expect, jest, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { alertsApi } from '@taxi/domain/api/jobs';
 import { locationApi } from '@taxi/domain/api/location';
 import { act, cleanup, screen, waitFor } from '@testing-library/react-native';
@@ -11,17 +11,7 @@ import { keychain, secrets } from './device/keychain';
 import { setAirplaneMode } from './device/network';
 import { deliverPush, pushService, renewPushToken, tapNotification, tray } from './device/notifications';
 import { world } from './outside';
-import { find, inFront, jobDetails, launch, listensForAlerts, sees, shows, tap } from './phone';
-
-jest.mock('expo-application', () => ({
-  getIosPushNotificationServiceEnvironmentAsync: async () => 'development',
-}));
-
-afterEach(() => {
-  keychain.isLocked = false;
-  pushService.isAllowed = true;
-  jest.restoreAllMocks();
-});
+import { find, inFront, jobDetails, launch, listensForAlerts, sees, shows, tap, type } from './phone';
 
 /** Ends the app as the system does: what was stored stays, and what was in memory goes. */
 async function kill() {
@@ -49,6 +39,23 @@ test('a tap on a notification opens its job from a cold start, and only once', a
   await launch(null);
   await find('button', 'Go to pickup');
   expect(screen.queryByTestId('job-details')).toBeNull();
+});
+
+test("a tap on a notification closes another job's sheet, unless something was typed in it", async () => {
+  const team = await world.team();
+  const [first, second] = [await team.job(), await team.job('received', { clientName: 'Iván Cano' })];
+  const tapAlertOf = ({ id }: { id: string }) =>
+    act(() => tapNotification({ content: { data: { alertId: id, jobId: id } }, trigger: null }));
+  await launch(team.dispatcher, `/jobs/${first.id}`);
+  await tap('Reject');
+  await screen.findByLabelText('Reason');
+  await tapAlertOf(second);
+  await shows(jobDetails, /Iván Cano/);
+
+  await tap('Reject');
+  await type('Reason', 'No car');
+  await tapAlertOf(first);
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('No car');
 });
 
 test('the app starts with no connection, on its session, its jobs and its queue', async () => {

@@ -3,6 +3,7 @@ import type { Instant } from '@taxi/domain/common/time';
 import type { Job } from '@taxi/domain/jobs/model';
 import { canSeeJob } from '@taxi/domain/jobs/visibility';
 import { createStore } from 'zustand/vanilla';
+import { eraseSharedFiles } from '@/platform/share';
 import { storage } from '@/platform/storage';
 import { queryClient } from './cache/query-client';
 import { openStoredCache } from './cache/stored-cache';
@@ -88,6 +89,7 @@ export async function openAccount(me: Me, api: Api, now: () => Instant) {
       forms.stop();
       pings.stop();
       outbox.stop();
+      eraseSharedFiles();
       await cache.closeAndErase();
     },
   };

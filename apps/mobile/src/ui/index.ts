@@ -25,6 +25,7 @@ export { BrowserExits } from './sheet/BrowserExits';
 export { ConfirmButton } from './sheet/ConfirmButton';
 export { ConfirmSheet } from './sheet/ConfirmSheet';
 export { DiscardSheet } from './sheet/DiscardSheet';
+export { dismissSheets } from './sheet/dismissal';
 export { FormSheet } from './sheet/FormSheet';
 export { GuardedSheet } from './sheet/GuardedSheet';
 export { Overlay } from './sheet/Overlay';

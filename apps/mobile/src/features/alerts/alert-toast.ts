@@ -2,13 +2,16 @@ import { router } from 'expo-router';
 import { i18n } from '@/i18n';
 import type { PushMessage } from '@/platform/push/message';
 import { currentMe } from '@/sync';
-import { toast } from '@/ui';
+import { dismissSheets, toast } from '@/ui';
 
 const DURATION_MS = 15_000;
 
 const announcedJobs = new Set<string>();
 
-export const openJob = (jobId: string) => router.navigate(`/jobs/${jobId}`);
+export function openJob(jobId: string) {
+  dismissSheets();
+  router.navigate(`/jobs/${jobId}`);
+}
 
 /** A job's latest news replaces its earlier. */
 export function showAlertToast({ title, body, data: { jobId, kind } }: PushMessage) {

@@ -3,6 +3,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   choose: 'Choose…',
+  chosenFile: 'The chosen file',
   close: 'Close',
   copied: 'Copied',
   copy: 'Copy',

@@ -6,6 +6,7 @@ export const common: Translation<typeof english> = {
   back: 'Volver',
   cancel: 'Cancelar',
   choose: 'Elegir…',
+  chosenFile: 'El archivo elegido',
   close: 'Cerrar',
   copied: 'Copiado',
   copy: 'Copiar',

@@ -12,3 +12,6 @@ export const shareFile = ({ name, mimeType, bytes }: SharedFile) =>
     link.click();
     setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_GRACE_MS);
   });
+
+/** A download is the user's own file. */
+export const eraseSharedFiles = (): void => {};

@@ -8,6 +8,7 @@ import { makeStyles, useLayout } from '../theme/theme';
 import { BottomPanel } from './BottomPanel';
 import { BrowserExits } from './BrowserExits';
 import { DialogPanel } from './DialogPanel';
+import { Dismissal } from './dismissal';
 import { Overlay } from './Overlay';
 import { TapShield } from './TapShield';
 import type { PanelProps } from './types';
@@ -82,6 +83,7 @@ export function Sheet({
         </Column>
       </Panel>
       {!isWide && <TapShield />}
+      {dismissible && <Dismissal onClose={onClose} />}
       <BrowserExits dismissible={dismissible} onClose={onClose} />
     </Overlay>
   );

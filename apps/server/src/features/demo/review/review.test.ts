@@ -1,7 +1,10 @@
 import { authApi } from '@taxi/domain/api/auth';
 import { jobsApi } from '@taxi/domain/api/jobs';
+import { messagesApi } from '@taxi/domain/api/messages';
 import { linksApi } from '@taxi/domain/api/orgs';
+import { photosApi } from '@taxi/domain/api/photos';
 import { privacyApi } from '@taxi/domain/api/privacy';
+import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
 import { advance, buildWorld, jobIn, requestDetails } from '../../../../test/builders';
 import { createClient } from '../../../../test/client';
@@ -50,6 +53,10 @@ test('a reviewer works on sample jobs, and sees and reaches nobody else', async 
   const body = { version, driverId: member.id, vehicleId: member.defaultVehicleId };
   const assigned = await reviewer.call(jobsApi.assign, { params: { id }, body });
   expect((await advance(reviewer, assigned, 'en_route')).status).toBe('en_route');
+  await reviewer.call(messagesApi.write, { params: { id }, body: { text: 'On my way', shared: true } });
+  const picture = sharp({ create: { width: 8, height: 8, channels: 3, background: 'white' } });
+  await reviewer.call(photosApi.add, { params: { id }, query: {}, body: await picture.jpeg().toBuffer() });
+  expect((await reviewer.call(photosApi.list, { params: { id } })).items).toHaveLength(1);
 
   const refused = await Promise.all([
     reviewer.send(jobsApi.get, { params: { id: real.id } }),
