@@ -38,7 +38,7 @@ test('Tab takes the match for the whole text, not for an earlier keystroke', asy
   let answer = () => {};
   const held = new Promise<void>((resolve) => (answer = resolve));
   await page.route('**/geocode?*', (route) => held.then(() => route.continue()));
-  await pickup.fill('hospital gomez ulla');
+  await pickup.fill('hospital gomez ulla madrid');
   await pickup.press('Tab');
   answer();
   await expect(pickup).toHaveValue('Hospital Central de la Defensa Gómez Ulla, Madrid');
@@ -84,10 +84,10 @@ test('suggestions work offline, from the bundled places and the imported region'
       return Promise.resolve();
     },
   });
-  await downloads;
+  const pickup = pickupOf(page);
+  await Promise.all([downloads, pickup.waitFor()]);
   await page.context().setOffline(true);
 
-  const pickup = pickupOf(page);
   await pickup.fill('aeropuerto de barajas');
   await expect(page.getByText('From the addresses kept on this device.')).toBeVisible();
   await page.getByRole('option', { name: /Madrid–Barajas/ }).click();

@@ -66,12 +66,13 @@ test('the fare follows the tariff until it is typed, the cap warns, and the pass
   const page = await open(team.driver, `/jobs/${job.id}/completion`, PHONE);
   await field(page, 'Distance').fill('60');
   await expect(field(page, 'Fare')).toHaveValue('98.55');
-  await expect(page.getByText('€8.55 over the cap of €90.00')).toBeVisible();
+  await expect(page.getByText('€8.55 over the policy’s cap of €90.00')).toBeVisible();
+  await expect(page.getByText('Collect €8.55 from the client')).toBeVisible();
   await field(page, 'Fare').fill('90');
   await field(page, 'Distance').fill('61');
   await expect(page.getByRole('button', { name: "Use the tariff's €100.15" })).toBeVisible();
   await expect(field(page, 'Fare')).toHaveValue('90');
-  await expect(page.getByText('over the cap')).toBeHidden();
+  await expect(page.getByText('over the policy’s cap')).toBeHidden();
 
   await tap(page, 'Sign with a finger');
   const pad = page.getByRole('img', { name: 'Area to sign in' });

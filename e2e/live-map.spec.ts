@@ -1,6 +1,13 @@
+import type { Page } from '@playwright/test';
 import { locationApi } from '@taxi/domain/api/location';
 import { expect, PHONE, test, WITH_MAPS } from './support';
 import { button, drawnMap } from './support/jobs';
+
+/** Has the server's settings name this map style. */
+const nameStyle = (page: Page, mapStyleUrl: string) =>
+  page.route('**/config', async (route) =>
+    route.fulfill({ json: { ...(await (await fetch(route.request().url())).json()), mapStyleUrl } }),
+  );
 
 test('the live map draws a driver where they are, follows their state, and lists those it cannot draw', async ({
   team,
@@ -51,7 +58,7 @@ test('the map takes the style that the server names', async ({ team, open, serve
     ...PHONE,
     ...WITH_MAPS,
     async prepare(page) {
-      await page.route('**/config', (route) => route.fulfill({ json: { demo: false, mapStyleUrl } }));
+      await nameStyle(page, mapStyleUrl);
       await page.route(mapStyleUrl, (route) => route.fulfill({ json: style }));
     },
   });
@@ -64,10 +71,7 @@ test('a style that cannot be fetched gives way to the outline map', async ({ tea
   const page = await open(team.operator, `/jobs/${job.id}`, {
     ...PHONE,
     ...WITH_MAPS,
-    prepare: (page) =>
-      page.route('**/config', (route) =>
-        route.fulfill({ json: { demo: false, mapStyleUrl: `${server.url}/no-style` } }),
-      ),
+    prepare: (page) => nameStyle(page, `${server.url}/no-style`),
   });
   await drawnMap(page);
   await expect(page.getByTestId('map')).toContainText('© IGN · Natural Earth');

@@ -47,11 +47,11 @@ test('a row of choices is one stop for the Tab key, and the arrows move within i
   const page = await open(team.dispatcher, '/team');
   await page.getByRole('button', { name: 'Add vehicle' }).click();
   await expect(page.getByLabel('Plate')).toBeFocused();
-  await page.getByLabel('Model').press('Tab');
+  await page.getByLabel('Licence town').press('Tab');
   await page.keyboard.press('ArrowRight');
   await expect(page.getByRole('radio', { name: '5', checked: true })).toBeFocused();
   await page.keyboard.press('Tab');
-  await expect(page.getByRole('button', { name: 'Save' })).toBeFocused();
+  await expect(page.getByRole('checkbox', { name: 'Wheelchair' })).toBeFocused();
 });
 
 test('on a phone, what does not fit in the tab bar is under More', async ({ open, team }) => {
