@@ -12,7 +12,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: process.env.CI === 'true',
   timeout: 240_000,
-  expect: { timeout: 45_000 },
+  expect: { timeout: 45_000, toPass: { timeout: 45_000 } },
   reporter: 'list',
   use: {
     launchOptions: { ...launchOptions, executablePath: findHeadlessShell() ?? launchOptions.executablePath },

@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { messagesApi } from '@taxi/domain/api/messages';
 import { photosApi } from '@taxi/domain/api/photos';
 import { DAY } from '@taxi/domain/common/time';
@@ -5,7 +6,7 @@ import { listProvider, orderFrom } from '../apps/server/test/job-links';
 import { smallJpeg } from '../apps/server/test/pictures';
 import { DESK, expect, expectAccessible, PHONE, test, type Team } from './support';
 import { moveToMidday } from './support/midday';
-import { legsOf, takeTour, type TourRole } from './support/tour';
+import { legsOf, takeTour, TOUR, type TourRole } from './support/tour';
 import type { World } from './support/world';
 
 const WINDOWS = { phone: PHONE, desk: DESK };
@@ -54,7 +55,7 @@ async function sceneFor(role: TourRole, world: World) {
   if (role === 'newcomer') return { who: await world.newUser() };
   if (role === 'founder') return { who: await world.found('provider', 'Taxis Sur', 'Inés Mora') };
   const team = await world.team();
-  await moveToMidday(team);
+  await Promise.all([moveToMidday(team), world.join(team.operator, 'operator', 'Nuria Gil')]);
   return { who: team[role], jobIds: await jobsInEachStatus(team) };
 }
 
@@ -85,3 +86,14 @@ for (const { role, window, leg } of LEGS) {
     });
   });
 }
+
+test("the tour visits every screen but a webhook's log, which its own test checks", () => {
+  const toured = Object.values(TOUR)
+    .flatMap((stops) => Object.values(stops))
+    .map(({ path }) => path.replace(/\?.*/, '').replace(/{\w+}/, '[id]'));
+  const routes = new URL('../apps/mobile/src/app/(main)', import.meta.url);
+  const screens = readdirSync(routes, { recursive: true, encoding: 'utf8' })
+    .filter((file) => /(?<!_layout)\.tsx$/.test(file))
+    .map((file) => `/${file.replace(/(\/index)?\.tsx$/, '')}`);
+  expect(screens.filter((path) => !toured.includes(path))).toEqual(['/integrations/webhooks/[id]']);
+});

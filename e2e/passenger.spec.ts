@@ -5,7 +5,7 @@ import { orgsApi } from '@taxi/domain/api/orgs';
 import { trackingApi } from '@taxi/domain/api/tracking';
 import { addMs, MINUTE, toInstant } from '@taxi/domain/common/time';
 import { advance } from '../apps/server/test/builders';
-import { expect, expectAccessible, type Open, PHONE, test } from './support';
+import { expect, expectAccessible, type Open, PHONE, test, WITH_MAPS } from './support';
 
 const MAX_PAGE_BYTES = 50_000;
 
@@ -124,6 +124,7 @@ test('streets are drawn where there is a map, whose server never learns the link
   };
   const referrers = new Set<string | undefined>();
   const page = await openLink(open, url, {
+    ...WITH_MAPS,
     async prepare(page) {
       await page.route('**/config', (route) => route.fulfill({ json: { mapStyleUrl: '/style.json' } }));
       await page.route('**/style.json', (route) => {

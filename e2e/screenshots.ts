@@ -1,12 +1,18 @@
 // Retakes the pictures in docs/images from a fresh demo: `npm run screenshots`.
 import { fileURLToPath } from 'node:url';
 import { chromium, type BrowserContextOptions, type Page } from '@playwright/test';
+import { directoryApi } from '@taxi/domain/api/directory';
+import { jobLinksApi } from '@taxi/domain/api/job-links';
+import { jobsApi } from '@taxi/domain/api/jobs';
+import { messagesApi } from '@taxi/domain/api/messages';
+import { requestDetails } from '../apps/server/test/builders';
 import { launchOptions, newWindow, PHONE } from './support/browser';
 import { enterDemo, jobIdsByStatus, type DemoRole } from './support/demo';
 import { startServer } from './support/server';
 import { settled } from './support/tour';
 
 const DESK = { viewport: { width: 1600, height: 920 } };
+const SHARP_PHONE = { ...PHONE, deviceScaleFactor: 1.5 };
 
 const server = await startServer('demo', { RATE_LIMIT: '0' });
 const browser = await chromium.launch(launchOptions);
@@ -18,12 +24,11 @@ async function openAs(role: DemoRole, options: BrowserContextOptions) {
     geolocation: { latitude: 40.42, longitude: -3.7 },
     ...options,
   });
+  window.setDefaultTimeout(120_000);
   return window.newPage();
 }
 
-async function shoot(page: Page, name: string, path?: string) {
-  if (path) await page.goto(`/app${path}`);
-  await settled(page);
+async function savePicture(page: Page, name: string) {
   await page.mouse.move(0, 0);
   await page.screenshot({
     path: fileURLToPath(new URL(`../docs/images/${name}.webp`, import.meta.url)),
@@ -34,17 +39,29 @@ async function shoot(page: Page, name: string, path?: string) {
   console.log(`docs/images/${name}.webp`);
 }
 
+async function shoot(page: Page, name: string, path?: string) {
+  if (path) await page.goto(`/app${path}`);
+  await settled(page);
+  await savePicture(page, name);
+}
+
 const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).first().click();
+
+const apiOf = async (role: DemoRole) => (await enterDemo(server.url, role)).api;
 
 /** The address of a list with a ride chosen, so that its map shows a taxi. */
 async function withRideChosen(role: DemoRole, path: string) {
-  const jobIds = await jobIdsByStatus((await enterDemo(server.url, role)).api);
+  const jobIds = await jobIdsByStatus(await apiOf(role));
   return `${path}?job=${jobIds.passenger_on_board ?? jobIds.en_route ?? jobIds.assigned}`;
 }
 
 async function operator() {
   const page = await openAs('operator', DESK);
   await shoot(page, 'requests', await withRideChosen('operator', '/requests'));
+  await shoot(page, 'attention', '/attention');
+  await shoot(page, 'table', '/table');
+  await shoot(page, 'providers', '/providers');
+  await shoot(page, 'scorecards', '/scorecards');
   await shoot(page, 'statements', '/statements');
   await page.goto('/app/requests/new');
   await page.getByLabel('Client name').fill('Carmen Vidal');
@@ -61,6 +78,8 @@ async function operator() {
 async function dispatcher() {
   const page = await openAs('dispatcher', DESK);
   await shoot(page, 'inbox', await withRideChosen('dispatcher', '/inbox/active'));
+  await shoot(page, 'plan', '/plan');
+  await shoot(page, 'tariffs', '/tariffs');
   await shoot(page, 'incoming', '/inbox/incoming');
   await press(page, 'Accept');
   await page.getByRole('button', { name: /^Assign to/ }).waitFor();
@@ -71,7 +90,7 @@ async function dispatcher() {
 }
 
 async function driver() {
-  const page = await openAs('driver', { ...PHONE, deviceScaleFactor: 1.5 });
+  const page = await openAs('driver', SHARP_PHONE);
   await shoot(page, 'my-jobs', '/my-jobs');
   await page.emulateMedia({ colorScheme: 'dark' });
   for (const step of ['Go to pickup', 'Arrived at pickup', 'Passenger on board']) await press(page, step);
@@ -83,12 +102,46 @@ async function driver() {
   await page.getByLabel('Distance').blur();
   await page.getByRole('button', { name: 'Complete job', disabled: false }).waitFor();
   await shoot(page, 'completion');
+  await page.context().close();
+}
+
+/** A job for a provider with no account: what the taxi sees on its link, and the operator meanwhile. */
+async function jobByLink() {
+  const api = await apiOf('operator');
+  const { items } = await api(directoryApi.list);
+  const { providerOrgId } = items.find(({ name }) => name.endsWith(' Burgos'))!;
+  const trip = requestDetails({
+    caseRef: 'EXP-204519',
+    pickupAddress: 'Calle de Vitoria 120, Burgos',
+    pickupLat: 42.3478,
+    pickupLng: -3.6775,
+    destAddress: 'Plaza Mayor 1, Lerma',
+    destLat: 42.0264,
+    destLng: -3.7552,
+  });
+  const params = { id: (await api(jobsApi.create, { body: { ...trip, providerOrgId } })).id };
+
+  const phone = await openAs('driver', SHARP_PHONE);
+  await phone.goto(`/j/${(await api(jobLinksApi.create, { params })).token}`);
+  await press(phone, 'English');
+  await phone.getByRole('button', { name: 'Accept' }).waitFor();
+  await savePicture(phone, 'link-offer');
+  await press(phone, 'Accept');
+  await phone.getByLabel('name').fill('Paco Medina');
+  await phone.getByLabel('Plate').fill('4821 KLM');
+  await press(phone, 'Confirm');
+  await phone.getByRole('link', { name: 'Navigate' }).waitFor();
+  await savePicture(phone, 'link-ride');
+
+  await api(messagesApi.write, { params, body: { text: 'She is waiting in the café.', shared: true } });
+  await shoot(await openAs('operator', DESK), 'job-by-link', `/jobs/${params.id}`);
 }
 
 try {
   await operator();
   await dispatcher();
   await driver();
+  await jobByLink();
 } finally {
   await browser.close();
   await server.stop();
