@@ -28,10 +28,19 @@ const MAIN_STREET_DOORS = 60;
 /** A namesake counts if its town has this share of the other's people. */
 const RIVAL_POPULATION_SHARE = 0.1;
 const RIVAL_COST = 0.1;
+const MAX_UNCOUNTED_VILLAGE = 1000;
 
 const hasDoor = ({ precision }: Suggestion) => precision === 'door' || precision === 'interpolated';
-const sizeOf = ({ site: { entry, town } }: Resolved) => (entry.population ?? town.population) + 100;
 const isWordForWord = (likeness: Likeness) => likeness === 'same' || likeness === 'soundsAlike';
+
+function sizeOf({ site: { entry, town } }: Resolved): number {
+  const most = entry.kind === 'town' ? MAX_UNCOUNTED_VILLAGE : Infinity;
+  return (entry.population ?? Math.min(town.population, most)) + 100;
+}
+
+/** Maps list the doors of few streets, so a street that lists none may well have the one typed. */
+const mayHaveDoor = ({ suggestion, site: { entry } }: Resolved) =>
+  suggestion.precision === 'door' || !(entry.marks ?? entry.approximate);
 
 /** Whether something else fits the text as well, far from this and not much less likely. */
 function hasRival(own: Resolved, all: readonly Resolved[]): boolean {
@@ -41,7 +50,7 @@ function hasRival(own: Resolved, all: readonly Resolved[]): boolean {
       !other.words === !own.words &&
       other.textCost <= own.textCost + RIVAL_COST &&
       other.reading.name.length >= own.reading.name.length &&
-      (other.suggestion.precision === 'door' || own.suggestion.precision !== 'door') &&
+      (mayHaveDoor(other) || own.suggestion.precision !== 'door') &&
       sizeOf(other) >= RIVAL_POPULATION_SHARE * sizeOf(own) &&
       distanceKm(other.suggestion, own.suggestion) > FAR_KM,
   );

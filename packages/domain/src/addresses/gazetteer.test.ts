@@ -1,7 +1,8 @@
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { postcodeEntry, postcodeText, type AddressEntry } from './entry';
 import { Gazetteer } from './gazetteer';
+import { savedPlaceMatcher } from './saved-places';
 import { starterEntries } from './starter';
 import { MAX_SUGGESTIONS, needsPinConfirmation, Suggestion } from './suggestion';
 
@@ -44,6 +45,11 @@ for (const entry of [
   gazetteer.add(entry);
 }
 const first = (query: string, area?: { lat: number; lng: number }) => gazetteer.search(query, area)[0];
+
+function withEntries(entries: AddressEntry[]) {
+  for (const entry of entries) gazetteer.add(entry);
+  onTestFinished(() => entries.forEach((entry) => gazetteer.remove(entry)));
+}
 
 describe('a listed door comes first', () => {
   const spellings = {
@@ -242,6 +248,55 @@ describe('a guess says that it is one', () => {
       label: 'Segovia',
       address: 'Hospital General de Segovia',
     });
+  });
+
+  test.each([
+    ['A-2 km 150 Medinaceli', 'A-2 km 150, Medinaceli, Soria'],
+    ['A-2 km 150 Medinaceli sentido Zaragoza', 'A-2 km 150, sentido Zaragoza, Medinaceli, Soria'],
+    ['A-15 km 40, cerca de Almazán', 'A-15 km 40, cerca de Almazán, Soria'],
+    ['área de servicio de Medinaceli', 'Área de servicio de Medinaceli, Soria'],
+  ])('"%s" gives its town as a guess, and keeps the rest', (query, address) => {
+    expect(first(query)).toMatchObject({ address, precision: 'town', guess: true });
+  });
+
+  test.each(['A-2 sentido Barcelona', 'A-6 km 47 sentido Madrid', 'km 12 de la carretera de Soria'])(
+    'the town that a road leads to is not where "%s" is',
+    (query) => expect(gazetteer.search(query)).toEqual([]),
+  );
+
+  test('a hamlet in a large municipality does not put its namesake city in doubt', () => {
+    withEntries([{ kind: 'town', name: 'Soria', town: 'Sevilla', ...TOWNS.Sevilla }]);
+    expect(first('Soria')).toMatchObject({ label: 'Soria', guess: false });
+  });
+
+  test('a door is in doubt while a namesake street elsewhere lists none', () => {
+    withEntries([
+      street('Calle del Membrillo', 'Huelva', [12]),
+      { kind: 'street', name: 'Calle del Membrillo', town: 'Sevilla', ...TOWNS.Sevilla },
+    ]);
+    expect(first('calle membrillo 12', TOWNS.Madrid)?.guess).toBe(true);
+    expect(first('calle membrillo 12 huelva', TOWNS.Madrid)?.guess).toBe(false);
+  });
+
+  test('two branches of a chain are guesses, told apart by their streets', () => {
+    const station = { kind: 'place', name: 'Gasolinera Faro', town: 'Huelva' } as const;
+    const chain = new Gazetteer();
+    chain.add(street('Calle del Naranjo', 'Huelva', [3]));
+    chain.add({ ...station, lat: 37.261, lng: -6.94 }, 'place/1');
+    chain.add({ ...station, lat: 37.3, lng: -6.94 }, 'place/2');
+    expect(chain.search('gasolinera faro, huelva')).toMatchObject([
+      { label: 'Gasolinera Faro, Calle del Naranjo, Huelva', guess: true },
+      { label: 'Gasolinera Faro, Huelva', guess: true },
+    ]);
+  });
+
+  test("a town's name alone is not surely the saved place named after it", () => {
+    const withSaved = savedPlaceMatcher([
+      { id: '1', name: 'Grúas Andorra', address: 'Getafe', ...TOWNS.Getafe },
+    ]);
+    const best = (query: string) => withSaved(query, gazetteer.search(query))[0];
+    expect(best('Andorra')?.guess).toBe(true);
+    expect(best('gruas and')).toMatchObject({ id: 'saved/1', guess: false });
   });
 
   test('a street of the built-in Madrid is a guess for an organisation that works elsewhere', () => {

@@ -1,13 +1,13 @@
 import { distanceKm, type Point } from '../common/geo';
 import { splitCorner } from './corners';
 import { postcodeText, type AddressEntry } from './entry';
-import { asGuess, townLabel, withDetail } from './labels';
+import { asGuess, entrySuggestion, townLabel, withDetail } from './labels';
 import { parseMapLink, type MapLink } from './pasted';
 import { findCoordinates } from './positions/coordinates';
 import { findPlusCode, type PlusCode } from './positions/plus-codes';
 import { Whereabouts } from './positions/whereabouts';
 import { capitalOf } from './postcodes';
-import { parseRoadQuery, type RoadQuery } from './roads/road-query';
+import { DIRECTION, opensWithRoad, parseRoadQuery, type RoadQuery } from './roads/road-query';
 import { Roads } from './roads/roads';
 import { NEIGHBOURHOOD_KM } from './site-cost';
 import { Sites } from './sites';
@@ -16,7 +16,6 @@ import { leftover } from './text/leftover';
 import { toQuery, type Query } from './text/query';
 
 const MAX_ADDRESS_LENGTH = 300;
-const DIRECTION = /\b(?:sentido|direcci[oó]n|hacia)\b[^,]*/gi;
 
 /** One line with single spaces, and with each accented letter one character, so that spans hold when it is folded. */
 const onOneLine = (text: string) =>
@@ -47,7 +46,7 @@ export class Gazetteer {
     const text = onOneLine(query.slice(0, MAX_QUERY_LENGTH));
     const link = parseMapLink(text);
     const found = link ? this.searchLink(link, leftover(text, [link]), area) : this.searchText(text, area);
-    return found.slice(0, MAX_SUGGESTIONS);
+    return this.whereabouts.tellApart(found.slice(0, MAX_SUGGESTIONS));
   }
 
   private searchLink({ places, view }: MapLink, words: string, area?: Point): Suggestion[] {
@@ -86,13 +85,31 @@ export class Gazetteer {
     const hasDoor = precision === 'door' || precision === 'interpolated';
     // A kilometre that cannot be placed is refused: some other point of that road would only mislead.
     const namesRoad = road?.codes.some((code) => road.saysKm || this.roads.has(code));
-    if (namesRoad ? precision !== 'door' : road?.saysKm && !hasDoor) return [];
+    if (namesRoad ? precision !== 'door' : road?.saysKm && !hasDoor) return this.withTownAtEnd(typed, []);
     const streets = hasDoor ? undefined : splitCorner(typed);
     const corner = streets && this.sites.searchCorner(toQuery(streets[0]), toQuery(streets[1]), area);
     if (corner) return [corner, ...suggestions];
-    return suggestions.some(({ guess }) => !guess)
-      ? suggestions
-      : [...this.searchPostcode(query), ...suggestions];
+    if (suggestions.some(({ guess }) => !guess)) return suggestions;
+    // The `2` of `A-2` is not the `Dos` of Dos Hermanas.
+    const guesses = opensWithRoad(typed)
+      ? suggestions.filter((each) => each.precision === 'street')
+      : suggestions;
+    return [...this.searchPostcode(query), ...this.withTownAtEnd(typed, guesses)];
+  }
+
+  /** Something unknown in a known town is nearer to that town's centre than to a namesake across the country. */
+  private withTownAtEnd(typed: string, guesses: Suggestion[]): Suggestion[] {
+    const found = this.sites.townAtEnd(
+      toQuery(typed.replace(DIRECTION, (words) => ' '.repeat(words.length))),
+    );
+    if (!found) return guesses;
+    const { id, entry, name, town } = found.site;
+    const [best] = guesses;
+    const isVillage = entry.name !== entry.town;
+    if (best && (isVillage || best.precision === 'town' || distanceKm(best, entry) < NEIGHBOURHOOD_KM))
+      return guesses;
+    const centre = asGuess(entrySuggestion(id, entry, name), entry.province ?? town.municipality?.province);
+    return [withDetail(centre, leftover(typed, [found.span])), ...guesses.filter((guess) => guess.id !== id)];
   }
 
   private searchPlusCode(code: PlusCode, words: string, area?: Point): Suggestion[] {

@@ -108,6 +108,9 @@ export function asGuess(suggestion: Suggestion, province = ''): Suggestion {
 /** The first comma outside brackets, after which a label names the town. */
 const BEFORE_TOWN = /, (?![^(]*\))|$/;
 
+export const beforeTown = (label: string, words: string) =>
+  label.replace(BEFORE_TOWN, (comma) => `, ${words}${comma}`);
+
 /** Gives a suggestion the other words that were typed, between the street and the town. */
 export function withDetail(suggestion: Suggestion, typed: string): Suggestion {
   const { label, precision, address = label } = suggestion;
@@ -115,6 +118,6 @@ export function withDetail(suggestion: Suggestion, typed: string): Suggestion {
   const whole =
     precision === 'town'
       ? `${typed.charAt(0).toUpperCase()}${typed.slice(1)}${/ (del?|en)$/i.test(typed) ? '' : ','} ${address}`
-      : address.replace(BEFORE_TOWN, (comma) => `, ${typed}${comma}`);
+      : beforeTown(address, typed);
   return { ...suggestion, address: whole };
 }

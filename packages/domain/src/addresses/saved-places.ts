@@ -3,7 +3,7 @@ import { Id, Latitude, Longitude, text } from '../common/fields';
 import { MAX_SUGGESTIONS, type Suggestion } from './suggestion';
 import { PARTICLES } from './text/lexicon';
 import { tokenise } from './text/tokens';
-import { isBegunBy, wordMatcher } from './word-matcher';
+import { isAllTyped, isBegunBy, nameOf, wordMatcher } from './word-matcher';
 
 export const MAX_SAVED_PLACES = 2000;
 const MAX_SAVED_SUGGESTIONS = 3;
@@ -53,9 +53,12 @@ export function savedPlaceMatcher(places: readonly SavedPlace[]) {
       name.some((own) => typed.some((word) => isBegunBy(own, word))),
     );
     const named = whole.length > 0 ? whole : begun;
+    const mayBeTown =
+      whole.length === 0 &&
+      found.some(({ precision, label }) => precision === 'town' && isAllTyped(nameOf(label), typed));
     const saved = named
       .slice(0, MAX_SAVED_SUGGESTIONS)
-      .map(({ suggestion }) => ({ ...suggestion, guess: named.length > 1 }));
+      .map(({ suggestion }) => ({ ...suggestion, guess: named.length > 1 || mayBeTown }));
     const at = whole.length === 0 && found[0]?.guess === false ? 1 : 0;
     return [...found.slice(0, at), ...saved, ...found.slice(at)].slice(0, MAX_SUGGESTIONS);
   };

@@ -11,9 +11,10 @@ import { rank, suggestionsOf, type Match } from './ranking';
 import { opensWithKind, readingsOf } from './readings/readings';
 import type { Site, Surroundings } from './site-cost';
 import type { Suggestion } from './suggestion';
+import type { Span } from './text/leftover';
 import { SQUARE_TYPES } from './text/lexicon';
 import type { Query } from './text/query';
-import { keyOf, wordsOf } from './text/tokens';
+import { keyOf, tokenise, wordsOf } from './text/tokens';
 import { isExact, Towns } from './towns';
 
 /** Up to these costs no correction could do better, so slips are not looked for. */
@@ -101,6 +102,27 @@ export class Sites {
   searchCorner(first: Query, second: Query, area: Point | undefined): Suggestion | undefined {
     const street = (query: Query) => ({ query, matches: this.match(query, 'withSlips') });
     return findCorner(street(first), street(second), this.surroundingsOf(second, area));
+  }
+
+  /** The largest town whose whole name ends a query, unless that is the name of a street: `Avenida de Burgos`. */
+  townAtEnd(query: Query): { site: Site; span: Span } | undefined {
+    const terms = toTerms({ ...query, isUnfinished: false }, this.vocabulary, 'asTyped');
+    const last = query.tokens.at(-1);
+    if (!last) return undefined;
+    // Plenty of common words sound like some town.
+    const isSpeltRight = ({ entry: { name, aliases = [] } }: Site) =>
+      tokenise([name, ...aliases].join()).some(({ typed }) => typed === last.typed);
+    for (const [at, { token, role }] of terms.entries()) {
+      const before = terms.slice(0, at).findLast((term) => term.role !== 'particle');
+      if (!before || before.role === 'type' || role === 'particle') continue;
+      const [site] = this.towns
+        .mentionedBy(terms.slice(at))
+        .flatMap((mention) => (isExact(mention) && mention.site) || [])
+        .filter(isSpeltRight)
+        .sort((a, b) => (b.entry.population ?? 0) - (a.entry.population ?? 0));
+      if (site) return { site, span: { start: token.start, end: last.end } };
+    }
+    return undefined;
   }
 
   private unlist(site: Site): void {

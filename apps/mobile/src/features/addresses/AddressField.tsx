@@ -1,4 +1,5 @@
 import { isLink } from '@taxi/domain/addresses/pasted';
+import { opensWithRoad } from '@taxi/domain/addresses/roads/road-query';
 import { MAX_QUERY_LENGTH } from '@taxi/domain/addresses/suggestion';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { useId, useRef, type Ref } from 'react';
@@ -47,6 +48,7 @@ export function AddressField({
     if (places[0]?.guess) return t('onlyGuesses');
     if (places.length > 0) return search.found?.isFromDevice && t('fromDevice');
     if (!search.isCurrent) return t('searching');
+    if (opensWithRoad(input.value)) return t('unknownRoadPoint');
     return t(isLink(input.value) ? 'shortLink' : 'notFound');
   }
 

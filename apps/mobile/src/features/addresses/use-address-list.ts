@@ -46,7 +46,7 @@ export function useAddressList({
   const places =
     isOpen && value === ''
       ? recent.slice(0, MAX_RECENT_PLACES)
-      : withRecent(search.found?.suggestions ?? [], recalled);
+      : withRecent(value, search.found?.suggestions ?? [], recalled);
   const highlighted = chosen ?? (search.isSearching && !places[0]?.guess ? 0 : -1);
 
   const changes = useRef(0);
@@ -77,7 +77,7 @@ export function useAddressList({
   async function takeHighlighted(ifNone?: () => void) {
     const changesBefore = changes.current;
     const [best] =
-      chosen === undefined && search.isSearching ? withRecent(await search.latest(), recalled) : [];
+      chosen === undefined && search.isSearching ? withRecent(value, await search.latest(), recalled) : [];
     const place = chosen === undefined ? !best?.guess && best : places[chosen];
     if (changes.current !== changesBefore) return;
     if (place) pick(place);

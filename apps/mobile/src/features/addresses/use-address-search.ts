@@ -4,7 +4,6 @@ import { geocodeApi } from '@taxi/domain/api/geocode';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { api, queryClient, useMe, useOnline } from '@/sync';
 import { deviceGazetteer } from './device-gazetteer';
-import { placeNamedIn } from './rough-place';
 import { useSavedPlaces } from './use-saved-places';
 
 /** With a caller on the line, the device's own addresses are better than a longer wait. */
@@ -49,12 +48,15 @@ export function useAddressSearch() {
 /** Where to start looking for an address that has no pin yet. */
 export function useRoughPlace(text: string, enabled: boolean) {
   const queryFor = useAddressSearch();
-  const search = async (q: string) =>
-    isSearchable(q) ? (await queryClient.query(queryFor(q))).suggestions : [];
+  async function placeNamedIn(q: string) {
+    const [best] = isSearchable(q) ? (await queryClient.query(queryFor(q))).suggestions : [];
+    const isTownOfIt = best?.precision === 'town' && best.address !== undefined;
+    return best && (!best.guess || isTownOfIt) ? best : null;
+  }
   return useQuery({
     enabled,
     queryKey: ['rough-place', text],
-    queryFn: () => placeNamedIn(text.trim(), search).catch(() => null),
+    queryFn: () => placeNamedIn(text.trim()).catch(() => null),
     gcTime: 0,
   });
 }

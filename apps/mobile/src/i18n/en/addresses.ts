@@ -4,6 +4,7 @@ export const addresses = {
   recent: 'Recent places',
   searching: 'Searching…',
   notFound: 'No such place found.',
+  unknownRoadPoint: 'That point of the road is not known. Ask for the kilometre, or add the nearest town.',
   unavailable: 'Addresses cannot be searched just now.',
   shortLink:
     'This link holds no position. Ask the caller to press and hold their spot on the map, and read out or send the two numbers that appear.',

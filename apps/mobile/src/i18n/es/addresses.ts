@@ -7,6 +7,8 @@ export const addresses: Translation<typeof english> = {
   recent: 'Lugares recientes',
   searching: 'Buscando…',
   notFound: 'No se encuentra ese lugar.',
+  unknownRoadPoint:
+    'No se conoce ese punto de la carretera. Pregunta el kilómetro o añade el pueblo más cercano.',
   unavailable: 'Ahora no se pueden buscar direcciones.',
   shortLink:
     'Este enlace no contiene la posición. Pide a quien llama que mantenga pulsado su punto en el mapa y que lea o envíe los dos números que aparecen.',

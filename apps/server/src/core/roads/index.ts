@@ -100,6 +100,7 @@ export async function createRoads({
 
   return {
     route,
+    hasMap: () => engine.edition() !== null,
 
     async trip(places: readonly Point[], patienceMs: number): Promise<Trip> {
       const { line: _line, ...trip } = await route(places, patienceMs);

@@ -6,6 +6,7 @@ import { baseOf } from '@taxi/domain/directory/coverage';
 import { type Demand, demandOf } from '@taxi/domain/directory/fit';
 import type { ProviderQuote } from '@taxi/domain/directory/ranking';
 import { placesOf } from '@taxi/domain/jobs/model';
+import { isFinal } from '@taxi/domain/jobs/status';
 import { expectedFareEur } from '@taxi/domain/roads/quote';
 import type { Trip } from '@taxi/domain/roads/trip';
 import type { Context } from '../../context';
@@ -14,15 +15,19 @@ import { PATIENCE_MS } from '../../core/roads';
 import { payerFor, requireCustomer, tariffFor } from '../billing';
 import { rankProviders } from '../directory';
 
-/** Gives a new job its quote, and renews it when an edit moves a place or finds it still an estimate. */
+/**
+ * Gives a new job its quote, and renews it when a place moves. An order does not wait for a slow engine, so an estimate
+ * gives way to the route at the job's next step.
+ */
 export function keepQuotes({ jobs, roads }: Context): void {
   jobs.addAmendment(({ before, after, patch, events }) => {
-    if (before) {
-      if (!patch || !events.some(({ type }) => type === 'edit' || type === 'client_moved')) return undefined;
-      if (before.quote?.source === 'roads' && isDeepStrictEqual(placesOf(before), placesOf(after)))
-        return undefined;
-    }
-    return roads.trip(placesOf(after), PATIENCE_MS.write).then((quote) => ({ quote }));
+    const quoted = () => roads.trip(placesOf(after), PATIENCE_MS.write).then((quote) => ({ quote }));
+    if (!before) return quoted();
+    if (!patch) return undefined;
+    const isEdit = events.some(({ type }) => type === 'edit' || type === 'client_moved');
+    if (isEdit && !(before.quote && isDeepStrictEqual(placesOf(before), placesOf(after)))) return quoted();
+    const isStep = isEdit || (after.status !== before.status && !isFinal(after.status));
+    return isStep && after.quote?.source !== 'roads' && roads.hasMap() ? quoted() : undefined;
   });
 }
 

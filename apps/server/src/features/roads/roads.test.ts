@@ -7,7 +7,7 @@ import { trackingApi } from '@taxi/domain/api/tracking';
 import { addMs, MINUTE, msBetween } from '@taxi/domain/common/time';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { setTariff } from '../../../test/billing';
-import { addMember, buildWorld, jobIn, requestDetails } from '../../../test/builders';
+import { addMember, advance, buildWorld, jobIn, requestDetails } from '../../../test/builders';
 import { startReceiver } from '../../../test/outside/loopback';
 import { startTestServer } from '../../../test/server';
 
@@ -137,6 +137,21 @@ describe('with a routing server', () => {
       [further.id, 4.7, 10],
       [world.driver.id, 0.2, 31],
     ]);
+  });
+
+  test('a job ordered before the engine answered gets its route at the next step', async () => {
+    let isUp = false;
+    const { world } = await serverAsking((_, { locations }) =>
+      isUp ? { status: 200, json: routeThrough(locations) } : { status: 503 },
+    );
+    const job = await jobIn(world, 'received', SORIA);
+    expect(job.quote.source).toBe('estimate');
+    isUp = true;
+    await expect
+      .poll(() => world.dispatcher.call(roadsApi.route, { params: job }), { timeout: 15_000 })
+      .toMatchObject({ source: 'roads' });
+    const { quote } = await advance(world.dispatcher, job, 'accepted');
+    expect(quote).toMatchObject({ distanceKm: 229, source: 'roads' });
   });
 
   test('the km from the base and back go by its routes', async () => {

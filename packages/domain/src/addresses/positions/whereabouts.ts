@@ -1,6 +1,6 @@
 import { distanceKm, type Point } from '../../common/geo';
 import { KM_PER_DEGREE, type Grid } from '../grid';
-import { asGuess, townLabel } from '../labels';
+import { asGuess, beforeTown, townLabel } from '../labels';
 import { markAt } from '../marks';
 import type { Roads } from '../roads/roads';
 import type { Site } from '../site-cost';
@@ -48,14 +48,33 @@ export class Whereabouts {
     return km > REMOTE_KM && westKm < km / 2 ? [mirrored, asGuess(asTyped)] : [asTyped, mirrored];
   }
 
+  /** Branches of a chain in one town, such as its fuel stations, are each a guess, and get their road or street. */
+  tellApart(found: Suggestion[]): Suggestion[] {
+    const places = found.filter(({ id }) => id.startsWith('place/'));
+    return found.map((place) => {
+      if (!places.includes(place) || !places.some((other) => other !== place && other.label === place.label))
+        return place;
+      const where = this.roads.nameAt(place) ?? this.streetAt(place, STREET_REACH_KM)?.name;
+      const { label, address } = place;
+      return where
+        ? {
+            ...place,
+            label: beforeTown(label, where),
+            address: address && beforeTown(address, where),
+            guess: true,
+          }
+        : { ...place, guess: true };
+    });
+  }
+
   private kmToTown(point: Point): number {
     const town = this.towns.nearest(point, NEAREST_TOWN_KM);
     return town ? distanceKm(town.entry, point) : Infinity;
   }
 
-  private streetAt(point: Point): Site | undefined {
+  private streetAt(point: Point, withinKm = ON_STREET_KM): Site | undefined {
     let nearest: Site | undefined;
-    let least = ON_STREET_KM;
+    let least = withinKm;
     for (const site of this.streets.around(point, STREET_REACH_KM)) {
       const { marks } = site.entry;
       for (let at = -1; at < (marks?.numbers.length ?? 0); at++) {

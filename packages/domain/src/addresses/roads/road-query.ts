@@ -24,6 +24,8 @@ const CODE_THEN_NUMBER = new RegExp(
   String.raw`^(?:(?:autovia|autopista|carretera|ctra|cr|au|la)[ .]{1,2})?(${CODE})[ ,]{1,3}${KM_VALUE}`,
 );
 
+export const DIRECTION = /\b(?:sentido|direcci[oó]n|hacia)\b[^,]*/gi;
+
 const EXIT = /\b(?:salida|sortida|exit) (?:n\S{0,5} )?(\d{1,4})(?:-?([a-d])| ([b-d]))?\b(?!-\d)/;
 
 /** The motorways out of Madrid, which callers name by where they go. */
@@ -58,6 +60,10 @@ const codesIn = (text: string) => [...text.matchAll(CODES)].map(codeOf);
 export function roadCode(name: string): string | undefined {
   return codesIn(plain(name))[0];
 }
+
+const MAIN_ROAD_FIRST = /^(?:(?:autovia|autopista|carretera|ctra|en|la)\W+)*(?:(?:ap?|n)-?|[a-z]{2}-)\d/;
+
+export const opensWithRoad = (text: string) => MAIN_ROAD_FIRST.test(plain(text).trimStart());
 
 export function parseRoadQuery(query: string): RoadQuery | undefined {
   const text = plain(query);

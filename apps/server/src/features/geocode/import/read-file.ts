@@ -28,6 +28,8 @@ async function* plainRows(path: string): AsyncGenerator<SourceRow> {
     yield* geoPackageRows(path);
     return;
   }
+  if (bytes.subarray(0, 32).includes('OSMHeader'))
+    throw new Error('it is an OpenStreetMap extract; load it with import-map');
   const encoding = getBOMEncoding(bytes) ?? ((await isUtf8(path)) ? 'utf-8' : 'windows-1252');
   const start = new TextDecoder(encoding).decode(bytes, { stream: true });
   if (start.includes('\0')) throw new Error('it is not text; unpack it, or save it as CSV');

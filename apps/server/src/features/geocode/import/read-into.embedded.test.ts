@@ -121,6 +121,7 @@ test.each([
   ['', 'it is empty'],
   ['name,price\nA,1\n', 'its columns are not recognised'],
   ['PK\x03\x04\0\0', 'it is a damaged zip'],
+  ['\0\0\0\r\n\tOSMHeader', 'load it with import-map'],
   ['\x1f\x8b\0\0', 'it is not text'],
   ['road,km,lat,lng\nA-6,x,40,-3\n', 'no usable row; 1 × the kilometre is not valid (first at row 2)'],
   [`${CLEAN}2.1,41.3,7,"Calle Cortada`, 'Quote Not Closed'],

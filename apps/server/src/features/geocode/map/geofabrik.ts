@@ -5,26 +5,36 @@ export const GEOFABRIK_URL = 'https://download.geofabrik.de';
 const MAINLAND_AND_BALEARICS = 'europe/spain';
 const CANARIES = 'africa/canary-islands';
 
-/** Geofabrik's name for each region, with the other names that people know it by. */
+/** Geofabrik's name for each region, with its provinces and its other names. */
 const REGIONS: Record<string, string[]> = {
-  andalucia: ['andalusia'],
-  aragon: [],
+  andalucia: ['almeria', 'cadiz', 'cordoba', 'granada', 'huelva', 'jaen', 'malaga', 'sevilla', 'andalusia'],
+  aragon: ['huesca', 'teruel', 'zaragoza'],
   asturias: ['principado de asturias'],
   cantabria: [],
-  'castilla-la-mancha': [],
-  'castilla-y-leon': [],
-  cataluna: ['catalunya', 'catalonia'],
+  'castilla-la-mancha': ['albacete', 'ciudad real', 'cuenca', 'guadalajara', 'toledo'],
+  'castilla-y-leon': [
+    'avila',
+    'burgos',
+    'leon',
+    'palencia',
+    'salamanca',
+    'segovia',
+    'soria',
+    'valladolid',
+    'zamora',
+  ],
+  cataluna: ['barcelona', 'girona', 'lleida', 'tarragona', 'catalunya', 'catalonia'],
   ceuta: [],
-  extremadura: [],
-  galicia: [],
+  extremadura: ['badajoz', 'caceres'],
+  galicia: ['a coruna', 'lugo', 'ourense', 'pontevedra'],
   'islas-baleares': ['baleares', 'illes balears', 'balearic islands'],
   'la-rioja': [],
   madrid: ['comunidad de madrid'],
   melilla: [],
   murcia: ['region de murcia'],
   navarra: ['navarre'],
-  'pais-vasco': ['euskadi', 'basque country'],
-  valencia: ['comunidad valenciana', 'comunitat valenciana'],
+  'pais-vasco': ['alava', 'bizkaia', 'gipuzkoa', 'euskadi', 'basque country'],
+  valencia: ['alicante', 'castellon', 'comunidad valenciana', 'comunitat valenciana'],
 };
 
 const CHOICES: [names: string[], extracts: string[]][] = [
@@ -36,7 +46,7 @@ const CHOICES: [names: string[], extracts: string[]][] = [
     [region, ...others],
     [`${MAINLAND_AND_BALEARICS}/${region}`],
   ]),
-  [['canarias', 'islas canarias', 'canary islands', 'canaries'], [CANARIES]],
+  [['canarias', 'islas canarias', 'canary islands', 'canaries', 'las palmas', 'tenerife'], [CANARIES]],
   [['portugal'], ['europe/portugal']],
   [['andorra'], ['europe/andorra']],
 ];
