@@ -9,7 +9,7 @@ export { CopyableCode } from './controls/CopyableCode';
 export { useDocumentTitle, useTitleCount } from './layout/document-title';
 export { DateTimeInput } from './form/DateTimeInput';
 export { Field } from './form/Field';
-export { ChoiceField, DateTimeField, SwitchField, TextField } from './form/fields';
+export { ChoiceField, DateTimeField, SwitchField, TextField, useBinding } from './form/fields';
 export { Input, type InputHandle, type InputProps } from './form/Input';
 export { Select } from './form/Select';
 export { showSaveError, useSubmit, useZodForm } from './form/use-zod-form';

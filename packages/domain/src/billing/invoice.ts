@@ -106,10 +106,23 @@ export function debtOf(invoices: readonly Invoice[], today: string): Debt {
   };
 }
 
+export const Uninvoiced = z.object({
+  id: Id.describe('The company or the saved customer.'),
+  name: z.string(),
+  month: Month,
+  totalEur: z.number(),
+});
+export type Uninvoiced = z.infer<typeof Uninvoiced>;
+
 export const Balances = z.object({
   totals: Debt,
   balances: z
     .array(Debt.extend({ id: Id, name: z.string(), invoices: z.array(Invoice) }))
     .describe('Each customer or provider with its unpaid invoices, the longest overdue first.'),
+  uninvoiced: z
+    .array(Uninvoiced)
+    .describe(
+      "A provider's statements of its last 12 closed months that have no invoice. They are not in `totals`.",
+    ),
 });
 export type Balances = z.infer<typeof Balances>;

@@ -30,6 +30,7 @@ const MESSAGES = {
   not_yet: 'must not be after today',
   before_issue: "must not be before the invoice's date",
   not_a_pdf: 'must be a PDF file',
+  day_after_boarding: 'must be within a day of when the passenger boarded',
   before_boarding: 'must not be before the passenger boarded',
   in_future: 'must not be more than {limit} minutes ahead',
 } as const;

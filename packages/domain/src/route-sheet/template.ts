@@ -73,7 +73,9 @@ function requestSections(job: Job, language: Language): SheetSection[] {
     ),
   );
   const licence = [job.licenceNumber, job.licenceTown].filter(Boolean).join(' · ');
-  const booked = time(job.writtenAfterwards ? words.writtenAfterwards : words.bookedAt, job.createdAt);
+  const booked = job.writtenAfterwards
+    ? time(words.writtenAfterwards, job.completion?.enteredAt ?? null)
+    : time(words.bookedAt, job.createdAt);
   const needs = job.needs.map((need) => words.need[need]).join(', ');
   const caps = [job.capEur !== null && euros(job.capEur), job.capKm !== null && km(job.capKm)];
   const cap = caps.filter(Boolean).join(' · ');

@@ -97,6 +97,7 @@ export const errors = {
     not_yet: 'This day has not come yet.',
     before_issue: 'This is before the invoice’s date.',
     not_a_pdf: 'This is not a PDF file.',
+    day_after_boarding: 'This is over a day after the passenger boarded.',
     before_boarding: 'This is before the passenger boarded.',
     in_future: 'This is more than {{limit}} minutes from now.',
   } satisfies Record<FieldErrorCode, string>,

@@ -98,6 +98,7 @@ export const errors: Translation<typeof english> = {
     not_yet: 'Ese día aún no ha llegado.',
     before_issue: 'Es anterior a la fecha de la factura.',
     not_a_pdf: 'No es un archivo PDF.',
+    day_after_boarding: 'Es más de un día después de la subida del pasajero.',
     before_boarding: 'Es anterior a la subida del pasajero.',
     in_future: 'Faltan más de {{limit}} minutos para esa hora.',
   },

@@ -14,7 +14,7 @@ interface Bound<Values extends FieldValues, Output> {
   name: FieldPath<Values>;
 }
 
-function useBinding<Values extends FieldValues, Output>(bound: Bound<Values, Output>) {
+export function useBinding<Values extends FieldValues, Output>(bound: Bound<Values, Output>) {
   const { field, fieldState } = useController(bound);
   return { ...field, error: fieldState.error && fieldErrorText(fieldState.error.message) };
 }

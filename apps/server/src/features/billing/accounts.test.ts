@@ -2,6 +2,7 @@ import { customersApi, driverMonthsApi, invoicesApi } from '@taxi/domain/api/acc
 import { overviewApi, statementsApi, tariffsApi } from '@taxi/domain/api/billing';
 import { alertsApi, jobsApi } from '@taxi/domain/api/jobs';
 import { membersApi } from '@taxi/domain/api/orgs';
+import { routeSheetsApi } from '@taxi/domain/api/route-sheets';
 import { sumOf } from '@taxi/domain/billing/ledger';
 import { PHONE_IN } from '@taxi/domain/billing/statement';
 import { DAY } from '@taxi/domain/common/time';
@@ -23,6 +24,7 @@ import {
   addMember,
   assign,
   foundOrganisation,
+  link,
   requestDetails,
   unique,
   type World,
@@ -122,6 +124,44 @@ describe('customers', () => {
     await dispatcher.call(jobsApi.edit, { params: job, body: { version: job.version, notes: 'Gate 2' } });
   });
 
+  test.each([
+    ['keep their prices as a company that has not ordered yet', false, 0.7],
+    ['only offer their prices to a company that orders at others', true, 1.6],
+  ])('%s', async (_name, hasOrdered, dayRateEur) => {
+    const { dispatcher, operator } = world;
+    const params = await addCustomer();
+    await setTariff(dispatcher, { dayRateEur: 1.6 });
+    await setTariff(dispatcher, { dayRateEur: 0.7, customerId: params.id });
+    const company = hasOrdered ? operator : await foundOrganisation(server, 'assistance');
+    await (hasOrdered ? ride(world, {}) : link(company, dispatcher));
+
+    await dispatcher.call(customersApi.merge, { params, body: { assistanceOrgId: company.orgId } });
+    expect((await writeDown({ customerId: params.id })).tariff).toMatchObject({ dayRateEur });
+    expect(await company.call(tariffsApi.changes)).toHaveLength(Number(hasOrdered));
+  });
+
+  test('are listed until their closed month is invoiced, under the tax ID that they have by then', async () => {
+    const { dispatcher, operator } = world;
+    const params = await addCustomer({ taxId: '' });
+    const uninvoiced = async (who = dispatcher) => (await who.call(invoicesApi.balances)).uninvoiced;
+    await writeDown({ customerId: params.id, fareEur: 30, tollsEur: 2.5 }, '2026-11-20T09:00:00.000Z');
+    await writeDown({ fareEur: 5 });
+    await ride(world, { fareEur: 50 });
+    expect(await uninvoiced()).toEqual([]);
+    await close(JANUARY);
+    const ofCompany = { id: operator.orgId, month: JANUARY, totalEur: 50 };
+    expect(await uninvoiced()).toMatchObject([
+      ofCompany,
+      { id: params.id, month: '2026-11', totalEur: 32.5 },
+    ]);
+    expect(await uninvoiced(operator)).toEqual([]);
+
+    await dispatcher.call(customersApi.update, { params, body: { taxId: 'A58818501' } });
+    const body = { month: '2026-11', with: params.id, number: 'F-1', issuedOn: '2027-01-31' };
+    expect(await dispatcher.call(invoicesApi.save, { body })).toMatchObject({ customerTaxId: 'A58818501' });
+    expect(await uninvoiced()).toMatchObject([ofCompany]);
+  });
+
   test('are mailed their statement once', async () => {
     const params = await addCustomer();
     const mail = (key?: string) =>
@@ -161,14 +201,17 @@ test('a finished ride is written down on its true day, marked, with nobody on du
   expect((await statementOf(dispatcher, JANUARY)).lines).toMatchObject([
     { date: '2027-01-30', time: '10:40', warnings: ['written_afterwards'] },
   ]);
+  const sheet = dispatcher.send(routeSheetsApi.ofJob, { params: job, query: { format: 'pdf' } });
+  expect((await pdfPages(await bytesOf(sheet))).join()).toContain('Written down later 02/02/2027');
   for (const who of [driver, dispatcher]) expect((await who.call(alertsApi.list)).items).toEqual([]);
 
   expect([
     await fieldOf(writeDown({ dropoffAt: '2027-01-28T08:00:00Z' })),
+    await fieldOf(writeDown({ dropoffAt: '2027-02-01T10:00:00Z' })),
     await fieldOf(writeDown({}, '2027-03-01T09:00:00Z')),
     await fieldOf(writeDown({}, '2020-01-01T09:00:00Z')),
     await fieldOf(writeDown({ driverId: dispatcher.id })),
-  ]).toEqual(['dropoffAt', 'boardedAt', 'boardedAt', 'driver_unavailable']);
+  ]).toEqual(['dropoffAt', 'dropoffAt', 'boardedAt', 'boardedAt', 'driver_unavailable']);
 });
 
 describe('an invoice', () => {

@@ -64,6 +64,14 @@ const MOVE_TARIFFS = `with moved as (delete from tariffs where provider_org_id =
   select (jsonb_populate_record(null::tariffs, to_jsonb(moved) || jsonb_build_object('customer_id', null, 'assistance_org_id', $3::uuid))).*
   from moved on conflict do nothing`;
 
+const hasJobsFrom = ({ sql }: Executor, providerOrgId: string, assistanceOrgId: string) =>
+  sql
+    .selectFrom('jobs')
+    .select('id')
+    .where((job) => job.and({ providerOrgId, assistanceOrgId }))
+    .limit(1)
+    .executeTakeFirst();
+
 export function registerCustomerRoutes(context: Context): void {
   const { api, db, bus, jobs } = context;
   const visibility = {
@@ -154,7 +162,8 @@ export function registerCustomerRoutes(context: Context): void {
         if ((before.assistanceOrgId ?? assistanceOrgId) !== assistanceOrgId)
           throw badFields(fieldError('assistanceOrgId', 'invalid'));
         enforce((await isLinked(tx, assistanceOrgId, orgId)) ? null : 'not_linked');
-        await holdAgreedTariffs(tx, orgId);
+        // Until the company orders by itself, the only prices that it has gone by are the customer's.
+        if (await hasJobsFrom(tx, orgId, assistanceOrgId)) await holdAgreedTariffs(tx, orgId);
         await tx.prepared(MOVE_TARIFFS, [orgId, before.id, assistanceOrgId]);
         return saveCustomer(tx, { ...before, assistanceOrgId });
       });

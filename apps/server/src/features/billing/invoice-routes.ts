@@ -45,7 +45,10 @@ async function draftOf(executor: Executor, { actor, body }: Saving) {
   const dueOn =
     body.dueOn ?? addMs(issuedOn, (customer?.paymentDays ?? USUAL_PAYMENT_DAYS) * DAY).slice(0, 10);
   if (dueOn < issuedOn) throw badFields(fieldError('dueOn', 'before_issue'));
-  const { providerName, providerTaxId, customerName, customerTaxId, assistanceOrgId, customerId } = account;
+  const { providerName, providerTaxId, assistanceOrgId, customerId } = account;
+  // A customer saved in passing often gets its tax ID only now, after the month has closed.
+  const { name: customerName, taxId: customerTaxId } =
+    customer?.id === customerId ? customer : { name: account.customerName, taxId: account.customerTaxId };
   return {
     ...{ providerOrgId: orgId, assistanceOrgId, customerId, month, number, issuedOn, dueOn },
     parties: {

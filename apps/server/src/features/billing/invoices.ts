@@ -8,6 +8,7 @@ import type { Executor } from '../../db/database';
 import { groupBy } from '../../runtime/slices';
 import { selectCustomers } from './customers';
 import { columns, loadFirms } from './ledger-queries';
+import { readUninvoiced } from './uninvoiced';
 
 const PAYMENTS = sql.raw<Payment[]>(`(
   select coalesce(json_agg(payment order by "paidOn", id), '[]') from (
@@ -64,5 +65,5 @@ export async function readBalances(executor: Executor, actor: Actor, today: stri
     return { id, name, ...debtOf(invoices, today), invoices };
   });
   balances.sort((a, b) => b.daysOverdue - a.daysOverdue || b.owedEur - a.owedEur || a.id.localeCompare(b.id));
-  return { totals: debtOf(unpaid, today), balances };
+  return { totals: debtOf(unpaid, today), balances, uninvoiced: await readUninvoiced(executor, actor.orgId) };
 }

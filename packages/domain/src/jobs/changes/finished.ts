@@ -2,7 +2,16 @@ import type { z } from 'zod';
 import { fieldError } from '../../common/field-errors';
 import { Id, Timestamp } from '../../common/fields';
 import { badFields, Refusal } from '../../common/refusals';
-import { addMs, DAY, later } from '../../common/time';
+import {
+  addMs,
+  DAY,
+  fromWallClock,
+  HOUR,
+  type Instant,
+  later,
+  msBetween,
+  wallClock,
+} from '../../common/time';
 import type { Member, Vehicle } from '../../orgs/model';
 import { CompletionData, PhoneInJob } from '../inputs';
 import type { JobRecord } from '../model';
@@ -13,6 +22,7 @@ import { completeJob } from './complete';
 import { createJob, type Order } from './create';
 
 const MAX_DAYS_BACK = 366;
+const LONGEST_NIGHT_RIDE_MS = 16 * HOUR;
 
 export const FinishedRide = PhoneInJob.extend({
   scheduledAt: Timestamp.nullish().describe('Left out means when the passenger boarded.'),
@@ -22,6 +32,14 @@ export const FinishedRide = PhoneInJob.extend({
   ...CompletionData.omit({ notes: true }).shape,
 });
 export type FinishedRide = z.infer<typeof FinishedRide>;
+
+/** The drop-off at this HH:MM: on the day of boarding, or on the next for a ride that can have passed midnight. */
+export function dropoffAtClock(boardedAt: Instant, time: string, timeZone: string): Instant {
+  const { date } = wallClock(boardedAt, timeZone);
+  const sameDay = fromWallClock(date, time, timeZone);
+  const nextDay = fromWallClock(addMs(date, DAY).slice(0, 10), time, timeZone);
+  return msBetween(boardedAt, nextDay) <= LONGEST_NIGHT_RIDE_MS ? nextDay : sameDay;
+}
 
 /**
  * A job that is born completed. It has happened, so nothing is asked of the driver or the car as they are
@@ -40,6 +58,8 @@ export function writeDownRide(
   if (notYet) throw badFields(fieldError('boardedAt', notYet.code, notYet.limit));
   if (boardedAt < addMs(act.now, -MAX_DAYS_BACK * DAY))
     throw badFields(fieldError('boardedAt', 'over_a_year_past'));
+  // The drop-off decides the month, so a slip in its day would bill the ride in another.
+  if (msBetween(boardedAt, dropoffAt) > DAY) throw badFields(fieldError('dropoffAt', 'day_after_boarding'));
 
   const { after: ordered } = createJob(act, order, { ...ride, scheduledAt: ride.scheduledAt ?? boardedAt });
   const riding: JobRecord = {

@@ -136,7 +136,7 @@ export function RequestForm<Output extends RequestDetails>({
       {isDesk && <RoutePreview control={control} />}
       {request.pastTime && <PastTimeSheet {...request.pastTime.about} onAnswer={request.pastTime.answer} />}
       {sheet}
-      {pinnedStop && (
+      {pinnedStop !== undefined && (
         <PinSheet
           key={pinnedStop}
           stop={pinnedStop}

@@ -63,9 +63,10 @@ export function useRequestForm<Output extends RequestDetails>({
     form.setValue(fieldOf(stop, 'Precision'), precision);
     form.setValue(fieldOf(stop, 'Doubt'), doubt);
     // 08:30 typed before the pickup was chosen still means 08:30 there.
-    const at = form.getValues('scheduledAt');
-    if (at && zoneNow() !== zoneBefore)
-      form.setValue('scheduledAt', sameClockTime(at, zoneBefore, zoneNow()));
+    for (const time of ['scheduledAt', 'boardedAt'] as const) {
+      const at = form.getValues(time);
+      if (at && zoneNow() !== zoneBefore) form.setValue(time, sameClockTime(at, zoneBefore, zoneNow()));
+    }
   }
 
   // Once the driver is there, a changed pickup must not hold up the other changes.
@@ -129,7 +130,8 @@ export function useRequestForm<Output extends RequestDetails>({
 
   async function saveIfPinsAreSure(details: Output) {
     const doubtful = stopsIn(form.getValues()).find((stop) => form.getValues(fieldOf(stop, 'Doubt')));
-    if (doubtful) {
+    // Nobody is sent to the pins of a ride that is over.
+    if (doubtful !== undefined && !form.getValues('isFinished')) {
       setPinning({ stop: doubtful, thenSave: true });
       return;
     }
@@ -145,7 +147,7 @@ export function useRequestForm<Output extends RequestDetails>({
     const unpinned = stopsIn(form.getValues()).find(
       (stop) => get(errors, fieldOf(stop, 'Lat')) && !get(errors, fieldOf(stop, 'Address')),
     );
-    if (unpinned) form.setFocus(fieldOf(unpinned, 'Address'));
+    if (unpinned !== undefined) form.setFocus(fieldOf(unpinned, 'Address'));
   }
 
   const submit = form.handleSubmit(saveIfPinsAreSure, showMissingPin);
