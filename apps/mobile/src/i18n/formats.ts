@@ -76,7 +76,10 @@ export function createFormats(locale: string, timeZone: string, t: TFunction, zo
     /** Takes YYYY-MM. */
     month,
     /** With the capital that Spanish gives a month only at the start of a line. */
-    monthTitle: (yearAndMonth: string) => month(yearAndMonth).replace(/^./, (first) => first.toUpperCase()),
+    monthTitle: (yearAndMonth: string) =>
+      month(yearAndMonth)
+        .replace(' de ', ' ')
+        .replace(/^./, (first) => first.toUpperCase()),
     euros: numbers({ style: 'currency', currency: 'EUR' }),
     /** Takes a share between 0 and 1. */
     percent: numbers({ style: 'percent' }),

@@ -2,7 +2,7 @@ import Menu from 'lucide-react-native/icons/menu';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Column, Icon, ListRow, makeStyles, Sheet, ThemeProvider } from '@/ui';
+import { Badge, Column, Icon, ListRow, makeStyles, Sheet, ThemeProvider } from '@/ui';
 import { NavigationTab } from './NavigationTab';
 import { goTo, leadingTo } from './ScreenStack';
 import { useNavigationItems } from './use-navigation-items';
@@ -34,6 +34,7 @@ export function TabBar() {
             icon={Menu}
             label={t('more')}
             isCurrent={others.some(({ isCurrent }) => isCurrent)}
+            count={others.reduce((sum, { count = 0 }) => sum + count, 0)}
             onPress={() => setShowsMore(true)}
             style={styles.tab}
           />
@@ -41,11 +42,12 @@ export function TabBar() {
       </ThemeProvider>
       <Sheet open={showsMore} title={t('more')} onClose={() => setShowsMore(false)}>
         <Column>
-          {others.map(({ name, href, icon, label }) => (
+          {others.map(({ name, href, icon, label, count }) => (
             <ListRow
               key={name}
               title={label}
               leading={<Icon as={icon} size={20} />}
+              trailing={!!count && <Badge tone="warning" label={String(count)} />}
               onPress={() => {
                 setShowsMore(false);
                 goTo(href);

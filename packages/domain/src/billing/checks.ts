@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { toCents, toEuros } from '../common/money';
 import type { Job } from '../jobs/model';
 import { type Measures, type PricedJob, quoteJob } from './fare';
+import { isPaidByClient } from './split';
 
 /** A difference is large when it passes both the amount and the share. */
 const LARGE = { distance: { amount: 1, share: 0.1 }, fare: { amount: 1, share: 0.05 } };
@@ -38,7 +39,10 @@ export function capExcess(
   { fareEur, distanceKm }: Pick<Declared, 'fareEur' | 'distanceKm'>,
 ) {
   return {
-    eur: capEur !== null && fareEur > capEur ? toEuros(toCents(fareEur) - toCents(capEur)) : null,
+    eur:
+      capEur !== null && !isPaidByClient({ capEur }) && fareEur > capEur
+        ? toEuros(toCents(fareEur) - toCents(capEur))
+        : null,
     km: capKm !== null && distanceKm > capKm ? Math.round((distanceKm - capKm) * 1000) / 1000 : null,
   };
 }

@@ -11,6 +11,9 @@ export interface Split {
   clientEur: number;
 }
 
+/** A private ride, of which nothing is billed. */
+export const isPaidByClient = ({ capEur }: Pick<Cover, 'capEur'>): boolean => capEur === 0;
+
 export const isCapped = ({ capEur, capKm, splitsAtCap }: Cover): boolean =>
   splitsAtCap && (capEur !== null || capKm !== null);
 

@@ -28,6 +28,7 @@ export const billing = {
     use: 'Use the fixed price, {{fare}}',
     collect: 'Collect {{amount}} from the client',
     clientPaysAbout: 'The client pays about {{amount}}',
+    wholeFare: 'The driver collects the whole fare at the end.',
     pastCap: 'The policy covers {{amount}} and any tolls.',
     tellClient: {
       office: 'Tell the client before the ride: the driver will collect the rest.',
@@ -268,6 +269,8 @@ export const billing = {
     closeTotal_other: '{{total}} for {{count}} jobs',
     closeMessage:
       'This freezes the month for every company, along with any earlier month that is still open. Later corrections and late arrivals go to the next one. It cannot be undone.',
+    closeNoCustomer:
+      '{{total}} of phone-in jobs has no customer. To invoice them, give them to one before you close.',
     closeEarly: 'The month is not over: its remaining rides will go to the next one too.',
     closedToast: 'Month closed',
   },

@@ -5,6 +5,7 @@ export const job = {
   client: 'Client',
   company: 'Company',
   provider: 'Provider',
+  clientPays: 'The client pays the driver',
   phonedInBy: 'Phoned in by',
   driver: 'Driver',
   vehicle: 'Vehicle',

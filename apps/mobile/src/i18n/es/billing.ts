@@ -31,6 +31,7 @@ export const billing: Translation<typeof english> = {
     use: 'Usar el precio cerrado, {{fare}}',
     collect: 'Cobra {{amount}} al cliente',
     clientPaysAbout: 'El cliente paga unos {{amount}}',
+    wholeFare: 'El conductor cobra todo el importe al terminar.',
     pastCap: 'La póliza cubre {{amount}} y los peajes.',
     tellClient: {
       office: 'Avisa al cliente antes del viaje: el conductor le cobrará el resto.',
@@ -275,6 +276,8 @@ export const billing: Translation<typeof english> = {
     closeTotal_other: '{{total}} por {{count}} servicios',
     closeMessage:
       'El mes queda fijado para todas las compañías, igual que los anteriores que sigan abiertos. Las correcciones y lo que llegue con retraso pasarán al siguiente. No se puede deshacer.',
+    closeNoCustomer:
+      'Hay {{total}} de servicios por teléfono sin cliente. Para facturarlos, pásalos a uno antes de cerrar.',
     closeEarly: 'El mes no ha terminado: los viajes que queden también pasarán al siguiente.',
     closedToast: 'Mes cerrado',
   },

@@ -8,6 +8,7 @@ export const job: Translation<typeof english> = {
   client: 'Cliente',
   company: 'Compañía',
   provider: 'Proveedor',
+  clientPays: 'El cliente paga al conductor',
   phonedInBy: 'Encargado por teléfono',
   driver: 'Conductor',
   vehicle: 'Vehículo',

@@ -17,7 +17,11 @@ export function ClientsPart({ split, isDriver }: { split: Split; isDriver?: bool
       tone="warning"
       icon={HandCoins}
       title={t('price.clientPaysAbout', { amount: euros(split.clientEur) })}
-      message={`${t('price.pastCap', { amount: euros(split.companyEur) })} ${t(`price.tellClient.${isDriver ? 'driver' : 'office'}`)}`}
+      message={
+        split.companyEur === 0
+          ? t('price.wholeFare')
+          : `${t('price.pastCap', { amount: euros(split.companyEur) })} ${t(`price.tellClient.${isDriver ? 'driver' : 'office'}`)}`
+      }
     />
   );
 }

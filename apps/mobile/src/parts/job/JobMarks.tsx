@@ -6,6 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import type { Urgency } from '@taxi/domain/jobs/attention';
 import type { Need } from '@taxi/domain/jobs/inputs';
+import { isPaidByClient } from '@taxi/domain/billing/split';
 import type { Job } from '@taxi/domain/jobs/model';
 import { useFormat } from '@/i18n/use-format';
 import { Badge, type IconSource } from '@/ui';
@@ -32,7 +33,12 @@ export function CapBadges({ job: { capEur, capKm } }: { job: Job }) {
   const format = useFormat();
   return (
     <>
-      {capEur !== null && <Badge tone="warning" label={t('cap', { amount: format.euros(capEur) })} />}
+      {capEur !== null && (
+        <Badge
+          tone="warning"
+          label={isPaidByClient({ capEur }) ? t('clientPays') : t('cap', { amount: format.euros(capEur) })}
+        />
+      )}
       {capKm !== null && <Badge tone="warning" label={t('cap', { amount: format.km(capKm) })} />}
     </>
   );

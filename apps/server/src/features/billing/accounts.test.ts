@@ -2,6 +2,7 @@ import { customersApi, driverMonthsApi, invoicesApi } from '@taxi/domain/api/acc
 import { overviewApi, statementsApi, tariffsApi } from '@taxi/domain/api/billing';
 import { alertsApi, jobsApi } from '@taxi/domain/api/jobs';
 import { membersApi } from '@taxi/domain/api/orgs';
+import { privacyApi } from '@taxi/domain/api/privacy';
 import { routeSheetsApi } from '@taxi/domain/api/route-sheets';
 import { sumOf } from '@taxi/domain/billing/ledger';
 import { PHONE_IN } from '@taxi/domain/billing/statement';
@@ -214,6 +215,15 @@ test('a finished ride is written down on its true day, marked, with nobody on du
   ]).toEqual(['dropoffAt', 'dropoffAt', 'boardedAt', 'boardedAt', 'driver_unavailable']);
 });
 
+test('a ride that the client pays for is collected by its driver, and passes no cap', async () => {
+  await writeDown({ capEur: 0, fareEur: 40 });
+  expect((await statementOf(world.dispatcher, JANUARY)).lines).toMatchObject([
+    { fareEur: 0, collectedEur: 40, warnings: ['written_afterwards'] },
+  ]);
+  const { drivers } = await world.driver.call(driverMonthsApi.get, { query: { month: JANUARY } });
+  expect(drivers).toMatchObject([{ takingsEur: 40, collectedEur: 40 }]);
+});
+
 describe('an invoice', () => {
   const record = (details = {}) =>
     world.dispatcher.call(invoicesApi.save, {
@@ -234,6 +244,8 @@ describe('an invoice', () => {
       owedEur: 110,
     });
     expect((await bytesOf(operator.send(invoicesApi.pdf, { params }))).toString('base64')).toBe(SMALL_PDF);
+    const exported = await (await dispatcher.send(privacyApi.export)).json();
+    expect(exported.invoiceFiles).toEqual([{ invoiceId: params.id, pdf: SMALL_PDF }]);
 
     const pay = (who: typeof operator, amountEur: number) =>
       who.call(invoicesApi.pay, { params, body: { paidOn: '2027-01-31', amountEur } });

@@ -18,6 +18,7 @@ import { holdAgreedTariffs } from './agreements';
 import { findCustomer, payerFor, selectCustomers } from './customers';
 import { lockLedgers } from './ledger-queries';
 import { mailStatement } from './mail-statement';
+import type { AnnounceOffers } from './offer-mail';
 import { refreshScreens } from './refresh-screens';
 import { tariffFor } from './tariffs';
 
@@ -72,7 +73,7 @@ const hasJobsFrom = ({ sql }: Executor, providerOrgId: string, assistanceOrgId: 
     .limit(1)
     .executeTakeFirst();
 
-export function registerCustomerRoutes(context: Context): void {
+export function registerCustomerRoutes(context: Context, announceOffers: AnnounceOffers): void {
   const { api, db, bus, jobs } = context;
   const visibility = {
     isVisible: async ({ orgId }: Actor, id: string) => Boolean(await findCustomer(db, orgId, id)),
@@ -165,6 +166,7 @@ export function registerCustomerRoutes(context: Context): void {
         // Until the company orders by itself, the only prices that it has gone by are the customer's.
         if (await hasJobsFrom(tx, orgId, assistanceOrgId)) await holdAgreedTariffs(tx, orgId);
         await tx.prepared(MOVE_TARIFFS, [orgId, before.id, assistanceOrgId]);
+        await announceOffers(tx, orgId);
         return saveCustomer(tx, { ...before, assistanceOrgId });
       });
       const own = await selectPhoneIns(db, orgId).where('customerId', '=', customer.id).execute();

@@ -9,6 +9,7 @@ import { registerDriverMonths } from './driver-months';
 import { holidaysOf } from './holidays';
 import { registerInvoiceRoutes } from './invoice-routes';
 import { registerLineRoutes } from './line-routes';
+import { createOfferMail } from './offer-mail';
 import { readOverview } from './overview';
 import { registerProviderMonths } from './provider-months';
 import { registerScorecards } from './scorecards';
@@ -18,7 +19,7 @@ import { repriceMovedJob } from './tariffs';
 
 export { payerFor, requireCustomer } from './customers';
 export { type Handover, handOverLedgers, handOverTariffs } from './hand-over';
-export { accountRecords } from './records';
+export { accountRecords, invoiceFiles } from './records';
 export { saveListedTariffs, saveTariff, tariffFor, tariffsFor } from './tariffs';
 
 export function registerBilling(context: Context): void {
@@ -26,12 +27,13 @@ export function registerBilling(context: Context): void {
   // After anything that changes the job's tariff.
   context.jobs.addAmendment(keepBaseLegs(context.roads));
   context.jobs.addEffect(indexCharge);
-  registerTariffRoutes(context);
+  const announceOffers = createOfferMail(context);
+  registerTariffRoutes(context, announceOffers);
   registerAgreementRoutes(context);
   registerStatementRoutes(context);
   registerProviderMonths(context);
   registerLineRoutes(context);
-  registerCustomerRoutes(context);
+  registerCustomerRoutes(context, announceOffers);
   registerInvoiceRoutes(context);
   registerDriverMonths(context);
   registerScorecards(context);

@@ -2,12 +2,13 @@ import { driverMonthsApi } from '@taxi/domain/api/accounts';
 import { overviewApi, statementsApi } from '@taxi/domain/api/billing';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { trackingApi } from '@taxi/domain/api/tracking';
+import { HOUR } from '@taxi/domain/common/time';
 import { parse } from 'csv-parse/sync';
 import readWorkbook from 'read-excel-file/node';
 import { describe, expect, test } from 'vitest';
 import { bytesOf, correct, listProvider, ride, setTariff, statementOf } from '../../../test/billing';
 import { FEBRUARY, JANUARY, startAtEndOfJanuary } from '../../../test/billing-world';
-import { advance, jobIn, requestDetails, type World } from '../../../test/builders';
+import { addMember, advance, jobIn, requestDetails, type World } from '../../../test/builders';
 
 let world: World;
 const server = await startAtEndOfJanuary((newWorld) => (world = newWorld));
@@ -20,6 +21,17 @@ const lastEvent = async ({ id }) =>
   (await world.operator.call(jobsApi.get, { params: { id } })).events.findLast(({ type }) =>
     type.startsWith('price'),
   );
+
+test('new prices are mailed once, to those who can accept them', async () => {
+  const { dispatcher, operator } = world;
+  const colleague = await addMember(server, operator, 'operator');
+  for (const dayRateEur of [1, 20, 2]) await setTariff(dispatcher, { dayRateEur });
+  await server.passTime(HOUR);
+  expect((await server.mailbox.next(operator.email)).text).toContain('/app/tariffs');
+  expect(server.mailbox.unread.filter(({ to }) => [operator.email, colleague.email].includes(to))).toEqual(
+    [],
+  );
+});
 
 describe('a fixed price', () => {
   test('cannot be accepted unseen, nor edited once accepted', async () => {

@@ -4,7 +4,7 @@ import type { Executor } from '../../db/database';
 import { selectCustomers } from './customers';
 import { invoiceOf, selectInvoices } from './invoices';
 
-/** An organisation's part of the accounts, for its export. Invoices' PDFs are downloaded one by one. */
+/** An organisation's part of the accounts, for its export. */
 export async function accountRecords(executor: Executor, admin: Actor) {
   return {
     customers: await selectCustomers(executor, admin.orgId).execute(),
@@ -21,4 +21,13 @@ export async function accountRecords(executor: Executor, admin: Actor) {
       .where('orgId', '=', admin.orgId)
       .execute(),
   };
+}
+
+/** The PDFs of its invoices in base64, read one at a time. */
+export async function* invoiceFiles(executor: Executor, admin: Actor) {
+  for (const { id, hasPdf } of await selectInvoices(executor, admin).execute()) {
+    const stored = executor.sql.selectFrom('invoiceFiles').select('pdf').where('invoiceId', '=', id);
+    const file = hasPdf && (await stored.executeTakeFirst());
+    if (file) yield { invoiceId: id, pdf: file.pdf.toString('base64') };
+  }
 }

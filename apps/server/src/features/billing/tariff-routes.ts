@@ -15,6 +15,7 @@ import type { Tables } from '../../db/tables';
 import { holdAgreedTariffs } from './agreements';
 import { requireBookkeeper } from './bookkeeper';
 import { requireCustomer } from './customers';
+import type { AnnounceOffers } from './offer-mail';
 import { refreshLinkedScreens } from './refresh-screens';
 import { saveTariff, tariffOf, tariffsFor } from './tariffs';
 
@@ -65,7 +66,7 @@ const SELECT_PROVIDERS = `select id as "providerOrgId", name, listed_by is null 
   where id in (select provider_org_id from provider_links where assistance_org_id = $1 and active)
   order by lower(name), id`;
 
-export function registerTariffRoutes({ api, db, bus, clock }: Context): void {
+export function registerTariffRoutes({ api, db, bus, clock }: Context, announceOffers: AnnounceOffers): void {
   api.handle(tariffsApi.list, async ({ actor, query, now }) => {
     const { items, nextCursor } = await pageById(visibleTariffs(db, actor, now, query.with), 'id', query);
     return { items: items.map(tariffOf), nextCursor };
@@ -97,6 +98,7 @@ export function registerTariffRoutes({ api, db, bus, clock }: Context): void {
       .where('providerOrgId', '=', providerOrgId)
       .execute();
     if (kept.length > MAX_TARIFFS) throw new Refusal('limit_reached');
+    await announceOffers(tx, providerOrgId);
     tx.afterCommit(() => refreshLinkedScreens({ db, bus }, providerOrgId));
     return tariff;
   });
@@ -109,6 +111,7 @@ export function registerTariffRoutes({ api, db, bus, clock }: Context): void {
       );
       await openList(tx, actor, providerOrgId);
       await tx.sql.deleteFrom('tariffs').where('id', '=', id).execute();
+      await announceOffers(tx, providerOrgId);
       tx.afterCommit(() => refreshLinkedScreens({ db, bus }, providerOrgId));
     },
     {

@@ -27,6 +27,8 @@ test('a visitor enters the demo as any role, and finds a month of history and ta
     query: { view: 'done', to: addMs(server.clock.now(), -30 * DAY) },
   });
   expect(old.items.some(({ completion }) => completion && completion.fareEur > 0)).toBe(true);
+  const past = await dispatcher.call(jobsApi.list, { query: { view: 'done', limit: 100 } });
+  expect(past.items.some(({ customerId }) => customerId)).toBe(true);
   await eventually(async () => {
     const { items } = await dispatcher.call(locationApi.drivers);
     expect(items.filter(({ position }) => position?.jobId).length).toBeGreaterThan(2);

@@ -10,7 +10,7 @@ import type { Database } from '../../db/database';
 import { loadDirectory, loadProfile } from '../../core/providers';
 import { selectVehicles } from '../../core/vehicles';
 import { loadJobs, loadSignatures } from '../../core/jobs/queries';
-import { accountRecords } from '../billing';
+import { accountRecords, invoiceFiles } from '../billing';
 import { exportedMessages } from '../messages';
 import { exportedPhotos } from '../photos';
 import { selectLinks } from '../orgs';
@@ -117,7 +117,13 @@ async function* exportJson(db: Database, admin: Actor, head: object) {
     }
     yield '\n]';
   }
-  yield '}\n';
+  yield ',"invoiceFiles":[';
+  let separator = '\n';
+  for await (const file of invoiceFiles(db, admin)) {
+    yield separator + JSON.stringify(file);
+    separator = ',\n';
+  }
+  yield '\n]}\n';
 }
 
 export function registerExport(context: Context): void {

@@ -4,28 +4,59 @@ import { isFirstCharge } from '@taxi/domain/billing/ledger';
 import type { StatementLine } from '@taxi/domain/billing/statement';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { searchKey } from '@/parts/search-key';
+import { SearchedList } from '@/parts/SearchedList';
 import { api } from '@/sync';
 import { Field, Input, MainButton, Sheet, SwitchRow, toast, toastError } from '@/ui';
 import { SLOW_ANSWER_MS, useBillingChange } from '../queries';
 import { CustomerChips } from './CustomerChips';
 
-/** The jobs under each name that was typed for them, the commonest first. A correction's job is in a closed month. */
-function groupsOf(lines: StatementLine[]): [name: string, jobIds: string[]][] {
-  const groups = new Map<string, string[]>();
-  for (const { customerName, jobId } of lines.filter(isFirstCharge))
-    groups.set(customerName, [...(groups.get(customerName) ?? []), jobId]);
-  return [...groups].sort(([, a], [, b]) => b.length - a.length);
+/** Jobs that are given together. */
+interface JobGroup {
+  key: string;
+  title: string;
+  subtitle?: string;
+  jobIds: string[];
 }
 
-export function GiveJobsSheet({ lines, onClose }: { lines: StatementLine[]; onClose: () => void }) {
-  const { t } = useTranslation('accounts');
-  const groups = groupsOf(lines);
-  const [ticked, setTicked] = useState<string[]>(groups.length === 1 ? groups.map(([name]) => name) : []);
+interface Props {
+  title: string;
+  groups: JobGroup[];
+  onClose: () => void;
+}
+
+/** A saved customer's jobs one by one, and the others under the name typed for them, the commonest first. */
+export function groupsOf(lines: StatementLine[], dayOf: (date: string) => string): JobGroup[] {
+  const groups = new Map<string, JobGroup>();
+  // A correction's job is in a closed month.
+  for (const { jobId, customerId, customerName, clientName, caseRef, date } of lines.filter(isFirstCharge)) {
+    const blank: JobGroup = customerId
+      ? {
+          key: jobId,
+          title: clientName,
+          subtitle: [dayOf(date), caseRef].filter(Boolean).join(' · '),
+          jobIds: [],
+        }
+      : { key: searchKey(customerName), title: customerName, jobIds: [] };
+    const group = groups.get(blank.key) ?? blank;
+    group.jobIds.push(jobId);
+    groups.set(group.key, group);
+  }
+  return [...groups.values()].sort((a, b) => b.jobIds.length - a.jobIds.length);
+}
+
+export function GiveJobsSheet({ title, groups, onClose }: Props) {
+  const { t } = useTranslation(['accounts', 'billing']);
+  const [switched, setSwitched] = useState(new Map<string, boolean>());
   const [typed, setTyped] = useState('');
   const [customer, setCustomer] = useState<Customer | null>(null);
   const [isChecked, setChecked] = useState(false);
-  const jobIds = groups.flatMap(([name, ids]) => (ticked.includes(name) ? ids : [])).slice(0, MAX_JOBS_GIVEN);
+  const isTicked = ({ key }: JobGroup) =>
+    groups.length === 1 || (switched.get(key) ?? (customer !== null && key === searchKey(customer.name)));
+  const jobIds = groups
+    .filter(isTicked)
+    .flatMap((group) => group.jobIds)
+    .slice(0, MAX_JOBS_GIVEN);
   const give = useBillingChange((id: string) =>
     api(customersApi.giveJobs, { params: { id }, body: { jobIds } }, { timeoutMs: SLOW_ANSWER_MS }),
   );
@@ -46,7 +77,7 @@ export function GiveJobsSheet({ lines, onClose }: { lines: StatementLine[]; onCl
 
   return (
     <Sheet
-      title={t('give.title')}
+      title={title}
       subtitle={t('give.hint')}
       onClose={onClose}
       footer={
@@ -65,24 +96,30 @@ export function GiveJobsSheet({ lines, onClose }: { lines: StatementLine[]; onCl
         onChangeText={setTyped}
       />
       <CustomerChips typed={typed} chosenId={customer?.id ?? null} onChoose={choose} />
-      <Field
-        label={t('give.typedAs')}
-        error={isChecked && jobIds.length === 0 ? t('give.noJobs') : undefined}
-      >
-        <View>
-          {groups.map(([name, ids]) => (
-            <SwitchRow
-              key={name}
-              title={name}
-              subtitle={t('give.jobs', { count: ids.length })}
-              value={ticked.includes(name)}
-              onChange={(isOn) =>
-                setTicked(isOn ? [...ticked, name] : ticked.filter((other) => other !== name))
-              }
-            />
-          ))}
-        </View>
-      </Field>
+      {groups.length > 1 && (
+        <Field
+          label={t('give.which')}
+          error={isChecked && jobIds.length === 0 ? t('give.noJobs') : undefined}
+        >
+          <SearchedList
+            items={groups}
+            searchLabel={t('billing:findByName')}
+            searchText={(group) => `${group.title} ${group.subtitle ?? ''}`}
+          >
+            {(shown) =>
+              shown.map((group) => (
+                <SwitchRow
+                  key={group.key}
+                  title={group.title}
+                  subtitle={group.subtitle ?? t('give.jobs', { count: group.jobIds.length })}
+                  value={isTicked(group)}
+                  onChange={(isOn) => setSwitched(new Map(switched).set(group.key, isOn))}
+                />
+              ))
+            }
+          </SearchedList>
+        </Field>
+      )}
     </Sheet>
   );
 }

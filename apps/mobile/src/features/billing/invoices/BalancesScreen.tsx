@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '@/i18n/use-format';
+import { SearchedList } from '@/parts/SearchedList';
 import { useMember } from '@/sync';
 import {
   Button,
@@ -25,23 +26,22 @@ import { useBalances } from '../queries';
 import { ExportSheet } from './ExportSheet';
 import { InvoiceRow } from './InvoiceRow';
 import { InvoiceSheet } from './InvoiceSheet';
-
-const BALANCES_AT_A_TIME = 40;
+import { UninvoicedList } from './UninvoicedList';
 
 /** Who owes what, and for how long. */
 export function BalancesScreen() {
-  const { t } = useTranslation('accounts');
+  const { t } = useTranslation(['accounts', 'billing']);
   const { euros } = useFormat();
   const { isPhone } = useLayout();
   const isProvider = sideOf(useMember()) === 'provider';
   const query = useBalances();
   const [openedId, setOpenedId] = useState<string | null>(null);
   const [isExporting, setExporting] = useState(false);
-  const [shown, setShown] = useState(BALANCES_AT_A_TIME);
   const opened = query.data?.balances.flatMap(({ invoices }) => invoices).find(({ id }) => id === openedId);
 
-  function content({ totals, balances }: Balances) {
+  function content({ totals, balances, uninvoiced }: Balances) {
     if (balances.length === 0) {
+      if (uninvoiced.length > 0) return <UninvoicedList statements={uninvoiced} />;
       const message = t(isProvider ? 'owed.emptyProvider' : 'owed.emptyCompany');
       return <EmptyState icon={HandCoins} title={t('owed.emptyTitle')} message={message} />;
     }
@@ -56,18 +56,26 @@ export function BalancesScreen() {
             facts={AGE_NAMES.map((age) => [t(`owed.${age}`), euros(totals[age])])}
           />
         </Column>
-        {balances.slice(0, shown).map(({ id, name, owedEur, invoices }) => (
-          <Section key={id} title={name} action={<Text variant="figure">{euros(owedEur)}</Text>}>
-            <View>
-              {invoices.map((invoice) => (
-                <InvoiceRow key={invoice.id} invoice={invoice} onPress={() => setOpenedId(invoice.id)} />
+        <SearchedList items={balances} searchLabel={t('billing:findByName')} searchText={({ name }) => name}>
+          {(shown) => (
+            <Column gap="xl">
+              {shown.map(({ id, name, owedEur, invoices }) => (
+                <Section key={id} title={name} action={<Text variant="figure">{euros(owedEur)}</Text>}>
+                  <View>
+                    {invoices.map((invoice) => (
+                      <InvoiceRow
+                        key={invoice.id}
+                        invoice={invoice}
+                        onPress={() => setOpenedId(invoice.id)}
+                      />
+                    ))}
+                  </View>
+                </Section>
               ))}
-            </View>
-          </Section>
-        ))}
-        {balances.length > shown && (
-          <Button label={t('owed.more')} onPress={() => setShown(shown + BALANCES_AT_A_TIME)} />
-        )}
+            </Column>
+          )}
+        </SearchedList>
+        <UninvoicedList statements={uninvoiced} />
       </>
     );
   }

@@ -5,13 +5,14 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Row } from '@/ui';
-import { GiveJobsSheet } from '../customers/GiveJobsSheet';
+import { useCalendar } from '@/i18n/use-calendar';
+import { Button, Row, Text } from '@/ui';
+import { GiveJobsSheet, groupsOf } from '../customers/GiveJobsSheet';
 import { MailStatement } from '../customers/MailStatement';
 import { InvoiceForm } from '../invoices/InvoiceForm';
 import { InvoiceRow } from '../invoices/InvoiceRow';
 import { InvoiceSheet } from '../invoices/InvoiceSheet';
-import { useCustomers, useInvoices, useKeepsBooksOf, useMay } from '../queries';
+import { useCustomers, useInvoices, useKeepsBooksOf, useMay, useOrganisationDay } from '../queries';
 import { MailToProvider } from './MailToProvider';
 
 /** What comes next for one customer's month: its jobs, its mail, its invoice. */
@@ -21,7 +22,10 @@ export function AccountActions({ statement, account }: { statement: Statement; a
   const payerId = payerOf(account);
   const keepsBooks = useKeepsBooksOf(account.providerOrgId);
   const mayBill = useMay(customersApi.mailStatement) || keepsBooks;
-  const mayGive = useMay(customersApi.giveJobs) && payerId === null && !account.closed;
+  const mayGive = useMay(customersApi.giveJobs) && account.assistanceOrgId === null && !account.closed;
+  const giveTitle = t(payerId === null ? 'give.title' : 'give.toAnother');
+  const calendar = useCalendar();
+  const isOver = month < useOrganisationDay().today.slice(0, 7);
   const customer = useCustomers().data?.find(
     (one) => one.id === payerId || (payerId && one.assistanceOrgId === payerId),
   );
@@ -38,7 +42,7 @@ export function AccountActions({ statement, account }: { statement: Statement; a
     <>
       {(mayGive || mayRecord || mayMail || keepsBooks) && (
         <Row wrap>
-          {mayGive && <Button label={t('give.title')} onPress={() => setSheet('give')} />}
+          {mayGive && <Button label={giveTitle} onPress={() => setSheet('give')} />}
           {mayRecord && (
             <Button icon={FileText} label={t('invoice.record')} onPress={() => setSheet('record')} />
           )}
@@ -46,12 +50,23 @@ export function AccountActions({ statement, account }: { statement: Statement; a
           {keepsBooks && <MailToProvider account={account} month={month} />}
         </Row>
       )}
+      {mayBill && !keepsBooks && payerId !== null && isOver && !account.closed && (
+        <Text variant="small" color="textMuted">
+          {t('invoice.closeFirst')}
+        </Text>
+      )}
       {invoice && (
         <View>
           <InvoiceRow invoice={invoice} onPress={() => setSheet('invoice')} />
         </View>
       )}
-      {sheet === 'give' && <GiveJobsSheet lines={statement.lines} onClose={close} />}
+      {sheet === 'give' && (
+        <GiveJobsSheet
+          title={giveTitle}
+          groups={groupsOf(statement.lines, calendar.shortDay)}
+          onClose={close}
+        />
+      )}
       {sheet === 'record' && (
         <InvoiceForm of={{ ...account, month, totalEur: account.totals.totalEur }} onClose={close} />
       )}

@@ -1,4 +1,5 @@
 import { statementsApi } from '@taxi/domain/api/billing';
+import { payerOf } from '@taxi/domain/billing/charge';
 import type { StatementSummary } from '@taxi/domain/billing/statement';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
@@ -24,7 +25,13 @@ export function CloseMonth({ summary, isOver }: { summary: StatementSummary; isO
     linesThatAre('disputed') > 0 && t('statements.disputedCount', { count: linesThatAre('disputed') }),
     linesThatAre('pending') > 0 && t('statements.pendingCount', { count: linesThatAre('pending') }),
   ];
-  const paragraphs = [!isOver && t('statements.closeEarly'), t('statements.closeMessage')];
+  const withNoCustomer = summary.accounts.find((account) => payerOf(account) === null)?.totals;
+  const paragraphs = [
+    !!withNoCustomer?.fareEur &&
+      t('statements.closeNoCustomer', { total: format.euros(withNoCustomer.totalEur) }),
+    !isOver && t('statements.closeEarly'),
+    t('statements.closeMessage'),
+  ];
 
   return (
     <>

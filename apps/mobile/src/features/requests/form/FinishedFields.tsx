@@ -100,8 +100,8 @@ type Props = { control: RequestControl; timeZone: string };
 /** Only the time is asked for, as its day follows from the boarding. */
 function DropoffField({ control, timeZone }: Props) {
   const { t } = useTranslation('completion');
-  const boardedAt = useWatch({ control, name: 'boardedAt' });
-  const { ref, value, error, onChange } = useBinding({ control, name: 'dropoffAt' });
+  const [boardedAt, value] = useWatch({ control, name: ['boardedAt', 'dropoffAt'] });
+  const { ref, error, onChange } = useBinding({ control, name: 'dropoffAt' });
   const [time, setTime] = useState(value ? wallClock(value, timeZone).time : null);
   const dropoffAt = boardedAt && time && dropoffAtClock(boardedAt, time, timeZone);
   const follow = useEffectEvent(() => {

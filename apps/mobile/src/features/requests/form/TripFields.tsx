@@ -1,3 +1,4 @@
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Need } from '@taxi/domain/jobs/inputs';
@@ -52,6 +53,7 @@ export function TripFields({ control, isNew, isPriceOpen, usualZone }: Props) {
         <FinishedFields control={control} timeZone={pickupZoneOf({ pickupLat, pickupLng }, usualZone)} />
       )}
       <NeedsField control={control} />
+      <ClientPaysChip control={control} />
       <Row gap="md" align="flex-start">
         <TextField
           control={control}
@@ -118,6 +120,24 @@ function WhenField({ control }: { control: RequestControl }) {
         }}
       />
     </Field>
+  );
+}
+
+/** A ride that the client pays for is one with a cap of nothing. */
+function ClientPaysChip({ control }: { control: RequestControl }) {
+  const { t } = useTranslation('job');
+  const cap = useController({ control, name: 'capEur' }).field;
+  const isOn = cap.value === '0';
+  if (useMember().role !== 'dispatcher') return null;
+  return (
+    <Row>
+      <Chip
+        icon={HandCoins}
+        label={t('clientPays')}
+        selected={isOn}
+        onPress={() => cap.onChange(isOn ? '' : '0')}
+      />
+    </Row>
   );
 }
 
