@@ -52,7 +52,7 @@ export async function openAccount(me: Me, api: Api, now: () => Instant) {
     jobs: { get: jobStore.get, keep: keepJob },
     onChange: (all) => unsent.setState({ actions: all }),
     onSettled: (isStalled) => unsent.setState({ isStalled }),
-    onVerdict: explainSetback,
+    onVerdict: (action, verdict) => explainSetback(action, verdict, me.member?.id),
   });
   const forms = createKeptForms(storage, userId, (all) => unsent.setState({ forms: all }));
   const outbox = createOutbox({

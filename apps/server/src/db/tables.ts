@@ -35,7 +35,7 @@ export interface Tables {
   providerProfiles: OwnProfile & { providerOrgId: string };
   vehicles: Vehicle & { plateKey: string };
   members: Omit<Member, 'email'>;
-  invites: Omit<Invite, 'code'> & { codeHash: string };
+  invites: Omit<Invite, 'code'> & { codeHash: string; memberId: string | null };
   apiKeys: {
     id: string;
     orgId: string;

@@ -96,7 +96,11 @@ export const invitesApi = {
     path: '/invites',
     summary: 'Mail an invite, valid for 7 days',
     permission: 'admin',
-    body: z.object({ email: Email, role: Role }),
+    body: z.object({
+      email: Email,
+      role: Role,
+      memberId: Id.optional().describe('A driver with no app, whose jobs and history become theirs.'),
+    }),
     status: 201,
     response: Invite,
   }),

@@ -5,6 +5,7 @@ import { Column, EmptyState, Screen, Section } from '@/ui';
 import { UnsentAction } from './UnsentAction';
 import { UnsentAddition } from './UnsentAddition';
 import { UnsentForm } from './UnsentForm';
+import { HowToUpdate } from './Waiting';
 
 const useIsAllSent = () => useQueuedActions().length + useUnsentForms().length + useOutgoing().length === 0;
 
@@ -13,6 +14,7 @@ export function NotSentScreen() {
   const isAllSent = useIsAllSent();
   return (
     <Screen title={t('title')} subtitle={t('subtitle')} back="/" layout={isAllSent ? 'page' : 'form'}>
+      <HowToUpdate />
       {isAllSent ? (
         <EmptyState icon={CheckCheck} title={t('emptyTitle')} message={t('emptyMessage')} />
       ) : (

@@ -61,6 +61,7 @@ const useStyles = makeStyles(({ controlHeight, gutter, space }) => ({
     gap: space.sm,
     minHeight: controlHeight,
     paddingHorizontal: gutter,
+    paddingVertical: space.xs,
   },
   text: { flex: 1 },
 }));

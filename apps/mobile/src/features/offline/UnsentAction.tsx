@@ -1,9 +1,9 @@
-import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { dismissParked, now, reportAgain, useMe, type QueuedAction, type TypedCompletion } from '@/sync';
 import { Banner, Button, ConfirmButton, Fact, Row, toastError } from '@/ui';
 import { DrawnSignature, UnsentItem } from './UnsentItem';
+import { Waiting } from './Waiting';
 
 /** One tap or form that has not been applied: what it was, what was typed, and what becomes of it. */
 export function UnsentAction({ action }: { action: QueuedAction }) {
@@ -55,7 +55,7 @@ function Fate({ action }: { action: QueuedAction }) {
   const { t } = useTranslation('sync', { keyPrefix: 'notSent' });
   switch (state.is) {
     case 'pending':
-      return <Banner tone="neutral" icon={Clock} message={t('waiting')} />;
+      return <Waiting />;
     case 'refused':
       return (
         <Banner

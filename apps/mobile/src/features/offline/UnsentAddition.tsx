@@ -5,6 +5,7 @@ import { UnsentThumbnail } from '@/parts/Thumbnail';
 import { outbox } from '@/sync';
 import { Banner, Button, ConfirmButton, Row, Text, toastError } from '@/ui';
 import { UnsentItem } from './UnsentItem';
+import { Waiting } from './Waiting';
 
 /** A message or a photo that is waiting, or that the server turned down. */
 export function UnsentAddition({ item }: { item: Outgoing }) {
@@ -16,10 +17,7 @@ export function UnsentAddition({ item }: { item: Outgoing }) {
     <UnsentItem job={job} at={at} name={t(name)}>
       {content.kind === 'message' && <Text selectable>{content.text}</Text>}
       {content.kind === 'photo' && <UnsentThumbnail pictureKey={content.pictureKey} />}
-      <Banner
-        tone={refusal ? 'danger' : 'warning'}
-        message={refusal ? errorText(refusal) : t('notSent.waiting')}
-      />
+      {refusal ? <Banner tone="danger" message={errorText(refusal)} /> : <Waiting />}
       {refusal && (
         <Row wrap>
           <Button

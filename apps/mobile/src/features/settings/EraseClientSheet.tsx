@@ -2,18 +2,22 @@ import { useMutation } from '@tanstack/react-query';
 import { privacyApi, type ClientErasure } from '@taxi/domain/api/privacy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api, queryClient } from '@/sync';
+import { api, queryClient, useMember } from '@/sync';
 import { ConfirmSheet, FormSheet, TextField, toast, toastError, useSubmit, useZodForm } from '@/ui';
 
 /** Finds a client's ended jobs by phone number, says what would go, and erases it once confirmed. */
 export function EraseClientSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('settings');
+  const { role } = useMember();
   const [found, setFound] = useState<(ClientErasure & { clientPhone: string }) | null>(null);
   const form = useZodForm(privacyApi.eraseClient.body, { clientPhone: '' });
   const { submit, field } = useSubmit(form, async ({ clientPhone }) => {
     const preview = await api(privacyApi.eraseClient, { body: { clientPhone, preview: true } });
     if (preview.endedJobs > 0) setFound({ ...preview, clientPhone });
-    else form.setError('clientPhone', { message: t('erase.nothingFound') });
+    else
+      form.setError('clientPhone', {
+        message: t(preview.openJobs > 0 ? 'erase.onlyOpen' : 'erase.nothingFound'),
+      });
   });
   const erase = useMutation({
     mutationFn: (clientPhone: string) => api(privacyApi.eraseClient, { body: { clientPhone } }),
@@ -28,6 +32,7 @@ export function EraseClientSheet({ onClose }: { onClose: () => void }) {
   if (found) {
     const consequences = [
       t('erase.consequence', { count: found.endedJobs }),
+      role === 'operator' && t('erase.forProviders'),
       found.openJobs > 0 && t('erase.openJobs', { count: found.openJobs }),
       t('erase.stays'),
       found.keptByCompany > 0 && t('erase.keptByCompany', { count: found.keptByCompany }),

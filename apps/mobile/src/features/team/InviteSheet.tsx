@@ -20,12 +20,13 @@ import { DeliveryTrouble } from './DeliveryTrouble';
 import { refresh } from './queries';
 import { useRoleOptions } from './use-role-options';
 
-export function InviteSheet({ onClose }: { onClose: () => void }) {
+/** With `memberId`, it invites a driver who has so far had no app. */
+export function InviteSheet({ memberId, onClose }: { memberId?: string; onClose: () => void }) {
   const { t } = useTranslation(['team', 'joining', 'common']);
   const roles = useRoleOptions();
   const [sent, setSent] = useState<Invite | null>(null);
   const [isBulk, setBulk] = useState(false);
-  const form = useZodForm(invitesApi.create.body, { email: '', role: roles.at(-1)?.value });
+  const form = useZodForm(invitesApi.create.body, { email: '', role: roles.at(-1)?.value, memberId });
   const { control } = form;
   const { submit, field } = useSubmit(
     form,
@@ -61,12 +62,14 @@ export function InviteSheet({ onClose }: { onClose: () => void }) {
       onClose={onClose}
     >
       <TextField {...field('email')} kind="email" label={t('invite.email')} autoFocus />
-      {roles.length > 1 && (
+      {roles.length > 1 && !memberId && (
         <ChoiceField control={control} name="role" label={t('members.role')} options={roles} />
       )}
-      <Row>
-        <Button label={t('joining:bulk.title')} onPress={() => setBulk(true)} />
-      </Row>
+      {!memberId && (
+        <Row>
+          <Button label={t('joining:bulk.title')} onPress={() => setBulk(true)} />
+        </Row>
+      )}
     </FormSheet>
   );
 }

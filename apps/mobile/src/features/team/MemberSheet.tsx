@@ -1,13 +1,15 @@
 import { membersApi } from '@taxi/domain/api/orgs';
 import { hasAccount, type MemberPatch } from '@taxi/domain/orgs/membership';
 import type { Member } from '@taxi/domain/orgs/model';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api, refreshMe } from '@/sync';
-import { ChoiceField, Column, FormSheet, SwitchField, TextField, useSubmit, useZodForm } from '@/ui';
+import { Button, ChoiceField, Column, FormSheet, SwitchField, TextField, useSubmit, useZodForm } from '@/ui';
 import { refresh } from './queries';
 import { useRoleOptions } from './use-role-options';
 import { changedFields } from './changed-fields';
+import { InviteSheet } from './InviteSheet';
 import { OpenJobsWarning } from './OpenJobsWarning';
 import { useVehicleChoices } from './use-vehicle-choices';
 
@@ -22,6 +24,7 @@ function changesTo(member: Member, edited: MemberPatch): MemberPatch {
 
 export function MemberSheet({ member, onClose }: { member: Member; onClose: () => void }) {
   const { t } = useTranslation(['team', 'accounts', 'dispatch', 'common']);
+  const [isInviting, setInviting] = useState(false);
   const roles = useRoleOptions();
   const vehicles = useVehicleChoices(member.defaultVehicleId);
   const form = useZodForm(membersApi.update.body, member);
@@ -51,6 +54,10 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
     >
       <TextField {...field('displayName')} kind="name" label={t('members.name')} />
       <TextField {...field('phone')} kind="phone" label={t('members.phone')} optional />
+      {member.active && !hasAccount(member) && (
+        <Button label={t('dispatch:driver.invite')} onPress={() => setInviting(true)} />
+      )}
+      {isInviting && <InviteSheet memberId={member.id} onClose={() => setInviting(false)} />}
       {roles.length > 1 && hasAccount(member) && (
         <ChoiceField control={control} name="role" label={t('members.role')} options={roles} />
       )}

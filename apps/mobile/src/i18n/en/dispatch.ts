@@ -26,6 +26,7 @@ export const dispatch = {
     add: 'Add a driver with no app',
     explanation:
       'For a driver who has no e-mail or smartphone. You tell them their jobs, and take their steps for them.',
+    invite: 'Invite to the app',
     noApp: 'No app',
   },
   openJobs_one: '{{count}} open job counts on this. It will be flagged in the Inbox.',

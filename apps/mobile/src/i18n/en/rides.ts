@@ -13,7 +13,7 @@ export const rides = {
   stepTime: {
     title: "Correct a step's time",
     step: 'Step',
-    at: 'True time',
+    at: 'True time, between {{from}} and {{to}}',
     confirm: 'Save the time',
     late: 'Tapped late',
     early: 'Tapped early',
@@ -32,6 +32,7 @@ export const rides = {
     done: 'Job handed back',
     unsent:
       'Not handed back yet. It goes when the connection is back, so phone your dispatcher if you can. Taking another step keeps the job.',
+    by: 'Handed back by {{name}}',
     breakdown: 'The car has broken down',
     unwell: 'I am unwell',
     tooLate: 'I cannot get there in time',

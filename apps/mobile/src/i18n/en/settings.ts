@@ -41,9 +41,13 @@ export const settings = {
     phone: 'Client’s phone',
     find: 'Find their jobs',
     nothingFound: 'No ended job has this phone number.',
+    onlyOpen: 'This client has only open jobs. Erase them once those have ended.',
+    forProviders: 'They go from your providers’ copies too.',
     question: 'Erase {{names}}?',
-    consequence_one: 'The name, phone, notes and signature will be removed from {{count}} job for good.',
-    consequence_other: 'The name, phone, notes and signature will be removed from {{count}} jobs for good.',
+    consequence_one:
+      'The name, phone, notes, signature, messages and photos will be removed from {{count}} job for good.',
+    consequence_other:
+      'The name, phone, notes, signature, messages and photos will be removed from {{count}} jobs for good.',
     stays: 'The case, addresses, times, special needs and amounts stay, for route sheets and statements.',
     keptByCompany_one: 'The company that ordered {{count}} of them keeps its own copy.',
     keptByCompany_other: 'The companies that ordered {{count}} of them keep their own copies.',

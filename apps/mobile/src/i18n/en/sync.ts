@@ -8,6 +8,10 @@ export const sync = {
   updateReady: 'A new version is ready.',
   outdated: {
     wholly: 'Update the app to go on. What you have not sent is kept.',
+    inBrowser: 'Updating takes a moment, and keeps all that you have not sent.',
+    inStore:
+      'Update Taxi Dispatch in your phone’s app store. Do not uninstall it, or what you have not sent is lost.',
+    update: 'Update',
     partly: 'Update the app: this version cannot show or send everything.',
   },
   reload: 'Reload',
@@ -44,6 +48,7 @@ export const sync = {
     nobodyHasIt: 'This is the only copy. Nobody else has got it.',
     lastCopy: 'Your dispatcher has the report. Your own copy of the figures and the signature will be gone.',
     waiting: 'Waiting for a connection. It is sent by itself.',
+    waitingForUpdate: 'It is sent once the app has been updated.',
     refused: 'The server did not accept one of the figures.',
     correct: 'Correct it',
     dismiss: 'Dismiss',

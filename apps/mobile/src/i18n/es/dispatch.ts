@@ -34,6 +34,7 @@ export const dispatch: Translation<typeof english> = {
     add: 'Añadir conductor sin app',
     explanation:
       'Para un conductor sin correo o sin móvil. Tú le comunicas los servicios y marcas sus pasos.',
+    invite: 'Invitar a la aplicación',
     noApp: 'Sin app',
   },
   openJobs_one: '{{count}} servicio abierto depende de esto. Quedará señalado en la bandeja.',

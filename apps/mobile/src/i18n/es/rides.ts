@@ -17,7 +17,7 @@ export const rides: Translation<typeof english> = {
   stepTime: {
     title: 'Corregir la hora de un paso',
     step: 'Paso',
-    at: 'Hora real',
+    at: 'Hora real, entre {{from}} y {{to}}',
     confirm: 'Guardar la hora',
     late: 'Pulsado tarde',
     early: 'Pulsado antes de tiempo',
@@ -36,6 +36,7 @@ export const rides: Translation<typeof english> = {
     done: 'Servicio devuelto',
     unsent:
       'Aún no se ha devuelto. Se enviará cuando vuelva la conexión; llama a tu coordinador si puedes. Si das otro paso, te quedas con el servicio.',
+    by: 'Devuelto por {{name}}',
     breakdown: 'El coche se ha averiado',
     unwell: 'Me encuentro mal',
     tooLate: 'No llego a tiempo',

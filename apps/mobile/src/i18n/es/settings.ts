@@ -44,11 +44,13 @@ export const settings: Translation<typeof english> = {
     phone: 'Teléfono del cliente',
     find: 'Buscar sus servicios',
     nothingFound: 'Ningún servicio terminado tiene este teléfono.',
+    onlyOpen: 'Este cliente solo tiene servicios abiertos. Bórralo cuando hayan terminado.',
+    forProviders: 'También desaparecen de las copias de tus proveedores.',
     question: '¿Borrar a {{names}}?',
     consequence_one:
-      'El nombre, el teléfono, las notas y la firma se eliminarán para siempre de {{count}} servicio.',
+      'El nombre, el teléfono, las notas, la firma, los mensajes y las fotos se eliminarán para siempre de {{count}} servicio.',
     consequence_other:
-      'El nombre, el teléfono, las notas y la firma se eliminarán para siempre de {{count}} servicios.',
+      'El nombre, el teléfono, las notas, la firma, los mensajes y las fotos se eliminarán para siempre de {{count}} servicios.',
     stays:
       'El expediente, las direcciones, las horas, las necesidades y los importes se conservan para las hojas de ruta y las liquidaciones.',
     keptByCompany_one: 'La compañía que pidió {{count}} de ellos conserva su copia.',

@@ -11,6 +11,10 @@ export const sync: Translation<typeof english> = {
   updateReady: 'Hay una versión nueva.',
   outdated: {
     wholly: 'Actualiza la aplicación para continuar. Lo que no has enviado se conserva.',
+    inBrowser: 'Actualizar lleva un momento y conserva todo lo que no has enviado.',
+    inStore:
+      'Actualiza Taxi Dispatch en la tienda de aplicaciones del móvil. No la desinstales, o perderás lo que no has enviado.',
+    update: 'Actualizar',
     partly: 'Actualiza la aplicación: esta versión no puede mostrar o enviar todo.',
   },
   reload: 'Recargar',
@@ -45,6 +49,7 @@ export const sync: Translation<typeof english> = {
     nobodyHasIt: 'Es la única copia. No le ha llegado a nadie.',
     lastCopy: 'Tu coordinador tiene el parte. Perderás tu copia de las cifras y de la firma.',
     completion: 'Cierre del servicio',
+    waitingForUpdate: 'Se enviará cuando actualices la aplicación.',
     waiting: 'Esperando conexión. Se enviará sin que hagas nada.',
     refused: 'El servidor no ha aceptado uno de los datos.',
     correct: 'Corregir',

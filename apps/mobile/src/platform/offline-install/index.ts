@@ -6,3 +6,6 @@ export const installForOffline: (
   isDriver: boolean,
   onUpdate: (reload: () => void) => void,
 ) => void = () => {};
+
+/** Only a store can update a phone's app. */
+export const loadNewestApp = undefined as (() => void) | undefined;

@@ -15,3 +15,17 @@ export function installForOffline(isDriver: boolean, onUpdate: (reload: () => vo
   // Offline, the worker that is already installed stays.
   serviceWorker.register(isDriver ? '/app/sw.js?driver' : '/app/sw.js').catch(console.warn);
 }
+
+async function installNewest() {
+  const registration = await navigator.serviceWorker.getRegistration();
+  await registration?.update();
+  const worker = registration?.installing ?? registration?.waiting;
+  while (worker && worker.state !== 'activated' && worker.state !== 'redundant')
+    await new Promise((changed) => worker.addEventListener('statechange', changed, { once: true }));
+}
+
+/** A plain reload would get the old app again, from the worker's cache. */
+export const loadNewestApp = () =>
+  void installNewest()
+    .catch(console.warn)
+    .then(() => location.reload());

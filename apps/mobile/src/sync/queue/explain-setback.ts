@@ -5,7 +5,7 @@ import type { QueuedAction } from '@taxi/client/queue/action';
 import type { Verdict } from '@taxi/client/queue/delivery';
 
 /** Tells the user when an action did not simply go through, or when a hand-back did. */
-export function explainSetback({ job, intent }: QueuedAction, verdict: Verdict) {
+export function explainSetback({ job, intent }: QueuedAction, verdict: Verdict, memberId?: string) {
   switch (verdict.is) {
     case 'applied':
     case 'needless':
@@ -20,8 +20,9 @@ export function explainSetback({ job, intent }: QueuedAction, verdict: Verdict) 
       router.navigate(`/jobs/${job.id}/completion`);
       return;
     case 'parked':
-      // A cancellation has a notice of its own, which stays.
-      if (verdict.reason === 'cancelled') return;
+      // The job's own driver gets a notice of these, which stays.
+      if (job.driverId === memberId && (verdict.reason === 'cancelled' || verdict.reason === 'reassigned'))
+        return;
       toast.error(i18n.t('sync:notSent.title'), {
         id: `parked ${job.id}`,
         description: i18n.t(`sync:notSent.reason.${verdict.reason}`),

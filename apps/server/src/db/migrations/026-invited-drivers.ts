@@ -1,3 +1,4 @@
 export const sql = `
-  select 1;
+-- The driver with no app whom the invited person becomes.
+alter table invites add member_id uuid references members on delete cascade;
 `;

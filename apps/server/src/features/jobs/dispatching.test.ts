@@ -1,7 +1,7 @@
 import { authApi } from '@taxi/domain/api/auth';
 import { escalationApi } from '@taxi/domain/api/escalation';
 import { alertsApi, jobsApi } from '@taxi/domain/api/jobs';
-import { membersApi } from '@taxi/domain/api/orgs';
+import { invitesApi, membersApi } from '@taxi/domain/api/orgs';
 import { privacyApi } from '@taxi/domain/api/privacy';
 import { vehiclesApi } from '@taxi/domain/api/vehicles';
 import { addMs, HOUR, MINUTE } from '@taxi/domain/common/time';
@@ -294,6 +294,32 @@ describe('a driver with no e-mail or phone', () => {
     for (const step of ['en_route', 'on_site', 'passenger_on_board'])
       job = await advance(dispatcher, job, step);
     expect(await complete(dispatcher, job)).toMatchObject({ status: 'completed', driverName: 'Paco' });
+  });
+
+  test('keeps their jobs when invited to the app later, and only once', async () => {
+    const world = await buildWorld(server);
+    const { dispatcher } = world;
+    const paco = await dispatcher.call(membersApi.addDriver, { body: { displayName: 'Paco', onDuty: true } });
+    const job = await jobIn({ ...world, driver: paco }, 'assigned');
+    const [person, mistyped] = [await signIn(server), await signIn(server)];
+    const invite = ({ email }, memberId = paco.id, admin = dispatcher) =>
+      admin.call(invitesApi.create, { body: { email, role: 'driver', memberId } });
+    expect((await problemOf(invite(person, world.driver.id))).code).toBe('not_found');
+    expect((await problemOf(invite(person, paco.id, await foundOrganisation(server, 'provider')))).code).toBe(
+      'not_found',
+    );
+
+    const [wrong, right] = [await invite(mistyped), await invite(person)];
+    expect(await person.call(invitesApi.accept, { body: { code: right.code } })).toMatchObject({
+      id: paco.id,
+      displayName: 'Paco',
+      email: person.email,
+      onDuty: true,
+    });
+    expect(await advance(person, job, 'en_route')).toMatchObject({ status: 'en_route' });
+    expect(await mistyped.refusal(invitesApi.accept, { body: { code: wrong.code } })).toMatchObject({
+      code: 'invalid_invite',
+    });
   });
 
   test('does not keep the last admin from deleting their account', async () => {

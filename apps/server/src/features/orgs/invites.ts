@@ -1,20 +1,36 @@
 import { invitesApi } from '@taxi/domain/api/orgs';
 import { enforce, found, Refusal } from '@taxi/domain/common/refusals';
+import { hasAccount } from '@taxi/domain/orgs/membership';
 import type { Context } from '../../context';
+import { type Transaction, violatedUnique } from '../../db/database';
 import { pageById } from '../../db/paging';
 import { answerWithDelivery } from '../../core/mail/mailer';
-import { addMember } from './change-member';
+import { addMember, changeMember } from './change-member';
 import { findUser } from './founding';
 import { hashInvite, makeInvites } from './make-invites';
-import { ownedIn } from '../../core/organisations';
+import { ownedIn, selectMembers } from '../../core/organisations';
 
 const FIELDS = ['id', 'orgId', 'role', 'email', 'expiresAt', 'usedAt'] as const;
+
+async function findDriverWithNoApp(tx: Transaction, orgId: string, id: string) {
+  const member = await selectMembers(tx)
+    .where('id', '=', id)
+    .where('orgId', '=', orgId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  return member?.active && !hasAccount(member) ? member : undefined;
+}
 
 export function registerInvites(context: Context): void {
   const { api, db, clock, mailer, background } = context;
 
   api.write(invitesApi.create, async (call) => {
-    const [made] = await makeInvites(context, call, [call.body.email], call.body.role);
+    const { email, role, memberId } = call.body;
+    if (memberId) {
+      found(await findDriverWithNoApp(call.tx, call.actor.orgId, memberId));
+      enforce(role === 'driver' ? null : 'role_mismatch');
+    }
+    const [made] = await makeInvites(context, call, [email], role, memberId);
     const { invite, mail } = found(made);
     return answerWithDelivery(call.tx, mailer, mail, invite);
   });
@@ -51,10 +67,24 @@ export function registerInvites(context: Context): void {
       .where('codeHash', '=', hashInvite(email, code))
       .where('usedAt', 'is', null)
       .where('expiresAt', '>', now)
-      .returning(['orgId', 'role'])
+      .returning(['orgId', 'role', 'memberId'])
       .executeTakeFirst();
     if (!invite) throw new Refusal('invalid_invite');
-    return addMember(context, tx, { ...details, ...invite, userId });
+    const { orgId, role, memberId } = invite;
+    if (!memberId) return addMember(context, tx, { ...details, orgId, role, userId });
+
+    const driver = await findDriverWithNoApp(tx, orgId, memberId);
+    if (!driver) throw new Refusal('invalid_invite');
+    await tx.sql
+      .updateTable('members')
+      .set({ userId })
+      .where('id', '=', memberId)
+      .execute()
+      .catch((error: unknown) => {
+        throw violatedUnique(error) ? new Refusal('already_member') : error;
+      });
+    await tx.sql.deleteFrom('users').where('id', '=', driver.userId).execute();
+    return changeMember(context, tx, driver, details.phone ? { phone: details.phone } : {});
   });
 
   background.addChore('expire invites', () =>

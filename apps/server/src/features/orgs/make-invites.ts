@@ -19,6 +19,7 @@ export async function makeInvites(
   call: Inviting,
   emails: string[],
   role: Role,
+  memberId: string | null = null,
 ) {
   const { tx, now } = call;
   const { orgId, userId } = call.actor;
@@ -35,6 +36,7 @@ export async function makeInvites(
     {
       invites: invites.map(({ code, ...invite }) => ({
         ...invite,
+        memberId,
         codeHash: hashInvite(invite.email, code),
       })),
     },

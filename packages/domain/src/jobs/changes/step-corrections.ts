@@ -1,8 +1,8 @@
 import { fieldError } from '../../common/field-errors';
 import { badFields, Refusal } from '../../common/refusals';
-import { later, startOfMinute } from '../../common/time';
+import { type Instant, later, startOfMinute } from '../../common/time';
 import type { StepCorrection, StepTime, Undo } from '../inputs';
-import type { JobEvent, JobRecord } from '../model';
+import type { Job, JobEvent, JobRecord } from '../model';
 import { type DriverStep, isRide, nextStep, STEP_BEFORE, STEP_TIME, timeOfStatus } from '../status';
 import { stepTime } from '../timing';
 import {
@@ -75,6 +75,11 @@ export function correctStepTime(
   return { change: retimeStep(act, job, toStatus, time.at), retimed: { ...step, ...time } };
 }
 
+export const stepTimeRange = (job: Job, step: DriverStep, now: Instant) => ({
+  earliest: timeOfStatus(job, STEP_BEFORE[step]) ?? job.createdAt,
+  latest: timeOfStatus(job, nextStep(step)) ?? job.completion?.dropoffAt ?? now,
+});
+
 /** A dispatcher gives a step its true time, which must lie between its neighbours'. */
 export function setStepTime(
   act: Act,
@@ -86,8 +91,7 @@ export function setStepTime(
   const current = job[STEP_TIME[toStatus]];
   if (current === null) throw new Refusal('illegal_transition');
 
-  const earliest = timeOfStatus(job, STEP_BEFORE[toStatus]) ?? job.createdAt;
-  const latest = timeOfStatus(job, nextStep(toStatus)) ?? job.completion?.dropoffAt ?? act.now;
+  const { earliest, latest } = stepTimeRange(job, toStatus, act.now);
   // The form has no seconds, so the minute of the step before is valid.
   if (typed < startOfMinute(earliest) || typed > later(latest, earliest))
     throw badFields(fieldError('at', 'out_of_order'));

@@ -75,6 +75,7 @@ export function JobNotices({ job }: { job: JobDetail }) {
           action={may('cancel') && <Button variant="danger" label={t('noShow.cancel')} onPress={cancel} />}
         />
       )}
+      <HandedBack job={job} />
       <StrandedNotice job={job} />
       <PriceOffer job={job} />
       <ClientsPartOfJob job={job} />
@@ -110,6 +111,13 @@ export function JobNotices({ job }: { job: JobDetail }) {
       )}
     </>
   );
+}
+
+function HandedBack({ job }: { job: JobDetail }) {
+  const { t } = useTranslation('rides');
+  const event = job.events.filter(({ type }) => type === 'hand_back').at(-1);
+  if (job.status !== 'accepted' || !event?.reason) return null;
+  return <Banner tone="warning" title={t('handBack.by', { name: event.actorName })} message={event.reason} />;
 }
 
 function Ending({ job }: { job: Job }) {

@@ -1,6 +1,7 @@
 import { ridesApi } from '@taxi/domain/api/rides';
 import { asTyped, typedNumber } from '@taxi/domain/common/typed-number';
 import { pickupTimeZone } from '@taxi/domain/common/zones';
+import { stepTimeRange } from '@taxi/domain/jobs/changes/step-corrections';
 import {
   CancelOutcome,
   CorrectionRequest,
@@ -13,12 +14,23 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useJobFormat } from '@/i18n/use-format';
 import { refreshJobSheet, type JobSheetProps } from '@/parts/job/open-sheet';
 import { ReasonField } from '@/parts/ReasonField';
 import { SubmitButton } from '@/parts/SubmitButton';
-import { changeJob, isConflict, queueHandBack, useMember } from '@/sync';
+import { changeJob, isConflict, now, queueHandBack, useMember } from '@/sync';
 import { jobStore } from '@/sync/jobs/app-jobs';
-import { ChoiceField, DateTimeField, FormSheet, Text, TextField, toast, useSubmit, useZodForm } from '@/ui';
+import {
+  ChoiceField,
+  DateTimeField,
+  FormSheet,
+  MainButton,
+  Text,
+  TextField,
+  toast,
+  useSubmit,
+  useZodForm,
+} from '@/ui';
 import { ReasonedSheet } from './ReasonedSheet';
 import { useReasonedWrite } from './use-reasoned-write';
 
@@ -62,7 +74,7 @@ export function HandBackSheet({ job, onClose }: JobSheetProps) {
       job={job}
       title={t('title')}
       onClose={onClose}
-      footer={<SubmitButton variant="danger" label={t('confirm')} loading={isSubmitting} onPress={submit} />}
+      footer={<MainButton variant="danger" label={t('confirm')} loading={isSubmitting} onPress={submit} />}
       control={form.control}
       name="reason"
       usual={[t('breakdown'), t('unwell'), t('tooLate')]}
@@ -103,11 +115,14 @@ const TypedStepTime = StepCorrection.omit({ version: true });
 
 export function StepTimeSheet({ job, onClose }: JobSheetProps) {
   const { t } = useTranslation(['rides', 'common']);
-  const taken = DriverStep.options.filter((step) => job[STEP_TIME[step]] !== null);
+  const taken = DriverStep.options.filter((one) => job[STEP_TIME[one]] !== null);
   const last = taken.at(-1) ?? 'en_route';
   const form = useZodForm(TypedStepTime, { toStatus: last, at: job[STEP_TIME[last]] ?? '', reason: '' });
   const { control } = form;
-  const recordedAt = job[STEP_TIME[useWatch({ control, name: 'toStatus' })]];
+  const step = useWatch({ control, name: 'toStatus' });
+  const recordedAt = job[STEP_TIME[step]];
+  const { earliest, latest } = stepTimeRange(job, step, now());
+  const { when } = useJobFormat(job);
   useEffect(() => form.setValue('at', recordedAt ?? ''), [form, recordedAt]);
   const { submit } = useSubmit(form, (typed) =>
     changeJob(ridesApi.setStepTime, {
@@ -129,7 +144,12 @@ export function StepTimeSheet({ job, onClose }: JobSheetProps) {
         label={t('stepTime.step')}
         options={taken.map((value) => ({ value, label: t(`common:status.${value}`) }))}
       />
-      <DateTimeField control={control} name="at" timeZone={pickupTimeZone(job)} label={t('stepTime.at')} />
+      <DateTimeField
+        control={control}
+        name="at"
+        timeZone={pickupTimeZone(job)}
+        label={t('stepTime.at', { from: when(earliest, now()), to: when(latest, now()) })}
+      />
       <ReasonField control={control} name="reason" usual={[t('stepTime.late'), t('stepTime.early')]} />
     </FormSheet>
   );
