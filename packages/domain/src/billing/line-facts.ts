@@ -19,6 +19,8 @@ export const BILLED_FIELDS = [
   'clientPhone',
   'pickupAddress',
   'destAddress',
+  'destProvisional',
+  'stops',
   'pickupLat',
   'pickupLng',
   'destLat',

@@ -88,6 +88,8 @@ export function lineOf(ledger: Ledger, entry: Entry, facts = factsIn(ledger, ent
     clientPhone: job.clientPhone,
     pickupAddress: job.pickupAddress,
     destAddress: job.destAddress,
+    ...(job.destProvisional && { destProvisional: true }),
+    ...(!!job.stops?.length && { stops: job.stops.map(({ address }) => address) }),
     driverName: job.driverName,
     vehiclePlate: job.vehiclePlate,
     distanceKm,

@@ -41,6 +41,8 @@ export const StatementLine = z.object({
   clientPhone: z.string(),
   pickupAddress: z.string(),
   destAddress: z.string(),
+  destProvisional: z.boolean().optional().describe('Present if the destination was never settled.'),
+  stops: z.array(z.string()).optional().describe('Their addresses, in order. Present if the trip had any.'),
   driverName: z.string().nullable(),
   vehiclePlate: z.string().nullable(),
   distanceKm: z.number().nullable(),

@@ -109,3 +109,13 @@ test('the order never depends on how the jobs came, and no action is offered tha
     { seed: 18 },
   );
 });
+
+test('an unread message is still marked on a job that is listed for something worse', () => {
+  const facts = {
+    fleet: { members: [], vehicles: [] },
+    alerts: [],
+    flagged: { unread_message: ['late', 'unread'] },
+  };
+  const marked = needsAttention(operator, JOBS, facts, NOW).filter(({ isAlsoUnread }) => isAlsoUnread);
+  expect(marked).toMatchObject([{ job: { id: 'late' }, reason: 'late' }]);
+});

@@ -96,6 +96,8 @@ export interface Attention {
   reason: AttentionReason;
   stranding: Stranding | null;
   action: NextAction;
+  /** Told beside a more pressing reason, which the message often explains. */
+  isAlsoUnread: boolean;
 }
 
 const TELLING_ALERTS = new Set(RULES.flatMap(([, { alerts = [] }]) => alerts));
@@ -116,6 +118,7 @@ export function needsAttention(actor: Actor, jobs: Job[], facts: DeskFacts, now:
     const alerted = facts.alerts.filter(({ kind }) => alerts?.includes(kind)).map(({ jobId }) => jobId);
     return next ? { reason, when, next, ids: new Set([...alerted, ...(facts.flagged[reason] ?? [])]) } : [];
   });
+  const unread = new Set(facts.flagged.unread_message);
   const heldByVehicle = new Map<string | null, Job[]>();
   for (const job of jobs) {
     if (job.vehicleId && isHeld(job.status))
@@ -133,7 +136,13 @@ export function needsAttention(actor: Actor, jobs: Job[], facts: DeskFacts, now:
       if (!rule) return [];
       const wanted = typeof rule.next === 'function' ? rule.next(given) : rule.next;
       const isPossible = wanted === 'call' || wanted === 'open' || may(wanted);
-      const row: Attention = { job, stranding, reason: rule.reason, action: isPossible ? wanted : 'open' };
+      const row: Attention = {
+        job,
+        stranding,
+        reason: rule.reason,
+        action: isPossible ? wanted : 'open',
+        isAlsoUnread: rule.reason !== 'unread_message' && unread.has(job.id),
+      };
       return { row, rank, due: `${arrivalDueAt(job)} ${job.id}` };
     })
     .sort((a, b) => a.rank - b.rank || (a.due < b.due ? -1 : 1))

@@ -6,6 +6,7 @@ import { useInstant } from '@/parts/use-instant';
 import { useMember } from '@/sync';
 import { Badge, Column, makeStyles, Row, StatusChip, Text, Touchable } from '@/ui';
 import { useAttentionOn } from './attention-store';
+import { UnreadMark } from './UnreadMark';
 import { useReason } from './use-reason';
 
 type Props = Omit<JobRowProps, 'isLeading'> & { action: ReactNode };
@@ -32,6 +33,7 @@ export function BriefRow({ job, isSelected, onOpen, action }: Props) {
           <Text variant="small" color="textMuted" style={styles.day}>
             {day.filter(Boolean).join(' · ')}
           </Text>
+          {attention?.isAlsoUnread && <UnreadMark />}
           {attention ? (
             <Badge icon={TriangleAlert} {...reasonOf(attention)} />
           ) : (

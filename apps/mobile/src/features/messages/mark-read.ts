@@ -4,6 +4,7 @@ import type { Message } from '@taxi/domain/messages/model';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useInForeground } from '@/parts/use-in-foreground';
+import { isSomeoneThere, onPresence } from '@/platform/presence';
 import { outbox } from '@/sync';
 import { toastError } from '@/ui';
 
@@ -15,7 +16,10 @@ export async function markRead(job: Job, unread: Message[]) {
   if (messageIds.length > 0) await outbox().add(job, { kind: 'read', messageIds }).catch(toastError);
 }
 
-/** Marks messages as read once they have been in front of the user for a moment. */
+/**
+ * Marks messages as read once they have been in front of the user for a moment. A screen left open must not do it:
+ * reading ends the alert, which would then never reach a colleague.
+ */
 export function useReadOnSight(job: Job, unread: Message[], isShown = true) {
   const isFocused = useIsFocused();
   const isInSight = useInForeground() && isFocused && isShown;
@@ -23,7 +27,13 @@ export function useReadOnSight(job: Job, unread: Message[], isShown = true) {
   const mark = useEffectEvent(() => void markRead(job, unread));
   useEffect(() => {
     if (!isInSight || !newestId) return undefined;
-    const timer = setTimeout(() => mark(), GLANCE_MS);
-    return () => clearTimeout(timer);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const glance = () => (timer ??= setTimeout(() => mark(), GLANCE_MS));
+    if (isSomeoneThere()) glance();
+    const stopWatching = onPresence(glance);
+    return () => {
+      stopWatching();
+      clearTimeout(timer);
+    };
   }, [isInSight, newestId]);
 }

@@ -10,6 +10,7 @@ import { useFormatIn } from '@/i18n/use-format';
 import { now, useJobs, useMe, useMembers } from '@/sync';
 import { IconButton, QueryView, Row, RowsSkeleton, Screen, Text, useShortcut } from '@/ui';
 import { PlanBoard } from './PlanBoard';
+import { UnansweredNotice } from './UnansweredNotice';
 
 /** A provider's day, by its own clock. It opens on tomorrow, and stays on that day when midnight passes. */
 export function PlanScreen() {
@@ -41,6 +42,7 @@ export function PlanScreen() {
         </Row>
       }
     >
+      <UnansweredNotice day={day} timeZone={timeZone} />
       <QueryView query={jobs} loading={<RowsSkeleton />}>
         {(open) => (
           <QueryView query={members} loading={<RowsSkeleton />}>

@@ -1,11 +1,13 @@
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
-import type { Job } from '@taxi/domain/jobs/model';
 import { Badge } from '@/ui';
 
+/** A statement's line will do for its job. */
+type Props = { job: { stops?: unknown[]; destProvisional?: boolean } };
+
 /** For a row that shows only a trip's two ends. */
-export function StopBadges({ job: { stops = [], destProvisional } }: { job: Job }) {
+export function StopBadges({ job: { stops = [], destProvisional } }: Props) {
   const { t } = useTranslation('trips');
   return (
     <>
@@ -16,7 +18,7 @@ export function StopBadges({ job: { stops = [], destProvisional } }: { job: Job 
 }
 
 /** The same in a line of text, before the destination. */
-export function StopWords({ job: { stops = [], destProvisional } }: { job: Job }) {
+export function StopWords({ job: { stops = [], destProvisional } }: Props) {
   const { t } = useTranslation('trips');
   const words = [
     stops.length > 0 && t('stop.count', { count: stops.length }),

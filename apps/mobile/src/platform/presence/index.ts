@@ -6,3 +6,5 @@ export function onPresence(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener());
   return () => subscription.remove();
 }
+
+export const isSomeoneThere = (): boolean => AppState.currentState === 'active';

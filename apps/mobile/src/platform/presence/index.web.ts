@@ -5,3 +5,11 @@ export function onPresence(listener: () => void): () => void {
   }
   return () => listening.abort();
 }
+
+const LINGERS_MS = 10_000;
+
+/** Loading the page is the first sign. */
+let lastSignAt = performance.now();
+onPresence(() => (lastSignAt = performance.now()));
+
+export const isSomeoneThere = (): boolean => performance.now() - lastSignAt < LINGERS_MS;

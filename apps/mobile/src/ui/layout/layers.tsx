@@ -20,3 +20,8 @@ export function useIsFrontLayer() {
   const id = use(LayerContext);
   return useOpenLayers(({ ids }) => ids.at(-1) === id);
 }
+
+export function useIsCoveredLayer() {
+  const id = use(LayerContext);
+  return useOpenLayers(({ ids }) => ids.slice(0, -1).includes(id));
+}

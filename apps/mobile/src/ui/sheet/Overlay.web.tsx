@@ -1,12 +1,20 @@
 import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
-import { Layer } from '../layout/layers';
+import { Layer, useIsCoveredLayer } from '../layout/layers';
 import type { OverlayProps } from './types';
 
-export function Overlay({ label, onRequestClose, children }: OverlayProps) {
+export const Overlay = (props: OverlayProps) => (
+  <Layer>
+    <Dialog {...props} />
+  </Layer>
+);
+
+/** A modal under another loses its role, so it is hidden from screen readers meanwhile. */
+function Dialog({ label, onRequestClose, children }: OverlayProps) {
+  const isCovered = useIsCoveredLayer();
   return (
-    <Modal transparent aria-label={label} onRequestClose={onRequestClose}>
-      <Layer>{children}</Layer>
+    <Modal transparent aria-hidden={isCovered} aria-label={label} onRequestClose={onRequestClose}>
+      {children}
     </Modal>
   );
 }

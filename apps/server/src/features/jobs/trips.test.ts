@@ -1,4 +1,4 @@
-import { tariffsApi } from '@taxi/domain/api/billing';
+import { statementsApi, tariffsApi } from '@taxi/domain/api/billing';
 import { alertsApi, jobsApi } from '@taxi/domain/api/jobs';
 import { ridesApi } from '@taxi/domain/api/rides';
 import { roadsApi } from '@taxi/domain/api/roads';
@@ -11,6 +11,8 @@ import { routeSheetOf } from '@taxi/domain/route-sheet/template';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { advance, buildWorld, complete, jobIn, requestDetails, type World } from '../../../test/builders';
 import { startTestServer, type TestServer } from '../../../test/server';
+import { remarksOf } from '../billing/exports/tables';
+import { WORDS } from '../billing/exports/words';
 import { TARIFF } from '../demo/cast';
 
 let server: TestServer;
@@ -131,6 +133,25 @@ test('a client who has moved keeps their taxi, and the driver their arrival', as
   await expect(operator.call(tripsApi.clientMoved, on(boarded, bar))).rejects.toMatchObject(
     refused('illegal_transition'),
   );
+});
+
+test('a provider cannot end an agreed price by moving a pin, and the company can', async () => {
+  const far = { pickupAddress: 'Área de servicio, Guadalajara', pickupLat: 40.9, pickupLng: -2.8 };
+  let job = await jobIn(world, 'on_site', { fixedPriceEur: 60 });
+  job = await world.driver.call(tripsApi.clientMoved, on(job, far));
+  expect(job.fixedPriceEur).toBe(60);
+  job = await world.operator.call(tripsApi.clientMoved, on(job, { ...far, pickupLat: 40, pickupLng: -4 }));
+  expect(job.fixedPriceEur).toBeNull();
+});
+
+test('a statement line names stops and a provisional destination, and a plain one neither', async () => {
+  await jobIn(world, 'completed', { stops, destProvisional: true, caseRef: 'VIA' });
+  await jobIn(world, 'completed', { caseRef: 'PLAIN' });
+  const { lines } = await world.operator.call(statementsApi.get, { query: { month: '2027-03' } });
+  const lineOf = (wanted) => lines.find(({ caseRef }) => caseRef === wanted);
+  expect(lineOf('VIA')).toMatchObject({ stops: stops.map(({ address }) => address), destProvisional: true });
+  expect(Object.keys(lineOf('PLAIN')!).filter((name) => /^stop|Provisional/.test(name))).toEqual([]);
+  expect(remarksOf(lineOf('VIA')!, '2027-03', WORDS.en)).toMatch(/Via .*Getafe.*Alcorcón · Provisional/);
 });
 
 describe('a proposed destination', () => {

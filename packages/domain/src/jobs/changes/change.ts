@@ -104,7 +104,7 @@ function handOver({ driverId, vehicleId, ...job }: JobRecord, nextDriverId: stri
 }
 
 export function changed(
-  { now }: Act<unknown>,
+  { actor, now }: Act<Actor | null>,
   job: JobRecord,
   fields: JobPatch,
   ...events: NewEvent[]
@@ -113,14 +113,15 @@ export function changed(
   if (fields.driverId !== undefined && fields.driverId !== job.driverId)
     Object.assign(patch, handOver(job, fields.driverId));
   const change = { before: job, after: { ...job, ...patch }, patch, events };
-  return job.fixedPriceEur === null && job.priceOffer === null ? change : withoutStalePrice(now, job, change);
+  const hasNamedPrice = job.fixedPriceEur !== null || job.priceOffer !== null;
+  return hasNamedPrice ? withoutStalePrice({ actor, now }, job, change) : change;
 }
 
-/** However a job comes to take another trip, a price that was named for the old one lapses. */
-function withoutStalePrice(now: Instant, job: JobRecord, change: JobChange): JobChange {
+/** An offer made for another trip lapses, and so may the agreed price. */
+function withoutStalePrice({ actor, now }: Act<Actor | null>, job: JobRecord, change: JobChange): JobChange {
   const { after, patch, events } = change;
   if (patch?.fixedPriceEur !== undefined || !isAnotherTrip(job, after)) return change;
-  const lapse = { priceOffer: null, fixedPriceEur: fixedPriceAfter(job, after) };
+  const lapse = { priceOffer: null, fixedPriceEur: fixedPriceAfter(job, after, actor?.role) };
   const event = eventOf({ actor: null, now }, 'price_lapsed', { details: priceDetails(job, null) });
   return {
     before: job,

@@ -1,3 +1,4 @@
+import type { Role } from '../../orgs/model';
 import { estimateTrip } from '../../roads/trip';
 import { type Job, placesOf } from '../model';
 
@@ -16,9 +17,14 @@ export function isAnotherTrip(before: Route, after: Route): boolean {
   return by > Math.max(ANOTHER_TRIP.km, from * ANOTHER_TRIP.share);
 }
 
-/** An agreed price was for the trip as it stood. Another trip goes by the tariff until a new one is agreed. */
-export const fixedPriceAfter = (job: Job, rerouted: Route): number | null =>
-  job.fixedPriceEur !== null && !isPriceOpen(job) && isAnotherTrip(job, rerouted) ? null : job.fixedPriceEur;
+/**
+ * When the company asks for another trip, it goes by the tariff until a new price is agreed.
+ * A provider cannot leave an agreement by moving a pin: it offers another price instead.
+ */
+export const fixedPriceAfter = (job: Job, rerouted: Route, by: Role = 'operator'): number | null =>
+  by === 'operator' && job.fixedPriceEur !== null && !isPriceOpen(job) && isAnotherTrip(job, rerouted)
+    ? null
+    : job.fixedPriceEur;
 
 export const priceDetails = (job: Job, to: number | null) => ({
   changes: [{ field: 'fixedPriceEur', from: job.fixedPriceEur, to }],

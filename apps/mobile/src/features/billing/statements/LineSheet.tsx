@@ -105,7 +105,7 @@ export function LineSheet({ line, month, onClose }: LineSheetProps) {
           message={line.disputeReason}
         />
       )}
-      <RouteLine from={line.pickupAddress} to={line.destAddress} />
+      <RouteLine from={line.pickupAddress} via={line.stops} to={line.destAddress} />
       {line.distanceKm !== null && (
         <DeclaredFigures {...line} distanceKm={line.distanceKm} fareEur={wholeFareEur(line)} />
       )}

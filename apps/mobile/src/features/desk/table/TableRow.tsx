@@ -8,6 +8,7 @@ import { StopWords } from '@/parts/job/StopMarks';
 import { useInstant } from '@/parts/use-instant';
 import { Icon, Row, StatusChip, Text, Touchable } from '@/ui';
 import { useAttentionOn } from '../attention-store';
+import { UnreadMark } from '../UnreadMark';
 import { useReason } from '../use-reason';
 import { useTableStyles } from './table-styles';
 import { type ColumnName, TEXTS, type Viewer } from './table-view';
@@ -40,6 +41,7 @@ export const TableRow = memo(function TableRow({ job, columns, viewer, isSelecte
       </Text>
       <Row role="cell" gap="xs" style={styles.attention}>
         {attention && <Reason attention={attention} />}
+        {attention?.isAlsoUnread && <UnreadMark />}
       </Row>
       <View role="cell" style={styles.status}>
         <StatusChip status={job.status} />

@@ -19,7 +19,7 @@ export const useTableStyles = makeStyles(({ colors, gutter, space }) => ({
   selected: { backgroundColor: colors.selected },
   time: { width: 112 },
   attention: { width: 172 },
-  status: { width: 124, flexDirection: 'row' },
+  status: { width: 138, flexDirection: 'row' },
   pickup: share(2.2),
   destination: share(1.6),
   case: share(1),

@@ -75,7 +75,8 @@ function PriceVia({ job, end, pin: { lat, lng } }: { job: Job; end: End; pin: Po
   const places = end === 'pickup' ? { pickupLat: lat, pickupLng: lng } : { destLat: lat, destLng: lng };
   const moved = { ...job, ...places };
   const hasMoved = isRerouted(job, moved);
-  const asks = useMember().role !== 'driver' && hasMoved;
+  const { role } = useMember();
+  const asks = role !== 'driver' && hasMoved;
   const body = QuoteRequest.safeParse(moved).data;
   const quote = useQuery({
     queryKey: ['quote', body],
@@ -84,5 +85,5 @@ function PriceVia({ job, end, pin: { lat, lng } }: { job: Job; end: End; pin: Po
   });
   if (quote.isLoading) return <Text color="textMuted">{t('calculating')}</Text>;
   const trip = quote.data ?? estimateTrip(placesOf(moved));
-  return <NewPrice job={job} rerouted={hasMoved ? reroutedJob(job, places, trip) : job} />;
+  return <NewPrice job={job} rerouted={hasMoved ? reroutedJob(job, places, trip, role) : job} />;
 }

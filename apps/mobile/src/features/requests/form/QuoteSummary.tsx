@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { capExcess } from '@taxi/domain/billing/checks';
 import { reroutedJob } from '@taxi/domain/billing/rerouted';
 import { splitFare } from '@taxi/domain/billing/split';
+import { fixedPriceAfter } from '@taxi/domain/jobs/changes/price';
 import type { Job } from '@taxi/domain/jobs/model';
 import { expectedFareEur } from '@taxi/domain/roads/quote';
 import { typedNumber } from '@taxi/domain/common/typed-number';
@@ -30,7 +31,7 @@ export function QuoteSummary({ control, job }: { control: RequestControl; job?: 
     control,
     name: ['capEur', 'capKm'],
   });
-  const fixedPriceEur = TypedCap.parse(useWatch({ control, name: 'fixedPriceEur' }));
+  const typedPriceEur = TypedCap.parse(useWatch({ control, name: 'fixedPriceEur' }));
   if (isLoading) return <Text color="textMuted">{t('calculating')}</Text>;
   if (!quote || !request) return null;
 
@@ -42,6 +43,8 @@ export function QuoteSummary({ control, job }: { control: RequestControl; job?: 
         quote,
       )
     : (offer?.fareEur ?? null);
+  const priceLapses = job && job.fixedPriceEur !== fixedPriceAfter(job, request);
+  const fixedPriceEur = priceLapses ? null : typedPriceEur;
   const fareEur = fixedPriceEur ?? byTariff;
   const cap = { capEur: TypedCap.parse(typedEur), capKm: TypedCap.parse(typedKm) };
   const excess = capExcess(cap, { fareEur: fareEur ?? 0, distanceKm: quote.distanceKm });

@@ -53,6 +53,8 @@ export function remarksOf(line: StatementLine, month: string, words: Words): str
   return [
     isCarried(line, month) && words.carried,
     describeCorrection(line, words.language),
+    line.stops && `${words.via} ${line.stops.join(' → ')}`,
+    line.destProvisional && words.provisional,
     line.fixedPriceEur !== null && `${words.fixedPrice}: ${euros(line.fixedPriceEur)}`,
     line.kind === 'ride' && line.collectedEur > 0 && `${words.paidByClient}: ${euros(line.collectedEur)}`,
     line.reason,
