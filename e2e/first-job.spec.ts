@@ -1,7 +1,20 @@
 import type { Page } from '@playwright/test';
 import { MINUTE } from '@taxi/domain/common/time';
-import { expect, newEmail, PHONE, test } from './support';
+import { expect, newEmail, PHONE, test as base } from './support';
+import { startServer } from './support/server';
 import { signIn } from './support/sign-in';
+
+// A server of its own, with nothing in it and its default limits.
+const test = base.extend({
+  server: [
+    async ({ mailbox }, use) => {
+      const server = await startServer('serve', { SMTP_URL: mailbox.url });
+      await use(server);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 240_000 },
+  ],
+});
 
 const press = (page: Page, name: string) => page.getByRole('button', { name }).last().click();
 

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 import { jobLinksApi } from '@taxi/domain/api/job-links';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import type { NewRequest } from '@taxi/domain/jobs/inputs';
-import { listProvider, orderFrom } from '../apps/server/test/job-links';
+import { advance } from '../apps/server/test/builders';
+import { listProvider, orderFrom, takeAs } from '../apps/server/test/job-links';
 import { startRelay } from '../apps/server/test/tcp-relay';
 import { expect, expectAccessible, PHONE, test } from './support';
 import type { World } from './support/world';
@@ -109,6 +110,26 @@ test('a provider does a job on its link, through a stretch with no coverage', as
   });
   expect(job.stopTimes).toHaveLength(1);
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Lucía');
+});
+
+test('a ride that the company cancels after boarding is still reported and paid', async ({ world, open }) => {
+  const { operator, id, newLink, onServer } = await order(world, { fixedPriceEur: 80 });
+  let job = await takeAs(operator, await onServer());
+  for (const step of ['en_route', 'on_site', 'passenger_on_board'] as const)
+    job = await advance(operator, job, step);
+  const page = await open(null, `/..${await newLink()}`, PHONE);
+  await press(page, 'Terminar el viaje');
+  await page.getByLabel('Distancia').fill('36,5');
+
+  await advance(operator, job, 'cancelled', { reason: 'No news' });
+  await press(page, 'He llevado al cliente');
+  await press(page, 'Finalizar servicio');
+  await expect(page.getByRole('status')).toContainText('La compañía lo ha recibido');
+
+  const desk = await open(operator, `/jobs/${id}`);
+  await press(desk, 'Accept and bill');
+  await desk.getByRole('dialog').getByRole('button', { name: 'Accept and bill' }).click();
+  await expect.poll(onServer).toMatchObject({ completion: { distanceKm: 36.5, fareEur: 80 } });
 });
 
 test('a provider rejects a job in English, and a revoked link says so', async ({ world, open }) => {

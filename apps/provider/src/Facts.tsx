@@ -1,6 +1,7 @@
 import { isRough } from '@taxi/domain/addresses/rough';
 import { pickupTimeZone } from '@taxi/domain/common/zones';
 import type { LinkView } from '@taxi/domain/job-links/view';
+import { link } from './link';
 import { useWords } from './words';
 
 /** All that is shown before the job is accepted. */
@@ -89,12 +90,13 @@ export function Client({ view: { job } }: { view: LinkView }) {
   );
 }
 
-export function CallCompany({ view: { job, dial } }: { view: LinkView }) {
+export function CallCompany() {
   const { texts } = useWords();
-  if (!dial.company) return null;
+  const { sender } = link.use();
+  if (!sender?.phone) return null;
   return (
-    <a className="quiet" href={`tel:${dial.company}`}>
-      {texts.callCompany(job.customerName)}
+    <a className="quiet" href={`tel:${sender.phone}`}>
+      {texts.callCompany(sender.name)}
     </a>
   );
 }

@@ -29,7 +29,13 @@ function Content() {
         <span className="chequer" />
         <h1>{ending ? ending.title : texts.loading}</h1>
         {ending && <p>{ending.advice}</p>}
-        {drivenJobId && typeof code === 'object' && <code.Unsent jobId={drivenJobId} />}
+        {drivenJobId && typeof code === 'object' && (
+          <>
+            <code.Unsent jobId={drivenJobId} />
+            {isWithdrawn && <code.LateRide jobId={drivenJobId} />}
+          </>
+        )}
+        <CallCompany />
       </main>
     );
   }
@@ -54,7 +60,7 @@ function Content() {
             <GiveUp job={job} />
           </>
         )}
-        <CallCompany view={view} />
+        <CallCompany />
       </div>
     </main>
   );
@@ -62,7 +68,7 @@ function Content() {
 
 export function Page() {
   const { texts, language } = useWords();
-  const { view, connection } = link.use();
+  const { view, sender, connection } = link.use();
   const other = language === 'en' ? 'es' : 'en';
 
   useEffect(() => {
@@ -74,7 +80,7 @@ export function Page() {
     <>
       <header>
         <span className="chequer" />
-        <strong>{view?.job.customerName ?? texts.title}</strong>
+        <strong>{sender?.name ?? texts.title}</strong>
         <button lang={other} onClick={() => chooseLanguage(other)}>
           {texts.otherLanguage}
         </button>

@@ -16,6 +16,8 @@ interface Link {
   view?: LinkView;
   /** Outlasts the view, since taps may still be waiting when the job goes out of sight. */
   drivenJobId?: string;
+  /** Outlasts the view too: a driver whose job is gone must still be able to call. */
+  sender?: { name: string; phone: string; language: LinkView['language'] };
   connection: 'working' | 'offline' | 'dead';
   /** The company took the job back from its driver. */
   isWithdrawn?: boolean;
@@ -27,9 +29,12 @@ function show(view: LinkView | undefined) {
   const known = link.get();
   if (view && known.view && known.view.job.version > view.job.version) return;
   const drivenJobId = view?.job.driverId ? view.job.id : known.drivenJobId;
-  link.set({ view, drivenJobId, connection: view ? 'working' : 'dead' });
+  const sender = view
+    ? { name: view.job.customerName, phone: view.dial.company, language: view.language }
+    : known.sender;
+  link.set({ view, drivenJobId, sender, connection: view ? 'working' : 'dead' });
   // The client stays on this phone only while the job is open.
-  remember(TOKEN, { drivenJobId, view: view?.job.closedAt ? undefined : view });
+  remember(TOKEN, { drivenJobId, sender, view: view?.job.closedAt ? undefined : view });
 }
 
 export function keepJob(job: Job) {

@@ -198,3 +198,7 @@ legend {
   stroke-linejoin: round;
   touch-action: none;
 }
+
+.pad.kept {
+  pointer-events: none;
+}

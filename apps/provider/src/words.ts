@@ -18,7 +18,7 @@ export function chooseLanguage(language: Language) {
 
 /** In the language chosen on this phone, or else the one that the company has noted for the provider. */
 export function useWords() {
-  const [chosen, noted] = [choice.use().language, link.use().view?.language];
+  const [chosen, noted] = [choice.use().language, link.use().sender?.language];
   const language = chosen ?? noted ?? (navigator.language.startsWith('en') ? 'en' : 'es');
   const locale = LOCALES[language];
   return {

@@ -1,4 +1,3 @@
-import { openingForm } from '@taxi/client/completion/opening-form';
 import {
   asTicked,
   completionFormSchema,
@@ -8,13 +7,12 @@ import {
   toCompletion,
 } from '@taxi/client/completion/typed-completion';
 import type { QueuedAction } from '@taxi/client/queue/action';
-import type { KeptForm } from '@taxi/client/queue/kept-forms';
+import type { FormJob, KeptForm } from '@taxi/client/queue/kept-forms';
 import { supplementsToTick } from '@taxi/domain/billing/fare';
 import { checkFields } from '@taxi/domain/common/field-errors';
 import type { Point } from '@taxi/domain/common/geo';
 import { fromWallClock, wallClock } from '@taxi/domain/common/time';
 import { asTyped } from '@taxi/domain/common/typed-number';
-import type { Job } from '@taxi/domain/jobs/model';
 import { useState } from 'preact/hooks';
 import { Field, onSubmit } from '../form';
 import { useWords } from '../words';
@@ -23,33 +21,26 @@ import { SignaturePad } from './SignaturePad';
 import { Unsent } from './Unsent';
 
 interface Props {
-  job: Job;
+  job: FormJob;
+  opening: () => KeptForm;
   /** A completion that the server turned down, to be corrected. */
-  refused: QueuedAction | undefined;
-  here: () => Point | undefined;
+  refused?: QueuedAction;
+  here?: () => Point | undefined;
   onBack: () => void;
 }
 
 type TypedField = 'distanceKm' | 'waitingMin' | 'tollsEur' | 'fareEur' | 'signedBy';
 
-function priceOf(job: Job, values: FormValues) {
+function priceOf(job: FormJob, values: FormValues) {
   const { quote, fareEur, split } = figuresOf(job, values);
   return { fareEur, split, agreedEur: job.fixedPriceEur ?? quote?.fareEur ?? null };
 }
 
-export function Completion({ job, refused, here, onBack }: Props) {
+export function Completion({ job, opening, refused, here, onBack }: Props) {
   const { texts, language, euros } = useWords();
   const queues = queuesOf(job.id);
-  const [form, setForm] = useState(() =>
-    openingForm(job, {
-      now: clock.now(),
-      language,
-      // The page is off screen while its driver navigates, so it cannot measure the ride.
-      measure: null,
-      kept: queues.state.get().form,
-      refused: refused?.intent.kind === 'completion' ? refused.intent.completion : undefined,
-    }),
-  );
+  const { isStorageBroken } = queues.state.use();
+  const [form, setForm] = useState(opening);
   const [errors, setErrors] = useState(refused?.state.is === 'refused' ? refused.state.errors : undefined);
   const values = form.values as FormValues;
   const { agreedEur, fareEur, split } = priceOf(job, values);
@@ -71,7 +62,8 @@ export function Completion({ job, refused, here, onBack }: Props) {
     setErrors(checked.errors);
     if (!checked.value) return document.getElementById(checked.errors[0]?.field ?? '')?.focus();
     const completion = toCompletion(checked.value, null);
-    if (await queues.tap(job, { kind: 'completion', completion }, here())) await queues.forms.remove(job.id);
+    if (await queues.tap(job, { kind: 'completion', completion }, here?.()))
+      await queues.forms.remove(job.id);
   }
 
   const field = (name: TypedField, inputMode?: 'decimal' | 'numeric') => (
@@ -94,62 +86,60 @@ export function Completion({ job, refused, here, onBack }: Props) {
   const dropoff = values.dropoffAt && wallClock(values.dropoffAt, job.timeZone);
 
   return (
-    <main>
-      <form className="body" onSubmit={onSubmit(submit)}>
-        <h1>{texts.completion.title}</h1>
-        <div className="row">
-          {field('distanceKm', 'decimal')}
-          {field('waitingMin', 'numeric')}
-        </div>
-        <div className="row">
-          {field('fareEur', 'decimal')}
-          {field('tollsEur', 'decimal')}
-        </div>
-        {supplementsToTick(job).map(({ name, amountEur }) => (
-          <label key={name} className="tick">
-            <input type="checkbox" checked={ticked.includes(name)} onChange={() => toggle(name)} />
-            {name} · {euros(amountEur)}
-          </label>
-        ))}
-        {agreedEur !== null && fareEur !== agreedEur && (
-          <button
-            type="button"
-            className="quiet"
-            onClick={() => set({ fareEur: asTyped(agreedEur, language, 2) })}
-          >
-            {texts.completion.agreedFare(euros(agreedEur))}
-          </button>
-        )}
-        {split && split.clientEur > 0 && (
-          <strong className="well">{texts.collect(euros(split.clientEur))}</strong>
-        )}
-        <Field
-          name="dropoffAt"
-          type="datetime-local"
-          label={texts.completion.dropoffAt}
-          value={dropoff && `${dropoff.date}T${dropoff.time}`}
-          onValue={(at) =>
-            set({ dropoffAt: at && fromWallClock(at.slice(0, 10), at.slice(11, 16), job.timeZone) })
-          }
-          errors={errors}
-        />
-        <Field
-          name="notes"
-          label={texts.notes}
-          value={values.notes ?? ''}
-          onValue={(notes) => set({ notes })}
-          errors={errors}
-        />
-        {field('signedBy')}
-        <SignaturePad value={values.signature} onValue={(signature) => set({ signature })} />
-        {!refused && <Unsent jobId={job.id} />}
-        <button className="button primary huge">{texts.completion.submit}</button>
-        {!refused && (
-          <button type="button" className="quiet" onClick={onBack}>
-            {texts.back}
-          </button>
-        )}
-      </form>
-    </main>
+    <form onSubmit={onSubmit(submit)}>
+      <h1>{texts.completion.title}</h1>
+      <div className="row">
+        {field('distanceKm', 'decimal')}
+        {field('waitingMin', 'numeric')}
+      </div>
+      <div className="row">
+        {field('fareEur', 'decimal')}
+        {field('tollsEur', 'decimal')}
+      </div>
+      {supplementsToTick(job).map(({ name, amountEur }) => (
+        <label key={name} className="tick">
+          <input type="checkbox" checked={ticked.includes(name)} onChange={() => toggle(name)} />
+          {name} · {euros(amountEur)}
+        </label>
+      ))}
+      {agreedEur !== null && fareEur !== agreedEur && (
+        <button
+          type="button"
+          className="quiet"
+          onClick={() => set({ fareEur: asTyped(agreedEur, language, 2) })}
+        >
+          {texts.completion.agreedFare(euros(agreedEur))}
+        </button>
+      )}
+      {split && split.clientEur > 0 && (
+        <strong className="well">{texts.collect(euros(split.clientEur))}</strong>
+      )}
+      <Field
+        name="dropoffAt"
+        type="datetime-local"
+        label={texts.completion.dropoffAt}
+        value={dropoff && `${dropoff.date}T${dropoff.time}`}
+        onValue={(at) =>
+          set({ dropoffAt: at && fromWallClock(at.slice(0, 10), at.slice(11, 16), job.timeZone) })
+        }
+        errors={errors}
+      />
+      <Field
+        name="notes"
+        label={texts.notes}
+        value={values.notes ?? ''}
+        onValue={(notes) => set({ notes })}
+        errors={errors}
+      />
+      {field('signedBy')}
+      <SignaturePad value={values.signature} onValue={(signature) => set({ signature })} />
+      {isStorageBroken && <Unsent jobId={job.id} />}
+      <button className="button primary huge">{texts.completion.submit}</button>
+      {!refused && (
+        <button type="button" className="quiet" onClick={onBack}>
+          {texts.back}
+        </button>
+      )}
+    </form>
   );
 }

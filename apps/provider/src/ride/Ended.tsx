@@ -6,6 +6,7 @@ import { CallCompany, Summary } from '../Facts';
 import { Messages } from '../Messages';
 import { useWords } from '../words';
 import { apiFile } from './device';
+import { LateRide } from './LateRide';
 import { Reply } from './Reply';
 import { Unsent } from './Unsent';
 
@@ -50,11 +51,12 @@ export function Ended({ view, isSent }: { view: LinkView; isSent: boolean }) {
       <div className="body">
         {clientEur > 0 && <strong>{texts.collect(euros(clientEur))}</strong>}
         <Unsent jobId={job.id} />
+        {isSent && <LateRide jobId={job.id} />}
         {isSent && job.completion && <RouteSheet jobId={job.id} className="button primary" />}
         <Messages view={view} />
         <Reply job={job} />
         <p className="muted">{texts.linkLasts}</p>
-        <CallCompany view={view} />
+        <CallCompany />
         {isSent && (
           <a className="button" href="../app/">
             {texts.claim}

@@ -1,3 +1,4 @@
+import { openingForm } from '@taxi/client/completion/opening-form';
 import { directionsUrl } from '@taxi/client/directions';
 import type { Intent } from '@taxi/client/queue/action';
 import { withPendingActions } from '@taxi/client/queue/overlay';
@@ -20,6 +21,7 @@ import { Ended, RouteSheet } from './Ended';
 import { Reply } from './Reply';
 import { Unsent } from './Unsent';
 import { usePosition } from './use-position';
+import { useSpareForm } from './use-spare-form';
 
 /** The second half of a double tap must not land on the next step. */
 const REST_MS = 1000;
@@ -39,7 +41,7 @@ function undoing(job: Job): Intent | null {
 }
 
 export function Ride({ view: served }: { view: LinkView }) {
-  const { texts } = useWords();
+  const { texts, language } = useWords();
   const queues = queuesOf(served.job.id);
   const { actions, form, isLoaded } = queues.state.use();
   const { job } = withPendingActions(served.job, actions, linkActor(served.job, served.job.driverId));
@@ -49,13 +51,36 @@ export function Ride({ view: served }: { view: LinkView }) {
   const [isRenaming, setRenaming] = useState(false);
   const [isCompleting = form?.isTouched, setCompleting] = useState<boolean>();
   useEffect(() => void scrollTo(0, 0), [job.status, isCompleting]);
+  useSpareForm(job);
   if (!isLoaded) return null;
 
   const step = nextStep(job.status);
   if (!step) return <Ended view={view} isSent={served.job.closedAt !== null} />;
   const refused = actions.find(({ state }) => state.is === 'refused');
-  if (step === 'completed' && (isCompleting || refused))
-    return <Completion job={job} refused={refused} here={here} onBack={() => setCompleting(false)} />;
+  if (step === 'completed' && (isCompleting || refused)) {
+    const opening = () =>
+      openingForm(job, {
+        now: clock.now(),
+        language,
+        // The page is off screen while its driver navigates, so it cannot measure the ride.
+        measure: null,
+        kept: form,
+        refused: refused?.intent.kind === 'completion' ? refused.intent.completion : undefined,
+      });
+    return (
+      <main>
+        <div className="body">
+          <Completion
+            job={job}
+            opening={opening}
+            refused={refused}
+            here={here}
+            onBack={() => setCompleting(false)}
+          />
+        </div>
+      </main>
+    );
+  }
 
   function tap(intent: Intent) {
     setResting(true);
@@ -117,7 +142,7 @@ export function Ride({ view: served }: { view: LinkView }) {
           {texts.changeDriver(job.driverName ?? '', job.vehiclePlate ?? '')}
         </button>
         <RouteSheet jobId={job.id} className="quiet" />
-        <CallCompany view={view} />
+        <CallCompany />
         <GiveUp job={job} />
       </div>
       <div className="next">

@@ -10,6 +10,8 @@ export function SignaturePad({ value, onValue }: { value: string; onValue: (path
   const { completion: texts } = useWords().texts;
   const ink = useRef<readonly InkPoint[]>([]);
   const [shown, show] = useState(value);
+  // A signature from before a reload cannot be added to, and a stray touch must not replace it.
+  const [isKept, setKept] = useState(Boolean(value));
 
   function draw({
     type,
@@ -34,6 +36,7 @@ export function SignaturePad({ value, onValue }: { value: string; onValue: (path
   function clear() {
     ink.current = [];
     show('');
+    setKept(false);
     onValue('');
   }
 
@@ -41,7 +44,7 @@ export function SignaturePad({ value, onValue }: { value: string; onValue: (path
     <div className="field">
       <span>{texts.signature}</span>
       <svg
-        className="pad"
+        className={isKept ? 'pad kept' : 'pad'}
         role="img"
         aria-label={texts.signature}
         viewBox={`0 0 ${width} ${width / 2}`}

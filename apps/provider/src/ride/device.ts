@@ -2,12 +2,11 @@ import { createApiClient } from '@taxi/client/http/client';
 import { createClock } from '@taxi/client/http/clock';
 import { createOutbox, type Outgoing } from '@taxi/client/outbox/outbox';
 import { createPingQueue } from '@taxi/client/pings/ping-queue';
-import { isPending, type Intent, type QueuedAction } from '@taxi/client/queue/action';
+import { isPending, type Intent, type QueuedAction, type TappedJob } from '@taxi/client/queue/action';
 import { createActionQueue } from '@taxi/client/queue/action-queue';
 import { createKeptForms, type KeptForm } from '@taxi/client/queue/kept-forms';
 import { storage } from '@taxi/client/storage/browser';
 import type { Point } from '@taxi/domain/common/geo';
-import type { Job } from '@taxi/domain/jobs/model';
 import { nanoid } from 'nanoid';
 import { API, keepJob, link, refresh, TOKEN } from '../link';
 import { createStore } from '../store';
@@ -66,7 +65,7 @@ function openQueues(jobId: string) {
   });
 
   /** Answers whether the tap is safely stored. */
-  async function tap(job: Job, intent: Intent, place?: Point): Promise<boolean> {
+  async function tap(job: TappedJob, intent: Intent, place?: Point): Promise<boolean> {
     const [{ status }] = await Promise.allSettled([actions.add(job, intent, place)]);
     state.set({ isStorageBroken: status === 'rejected' });
     return status === 'fulfilled';

@@ -1,5 +1,6 @@
 import '@taxi/client/no-eval';
 
+export { LateRide } from './LateRide';
 export { Ride } from './Ride';
 export { Unsent } from './Unsent';
 

@@ -40,6 +40,7 @@ export const en = {
     title: 'The company has cancelled this job',
     advice: 'Do not go to the pickup. If you had already set off, call the company about what it owes you.',
   },
+  lateRide: 'I drove the client: send my figures',
   offlineRide: 'No coverage. Carry on: your taps are kept on this phone.',
   setback: {
     offline: 'No connection. Try again when you have coverage.',

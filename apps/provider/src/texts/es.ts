@@ -26,6 +26,7 @@ export const es: typeof en = {
     title: 'La compañía ha cancelado este servicio',
     advice: 'No vayas a la recogida. Si ya habías salido, llama a la compañía para acordar el importe.',
   },
+  lateRide: 'He llevado al cliente: enviar el viaje',
   offlineRide: 'Sin cobertura. Sigue: lo que marques se guarda en este teléfono.',
   setback: {
     offline: 'No hay conexión. Inténtalo de nuevo cuando tengas cobertura.',

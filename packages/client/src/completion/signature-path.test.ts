@@ -14,8 +14,8 @@ test('a tall stroke is shrunk into the box in proportion, without its tremor', (
   expect(signed(touches)).toBe('M 250 6 L 250 6 L 350 194');
 });
 
-test('a lone touch is a dot, and no touch is no signature', () => {
-  expect(signed([{ x: 7, y: 9, startsStroke: true }])).toBe('M 300 100 L 300 100');
+test('neither a stray tap nor an empty pad is a signature', () => {
+  expect(signed([{ x: 7, y: 9, startsStroke: true }])).toBe('');
   expect(signed([])).toBe('');
 });
 

@@ -34,6 +34,8 @@ function spanOf(values: number[]) {
 
 /** Centres what was drawn, on a pad of any shape, in the box that the route sheet has for it. */
 export function fittedPath(ink: readonly InkPoint[]): string {
+  // Dots alone are stray taps, and would pass for the client's signature.
+  if (ink.length === 2 * ink.filter(({ startsStroke }) => startsStroke).length) return '';
   const { width, height } = SIGNATURE_BOX;
   const across = spanOf(ink.map(({ x }) => x));
   const down = spanOf(ink.map(({ y }) => y));

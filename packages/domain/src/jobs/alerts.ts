@@ -107,8 +107,8 @@ const KINDS = {
   },
   text_failed: {
     to: ['operators'],
-    en: 'An SMS did not reach the provider',
-    es: 'Un SMS no ha llegado al proveedor',
+    en: 'The provider has not been told: call them',
+    es: 'El proveedor no está avisado: llámalo',
   },
   still_waiting: { to: ['dispatchers'], en: 'A job is still waiting', es: 'Un servicio sigue esperando' },
   unanswered: { to: ['operators'], en: 'No answer from the provider', es: 'El proveedor no responde' },

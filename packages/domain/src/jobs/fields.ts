@@ -40,7 +40,7 @@ export const JOB_FIELDS: { [Name in keyof JobRecord]-?: Field<Name> } = {
   providerName: { blank: '', seenBy: 'both', editedBy: 'rules', personal: 'no' },
   providerTaxId: { blank: '', seenBy: 'both', editedBy: 'rules', personal: 'no' },
   timeZone: { blank: 'UTC', seenBy: 'both', editedBy: 'rules', personal: 'no' },
-  byLink: { blank: false, seenBy: 'both', editedBy: 'nobody', personal: 'no', isRare: true },
+  byLink: { blank: false, seenBy: 'both', editedBy: 'rules', personal: 'no', isRare: true },
 
   caseRef: { blank: '', seenBy: 'both', editedBy: 'requester', personal: 'no' },
   clientName: { blank: '', seenBy: 'both', editedBy: 'requester', personal: 'identity' },

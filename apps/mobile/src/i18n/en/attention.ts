@@ -2,7 +2,7 @@
 export const attention = {
   link_report: 'Late report from the provider',
   link_unsent: 'Link not sent',
-  text_failed: 'SMS not delivered',
+  text_failed: 'Provider not told',
   nobody_left: 'No provider left',
   needs_taxi: 'Has no taxi',
   late: 'Late',

@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const attention: Translation<typeof en> = {
   link_report: 'Parte tardío del proveedor',
   link_unsent: 'Enlace sin enviar',
-  text_failed: 'SMS no entregado',
+  text_failed: 'Proveedor sin avisar',
   nobody_left: 'No quedan proveedores',
   needs_taxi: 'Sin taxi',
   late: 'Con retraso',

@@ -1,4 +1,4 @@
-import { phoneNumbers } from '@taxi/domain/common/phone';
+import { internationalNumber, phoneNumbers } from '@taxi/domain/common/phone';
 import { Refusal } from '@taxi/domain/common/refusals';
 import { DAY, type Instant } from '@taxi/domain/common/time';
 import type { TextFailure } from '@taxi/domain/texts/outcomes';
@@ -13,15 +13,24 @@ const CALLABLE: PhoneNumberType[] = [...TEXTABLE, 'FIXED_LINE'];
 /** Courtesies stop at this share of a cap, so that a busy day leaves enough to wake someone at night. */
 const COURTESY_SHARE = 0.8;
 
+const numbersOf = (typed: string, types: PhoneNumberType[]) =>
+  phoneNumbers(typed)
+    .flatMap(({ international }) => parsePhoneNumberFromString(international ?? '') ?? [])
+    .filter((number) => types.some((type) => type === number.getType()));
+
+export const hasMobile = (typed: string): boolean => numbersOf(typed, TEXTABLE).length > 0;
+
+/** For WhatsApp: the first mobile in what was typed, or else its first number. */
+export const chatNumber = (typed: string): string | null =>
+  numbersOf(typed, TEXTABLE)[0]?.number ?? internationalNumber(typed);
+
 /** The first of the numbers in what was typed that may be texted or called. */
 export function allowedNumber(
   typed: string,
   isCall: boolean,
   countries: ReadonlySet<string>,
 ): { number: string } | TextFailure {
-  const usable = phoneNumbers(typed)
-    .flatMap(({ international }) => parsePhoneNumberFromString(international ?? '') ?? [])
-    .filter((number) => (isCall ? CALLABLE : TEXTABLE).some((type) => type === number.getType()));
+  const usable = numbersOf(typed, isCall ? CALLABLE : TEXTABLE);
   if (usable.length === 0) return 'bad_number';
   return usable.find(({ country }) => country && countries.has(country)) ?? 'country_not_allowed';
 }

@@ -9,6 +9,7 @@ import { type Limit, networkOf, spend } from '../../runtime/limits';
 import { hashSecret, newCode } from '../../runtime/secrets';
 import { addMember } from '../orgs';
 import { recordsOfCode, requireClaimant } from './codes';
+import { defineRelease } from './ended-jobs';
 import { defineHistoryMove } from './history';
 import { mergeListing } from './listing';
 import type { Unclaimed } from './records';
@@ -22,6 +23,7 @@ type Claim = Call<typeof claimsApi.claim> & { tx: Transaction };
 export function registerClaiming(context: Context): void {
   const { api, db, bus, config, tasks, organisations } = context;
   const moveHistory = defineHistoryMove(context);
+  const release = defineRelease(context);
 
   async function countTry({ caller, request, now }: Pick<Claim, 'caller' | 'request' | 'now'>) {
     requireClaimant(caller);
@@ -75,7 +77,10 @@ export function registerClaiming(context: Context): void {
       const to = actor?.orgId ?? (await adopt(call, records[0]));
       for (const { id: from, companyId } of records) {
         tx.afterCommit(() => bus.publish('changed', { topic: 'links', orgIds: [companyId, to] }));
-        if (from === to) continue;
+        if (from === to) {
+          await tasks.enqueue(tx, release({ companyId, providerId: to }));
+          continue;
+        }
         await mergeListing(tx, { companyId, from, to }, now);
         await tasks.enqueue(tx, moveHistory({ companyId, from, to }));
       }

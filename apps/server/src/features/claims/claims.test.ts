@@ -101,6 +101,23 @@ test('a newcomer in two directories claims both by one mailed code, and neither 
   expect([next.providerOrgId, Boolean(next.byLink)]).toEqual([first.id, false]);
 });
 
+test('after a claim, the company can no longer change the figures of a job that has ended', async () => {
+  const [paco, adopted, merged] = [await newcomer(), await listed(), await listed()];
+  for (const record of [adopted, merged]) {
+    const [past, riding] = [await done(record), await taken(record)];
+    await riding.drive('en_route');
+    await paco.call(claimsApi.claim, claiming(await handed(record), record));
+    await server.passTime(0);
+    for (const params of [past, await riding.drive(...RIDE.slice(1))]) {
+      const { version } = await record.company.call(jobsApi.get, { params });
+      const body = { version, fareEur: 1, reason: 'Too dear' };
+      expect(await record.company.refusal(jobsApi.editCompletion, { params, body })).toMatchObject({
+        code: 'forbidden',
+      });
+    }
+  }
+});
+
 test('a code is texted to the number on file however it is typed, and an unknown one gets the same answer', async () => {
   const [paco, record] = [await newcomer(), await listed({ phone: '956 11 22 33, 655.44.33.22' })];
   expect(await paco.refusal(claimsApi.requestCode, { body: { contact: '699 00 00 00' } })).toBeNull();

@@ -6,6 +6,7 @@ import { badFields, enforce, found } from '@taxi/domain/common/refusals';
 import { addMs, DAY, HOUR, type Instant, MINUTE } from '@taxi/domain/common/time';
 import { isPermitted, type Principal } from '@taxi/domain/orgs/access';
 import type { Context } from '../../context';
+import { chatNumber } from '../../core/texts/spending';
 import { isLinked } from '../../core/organisations';
 import type { Executor } from '../../db/database';
 import { expireRows } from '../../db/table-slices';
@@ -87,7 +88,7 @@ export function registerCodes({ api, db, config, clock, mailer, texts, backgroun
       const record = found(await own.where('record.id', '=', params.id).executeTakeFirst());
       const code = await issueCode(tx, [record], addMs(now, HANDED_CODE_MS));
       const message = handOverMessage(record.language, record.companyName, code, `${config.publicUrl}/app/`);
-      return { code, message, phone: internationalNumber(record.phone) };
+      return { code, message, phone: chatNumber(record.phone) };
     },
     { isConfidential: true, isVisible: ({ orgId }, id) => isLinked(db, orgId, id) },
   );

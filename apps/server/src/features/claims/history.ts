@@ -40,7 +40,8 @@ const MOVES = [
   `update location_pings set member_id = twin.id from members old join members twin using (user_id)
     where old.org_id = $1 and twin.org_id = $2 and member_id = old.id and job_id = any($3::uuid[])
       and at >= (select min(created_at) from jobs where id = any($3::uuid[]))`,
-  `update jobs set provider_org_id = $2, version = version + 1, driver_id = ${twinOf('driver_id')},
+  `update jobs set provider_org_id = $2, version = version + 1, by_link = by_link and closed_at is null,
+      driver_id = ${twinOf('driver_id')},
       vehicle_id = (select twin.id from vehicles old join vehicles twin using (plate_key)
         where old.id = vehicle_id and twin.org_id = $2)
     where id = any($3::uuid[])`,

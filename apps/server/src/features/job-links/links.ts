@@ -1,5 +1,5 @@
 import { jobLinksApi } from '@taxi/domain/api/job-links';
-import { internationalNumber, numberToDial } from '@taxi/domain/common/phone';
+import { numberToDial } from '@taxi/domain/common/phone';
 import { found } from '@taxi/domain/common/refusals';
 import { addMs, DAY } from '@taxi/domain/common/time';
 import { LINK_OUTLIVES_JOB_MS } from '@taxi/domain/job-links/reach';
@@ -12,6 +12,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { loadJob, visibleTo } from '../../core/jobs/queries';
 import { loadProfile } from '../../core/providers';
+import { chatNumber } from '../../core/texts/spending';
 import type { Executor } from '../../db/database';
 import { forEachSliceOf } from '../../db/table-slices';
 import { spend } from '../../runtime/limits';
@@ -63,7 +64,7 @@ export function registerLinks(context: Context): void {
       await jobs.commitIn(tx, [linkNews(call, job, 'shared')]);
       const { language, phone } = await providerContact(context, tx, job);
       const { text } = messageAbout(job, language, { kind: 'offer', url: link.url });
-      return { ...link, message: text, phone: internationalNumber(phone) };
+      return { ...link, message: text, phone: chatNumber(phone) };
     },
     { ...onJob, isConfidential: true },
   );

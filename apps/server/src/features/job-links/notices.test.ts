@@ -1,4 +1,5 @@
-import { jobsApi } from '@taxi/domain/api/jobs';
+import { jobLinksApi } from '@taxi/domain/api/job-links';
+import { alertsApi, jobsApi } from '@taxi/domain/api/jobs';
 import { SECOND } from '@taxi/domain/common/time';
 import { afterAll, expect, test } from 'vitest';
 import { advance, foundOrganisation } from '../../../test/builders';
@@ -39,4 +40,32 @@ test('a provider is texted its link, then what matters of the changes, and a can
 
   await advance(operator, job, 'cancelled', { reason: 'Repaired' });
   expect(await newTexts()).toEqual([expect.stringContaining('No vayas')]);
+});
+
+const alertsOf = async (operator) => (await operator.call(alertsApi.list)).items.map(({ kind }) => kind);
+
+test('a provider with a landline and an e-mail is only mailed, and nobody is alarmed', async () => {
+  const operator = await foundOrganisation(server, 'assistance');
+  await orderFrom(
+    operator,
+    await listProvider(operator, { phone: '956 111 222', email: 'fijo@example.com' }),
+  );
+  await server.passTime(SECOND);
+  await server.mailbox.next('fijo@example.com');
+  await server.passTime(40 * SECOND);
+  expect(await alertsOf(operator)).toEqual([]);
+});
+
+test('WhatsApp goes to the mobile among its numbers', async () => {
+  const operator = await foundOrganisation(server, 'assistance');
+  const job = await orderFrom(operator, await listProvider(operator, { phone: '956 111 222, 655 111 222' }));
+  expect((await operator.call(jobLinksApi.create, { params: job })).phone).toBe('+34655111222');
+});
+
+test('operators are alerted when a cancellation has no way to reach the provider', async () => {
+  const operator = await foundOrganisation(server, 'assistance');
+  const job = await takeAs(operator, await orderFrom(operator, await listProvider(operator)));
+  await advance(operator, job, 'cancelled', { reason: 'Repaired' });
+  await server.passTime(SECOND);
+  expect(await alertsOf(operator)).toEqual(['text_failed']);
 });

@@ -7,11 +7,13 @@ import type { JobRecord } from '@taxi/domain/jobs/model';
 import { isRerouted } from '@taxi/domain/jobs/stops';
 import type { Context } from '../../context';
 import { loadTimeline } from '../../core/jobs/queries';
+import { hasMobile } from '../../core/texts/spending';
 import { spend } from '../../runtime/limits';
 import { linkNews, makeLink, providerContact } from './links';
 import { messageAbout, type Notice } from './messages';
 
 type Kind = Notice['kind'];
+type Contact = Awaited<ReturnType<typeof providerContact>>;
 
 /** A company types the addresses itself, so its jobs must not be a way to send mail without end. */
 const MAILS_PER_COMPANY = { name: 'job mails', max: 1000, perMs: HOUR };
@@ -19,7 +21,7 @@ const TIME_TO_SEND_MS = 30 * SECOND;
 
 /** What a provider must hear of even with its page closed. */
 function noticeOf({ before, after, events }: JobChange): Kind | undefined {
-  if (!after.byLink) return undefined;
+  if (!(before ?? after).byLink) return undefined;
   if (!before) return 'offer';
   const isTheCompanys = events.some(({ actorRole }) => actorRole === 'operator');
   if (!isTheCompanys || !before.acceptedAt || before.closedAt) return undefined;
@@ -50,22 +52,34 @@ export function registerNotices(context: Context): void {
       },
     );
 
-  const mail = tasks.define<{ jobId: string; kind: Kind }>('job-links.mail', async ({ jobId, kind }) => {
-    const job = await jobs.load(jobId);
-    if (!job?.assistanceOrgId || (job.closedAt && kind !== 'cancelled')) return undefined;
-    const { email, language } = await providerContact(context, db, job);
-    if (!email) return undefined;
-    const news = (await mayMail(job.assistanceOrgId))
+  async function sendMail(job: JobRecord, companyId: string, kind: Kind, { email, language }: Contact) {
+    const news = (await mayMail(companyId))
       ? await mailer.deliver({ to: email, ...messageAbout(job, language, await withLink(kind, job)) })
       : 'over_limit';
-    await jobs.change(jobId, (current) => linkNews({ actor: null, now: clock.now() }, current, news));
-    return undefined;
-  });
+    await jobs.change(job.id, (current) => linkNews({ actor: null, now: clock.now() }, current, news));
+    return news === 'sent';
+  }
+
+  const isTexted = ({ phone, email }: Contact) => texts.isOn && (email ? hasMobile(phone) : phone !== '');
+
+  const mail = tasks.define<{ jobId: string; kind: Kind }>(
+    'job-links.mail',
+    async ({ jobId, kind }, { createdAt }) => {
+      const job = await jobs.load(jobId);
+      if (!job?.assistanceOrgId || (job.closedAt && kind !== 'cancelled')) return undefined;
+      const contact = await providerContact(context, db, job);
+      const isMailed = contact.email !== '' && (await sendMail(job, job.assistanceOrgId, kind, contact));
+      // Its driver may be on the way, with the page closed.
+      if (kind !== 'offer' && !isMailed && !isTexted(contact))
+        await alerts.raiseOnce('text_failed', job, createdAt);
+      return undefined;
+    },
+  );
 
   const textAbout = (kind: Kind) => async (job: JobRecord) => {
-    const { phone, language } = await providerContact(context, db, job);
-    const write = async () => messageAbout(job, language, await withLink(kind, job)).text;
-    return phone ? { to: phone, write } : undefined;
+    const contact = await providerContact(context, db, job);
+    const write = async () => messageAbout(job, contact.language, await withLink(kind, job)).text;
+    return isTexted(contact) ? { to: contact.phone, write } : undefined;
   };
   const text = {
     offer: texts.define('job_link', textAbout('offer')),

@@ -67,6 +67,7 @@ export const SYNONYMS = meanings({
   senora: 'sra',
   hermanos: 'hnos',
   francisco: 'fco',
+  frontera: 'fra ftra',
   puente: 'pte',
   puerta: 'pta',
   puerto: 'pto',

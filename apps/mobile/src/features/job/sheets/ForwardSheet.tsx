@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { router, useGlobalSearchParams } from 'expo-router';
 import Forward from 'lucide-react-native/icons/forward';
 import { useTranslation } from 'react-i18next';
 import { jobsApi } from '@taxi/domain/api/jobs';
@@ -18,6 +19,7 @@ import { useJobSummary } from '../use-job-summary';
 
 export function ForwardSheet({ job, onClose }: JobSheetProps) {
   const { t } = useTranslation(['job', 'directory']);
+  const shown = useGlobalSearchParams<{ job?: string; id?: string }>();
   const now = useInstant();
   const directory = useDirectory();
   const request = QuoteRequest.parse({ ...job, scheduledAt: job.scheduledAt > now ? job.scheduledAt : null });
@@ -27,7 +29,11 @@ export function ForwardSheet({ job, onClose }: JobSheetProps) {
 
   async function forward(providerOrgId: string) {
     const forwarded = await write(jobsApi.forward, { providerOrgId });
-    if (forwarded) toast.success(t('forward.done', { name: forwarded.providerName }));
+    if (!forwarded) return;
+    toast.success(t('forward.done', { name: forwarded.providerName }));
+    // Whoever had the job open goes on with the new one, which may need its link sent.
+    if (shown.job === job.id) router.setParams({ job: forwarded.id });
+    else if (shown.id === job.id) router.replace(`/jobs/${forwarded.id}`);
   }
 
   const hadIt = ({ providerOrgId }: { providerOrgId: string }) =>

@@ -213,6 +213,7 @@ test.each([
   ['CADIZ', '', 36.5],
   ['S. Sebastián de los Reyes', 'Madrid', 40.55],
   ['Jerez', '', 36.7],
+  ['Jerez de la Fra.', 'Cádiz', 36.7],
   ['Ejido, El', '', 36.8],
   ['Coruña (A)', '', 43.4],
   ['La Coruña', 'La Coruña', 43.4],
