@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import { messagesApi } from '@taxi/domain/api/messages';
 import { photosApi } from '@taxi/domain/api/photos';
 import { DAY } from '@taxi/domain/common/time';
+import { addVehicle, jobIn } from '../apps/server/test/builders';
 import { listProvider, orderFrom } from '../apps/server/test/job-links';
 import { smallJpeg } from '../apps/server/test/pictures';
 import { DESK, expect, expectAccessible, PHONE, test, type Team } from './support';
@@ -56,7 +57,13 @@ async function sceneFor(role: TourRole, world: World) {
   if (role === 'founder') return { who: await world.found('provider', 'Taxis Sur', 'Inés Mora') };
   const team = await world.team();
   await Promise.all([moveToMidday(team), world.join(team.operator, 'operator', 'Nuria Gil')]);
-  return { who: team[role], jobIds: await jobsInEachStatus(team) };
+  const jobIds = await jobsInEachStatus(team);
+  // A driver has only one ride under way at a time.
+  const driver = await world.join(team.dispatcher, 'driver', 'Iker Sanz');
+  jobIds.on_site = (
+    await jobIn({ ...team, driver, vehicle: await addVehicle(team.dispatcher) }, 'on_site')
+  ).id;
+  return { who: team[role], jobIds };
 }
 
 test.describe.configure({ timeout: 600_000 });

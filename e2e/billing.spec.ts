@@ -2,13 +2,11 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { routeSheetsApi } from '@taxi/domain/api/route-sheets';
 import readWorkbook from 'read-excel-file/node';
-import { tsImport } from 'tsx/esm/api';
 import { pdfPages, ride, setTariff } from '../apps/server/test/billing';
-import { webAppFolder } from '../apps/server/src/paths';
 import { buildWorld } from '../apps/server/test/builders';
 import { expect, PHONE, test } from './support';
-import { newWindow } from './support/browser';
 import { moveToMidday } from './support/midday';
+import { clockAt } from './support/server';
 
 const press = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).last().click();
@@ -129,29 +127,24 @@ test('a route sheet prints on one page, and the longest notes are neither cut no
 });
 
 test('a drop-off at 23:30 UTC on 31 January shows in February for Madrid and in January for the Canaries', async ({
-  browser,
+  ownServer,
+  open,
+  mailbox,
 }) => {
-  // This needs a server whose clock can be set. Playwright's own loader cannot import its JSON files.
-  const { startTestServer } = await tsImport('../apps/server/test/server.ts', import.meta.url);
-  const { addWebApp } = await tsImport('../apps/server/src/serving/web-app.ts', import.meta.url);
-  const server = await startTestServer({
-    beforeListening: ({ http }: { http: unknown }) => addWebApp(http, webAppFolder, null),
-  });
-  server.clock.set('2027-01-31T23:28:00Z');
+  const { url } = await ownServer({ RATE_LIMIT: '0', ...clockAt('2027-01-31T23:28:00Z') });
   for (const [timeZone, month, shown, toOtherMonth] of [
     ['Europe/Madrid', '2027-02', /^1 Feb 00:30/, 'Previous month'],
     ['Atlantic/Canary', '2027-01', /^31 Jan 23:30/, 'Next month'],
   ] as const) {
-    const world = await buildWorld(server, { timeZone });
+    const world = await buildWorld({ url, mailbox }, { timeZone });
     await ride(world, { dropoffAt: '2027-01-31T23:30:00Z' });
     // The reader's own time zone has no say.
-    const window = await newWindow(browser, server.url, world.operator.token, { timezoneId: 'Asia/Tokyo' });
-    const page = await window.newPage();
-    await page.goto(`/app/statements?month=${month}`);
+    const page = await open(world.operator, `/statements?month=${month}`, {
+      baseURL: url,
+      timezoneId: 'Asia/Tokyo',
+    });
     await expect(line(page, shown)).toBeVisible();
     await press(page, toOtherMonth);
     await expect(page.getByText(/^Nothing billed in/)).toBeVisible();
-    await window.close();
   }
-  await server.close();
 });

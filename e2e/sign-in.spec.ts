@@ -1,7 +1,6 @@
 import { authApi } from '@taxi/domain/api/auth';
 import { expect, newEmail, test } from './support';
 import { untilStored } from './support/coverage';
-import { startServer } from './support/server';
 import { signIn } from './support/sign-in';
 import { createWorld } from './support/world';
 
@@ -90,40 +89,38 @@ test('going back while founding a company asks before it drops what was typed', 
 });
 
 test('on a public server, a stranger is told how to get in, and a partner invite lets them', async ({
+  ownServer,
   open,
   mailbox,
 }) => {
-  const server = await startServer('serve', { SMTP_URL: mailbox.url, FOUNDERS: '@example.com' });
-  try {
-    const admin = await createWorld({ url: server.url, mailbox }).found('assistance', 'Ruta', 'Olga Prieto');
-    const page = await open(null, '/', { baseURL: server.url });
-    await page.getByLabel('E-mail').fill('ana@refused.example');
-    await page.keyboard.press('Enter');
-    await expect(page.getByLabel('E-mail')).toHaveAccessibleDescription(/refused to send/);
+  // With no DATABASE_URL, so that the embedded database meets a browser too.
+  const server = await ownServer({ FOUNDERS: '@example.com', DATABASE_URL: '' });
+  const admin = await createWorld({ url: server.url, mailbox }).found('assistance', 'Ruta', 'Olga Prieto');
+  const page = await open(null, '/', { baseURL: server.url });
+  await page.getByLabel('E-mail').fill('ana@refused.example');
+  await page.keyboard.press('Enter');
+  await expect(page.getByLabel('E-mail')).toHaveAccessibleDescription(/refused to send/);
 
-    const email = 'diego@taxis.example';
-    await page.getByLabel('E-mail').fill(email);
-    await page.keyboard.press('Enter');
-    await untilStored(page, email);
-    await page.reload();
-    await page.getByLabel('Code').fill(await mailbox.nextCode(email));
-    await expect(page.getByText('This server is by invitation')).toBeVisible();
+  const email = 'diego@taxis.example';
+  await page.getByLabel('E-mail').fill(email);
+  await page.keyboard.press('Enter');
+  await untilStored(page, email);
+  await page.reload();
+  await page.getByLabel('Code').fill(await mailbox.nextCode(email));
+  await expect(page.getByText('This server is by invitation')).toBeVisible();
 
-    const desk = await open(null, '/team?tab=links', { baseURL: server.url });
-    await signIn(desk, mailbox, admin.email);
-    await desk.getByRole('button', { name: 'Invite a partner' }).click();
-    await desk.getByLabel('E-mail').fill(email);
-    await desk.keyboard.press('Enter');
-    await expect(desk.getByRole('dialog', { name: 'Invite sent' })).toBeVisible();
+  const desk = await open(null, '/team?tab=links', { baseURL: server.url });
+  await signIn(desk, mailbox, admin.email);
+  await desk.getByRole('button', { name: 'Invite a partner' }).click();
+  await desk.getByLabel('E-mail').fill(email);
+  await desk.keyboard.press('Enter');
+  await expect(desk.getByRole('dialog', { name: 'Invite sent' })).toBeVisible();
 
-    await page.getByRole('button', { name: 'Check again' }).click();
-    await page.getByRole('button', { name: /^Taxi provider/ }).click();
-    await page.getByLabel('Company name').fill('Taxis Sur');
-    await page.getByLabel('Tax ID').fill('B12345674');
-    await page.getByLabel('Your name').fill('Diego Sanz');
-    await page.getByRole('button', { name: 'Create company' }).click();
-    await expect(desk.getByText('Taxis Sur')).toBeVisible();
-  } finally {
-    await server.stop();
-  }
+  await page.getByRole('button', { name: 'Check again' }).click();
+  await page.getByRole('button', { name: /^Taxi provider/ }).click();
+  await page.getByLabel('Company name').fill('Taxis Sur');
+  await page.getByLabel('Tax ID').fill('B12345674');
+  await page.getByLabel('Your name').fill('Diego Sanz');
+  await page.getByRole('button', { name: 'Create company' }).click();
+  await expect(desk.getByText('Taxis Sur')).toBeVisible();
 });

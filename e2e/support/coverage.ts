@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { startRelay } from '../../apps/server/test/tcp-relay';
-import { PHONE, TOKEN_KEY } from './browser';
+import { PHONE } from './browser';
 import type { Open } from './index';
 
 /**
@@ -14,13 +14,7 @@ export async function openOnLine(
   options: Parameters<Open>[2] = PHONE,
 ) {
   const line = await startRelay(who.url);
-  const { origin } = new URL(line.url);
-  const localStorage = [{ name: TOKEN_KEY, value: who.token }];
-  const page = await open(who, path, {
-    ...options,
-    baseURL: origin,
-    storageState: { cookies: [], origins: [{ origin, localStorage }] },
-  });
+  const page = await open(who, path, { ...options, baseURL: new URL(line.url).origin });
   page.context().on('close', line.close);
   return { page, line };
 }

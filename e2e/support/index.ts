@@ -29,13 +29,20 @@ export type Open = (
   options?: WindowOptions,
 ) => Promise<Page>;
 
+interface TestFixtures {
+  team: Team;
+  open: Open;
+  /** Starts a server with other settings, for this test alone. */
+  ownServer: (settings: Record<string, string>) => Promise<RunningServer>;
+}
+
 interface WorkerFixtures {
   mailbox: Mailbox;
   server: RunningServer;
   world: World;
 }
 
-export const test = base.extend<{ team: Team; open: Open }, WorkerFixtures>({
+export const test = base.extend<TestFixtures, WorkerFixtures>({
   mailbox: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
@@ -63,13 +70,21 @@ export const test = base.extend<{ team: Team; open: Open }, WorkerFixtures>({
 
   team: async ({ world }, use) => use(await world.team()),
 
+  ownServer: async ({ mailbox }, use) => {
+    let server: RunningServer | undefined;
+    await use(
+      async (settings) => (server = await startServer('serve', { SMTP_URL: mailbox.url, ...settings })),
+    );
+    await server?.stop();
+  },
+
   open: async ({ browser, server }, use) => {
     const windows: BrowserContext[] = [];
     const faults: string[] = [];
 
     await use(async (who, path = '/', { prepare, drawsMaps, ...options } = {}) => {
       // What is still fading in or gliding cannot be clicked or have its contrast measured reliably.
-      const window = await newWindow(browser, server.url, who?.token, {
+      const window = await newWindow(browser, options.baseURL ?? server.url, who?.token, {
         reducedMotion: 'reduce',
         ...options,
       });

@@ -63,3 +63,8 @@ export async function startServer(
     },
   };
 }
+
+/** Settings for a server whose clock stands still at that instant. */
+export const clockAt = (instant: string) => ({
+  NODE_OPTIONS: `--import=data:text/javascript,Date.now=()=>${Date.parse(instant)}`,
+});

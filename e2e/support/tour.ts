@@ -35,15 +35,9 @@ export const TOUR: Record<TourRole, Record<string, Stop>> = {
     pin: { path: '/requests/new', fill: { Pickup: 'toledo' }, press: ['Place a pin'], drawsMaps: true },
     job: {
       path: '/jobs/{accepted}',
-      press: [
-        'Passenger link',
-        'Cancel job',
-        'The client has moved',
-        'Agree a price',
-        'Change owner',
-        'Internal note',
-      ],
+      press: ['Passenger link', 'Cancel job', 'Agree a price', 'Change owner', 'Internal note'],
     },
+    'job-on-site': { path: '/jobs/{on_site}', press: ['The client has moved'] },
     'job-by-link': { path: '/jobs/{by_link}', press: ['They accept by phone'] },
     'job-completed': { path: '/jobs/{completed}', press: ['Complaint', /^Photo 1/] },
     'edit-request': { path: '/jobs/{accepted}/edit' },
@@ -84,7 +78,7 @@ export const TOUR: Record<TourRole, Record<string, Stop>> = {
     vehicles: { path: '/team?tab=vehicles', press: ['Add vehicle'] },
     settings: {
       path: '/settings',
-      press: ['Change area and hours', /^Erase a client/, /^(Shortcuts|More)$/],
+      press: [/^Change area and hours/, /^Erase a client/, /^(Shortcuts|More)$/],
     },
   },
   driver: {
@@ -100,7 +94,7 @@ export const TOUR: Record<TourRole, Record<string, Stop>> = {
 
 /** Waits until the screen has its title and nothing in view is still loading. */
 export async function settled(page: Page) {
-  await expect(page).toHaveTitle(/ · /);
+  await page.waitForFunction(() => document.title.includes(' · '));
   await page.waitForFunction(() =>
     [...document.querySelectorAll('[role=progressbar], [aria-busy=true]')].every(
       (busy) => !busy.checkVisibility() || busy.getBoundingClientRect().top > innerHeight,
