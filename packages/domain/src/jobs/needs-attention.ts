@@ -109,6 +109,19 @@ export const jobsNamedIn = ({ alerts, flagged }: Omit<DeskFacts, 'fleet'>): Set<
     ...RULES.flatMap(([reason]) => flagged[reason] ?? []),
   ]);
 
+type Timing = Pick<Case, 'urgency' | 'isLater'> & { now: Instant; due: string };
+const timings = new WeakMap<Job, Timing>();
+
+/** A desk asks about every job whenever one changes, and reading their times again is most of that work. */
+function timingOf(job: Job, now: Instant): Timing {
+  const known = timings.get(job);
+  if (known?.now === now) return known;
+  const due = `${arrivalDueAt(job)} ${job.id}`;
+  const timing = { now, due, urgency: urgencyOf(job, now), isLater: isForLater(job, now) };
+  timings.set(job, timing);
+  return timing;
+}
+
 /** The jobs that need this desk, most urgent first, each with its most pressing reason and one next action. */
 export function needsAttention(actor: Actor, jobs: Job[], facts: DeskFacts, now: Instant): Attention[] {
   const desk = actor.role;
@@ -130,7 +143,8 @@ export function needsAttention(actor: Actor, jobs: Job[], facts: DeskFacts, now:
       const held = heldByVehicle.get(job.vehicleId) ?? [];
       const stranding = desk === 'dispatcher' ? strandedBy(job, { ...facts.fleet, held }, now) : null;
       const may = (action: JobAction) => mayDo(actor, job, action, now);
-      const given = { job, may, stranding, urgency: urgencyOf(job, now), isLater: isForLater(job, now) };
+      const { urgency, isLater, due } = timingOf(job, now);
+      const given = { job, may, stranding, urgency, isLater };
       const rank = rules.findIndex(({ when, ids }) => ids.has(job.id) || when?.(given));
       const rule = rules[rank];
       if (!rule) return [];
@@ -143,7 +157,7 @@ export function needsAttention(actor: Actor, jobs: Job[], facts: DeskFacts, now:
         action: isPossible ? wanted : 'open',
         isAlsoUnread: rule.reason !== 'unread_message' && unread.has(job.id),
       };
-      return { row, rank, due: `${arrivalDueAt(job)} ${job.id}` };
+      return { row, rank, due };
     })
     .sort((a, b) => a.rank - b.rank || (a.due < b.due ? -1 : 1))
     .map(({ row }) => row);

@@ -4,7 +4,7 @@ import type { Job } from '@taxi/domain/jobs/model';
 import { type Clash, clashWith, plannedDriverId, planOf, slotOf } from '@taxi/domain/jobs/plan';
 import { useJobFormat } from '@/i18n/use-format';
 import { now, useJobsWhere } from '@/sync';
-import { Banner } from '@/ui';
+import { Banner, Column } from '@/ui';
 
 /** For any driver, what they already have that would keep them from this job. */
 export function useClashes(job: Job) {
@@ -25,6 +25,9 @@ export function useClashText({ kind, other }: Clash) {
   });
 }
 
+/** For a sheet's footer: under a long list of drivers it would be out of sight. */
 export const ClashBanner = ({ clash }: { clash: Clash }) => (
-  <Banner tone="warning" message={useClashText(clash)} />
+  <Column style={{ width: '100%' }}>
+    <Banner tone="warning" message={useClashText(clash)} />
+  </Column>
 );

@@ -34,12 +34,13 @@ import { VehicleOptions } from './VehicleOptions';
 export function AssignSheet({ job, onClose }: JobSheetProps) {
   const { t } = useTranslation(['job', 'dispatch']);
   const { isWide } = useLayout();
-  const describeDriver = useDriverDescription(job);
+  const clashOf = useBookingClashes(job);
+  const describeDriver = useDriverDescription(job, clashOf);
   const Pair = isWide ? Row : Column;
   const { options, driver, vehicle, minutes, isWriting, assign, chooseDriver, chooseVehicle, chooseMinutes } =
     useAssignment(job, onClose);
   const [isSettingDuty, setSettingDuty] = useState(false);
-  const clash = useClashes(job)(driver?.id);
+  const clash = clashOf(driver?.id);
 
   const keepsDriver = driver?.id === job.driverId;
   const changesOnlyCar = keepsDriver && vehicle?.id !== job.vehicleId;
@@ -63,6 +64,7 @@ export function AssignSheet({ job, onClose }: JobSheetProps) {
       onClose={onClose}
       footer={
         <>
+          {clash && <ClashBanner clash={clash} />}
           {isWide ? (
             pencilIn
           ) : (
@@ -127,7 +129,6 @@ export function AssignSheet({ job, onClose }: JobSheetProps) {
                 />
               </Column>
             </Pair>
-            {clash && (isBooking(job) || isBooking(clash.other)) && <ClashBanner clash={clash} />}
             {!isBooking(job) && <ArrivalChips optional minutes={minutes} onChange={chooseMinutes} />}
           </>
         )}
@@ -139,8 +140,17 @@ export function AssignSheet({ job, onClose }: JobSheetProps) {
   );
 }
 
-function useDriverDescription(job: Job) {
-  const { t } = useTranslation(['job', 'roads']);
+/** Two calls for now are simply driven one after the other. */
+function useBookingClashes(job: Job) {
+  const clashOf = useClashes(job);
+  return (driverId?: string) => {
+    const clash = clashOf(driverId);
+    return clash && (isBooking(job) || isBooking(clash.other)) ? clash : null;
+  };
+}
+
+function useDriverDescription(job: Job, clashOf: ReturnType<typeof useBookingClashes>) {
+  const { t } = useTranslation(['job', 'roads', 'plan']);
   const format = useFormat();
   const { isDesk } = useLayout();
   const unreachable = useUnreachable();
@@ -158,7 +168,7 @@ function useDriverDescription(job: Job) {
         !isDesk && note,
         distance,
         roadMin !== null && t('roads:byRoad', { duration: format.duration(roadMin) }),
-        load,
+        clashOf(id) ? t('plan:clash.would') : load,
         obstacle,
       ]
         .filter(Boolean)

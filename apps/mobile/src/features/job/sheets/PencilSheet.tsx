@@ -26,6 +26,7 @@ export function PencilSheet({ job, onClose }: JobSheetProps) {
       onClose={onClose}
       footer={
         <>
+          {clash && <ClashBanner clash={clash} />}
           {job.pencilledDriverId && (
             <Button label={t('pencil.rubOut')} onPress={() => write(jobsApi.pencil, { driverId: null })} />
           )}
@@ -61,7 +62,6 @@ export function PencilSheet({ job, onClose }: JobSheetProps) {
           />
         )}
       </QueryPart>
-      {clash && <ClashBanner clash={clash} />}
     </Sheet>
   );
 }
