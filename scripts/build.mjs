@@ -9,7 +9,7 @@ import { progress, projectRoot, setUpStep } from './run.mjs';
 
 const COMMON_SOURCES = ['package.json', 'package-lock.json', 'scripts/build.mjs', 'packages'];
 const NOT_SOURCE =
-  /^(\.|(node_modules|dist|test|android|ios|expo-env\.d\.ts|maplibre-gl-worker\.mjs|outline)$)|\.test\.tsx?$/;
+  /^(\.|(node_modules|dist|test|android|ios|expo-env\.d\.ts|maplibre-gl.*|outline)$)|\.test\.tsx?$/;
 const COMPRESSIBLE = /\.(m?js|css|json|webmanifest|svg|ttf|otf|ico)$/;
 
 /** @returns {string[]} */

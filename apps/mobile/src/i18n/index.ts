@@ -1,7 +1,7 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import * as en from './en';
-import * as es from './es';
+import type * as en from './en';
+import { firstTexts } from './first-texts';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -10,14 +10,13 @@ declare module 'i18next' {
   }
 }
 
-export const catalogues = { en, es };
-export type Language = keyof typeof catalogues;
+export type Language = keyof typeof firstTexts;
 
 /** Components use `useTranslation(namespace)`; other code calls `i18n.t('namespace:key')`. */
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: { en: { ...en }, es: { ...es } },
+  resources: firstTexts,
   lng: 'en',
   fallbackLng: 'en',
   defaultNS: 'common',

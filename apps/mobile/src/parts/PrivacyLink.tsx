@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/i18n/use-language';
 import { openLink } from '@/platform/links';
-import { useServerAddress } from '@/sync';
-import { Button, type ButtonProps } from '@/ui';
+import { useServerAddress } from '@/sync/session/hooks';
+import { Button, type ButtonProps } from '@/ui/controls/Button';
 
 /** Opens the server's privacy notice in the browser. */
 export function PrivacyLink({ variant }: Pick<ButtonProps, 'variant'>) {

@@ -4,7 +4,11 @@ import Signpost from 'lucide-react-native/icons/signpost';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { errorText } from '@/i18n/error-text';
-import { Button, EmptyState, makeStyles, Row, useDocumentTitle } from '@/ui';
+import { Button } from '@/ui/controls/Button';
+import { EmptyState } from '@/ui/feedback/states';
+import { useDocumentTitle } from '@/ui/layout/document-title';
+import { Row } from '@/ui/layout/stacks';
+import { makeStyles } from '@/ui/theme/theme';
 
 export function NotFoundScreen() {
   const { t } = useTranslation('shell');

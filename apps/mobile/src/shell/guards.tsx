@@ -1,7 +1,7 @@
 import { Redirect, useLocalSearchParams, usePathname } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { noteStartAt } from '@/features/desk/StartAtAttention';
-import { useSession } from '@/sync';
+import { useSession } from '@/sync/session/hooks';
 import { homeOf, mayOpen } from './screen-access';
 
 const PATH_IN_APP = /^(\/[\w-]+)+$/;

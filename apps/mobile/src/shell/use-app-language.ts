@@ -2,7 +2,7 @@ import { useLayoutEffect } from 'react';
 import { Platform } from 'react-native';
 import { getLocales } from 'react-native-localize';
 import { i18n, type Language } from '@/i18n';
-import { useSession } from '@/sync';
+import { useSession } from '@/sync/session/hooks';
 import { usePreferences } from '@/ui/theme/preferences';
 
 /** Someone whose phone is in Catalan, Galician or Basque reads Spanish more readily than English. */

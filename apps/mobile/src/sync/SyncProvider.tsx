@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { i18n } from '@/i18n';
 import { installForOffline, protectStorage } from '@/platform/offline-install';
-import { toast } from '@/ui';
+import { toast } from '@/ui/feedback/toaster';
 import { scopeOf } from './account';
 import { queryClient } from './cache/query-client';
 import { currentMe, restoreFromDevice, session, signedIn } from './device';

@@ -3,8 +3,14 @@ import { authApi } from '@taxi/domain/api/auth';
 import { Code, CODE_LENGTH } from '@taxi/domain/common/fields';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/i18n/use-language';
-import { api, signIn } from '@/sync';
-import { Button, Column, makeStyles, TextField, toast, toastError, useSubmit, useZodForm } from '@/ui';
+import { api, session } from '@/sync/device';
+import { Button } from '@/ui/controls/Button';
+import { toastError } from '@/ui/feedback/toast-error';
+import { toast } from '@/ui/feedback/toaster';
+import { TextField } from '@/ui/form/fields';
+import { useSubmit, useZodForm } from '@/ui/form/use-zod-form';
+import { Column } from '@/ui/layout/stacks';
+import { makeStyles } from '@/ui/theme/theme';
 import { awaitCode, stopAwaitingCode } from './awaited-code';
 
 export function CodeForm({ email }: { email: string }) {
@@ -15,7 +21,7 @@ export function CodeForm({ email }: { email: string }) {
   const { submit, isSubmitting, field } = useSubmit(
     form,
     async (body) => {
-      await signIn((await api(authApi.signIn, { body })).token);
+      await session.signIn((await api(authApi.signIn, { body })).token);
       stopAwaitingCode();
     },
     { wrong_code: 'code', rate_limited: 'code' },

@@ -2,8 +2,13 @@ import { authApi } from '@taxi/domain/api/auth';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/i18n/use-language';
-import { api, hasCode } from '@/sync';
-import { Button, Column, TextField, useLayout, useSubmit, useZodForm } from '@/ui';
+import { api } from '@/sync/device';
+import { hasCode } from '@taxi/client/http/api-error';
+import { Button } from '@/ui/controls/Button';
+import { TextField } from '@/ui/form/fields';
+import { useSubmit, useZodForm } from '@/ui/form/use-zod-form';
+import { Column } from '@/ui/layout/stacks';
+import { useLayout } from '@/ui/theme/theme';
 import { awaitCode } from './awaited-code';
 
 export function EmailForm({ email }: { email: string }) {

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { LANGUAGES, useLanguage } from '@/i18n/use-language';
 import type { Language } from '@/i18n';
-import { currentMe, updateMe } from '@/sync';
-import { ChipGroup, toastError } from '@/ui';
+import { currentMe } from '@/sync/device';
+import { updateMe } from '@/sync/session/commands';
+import { ChipGroup } from '@/ui/controls/Chip';
+import { toastError } from '@/ui/feedback/toast-error';
 import { setPreferences } from '@/ui/theme/preferences';
 
 /** The account keeps the language too, since mail and push messages are written in it. */

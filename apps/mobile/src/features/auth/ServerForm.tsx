@@ -1,8 +1,11 @@
 import { text } from '@taxi/domain/common/fields';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { setServerAddress } from '@/sync';
-import { Button, Column, TextField, useSubmit, useZodForm } from '@/ui';
+import { setServerAddress } from '@/sync/session/commands';
+import { Button } from '@/ui/controls/Button';
+import { TextField } from '@/ui/form/fields';
+import { useSubmit, useZodForm } from '@/ui/form/use-zod-form';
+import { Column } from '@/ui/layout/stacks';
 
 const ServerChoice = z.object({ address: text(300) });
 

@@ -1,8 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PrivacyLink } from '@/parts/PrivacyLink';
-import { useServerAddress, useSession } from '@/sync';
-import { Banner, Button, Column, ListRow, Text } from '@/ui';
+import { useServerAddress, useSession } from '@/sync/session/hooks';
+import { Button } from '@/ui/controls/Button';
+import { ListRow } from '@/ui/controls/rows';
+import { Text } from '@/ui/display/Text';
+import { Banner } from '@/ui/feedback/Banner';
+import { Column } from '@/ui/layout/stacks';
 import { stopAwaitingCode, useAwaitedCode } from './awaited-code';
 import { CodeForm } from './CodeForm';
 import { DemoRoles } from './DemoRoles';

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { space, useTheme } from '@/ui';
+import { useTheme } from '@/ui/theme/theme';
+import { space } from '@/ui/theme/tokens';
 
 const WIDTH = 480;
 const HEIGHT = 176;

@@ -2,16 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  Chequer,
-  Column,
-  makeStyles,
-  Text,
-  ThemeProvider,
-  useDocumentTitle,
-  useLayout,
-  Wordmark,
-} from '@/ui';
+import { Chequer } from '@/ui/display/Chequer';
+import { Text } from '@/ui/display/Text';
+import { Wordmark } from '@/ui/display/Wordmark';
+import { useDocumentTitle } from '@/ui/layout/document-title';
+import { Column } from '@/ui/layout/stacks';
+import { makeStyles, ThemeProvider, useLayout } from '@/ui/theme/theme';
 import { TaxiDrawing } from './TaxiDrawing';
 
 interface WelcomeLayoutProps {

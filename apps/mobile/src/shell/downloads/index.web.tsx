@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { create } from 'zustand';
 import type { Role } from '@taxi/domain/orgs/model';
-import { useSession } from '@/sync';
+import { useSession } from '@/sync/session/hooks';
 import { livery } from '@/ui/theme/tokens';
 import { NotDownloadedScreen } from '../fallbacks';
 
@@ -23,8 +23,10 @@ const NEEDS: Record<Role | 'newcomer', Download[]> = {
 
 const useArrived = create<Partial<Record<Download, Record<string, ComponentType>>>>(() => ({}));
 
-const fetchDownload = async (download: Download) =>
-  useArrived.setState({ [download]: await DOWNLOADS[download]() });
+async function fetchDownload(download: Download) {
+  const [components] = await Promise.all([DOWNLOADS[download](), import('./texts')]);
+  useArrived.setState({ [download]: components });
+}
 
 export function downloaded(download: Download, name: string) {
   return (props: object) => <Downloaded download={download} name={name} props={props} />;

@@ -1,7 +1,7 @@
 import type { Endpoint, RequestOf } from '@taxi/domain/api/endpoint';
 import type { Job } from '@taxi/domain/jobs/model';
 import { useState } from 'react';
-import { toastError } from '@/ui';
+import { toastError } from '@/ui/feedback/toast-error';
 import { refetchAfterChange } from '../cache/query-client';
 import { api } from '../device';
 import { isConflict } from '@taxi/client/http/api-error';

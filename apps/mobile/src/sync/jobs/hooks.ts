@@ -8,7 +8,7 @@ import { usePendingOn } from '../queue/hooks';
 import { withPendingActions, type TimelineEvent } from '@taxi/client/queue/overlay';
 import { useMember } from '../session/hooks';
 import { jobStore } from './app-jobs';
-import { openView } from './open-views';
+import { sharedOpenView } from './open-views';
 import { isNarrowed, jobListQuery, openJobsQuery, timelineQuery } from './queries';
 
 /** Jobs as the server has them, with this device's pending actions on top. */
@@ -26,7 +26,7 @@ export function useJobs(filter: JobFilter = {}) {
   const serverJobs = useStore(
     jobStore.state,
     useShallow(({ jobs }) => {
-      if (isOpenView) return open.data && openView([...jobs.values()], filter);
+      if (isOpenView) return open.data && sharedOpenView(jobs, filter);
       const ids = list.data?.pages.flatMap((page) => page.ids);
       return ids && [...new Set(ids)].flatMap((id) => jobs.get(id) ?? []);
     }),

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { i18n } from '@/i18n';
-import { toast, toastError } from '@/ui';
+import { toastError } from '@/ui/feedback/toast-error';
+import { toast } from '@/ui/feedback/toaster';
 import type { QueuedAction } from '@taxi/client/queue/action';
 import type { Verdict } from '@taxi/client/queue/delivery';
 

@@ -1,13 +1,13 @@
 import { locator } from '@/platform/location';
 import { storage } from '@/platform/storage';
-import { correctedTime, enqueuePing } from '@/sync';
-import { currentAccount, session } from '@/sync/device';
+import { enqueuePing } from '@/sync/queue/commands';
+import { clock, currentAccount, session } from '@/sync/device';
 import { createRecorder } from './recorder';
 import { noteFixForTrial } from './trial';
 
 export const recorder = createRecorder({
   storage,
-  correct: (deviceTime) => Date.parse(correctedTime(deviceTime)),
+  correct: (deviceTime) => Date.parse(clock.correct(deviceTime)),
   sendPings: (pings, waitMs) => Promise.all(pings.map((ping) => enqueuePing(ping, waitMs))),
   stopTracking: locator.stopTracking,
 });

@@ -1,7 +1,6 @@
 import type { Point } from '@taxi/domain/common/geo';
 import type { FeatureCollection } from 'geojson';
 import { Map as MapLibre, ScaleControl, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
-import 'maplibre-gl/dist/maplibre-gl.css';
 import './controls.css';
 import { boundsOf, OUTLINE_SPAN, STREET_SPAN } from '../bounds';
 import { glide } from '../glide';
@@ -18,9 +17,8 @@ import {
   markerFeatures,
   MARKERS,
 } from './overlay';
+import { PUBLIC_URL } from './public-files';
 
-// metro.config.js puts the worker and the outline there.
-const PUBLIC_URL = `${location.origin}${process.env.EXPO_BASE_URL}`;
 setWorkerUrl(`${PUBLIC_URL}/maplibre-gl-worker.mjs`);
 
 const STYLE_TIMEOUT_MS = 8000;

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import type { MapPalette } from '../palette';
 import type { MapProps } from '../types';
 import type { MapEngine } from './engine';
+import { loadMapStyles } from './public-files';
 
 const nextPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
 /** MapLibre is a third of the app's weight, so it is fetched when a map is first shown. */
-const loadPool = () => import('./engine-pool');
+const loadPool = () => Promise.all([import('./engine-pool'), loadMapStyles()]).then(([pool]) => pool);
 
 /** Opens a map in `container`, once the screen around it is on show. */
 export function useEngine(props: MapProps, palette: MapPalette) {

@@ -1,0 +1,1 @@
+export { catalogues as firstTexts } from './catalogues';
