@@ -42,6 +42,6 @@ test('every singular has its plural', () => {
 test('plurals work without Intl.PluralRules, which phones lack', async () => {
   vi.stubGlobal('Intl', { NumberFormat: Intl.NumberFormat, DateTimeFormat: Intl.DateTimeFormat });
   vi.resetModules();
-  const t = (await import('./catalogues')).i18n.getFixedT('es');
+  const t = (await import('./index')).i18n.getFixedT('es');
   expect([0, 1, 4].map((count) => t('seats', { count }))).toEqual(['0 plazas', '1 plaza', '4 plazas']);
 });
