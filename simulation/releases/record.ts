@@ -9,7 +9,9 @@ import { brotliCompressSync, constants } from 'node:zlib';
 import { authApi } from '@taxi/domain/api/auth';
 import { statementsApi } from '@taxi/domain/api/billing';
 import { jobsApi } from '@taxi/domain/api/jobs';
+import { messagesApi } from '@taxi/domain/api/messages';
 import { apiKeysApi } from '@taxi/domain/api/partners';
+import { photosApi } from '@taxi/domain/api/photos';
 import { trackingApi } from '@taxi/domain/api/tracking';
 import { MINUTE } from '@taxi/domain/common/time';
 import { JobStatus } from '@taxi/domain/jobs/status';
@@ -28,6 +30,8 @@ import { migrations } from '../../apps/server/src/db/migrations';
 import { openPostgres } from '../../apps/server/src/db/postgres';
 import { ride, setTariff, statementOf } from '../../apps/server/test/billing';
 import * as build from '../../apps/server/test/builders';
+import { holderOfLink, listProvider, orderFrom, takeAs } from '../../apps/server/test/job-links';
+import { smallJpeg } from '../../apps/server/test/pictures';
 import { startPostgres } from '../../apps/server/test/postgres-cluster';
 import { createTestClock, startTestServer } from '../../apps/server/test/server';
 import { version } from '../../package.json';
@@ -75,6 +79,13 @@ const underWay = await build.jobIn(world, 'en_route');
 const { key } = await operator.call(apiKeysApi.create, { body: { name: 'Claims' } });
 const { token: tracking } = await operator.call(trackingApi.createLink, { params: { id: underWay.id } });
 
+const listed = await listProvider(operator);
+const byLink = await orderFrom(operator, listed);
+await takeAs(await holderOfLink(operator, byLink), byLink);
+const params = { id: underWay.id };
+await operator.call(messagesApi.write, { params, body: { text: 'Espera en el bar', shared: true } });
+await dispatcher.call(photosApi.add, { params, body: await smallJpeg() });
+
 const { driver } = world;
 const tokenStore = { read: () => Promise.resolve(null), write: async () => {}, clear: async () => {} };
 const fetchMe = () => driver.call(authApi.me);
@@ -112,7 +123,12 @@ for (const { typed, ...draft } of drafts)
 
 const { items } = await operator.call(jobsApi.list);
 const answers: Record<string, unknown> = {};
-for (const path of ['/me', '/members', '/links', '/tariffs', ...items.map((job) => `/jobs/${job.id}`)]) {
+const paths = [
+...['/me', '/members', '/links', '/tariffs', '/providers'],
+...items.map((job) => `/jobs/${job.id}`),
+...['messages', 'photos'].map((part) => `/jobs/${underWay.id}/${part}`),
+];
+for (const path of paths) {
   const response = await fetch(server.url + path, { headers: { authorization: `Bearer ${operator.token}` } });
   answers[path] = await response.json();
 }
