@@ -22,10 +22,14 @@ export class Network {
   /** One attempt; undefined when no whole answer came. */
   async attempt(method: string, path: string, headers: Record<string, string>, body?: unknown) {
     const signal = AbortSignal.timeout(ATTEMPT_TIMEOUT_MS);
+    const isPhoto = body instanceof Uint8Array;
     const answer = await fetch(this.nextUrl() + path, {
       method,
-      headers: { ...headers, ...(body !== undefined && { 'content-type': 'application/json' }) },
-      body: JSON.stringify(body),
+      headers: {
+        ...headers,
+        ...(body !== undefined && { 'content-type': isPhoto ? 'image/jpeg' : 'application/json' }),
+      },
+      body: isPhoto ? new Uint8Array(body) : JSON.stringify(body),
       signal,
     })
       .then(async (response) => ({ status: response.status, text: await response.text() }))
