@@ -33,6 +33,7 @@ test("an ignored request goes down the company's list by itself", async ({ team,
   await page.getByLabel('Alert your operators after').fill('0');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByLabel('Alert your operators after')).toHaveAttribute('aria-invalid', 'true');
+  await page.getByLabel('Remind its dispatchers after').fill('1');
   await page.getByLabel('Alert your operators after').fill('1');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect
