@@ -87,11 +87,15 @@ export function createAlerts({
       tx.afterCommit(() => tasks.wakeFor(rows.tasks));
     },
 
-    /** Delivers an owner's alert to their colleagues too. It keeps its id, so no device shows it twice. */
-    async passToOperators(tx: Transaction, alertId: string): Promise<void> {
+    /** Delivers an owner's alert to the next owner, or to every operator. It keeps its id, so no device shows it twice. */
+    async passOn(
+      tx: Transaction,
+      alertId: string,
+      to: { role: 'operator' } | { memberId: string },
+    ): Promise<void> {
       const passed = await tx.sql
         .updateTable('alerts')
-        .set({ role: 'operator' })
+        .set(to)
         .where('id', '=', alertId)
         .where('role', 'is', null)
         .returningAll()

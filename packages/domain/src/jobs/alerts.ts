@@ -93,6 +93,16 @@ const KINDS = {
     en: 'Message from the driver',
     es: 'Mensaje del conductor',
   },
+  handed_over: {
+    to: ['operators'],
+    en: 'A colleague gave you a request',
+    es: 'Un compañero te ha pasado una solicitud',
+  },
+  shift_handed_over: {
+    to: ['operators'],
+    en: 'A colleague handed you their shift',
+    es: 'Un compañero te ha pasado su turno',
+  },
   operator_note: { to: ['operators'], en: 'Note from a colleague', es: 'Nota de un compañero' },
   dispatcher_note: { to: ['dispatchers'], en: 'Note from a colleague', es: 'Nota de un compañero' },
   complaint: {

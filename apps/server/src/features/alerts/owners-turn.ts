@@ -6,17 +6,21 @@ import { keepWaiting } from './open-alerts';
 
 const LOOK_EVERY_MS = 10 * SECOND;
 
-const OWNER_IS_THERE = `select from jobs join members on members.id = jobs.owner_id
-  where jobs.id = $1 and members.id = $2 and members.active and not members.away
+const OWNER_AT_WORK = `select members.id from jobs join members on members.id = jobs.owner_id
+  where jobs.id = $1 and members.active and not members.away
     and exists (select from sessions where sessions.user_id = members.user_id)`;
 
 const A_COLLEAGUE = 'select from members where org_id = $1 and id <> $2 and active limit 1';
 
-/** What the owner has caused is in good hands already. */
-const isOwnersAlone = ({ isOpen, role, memberId, exceptMemberId }: AlertRow) =>
-  isOpen && role === null && memberId !== exceptMemberId;
+/** What the owner has caused is in good hands already, and a handover concerns nobody else. */
+const isOwnersAlone = ({ kind, isOpen, role, memberId, exceptMemberId }: AlertRow) =>
+  isOpen &&
+  role === null &&
+  memberId !== exceptMemberId &&
+  kind !== 'handed_over' &&
+  kind !== 'shift_handed_over';
 
-/** An alert for a request's owner goes to every operator once the owner has left, or has let their turn pass. */
+/** An alert follows its request's owner, and goes to every operator once they have left or let their turn pass. */
 export function registerOwnersTurn(context: Context): void {
   const { db, tasks, alerts, clock } = context;
 
@@ -26,10 +30,11 @@ export function registerOwnersTurn(context: Context): void {
       return undefined;
 
     const leftMs = msBetween(clock.now(), addMs(alert.createdAt, OWNERS_TURN_MS));
-    if (leftMs > 0 && (await db.prepared(OWNER_IS_THERE, [alert.jobId, alert.memberId])).length > 0)
-      return { retryAfterMs: Math.min(leftMs, LOOK_EVERY_MS) };
-    if ((await db.prepared(A_COLLEAGUE, [alert.orgId, alert.memberId])).length > 0)
-      await db.transaction((tx) => alerts.passToOperators(tx, alertId));
+    const [owner] = leftMs > 0 ? await db.prepared<{ id: string }>(OWNER_AT_WORK, [alert.jobId]) : [];
+    if (owner?.id === alert.memberId) return { retryAfterMs: Math.min(leftMs, LOOK_EVERY_MS) };
+    if (owner) await db.transaction((tx) => alerts.passOn(tx, alertId, { memberId: owner.id }));
+    else if ((await db.prepared(A_COLLEAGUE, [alert.orgId, alert.memberId])).length > 0)
+      await db.transaction((tx) => alerts.passOn(tx, alertId, { role: 'operator' }));
     return undefined;
   });
 

@@ -26,11 +26,14 @@ async function findOwner({ sql }: Executor, orgId: string, id: string): Promise<
 }
 
 export function registerOwners(context: Context): void {
-  const { api, db, jobs } = context;
+  const { alerts, api, db, jobs } = context;
 
-  jobChangeRoutes(context).transacted(deskApi.changeOwner, async (call, job, tx) =>
-    changeOwner(call, job, await findOwner(tx, call.actor.orgId, call.body.ownerId), call.body.version),
-  );
+  jobChangeRoutes(context).transacted(deskApi.changeOwner, async (call, job, tx) => {
+    const { actor, body } = call;
+    const change = changeOwner(call, job, await findOwner(tx, actor.orgId, body.ownerId), body.version);
+    if (change.patch && body.ownerId !== actor.id) await alerts.raiseIn(tx, 'handed_over', [change.after]);
+    return change;
+  });
 
   api.handle(deskApi.handOver, ({ actor, body, now, request }) =>
     context.idempotently<{ handedOver: number }, { handedOver: number }>(request, actor.id, {
@@ -40,7 +43,8 @@ export function registerOwners(context: Context): void {
         if (body.ownerId === actor.id) throw notAColleague();
         const owner = await findOwner(db, actor.orgId, body.ownerId);
         const owned = await db.prepared<{ id: string }>(
-          `select id from jobs where assistance_org_id = $1 and (stage <> 'done' or needs_taxi) and owner_id = $2`,
+          `select id from jobs where assistance_org_id = $1 and (stage <> 'done' or needs_taxi) and owner_id = $2
+          order by scheduled_at`,
           [actor.orgId, actor.id],
         );
         // One that a colleague has taken meanwhile stays theirs.
@@ -50,7 +54,10 @@ export function registerOwners(context: Context): void {
           await Promise.all(slice.map(({ id }) => jobs.change(id, give)));
 
         const outcome = { handedOver: owned.length };
+        // One alert tells of them all, and leads to the one that is due first.
+        const first = owned[0] && (await jobs.load(owned[0].id));
         await db.transaction(async (tx) => {
+          if (first?.ownerId === owner.id) await alerts.raiseIn(tx, 'shift_handed_over', [first]);
           await changeMember(context, tx, actor, { away: true });
           if (receipt) await bulkWrite(tx, [receipt(outcome)]);
         });

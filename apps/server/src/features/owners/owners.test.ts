@@ -127,7 +127,20 @@ describe("a request's owner", () => {
     expect(owners).toEqual([operator.id, colleague.id, colleague.id, third.id]);
     expect((await operator.call(authApi.me)).member.away).toBe(true);
     await wait(11);
-    expect(await kindsFor(colleague)).toEqual(['rejected']);
+    expect(await kindsFor(colleague)).toEqual(['shift_handed_over', 'rejected']);
+    expect([await kindsFor(operator), await kindsFor(third)]).toEqual([[], []]);
+    await wait(120);
+    expect(await kindsFor(third)).toEqual(['rejected']);
+  });
+
+  test('is told of a request that is given to them, and not of one that they take', async () => {
+    const office = await buildOffice();
+    const { operator, colleague } = office;
+    const job = await jobIn(office, 'accepted');
+    const given = await operator.call(deskApi.changeOwner, on(job, { ownerId: colleague.id }));
+    expect(await kindsFor(colleague)).toEqual(['handed_over']);
+    await operator.call(deskApi.changeOwner, on(given, { ownerId: operator.id }));
+    expect(await kindsFor(operator)).toEqual([]);
   });
 });
 
