@@ -124,7 +124,7 @@ test('a ride that the company cancels after boarding is still reported and paid'
   await advance(operator, job, 'cancelled', { reason: 'No news' });
   await press(page, 'He llevado al cliente');
   await press(page, 'Finalizar servicio');
-  await expect(page.getByRole('status')).toContainText('La compañía lo ha recibido');
+  await expect(page.getByRole('status')).toContainText('ha recibido los datos de tu viaje');
 
   const desk = await open(operator, `/jobs/${id}`);
   await press(desk, 'Accept and bill');

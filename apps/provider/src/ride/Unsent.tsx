@@ -11,7 +11,8 @@ export function Unsent({ jobId }: { jobId: string }) {
     isStorageBroken && texts.notStored,
     waiting > 0 && texts.unsent(waiting),
     fates.includes('refused') && texts.notReported,
-    fates.includes('sent') && texts.reported,
+    fates.includes('sent') &&
+      (actions.some(({ intent }) => intent.kind === 'completion') ? texts.rideReported : texts.reported),
   ].filter(Boolean);
   return words ? (
     <p className="warning" role="status">

@@ -115,6 +115,7 @@ export const en = {
   notStored: 'This browser could not keep that tap. Open the link in another browser, or call the company.',
   unsent: (count: number) => `Waiting to be sent: ${count}. Keep this page open once you have coverage.`,
   reported: 'What you tapped no longer applied to the job. The company has it as a report.',
+  rideReported: 'The company has your figures for the ride.',
   notReported: 'Some of your taps could not be sent. Tell the company by phone.',
 
   completion: {

@@ -121,6 +121,7 @@ export const es: typeof en = {
   notStored: 'Este navegador no ha podido guardarlo. Abre el enlace en otro navegador o llama a la compañía.',
   unsent: (count) => `Pendiente de enviar: ${count}. Ten esta página abierta cuando haya cobertura.`,
   reported: 'Lo que marcaste ya no se aplicaba al servicio. La compañía lo ha recibido como un parte.',
+  rideReported: 'La compañía ha recibido los datos de tu viaje.',
   notReported: 'No se ha podido enviar todo lo que marcaste. Díselo a la compañía por teléfono.',
 
   completion: {

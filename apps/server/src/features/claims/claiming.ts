@@ -1,12 +1,14 @@
 import { claimsApi } from '@taxi/domain/api/claims';
 import { found, Refusal } from '@taxi/domain/common/refusals';
-import { HOUR } from '@taxi/domain/common/time';
+import { addMs, HOUR } from '@taxi/domain/common/time';
+import { LINK_OUTLIVES_JOB_MS } from '@taxi/domain/job-links/reach';
 import type { Context } from '../../context';
 import { lockOrganisation, ORGANISATION_FIELDS } from '../../core/organisations';
 import type { Transaction } from '../../db/database';
 import type { Call } from '../../http/api';
 import { type Limit, networkOf, spend } from '../../runtime/limits';
 import { hashSecret, newCode } from '../../runtime/secrets';
+import { driverNamed } from '../jobs';
 import { addMember } from '../orgs';
 import { recordsOfCode, requireClaimant } from './codes';
 import { defineRelease } from './ended-jobs';
@@ -16,7 +18,11 @@ import type { Unclaimed } from './records';
 
 const TRIES: Limit = { name: 'claim tries', max: 30, perMs: HOUR };
 const TRIES_PER_NETWORK: Limit = { name: 'claim tries from a network', max: 300, perMs: HOUR };
-const COUNT_JOBS = `select count(*)::int as jobs from jobs where provider_org_id = $1 and status = 'completed'`;
+const COUNT_JOBS = `select count(*)::int as jobs from jobs join completions on job_id = jobs.id where provider_org_id = $1`;
+// A link acts only for a driver with no account, so one whose link may still have taps to send stays as they are.
+const BECOME_DRIVER = `update members set user_id = $2, active = false, on_duty = false where id = $1 and not exists (
+    select from jobs where driver_id = $1 and status <> 'completed' and (closed_at is null or closed_at > $3)
+  )`;
 
 type Claim = Call<typeof claimsApi.claim> & { tx: Transaction };
 
@@ -32,7 +38,7 @@ export function registerClaiming(context: Context): void {
   }
 
   /** The record itself becomes the newcomer's organisation, so nothing has to move. */
-  async function adopt({ tx, caller: { userId }, body }: Claim, record: Unclaimed): Promise<string> {
+  async function adopt({ tx, caller: { userId }, body, now }: Claim, record: Unclaimed): Promise<string> {
     const { name = record.name, taxId = record.taxId, displayName, drives } = body;
     await tx.sql
       .updateTable('organisations')
@@ -40,6 +46,10 @@ export function registerClaiming(context: Context): void {
       .where('id', '=', record.id)
       .execute();
     await organisations.invalidate(tx, record.id);
+    const namesake = drives && displayName && (await driverNamed(tx, record.id, displayName));
+    if (namesake) await tx.prepared(BECOME_DRIVER, [namesake.id, userId, addMs(now, -LINK_OUTLIVES_JOB_MS)]);
+    // These were raised when nobody was there to deal with them.
+    await tx.prepared('update alerts set is_open = false where org_id = $1 and is_open', [record.id]);
     await addMember(context, tx, {
       userId,
       orgId: record.id,

@@ -118,6 +118,20 @@ test('after a claim, the company can no longer change the figures of a job that 
   }
 });
 
+test('an owner who drove on links is that driver, unless a link still needs them', async () => {
+  for (const [progress, isSame] of [
+    [done, true],
+    [taken, false],
+  ]) {
+    const [paco, record] = [await newcomer(), await listed()];
+    const { driverId } = await progress(record);
+    const { body } = claiming(await handed(record), record);
+    await paco.call(claimsApi.claim, { body: { ...body, displayName: 'PACO', drives: true } });
+    const { member } = await paco.call(authApi.me);
+    expect([member.id === driverId, member.isAdmin]).toEqual([isSame, true]);
+  }
+});
+
 test('a code is texted to the number on file however it is typed, and an unknown one gets the same answer', async () => {
   const [paco, record] = [await newcomer(), await listed({ phone: '956 11 22 33, 655.44.33.22' })];
   expect(await paco.refusal(claimsApi.requestCode, { body: { contact: '699 00 00 00' } })).toBeNull();

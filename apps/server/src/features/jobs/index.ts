@@ -12,6 +12,7 @@ import { registerRideRoutes } from './ride-routes';
 import { indexForSearch } from './search';
 import { registerTripRoutes } from './trip-routes';
 
+export { driverNamed } from './named-crew';
 export { jobChangeRoutes } from './change-route';
 export { forwarding } from './ordering';
 export { searchRows, searchQuery } from './search';

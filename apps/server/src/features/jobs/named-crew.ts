@@ -14,6 +14,12 @@ import { addDriverWithNoAccount } from '../orgs';
 const USUAL_SEATS = 4;
 const names = new Intl.Collator('es', { sensitivity: 'base' });
 
+/** The provider's driver with no account who goes by this name, however it is typed. */
+export async function driverNamed(tx: Transaction, orgId: string, name: string) {
+  const members = await selectMembers(tx).where('orgId', '=', orgId).execute();
+  return members.find(({ email, displayName }) => email === '' && names.compare(displayName, name) === 0);
+}
+
 /** The driver and the car that a name and a plate stand for. Each is added to the provider the first time. */
 export async function namedCrew(
   context: Context,
@@ -26,9 +32,8 @@ export async function namedCrew(
   if (!plate) throw badFields(fieldError('plate', 'required'));
   await lockOrganisation(tx, orgId);
 
-  const members = await selectMembers(tx).where('orgId', '=', orgId).execute();
   const driver =
-    members.find(({ email, displayName }) => email === '' && names.compare(displayName, driverName) === 0) ??
+    (await driverNamed(tx, orgId, driverName)) ??
     (await addDriverWithNoAccount(context, tx, { orgId, displayName: driverName }, now));
 
   const vehicle = await tx.sql
