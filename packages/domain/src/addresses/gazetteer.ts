@@ -123,7 +123,8 @@ export class Gazetteer {
 
   /** Where a kilometre is in several places, a town typed beside it or the organisation's area says which. */
   private searchRoad(road: RoadQuery, words: string, area?: Point): Suggestion[] {
-    const places = this.roads.locate(road);
+    const kms = road.thousandsKm ? [road.thousandsKm, road.km] : [road.km];
+    const places = kms.flatMap((km) => this.roads.locate({ ...road, km }));
     if (places.length <= 1 && !places[0]?.guess) return places.map((place) => withDetail(place, words));
     const hint = this.townIn(words.replace(DIRECTION, ''), area) ?? area;
     const kmOff = (place: Point) => (hint ? distanceKm(hint, place) : NEIGHBOURHOOD_KM);

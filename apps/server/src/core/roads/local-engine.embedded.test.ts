@@ -17,6 +17,7 @@ const TO_SORIA = [
   { lat: 40.4168, lng: -3.7038 },
   { lat: 41.7636, lng: -2.4649 },
 ];
+const ZARAGOZA = { lat: 41.6488, lng: -0.8891 };
 const IN_LAS_PALMAS = [
   { lat: 28.12, lng: -15.43 },
   { lat: 28.1, lng: -15.42 },
@@ -39,6 +40,10 @@ test.skipIf(!national || !city)(
     expect(route.distanceKm).toBeCloseTo(231, -1);
     expect(route.line.length).toBeGreaterThan(10);
     expect(await sourceOf(IN_LAS_PALMAS)).toBe('estimate');
+
+    const throughStop = [TO_SORIA[0], ZARAGOZA, TO_SORIA[1]];
+    await expect.poll(() => sourceOf(throughStop)).toBe('roads');
+    expect((await roads.route(throughStop, PATIENCE_MS.screen)).distanceKm).toBeCloseTo(470, -2);
 
     await buildRoadGraph(folder, [city]);
     await expect.poll(() => sourceOf(IN_LAS_PALMAS)).toBe('roads');

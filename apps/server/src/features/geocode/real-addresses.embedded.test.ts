@@ -47,7 +47,7 @@ describe.skipIf(!files)('on real open data', () => {
     for (const entry of [...starterEntries(), ...entries]) gazetteer.add(entry);
   });
 
-  // These floors guard what is reached today; docs/addresses.md sets them beside the targets.
+  // These floors guard what is reached today, which docs/addresses.md reports.
   test('typed addresses and kilometres are found as often as before', async () => {
     expect(await shareWithin(0.15, Object.values(typedAddresses()).flat(), first)).toBeGreaterThan(0.935);
     expect(await shareWithin(1, Object.values(typedKilometres()).flat(), first)).toBeGreaterThan(0.8);

@@ -6,6 +6,8 @@ export interface RoadQuery {
   /** Each road that the text may name, likeliest first: `E-5/A-4` has two. */
   codes: string[];
   km: number;
+  /** On the coast roads `km 1.150` is as likely to be km 1150. */
+  thousandsKm?: number;
   /** Whether the text says `km`, so that the number cannot be anything else. */
   saysKm: boolean;
   /** The letter of an exit, or blank, when `km` is an exit's number. */
@@ -54,6 +56,8 @@ function codeOf([, letters, digits, branch = '', roman]: RegExpMatchArray): stri
   return (roman ? `n-${NUMERALS.get(roman)}` : `${letters}-${Number(digits)}${branch}`).toUpperCase();
 }
 
+const thousandsIn = (text: string) => Number(/(?<!\d)1\.\d{3}/.exec(text)?.[0].replace('.', '')) || undefined;
+
 const codesIn = (text: string) => [...text.matchAll(CODES)].map(codeOf);
 
 /** One spelling for each road: `n ii`, `N2` and `Nacional 2` are all `N-2`. */
@@ -79,6 +83,7 @@ export function parseRoadQuery(query: string): RoadQuery | undefined {
     return {
       codes: radial ? [radial] : roads.map(codeOf),
       km: Number(kilometre ? `${stated[1]}.${stated[2] ?? 0}` : stated[1]),
+      thousandsKm: thousandsIn(stated[0]),
       saysKm: !!kilometre,
       exit: kilometre ? undefined : (stated[2] ?? stated[3] ?? ''),
       spans: road ? [spanOf(stated), spanOf(road)] : [spanOf(stated)],
@@ -87,5 +92,11 @@ export function parseRoadQuery(query: string): RoadQuery | undefined {
   const bare = CODE_THEN_NUMBER.exec(text);
   if (!bare?.[1]) return undefined;
   const km = Number(`${bare.at(-2)}.${bare.at(-1) ?? 0}`);
-  return { codes: codesIn(bare[1]), km, saysKm: false, spans: [spanOf(bare)] };
+  return {
+    codes: codesIn(bare[1]),
+    km,
+    thousandsKm: thousandsIn(bare[0]),
+    saysKm: false,
+    spans: [spanOf(bare)],
+  };
 }

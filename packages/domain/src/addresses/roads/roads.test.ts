@@ -112,3 +112,12 @@ test('of two roads with one code, a typed town or the area chooses, and otherwis
   expect(both.search('A-123 km 10', { lat: 37.1, lng: -3 })[0]).toMatchObject({ lat: 37, guess: false });
   expect(both.search('A-123 km 10 sentido Villanorte')[0]?.guess).toBe(true);
 });
+
+test('a kilometre with a point for its thousands is not taken for the start of the road', () => {
+  addRoad('N-340', [0, 1, 2, 1149, 1150, 1151]);
+  expect(gazetteer.search('N-340 km 1.150')).toMatchObject([
+    { id: 'road/N-340/1150', guess: true },
+    { id: 'road/N-340/1.15', guess: true },
+  ]);
+  expect(gazetteer.search('N-340 km 1,150')).toMatchObject([{ id: 'road/N-340/1.15', guess: false }]);
+});

@@ -43,7 +43,11 @@ function findHeader(text: string): { header: Header; delimiter: string; line: nu
       const header = recogniseHeader(cells);
       if (header) return { header, delimiter, line: index + 1 };
       const headless = recogniseGeoNames(cells);
-      if (headless) return { header: headless, delimiter, line: index };
+      if (!headless) continue;
+      // A faulty row above the first good one is to be reported, not passed over as a title.
+      const isRow = (other: string, at: number) =>
+        at === index || other.split(delimiter).filter(Boolean).length > 3;
+      return { header: headless, delimiter, line: lines.findIndex(isRow) };
     }
   }
   throw new UnknownColumns(

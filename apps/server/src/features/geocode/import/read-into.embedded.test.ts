@@ -204,6 +204,8 @@ test("GeoNames's postcodes give the codes, and the villages that are not built i
     { postcode: 40196 },
     { kind: 'town', name: 'La Venta del Ejemplo', town: 'Segovia', province: 'Segovia' },
   ]);
+  const faultyFirst = row('40002', 'Segovia').replace('40.95', 'n/a') + row('40001', 'Segovia');
+  expect((await read(`Postcodes\n${faultyFirst}`)).summary).toMatch(/1 skipped.*row 2/s);
 });
 
 test.each([

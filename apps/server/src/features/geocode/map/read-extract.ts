@@ -75,13 +75,11 @@ function* entriesOf(survey: Survey, onProgress: (share: number) => void): Genera
   yield* distinct(placeEntries(survey, localities));
   yield* distinct(roadEntries(survey.roadPoints));
   const postcodes = new Postcodes();
-  const names = survey.streetNameCount;
-  for (const sightings of survey.streets()) {
+  for (const sightings of survey.streets(onProgress)) {
     for (const street of distinct(streetEntries(sightings, survey.shapes, localities))) {
       postcodes.note(street);
       yield street;
     }
-    onProgress(1 - survey.streetNameCount / names);
   }
   yield* distinct(postcodes.entries());
 }

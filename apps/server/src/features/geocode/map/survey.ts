@@ -84,12 +84,10 @@ export class Survey {
     return survey;
   }
 
-  get streetNameCount(): number {
-    return this.sightingsByKey.size;
-  }
-
   /** For each street name, in any spelling, all that was seen of it in any town. */
-  *streets(): Generator<Sighting[]> {
+  *streets(onProgress: (share: number) => void): Generator<Sighting[]> {
+    const whole = [...this.sightingsByKey.values()].reduce((sum, { length }) => sum + length, 0);
+    let done = 0;
     const text = (number = 0) => this.texts.all[number] ?? '';
     for (const [key, fields] of this.sightingsByKey) {
       const sightings: Sighting[] = [];
@@ -104,6 +102,8 @@ export class Survey {
       }
       this.sightingsByKey.delete(key);
       yield sightings;
+      done += fields.length;
+      onProgress(done / whole);
     }
   }
 
