@@ -3,13 +3,13 @@ import type { Job, JobDetail } from '@taxi/domain/jobs/model';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { usePendingOn } from '../queue/hooks';
 import { withPendingActions, type TimelineEvent } from '@taxi/client/queue/overlay';
 import { useMember } from '../session/hooks';
 import { jobStore } from './app-jobs';
 import { sharedOpenView } from './open-views';
 import { isNarrowed, jobListQuery, openJobsQuery, timelineQuery } from './queries';
+import { useStoredJobs } from './use-stored-jobs';
 
 /** Jobs as the server has them, with this device's pending actions on top. */
 export function useJobs(filter: JobFilter = {}) {
@@ -23,14 +23,11 @@ export function useJobs(filter: JobFilter = {}) {
   });
   const member = useMember();
 
-  const serverJobs = useStore(
-    jobStore.state,
-    useShallow(({ jobs }) => {
-      if (isOpenView) return open.data && sharedOpenView(jobs, filter);
-      const ids = list.data?.pages.flatMap((page) => page.ids);
-      return ids && [...new Set(ids)].flatMap((id) => jobs.get(id) ?? []);
-    }),
-  );
+  const serverJobs = useStoredJobs((jobs) => {
+    if (isOpenView) return open.data && sharedOpenView(jobs, filter);
+    const ids = list.data?.pages.flatMap((page) => page.ids);
+    return ids && [...new Set(ids)].flatMap((id) => jobs.get(id) ?? []);
+  });
   const actions = usePendingOn(serverJobs);
   const data: Job[] | undefined = useMemo(() => {
     const jobs = serverJobs?.map((job) => withPendingActions(job, actions, member).job);
@@ -51,10 +48,7 @@ export function useJobs(filter: JobFilter = {}) {
 
 /** The known jobs that pass a test. It redraws only when those change, so a row of a list can use it. */
 export const useJobsWhere = (test: (job: Job) => boolean) =>
-  useStore(
-    jobStore.state,
-    useShallow(({ jobs }) => [...jobs.values()].filter(test)),
-  );
+  useStoredJobs((jobs) => [...jobs.values()].filter(test));
 
 export type ShownJobDetail = Omit<JobDetail, 'events'> & { events: TimelineEvent[] };
 
