@@ -1,3 +1,4 @@
+import { DAY } from '@taxi/domain/common/time';
 import type { Seat, TakeSeat } from './types';
 
 const lockSeat = (name: string, number: number) =>
@@ -7,27 +8,27 @@ const lockSeat = (name: string, number: number) =>
     navigator.locks.request(`${name} ${number}`, { ifAvailable: true }, hold).catch(fail);
   });
 
-const OBJECTION_MS = 150;
+/** A tab marks its seat with the time. One that crashed leaves its mark, which it knows again and others outwait. */
+function markSeat(name: string, number: number): Promise<Seat | null> {
+  const key = `${name} ${number}`;
+  const found = localStorage.getItem(key);
+  if (found && found !== sessionStorage.getItem(key) && Date.now() - Number(found) < DAY)
+    return Promise.resolve(null);
 
-/** The seat is free if no tab objects in time. */
-const askForSeat = (name: string, number: number) =>
-  new Promise<Seat | null>((answer) => {
-    const tabs = new BroadcastChannel(`${name} ${number}`);
-    const silence = setTimeout(() => {
-      tabs.onmessage = ({ data }) => data === 'wanted' && tabs.postMessage('taken');
-      answer({ number, leave: () => tabs.close() });
-    }, OBJECTION_MS);
-    tabs.onmessage = () => {
-      clearTimeout(silence);
-      tabs.close();
-      answer(null);
-    };
-    tabs.postMessage('wanted');
-  });
+  const mark = String(Date.now());
+  localStorage.setItem(key, mark);
+  sessionStorage.setItem(key, mark);
+  function leave() {
+    removeEventListener('pagehide', leave);
+    if (localStorage.getItem(key) === mark) localStorage.removeItem(key);
+  }
+  addEventListener('pagehide', leave);
+  return Promise.resolve({ number, leave });
+}
 
 export const takeSeat: TakeSeat = async (name, wanted) => {
   // Browsers withhold locks from plain HTTP on a local network.
-  const trySeat = isSecureContext ? lockSeat : askForSeat;
+  const trySeat = isSecureContext ? lockSeat : markSeat;
   const isOwn = (number: number) => Number(String(number) === sessionStorage.getItem(name));
   const first = [...wanted].sort((a, b) => isOwn(b) - isOwn(a));
   for (let turn = 0; ; turn++) {
