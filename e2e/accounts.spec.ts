@@ -24,16 +24,12 @@ test("a customer's month goes from a finished ride to a paid invoice", async ({ 
   await press(page, 'Save');
   await expect(page.getByRole('checkbox', { name: 'Asistencia Duero' })).toBeChecked();
   await page.getByRole('radio', { name: 'Already done' }).click();
-  for (const [label, hoursAgo] of [
-    ['Passenger boarded', 3],
-    ['Drop-off time', 1],
-  ] as const) {
-    const { date, time } = wallClock(toInstant(Date.now() - hoursAgo * HOUR), 'Europe/Madrid');
-    await field(page, new RegExp(`${label}.*day|day.*${label}`, 'i')).fill(date);
-    await field(page, label).fill(time);
-  }
+  const hoursAgo = (hours: number) => wallClock(toInstant(Date.now() - hours * HOUR), 'Europe/Madrid');
+  await field(page, 'Day: Passenger boarded').fill(hoursAgo(3).date);
+  await field(page, 'Passenger boarded').fill(hoursAgo(3).time);
+  await field(page, 'Drop-off time').fill(hoursAgo(1).time);
   await field(page, 'Distance').fill('60');
-  await press(page, "Use the tariff's €98.55");
+  await expect(field(page, 'Fare')).toHaveValue('98.55');
   await press(page, 'Save the finished ride');
   await expect(page.getByTestId('job-details')).toContainText('Completed');
 
@@ -49,6 +45,8 @@ test("a customer's month goes from a finished ride to a paid invoice", async ({ 
   await press(page, 'Send');
   await expect(page.getByText('Sent to duero@example.com')).toBeVisible();
 
+  await page.getByRole('tab', { name: 'Owed' }).click();
+  await press(page, /^Asistencia Duero.*€118\.55/);
   await press(page, 'Record the invoice');
   await field(page, 'Invoice number').fill('F-12');
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Attach the PDF')]);
@@ -66,6 +64,12 @@ test("a customer's month goes from a finished ride to a paid invoice", async ({ 
   await Promise.all([page.waitForEvent('download'), press(page, 'PDF')]);
   await press(page, 'Record a payment');
   await field(page, 'Amount').fill('100');
+  // The answer is lost, and saving again must not record the payment twice.
+  await page.route('**/payments', (route) => route.fetch().then(() => route.abort()));
+  await press(page, 'Save');
+  await expect(page.getByRole('dialog')).toContainText('€18.55');
+  await expect(page.getByRole('button', { name: 'Save', exact: true })).toBeEnabled();
+  await page.unroute('**/payments');
   await press(page, 'Save');
   await press(page, /^Invoice F-12.*€18\.55/);
   await press(page, 'Record a payment');

@@ -23,6 +23,10 @@ export async function visitAccounts({ site, visit }: { site: Site; visit: Visit 
   await visit(dispatcher, customersApi.update, { params, body: { email: `${unique()}@example.com` } });
   await visit(dispatcher, customersApi.list);
   const job = await visit(dispatcher, customersApi.finishedRide, { body: finishedRide(world, boardedAt) });
+  await visit(dispatcher, customersApi.correctRide, {
+    params: job,
+    body: { version: job.version, driverId: driver.id, vehicleId: world.vehicle.id, boardedAt },
+  });
   await visit(dispatcher, customersApi.giveJobs, { params, body: { jobIds: [job.id] } });
   await visit(dispatcher, customersApi.mailStatement, { params, body: { month } });
   await visit(dispatcher, customersApi.merge, { params, body: { assistanceOrgId: operator.orgId } });

@@ -5,7 +5,7 @@ import { Balances, Invoice, InvoiceDetails, MAX_INVOICE_PDF_BYTES, NewPayment } 
 import { Month } from '../billing/month';
 import { Day, TariffTerms } from '../billing/tariff';
 import { Id, Language } from '../common/fields';
-import { FinishedRide } from '../jobs/changes/finished';
+import { FinishedRide, RideCorrection } from '../jobs/changes/finished';
 import { Job } from '../jobs/model';
 import { MailDelivery } from '../orgs/model';
 import { EXPORT_TYPES } from './billing';
@@ -85,6 +85,16 @@ export const customersApi = {
     permission: 'dispatcher',
     body: FinishedRide,
     status: 201,
+    response: Job,
+  }),
+  correctRide: endpoint({
+    method: 'PUT',
+    path: '/jobs/:id/finished',
+    summary:
+      'Correct the driver, the car or the time of a ride that was written down, until its month is closed',
+    permission: 'dispatcher',
+    params: ById,
+    body: RideCorrection,
     response: Job,
   }),
 };

@@ -64,7 +64,7 @@ export const REFUSALS = {
   month_in_future: [422, 'That month has not begun yet.'],
   statement_changed: [422, 'The statement has changed since it was read.'],
   month_open: [422, 'An invoice is recorded once its month is closed.'],
-  already_billed: [422, 'A job of a closed month stays with the customer that it was billed to.'],
+  already_billed: [422, 'A job of a closed month stays as it was billed.'],
   customer_exists: [422, 'A customer with that name and tax ID already exists.'],
   invoice_number_taken: [422, 'Another statement has an invoice with that number and date.'],
   invoice_has_payments: [422, 'An invoice with payments cannot be removed.'],

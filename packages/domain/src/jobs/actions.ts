@@ -57,6 +57,7 @@ const RULES = {
   ),
   markSeen: { driver: () => true },
   editCompletion: officeOrProxy((job) => job.completion !== null),
+  correctRide: { dispatcher: (job) => job.writtenAfterwards },
   cancel: { operator: (job) => whileOpen(job) && !takesAsking(job), dispatcher: whileOpen },
   requestCancel: { operator: takesAsking },
   declineCancel: { dispatcher: (job) => whileOpen(job) && job.cancelRequestReason !== null },

@@ -109,7 +109,7 @@ export const JOB_FIELDS: { [Name in keyof JobRecord]-?: Field<Name> } = {
   writtenAfterwards: { blank: false, seenBy: 'both', editedBy: 'nobody', personal: 'no' },
   completion: { blank: null, seenBy: 'both', editedBy: 'rules', personal: 'no' },
   isErasedForProvider: { blank: false, seenBy: 'nobody', editedBy: 'rules', personal: 'no' },
-  createdAt: { blank: '', seenBy: 'both', editedBy: 'nobody', personal: 'no' },
+  createdAt: { blank: '', seenBy: 'both', editedBy: 'rules', personal: 'no' },
   updatedAt: { blank: '', seenBy: 'both', editedBy: 'rules', personal: 'no' },
   version: { blank: 1, seenBy: 'both', editedBy: 'rules', personal: 'no' },
 };

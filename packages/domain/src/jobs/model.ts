@@ -183,6 +183,7 @@ export const JobEvent = z.object({
     'assignment',
     'vehicle_change',
     'vehicle_correction',
+    'ride_correction',
     'completion_edit',
     'edit',
     'promise',

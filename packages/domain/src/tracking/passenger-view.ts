@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { expectedSplit } from '../billing/expected-split';
-import { isCapped } from '../billing/split';
+import { isCapped, isPaidByClient } from '../billing/split';
 import { Timestamp } from '../common/fields';
 import { distanceKm } from '../common/geo';
 import { addMs, DAY, type Instant, later, MINUTE } from '../common/time';
@@ -91,6 +91,7 @@ export function passengerView(
   if (isFinal(job.status))
     return { status: job.status, phone: job.status === 'completed' ? null : phoneToCall(job, phones) };
 
+  const hasPolicy = job.assistanceOrgId !== null || !isPaidByClient(job);
   const hasTaxi = isHeld(job.status);
   const isDuringRide = fix && isShownOutside(job, fix);
   // A client who has moved must not read that the taxi is there until it is.
@@ -110,7 +111,7 @@ export function passengerView(
     arrival: arrival && { at: arrival.at, distanceKm: arrival.distanceKm, source: arrival.source },
     line,
     phone: phoneToCall(job, phones),
-    ...(isCapped(job) && { toPay: { aboutEur: expectedSplit(job)?.clientEur ?? null } }),
+    ...(hasPolicy && isCapped(job) && { toPay: { aboutEur: expectedSplit(job)?.clientEur ?? null } }),
     canSendPosition: isBeforeArrival(job.status),
     now,
   };

@@ -1,5 +1,5 @@
 export { CompletionFigures } from './CompletionFigures';
 export { JobCharges } from './JobCharges';
-export { ChangeCustomer } from './customers/ChangeCustomer';
+export { OfficeSlips } from './customers/OfficeSlips';
 export { CustomerChips } from './customers/CustomerChips';
 export { useChangesToAnswer } from './queries';

@@ -134,6 +134,8 @@ export const accounts = {
     driver: 'Driver',
     vehicle: 'Vehicle',
     boardedAt: 'Passenger boarded',
+    correct: 'Correct the driver or the day',
+    dropoffMoves: 'The drop-off moves with it.',
     signedByHint: 'Leave it empty for the client’s name.',
   },
   right: {

@@ -59,7 +59,7 @@ export const errors = {
     month_in_future: 'That month has not begun yet.',
     statement_changed: 'The statement has changed since you opened it. Check it again.',
     month_open: 'Close the month before recording its invoice.',
-    already_billed: 'Jobs of a closed month stay where they were billed.',
+    already_billed: 'Jobs of a closed month stay as they were billed.',
     customer_exists: 'You already have a customer with that name and tax ID.',
     invoice_number_taken: 'Another statement has an invoice with that number and date.',
     invoice_has_payments: 'Remove the invoice’s payments first.',

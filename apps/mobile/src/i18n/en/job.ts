@@ -194,6 +194,7 @@ export const job = {
     assignment: 'Assigned to {{to}}',
     reassignment: 'Reassigned from {{from}} to {{to}}',
     vehicle_change: 'Vehicle changed from {{from}} to {{to}}',
+    ride_correction: 'Ride corrected',
     vehicle_correction: 'Vehicle’s details corrected',
     completion_edit: 'Figures corrected',
     edit: 'Request edited',

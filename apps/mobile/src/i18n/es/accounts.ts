@@ -137,6 +137,8 @@ export const accounts: Translation<typeof english> = {
     driver: 'Conductor',
     vehicle: 'Vehículo',
     boardedAt: 'Subida del pasajero',
+    correct: 'Corregir el conductor o el día',
+    dropoffMoves: 'La hora de llegada se mueve con ella.',
     signedByHint: 'Si lo dejas vacío, se usa el nombre del cliente.',
   },
   right: {

@@ -60,7 +60,7 @@ export const errors: Translation<typeof english> = {
     month_in_future: 'Ese mes aún no ha empezado.',
     statement_changed: 'La liquidación ha cambiado desde que la abriste. Revísala de nuevo.',
     month_open: 'Cierra el mes antes de anotar su factura.',
-    already_billed: 'Los servicios de un mes cerrado se quedan donde se liquidaron.',
+    already_billed: 'Los servicios de un mes cerrado se quedan como se liquidaron.',
     customer_exists: 'Ya tienes un cliente con ese nombre y ese NIF.',
     invoice_number_taken: 'Otra liquidación tiene una factura con ese número y esa fecha.',
     invoice_has_payments: 'Elimina antes los pagos de la factura.',

@@ -197,6 +197,7 @@ export const job: Translation<typeof english> = {
     assignment: 'Asignado a {{to}}',
     reassignment: 'Reasignado de {{from}} a {{to}}',
     vehicle_change: 'Cambio de vehículo de {{from}} a {{to}}',
+    ride_correction: 'Viaje corregido',
     vehicle_correction: 'Datos del vehículo corregidos',
     completion_edit: 'Cierre corregido',
     edit: 'Solicitud editada',

@@ -224,6 +224,26 @@ test('a ride that the client pays for is collected by its driver, and passes no 
   expect(drivers).toMatchObject([{ takingsEur: 40, collectedEur: 40 }]);
 });
 
+test('a ride written down for the wrong driver and day is put right, until its month is closed', async () => {
+  const { dispatcher, driver, vehicle } = world;
+  const other = await addMember(server, dispatcher, 'driver');
+  const putRight = ({ id, version }, boardedAt: string) =>
+    dispatcher.call(customersApi.correctRide, {
+      params: { id },
+      body: { version, driverId: other.id, vehicleId: vehicle.id, boardedAt },
+    });
+  const slip = await writeDown({ fareEur: 40, dropoffAt: '2027-01-28T09:40:00.000Z' });
+  expect(await fieldOf(putRight(slip, server.clock.now()))).toBe('boardedAt');
+  const job = await putRight(slip, '2026-12-28T09:00:00.000Z');
+
+  expect(brief(await statementOf(dispatcher, JANUARY))).toEqual([]);
+  const { drivers } = await other.call(driverMonthsApi.get, { query: { month: '2026-12' } });
+  expect(drivers).toMatchObject([{ takingsEur: 40, lines: [{ date: '2026-12-28', time: '10:40' }] }]);
+  for (const who of [driver, other]) expect((await who.call(alertsApi.list)).items).toEqual([]);
+  await close('2026-12');
+  expect(await fieldOf(putRight(job, '2027-01-28T09:00:00.000Z'))).toBe('already_billed');
+});
+
 describe('an invoice', () => {
   const record = (details = {}) =>
     world.dispatcher.call(invoicesApi.save, {

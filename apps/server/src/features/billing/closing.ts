@@ -1,13 +1,14 @@
-import type { Entry } from '@taxi/domain/billing/ledger';
+import { type Entry, isFirstCharge } from '@taxi/domain/billing/ledger';
 import { factsIn, type Ledger } from '@taxi/domain/billing/lines';
 import { addMonths, type Month } from '@taxi/domain/billing/month';
+import { enforce } from '@taxi/domain/common/refusals';
 import type { Instant } from '@taxi/domain/common/time';
 import { asColumns, snakeCase } from '../../db/columns';
 import type { Database, Executor, Transaction } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import { inSlices } from '../../runtime/slices';
 import { loadClosings } from './candidates';
-import { ENTRY_FIELDS, lockLedgers } from './ledger-queries';
+import { ENTRY_FIELDS, loadLedgers, lockLedgers } from './ledger-queries';
 import { forEachEntry, requireRevision } from './statements';
 import { createRevision } from './summary';
 
@@ -86,4 +87,14 @@ export async function closeMonth(db: Database, closing: Closing): Promise<void> 
     await closing.onClosed?.(tx, [...billedMonths]);
   });
   if (!isClosed) await closeMonth(db, closing);
+}
+
+/** Refuses a job that has been closed in a month, and keeps it from being closed until this commits. */
+export async function requireOpenMonth(
+  tx: Transaction,
+  job: { id: string; providerOrgId: string },
+): Promise<void> {
+  await lockLedgers(tx, job.providerOrgId);
+  const [ledger] = await loadLedgers(tx, 'provider', [job.id]);
+  enforce(ledger?.stored.some(isFirstCharge) ? 'already_billed' : null);
 }

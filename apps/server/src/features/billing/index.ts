@@ -17,6 +17,7 @@ import { registerStatementRoutes } from './statement-routes';
 import { registerTariffRoutes } from './tariff-routes';
 import { repriceMovedJob } from './tariffs';
 
+export { requireOpenMonth } from './closing';
 export { payerFor, requireCustomer } from './customers';
 export { type Handover, handOverLedgers, handOverTariffs } from './hand-over';
 export { accountRecords, invoiceFiles } from './records';

@@ -8,15 +8,28 @@ import {
   promiseArrival,
   requestCancel,
 } from '@taxi/domain/jobs/changes/edit';
-import { writeDownRide } from '@taxi/domain/jobs/changes/finished';
+import { correctRide, type RideCorrection, writeDownRide } from '@taxi/domain/jobs/changes/finished';
 import { namePrice } from '@taxi/domain/jobs/changes/name-price';
 import type { Context } from '../../context';
 import { selectMembers } from '../../core/organisations';
 import { requireSensible } from '../../core/jobs/sensible-request';
 import { findVehicle } from '../../core/vehicles';
+import type { Executor } from '../../db/database';
+import { requireOpenMonth } from '../billing';
 import { jobChangeRoutes } from './change-route';
 import { companyOrder, forwarding, phoneInOrder } from './ordering';
 import { loadTimeline } from '../../core/jobs/queries';
+
+const crewOf = async (
+  executor: Executor,
+  orgId: string,
+  { driverId, vehicleId }: Omit<RideCorrection, 'version'>,
+) => ({
+  driver: await selectMembers(executor)
+    .where((row) => row.and({ id: driverId, orgId }))
+    .executeTakeFirst(),
+  vehicle: await findVehicle(executor, orgId, vehicleId),
+});
 
 /** Ordering a taxi, and changing the order. */
 export function registerRequestRoutes(context: Context): void {
@@ -41,12 +54,13 @@ export function registerRequestRoutes(context: Context): void {
     const { actor, body, now } = call;
     requireSensible({ ...body, scheduledAt: null }, now);
     const order = await phoneInOrder(context, db, body, actor.orgId, body.scheduledAt ?? body.boardedAt);
-    const member = selectMembers(db).where((row) => row.and({ id: body.driverId, orgId: actor.orgId }));
-    const crew = {
-      driver: await member.executeTakeFirst(),
-      vehicle: await findVehicle(db, actor.orgId, body.vehicleId),
-    };
-    return jobs.commit(writeDownRide(call, order, crew, body), receipt);
+    return jobs.commit(writeDownRide(call, order, await crewOf(db, actor.orgId, body), body), receipt);
+  });
+
+  route.transacted(customersApi.correctRide, async (call, job, tx) => {
+    const change = correctRide(call, job, await crewOf(tx, job.providerOrgId, call.body), call.body);
+    await requireOpenMonth(tx, job);
+    return change;
   });
 
   route.transacted(jobsApi.forward, (call, job, tx) => forwarding(context, tx, call, job, call.body));

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { fieldError } from '../../common/field-errors';
 import { Id, Timestamp } from '../../common/fields';
-import { badFields, Refusal } from '../../common/refusals';
+import { badFields, found, Refusal } from '../../common/refusals';
 import {
   addMs,
   DAY,
@@ -14,10 +14,10 @@ import {
 } from '../../common/time';
 import type { Member, Vehicle } from '../../orgs/model';
 import { CompletionData, PhoneInJob } from '../inputs';
-import type { JobRecord } from '../model';
+import { Job, type JobRecord } from '../model';
 import { dropoffError } from '../timing';
 import { vehicleFields } from './assign';
-import { type Act, eventOf, type JobChange } from './change';
+import { type Act, changed, differences, eventOf, type JobChange, permit } from './change';
 import { completeJob } from './complete';
 import { createJob, type Order } from './create';
 
@@ -33,6 +33,11 @@ export const FinishedRide = PhoneInJob.extend({
 });
 export type FinishedRide = z.infer<typeof FinishedRide>;
 
+export const RideCorrection = FinishedRide.pick({ driverId: true, vehicleId: true, boardedAt: true }).extend({
+  version: Job.shape.version,
+});
+export type RideCorrection = z.infer<typeof RideCorrection>;
+
 /** The drop-off at this HH:MM: on the day of boarding, or on the next for a ride that can have passed midnight. */
 export function dropoffAtClock(boardedAt: Instant, time: string, timeZone: string): Instant {
   const { date } = wallClock(boardedAt, timeZone);
@@ -41,23 +46,37 @@ export function dropoffAtClock(boardedAt: Instant, time: string, timeZone: strin
   return msBetween(boardedAt, nextDay) <= LONGEST_NIGHT_RIDE_MS ? nextDay : sameDay;
 }
 
-/**
- * A job that is born completed. It has happened, so nothing is asked of the driver or the car as they are
- * today, and its timeline has none of the events that alert anyone.
- */
-export function writeDownRide(
-  act: Act,
-  order: Order,
-  { driver, vehicle }: { driver: Member | undefined; vehicle: Vehicle | undefined },
-  ride: FinishedRide,
-): JobChange {
-  const { boardedAt, dropoffAt } = ride;
+interface Crew {
+  driver: Member | undefined;
+  vehicle: Vehicle | undefined;
+}
+
+/** Who drove, in what, and from when. Nothing is known of the time before boarding. */
+function startOf(act: Act, { driver, vehicle }: Crew, boardedAt: Instant) {
   if (!driver?.drives) throw new Refusal('driver_unavailable');
   if (!vehicle) throw new Refusal('vehicle_unavailable');
   const notYet = dropoffError(boardedAt, { boardedAt: null }, act.now);
   if (notYet) throw badFields(fieldError('boardedAt', notYet.code, notYet.limit));
   if (boardedAt < addMs(act.now, -MAX_DAYS_BACK * DAY))
     throw badFields(fieldError('boardedAt', 'over_a_year_past'));
+  return {
+    createdAt: boardedAt,
+    acceptedAt: boardedAt,
+    assignedAt: boardedAt,
+    boardedAt,
+    driverId: driver.id,
+    driverName: driver.displayName,
+    ...vehicleFields(vehicle),
+  };
+}
+
+/**
+ * A job that is born completed. It has happened, so nothing is asked of the driver or the car as they are
+ * today, and its timeline has none of the events that alert anyone.
+ */
+export function writeDownRide(act: Act, order: Order, crew: Crew, ride: FinishedRide): JobChange {
+  const { boardedAt, dropoffAt } = ride;
+  const start = startOf(act, crew, boardedAt);
   // The drop-off decides the month, so a slip in its day would bill the ride in another.
   if (msBetween(boardedAt, dropoffAt) > DAY) throw badFields(fieldError('dropoffAt', 'day_after_boarding'));
 
@@ -67,13 +86,7 @@ export function writeDownRide(
     writtenAfterwards: true,
     status: 'passenger_on_board',
     statusAt: boardedAt,
-    createdAt: boardedAt,
-    acceptedAt: boardedAt,
-    assignedAt: boardedAt,
-    boardedAt,
-    driverId: driver.id,
-    driverName: driver.displayName,
-    ...vehicleFields(vehicle),
+    ...start,
   };
   const boarding = eventOf(act, 'status', { toValue: riding.status, at: boardedAt, onBehalf: true });
   const figures = { ...ride, notes: '', at: later(dropoffAt, boardedAt), version: riding.version };
@@ -84,4 +97,19 @@ export function writeDownRide(
     patch: null,
     events: [boarding, ...events],
   };
+}
+
+/** Puts right a slip in writing a ride down. Its drop-off moves with its boarding. */
+export function correctRide(act: Act, job: JobRecord, crew: Crew, input: RideCorrection): JobChange {
+  permit(act, job, 'correctRide', input.version);
+  const start = startOf(act, crew, input.boardedAt);
+  const { driverName, vehiclePlate, boardedAt } = start;
+  const moved = (at: Instant) => addMs(at, msBetween(found(job.boardedAt), boardedAt));
+  const completion = { ...found(job.completion), dropoffAt: moved(found(job.completion).dropoffAt) };
+  const notYet = dropoffError(completion.dropoffAt, start, act.now);
+  if (notYet) throw badFields({ ...notYet, field: 'boardedAt' });
+
+  const patch = { ...start, completion, scheduledAt: moved(job.scheduledAt), statusAt: moved(job.statusAt) };
+  const changes = differences(job, { driverName, vehiclePlate, boardedAt });
+  return changed(act, job, patch, eventOf(act, 'ride_correction', { details: { changes } }));
 }

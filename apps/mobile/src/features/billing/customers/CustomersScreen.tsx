@@ -4,7 +4,7 @@ import Building from 'lucide-react-native/icons/building-2';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { SearchedList } from '@/parts/SearchedList';
 import { useLinks } from '@/sync';
 import { Badge, Button, EmptyState, Field, ListRow, QueryView, Row, RowsSkeleton, Screen } from '@/ui';
 import { AccountsTabs } from '../AccountsTabs';
@@ -13,7 +13,7 @@ import { CustomerSheet } from './CustomerSheet';
 import { MergeButton, MergeOffers } from './MergeOffers';
 
 export function CustomersScreen() {
-  const { t } = useTranslation('accounts');
+  const { t } = useTranslation(['accounts', 'billing']);
   const query = useCustomers();
   const mayMerge = useMay(customersApi.merge);
   const links = useLinks().data?.filter(({ active }) => active) ?? [];
@@ -45,23 +45,29 @@ export function CustomersScreen() {
               action={addButton}
             />
           ) : (
-            <View>
-              {customers.map((customer) => (
-                <ListRow
-                  key={customer.id}
-                  title={customer.name}
-                  subtitle={[
-                    customer.taxId,
-                    customer.email,
-                    t('customers.terms', { count: customer.paymentDays }),
-                  ]
-                    .filter(Boolean)
-                    .join(' · ')}
-                  trailing={badgeOf(customer)}
-                  onPress={() => setOpened(customer)}
-                />
-              ))}
-            </View>
+            <SearchedList
+              items={customers}
+              searchLabel={t('billing:findByName')}
+              searchText={({ name, taxId }) => `${name} ${taxId}`}
+            >
+              {(shown) =>
+                shown.map((customer) => (
+                  <ListRow
+                    key={customer.id}
+                    title={customer.name}
+                    subtitle={[
+                      customer.taxId,
+                      customer.email,
+                      t('customers.terms', { count: customer.paymentDays }),
+                    ]
+                      .filter(Boolean)
+                      .join(' · ')}
+                    trailing={badgeOf(customer)}
+                    onPress={() => setOpened(customer)}
+                  />
+                ))
+              }
+            </SearchedList>
           )
         }
       </QueryView>

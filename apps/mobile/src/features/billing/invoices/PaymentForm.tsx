@@ -7,7 +7,8 @@ import { useFormat } from '@/i18n/use-format';
 import { useLanguage } from '@/i18n/use-language';
 import { api } from '@/sync';
 import { DateTimeField, FormSheet, TextField, toast, useSubmit, useZodForm } from '@/ui';
-import { useBillingChange, useOrganisationDay } from '../queries';
+import { useOrganisationDay } from '../queries';
+import { useChangeAsSeen } from '../use-change-as-seen';
 
 // A phone's decimal keypad has no minus sign, so a payment takes the sign of what is owed.
 const Form = NewPayment.extend({ amountEur: typedNumber(NewPayment.shape.amountEur.min(0)) });
@@ -18,8 +19,8 @@ export function PaymentForm({ invoice, onClose }: { invoice: Invoice; onClose: (
   const { id, number, owedEur } = invoice;
   const amountEur = asTyped(Math.abs(owedEur), useLanguage(), 2);
   const form = useZodForm(Form, { amountEur, paidOn: useOrganisationDay().today, note: '' });
-  const pay = useBillingChange((payment: z.output<typeof Form>) => {
-    const body = { ...payment, amountEur: Math.sign(owedEur) * payment.amountEur, seenOwedEur: owedEur };
+  const pay = useChangeAsSeen(owedEur, (payment: z.output<typeof Form>, seenOwedEur) => {
+    const body = { ...payment, amountEur: Math.sign(seenOwedEur) * payment.amountEur, seenOwedEur };
     return api(invoicesApi.pay, { params: { id }, body });
   });
   const { submit, field } = useSubmit(

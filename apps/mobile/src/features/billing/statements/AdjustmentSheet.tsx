@@ -9,7 +9,8 @@ import { typedNumber } from '@taxi/domain/common/typed-number';
 import { api } from '@/sync';
 import { Banner, ChoiceField, Row, FormSheet, useSubmit, Text, TextField, toast, useZodForm } from '@/ui';
 import { JobCharges } from '../JobCharges';
-import { useBillingChange, useJobLines } from '../queries';
+import { useJobLines } from '../queries';
+import { useChangeAsSeen } from '../use-change-as-seen';
 
 // A phone's decimal keypad has no minus sign, so the direction is chosen and the amounts are typed without one.
 const SIGNS = { credit: -1, debit: 1, stand: 0 };
@@ -43,8 +44,8 @@ export function AdjustmentSheet({ line, onClose }: { line: StatementLine; onClos
     .filter((value) => isDisputed || value !== 'stand')
     .map((value) => ({ value, label: t(`statements.${value}`) }));
 
-  const seenTotalEur = useJobLines(line.jobId).data?.totals.totalEur;
-  const adjust = useBillingChange((body: Adjustment) =>
+  const totalEur = useJobLines(line.jobId).data?.totals.totalEur;
+  const adjust = useChangeAsSeen(totalEur, (body: Adjustment, seenTotalEur) =>
     api(statementsApi.adjust, { params: { id: line.id }, body: { ...body, seenTotalEur } }),
   );
   const { submit } = useSubmit(form, async (adjustment) => {

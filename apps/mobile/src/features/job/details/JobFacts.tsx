@@ -2,7 +2,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { JobDetail } from '@taxi/domain/jobs/model';
-import { ChangeCustomer, CompletionFigures, JobCharges } from '@/features/billing';
+import { CompletionFigures, JobCharges, OfficeSlips } from '@/features/billing';
 import { Signature } from '@/parts/job/Signature';
 import { callPhone } from '@/platform/links';
 import { useLinks, useMember } from '@/sync';
@@ -41,7 +41,7 @@ export function JobFacts({ job }: { job: JobDetail }) {
         {pencilledName && <Party label={t('pencil.for')} name={pencilledName} />}
         {job.caseRef !== '' && <Cell label={t('field.caseRef')}>{job.caseRef}</Cell>}
       </Row>
-      <ChangeCustomer job={job} />
+      <OfficeSlips key={job.id} job={job} />
       {job.notes !== '' && <Fact label={t('field.notes')}>{job.notes}</Fact>}
       {job.completion && (
         <Section title={t('completion')} style={styles.section}>
