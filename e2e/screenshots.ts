@@ -5,12 +5,16 @@ import { directoryApi } from '@taxi/domain/api/directory';
 import { jobLinksApi } from '@taxi/domain/api/job-links';
 import { jobsApi } from '@taxi/domain/api/jobs';
 import { messagesApi } from '@taxi/domain/api/messages';
+import { membersApi } from '@taxi/domain/api/orgs';
+import { addMs, DAY, fromWallClock, HOUR, MINUTE, toInstant, wallClock } from '@taxi/domain/common/time';
+import { sampleRequest } from '../apps/server/src/features/demo/requests';
 import { requestDetails } from '../apps/server/test/builders';
 import { launchOptions, newWindow, PHONE } from './support/browser';
 import { enterDemo, jobIdsByStatus, type DemoRole } from './support/demo';
 import { startServer } from './support/server';
 import { settled } from './support/tour';
 
+const ZONE = 'Europe/Madrid';
 const DESK = { viewport: { width: 1600, height: 920 } };
 const SHARP_PHONE = { ...PHONE, deviceScaleFactor: 1.5 };
 
@@ -55,9 +59,31 @@ async function withRideChosen(role: DemoRole, path: string) {
   return `${path}?job=${jobIds.passenger_on_board ?? jobIds.en_route ?? jobIds.assigned}`;
 }
 
+/** A fresh demo has little to plan, and nothing has gone wrong yet. */
+async function addBookingsAndMishaps() {
+  const [company, provider] = [await apiOf('operator'), await apiOf('dispatcher')];
+  const drivers = (await provider(membersApi.list)).items.filter(({ role }) => role === 'driver');
+  const answered = async (toStatus: 'accepted' | 'rejected', scheduledAt: string, reason?: string) => {
+    const body = { ...sampleRequest(), scheduledAt, providerOrgId: drivers[0]!.orgId };
+    const { id, version } = await company(jobsApi.create, { body });
+    return provider(jobsApi.advance, { params: { id }, body: { toStatus, version, reason } });
+  };
+
+  const now = toInstant(Date.now());
+  const morning = fromWallClock(wallClock(addMs(now, DAY), ZONE).date, '07:30', ZONE);
+  for (let n = 0; n < 14; n++) {
+    const { id, version } = await answered('accepted', addMs(morning, n * HOUR));
+    const driverId = drivers[(n * 3) % drivers.length]!.id;
+    if (n % 4 < 3) await provider(jobsApi.pencil, { params: { id }, body: { version, driverId } });
+  }
+  await answered('rejected', now, 'No car available');
+  await answered('accepted', addMs(now, -40 * MINUTE));
+}
+
 async function operator() {
   const page = await openAs('operator', DESK);
   await shoot(page, 'requests', await withRideChosen('operator', '/requests'));
+  await addBookingsAndMishaps();
   await shoot(page, 'attention', '/attention');
   await shoot(page, 'table', '/table');
   await shoot(page, 'providers', '/providers');
@@ -79,7 +105,6 @@ async function dispatcher() {
   const page = await openAs('dispatcher', DESK);
   await shoot(page, 'inbox', await withRideChosen('dispatcher', '/inbox/active'));
   await shoot(page, 'plan', '/plan');
-  await shoot(page, 'tariffs', '/tariffs');
   await shoot(page, 'incoming', '/inbox/incoming');
   await press(page, 'Accept');
   await page.getByRole('button', { name: /^Assign to/ }).waitFor();
