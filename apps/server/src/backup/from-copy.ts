@@ -1,7 +1,6 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
-import { constants, setPriority } from 'node:os';
 import { dirname } from 'node:path';
 import { promisify } from 'node:util';
 import { freeBytes, MB } from '../db/disk';
@@ -32,7 +31,6 @@ async function requireRoom(file: string, databaseBytes: number) {
 async function runBackupCommand(dataDir: string, file: string, signal: AbortSignal): Promise<string> {
   const command = [...process.execArgv, ...process.argv.slice(1, 2), 'backup', file];
   const running = promisify(execFile)(process.execPath, command, { env: { DATA_DIR: dataDir }, signal });
-  if (running.child.pid) setPriority(running.child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
   const { stdout } = await running.catch((cause: unknown) => {
     const { stderr } = cause as { stderr?: string };
     throw new OperatorError(stderr ? stderr.trim() : 'The backup was stopped before it had finished.', {

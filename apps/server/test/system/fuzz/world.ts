@@ -40,6 +40,19 @@ export async function createWorld(url: string, mailbox: Mailbox, dice: Dice) {
     auth: randomBytes(16).toString('base64url'),
   };
 
+  const listed = await operator.must('POST', '/providers', {
+    name: 'Taxi Paco',
+    baseLat: 40.42,
+    baseLng: -3.7,
+    radiusKm: 40,
+  });
+  idsByFirstSegment.providers = listed.providerOrgId;
+  const byLink = await operator.must('POST', '/jobs', {
+    ...request('LINK'),
+    providerOrgId: listed.providerOrgId,
+  });
+  const linkHolder = await operator.must('POST', `/jobs/${byLink.id}/provider-link`);
+
   let job: Job | undefined;
   let trackingToken = '';
 
@@ -51,6 +64,8 @@ export async function createWorld(url: string, mailbox: Mailbox, dice: Dice) {
       job = await dispatcher.must('POST', `/jobs/${job!.id}/${path}`, { ...body, version: job!.version });
     }
     if (job && !isFinal(job.status)) await step('advance', { toStatus: 'cancelled', reason: 'Replaced' });
+    // An earlier request may have taken the driver off duty.
+    await driver.must('PATCH', '/me', { onDuty: true });
     job = await operator.must('POST', '/jobs', request('FUZZ'));
     trackingToken = (await operator.must('POST', `/jobs/${job!.id}/tracking-link`)).token;
     for (const toStatus of STATUSES.slice(1, STATUSES.indexOf(status) + 1)) {
@@ -91,7 +106,7 @@ export async function createWorld(url: string, mailbox: Mailbox, dice: Dice) {
     };
 
   return {
-    callers: [operator, dispatcher, driver, newcomer].map(({ token }) => token!),
+    callers: [operator, dispatcher, driver, newcomer, linkHolder].map(({ token }) => token!),
     prepareJob,
     knownFor,
     /** What one route creates, the routes under it then act on. */
