@@ -34,7 +34,7 @@ export function TabBar() {
             icon={Menu}
             label={t('more')}
             isCurrent={others.some(({ isCurrent }) => isCurrent)}
-            count={others.reduce((sum, { count = 0 }) => sum + count, 0)}
+            count={others.reduce((sum, { count }) => sum + count, 0)}
             onPress={() => setShowsMore(true)}
             style={styles.tab}
           />

@@ -16,7 +16,6 @@ import {
   IconButton,
   makeStyles,
   QueryView,
-  Row,
   Screen,
   TabStrip,
   useLayout,

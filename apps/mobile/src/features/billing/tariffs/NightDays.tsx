@@ -61,7 +61,7 @@ function RegionHolidays({ control }: Props) {
       error={fieldState.error?.message}
       options={Region.options.map((value) => ({ value, label: REGIONS[value] }))}
       value={added.region}
-      onChange={(region) => region && add(region)}
+      onChange={add}
     />
   );
 }

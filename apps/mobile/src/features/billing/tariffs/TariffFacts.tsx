@@ -37,7 +37,7 @@ function useFactsOf() {
     const fact = <Key extends RareTerm>(
       key: Key,
       format: (value: NonNullable<TariffTerms[Key]>) => string,
-    ): Facts => (terms[key] === undefined ? [] : [[t(`tariffs.${key as RareTerm}`), format(terms[key])]]);
+    ): Facts => (terms[key] === undefined ? [] : [[t(`tariffs.${key}`), format(terms[key])]]);
     return [
       ...fact('nightStartEur', euros),
       ...fact('nightMinimumEur', euros),

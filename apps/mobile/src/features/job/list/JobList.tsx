@@ -1,4 +1,4 @@
-import { router, useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { firstForNow } from '@taxi/domain/jobs/attention';
 import { useInstant } from '@/parts/use-instant';

@@ -48,7 +48,7 @@ export function JobRows({
     const job = ordered[Math.max(0, ordered.findIndex(({ id }) => id === selectedId) + by)];
     if (!job) return;
     selectJob(job.id);
-    void list.current?.scrollToItem({ item: job, viewPosition: 0.5 });
+    list.current?.scrollToItem({ item: job, viewPosition: 0.5 });
   }
   useListKeys({ next: t('nextJob'), previous: t('previousJob') }, step);
 

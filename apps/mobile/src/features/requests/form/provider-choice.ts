@@ -74,7 +74,8 @@ export function useFinalProviderId() {
       suggestedId(directory, []) ??
       suggestedId(
         directory,
-        (await queryClient.ensureQueryData(quoteQuery(QuoteRequest.parse(request)))).providers,
+        (await queryClient.query({ ...quoteQuery(QuoteRequest.parse(request)), staleTime: 'static' }))
+          .providers,
       );
     if (id) return id;
     throw Object.assign(new Error('No provider is chosen.'), {
