@@ -173,6 +173,10 @@ legend {
   display: flex;
   flex-wrap: wrap;
   gap: 8px;
+}
+
+fieldset {
+  min-width: 0;
   padding: 4px 0 0;
   border: 0;
 }

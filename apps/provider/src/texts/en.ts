@@ -93,6 +93,9 @@ export const en = {
   },
   driverName: "Driver's name",
   plate: 'Plate',
+  licence: 'Taxi licence, for the route sheet (optional)',
+  licenceNumber: 'Number',
+  licenceTown: 'Town',
   arrivesIn: 'Minutes to the pickup (optional)',
   confirm: 'Confirm',
 

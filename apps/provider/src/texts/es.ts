@@ -99,6 +99,9 @@ export const es: typeof en = {
   },
   driverName: 'Nombre del conductor',
   plate: 'Matrícula',
+  licence: 'Licencia, para la hoja de ruta (opcional)',
+  licenceNumber: 'Número',
+  licenceTown: 'Municipio',
   arrivesIn: 'Minutos hasta la recogida (opcional)',
   confirm: 'Confirmar',
 

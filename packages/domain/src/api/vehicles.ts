@@ -1,13 +1,12 @@
 import { z } from 'zod';
 import { optionalText } from '../common/fields';
-import { Equipment, MAX_SEATS, Plate, Vehicle } from '../orgs/model';
+import { Equipment, Licence, MAX_SEATS, Plate, Vehicle } from '../orgs/model';
 import { ById, endpoint, pageOf, PageQuery } from './endpoint';
 
 const VehicleDetails = z.object({
   plate: Plate,
   model: optionalText(120).optional(),
-  licenceNumber: optionalText(20).optional(),
-  licenceTown: optionalText(80).optional(),
+  ...Licence.shape,
   seats: z.int().min(1).max(MAX_SEATS),
   equipment: z.array(Equipment).max(Equipment.options.length).optional(),
   active: z.boolean().optional(),

@@ -43,6 +43,7 @@ export const Invoice = z.object({
   id: Id,
   month: Month,
   providerOrgId: Id,
+  claimedBy: Id.nullable().describe('The provider that `providerOrgId` has since been merged into.'),
   providerName: z.string(),
   providerTaxId: z.string(),
   assistanceOrgId: Id.nullable(),
@@ -65,6 +66,16 @@ export function vatRowsOf(lines: readonly StatementLine[]): VatRow[] {
   const rates = [...new Set(lines.map(({ vatPercent }) => vatPercent))].sort((a, b) => a - b);
   return rates.map((vatPercent) => {
     const { jobs: _jobs, ...sums } = totalsOf(lines.filter((line) => line.vatPercent === vatPercent));
+    return { vatPercent, ...sums };
+  });
+}
+
+/** What is left of a statement's rows after those that other invoices cover. */
+export function notCoveredBy(covered: readonly VatRow[], rows: readonly VatRow[]): VatRow[] {
+  return rows.map(({ vatPercent, ...sums }) => {
+    const atRate = covered.filter((row) => row.vatPercent === vatPercent);
+    for (const key of Object.keys(sums) as (keyof typeof sums)[])
+      sums[key] = sumOf([sums[key], ...atRate.map((row) => -row[key])], Number);
     return { vatPercent, ...sums };
   });
 }

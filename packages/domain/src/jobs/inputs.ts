@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { Precision } from '../addresses/suggestion';
 import { MAX_SUPPLEMENTS, Supplement } from '../billing/tariff';
 import { Euros, Id, Latitude, Longitude, optionalText, Phone, text, Timestamp } from '../common/fields';
-import { MAX_SEATS, Plate } from '../orgs/model';
+import { Licence, MAX_SEATS, Plate } from '../orgs/model';
 import { DriverStep, JobStatus } from './status';
 
 export const Need = z.enum(['child_seat', 'wheelchair', 'pet', 'luggage']);
@@ -102,13 +102,14 @@ export type Advance = z.infer<typeof Advance>;
 export const Assignment = z.object({ driverId: Id, vehicleId: Id, version, promisedAt: Timestamp.nullish() });
 export type Assignment = z.infer<typeof Assignment>;
 
-export const NamedDriver = z.object({ driverName: text(80), plate: Plate });
+export const NamedDriver = z.object({ driverName: text(80), plate: Plate, ...Licence.shape });
 
 export const Take = Assignment.omit({ driverId: true })
   .partial({ vehicleId: true })
   .extend({
     driverName: NamedDriver.shape.driverName.optional().describe('Required for a provider with no account.'),
     plate: NamedDriver.shape.plate.optional().describe('Required for a provider with no account.'),
+    ...Licence.shape,
   });
 export type Take = z.infer<typeof Take>;
 

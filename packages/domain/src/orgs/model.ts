@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { because, Id, text, Timestamp } from '../common/fields';
+import { because, Id, optionalText, text, Timestamp } from '../common/fields';
 
 export const DEFAULT_TIME_ZONE = 'Europe/Madrid';
 export const MAX_SEATS = 8;
@@ -92,5 +92,7 @@ export type ProviderLink = z.infer<typeof ProviderLink>;
 
 /** Two plates are the same when they differ only in case, spaces and dashes. */
 export const plateKey = (plate: string): string => plate.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase();
+
+export const Licence = z.object({ licenceNumber: optionalText(20), licenceTown: optionalText(80) }).partial();
 
 export const Plate = text(20).refine((plate) => plateKey(plate) !== '', because('required'));

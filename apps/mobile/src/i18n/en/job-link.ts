@@ -20,5 +20,11 @@ export const jobLink = {
     shared: 'Link made to send by hand',
     revoked: "The provider's links were revoked",
   },
-  driver: { title: 'Who drives?', name: "Driver's name", plate: 'Plate', save: 'Record for the provider' },
+  driver: {
+    title: 'Who drives?',
+    name: "Driver's name",
+    plate: 'Plate',
+    licenceHint: 'For the route sheet. Needed only once for each car.',
+    save: 'Record for the provider',
+  },
 } as const;

@@ -27,6 +27,7 @@ export const jobLink: Translation<typeof english> = {
     title: '¿Quién conduce?',
     name: 'Nombre del conductor',
     plate: 'Matrícula',
+    licenceHint: 'Para la hoja de ruta. Basta una vez por coche.',
     save: 'Anotar por el proveedor',
   },
 };

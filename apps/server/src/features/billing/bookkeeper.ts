@@ -13,6 +13,7 @@ export async function requireBookkeeper(
     .selectFrom('organisations')
     .select('id')
     .where((row) => row.and({ id: providerOrgId, listedBy: actor.orgId }))
+    .where('id', 'not in', sql.selectFrom('mergedProviders').select('recordId'))
     .executeTakeFirst();
   enforce(listed && isPermitted({ actor, userId: actor.userId }, 'assistanceBilling') ? null : 'forbidden');
 }

@@ -1,4 +1,4 @@
-import { monthAt } from '@taxi/domain/billing/month';
+import { addMonths, monthAt } from '@taxi/domain/billing/month';
 import type { Instant } from '@taxi/domain/common/time';
 import { bulkWrite } from '../../db/bulk-write';
 import { anyOf } from '../../db/columns';
@@ -37,13 +37,20 @@ export async function handOverTariffs(
   }
 }
 
+// $1 is the record, $2 the provider and $3 the company.
+const LEAVE_INVOICED_MONTHS = `update statement_entries set month = $5 where job_id = any($4::uuid[]) and month in (
+    select month from invoices where provider_org_id = $2 and assistance_org_id = $3
+    except select month from invoices where provider_org_id = $1
+  )`;
+
 /**
  * Call it before the jobs themselves move. The provider has closed other months than its record, so each entry
- * that this would carry to another month is stored where it is.
+ * that this would carry to another month is stored where it is. Only one that no invoice covers, in a month
+ * that the provider has already invoiced to this company, goes to the first open month.
  */
 export async function handOverLedgers(
   tx: Transaction,
-  { to }: Handover,
+  { companyId, from, to }: Handover,
   jobIds: string[],
   now: Instant,
 ): Promise<void> {
@@ -62,4 +69,6 @@ export async function handOverLedgers(
     .set({ providerOrgId: to })
     .where('jobId', '=', anyOf(jobIds))
     .execute();
+  if (closedThrough)
+    await tx.prepared(LEAVE_INVOICED_MONTHS, [from, to, companyId, jobIds, addMonths(closedThrough, 1)]);
 }

@@ -2,7 +2,8 @@ import { Readable } from 'node:stream';
 import { invoicesApi } from '@taxi/domain/api/accounts';
 import { EXPORT_TYPES } from '@taxi/domain/api/billing';
 import { USUAL_PAYMENT_DAYS } from '@taxi/domain/billing/customer';
-import { type Invoice, paymentsRefusal, vatRowsOf } from '@taxi/domain/billing/invoice';
+import { type Invoice, notCoveredBy, paymentsRefusal, vatRowsOf } from '@taxi/domain/billing/invoice';
+import { sumOf } from '@taxi/domain/billing/ledger';
 import { fieldError } from '@taxi/domain/common/field-errors';
 import { badFields, enforce, found, Refusal } from '@taxi/domain/common/refusals';
 import { addMs, DAY, type Instant, wallClock } from '@taxi/domain/common/time';
@@ -16,6 +17,7 @@ import type { Call } from '../../http/api';
 import { languageOf, sendFile } from '../../http/files';
 import { newId } from '../../runtime/secrets';
 import { requireBookkeeper } from './bookkeeper';
+import { selectClaimedInvoices } from './claimed-invoices';
 import { selectCustomers } from './customers';
 import { invoicesTable } from './exports/accounts';
 import { tableCsv } from './exports/csv';
@@ -38,6 +40,11 @@ async function draftOf(executor: Executor, { actor, body }: Saving) {
   const [account] = statement.accounts;
   if (!account) throw badFields(fieldError('with', 'invalid'));
   enforce(account.closed ? null : 'month_open');
+  const claimed = await selectClaimedInvoices(executor, orgId, month)
+    .where('assistanceOrgId', '=', payerId)
+    .execute();
+  const totalEur = sumOf([account.totals.totalEur, ...claimed.map((one) => -one.totalEur)], Number);
+  enforce(claimed.length > 0 && totalEur === 0 ? 'already_billed' : null);
 
   const customer = await selectCustomers(executor, orgId)
     .where((row) => row.or({ id: payerId, assistanceOrgId: payerId }))
@@ -58,8 +65,11 @@ async function draftOf(executor: Executor, { actor, body }: Saving) {
       customerTaxId,
       customerAddress: customer?.address ?? '',
     },
-    rates: vatRowsOf(statement.lines),
-    totalEur: account.totals.totalEur,
+    rates: notCoveredBy(
+      claimed.flatMap(({ rates }) => rates),
+      vatRowsOf(statement.lines),
+    ),
+    totalEur,
   };
 }
 

@@ -1,11 +1,12 @@
 import { payerOf } from '@taxi/domain/billing/charge';
 import { type Balances, debtOf, type Invoice, type Payment } from '@taxi/domain/billing/invoice';
 import { sumOf } from '@taxi/domain/billing/ledger';
-import { partyFields, sideOf } from '@taxi/domain/jobs/visibility';
+import { sideOf } from '@taxi/domain/jobs/visibility';
 import type { Actor } from '@taxi/domain/orgs/access';
 import { sql } from 'kysely';
 import type { Executor } from '../../db/database';
 import { groupBy } from '../../runtime/slices';
+import { recordsOf } from './claimed-invoices';
 import { selectCustomers } from './customers';
 import { columns, loadFirms } from './ledger-queries';
 import { readUninvoiced } from './uninvoiced';
@@ -16,14 +17,23 @@ const PAYMENTS = sql.raw<Payment[]>(`(
   ) as payment
 )`);
 
+const CLAIMED_BY = sql<
+  string | null
+>`(select merged_into from merged_providers where record_id = provider_org_id)`;
+
+const isVisibleTo = (actor: Actor) =>
+  sideOf(actor) === 'assistance'
+    ? sql<boolean>`assistance_org_id = ${actor.orgId}`
+    : sql<boolean>`provider_org_id = any (${recordsOf(actor.orgId)} || ${actor.orgId}::uuid)`;
+
 /** The invoices that this side may see, for `invoiceOf`. */
 export const selectInvoices = (executor: Executor, actor: Actor) =>
   executor.sql
     .selectFrom('invoices')
     .select(['id', 'month', 'providerOrgId', 'assistanceOrgId', 'customerId', 'number', 'issuedOn', 'dueOn'])
-    .select(['parties', 'rates', 'totalEur', PAYMENTS.as('payments')])
+    .select(['parties', 'rates', 'totalEur', PAYMENTS.as('payments'), CLAIMED_BY.as('claimedBy')])
     .select(sql<boolean>`exists (select from invoice_files where invoice_id = invoices.id)`.as('hasPdf'))
-    .where(partyFields(actor).own, '=', actor.orgId);
+    .where(isVisibleTo(actor));
 
 type Row = Awaited<ReturnType<ReturnType<typeof selectInvoices>['executeTakeFirstOrThrow']>>;
 
@@ -57,7 +67,7 @@ export async function readBalances(executor: Executor, actor: Actor, today: stri
   const companyOf = new Map<string | null, string | null>(merged.map((one) => [one.id, one.assistanceOrgId]));
   const groups = groupBy(unpaid, (invoice) =>
     sideOf(actor) === 'assistance'
-      ? invoice.providerOrgId
+      ? (invoice.claimedBy ?? invoice.providerOrgId)
       : (companyOf.get(invoice.customerId) ?? payerOf(invoice) ?? ''),
   );
   const balances = (await loadFirms(executor, [...groups.keys()])).map(({ id, name }) => {

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { Executor } from '../../db/database';
 import { groupBy } from '../../runtime/slices';
 import { loadClosings } from './candidates';
+import { selectClaimedInvoices } from './claimed-invoices';
 import { indexRanges } from './index-ranges';
 import { loadFirms } from './ledger-queries';
 
@@ -26,6 +27,12 @@ async function uninvoicedIn(executor: Executor, providerOrgId: string, month: Mo
     parts.push(...rows);
   }
   const partsOf = groupBy(parts, ({ id }) => id);
+  for (const { assistanceOrgId: id, totalEur } of await selectClaimedInvoices(
+    executor,
+    providerOrgId,
+    month,
+  ).execute())
+    if (id) partsOf.get(id)?.push({ id, totalEur: -totalEur });
   return (await loadFirms(executor, [...partsOf.keys()]))
     .map(({ id, name }) => ({
       id,

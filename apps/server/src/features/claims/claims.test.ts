@@ -1,3 +1,4 @@
+import { invoicesApi } from '@taxi/domain/api/accounts';
 import { authApi } from '@taxi/domain/api/auth';
 import { statementsApi } from '@taxi/domain/api/billing';
 import { claimsApi } from '@taxi/domain/api/claims';
@@ -8,7 +9,7 @@ import { membersApi } from '@taxi/domain/api/orgs';
 import { vehiclesApi } from '@taxi/domain/api/vehicles';
 import { MINUTE } from '@taxi/domain/common/time';
 import { afterAll, expect, test } from 'vitest';
-import { setTariff, statementOf } from '../../../test/billing';
+import { ride, setTariff, statementOf } from '../../../test/billing';
 import {
   advance,
   buildWorld,
@@ -203,6 +204,45 @@ test('a provider with an account gains the jobs, their prices and their months, 
   await assigned.drive(...RIDE);
   await server.passTime(2 * MINUTE);
   expect((await statementOf(dispatcher, '2031-05')).totals.jobs).toBe(2);
+});
+
+test.each([
+  [['provider'], { june: 100, july: 57.3, uninvoiced: [] }],
+  [['record'], { june: 157.3, july: 0, uninvoiced: [100] }],
+  [['provider', 'record'], { june: 157.3, july: 0, uninvoiced: [] }],
+  [[], { june: 157.3, july: 0, uninvoiced: [157.3] }],
+])('after a merge every ride is invoiced once, when June had invoices from %j', async (issuers, expected) => {
+  server.clock.set('2031-06-28T10:00:00Z');
+  const world = await buildWorld(server);
+  const { dispatcher, operator } = world;
+  const record = await listed({}, operator);
+  await ride(world, { fareEur: 100, tollsEur: 0 });
+  await done(record);
+  server.clock.set('2031-07-02T10:00:00Z');
+  const month = '2031-06';
+  const invoice = (who, other) =>
+    who.call(invoicesApi.save, { body: { month, with: other, number: unique(), issuedOn: '2031-07-02' } });
+  await dispatcher.call(statementsApi.close, { body: { month } });
+  if (issuers.includes('provider')) await invoice(dispatcher, operator.orgId);
+  if (issuers.includes('record')) {
+    server.clock.set('2031-07-05T10:00:00Z');
+    await server.context.background.runChores();
+    await server.passTime(MINUTE);
+    await invoice(operator, record.id);
+  }
+
+  await dispatcher.call(claimsApi.claim, claiming(await handed(record), record));
+  await server.passTime(0);
+  for (const who of [dispatcher, operator]) {
+    expect((await statementOf(who, month)).totals.totalEur).toBe(expected.june);
+    expect((await statementOf(who, '2031-07')).totals.totalEur).toBe(expected.july);
+  }
+  const { uninvoiced } = await dispatcher.call(invoicesApi.balances);
+  expect(uninvoiced.map(({ totalEur }) => totalEur)).toEqual(expected.uninvoiced);
+  for (const { totalEur } of uninvoiced)
+    expect(await invoice(dispatcher, operator.orgId)).toMatchObject({ totalEur, rates: [{ totalEur }] });
+  for (const who of [dispatcher, operator])
+    expect((await who.call(invoicesApi.balances)).balances).toMatchObject([{ owedEur: expected.june }]);
 });
 
 test("every table that ties a job to an organisation is one that a claim's move has considered", async () => {

@@ -34,8 +34,8 @@ const MOVES = [
     select gen_random_uuid(), user_id, $2, role, false, drives, display_name, phone, false, ${holdsOne('driver_id')}
     from members old where org_id = $1
     on conflict (user_id, org_id) do update set active = true where excluded.active`,
-  `insert into vehicles (id, org_id, plate, plate_key, model, seats, active)
-    select gen_random_uuid(), $2, plate, plate_key, model, seats, ${holdsOne('vehicle_id')}
+  `insert into vehicles (id, org_id, plate, plate_key, model, licence_number, licence_town, seats, active)
+    select gen_random_uuid(), $2, plate, plate_key, model, licence_number, licence_town, seats, ${holdsOne('vehicle_id')}
     from vehicles old where org_id = $1 on conflict do nothing`,
   `update location_pings set member_id = twin.id from members old join members twin using (user_id)
     where old.org_id = $1 and twin.org_id = $2 and member_id = old.id and job_id = any($3::uuid[])

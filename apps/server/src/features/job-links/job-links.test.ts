@@ -77,6 +77,21 @@ test('a mailed link carries a job to its passenger, webhooks, route sheet and st
   expect((await operator.call(jobsApi.get, { params })).events.some(({ onBehalf }) => onBehalf)).toBe(false);
 });
 
+test("a car's licence is given once, can be corrected, and is on each of its route sheets", async () => {
+  const { operator, provider, holder, job, params } = await offered();
+  const name = ({ version }, licence) =>
+    holder.call(jobsApi.take, {
+      params,
+      body: { version, driverName: 'Paco', plate: '4821-klm', ...licence },
+    });
+  await name(await name(job, { licenceNumber: '71', licenceTown: 'Getafe' }), { licenceNumber: '17' });
+  expect(await holder.call(routeSheetsApi.ofJob, { params })).toContain('17 · Getafe');
+
+  const next = await takeAs(operator, await orderFrom(operator, provider));
+  expect(next).toMatchObject({ licenceNumber: '17', licenceTown: 'Getafe' });
+  expect((await takeAs(operator, next, 'Paco', '9999 ZZZ')).licenceNumber).toBeFalsy();
+});
+
 describe('what a link opens', () => {
   test('towns, distance, needs and price at first, and the client only once accepted', async () => {
     const stops = [{ address: 'A-2 km 20', lat: 40.458, lng: -3.479 }];

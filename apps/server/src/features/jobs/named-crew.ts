@@ -20,12 +20,15 @@ export async function driverNamed(tx: Transaction, orgId: string, name: string) 
   return members.find(({ email, displayName }) => email === '' && names.compare(displayName, name) === 0);
 }
 
-/** The driver and the car that a name and a plate stand for. Each is added to the provider the first time. */
+/**
+ * The driver and the car that a name and a plate stand for. Each is added to the provider the first time.
+ * A car keeps its licence until another is given.
+ */
 export async function namedCrew(
   context: Context,
   tx: Transaction,
   { providerOrgId: orgId, passengers }: JobRecord,
-  { driverName, plate }: Take,
+  { driverName, plate, licenceNumber = '', licenceTown = '' }: Take,
   now: Instant,
 ): Promise<NamedCrew> {
   if (!driverName) throw badFields(fieldError('driverName', 'required'));
@@ -44,16 +47,22 @@ export async function namedCrew(
       plate: plate.toUpperCase(),
       plateKey: plateKey(plate),
       model: '',
-      licenceNumber: '',
-      licenceTown: '',
+      licenceNumber,
+      licenceTown,
       seats: Math.max(USUAL_SEATS, passengers),
       equipment: [],
       active: true,
     })
     .onConflict((conflict) =>
-      conflict.constraint('vehicles_plate').doUpdateSet({ plateKey: plateKey(plate) }),
+      conflict
+        .constraint('vehicles_plate')
+        .doUpdateSet({
+          plateKey: plateKey(plate),
+          ...(licenceNumber && { licenceNumber }),
+          ...(licenceTown && { licenceTown }),
+        }),
     )
-    .returning(['id', 'plate', 'model'])
+    .returning(['id', 'plate', 'model', 'licenceNumber', 'licenceTown'])
     .executeTakeFirstOrThrow();
   return { driver, vehicle };
 }

@@ -36,8 +36,10 @@ export interface Crew {
   vehicle: Vehicle | undefined;
 }
 
+export type NamedVehicle = Pick<Vehicle, 'id' | 'plate' | 'model' | 'licenceNumber' | 'licenceTown'>;
+
 /** What a job copies from its car. */
-export const vehicleFields = ({ id, plate, model, licenceNumber, licenceTown }: Vehicle) => ({
+export const vehicleFields = ({ id, plate, model, licenceNumber, licenceTown }: NamedVehicle) => ({
   vehicleId: id,
   vehiclePlate: plate,
   vehicleModel: model,
@@ -154,7 +156,7 @@ export function changeVehicle(
 }
 
 /** An open job follows a correction of its car's plate, model or licence. */
-export function followVehicle(act: Act, job: JobRecord, vehicle: Vehicle): JobChange[] {
+export function followVehicle(act: Act, job: JobRecord, vehicle: NamedVehicle): JobChange[] {
   const fields = vehicleFields(vehicle);
   const changes = differences(job, fields);
   if (changes.length === 0) return [];

@@ -1,7 +1,8 @@
-import type { Member, Vehicle } from '../../orgs/model';
+import type { Member } from '../../orgs/model';
 import type { Take } from '../inputs';
 import type { JobRecord } from '../model';
 import { advanceJob } from './advance';
+import { followVehicle, type NamedVehicle, vehicleFields } from './assign';
 import {
   type Act,
   changed,
@@ -17,7 +18,7 @@ import { checkedPromise, promiseEvents } from './promise';
 
 export interface NamedCrew {
   driver: Pick<Member, 'id' | 'displayName'>;
-  vehicle: Pick<Vehicle, 'id' | 'plate' | 'model'>;
+  vehicle: NamedVehicle;
 }
 
 /**
@@ -38,9 +39,7 @@ export function nameDriver(act: Act, job: JobRecord, crew: NamedCrew, input: Tak
   const fields = {
     driverId: driver.id,
     driverName: driver.displayName,
-    vehicleId: vehicle.id,
-    vehiclePlate: vehicle.plate,
-    vehicleModel: vehicle.model,
+    ...vehicleFields(vehicle),
     promisedAt,
   };
   const events = promiseEvents(act, job, promisedAt);
@@ -57,5 +56,6 @@ export function nameDriver(act: Act, job: JobRecord, crew: NamedCrew, input: Tak
     events.push(
       eventOf(act, 'vehicle_change', { ...tap, fromValue: job.vehiclePlate, toValue: vehicle.plate }),
     );
+  else events.push(...followVehicle(act, job, vehicle).flatMap((correction) => correction.events));
   return events.length > 0 ? changed(act, job, fields, ...events) : noted(job);
 }

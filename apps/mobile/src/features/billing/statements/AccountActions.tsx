@@ -1,5 +1,6 @@
 import { customersApi } from '@taxi/domain/api/accounts';
 import { payerOf } from '@taxi/domain/billing/charge';
+import { sumOf } from '@taxi/domain/billing/ledger';
 import type { Account, Statement } from '@taxi/domain/billing/statement';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
@@ -29,14 +30,19 @@ export function AccountActions({ statement, account }: { statement: Statement; a
   const customer = useCustomers().data?.find(
     (one) => one.id === payerId || (payerId && one.assistanceOrgId === payerId),
   );
-  const invoices = useInvoices(month, account.closed).data;
-  const invoice = invoices?.find(
-    (one) => one.providerOrgId === account.providerOrgId && payerOf(one) === payerId,
+  const invoices = useInvoices(month, account.closed).data?.filter(
+    (one) => (one.claimedBy ?? one.providerOrgId) === account.providerOrgId && payerOf(one) === payerId,
   );
-  const [sheet, setSheet] = useState<'give' | 'record' | 'invoice' | null>(null);
+  const uninvoicedEur = sumOf(
+    [account.totals.totalEur, ...(invoices ?? []).map((one) => -one.totalEur)],
+    Number,
+  );
+  const [sheet, setSheet] = useState<'give' | 'record' | { invoiceId: string } | null>(null);
+  const opened = invoices?.find(({ id }) => typeof sheet === 'object' && id === sheet?.invoiceId);
   const close = () => setSheet(null);
 
-  const mayRecord = mayBill && payerId !== null && account.closed && invoices !== undefined && !invoice;
+  const needsInvoice = invoices?.every(({ claimedBy }) => claimedBy && uninvoicedEur !== 0) ?? false;
+  const mayRecord = mayBill && payerId !== null && account.closed && needsInvoice;
   const mayMail = mayBill && customer !== undefined;
   return (
     <>
@@ -55,11 +61,11 @@ export function AccountActions({ statement, account }: { statement: Statement; a
           {t('invoice.closeFirst')}
         </Text>
       )}
-      {invoice && (
-        <View>
-          <InvoiceRow invoice={invoice} onPress={() => setSheet('invoice')} />
+      {invoices?.map((invoice) => (
+        <View key={invoice.id}>
+          <InvoiceRow invoice={invoice} onPress={() => setSheet({ invoiceId: invoice.id })} />
         </View>
-      )}
+      ))}
       {sheet === 'give' && (
         <GiveJobsSheet
           title={giveTitle}
@@ -68,9 +74,9 @@ export function AccountActions({ statement, account }: { statement: Statement; a
         />
       )}
       {sheet === 'record' && (
-        <InvoiceForm of={{ ...account, month, totalEur: account.totals.totalEur }} onClose={close} />
+        <InvoiceForm of={{ ...account, month, totalEur: uninvoicedEur }} onClose={close} />
       )}
-      {sheet === 'invoice' && invoice && <InvoiceSheet invoice={invoice} onClose={close} />}
+      {opened && <InvoiceSheet invoice={opened} onClose={close} />}
     </>
   );
 }

@@ -11,10 +11,15 @@ import { useReasonedWrite } from './use-reasoned-write';
 /** What a provider with no account says on the phone: who comes, in which car, and when. */
 export function NameDriverSheet(props: JobSheetProps) {
   const { job, onClose } = props;
-  const { t } = useTranslation('jobLink');
+  const { t } = useTranslation(['jobLink', 'team']);
   const { write } = useReasonedWrite(props, 'nameDriver');
   const [minutes, setMinutes] = useState<number | null>(null);
-  const form = useZodForm(NamedDriver, { driverName: job.driverName ?? '', plate: job.vehiclePlate ?? '' });
+  const form = useZodForm(NamedDriver, {
+    driverName: job.driverName ?? '',
+    plate: job.vehiclePlate ?? '',
+    licenceNumber: '',
+    licenceTown: '',
+  });
   const { submit } = useSubmit(form, async (named) => {
     await write(jobsApi.take, { ...named, promisedAt: minutes ? inMinutes(minutes) : undefined });
   });
@@ -29,6 +34,21 @@ export function NameDriverSheet(props: JobSheetProps) {
     >
       <TextField control={form.control} name="driverName" label={t('driver.name')} autoCapitalize="words" />
       <TextField control={form.control} name="plate" label={t('driver.plate')} autoCapitalize="characters" />
+      <TextField
+        control={form.control}
+        name="licenceNumber"
+        kind="code"
+        label={t('team:vehicles.licenceNumber')}
+        hint={t('driver.licenceHint')}
+        optional
+      />
+      <TextField
+        control={form.control}
+        name="licenceTown"
+        kind="name"
+        label={t('team:vehicles.licenceTown')}
+        optional
+      />
       {job.status === 'accepted' && !isBooking(job) && (
         <ArrivalChips optional minutes={minutes} onChange={setMinutes} />
       )}
