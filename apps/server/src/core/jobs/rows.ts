@@ -1,6 +1,6 @@
 import type { JobChange } from '@taxi/domain/jobs/changes/change';
 import { JOB_FIELDS } from '@taxi/domain/jobs/fields';
-import { stageOf } from '@taxi/domain/jobs/status';
+import { stageOf, STEP_TIME } from '@taxi/domain/jobs/status';
 import { bulkWrite, type Rows, type Step } from '../../db/bulk-write';
 import { asColumns, snakeCase } from '../../db/columns';
 import type { Executor } from '../../db/database';
@@ -13,13 +13,14 @@ export interface JobWrite {
   rows: Rows[];
 }
 
-const COLUMNS = [...JOB_COLUMNS.filter((field) => JOB_FIELDS[field].editedBy !== 'nobody'), 'stage']
-  .map(snakeCase)
-  .join(', ');
+const columnsOf = (fields: string[]) => [...fields, 'stage'].map(snakeCase);
+const EDITABLE = columnsOf(JOB_COLUMNS.filter((field) => JOB_FIELDS[field].editedBy !== 'nobody'));
+/** Most changes are drivers' steps, and a statement costs more for each column that it sets. */
+const OF_A_STEP = columnsOf(['version', 'updatedAt', 'status', 'statusAt', ...Object.values(STEP_TIME)]);
 
 // The last condition adds nothing, but keeps the plan on the primary key however few jobs there were at first.
-const updateJobs = (parameter: string) => `update jobs
-  set (${COLUMNS}) = (select ${COLUMNS} from jsonb_populate_record(jobs, change.patch))
+const updateJobs = (columns: string) => (parameter: string) => `update jobs
+  set (${columns}) = (select ${columns} from jsonb_populate_record(jobs, change.patch))
   from jsonb_to_recordset(${parameter}) as change (job_id uuid, from_version int, patch jsonb)
   where jobs.id = change.job_id and jobs.version = change.from_version
     and jobs.id = any(array(select (entry ->> 'job_id')::uuid from jsonb_array_elements(${parameter}) entry))
@@ -42,13 +43,15 @@ function ownRows({ before, after, patch, events, signature = null }: JobChange):
 export function writeJobs(executor: Executor, writes: JobWrite[]): Promise<void> {
   const updates: unknown[] = [];
   const rowSets: Rows[] = [];
+  let columns = OF_A_STEP;
   for (const { change, rows } of writes) {
     rowSets.push(ownRows(change), ...rows);
     if (!change.before || !change.patch) continue;
     const patch = asColumns(change.patch, { keepNulls: true });
     patch.stage = stageOf(change.after.status);
+    if (Object.keys(patch).some((column) => !OF_A_STEP.includes(column))) columns = EDITABLE;
     updates.push({ job_id: change.before.id, from_version: change.before.version, patch });
   }
-  const update: Step = { sql: updateJobs, input: updates, mustReturn: updates.length };
+  const update: Step = { sql: updateJobs(columns.join()), input: updates, mustReturn: updates.length };
   return bulkWrite(executor, rowSets, updates.length > 0 ? update : undefined);
 }

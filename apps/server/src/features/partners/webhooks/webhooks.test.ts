@@ -55,7 +55,11 @@ test('each side gets each change once, signed, with the job as that side may see
     'job.updated',
     'job.cancelled',
   ]);
-  expect(provider.payloads()[0]).toEqual({ type: 'job.received', timestamp: job.updatedAt, data: { job } });
+  expect(provider.payloads()[0]).toEqual({
+    type: 'job.received',
+    timestamp: job.updatedAt,
+    data: { job: { ...job, ownerId: null } },
+  });
   expect(JSON.stringify(provider.payloads())).not.toContain(second.id);
   expect(company.payloads()).toHaveLength(4);
   expect(company.payloads().find(({ type }) => type === 'job.cancelled').data.job.nextJobId).toBe(second.id);
