@@ -92,7 +92,7 @@ export const customersApi = {
     path: '/jobs/:id/finished',
     summary:
       'Correct the driver, the car or the time of a ride that was written down, until its month is closed',
-    permission: 'dispatcher',
+    permission: 'actor',
     params: ById,
     body: RideCorrection,
     response: Job,

@@ -57,6 +57,7 @@ describe('tariffs', () => {
     const change = await setTariff(dispatcher, { dayRateEur: 2, startsOn: '2027-03-01' });
     const newcomer = await foundOrganisation(server, 'assistance');
     await link(newcomer, dispatcher);
+    expect(await rateOfNewJob(undefined, newcomer)).toBe(2);
     await operator.call(tariffsApi.decline, { params: change });
     expect(await dispatcher.call(tariffsApi.changes)).toMatchObject([
       { assistanceOrgId: operator.orgId, declined: true },

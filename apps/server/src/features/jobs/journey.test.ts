@@ -20,7 +20,9 @@ test('a request goes from the operator to a completed job, and everyone follows 
   let job = await jobIn(world, 'received');
   const params = { id: job.id };
   expect((await atProvider.receive('alert')).alert).toMatchObject({ kind: 'new_job', jobId: job.id });
-  expect((await dispatcher.call(jobsApi.list, { query: { view: 'incoming' } })).items).toEqual([job]);
+  expect((await dispatcher.call(jobsApi.list, { query: { view: 'incoming' } })).items).toEqual([
+    { ...job, ownerId: null },
+  ]);
 
   job = await advance(dispatcher, job, 'accepted');
   const options = await dispatcher.call(jobsApi.assignOptions, { params });
