@@ -1,7 +1,8 @@
 import { DAY, HOUR, type Instant, msBetween } from '@taxi/domain/common/time';
 import type { Principal } from '@taxi/domain/orgs/access';
 import type { Member } from '@taxi/domain/orgs/model';
-import { createSharedLookup } from '../db/shared-statement';
+import { anyOf } from '../db/columns';
+import { createSharedLookup, createSharedWrite } from '../db/shared-statement';
 import type { Database, Transaction } from '../db/database';
 import type { Background } from '../runtime/background';
 import type { Bus } from '../runtime/bus';
@@ -49,15 +50,20 @@ export function createCallers(dependencies: {
     member: await findMember(userId),
   }));
 
-  function touch(credential: Credential, now: Instant) {
-    credential.lastUsedAt = now;
-    background.start('record the use of a token', () =>
-      db.sql
-        .updateTable('userId' in credential ? 'sessions' : 'apiKeys')
-        .set({ lastUsedAt: now })
-        .where('id', '=', credential.id)
+  const recorderOfUse = (table: 'sessions' | 'apiKeys') =>
+    createSharedWrite(db, ({ sql }, uses: { id: string; at: Instant }[]) =>
+      sql
+        .updateTable(table)
+        .set({ lastUsedAt: uses.at(-1)?.at })
+        .where('id', '=', anyOf(uses.map(({ id }) => id)))
         .execute(),
     );
+  const [recordSessionUse, recordKeyUse] = [recorderOfUse('sessions'), recorderOfUse('apiKeys')];
+
+  function touch(credential: Credential, now: Instant) {
+    credential.lastUsedAt = now;
+    const recordUse = 'userId' in credential ? recordSessionUse : recordKeyUse;
+    background.start('record the use of a token', () => recordUse({ id: credential.id, at: now }));
   }
 
   async function identifyByHash(tokenHash: string): Promise<Caller | undefined> {

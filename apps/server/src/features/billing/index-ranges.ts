@@ -2,7 +2,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Executor } from '../../db/database';
 
 /** About 30 ms of the embedded database, during which it does nothing else. */
-const ROWS_PER_RANGE = 2000;
+const ROWS_PER_RANGE = 1000;
 
 interface Scan {
   table: string;

@@ -260,3 +260,22 @@ test("every table that ties a job to an organisation is one that a claim's move 
     'tracking_links',
   ]);
 });
+
+test("a merged job's positions follow it to its driver at the provider", async () => {
+  const { db, tasks } = server.context;
+  const [record, provider] = [await listed(), await foundOrganisation(server, 'provider')];
+  const job = await done(record);
+  await db.prepared(
+    `insert into location_pings (member_id, at, job_id, lat, lng)
+     select driver_id, unnest(array[created_at, closed_at + interval '1 hour']), id, 40, -3 from jobs where id = $1`,
+    [job.id],
+  );
+  await provider.call(claimsApi.claim, claiming(await handed(record), record));
+  await tasks.settle();
+
+  const { driverId } = await provider.call(jobsApi.get, { params: job });
+  expect(driverId).not.toBe(job.driverId);
+  expect(
+    await db.prepared('select member_id as "driverId" from location_pings where job_id = $1', [job.id]),
+  ).toEqual([{ driverId }, { driverId }]);
+});

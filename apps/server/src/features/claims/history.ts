@@ -37,9 +37,13 @@ const MOVES = [
   `insert into vehicles (id, org_id, plate, plate_key, model, licence_number, licence_town, seats, active)
     select gen_random_uuid(), $2, plate, plate_key, model, licence_number, licence_town, seats, ${holdsOne('vehicle_id')}
     from vehicles old where org_id = $1 on conflict do nothing`,
-  `update location_pings set member_id = twin.id from members old join members twin using (user_id)
-    where old.org_id = $1 and twin.org_id = $2 and member_id = old.id and job_id = any($3::uuid[])
-      and at >= (select min(created_at) from jobs where id = any($3::uuid[]))`,
+  // Positions are indexed by driver and time, so each job's are looked for within its own days.
+  `update location_pings set member_id = ${twinOf('member_id')} where ctid = any(array(
+    select ping.place from jobs, members old, lateral (
+      select ctid as place from location_pings where member_id = old.id and job_id = jobs.id
+        and at between jobs.created_at and coalesce(jobs.closed_at + interval '1 day', 'infinity') offset 0
+    ) ping
+    where jobs.id = any($3::uuid[]) and old.org_id = $1))`,
   `update jobs set provider_org_id = $2, version = version + 1, by_link = by_link and closed_at is null,
       driver_id = ${twinOf('driver_id')},
       vehicle_id = (select twin.id from vehicles old join vehicles twin using (plate_key)

@@ -1,6 +1,7 @@
 import { escalationApi } from '@taxi/domain/api/escalation';
 import { alertsApi, jobsApi } from '@taxi/domain/api/jobs';
 import { linksApi } from '@taxi/domain/api/orgs';
+import { ridesApi } from '@taxi/domain/api/rides';
 import { addMs, MINUTE } from '@taxi/domain/common/time';
 import { DEFAULT_WAITS } from '@taxi/domain/escalation/settings';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -116,6 +117,16 @@ describe('an assignment', () => {
     expect(await alertsOf(world.dispatcher)).toEqual([]);
     await wait(0.6);
     expect(await alertsOf(world.dispatcher)).toEqual(['unseen']);
+  });
+
+  test('gets no further timer, and no alert, when its driver undoes setting off', async () => {
+    const world = await buildWorld(server);
+    const job = await jobIn(world, 'en_route');
+    await world.driver.call(ridesApi.undo, { params: job, body: { version: job.version } });
+    const timers = `select from tasks where payload->>'jobId' = $1 and payload->>'kind' = 'unseen'`;
+    expect(await server.context.db.prepared(timers, [job.id])).toHaveLength(1);
+    await wait(3);
+    expect(await alertsOf(world.dispatcher)).toEqual([]);
   });
 });
 

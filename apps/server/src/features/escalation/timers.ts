@@ -50,9 +50,11 @@ export function registerTimers(context: Context): void {
     return kind === 'unanswered' ? forwardAutomatically(context, job) : undefined;
   });
 
-  jobs.addEffect(({ before, after }) => {
+  jobs.addEffect(({ before, after, events }) => {
+    const isDriversOwn = events.some(({ actorId }) => actorId === after.driverId);
     const alreadySet = before ? deadlinesOf(before, SHORTEST_WAITS) : [];
     const timers = deadlinesOf(after, SHORTEST_WAITS)
+      .filter(({ kind }) => kind !== 'unseen' || !isDriversOwn)
       .filter(
         ({ kind, at, occasion }) =>
           !alreadySet.some((set) => set.kind === kind && set.at === at && set.occasion === occasion),

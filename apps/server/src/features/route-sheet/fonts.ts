@@ -56,11 +56,25 @@ export interface EmbeddedFont {
   ref(): PDFKit.PDFKitReference;
   /** Adds the glyphs to the document, and gives their codes from left to right. */
   encode(text: string, direction: Direction): [string[], GlyphPosition[]];
+  /** Writes the glyphs that were used into the document, which its end would otherwise do. */
+  finalize(): void;
 }
 
-/** Each document opens the file afresh: embedding a font makes fontkit forget which letters some glyphs stand for. */
+/**
+ * Each document needs glyphs of its own: embedding a font makes fontkit forget which letters some stand for.
+ * The tables, which are slow to unpack and to read, are shared, as fontkit does between a font's variations.
+ */
+function copyOf(file: string): Font {
+  const { bytes, font } = load(file);
+  const caches = font as { _tables?: object; _inflated?: object };
+  return Object.assign(create(bytes) as Font, {
+    _tables: caches._tables,
+    _inflated: (caches._inflated ??= {}),
+  });
+}
+
 export function embedFont(pdf: PDFKit.PDFDocument, file: string): EmbeddedFont {
-  const font = create(load(file).bytes) as Font;
+  const font = copyOf(file);
   const shape = font.layout.bind(font);
   // pdfkit hands the second argument of `encode` on to this.
   const layout = (text: string, direction: Direction) =>

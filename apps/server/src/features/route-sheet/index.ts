@@ -21,6 +21,7 @@ export {
   PAGE,
   type Pdf,
   pdfBytes,
+  prepare,
   roomFor,
   rule,
   write,

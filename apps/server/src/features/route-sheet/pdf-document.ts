@@ -62,6 +62,11 @@ export function penStrokes(
 
 const typesetterOf = ({ typesetters }: Pdf, { bold }: TextStyle) => typesetters[bold ? 'bold' : 'regular'];
 
+/** Call it before writing what users typed: it does the slow part of other scripts a little at a time. */
+export function* prepare(pdf: Pdf, texts: string[]): Generator<void> {
+  for (const text of texts) yield* pdf.typesetters.regular.prepare(text);
+}
+
 function linesOf(pdf: Pdf, text: string, width: number, style: TextStyle): Line[] {
   const wrap = (paragraph: string) => typesetterOf(pdf, style).wrap(paragraph, width / style.size);
   return style.keepsLines && text.includes('\n') ? text.split('\n').flatMap(wrap) : wrap(text);
@@ -99,6 +104,7 @@ export function* writeLong(
   { x, y, width }: Box,
   style: TextStyle,
 ): Generator<void, number> {
+  yield* typesetterOf(pdf, style).prepare(text);
   for (const paragraph of text.split('\n')) {
     for (const line of typesetterOf(pdf, style).flow(paragraph, width / style.size)) {
       y = nextLine(pdf, line, { x, y, width }, style);
@@ -171,7 +177,7 @@ export function footer(pdf: Pdf, left: string, right: string): void {
  */
 export async function* pdfBytes(
   { title, language }: { title: string; language: Language },
-  draw: (pdf: Pdf) => AsyncIterator<void>,
+  draw: (pdf: Pdf) => AsyncIterable<void>,
 ): AsyncGenerator<Buffer> {
   const document = new PDFDocument({
     size: 'A4',
@@ -188,7 +194,10 @@ export async function* pdfBytes(
     },
   });
 
-  const pieces = draw(pdf);
+  const pieces = (async function* () {
+    yield* draw(pdf);
+    for (const typesetter of Object.values(pdf.typesetters)) yield* typesetter.finish();
+  })();
   let turnEnds = performance.now() + TURN_MS;
   while (!(await pieces.next()).done) {
     if (performance.now() < turnEnds) continue;

@@ -15,6 +15,7 @@ import {
   PAGE,
   type Pdf,
   penStrokes,
+  prepare,
   roomFor,
   rule,
   widthOf,
@@ -113,12 +114,16 @@ function drawClosing(pdf: Pdf, { sum, signature }: RouteSheet, from: number): nu
 }
 
 function* drawSheet(pdf: Pdf, sheet: RouteSheet) {
+  const values = sheet.sections.flatMap(({ rows }) => rows.flat().map(({ value }) => value));
+  yield* prepare(pdf, [sheet.providerName, sheet.caseRef.value, sheet.signature.name, ...values]);
   let y = letterhead(pdf, { title: sheet.title, subtitle: sheet.providerName, ...sheet.caseRef });
   footer(pdf, sheet.footer.text, sheet.footer.jobId);
   for (const { title, rows } of sheet.sections) {
     y = sectionHeading(pdf, title, y);
-    for (const row of rows) y = fieldRow(pdf, row, y);
-    yield;
+    for (const row of rows) {
+      y = fieldRow(pdf, row, y);
+      yield;
+    }
   }
   y = drawClosing(pdf, sheet, y);
   for (const { title, text } of sheet.notes) {

@@ -1,6 +1,6 @@
 import { LineBreaker } from 'linebreak';
 import { LRUCache } from 'lru-cache';
-import { embedFont, type EmbeddedFont, fontFor } from './fonts';
+import { type Direction, embedFont, type EmbeddedFont, fontFor } from './fonts';
 import { runsOf } from './text-runs';
 
 /** A line of text at size 1. */
@@ -11,7 +11,12 @@ export interface Line {
   fonts: EmbeddedFont[];
 }
 
+type Word = Omit<Line, 'fonts'>;
+
+const WORD_OR_SPACE = / \p{M}*|[^ ]+/gu;
+const OTHER_SCRIPT = /[^\p{Script=Latin}\p{Script=Common}]|\p{So}/u;
 const REMEMBERED_TEXTS = 500;
+const REMEMBERED_WORDS = 2000;
 /** No line of a page holds more, so a longer text is not tried on one. */
 const MOST_LETTERS_IN_A_LINE = 200;
 
@@ -32,6 +37,7 @@ export function createTypesetter(pdf: PDFKit.PDFDocument, usualFile: string) {
   const usual = embedFont(pdf, usualFile);
   const embedded = new Map([[usualFile, usual]]);
   const usualGlyphs = new Map<string, { code: string; width: number } | null>();
+  const shaped = new LRUCache<string, Word>({ max: REMEMBERED_WORDS });
   const wrapped = new LRUCache<string, { width: number; lines: Line[] }>({ max: REMEMBERED_TEXTS });
 
   function usualGlyph(character: string) {
@@ -40,18 +46,39 @@ export function createTypesetter(pdf: PDFKit.PDFDocument, usualFile: string) {
     return { code, width: (position?.xAdvance ?? 0) / 1000 };
   }
 
+  function fontIn(file: string): EmbeddedFont {
+    const font = embedded.get(file) ?? embedFont(pdf, file);
+    embedded.set(file, font);
+    return font;
+  }
+
+  function shapeWord(font: EmbeddedFont, text: string, direction: Direction): Word {
+    const key = `${font.id} ${direction} ${text}`;
+    const known = shaped.get(key);
+    if (known) return known;
+    const word = { width: 0, operators: '' };
+    const [codes, positions] = font.encode(text, direction);
+    for (const [index, { xAdvance, xOffset, yOffset, advanceWidth }] of positions.entries()) {
+      const glyph = `[${Math.round(-xOffset)}<${codes[index] ?? ''}>${Math.round(advanceWidth + xOffset - xAdvance)}]TJ `;
+      word.operators += yOffset ? `${(yOffset / 1000).toFixed(3)} Ts ${glyph}0 Ts ` : glyph;
+      word.width += xAdvance / 1000;
+    }
+    shaped.set(key, word);
+    return word;
+  }
+
   function shape(text: string): Line {
     const line: Line = { width: 0, operators: '', fonts: [] };
     for (const run of runsOf(text, usualFile).filter((one) => one.text)) {
-      const font = embedded.get(run.file) ?? embedFont(pdf, run.file);
-      embedded.set(run.file, font);
+      const font = fontIn(run.file);
       line.fonts.push(font);
       line.operators += `/${font.id} 1 Tf `;
-      const [codes, positions] = font.encode(run.text, run.direction);
-      for (const [index, { xAdvance, xOffset, yOffset, advanceWidth }] of positions.entries()) {
-        const glyph = `[${Math.round(-xOffset)}<${codes[index] ?? ''}>${Math.round(advanceWidth + xOffset - xAdvance)}]TJ `;
-        line.operators += yOffset ? `${(yOffset / 1000).toFixed(3)} Ts ${glyph}0 Ts ` : glyph;
-        line.width += xAdvance / 1000;
+      const words = Array.from(run.text.matchAll(WORD_OR_SPACE), ([word]) =>
+        shapeWord(font, word, run.direction),
+      );
+      for (const { width, operators } of run.direction === 'rtl' ? words.reverse() : words) {
+        line.operators += operators;
+        line.width += width;
       }
     }
     return line;
@@ -99,6 +126,26 @@ export function createTypesetter(pdf: PDFKit.PDFDocument, usualFile: string) {
   }
 
   return {
+    /** Opens the fonts that a text needs and shapes its words, with a pause after each. Setting it is then quick. */
+    *prepare(paragraph: string): Generator<void> {
+      if (!OTHER_SCRIPT.test(paragraph)) return;
+      const text = printable(paragraph);
+      for (const character of new Set(text)) {
+        fontIn(fontFor(character, usualFile) ?? usualFile);
+        yield;
+      }
+      for (const word of text.split(' ')) {
+        if (word.length <= MOST_LETTERS_IN_A_LINE) set(word);
+        yield;
+      }
+    },
+    /** Writes the fonts into the document, with a pause after each. Nothing can be set afterwards. */
+    *finish(): Generator<void> {
+      for (const font of embedded.values()) {
+        font.finalize();
+        yield;
+      }
+    },
     /** A paragraph in lines no wider than that at size 1, each set when it is asked for. */
     flow,
     /** The same all at once, and remembered. */

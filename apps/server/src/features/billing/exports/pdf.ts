@@ -11,6 +11,7 @@ import {
   PAGE,
   type Pdf,
   pdfBytes,
+  prepare,
   roomFor,
   rule,
   write,
@@ -127,7 +128,9 @@ function pagesOf(pdf: Pdf, { month }: Statement, language: Language) {
     const state = `${words.state}: ${parties.closed ? words.closed : words.open}`;
     let y = tableRow(pdf, titles, roomFor(pdf, opening(state, parties, parties.totals), 60), true);
     for (const line of lines) {
-      y = nextRow(lineCells(line), y);
+      const cells = lineCells(line);
+      yield* prepare(pdf, cells);
+      y = nextRow(cells, y);
       yield;
     }
     nextRow([words.total, '', '', '', ...sumCells(parties.totals)], y, true);
