@@ -23,7 +23,8 @@ export const PROVIDERS_OF_COMPANY = `provider_links link
   left join provider_profiles profile on profile.provider_org_id = org.id`;
 
 const READ_AT_ONCE = 500;
-const BY_NAME = new Intl.Collator('es', { numeric: true });
+/** Not left to the database, whose collation may put Ávila after Zamora. */
+export const BY_NAME = new Intl.Collator('es', { numeric: true });
 
 /** By name. It is read in parts, so that other requests get a turn. */
 export async function loadDirectory(executor: Executor, companyId: string): Promise<Provider[]> {

@@ -47,6 +47,9 @@ export const Email = z
   .max(254)
   .refine((value) => z.regexes.html5Email.test(value), because('bad_email'));
 
+/** For lists, where nobody would notice that `paco@gmail` was cut short. */
+export const WholeEmail = Email.refine((value) => /@.+\./.test(value), because('bad_email'));
+
 const digitCount = (value: string) => value.match(/\d/g)?.length ?? 0;
 /** A first look, light enough for any form. The server's `requirePhone` knows each country's lengths. */
 export const Phone = text(40).refine((value) => digitCount(value) >= 7, because('bad_phone'));

@@ -10,6 +10,8 @@ const REASONS = {
   no_name: 'It has no name.',
   no_base: 'It has neither a town nor a position.',
   unreadable: '"{value}" cannot be read as {column}.',
+  prices_left_out: 'None of its prices is taken, since one cannot be read.',
+  no_day_rate: 'None of its prices is taken, since it has no price per km.',
   bad_phone: '"{value}" is not a whole phone number.',
   bad_position: '"{value}" is not a latitude and longitude.',
   swapped_position: 'The latitude and longitude "{value}" are swapped.',

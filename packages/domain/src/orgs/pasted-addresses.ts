@@ -1,4 +1,4 @@
-import { Email } from '../common/fields';
+import { WholeEmail } from '../common/fields';
 
 export const MAX_INVITES_AT_ONCE = 200;
 
@@ -7,7 +7,7 @@ export function pastedAddresses(pasted: string): { emails: string[]; mistyped: s
   const [emails, mistyped] = [new Set<string>(), new Set<string>()];
   for (const word of pasted.replace(/\p{Cf}/gu, '').split(/[\s,;:<>()[\]"|]+/)) {
     if (!word.includes('@')) continue;
-    const { data: email } = Email.safeParse(word.replace(/^'|['.]$/g, ''));
+    const { data: email } = WholeEmail.safeParse(word.replace(/^'|['.]$/g, ''));
     if (email) emails.add(email);
     else mistyped.add(word);
   }

@@ -125,6 +125,8 @@ export const directory: Translation<typeof english> = {
       no_name: 'No tiene nombre.',
       no_base: 'No tiene localidad ni coordenadas.',
       unreadable: '«{{value}}» no se entiende como {{column}}.',
+      prices_left_out: 'No se guarda ninguno de sus precios, porque uno no se entiende.',
+      no_day_rate: 'No se guarda ninguno de sus precios, porque falta el precio por km.',
       bad_phone: '«{{value}}» no es un teléfono completo.',
       bad_position: '«{{value}}» no es una latitud y una longitud.',
       swapped_position: 'La latitud y la longitud «{{value}}» están intercambiadas.',

@@ -8,6 +8,7 @@ import type { Instant } from '@taxi/domain/common/time';
 import type { Actor } from '@taxi/domain/orgs/access';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { BY_NAME } from '../../core/providers';
 import { isLinked, lockOrganisation } from '../../core/organisations';
 import type { Executor, Transaction } from '../../db/database';
 import { pageById } from '../../db/paging';
@@ -64,7 +65,7 @@ async function payerNamed(
 
 const SELECT_PROVIDERS = `select id as "providerOrgId", name, listed_by is null as "hasAccount" from organisations
   where id in (select provider_org_id from provider_links where assistance_org_id = $1 and active)
-  order by lower(name), id`;
+  order by id`;
 
 export function registerTariffRoutes({ api, db, bus, clock }: Context, announceOffers: AnnounceOffers): void {
   api.handle(tariffsApi.list, async ({ actor, query, now }) => {
@@ -75,6 +76,7 @@ export function registerTariffRoutes({ api, db, bus, clock }: Context, announceO
   api.handle(tariffsApi.inForce, async ({ actor: { orgId }, now }) => {
     type Row = { providerOrgId: string; name: string; hasAccount: boolean };
     const providers = await db.prepared<Row>(SELECT_PROVIDERS, [orgId]);
+    providers.sort((a, b) => BY_NAME.compare(a.name, b.name));
     const terms = await tariffsFor(
       db,
       providers.map((one) => one.providerOrgId),

@@ -3,6 +3,7 @@ import { enforce } from '@taxi/domain/common/refusals';
 import { DEFAULT_WAITS, type LinkedProvider, type Waits } from '@taxi/domain/escalation/settings';
 import type { Job } from '@taxi/domain/jobs/model';
 import type { Context } from '../../context';
+import { BY_NAME } from '../../core/providers';
 import { bulkWrite } from '../../db/bulk-write';
 import type { Executor } from '../../db/database';
 
@@ -24,8 +25,8 @@ export async function forwardsAutomatically(executor: Executor, orgId: string): 
 }
 
 /** In the company's order. Those that it has not placed come last, by name. */
-export function loadProviders({ sql }: Executor, orgId: string): Promise<LinkedProvider[]> {
-  return sql
+export async function loadProviders({ sql }: Executor, orgId: string): Promise<LinkedProvider[]> {
+  const providers = await sql
     .selectFrom('providerLinks as link')
     .innerJoin('organisations as provider', 'provider.id', 'link.providerOrgId')
     .leftJoin('linkEscalations as own', (join) =>
@@ -44,8 +45,10 @@ export function loadProviders({ sql }: Executor, orgId: string): Promise<LinkedP
     .where('link.assistanceOrgId', '=', orgId)
     .where('link.active', '=', true)
     .orderBy('place')
-    .orderBy('provider.name')
     .execute();
+  const unplaced = providers.filter(({ isPlaced }) => !isPlaced);
+  unplaced.sort((a, b) => BY_NAME.compare(a.providerName, b.providerName));
+  return [...providers.filter(({ isPlaced }) => isPlaced), ...unplaced];
 }
 
 export function registerSettings({ api, db }: Context): void {

@@ -11,7 +11,7 @@ const many = (count, address) => Array.from({ length: count }, (_, index) => add
 
 test('a pasted list invites each newcomer once, and says what it left out and what was not mailed', async () => {
   const admin = await foundOrganisation(server, 'assistance');
-  const pasted = `Nombre\tCorreo\r\nAna\tAna@example.com\r\n"Gil, Eva" <eva@example.com>; ana@example.com, luis@ ${admin.email} x@refused.example`;
+  const pasted = `Nombre\tCorreo\r\nAna\tAna@example.com\r\n"Gil, Eva" <eva@example.com>; ana@example.com, luis@ pepe@example ${admin.email} x@refused.example`;
   const outcome = await admin.call(invitesApi.createMany, inviting(pasted));
   expect(outcome).toMatchObject({
     invited: [
@@ -20,7 +20,7 @@ test('a pasted list invites each newcomer once, and says what it left out and wh
       { delivery: expect.not.stringMatching('sent') },
     ],
     alreadyMembers: [admin.email],
-    mistyped: ['luis@'],
+    mistyped: ['luis@', 'pepe@example'],
   });
 
   const code = await server.mailbox.nextCode('eva@example.com');

@@ -1,6 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { tariffsApi } from '@taxi/domain/api/billing';
 import { directoryApi } from '@taxi/domain/api/directory';
+import { escalationApi } from '@taxi/domain/api/escalation';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { ZipFile } from 'yazl';
 import { buildWorld, foundOrganisation } from '../../../../test/builders';
@@ -175,7 +176,11 @@ test('prices become a tariff, and a later file changes only those that it gives'
     D;Vigo;;;15;;`;
   expect(await upload(operator, file)).toMatchObject({
     added: 4,
-    warnings: [{ name: 'C' }],
+    warnings: [
+      { name: 'C', code: 'unreadable' },
+      { name: 'C', code: 'prices_left_out' },
+      { name: 'D', code: 'no_day_rate' },
+    ],
     ignoredColumns: ['Km mínimo'],
   });
   expect(await upload(operator, file)).toMatchObject({ unchanged: 4 });
@@ -184,6 +189,19 @@ test('prices become a tariff, and a later file changes only those that it gives'
     { dayRateEur: 0.75, nightRateEur: 0.75, minimumEur: 15, waitingRateEur: 18.5, vatPercent: 10 },
     { dayRateEur: 0.85, nightRateEur: 1.1, minimumEur: 0, vatPercent: 0 },
   ]);
+});
+
+test('an address that was cut short spoils its row', async () => {
+  const report = await upload(await newCompany(), 'Nombre;Base;Correo\nA;Soria;paco@example');
+  expect(report).toMatchObject({ added: 0, skipped: [{ value: 'paco@example' }] });
+});
+
+test('every list has the providers in the order of the alphabet', async () => {
+  const operator = await newCompany();
+  const names = ['Ávila', 'Taxi 2', 'Taxi 10', 'Zamora'];
+  await upload(operator, ['Nombre;Base', ...names.map((name) => `${name};Soria`)].join('\n'));
+  expect((await operator.call(tariffsApi.inForce)).map(({ name }) => name)).toEqual(names);
+  expect((await operator.call(escalationApi.get)).providers.map((one) => one.providerName)).toEqual(names);
 });
 
 test('two people who import one file at once add each provider once', async () => {

@@ -142,7 +142,10 @@ export async function planImport(
       warnings.push(...entry.warnings.map((warning) => problem(where, warning)));
       const update = match && changed(match, given);
       const details = update ?? detailsOf(given);
-      const terms = repriced(match && tariffs.get(match.providerOrgId), entry.prices, zoneOf(details));
+      const inForce = match && tariffs.get(match.providerOrgId);
+      const terms = repriced(inForce, entry.prices, zoneOf(details));
+      if (!inForce && !terms && Object.values(entry.prices).some(Boolean))
+        warnings.push(problem(where, { code: 'no_day_rate' }));
       if (match && !terms && isDeepStrictEqual(update, match)) continue;
       if (update) updates.push({ details: update, terms });
       else additions.push({ details, terms });

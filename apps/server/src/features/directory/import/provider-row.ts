@@ -2,6 +2,7 @@ import { isInSpain } from '@taxi/domain/addresses/pasted';
 import { findCoordinates } from '@taxi/domain/addresses/positions/coordinates';
 import { fold } from '@taxi/domain/addresses/text/spelling';
 import { TariffTerms } from '@taxi/domain/billing/tariff';
+import { WholeEmail } from '@taxi/domain/common/fields';
 import { isSamePhone, phoneNumbers } from '@taxi/domain/common/phone';
 import { typedNumber } from '@taxi/domain/common/typed-number';
 import type { RowFault } from '@taxi/domain/directory/import-report';
@@ -65,8 +66,7 @@ function seats(cell: string) {
 }
 
 // Only a whole address may be followed by a space: in `taxi paco@example.com` the space is a slip.
-const firstEmail: Reader<string> = (cell) =>
-  by(RULES.email)(cell.split(/ ?[;,/] ?|(?<=@\S+\.\w+) /)[0] ?? '');
+const firstEmail: Reader<string> = (cell) => by(WholeEmail)(cell.split(/ ?[;,/] ?|(?<=@\S+\.\w+) /)[0] ?? '');
 
 function phone(cell: string): string | undefined {
   // A spreadsheet that took it for a number may have given it decimals, or rounded it to `6,00E+08`.
@@ -167,7 +167,9 @@ export async function readProvider({ header, cells, isSplit }: TableRow): Promis
     const given = PRICE_READERS.filter(([column]) => cell(column)).map(
       ([column, reader]) => [column, read(column, reader, warnings)] as const,
     );
-    return given.every(([, price]) => price !== undefined) ? Object.fromEntries(given) : {};
+    if (given.every(([, price]) => price !== undefined)) return Object.fromEntries(given);
+    warnings.push({ code: 'prices_left_out' });
+    return {};
   }
 
   function equipment(): Equipment[] | undefined {
