@@ -15,6 +15,11 @@ test('reopening the form after driving on changes nothing in it', () => {
   expect(open('11:20', 72, { kept })).toEqual(kept);
 });
 
+test("what was typed stays on a device whose clock is behind the server's", () => {
+  const early = { ...kept, takenAt: at('09:59') };
+  expect(open('10:01', 72, { kept: early })).toEqual(early);
+});
+
 test('after boarding again, the ride is measured anew and the signature stays', () => {
   const { values } = open('12:00', 5, { kept }, { ...job, boardedAt: at('11:30') });
   expect(values).toMatchObject({ distanceKm: '5', fareEur: '', dropoffAt: at('12:00'), signature: 'M1 1' });

@@ -20,7 +20,9 @@ interface Sources {
  * that it opens, so that coming back to it after driving on changes none of them.
  */
 export function openingForm(job: Job, { now, language, measure, kept, refused, draft }: Sources): KeptForm {
-  const hasBoardedSince = kept && job.boardedAt !== null && job.boardedAt > kept.takenAt;
+  // A slow device's clock can put the form before the very boarding that it was opened on.
+  const hasBoardedSince =
+    kept && job.boardedAt !== null && job.boardedAt !== kept.job.boardedAt && job.boardedAt > kept.takenAt;
   if (kept && !kept.isSpare && !hasBoardedSince) return { ...kept, job };
 
   if (refused) {
