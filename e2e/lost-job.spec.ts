@@ -1,7 +1,7 @@
 import { advance } from '../apps/server/test/builders';
 import { expect, PHONE, test } from './support';
 import { untilStored } from './support/coverage';
-import { button, readJob } from './support/jobs';
+import { button, jobRow, readJob } from './support/jobs';
 
 test('a job is cancelled while its passenger boards out of coverage, and the ride is still paid', async ({
   open,
@@ -14,7 +14,10 @@ test('a job is cancelled while its passenger boards out of coverage, and the rid
   await button(phone, 'Passenger on board').click();
   await untilStored(phone, '"isSpare":true');
   await advance(team.dispatcher, job, 'cancelled', { reason: 'No news' });
+  const company = await open(team.operator, '/requests?view=open');
+  await expect(jobRow(company, job)).toContainText('Has no taxi');
   await phone.context().setOffline(false);
+  await expect(jobRow(company, job)).toContainText('Already picked up');
 
   const desk = await open(team.dispatcher, `/jobs/${job.id}`);
   await expect(desk.getByText('Marta Ruiz has the passenger on board')).toBeVisible();

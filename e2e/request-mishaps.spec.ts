@@ -49,6 +49,25 @@ test('a lost answer, a reload and one more word order one taxi, while another ta
   await expect(field(otherTab, 'Client name')).toHaveValue('Pau Ferrer');
 });
 
+test('on plain HTTP, a duplicated tab keeps a draft of its own', async ({ team, open }) => {
+  const page = await open(team.operator, '/requests/new', {
+    prepare: (page) =>
+      page.context().addInitScript(() => Object.defineProperty(window, 'isSecureContext', { value: false })),
+  });
+  await field(page, 'Client name').fill('Inés Roca');
+  await untilStored(page, 'Inés Roca');
+
+  const [copy] = await Promise.all([
+    page.waitForEvent('popup'),
+    page.evaluate(() => void window.open(location.href)),
+  ]);
+  await expect(field(copy, 'Client name')).toHaveValue('');
+  await field(copy, 'Client name').fill('Pau Ferrer');
+  await untilStored(copy, 'Pau Ferrer');
+  await page.reload();
+  await expect(field(page, 'Client name')).toHaveValue('Inés Roca');
+});
+
 test("a time is the pickup's, whichever is typed first, and a past one is asked about", async ({
   team,
   open,

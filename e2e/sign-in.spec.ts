@@ -40,7 +40,9 @@ test('a bad address and a wrong code are explained beside their fields', async (
   await page.getByLabel('E-mail').fill(` ${email.toUpperCase()} `);
   await page.keyboard.press('Enter');
   await page.getByLabel('Code').fill('00000000');
-  await expect(page.getByLabel('Code')).toHaveAccessibleDescription('That code is wrong, used or expired.');
+  await expect(page.getByLabel('Code')).toHaveAccessibleDescription(
+    'That code is wrong, used or expired. After five wrong tries, ask for a new one.',
+  );
 
   const code = (await mailbox.nextCode(email)).toLowerCase();
   await page.getByLabel('Code').fill(`${code.slice(0, 4)} ${code.slice(4)}`);

@@ -60,6 +60,7 @@ export function createFormats(locale: string, timeZone: string, t: TFunction, zo
     timeZone,
     zoneNote,
     time,
+    zonedTime: (moment: Moment) => noted(time(moment)),
     date,
     day,
     duration,

@@ -62,6 +62,16 @@ const KINDS = {
   cancel_declined: { to: ['operators'], en: 'Cancellation declined', es: 'Cancelación denegada' },
   no_show: { to: ['dispatchers'], en: 'Passenger not there', es: 'El pasajero no aparece' },
   late_report: { to: ['dispatchers'], en: 'Late report from a driver', es: 'Parte tardío de un conductor' },
+  late_pickup: {
+    to: ['operators'],
+    en: 'The cancelled taxi picked the client up',
+    es: 'El taxi cancelado ha recogido al cliente',
+  },
+  late_pickup_undone: {
+    to: ['operators'],
+    en: 'The client was not picked up after all',
+    es: 'Al final no han recogido al cliente',
+  },
   handed_back: {
     to: ['dispatchers'],
     en: 'A driver handed a job back',
@@ -226,6 +236,8 @@ const KINDS_BY_EVENT: Partial<Record<JobEvent['type'], AlertKind[]>> = {
   cancel_request_declined: ['cancel_declined'],
   no_show: ['no_show'],
   late_report: ['late_report'],
+  late_pickup: ['late_pickup'],
+  late_pickup_undone: ['late_pickup_undone'],
   hand_back: ['handed_back'],
   undo: ['step_undone'],
   correction_request: ['correction_requested'],

@@ -30,6 +30,14 @@ export function hasFigures({ completion }: Pick<Job, 'completion'>, figures: Com
 export const mayEndAsNoShow = (job: Job): boolean =>
   job.completion === null && job.status !== 'passenger_on_board' && !job.cancelChargeEur;
 
+export const mayGetAnotherTaxi = (job: Job): boolean => job.needsTaxi || job.nextJobId !== null;
+
+/** The driver's word, unless taken back, that they picked the client up although the job had been called off. */
+export function latePickupOf(job: Job, timeline: JobEvent[]): JobEvent | null {
+  const last = timeline.filter(({ type }) => type === 'late_pickup' || type === 'late_pickup_undone').at(-1);
+  return last?.type === 'late_pickup' && mayGetAnotherTaxi(job) ? last : null;
+}
+
 function claimOf<Event extends JobEvent>(job: Job, event: Event, after: Event[]): Claim<Event> | null {
   const isAnswered = (type: JobEvent['type']) =>
     after.some((answer) => answer.type === type && answer.fromValue === event.id);

@@ -201,6 +201,8 @@ export const JobEvent = z.object({
     'seen',
     'text_or_call',
     'late_report',
+    'late_pickup',
+    'late_pickup_undone',
     'report_accepted',
     'report_declined',
     'late_charge',

@@ -46,6 +46,8 @@ const getItMoving = ({ job, stranding }: Case): NextAction =>
 
 /** Most urgent first: a client with no taxi, then one kept waiting, then questions, then paperwork. */
 const REASONS = {
+  // It comes before all that would have another taxi sent.
+  late_pickup: { alerts: ['late_pickup'], operator: 'open' },
   nobody_left: { alerts: ['nobody_left'], operator: 'forward' },
   link_unsent: { alerts: ['link_unsent'], operator: 'open' },
   text_failed: { alerts: ['text_failed'], operator: 'open' },

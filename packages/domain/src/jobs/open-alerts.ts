@@ -1,5 +1,6 @@
 import { MINUTE } from '../common/time';
 import type { AlertKind, Audience } from './alerts';
+import { mayGetAnotherTaxi } from './driver-claims';
 import type { Job } from './model';
 import { isBeforeArrival, isFinal, type JobStatus } from './status';
 
@@ -26,6 +27,7 @@ const STANDS: Partial<Record<AlertKind, Condition>> = {
   nobody_left: (job) => job.needsTaxi || job.status === 'received',
   rejected: untilSentOn,
   cancelled_by_provider: untilSentOn,
+  late_pickup: mayGetAnotherTaxi,
   due_without_driver: whileIn('accepted'),
   handed_back: whileIn('accepted'),
   unseen: whileIn('assigned'),

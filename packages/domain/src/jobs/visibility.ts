@@ -68,7 +68,7 @@ export const canSeeDriverPosition = (viewer: Viewer, job: Parties & Pick<Job, 's
   canSeeJob(viewer, job) && (sideOf(viewer) === 'provider' || isRide(job.status));
 
 const PRIVATE_EVENTS: Record<Side, readonly JobEvent['type'][]> = {
-  assistance: ['forward', 'job_link', 'no_taxi_needed', 'owner'],
+  assistance: ['forward', 'job_link', 'no_taxi_needed', 'owner', 'late_pickup', 'late_pickup_undone'],
   provider: [
     'pencil',
     'seen',

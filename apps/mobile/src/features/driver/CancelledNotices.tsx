@@ -7,7 +7,7 @@ import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useFormat, useJobFormat } from '@/i18n/use-format';
+import { useFormatIn, useJobFormat } from '@/i18n/use-format';
 import { storage } from '@/platform/storage';
 import {
   api,
@@ -101,8 +101,8 @@ type Acknowledged = { onAcknowledge: () => void };
 
 function Cancelled({ job, onAcknowledge }: Acknowledged & { job: Job }) {
   const { t } = useTranslation('rides');
-  const { time } = useJobFormat(job);
-  const facts = [time(job.scheduledAt), job.pickupAddress, job.cancelReason];
+  const { zonedTime } = useJobFormat(job);
+  const facts = [zonedTime(job.scheduledAt), job.pickupAddress, job.cancelReason];
   return (
     <Notice
       jobId={job.id}
@@ -116,8 +116,8 @@ function Cancelled({ job, onAcknowledge }: Acknowledged & { job: Job }) {
 
 function Reassigned({ alert, onAcknowledge }: Acknowledged & { alert: Alert }) {
   const { t } = useTranslation('rides');
-  const { time } = useFormat();
-  const facts = [time(alert.scheduledAt), alert.pickupAddress];
+  const { zonedTime } = useFormatIn(alert.pickupTimeZone, alert.scheduledAt);
+  const facts = [zonedTime(alert.scheduledAt), alert.pickupAddress];
   return (
     <Notice
       jobId={alert.jobId}

@@ -88,10 +88,10 @@ function Block({ slot, box, scale, pencilling }: BlockProps) {
   const { t } = useTranslation('plan');
   const styles = useStyles();
   const { job, start, end, clash } = slot;
-  const { time } = useJobFormat(job);
+  const { time, zonedTime } = useJobFormat(job);
   const length = scale.place(slot);
   const words = [
-    `${time(start)}–${time(end)}`,
+    `${time(start)}–${zonedTime(end)}`,
     job.pickupAddress,
     job.destAddress,
     clash && t('clash.label'),
@@ -107,7 +107,7 @@ function Block({ slot, box, scale, pencilling }: BlockProps) {
         <Icon as={clash ? TriangleAlert : Pencil} size={12} color={clash ? 'danger' : 'textMuted'} />
       )}
       <Text variant="smallStrong" maxFontSizeMultiplier={1} numberOfLines={1} style={styles.shrinks}>
-        {box.width > MIN_BLOCK_WIDTH * 1.6 ? `${time(start)} ${job.destAddress}` : time(start)}
+        {box.width > MIN_BLOCK_WIDTH * 1.6 ? `${zonedTime(start)} ${job.destAddress}` : time(start)}
       </Text>
       <View style={[styles.length, { left: length.left - box.left - 1, width: length.width }]} />
     </Booking>

@@ -4,6 +4,7 @@ export const attention = {
   link_unsent: 'Link not sent',
   text_failed: 'Provider not told',
   nobody_left: 'No provider left',
+  late_pickup: 'May be in a taxi already',
   needs_taxi: 'Has no taxi',
   late: 'Late',
   unanswered: 'Unanswered',

@@ -10,7 +10,7 @@ export const errors = {
     timeout: 'The server took too long to answer. Try again.',
     invalid_request: 'Some of the details are not valid. Check them and try again.',
     unauthenticated: 'Your session has ended. Sign in again.',
-    wrong_code: 'That code is wrong, used or expired.',
+    wrong_code: 'That code is wrong, used or expired. After five wrong tries, ask for a new one.',
     forbidden: 'Your role does not allow this.',
     not_found: 'This no longer exists, or is not yours to see.',
     version_conflict: 'This job was updated by someone else.',

@@ -150,6 +150,13 @@ export const job = {
     openEarlier: 'Open the earlier job',
     openNext: 'Open the new job',
   },
+  latePickup: {
+    mark: 'Already picked up',
+    title: '{{name}} picked the client up',
+    beforeSending: 'Reported by the driver: {{time}}. Call the client before you send another taxi.',
+    afterSending:
+      'Reported by the driver: {{time}}. Call the client, and cancel the new job if they need no other taxi.',
+  },
   suggestion: {
     title: 'The passenger sent their position',
     distance: 'It is {{distance}} from the pickup pin.',
@@ -208,6 +215,8 @@ export const job = {
     no_show: 'No-show reported',
     step_time: 'Time taken from the driver’s own tap',
     owner: 'Now looked after by {{to}}',
+    late_pickup: 'Picked up despite the cancellation',
+    late_pickup_undone: 'Not picked up after all',
     no_taxi_needed: 'No taxi needed',
     forward: 'Sent on from {{from}} to {{to}}',
     provider_erasure: 'Client’s details erased; the company keeps its own',

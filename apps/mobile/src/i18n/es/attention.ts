@@ -6,6 +6,7 @@ export const attention: Translation<typeof en> = {
   link_unsent: 'Enlace sin enviar',
   text_failed: 'Proveedor sin avisar',
   nobody_left: 'No quedan proveedores',
+  late_pickup: 'Puede que ya tenga taxi',
   needs_taxi: 'Sin taxi',
   late: 'Con retraso',
   unanswered: 'Sin respuesta',

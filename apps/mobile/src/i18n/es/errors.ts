@@ -10,7 +10,7 @@ export const errors: Translation<typeof english> = {
     timeout: 'El servidor ha tardado demasiado en responder. Inténtalo de nuevo.',
     invalid_request: 'Hay datos que no son válidos. Revísalos e inténtalo de nuevo.',
     unauthenticated: 'Tu sesión ha terminado. Vuelve a entrar.',
-    wrong_code: 'El código es incorrecto, ya se ha usado o ha caducado.',
+    wrong_code: 'El código es incorrecto, ya se ha usado o ha caducado. Tras cinco fallos, pide uno nuevo.',
     forbidden: 'Tu rol no permite hacer esto.',
     not_found: 'Ya no existe o no tienes acceso.',
     version_conflict: 'Otra persona ha modificado este servicio.',

@@ -153,6 +153,13 @@ export const job: Translation<typeof english> = {
     openEarlier: 'Ver el servicio anterior',
     openNext: 'Ver el nuevo servicio',
   },
+  latePickup: {
+    mark: 'Ya recogido',
+    title: '{{name}} ha recogido al cliente',
+    beforeSending: 'Según el conductor: {{time}}. Llama al cliente antes de enviar otro taxi.',
+    afterSending:
+      'Según el conductor: {{time}}. Llama al cliente y cancela el nuevo servicio si no necesita otro taxi.',
+  },
   suggestion: {
     title: 'El pasajero ha enviado su posición',
     distance: 'Está a {{distance}} del punto de recogida.',
@@ -211,6 +218,8 @@ export const job: Translation<typeof english> = {
     no_show: 'Aviso de pasajero no presentado',
     step_time: 'Hora corregida con la que marcó el conductor',
     owner: 'Ahora lo lleva {{to}}',
+    late_pickup: 'Recogido pese a la cancelación',
+    late_pickup_undone: 'Al final no fue recogido',
     no_taxi_needed: 'Ya no hace falta taxi',
     forward: 'Reenviada de {{from}} a {{to}}',
     provider_erasure: 'Datos del cliente borrados; la compañía conserva los suyos',

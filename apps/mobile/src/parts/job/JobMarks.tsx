@@ -5,10 +5,12 @@ import PawPrint from 'lucide-react-native/icons/paw-print';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import type { Urgency } from '@taxi/domain/jobs/attention';
+import { latePickupOf } from '@taxi/domain/jobs/driver-claims';
 import type { Need } from '@taxi/domain/jobs/inputs';
 import { isPaidByClient } from '@taxi/domain/billing/split';
 import type { Job } from '@taxi/domain/jobs/model';
 import { useFormat } from '@/i18n/use-format';
+import { useJob } from '@/sync';
 import { Badge, type IconSource } from '@/ui';
 
 export const NEED_ICONS: Record<Need, IconSource> = {
@@ -23,7 +25,19 @@ export function NeedBadges({ needs }: { needs: Need[] }) {
   return needs.map((need) => <Badge key={need} icon={NEED_ICONS[need]} label={t(`need.${need}`)} />);
 }
 
-export function UrgencyBadge({ urgency }: { urgency: Urgency }) {
+export function UrgencyBadge({ job, urgency }: { job: Job; urgency: Urgency }) {
+  return job.status === 'cancelled' ? <DroppedJobBadge job={job} /> : <DangerBadge urgency={urgency} />;
+}
+
+/** Only the timeline tells whether the driver took the client all the same. */
+function DroppedJobBadge({ job }: { job: Job }) {
+  const { t } = useTranslation('job');
+  const { data } = useJob(job.id);
+  if (!latePickupOf(job, data?.events ?? [])) return <DangerBadge urgency="needs_taxi" />;
+  return <Badge tone="warning" icon={TriangleAlert} label={t('latePickup.mark')} />;
+}
+
+function DangerBadge({ urgency }: { urgency: Urgency }) {
   const { t } = useTranslation('job');
   return <Badge tone="danger" icon={TriangleAlert} label={t(`urgency.${urgency}`)} />;
 }

@@ -8,22 +8,40 @@ const lockSeat = (name: string, number: number) =>
     navigator.locks.request(`${name} ${number}`, { ifAvailable: true }, hold).catch(fail);
   });
 
-/** A tab marks its seat with the time. One that crashed leaves its mark, which it knows again and others outwait. */
-function markSeat(name: string, number: number): Promise<Seat | null> {
+const ANSWER_MS = 500;
+
+const isAnsweredOn = (channel: BroadcastChannel) =>
+  new Promise<boolean>((answer) => {
+    channel.onmessage = () => answer(true);
+    channel.postMessage('anyone?');
+    setTimeout(() => answer(false), ANSWER_MS);
+  });
+
+/**
+ * A tab marks its seat with the time. One that crashed leaves its mark, which it knows again and others outwait.
+ * A duplicated tab knows its original's mark too, so it asks whether that one is still there.
+ */
+async function markSeat(name: string, number: number): Promise<Seat | null> {
   const key = `${name} ${number}`;
   const found = localStorage.getItem(key);
-  if (found && found !== sessionStorage.getItem(key) && Date.now() - Number(found) < DAY)
-    return Promise.resolve(null);
+  if (found && found !== sessionStorage.getItem(key) && Date.now() - Number(found) < DAY) return null;
+  const channel = new BroadcastChannel(key);
+  if (found && (await isAnsweredOn(channel))) {
+    channel.close();
+    return null;
+  }
+  channel.onmessage = ({ data }) => data === 'anyone?' && channel.postMessage('taken');
 
   const mark = String(Date.now());
   localStorage.setItem(key, mark);
   sessionStorage.setItem(key, mark);
   function leave() {
+    channel.close();
     removeEventListener('pagehide', leave);
     if (localStorage.getItem(key) === mark) localStorage.removeItem(key);
   }
   addEventListener('pagehide', leave);
-  return Promise.resolve({ number, leave });
+  return { number, leave };
 }
 
 export const takeSeat: TakeSeat = async (name, wanted) => {

@@ -17,9 +17,10 @@ const UNANSWERED = `select alerts.id as "alertId", jobs.id, jobs.version
   ) and not exists (
     select from alerts again
     where again.job_id = alerts.job_id and again.is_open and again.created_at > alerts.created_at
-      and (again.kind, again.org_id, again.role, again.member_id, again.except_member_id)
-        is not distinct from (alerts.kind, alerts.org_id, alerts.role, alerts.member_id, alerts.except_member_id)
-      and alerts.role is not null
+      and (array[again.kind, alerts.kind] <@ '{late_pickup,late_pickup_undone}' or (
+        alerts.role is not null and (again.kind, again.org_id, again.role, again.member_id, again.except_member_id)
+          is not distinct from (alerts.kind, alerts.org_id, alerts.role, alerts.member_id, alerts.except_member_id)
+      ))
     offset 0
   )`;
 

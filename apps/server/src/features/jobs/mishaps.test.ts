@@ -1,9 +1,11 @@
 import { statementsApi, tariffsApi } from '@taxi/domain/api/billing';
+import { deskApi } from '@taxi/domain/api/desk';
 import { alertsApi, jobsApi } from '@taxi/domain/api/jobs';
 import { membersApi } from '@taxi/domain/api/orgs';
 import { privacyApi } from '@taxi/domain/api/privacy';
 import { ridesApi } from '@taxi/domain/api/rides';
 import { addMs, MINUTE } from '@taxi/domain/common/time';
+import { latePickupOf } from '@taxi/domain/jobs/driver-claims';
 import type { Job } from '@taxi/domain/jobs/model';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import {
@@ -14,7 +16,9 @@ import {
   buildWorld,
   complete,
   completionData,
+  foundOrganisation,
   jobIn,
+  link,
   type Staff,
   type World,
 } from '../../../test/builders';
@@ -91,6 +95,37 @@ describe('a passenger who boarded out of coverage', () => {
     await expect(accept(job)).rejects.toMatchObject(refused('nothing_to_accept'));
     await assign(world, job);
     expect(await kinds()).toEqual([]);
+  });
+
+  async function companyKnows(job: Job) {
+    const seen = await detail(world.operator, job);
+    const { items } = await world.operator.call(deskApi.openAlerts);
+    return {
+      isPickedUp: latePickupOf(seen, seen.events) !== null,
+      alerts: items.map(({ kind }) => kind).filter((kind) => kind.startsWith('late_')),
+    };
+  }
+
+  test('is told to a company that is looking for another taxi, and so is a slip', async () => {
+    const job = await cancel(await jobIn(world, 'en_route'));
+    await report(job, { toStatus: 'on_site' });
+    expect(await companyKnows(job)).toEqual({ isPickedUp: false, alerts: [] });
+    await report(job, BOARDING);
+    expect(await companyKnows(job)).toEqual({ isPickedUp: true, alerts: ['late_pickup'] });
+    later(1);
+    await report(job, { ...BOARDING, undo: true });
+    expect(await companyKnows(job)).toEqual({ isPickedUp: false, alerts: ['late_pickup_undone'] });
+    expect(await detail(world.operator, job)).toMatchObject({ needsTaxi: true, version: job.version });
+  });
+
+  test('is told to a company that has sent another taxi, of which the provider learns nothing', async () => {
+    const job = await cancel(await jobIn(world, 'on_site'));
+    const other = await foundOrganisation(server, 'provider');
+    await link(world.operator, other);
+    await world.operator.call(jobsApi.forward, on(job, { providerOrgId: other.orgId }));
+    await report(job, completionData(job));
+    expect(await companyKnows(job)).toEqual({ isPickedUp: true, alerts: ['late_pickup'] });
+    expect((await detail(world.dispatcher, job)).events.map(({ type }) => type)).not.toContain('late_pickup');
   });
 
   test('is forgotten when taken back, and gives way to the ride', async () => {

@@ -1,4 +1,5 @@
 import { enforce } from '../../common/refusals';
+import { mayGetAnotherTaxi } from '../driver-claims';
 import type { LateReport, NoShowReport } from '../inputs';
 import type { JobEvent, JobRecord } from '../model';
 import { stepTime } from '../timing';
@@ -10,6 +11,7 @@ import {
   eventOf,
   type JobChange,
   moveTo,
+  type NewEvent,
   noted,
   permit,
   placeOf,
@@ -54,6 +56,13 @@ export function askForCorrection(act: Act, job: JobRecord, { reason }: { reason:
   return noted(job, eventOf(act, 'correction_request', { reason }));
 }
 
+/** A report is the provider's own, but a company that is finding another taxi must hear that its client has one. */
+function newsForCompany(act: Act, job: JobRecord, { toValue, at, details }: NewEvent): NewEvent[] {
+  const isPickup = toValue === 'passenger_on_board' || toValue === 'completed';
+  if (!isPickup || !mayGetAnotherTaxi(job)) return [];
+  return [eventOf(act, details?.report?.undo ? 'late_pickup_undone' : 'late_pickup', { at })];
+}
+
 /** Keeps what a driver did on a job that had been taken from them, and never revives the job. */
 export function reportLate(act: Act, job: JobRecord, report: LateReport): JobChange {
   const { actor, now } = act;
@@ -72,5 +81,5 @@ export function reportLate(act: Act, job: JobRecord, report: LateReport): JobCha
       report: { noShow, stop, undo, completion, gpsKm, gpsEstimated, signature: signature || undefined },
     },
   });
-  return noted(job, event);
+  return noted(job, event, ...newsForCompany(act, job, event));
 }

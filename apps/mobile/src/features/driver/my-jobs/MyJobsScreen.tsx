@@ -70,13 +70,13 @@ const Frame = memo(function Frame({ inHandId, count, scroller }: FrameProps) {
 
 function NextStep({ isOneOfSeveral }: { isOneOfSeveral: boolean }) {
   const { inHand } = useHeldJobs();
-  const { time } = useFormatIn(inHand && pickupTimeZone(inHand), useInstant());
+  const { zonedTime } = useFormatIn(inHand && pickupTimeZone(inHand), useInstant());
   if (!inHand) return null;
   return (
     <>
       {isOneOfSeveral && (
         <Text variant="smallStrong" align="center" numberOfLines={1}>
-          {time(inHand.scheduledAt)} · {inHand.clientName}
+          {zonedTime(inHand.scheduledAt)} · {inHand.clientName}
         </Text>
       )}
       <NextStepButton job={inHand} />

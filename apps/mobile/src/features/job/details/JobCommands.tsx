@@ -1,6 +1,7 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 import { isProxy, mayDo } from '@taxi/domain/jobs/actions';
-import type { Job } from '@taxi/domain/jobs/model';
+import { latePickupOf } from '@taxi/domain/jobs/driver-claims';
+import type { Job, JobDetail } from '@taxi/domain/jobs/model';
 import { isFinal, isHeld } from '@taxi/domain/jobs/status';
 import { linkExpiry } from '@taxi/domain/tracking/passenger-view';
 import {
@@ -19,7 +20,7 @@ import { commandsFor, type Command } from '@/parts/job/commands';
 import { useInstant } from '@/parts/use-instant';
 
 /** What the job is waiting for from this user, if anything. */
-export function NextCommands({ job, style }: { job: Job; style?: StyleProp<ViewStyle> }) {
+export function NextCommands({ job, style }: { job: JobDetail; style?: StyleProp<ViewStyle> }) {
   const member = useMember();
   const { next, main } = commandsFor(member, job, useInstant());
   const takesSteps = isHeld(job.status) && (member.role !== 'operator' || isProxy(member, job));
@@ -38,7 +39,9 @@ export function NextCommands({ job, style }: { job: Job; style?: StyleProp<ViewS
               job={job}
               withShortcut
               size="large"
-              variant={command === main ? 'primary' : 'secondary'}
+              variant={
+                command === (latePickupOf(job, job.events) ? 'noTaxiNeeded' : main) ? 'primary' : 'secondary'
+              }
               style={{ flexGrow: 1, width: next.length > 2 && index === 0 ? '100%' : undefined }}
             />
           ))}

@@ -29,7 +29,7 @@ export function JobHeader({ job }: { job: Job }) {
           </Text>
         </Row>
         <Row wrap gap="xs" testID="status">
-          {urgency && <UrgencyBadge urgency={urgency} />}
+          {urgency && <UrgencyBadge job={job} urgency={urgency} />}
           <StatusChip status={job.status} />
         </Row>
       </Row>

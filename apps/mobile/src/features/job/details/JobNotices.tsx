@@ -13,6 +13,7 @@ import { TripNotices } from '@/parts/job/TripNotices';
 import { useInstant } from '@/parts/use-instant';
 import { useJobWrite } from '@/parts/job/use-job-write';
 import { DriverClaims } from './DriverClaims';
+import { LatePickupNotice } from './LatePickupNotice';
 import { reasonText } from './event-text';
 import { suggestedPickup } from '@/parts/job/suggested-pickup';
 import { ReachNotices } from './ReachNotices';
@@ -63,6 +64,7 @@ export function JobNotices({ job }: { job: JobDetail }) {
           }
         />
       )}
+      <LatePickupNotice job={job} />
       <TripNotices job={job} />
       {job.noShowAt !== null && urgencyOf(job, now) === 'no_show' && (
         <Banner

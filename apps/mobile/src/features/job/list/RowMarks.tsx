@@ -25,7 +25,7 @@ export function RowMarks({ job, urgency, now }: { job: Job; urgency: Urgency | n
   const promisedAt = isOpen && !job.onSiteAt && job.promisedAt;
   return (
     <Row wrap gap="xs">
-      {urgency && <UrgencyBadge urgency={urgency} />}
+      {urgency && <UrgencyBadge job={job} urgency={urgency} />}
       {stranded && <Badge tone="danger" icon={TriangleAlert} label={t(`stranded.${stranded}`)} />}
       <ConversationBadges jobId={job.id} />
       {isUnsent && <Badge tone="warning" label={t('timeline.pending')} />}

@@ -13,8 +13,9 @@ import { useJobWrite } from '@/parts/job/use-job-write';
 import { ProviderPicker } from '@/parts/providers/ProviderPicker';
 import { quoteQuery } from '@/parts/providers/quote-query';
 import { useInstant } from '@/parts/use-instant';
-import { useDirectory } from '@/sync';
+import { useDirectory, useJob } from '@/sync';
 import { Banner, QueryPart, RowsSkeleton, Sheet, Text, toast } from '@/ui';
+import { LatePickupNotice } from '../details/LatePickupNotice';
 import { useJobSummary } from '../use-job-summary';
 
 export function ForwardSheet({ job, onClose }: JobSheetProps) {
@@ -22,6 +23,7 @@ export function ForwardSheet({ job, onClose }: JobSheetProps) {
   const shown = useGlobalSearchParams<{ job?: string; id?: string }>();
   const now = useInstant();
   const directory = useDirectory();
+  const detail = useJob(job.id).data;
   const request = QuoteRequest.parse({ ...job, scheduledAt: job.scheduledAt > now ? job.scheduledAt : null });
   const quote = useQuery(quoteQuery(request));
   const ranked = quote.data?.providers ?? [];
@@ -40,6 +42,7 @@ export function ForwardSheet({ job, onClose }: JobSheetProps) {
     providerOrgId === job.providerOrgId || job.triedProviderIds.includes(providerOrgId);
   return (
     <Sheet title={t('action.forward')} subtitle={useJobSummary(job)} onClose={onClose}>
+      {detail && <LatePickupNotice job={detail} />}
       {!isFinal(job.status) && (
         <Text color="textMuted">{t('forward.explanation', { name: job.providerName })}</Text>
       )}
