@@ -124,9 +124,9 @@ for (const { typed, ...draft } of drafts)
 const { items } = await operator.call(jobsApi.list);
 const answers: Record<string, unknown> = {};
 const paths = [
-...['/me', '/members', '/links', '/tariffs', '/providers'],
-...items.map((job) => `/jobs/${job.id}`),
-...['messages', 'photos'].map((part) => `/jobs/${underWay.id}/${part}`),
+  ...['/me', '/members', '/links', '/tariffs', '/providers'],
+  ...items.map((job) => `/jobs/${job.id}`),
+  ...['messages', 'photos'].map((part) => `/jobs/${underWay.id}/${part}`),
 ];
 for (const path of paths) {
   const response = await fetch(server.url + path, { headers: { authorization: `Bearer ${operator.token}` } });

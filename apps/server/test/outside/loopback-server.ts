@@ -45,4 +45,3 @@ export async function startLoopback(
   }
   return { port, url: `http://127.0.0.1:${port}`, received, close };
 }
-
