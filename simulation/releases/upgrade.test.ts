@@ -71,7 +71,9 @@ describe.each(RELEASES)('what %s stored', (release) => {
       const found = async (who: keyof typeof tokens, q: string) =>
         (await as(who).call(jobsApi.list, { query: { q } })).items;
       const everyJob = await found('key', 'ortega');
-      expect(everyJob).toHaveLength(Object.keys(answers).filter((path) => path.startsWith('/jobs')).length);
+      expect(everyJob).toHaveLength(
+        Object.keys(answers).filter((path) => /^\/jobs\/[^/]+$/.test(path)).length,
+      );
 
       const lost = everyJob.filter(({ status, nextJobId }) => status === 'rejected' || nextJobId);
       expect(lost).toHaveLength(2);
