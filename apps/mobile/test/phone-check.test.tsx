@@ -12,13 +12,16 @@ import { channels, deliverPush, pushService, tray } from './device/notifications
 import { world } from './outside';
 import { find, goTo, launch, sees, shows, tap, withId } from './phone';
 
+// The platforms run at once on one server, where a token belongs to whoever registered it last.
+const TOKEN = Platform.OS === 'ios' ? 'ab12' : 'cd34';
+
 const row = (name: string) => () => withId(`check-${name}`);
 const press = async (name: string, label: string) =>
   userEvent.press(await waitFor(() => within(row(name)()).getByRole('button', { name: label })));
 
 test("a driver's first run offers the check, which a sound phone passes without sending a position", async () => {
   gps.position = northOfPickup(0);
-  pushService.token = 'ab12';
+  pushService.token = TOKEN;
   // This server has no push credentials, so the push service's part is played here.
   const requests = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, init) => {
     const answer = await phoneFetch(url, init);
@@ -59,7 +62,7 @@ test("a driver's first run offers the check, which a sound phone passes without 
 test('each fault is named and leads to its remedy, and coming back tries again', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   const sendIntent = jest.spyOn(Linking, 'sendIntent').mockResolvedValue();
-  Object.assign(pushService, { isMuted: true, token: 'ab12' });
+  Object.assign(pushService, { isMuted: true, token: TOKEN });
   Object.assign(gps, { permission: 'undetermined', position: northOfPickup(0) });
   battery.isSaving = true;
   await launch((await world.team()).driver, '/phone-check');
