@@ -13,7 +13,7 @@ import { world } from './outside';
 import { find, goTo, launch, sees, shows, tap, withId } from './phone';
 
 // The platforms run at once on one server, where a token belongs to whoever registered it last.
-const TOKEN = Platform.OS === 'ios' ? 'ab12' : 'cd34';
+const TOKEN = Platform.OS === 'ios' ? 'ee01' : 'ee02';
 
 const row = (name: string) => () => withId(`check-${name}`);
 const press = async (name: string, label: string) =>
