@@ -1,11 +1,9 @@
 import { jobsApi } from '@taxi/domain/api/jobs';
-import { sideOf } from '@taxi/domain/jobs/visibility';
 import type { Context } from '../../context';
 import { registerAssignmentRoutes } from './assignment-routes';
 import { registerBookings } from './bookings';
 import { registerClaimRoutes } from './claim-routes';
-import { jobPageJson } from '../../core/jobs/json';
-import { listJobs } from './list';
+import { registerList } from './list-route';
 import { loadJobDetail } from '../../core/jobs/queries';
 import { registerRequestRoutes } from './request-routes';
 import { registerRideRoutes } from './ride-routes';
@@ -21,10 +19,7 @@ export function registerJobs(context: Context): void {
   const { api, db, jobs } = context;
   jobs.addEffect(indexForSearch);
 
-  api.handle(jobsApi.list, async ({ actor, query }) => {
-    const { items, nextCursor } = await listJobs(context, actor, query);
-    return jobPageJson(sideOf(actor), items, nextCursor);
-  });
+  registerList(context);
   api.handle(jobsApi.get, ({ actor, params }) => loadJobDetail(db, actor, params.id));
 
   registerRequestRoutes(context);

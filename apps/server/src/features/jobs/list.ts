@@ -1,10 +1,10 @@
-import type { Page, PageQuery } from '@taxi/domain/api/endpoint';
+import type { PageQuery } from '@taxi/domain/api/endpoint';
 import type { JobFilter } from '@taxi/domain/api/jobs';
 import { Id, Timestamp } from '@taxi/domain/common/fields';
 import { LIST_ORDERS, type ListView, placeInList, type SortKey } from '@taxi/domain/jobs/list-order';
 import type { JobRecord } from '@taxi/domain/jobs/model';
 import { queryWords } from '@taxi/domain/jobs/search';
-import { canSeeJob, partyFields } from '@taxi/domain/jobs/visibility';
+import { partyFields } from '@taxi/domain/jobs/visibility';
 import type { Actor } from '@taxi/domain/orgs/access';
 import { CompiledQuery } from 'kysely';
 import { z } from 'zod';
@@ -70,7 +70,7 @@ function conditions(actor: Actor, filter: JobFilter & PageQuery) {
 }
 
 type Dependencies = Pick<Context, 'db' | 'jobs'>;
-type Listed = { id: string; version: number };
+export type Listed = { id: string; version: number };
 
 /** One statement, which gives the jobs that each source names. */
 async function versionsFrom({ db }: Dependencies, filter: JobFilter, sources: string[], values: unknown[]) {
@@ -148,22 +148,13 @@ async function search(
   return found;
 }
 
-/** The database names the jobs and their versions; the jobs themselves mostly come from memory. */
-export async function listJobs(
+/** The jobs of a page with their versions, and at least one more if there is another page. */
+export const findJobs = (
   dependencies: Dependencies,
   actor: Actor,
   filter: JobFilter & PageQuery,
-): Promise<Page<JobRecord>> {
-  const listed = await (filter.q
-    ? search(dependencies, actor, filter, queryWords(filter.q))
-    : listAll(dependencies, actor, filter));
-  const items = await dependencies.jobs.atLeast(listed.slice(0, filter.limit));
-  const last = listed.length > filter.limit ? items.at(-1) : undefined;
-  // A job may have been reassigned since it was listed.
-  return {
-    items: items.filter((job) => canSeeJob(actor, job)),
-    nextCursor: last ? cursorAfter(last, filter) : null,
-  };
-}
+): Promise<Listed[]> =>
+  filter.q ? search(dependencies, actor, filter, queryWords(filter.q)) : listAll(dependencies, actor, filter);
 
-const cursorAfter = (job: JobRecord, { view }: JobFilter) => writeCursor(placeInList(view ?? 'all', job));
+export const cursorAfter = (job: JobRecord, { view }: JobFilter) =>
+  writeCursor(placeInList(view ?? 'all', job));
