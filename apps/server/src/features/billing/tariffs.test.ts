@@ -57,7 +57,6 @@ describe('tariffs', () => {
     const change = await setTariff(dispatcher, { dayRateEur: 2, startsOn: '2027-03-01' });
     const newcomer = await foundOrganisation(server, 'assistance');
     await link(newcomer, dispatcher);
-    expect(await rateOfNewJob(undefined, newcomer)).toBe(2);
     await operator.call(tariffsApi.decline, { params: change });
     expect(await dispatcher.call(tariffsApi.changes)).toMatchObject([
       { assistanceOrgId: operator.orgId, declined: true },
@@ -81,6 +80,7 @@ describe('tariffs', () => {
     });
     await setTariff(dispatcher, { dayRateEur: 3, customerId: customer.id });
     await link(newcomer, dispatcher);
+    expect(await rateOfNewJob(undefined, newcomer)).toBe(2);
     await dispatcher.call(customersApi.merge, {
       params: customer,
       body: { assistanceOrgId: newcomer.orgId },
