@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
+import { BaseSequencer, type TestSpecification } from 'vitest/node';
 import { findPostgres } from './scripts/find-programs.mjs';
 
 const serverTests = ['apps/server/src/**/*.test.ts', 'apps/server/test/*.test.ts', 'simulation/**/*.test.ts'];
@@ -32,9 +33,18 @@ const projects = [
   { name: 'package', include: ['apps/server/test/package/*.test.ts'], testTimeout: 900_000 },
 ];
 
+/** The system tests are the longest, and would leave cores idle if they came last. */
+class SystemFirst extends BaseSequencer {
+  override async sort(files: TestSpecification[]) {
+    const rank = ({ project }: TestSpecification) => Number(project.name !== 'system');
+    return (await super.sort(files)).sort((a, b) => rank(a) - rank(b));
+  }
+}
+
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('apps/mobile/src', import.meta.url)) } },
   test: {
+    sequence: { sequencer: SystemFirst },
     testTimeout: 180_000,
     hookTimeout: 180_000,
     expect: { poll: { timeout: 60_000 } },

@@ -54,13 +54,11 @@ export async function namedCrew(
       active: true,
     })
     .onConflict((conflict) =>
-      conflict
-        .constraint('vehicles_plate')
-        .doUpdateSet({
-          plateKey: plateKey(plate),
-          ...(licenceNumber && { licenceNumber }),
-          ...(licenceTown && { licenceTown }),
-        }),
+      conflict.constraint('vehicles_plate').doUpdateSet({
+        plateKey: plateKey(plate),
+        ...(licenceNumber && { licenceNumber }),
+        ...(licenceTown && { licenceTown }),
+      }),
     )
     .returning(['id', 'plate', 'model', 'licenceNumber', 'licenceTown'])
     .executeTakeFirstOrThrow();
